@@ -1,0 +1,67 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+/** The top-level directories that each top-level directory may import, besides itself. */
+const ALLOWED_IMPORTS = {
+  app: ['components', 'hooks', 'contexts', 'services', 'constants', 'domain'],
+  components: ['hooks', 'contexts', 'services', 'constants', 'domain'],
+  hooks: ['contexts', 'services', 'constants', 'domain'],
+  contexts: ['services', 'constants', 'domain'],
+  services: ['domain'],
+  constants: ['domain'],
+  domain: [],
+  epub: ['domain'],
+  reader: ['epub', 'domain'],
+  functions: ['epub', 'domain'],
+  admin: ['epub', 'domain'],
+};
+const DIRECTORIES = [...Object.keys(ALLOWED_IMPORTS), 'dev', 'tests', 'benchmarks'];
+
+const importZones = Object.entries(ALLOWED_IMPORTS).flatMap(([target, allowedDirectories]) =>
+  DIRECTORIES.filter((from) => from !== target && !allowedDirectories.includes(from)).map((from) => ({
+    target,
+    from,
+    // The app loads the bundled reader page as a string.
+    except: from === 'reader' ? ['generated'] : [],
+  })),
+);
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/lib', '**/.expo', '.dev', 'reader/generated', 'test-results']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...importZones, { target: 'index.ts', from: 'dev' }] }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // The TypeScript compiler reports these, and the rules parse every imported package.
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      'max-lines': ['error', 300],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['tests/**'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+]);

@@ -1,0 +1,53 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/.dev/', '<rootDir>/dist/'];
+
+/** Packages that publish only ES modules, which Jest must transform. */
+const ES_MODULE_PACKAGES = ['foliate-js', 'jose', 'parse5', 'entities', 'uuid', 'p-limit', 'yocto-queue'];
+const REACT_NATIVE_PACKAGES = ['@?react-native', '@?expo', '@react-navigation', '@shopify/flash-list', '@?firebase'];
+
+function createNodeProject(displayName, directories) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.ts`),
+    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`],
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+  };
+}
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/tests/{app,components,adapters}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/set-up-screen-tests.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${REACT_NATIVE_PACKAGES.join('|')})`],
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', [
+      'admin',
+      'constants',
+      'dev',
+      'domain',
+      'epub',
+      'functions',
+      'plugins',
+      'reader',
+      'services',
+    ]),
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    createNodeProject('api', ['api', 'firestore-rules']),
+    createNodeProject('integration', ['integration']),
+  ],
+};
