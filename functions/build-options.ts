@@ -1,0 +1,20 @@
+import path from 'node:path';
+
+import type { BuildOptions } from 'esbuild';
+
+import functionsPackage from './package.json';
+
+/** Bundles `<sourceDirectory>/src/index.ts`. Only the dependencies of `functions/package.json` stay external. */
+export function getFunctionsBuildOptions(sourceDirectory: string): BuildOptions {
+  return {
+    entryPoints: [path.join(sourceDirectory, 'src/index.ts')],
+    outfile: path.join(sourceDirectory, 'lib/index.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'cjs',
+    target: 'node20',
+    mainFields: ['module', 'main'],
+    external: Object.keys(functionsPackage.dependencies),
+    sourcemap: true,
+  };
+}

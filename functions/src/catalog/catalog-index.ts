@@ -1,0 +1,101 @@
+import { catalogItemSchema, formatAuthorNames } from '@/domain/catalog';
+import type { CatalogFilters, Facet } from '@/domain/catalog-endpoints';
+import { normalizeSearchText } from '@/domain/text';
+import MiniSearch from 'minisearch';
+import { z } from 'zod';
+
+export const catalogEntrySchema = catalogItemSchema.extend({ isListed: z.boolean(), contentVersion: z.string() });
+export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
+
+/** Two swapped letters count as two edits, so every word of five letters or more is allowed two. */
+function getMaxEditDistance(term: string): number {
+  if (term.length >= 5) return 2;
+  return term.length >= 3 ? 1 : 0;
+}
+
+function buildTextIndex(entries: readonly CatalogEntry[]): MiniSearch {
+  const textIndex = new MiniSearch({
+    fields: ['name', 'authors', 'topics'],
+    tokenize: (text) => normalizeSearchText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [],
+    searchOptions: { combineWith: 'AND', prefix: true, boost: { name: 3, authors: 2 } },
+  });
+  textIndex.addAll(
+    entries.map((entry) => ({
+      id: entry.id,
+      name: entry.name,
+      authors: formatAuthorNames(entry),
+      topics: entry.topics.join(' '),
+    })),
+  );
+  return textIndex;
+}
+
+function matchesFilters(entry: CatalogEntry, { format, topic, authorId }: CatalogFilters): boolean {
+  const hasFormat = { ebook: entry.hasEbook, audio: entry.hasAudio, course: entry.kind === 'course' };
+  return (
+    (!format || hasFormat[format]) &&
+    (!topic || entry.topics.includes(topic)) &&
+    (!authorId || entry.authors.some((author) => author.id === authorId))
+  );
+}
+
+function countFacets(values: readonly Pick<Facet, 'id' | 'name'>[]): Facet[] {
+  const facetById = new Map<string, Facet>();
+  for (const { id, name } of values)
+    facetById.set(id, { id, name, itemCount: (facetById.get(id)?.itemCount ?? 0) + 1 });
+  return [...facetById.values()].sort(
+    (left, right) => right.itemCount - left.itemCount || left.name.localeCompare(right.name),
+  );
+}
+
+/** An immutable in-memory view of the catalog. Derived structures are built on first use. */
+export class CatalogIndex {
+  /** Newest first. */
+  readonly listedEntries: readonly CatalogEntry[];
+  private readonly entryById: ReadonlyMap<string, CatalogEntry>;
+  private textIndex?: MiniSearch;
+  private topics?: Facet[];
+  private authors?: Facet[];
+
+  constructor(entries: readonly CatalogEntry[]) {
+    this.entryById = new Map(entries.map((entry) => [entry.id, entry]));
+    this.listedEntries = [...this.entryById.values()]
+      .filter((entry) => entry.isListed)
+      .sort((left, right) => right.publishedAt - left.publishedAt || left.id.localeCompare(right.id));
+  }
+
+  mergeEntries(changedEntries: readonly CatalogEntry[]): CatalogIndex {
+    return new CatalogIndex([...this.entryById.values(), ...changedEntries]);
+  }
+
+  /** Includes unlisted items and omits unknown IDs. */
+  getEntries(itemIds: readonly string[]): CatalogEntry[] {
+    return itemIds.flatMap((itemId) => this.entryById.get(itemId) ?? []);
+  }
+
+  searchEntries(filters: CatalogFilters): CatalogEntry[] {
+    const text = filters.text?.trim();
+    const candidates = text ? this.searchText(text) : this.listedEntries;
+    return candidates.filter((entry) => matchesFilters(entry, filters));
+  }
+
+  listTopics(): Facet[] {
+    this.topics ??= countFacets(
+      this.listedEntries.flatMap((entry) => entry.topics.map((name) => ({ id: name, name }))),
+    );
+    return this.topics;
+  }
+
+  listAuthors(): Facet[] {
+    this.authors ??= countFacets(this.listedEntries.flatMap((entry) => entry.authors));
+    return this.authors;
+  }
+
+  /** Typo tolerance applies only when the text as typed matches nothing, so it never dilutes good results. */
+  private searchText(text: string): CatalogEntry[] {
+    this.textIndex ??= buildTextIndex(this.listedEntries);
+    const exactResults = this.textIndex.search(text);
+    const results = exactResults.length > 0 ? exactResults : this.textIndex.search(text, { fuzzy: getMaxEditDistance });
+    return this.getEntries(results.map((result) => result.id));
+  }
+}

@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+
+import { ApiError } from '@/domain/api-error';
+import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-index';
+
+/** An entry is about 600 bytes and a document holds 1 MiB, so 64 shards hold about 100,000 items. */
+const SHARD_COUNT = 64;
+
+const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
+
+/** Entries are JSON strings: Firestore decodes one string much faster than a nested map. */
+const shardSchema = z.object({ revision: z.int(), entryJsonById: z.record(z.string(), z.string()) });
+
+function getShardId(itemId: string): string {
+  return String(createHash('sha256').update(itemId).digest().readUInt8() % SHARD_COUNT);
+}
+
+/**
+ * Stores authors, titles and courses. Each item's list entry is also kept in `catalogShards`, so an instance loads
+ * the whole catalog in at most `SHARD_COUNT` reads and afterwards checks it for changes in one.
+ */
+export class CatalogRepository {
+  private index = new CatalogIndex([]);
+  private indexRevision = 0;
+
+  constructor(private readonly firestore: Firestore) {}
+
+  async loadIndex(): Promise<CatalogIndex> {
+    const snapshot = await this.firestore.collection('catalogShards').where('revision', '>', this.indexRevision).get();
+    // A concurrent call may have applied newer shards while this query ran.
+    const shards = snapshot.docs
+      .map((document) => shardSchema.parse(document.data()))
+      .filter((shard) => shard.revision > this.indexRevision);
+
+    if (shards.length > 0) {
+      const entryJsons = shards.flatMap((shard) => Object.values(shard.entryJsonById));
+      this.index = this.index.mergeEntries(entryJsons.map((json): CatalogEntry => JSON.parse(json)));
+      this.indexRevision = Math.max(...shards.map((shard) => shard.revision));
+    }
+    return this.index;
+  }
+
+  /** Returns null when no item of that kind has the ID. */
+  async findItem<Kind extends TitleOrCourse['kind']>(
+    kind: Kind,
+    itemId: string,
+  ): Promise<Extract<TitleOrCourse, { kind: Kind }> | null> {
+    const snapshot = await this.getItemDocument(kind, itemId).get();
+    return snapshot.exists
+      ? (titleOrCourseSchema.parse(snapshot.data()) as Extract<TitleOrCourse, { kind: Kind }>)
+      : null;
+  }
+
+  /** Throws a 404 when neither a title nor a course has the ID. */
+  async getItem(itemId: string): Promise<TitleOrCourse> {
+    const item = (await this.findItem('title', itemId)) ?? (await this.findItem('course', itemId));
+    if (!item) throw new ApiError(404, 'not_found', `no title or course has itemId "${itemId}"`);
+    return item;
+  }
+
+  /** Writes the items and their list entries in one transaction, so members see all of a change or none of it. */
+  async saveItems(items: readonly TitleOrCourse[]): Promise<void> {
+    const stateDocument = this.firestore.doc('catalog/state');
+    await this.firestore.runTransaction(async (transaction) => {
+      const revision: number = ((await transaction.get(stateDocument)).get('revision') ?? 0) + 1;
+      transaction.set(stateDocument, { revision });
+      for (const item of items) {
+        const entryJsonById = { [item.id]: JSON.stringify(catalogEntrySchema.parse(item)) };
+        const shardDocument = this.firestore.collection('catalogShards').doc(getShardId(item.id));
+        transaction.set(shardDocument, { revision, entryJsonById }, { merge: true });
+        transaction.set(this.getItemDocument(item.kind, item.id), item);
+      }
+    });
+  }
+
+  async findAuthor(authorId: string): Promise<Author | null> {
+    const snapshot = await this.firestore.collection('authors').doc(authorId).get();
+    return snapshot.exists ? authorSchema.parse(snapshot.data()) : null;
+  }
+
+  async saveAuthor(author: Author): Promise<void> {
+    await this.firestore.collection('authors').doc(author.id).set(author);
+  }
+
+  private getItemDocument(kind: TitleOrCourse['kind'], itemId: string): DocumentReference {
+    return this.firestore.collection(COLLECTION_BY_KIND[kind]).doc(itemId);
+  }
+}

@@ -1,0 +1,38 @@
+import { systemClock } from '@/domain/clock';
+import { getRequestListener } from '@hono/node-server';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onInit } from 'firebase-functions/v2/core';
+import { type HttpsFunction, type HttpsOptions, onRequest } from 'firebase-functions/v2/https';
+import type { Hono } from 'hono';
+
+import { createAdminApi } from './create-admin-api';
+import { createApi } from './create-api';
+import type { ServerAdapters } from './dependencies';
+
+function serveHttpApp(options: HttpsOptions, getApp: () => Hono): HttpsFunction {
+  const listener = getRequestListener((request) => getApp().fetch(request), { overrideGlobalObjects: false });
+  return onRequest({ ...options, cors: false }, listener);
+}
+
+/** `createAdapters` runs when an instance starts, because settings and secrets are absent during deployment. */
+export function createCloudFunctions(
+  createAdapters: () => ServerAdapters,
+  secrets: string[] = [],
+): Record<'api' | 'admin', HttpsFunction> {
+  let api: Hono;
+  let adminApi: Hono;
+
+  onInit(() => {
+    const app = initializeApp();
+    const dependencies = { ...createAdapters(), auth: getAuth(app), firestore: getFirestore(app), clock: systemClock };
+    api = createApi(dependencies);
+    adminApi = createAdminApi(dependencies);
+  });
+
+  return {
+    api: serveHttpApp({ secrets, memory: '1GiB', timeoutSeconds: 120 }, () => api),
+    admin: serveHttpApp({ secrets, memory: '4GiB', timeoutSeconds: 540, concurrency: 1 }, () => adminApi),
+  };
+}

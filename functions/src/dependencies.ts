@@ -1,0 +1,18 @@
+import type { Clock } from '@/domain/clock';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Mailer } from './mail/mailer';
+import type { ObjectStore } from './storage/object-store';
+
+/** What an entry point hands in. Production, development and tests each supply their own. */
+export interface ServerAdapters {
+  objectStore: ObjectStore;
+  mailer: Mailer;
+}
+
+export interface ServerDependencies extends ServerAdapters {
+  auth: Auth;
+  firestore: Firestore;
+  clock: Clock;
+}

@@ -1,0 +1,73 @@
+import { ApiError } from '@/domain/api-error';
+import type { Endpoint } from '@/domain/endpoint';
+import { formatValidationError } from '@/domain/validation';
+import type { Auth } from 'firebase-admin/auth';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import { Hono, type HonoRequest } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { cors } from 'hono/cors';
+
+import { authenticateRequest } from './authenticate';
+import type { Route } from './route';
+
+const PREFLIGHT_MAX_AGE_SEC = 7200;
+
+interface HttpAppOptions {
+  auth: Auth;
+  routes: readonly Route[];
+  maxBodyBytes: number;
+}
+
+async function readJsonBody(request: HonoRequest): Promise<unknown> {
+  try {
+    return await request.json();
+  } catch {
+    throw new ApiError(400, 'invalid_request', 'body is not valid JSON');
+  }
+}
+
+async function parseRequest(endpoint: Endpoint, request: HonoRequest): Promise<object> {
+  const body = 'body' in endpoint.request.shape ? await readJsonBody(request) : undefined;
+  const result = endpoint.request.safeParse({ params: request.param(), query: request.query(), body });
+  if (!result.success) throw new ApiError(400, 'invalid_request', formatValidationError(result.error));
+  return result.data;
+}
+
+function convertToApiError(error: Error): ApiError {
+  if (error instanceof ApiError) return error;
+  if ('code' in error && error.code === GrpcStatus.ABORTED) {
+    return new ApiError(503, 'unavailable', 'Firestore transaction was aborted by contention; retry the request');
+  }
+  logger.error(error);
+  return new ApiError(500, 'internal', 'internal server error');
+}
+
+function createErrorResponse({ status, code, message }: ApiError): Response {
+  return Response.json({ code, message }, { status });
+}
+
+export function createHttpApp({ auth, routes, maxBodyBytes }: HttpAppOptions): Hono {
+  const app = new Hono();
+  const bodyTooLargeError = new ApiError(413, 'body_too_large', `body exceeds the limit of ${maxBodyBytes} bytes`);
+
+  // Any origin may call: requests are authorized by a Bearer token and never by a cookie.
+  app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SEC }));
+  app.use(bodyLimit({ maxSize: maxBodyBytes, onError: () => createErrorResponse(bodyTooLargeError) }));
+
+  for (const { endpoint, handleRequest } of routes) {
+    app.on(endpoint.method, endpoint.path.replace(/\{(\w+)\}/g, ':$1'), async ({ req: request }) => {
+      const { headers } = request.raw;
+      const member = await authenticateRequest(auth, endpoint.access, headers);
+      const input = await parseRequest(endpoint, request);
+      // Parsing drops any field that the contract does not declare.
+      return Response.json(endpoint.response.parse(await handleRequest({ ...input, member, headers })));
+    });
+  }
+
+  app.notFound(({ req: request }) =>
+    createErrorResponse(new ApiError(404, 'not_found', `no route for ${request.method} ${request.path}`)),
+  );
+  app.onError((error) => createErrorResponse(convertToApiError(error)));
+  return app;
+}

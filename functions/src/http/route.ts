@@ -1,0 +1,29 @@
+import type { Endpoint, EndpointRequest, EndpointResponse } from '@/domain/endpoint';
+
+/** The caller, as stated by a verified ID token. */
+export interface Member {
+  uid: string;
+  email: string;
+  emailVerified: boolean;
+  isEditor: boolean;
+  /** When the member last entered a credential. Refreshing the token does not change it. */
+  authenticatedAt: number;
+}
+
+export type RouteRequest<E extends Endpoint> = EndpointRequest<E> & {
+  member: E['access'] extends 'public' ? null : Member;
+  headers: Headers;
+};
+
+export interface Route {
+  endpoint: Endpoint;
+  handleRequest(request: { member: Member | null; headers: Headers }): Promise<unknown>;
+}
+
+/** Binds a handler to an endpoint. `createHttpApp` authenticates and validates before it calls the handler. */
+export function createRoute<E extends Endpoint>(
+  endpoint: E,
+  handleRequest: (request: RouteRequest<E>) => Promise<EndpointResponse<E>>,
+): Route {
+  return { endpoint, handleRequest: handleRequest as Route['handleRequest'] };
+}

@@ -1,0 +1,17 @@
+import { parseSettings } from '@/domain/validation';
+
+import { createCloudFunctions } from './create-cloud-functions';
+import type { ServerAdapters } from './dependencies';
+import { createSmtpMailer, smtpSettingsSchema } from './mail/smtp-mailer';
+import { createS3ObjectStore, s3SettingsSchema } from './storage/s3-object-store';
+
+const SECRET_NAMES = ['S3_SECRET_ACCESS_KEY', 'SMTP_PASSWORD'];
+
+function createProductionAdapters(): ServerAdapters {
+  return {
+    objectStore: createS3ObjectStore(parseSettings(s3SettingsSchema, process.env)),
+    mailer: createSmtpMailer(parseSettings(smtpSettingsSchema, process.env)),
+  };
+}
+
+export const { api, admin } = createCloudFunctions(createProductionAdapters, SECRET_NAMES);

@@ -1,0 +1,41 @@
+import { ApiError } from '@/domain/api-error';
+import type { TitleOrCourse } from '@/domain/catalog';
+import { canAccessFormat, type Entitlements } from '@/domain/entitlements';
+import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC, parseFileKey } from '@/domain/media';
+import type { ContentFormat } from '@/domain/plans';
+
+import { readEntitlements } from '../account/user-document';
+import type { CatalogRepository } from '../catalog/catalog-repository';
+import type { ServerDependencies } from '../dependencies';
+import { createRoute, type Route } from '../http/route';
+
+function assertAccess(entitlements: Entitlements, item: TitleOrCourse, format: ContentFormat): void {
+  if (!item.isListed && !entitlements.purchasedTitleIds.includes(item.id)) {
+    throw new ApiError(403, 'item_unlisted', `itemId "${item.id}" is unlisted and was not purchased`);
+  }
+  if (!canAccessFormat(entitlements, item, format)) {
+    const message = `plan "${entitlements.plan}" does not include format "${format}" of itemId "${item.id}"`;
+    throw new ApiError(403, 'entitlement_required', message);
+  }
+}
+
+export function createMediaRoutes(dependencies: ServerDependencies, catalog: CatalogRepository): Route[] {
+  const { objectStore, clock } = dependencies;
+  return [
+    createRoute(createMediaUrlEndpoint, async ({ member, body: { fileKey } }) => {
+      const keyParts = parseFileKey(fileKey);
+      if (!keyParts) throw new ApiError(404, 'not_found', `fileKey "${fileKey}" does not name a media file`);
+
+      const [item, entitlements] = await Promise.all([
+        catalog.getItem(keyParts.itemId),
+        readEntitlements(dependencies, member.uid),
+      ]);
+      assertAccess(entitlements, item, keyParts.format);
+
+      return {
+        url: await objectStore.createDownloadUrl(fileKey, MEDIA_URL_LIFETIME_SEC),
+        expiresAt: clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000,
+      };
+    }),
+  ];
+}
