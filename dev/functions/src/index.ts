@@ -1,0 +1,34 @@
+import { DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '@/dev/addresses';
+import { createDirectoryObjectStore } from '@/dev/media-server/directory-object-store';
+import { systemClock } from '@/domain/clock';
+import { parseSettings } from '@/domain/validation';
+import { createCloudFunctions } from '@/functions/src/create-cloud-functions';
+import type { ServerAdapters } from '@/functions/src/dependencies';
+import { createSmtpMailer } from '@/functions/src/mail/smtp-mailer';
+import { z } from 'zod';
+
+/** Set by `startBackend`. */
+const devSettingsSchema = z.object({
+  DEV_HOST: z.string(),
+  DEV_MEDIA_DIRECTORY: z.string(),
+  DEV_SIGNING_KEY: z.string(),
+});
+
+function createDevAdapters(): ServerAdapters {
+  const settings = parseSettings(devSettingsSchema, process.env);
+  const urls = getDevUrls(settings.DEV_HOST);
+  return {
+    objectStore: createDirectoryObjectStore(
+      { directory: settings.DEV_MEDIA_DIRECTORY, baseUrl: urls.media, signingKey: settings.DEV_SIGNING_KEY },
+      systemClock,
+    ),
+    mailer: createSmtpMailer({
+      host: LOOPBACK_HOST,
+      port: DEV_PORTS.smtp,
+      from: 'Cairnway <hello@cairnway.test>',
+      requireTLS: false,
+    }),
+  };
+}
+
+export const { api, admin } = createCloudFunctions(createDevAdapters);

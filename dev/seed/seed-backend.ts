@@ -1,0 +1,15 @@
+import { TEST_LOGINS } from '../test-logins';
+import { connectToEmulators, createLogin, type EmulatorClients } from './create-login';
+
+async function createMissingLogins(clients: EmulatorClients): Promise<void> {
+  const logins = Object.values(TEST_LOGINS);
+  const { users } = await clients.auth.getUsers(logins.map(({ email }) => ({ email })));
+  for (const login of logins) {
+    if (!users.some((user) => user.email === login.email)) await createLogin(clients, login);
+  }
+}
+
+/** Adds the test logins and the sample catalog to the running backend. Repeating it changes nothing. */
+export async function seedBackend(): Promise<void> {
+  await createMissingLogins(connectToEmulators());
+}

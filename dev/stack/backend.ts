@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { serve } from '@hono/node-server';
+import { build, context } from 'esbuild';
+
+import { searchCatalogEndpoint } from '@/domain/catalog-endpoints';
+import { systemClock } from '@/domain/clock';
+import { sendEndpointRequest } from '@/domain/endpoint-request';
+import { getFunctionsBuildOptions } from '@/functions/build-options';
+
+import { DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '../addresses';
+import { startEmulators } from './emulators';
+import { startMailServer } from './mail-server';
+import { DEV_OUTPUT_DIRECTORY, REPOSITORY_ROOT } from './paths';
+import { assertPortsAvailable } from './prerequisites';
+import { createMediaApp } from '../media-server/media-app';
+
+interface BackendOptions {
+  /** The address at which devices reach this machine. */
+  host?: string;
+  /** Whether data survives a restart. */
+  isPersistent?: boolean;
+}
+
+const FUNCTIONS_BUILD_OPTIONS = getFunctionsBuildOptions(path.join(REPOSITORY_ROOT, 'dev/functions'));
+
+/** Rebuilds the functions when their source changes; the emulator then reloads them. */
+export async function watchFunctions(): Promise<void> {
+  await (await context(FUNCTIONS_BUILD_OPTIONS)).watch();
+}
+
+/** Starts the three emulators, the media server and the mail server, and resolves once the API answers. */
+export async function startBackend({ host = LOOPBACK_HOST, isPersistent = false }: BackendOptions = {}): Promise<void> {
+  await assertPortsAvailable(['media', 'smtp']);
+
+  // Stored cover URLs contain the host, so each host has its own data.
+  const stateDirectory = path.join(DEV_OUTPUT_DIRECTORY, isPersistent ? `data-${host}` : 'data-temporary');
+  const mediaSettings = {
+    directory: path.join(stateDirectory, 'media'),
+    baseUrl: getDevUrls(host).media,
+    signingKey: randomUUID(),
+  };
+  if (!isPersistent) await rm(stateDirectory, { recursive: true, force: true });
+  await mkdir(mediaSettings.directory, { recursive: true });
+
+  const listenHost = host === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0';
+  serve({
+    fetch: createMediaApp(mediaSettings, systemClock).fetch,
+    hostname: listenHost,
+    port: DEV_PORTS.media,
+    overrideGlobalObjects: false,
+  });
+  await startMailServer();
+  await build(FUNCTIONS_BUILD_OPTIONS);
+  await startEmulators({
+    names: ['auth', 'firestore', 'functions'],
+    listenHost,
+    dataDirectory: isPersistent ? path.join(stateDirectory, 'emulators') : undefined,
+    environment: {
+      DEV_HOST: host,
+      DEV_MEDIA_DIRECTORY: mediaSettings.directory,
+      DEV_SIGNING_KEY: mediaSettings.signingKey,
+    },
+  });
+
+  // The first request starts the functions process, which would otherwise delay the app's first screen.
+  await sendEndpointRequest(searchCatalogEndpoint, { query: {} }, { fetch, baseUrl: getDevUrls().api });
+}

@@ -1,0 +1,84 @@
+import {
+  type Bookmark,
+  buildProgressId,
+  type Follow,
+  type Highlight,
+  type LearningSession,
+  type Progress,
+  type SavedTitle,
+} from '@/domain/records';
+
+const VERSION_DEFAULTS = { updatedAt: 1000, deviceId: 'device-a' };
+const DELETABLE_DEFAULTS = { ...VERSION_DEFAULTS, createdAt: 1000, deletedAt: null };
+
+export function buildProgress(overrides: Partial<Progress> = {}): Progress {
+  const { itemId = 'test-title', itemType = 'audio' } = overrides;
+  return {
+    ...VERSION_DEFAULTS,
+    kind: 'progress',
+    id: buildProgressId(itemType, itemId),
+    itemId,
+    itemType,
+    courseId: null,
+    position: '18',
+    percent: 10,
+    completed: false,
+    completedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildSession(overrides: Partial<LearningSession> = {}): LearningSession {
+  return {
+    ...VERSION_DEFAULTS,
+    kind: 'session',
+    id: 'session-1',
+    itemId: 'test-title',
+    startedAt: 1000,
+    seconds: 300,
+    localDate: '2027-03-01',
+    ...overrides,
+  };
+}
+
+export function buildHighlight(overrides: Partial<Highlight> = {}): Highlight {
+  return {
+    ...DELETABLE_DEFAULTS,
+    kind: 'highlight',
+    id: 'highlight-1',
+    titleId: 'test-title',
+    cfiRange: 'epubcfi(/6/2!/4/2,/1:0,/1:22)',
+    contentVersion: 'v1',
+    chapterName: 'Chapter 1',
+    text: 'Hand over the outcome.',
+    color: 'yellow',
+    note: null,
+    ...overrides,
+  };
+}
+
+export function buildBookmark(overrides: Partial<Bookmark> = {}): Bookmark {
+  return {
+    ...DELETABLE_DEFAULTS,
+    kind: 'bookmark',
+    id: 'bookmark-1',
+    itemId: 'test-title',
+    itemType: 'audio',
+    courseId: null,
+    position: '90',
+    percent: 50,
+    chapterName: 'Chapter 2',
+    excerpt: '',
+    ...overrides,
+  };
+}
+
+export function buildSavedTitle(overrides: Partial<SavedTitle> = {}): SavedTitle {
+  const { titleId = 'test-title' } = overrides;
+  return { ...DELETABLE_DEFAULTS, kind: 'savedTitle', id: titleId, titleId, ...overrides };
+}
+
+export function buildFollow(overrides: Partial<Follow> = {}): Follow {
+  const { authorId = 'ada-stone' } = overrides;
+  return { ...DELETABLE_DEFAULTS, kind: 'follow', id: authorId, authorId, authorName: 'Ada Stone', ...overrides };
+}
