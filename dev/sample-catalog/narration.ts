@@ -1,0 +1,40 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+
+import { transcriptSchema, type TimedSentence } from '@/domain/timed-text';
+
+import { extractSentences, type Chapter } from './manuscript';
+
+export interface ChapterNarration {
+  audio: Uint8Array;
+  sentences: TimedSentence[];
+}
+
+/** Zero-padded, so that file names sort in chapter order. */
+export function formatChapterNumber(chapterIndex: number): string {
+  return String(chapterIndex + 1).padStart(2, '0');
+}
+
+export function getNarrationDirectory(titleDirectory: string): string {
+  return path.join(titleDirectory, 'narration');
+}
+
+export function getNarrationPath(titleDirectory: string, chapterIndex: number, extension: 'json' | 'm4a'): string {
+  return path.join(getNarrationDirectory(titleDirectory), `${formatChapterNumber(chapterIndex)}.${extension}`);
+}
+
+/** Returns one narration for each of `chapters`. Throws when a chapter was edited after it was narrated. */
+export function readNarrations(titleDirectory: string, chapters: Chapter[]): Promise<ChapterNarration[]> {
+  return Promise.all(
+    chapters.map(async (chapter, chapterIndex) => {
+      const timingsPath = getNarrationPath(titleDirectory, chapterIndex, 'json');
+      const sentences = transcriptSchema.parse(JSON.parse(await readFile(timingsPath, 'utf8')));
+      const narratedTexts = sentences.map((sentence) => sentence.text);
+      if (!isDeepStrictEqual(narratedTexts, extractSentences(chapter.markdown).flat())) {
+        throw new Error(`chapter "${chapter.name}" differs from "${timingsPath}": run tools/narrate-title.ts`);
+      }
+      return { sentences, audio: await readFile(getNarrationPath(titleDirectory, chapterIndex, 'm4a')) };
+    }),
+  );
+}
