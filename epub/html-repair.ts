@@ -1,0 +1,44 @@
+import { type Document, DOMImplementation, type Element, NAMESPACE } from '@xmldom/xmldom';
+import { defaultTreeAdapter, type DefaultTreeAdapterTypes, parse } from 'parse5';
+
+const NAMESPACE_BY_PREFIX = new Map([
+  ['epub', 'http://www.idpf.org/2007/ops'],
+  ['xlink', 'http://www.w3.org/1999/xlink'],
+  ['xml', NAMESPACE.XML],
+]);
+
+const XML_NAME_PATTERN = /^[a-z_][\w.-]*$/i;
+const SELF_CLOSING_TAG_PATTERN = /<(?!br\b)([a-z][\w:-]*)(\s[^<>]*)?\/>/gi;
+const DOCTYPE_PATTERN = /<!DOCTYPE[^[>]*(\[[^\]]*\])?\s*>/i;
+
+function copyAttributes(source: DefaultTreeAdapterTypes.Element, target: Element): void {
+  for (const attribute of source.attrs) {
+    const name = attribute.prefix ? `${attribute.prefix}:${attribute.name}` : attribute.name;
+    const [prefix = '', ...localParts] = name.split(':');
+    const namespace = NAMESPACE_BY_PREFIX.get(prefix);
+    if (namespace && XML_NAME_PATTERN.test(localParts.join(':')))
+      target.setAttributeNS(namespace, name, attribute.value);
+    else if (XML_NAME_PATTERN.test(name) && name !== 'xmlns') target.setAttribute(name, attribute.value);
+  }
+}
+
+function convertElement(source: DefaultTreeAdapterTypes.Element, document: Document): Element {
+  // Word exports tags such as <o:p>, whose prefix is not declared.
+  const tagName = XML_NAME_PATTERN.test(source.tagName) ? source.tagName : 'span';
+  const element = document.createElementNS(source.namespaceURI, tagName);
+  copyAttributes(source, element);
+  for (const child of source.childNodes) {
+    if (defaultTreeAdapter.isElementNode(child)) element.appendChild(convertElement(child, document));
+    else if (defaultTreeAdapter.isTextNode(child)) element.appendChild(document.createTextNode(child.value));
+  }
+  return element;
+}
+
+/** Parses markup with a browser's error recovery and returns its `html` element as an XML tree. */
+export function parseHtml(source: string): Element {
+  // HTML reads <title/> or <a id="x"/> as a start tag, which would swallow the text after it.
+  const html = source.replace(DOCTYPE_PATTERN, '').replace(SELF_CLOSING_TAG_PATTERN, '<$1$2></$1>');
+  const root = parse(html, { scriptingEnabled: false }).childNodes.find(defaultTreeAdapter.isElementNode);
+  if (!root) throw new Error('parse5 returned a document without a root element');
+  return convertElement(root, new DOMImplementation().createDocument(null, ''));
+}

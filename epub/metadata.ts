@@ -1,0 +1,86 @@
+import type { Element, Node } from '@xmldom/xmldom';
+
+import { parseHtml } from './html-repair';
+import { findGuideTarget, type ManifestItem, type PackageDocument } from './package-document';
+import { extractTextBlocks } from './text-blocks';
+import { TextIndex } from './text-index';
+import { selectTopics } from './topics';
+import { collapseWhitespace, findElements, getElementText } from './xml';
+
+/** A value that the package document lacks is empty. */
+export interface EpubMetadata {
+  name: string;
+  authors: string[];
+  narrator: string;
+  /** Plain text, with a blank line between paragraphs. */
+  synopsis: string;
+  topics: string[];
+}
+
+function getProperties(root: Element, property: string, refinedElement?: Element): string[] {
+  const refinedHref = refinedElement && `#${refinedElement.getAttribute('id')}`;
+  return findElements(root, 'meta')
+    .filter((meta) => meta.getAttribute('property') === property)
+    .filter((meta) => !refinedHref || meta.getAttribute('refines') === refinedHref)
+    .map(getElementText);
+}
+
+function getMainTitle(root: Element): string {
+  const titles = findElements(root, 'title');
+  return getElementText(titles.find((title) => getProperties(root, 'title-type', title).includes('main')) ?? titles[0]);
+}
+
+/** Returns MARC relator codes, from an EPUB 3 refinement or an EPUB 2 attribute. */
+function getRoles(root: Element, person: Element): string[] {
+  const attributeRole = person.getAttribute('opf:role');
+  return attributeRole ? [attributeRole] : getProperties(root, 'role', person);
+}
+
+function getAuthors(root: Element): string[] {
+  const creators = findElements(root, 'creator').filter((creator) => getElementText(creator) !== '');
+  const authors = creators.filter((creator) => {
+    const roles = getRoles(root, creator);
+    return roles.length === 0 || roles.includes('aut');
+  });
+  // An anthology credits only its editors.
+  return (authors.length > 0 ? authors : creators).map(getElementText);
+}
+
+function getNarrator(root: Element): string {
+  const people = [...findElements(root, 'creator'), ...findElements(root, 'contributor')];
+  const narrator = people.find((person) => getRoles(root, person).includes('nrt'));
+  return getProperties(root, 'media:narrator')[0] ?? getElementText(narrator);
+}
+
+/** Publishers put escaped HTML in the description. */
+function getSynopsis(root: Element): string {
+  const html = parseHtml(findElements(root, 'description')[0]?.textContent ?? '');
+  return extractTextBlocks(html, new TextIndex<Node>(html))
+    .map((block) => collapseWhitespace(block.text))
+    .join('\n\n');
+}
+
+export function parseMetadata(packageDocument: PackageDocument): EpubMetadata {
+  const root = findElements(packageDocument.root, 'metadata')[0] ?? packageDocument.root;
+  const genres = [...getProperties(root, 'schema:genre'), ...getProperties(root, 'se:subject')];
+  return {
+    name: getMainTitle(root),
+    authors: getAuthors(root),
+    narrator: getNarrator(root),
+    synopsis: getSynopsis(root),
+    topics: selectTopics([...genres, ...findElements(root, 'subject').map(getElementText)]),
+  };
+}
+
+export function findCoverItem(packageDocument: PackageDocument): ManifestItem | undefined {
+  const { root, manifest } = packageDocument;
+  const guidePath = findGuideTarget(packageDocument, 'cover')?.path;
+  const images = manifest.filter((item) => item.mediaType.startsWith('image/'));
+  const epub2Meta = findElements(root, 'meta').find((meta) => meta.getAttribute('name') === 'cover');
+  return (
+    images.find((image) => image.properties.includes('cover-image')) ??
+    images.find((image) => image.id === epub2Meta?.getAttribute('content')) ??
+    images.find((image) => image.path === guidePath) ??
+    images.find((image) => /(^|\/)cover\.\w+$/i.test(image.path))
+  );
+}

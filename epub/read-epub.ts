@@ -1,0 +1,86 @@
+import type { EbookChapter, EbookStructure } from '@/domain/catalog';
+import { calculateSum } from '@/domain/math';
+
+import { EpubArchive } from './archive';
+import { type ChapterLocation, locateChapters } from './chapters';
+import { findMainTextRange } from './main-text';
+import { groupOverlayClips, type OverlayChapter, readOverlayClips } from './media-overlays';
+import { type EpubMetadata, findCoverItem, parseMetadata } from './metadata';
+import { readNavigation } from './navigation';
+import { readPackageDocument } from './package-document';
+import { type BookParagraph, extractParagraphs } from './paragraphs';
+import { createLinkResolver, readSections } from './sections';
+import type { OffsetRange } from './text-index';
+import { assertNoDrm, assertReflowable } from './unsupported-features';
+import { writeNormalizedEpub } from './write-epub';
+
+/** Chinese and Japanese have no spaces; two of their characters count as one word. */
+const WORD_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{1,2}|[\p{L}\p{N}][\p{L}\p{M}\p{N}'’-]*/gu;
+
+export interface Book {
+  metadata: EpubMetadata;
+  structure: EbookStructure;
+  /** The archive path of each spine item. */
+  sectionPaths: string[];
+  /** All prose, in reading order. */
+  paragraphs: BookParagraph[];
+  /** The book's own narration; empty when it has no Media Overlays with audio. */
+  overlayChapters: OverlayChapter[];
+  /** The archive path of the cover image. */
+  coverPath: string | null;
+  archive: EpubArchive;
+  /** Creates the EPUB that the CFIs and offsets refer to. */
+  createNormalizedEpub(): Promise<Uint8Array>;
+}
+
+function createChapters(locations: readonly ChapterLocation[], mainText: OffsetRange): EbookChapter[] {
+  return locations.map(({ name, depth, section, element, startOffset }, index) => {
+    const endOffset = locations[index + 1]?.startOffset ?? Infinity;
+    const isFrontMatter = startOffset < mainText.startOffset && endOffset <= mainText.startOffset;
+    const isMainText = !isFrontMatter && startOffset < mainText.endOffset;
+    return { index, name, depth, cfi: section.cfiBuilder.createElementCfi(element), startOffset, isMainText };
+  });
+}
+
+function countMainTextWords(paragraphs: readonly BookParagraph[]): number {
+  const sentences = paragraphs.flatMap((paragraph) => (paragraph.isMainText ? paragraph.sentences : []));
+  return calculateSum(sentences.map(({ text }) => text.match(WORD_PATTERN)?.length ?? 0));
+}
+
+/** Parses an EPUB 2 or 3. Throws an `EpubError` for one that cannot be published. */
+export async function readEpub(content: Uint8Array): Promise<Book> {
+  const archive = await EpubArchive.openArchive(content);
+  await assertNoDrm(archive);
+  const packageDocument = await readPackageDocument(archive);
+  await assertReflowable(archive, packageDocument);
+
+  const sections = await readSections(archive, packageDocument.spine);
+  const resolveLink = createLinkResolver(sections);
+  const { toc, bodyTarget } = await readNavigation(archive, packageDocument);
+  const chapterLocations = locateChapters(toc, sections, resolveLink);
+  const mainText = findMainTextRange(sections, chapterLocations, bodyTarget && resolveLink(bodyTarget));
+  const chapters = createChapters(chapterLocations, mainText);
+  const paragraphs = sections.flatMap((section) => extractParagraphs(section, chapters, mainText));
+
+  const clips = await readOverlayClips(archive, packageDocument, resolveLink);
+  const narrationPaths = new Set(clips.map((clip) => clip.audioPath));
+  const sourceByPath = new Map(sections.map(({ item, source }) => [item.path, source]));
+  const coverPath = findCoverItem(packageDocument)?.path;
+
+  return {
+    metadata: parseMetadata(packageDocument),
+    structure: {
+      chapters,
+      sectionCharacterCounts: sections.map((section) => section.textIndex.characterCount),
+      mainTextStartOffset: mainText.startOffset,
+      mainTextEndOffset: mainText.endOffset,
+      wordCount: countMainTextWords(paragraphs),
+    },
+    sectionPaths: [...sourceByPath.keys()],
+    paragraphs,
+    overlayChapters: groupOverlayClips(clips, chapters),
+    coverPath: coverPath && archive.hasFile(coverPath) ? coverPath : null,
+    archive,
+    createNormalizedEpub: () => writeNormalizedEpub({ archive, packageDocument, sourceByPath, narrationPaths }),
+  };
+}

@@ -1,0 +1,76 @@
+import { DOMParser, type Element, onWarningStopParsing, ParseError, XMLSerializer } from '@xmldom/xmldom';
+import { decodeBuffer } from 'encoding-sniffer';
+
+import type { EpubArchive } from './archive';
+import { EpubError } from './epub-error';
+
+const MAX_DOCUMENT_BYTES = 5_000_000;
+
+/** Characters that XML forbids, and the carriage return, which a parser would convert and so shift offsets. */
+const UNSTORABLE_CHARACTER_PATTERN = /[^\t\n\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+
+/** Returns the root element. With `isStrict`, faults that xmldom can recover from also throw a `ParseError`. */
+export function parseXml(source: string, { isStrict }: { isStrict: boolean }): Element {
+  const parser = new DOMParser({
+    locator: false,
+    onError: isStrict ? onWarningStopParsing : () => undefined,
+    // Browsers follow XML 1.0 here, and xmldom follows XML 1.1 by default.
+    normalizeLineEndings: (text) => text.replace(/\r\n?/g, '\n'),
+  });
+  // This media type makes the parser expand HTML's named entities.
+  const root = parser.parseFromString(source.trimStart(), 'application/xhtml+xml').documentElement;
+  if (!root) throw new ParseError('missing root element');
+  return root;
+}
+
+/** Serializes `root` as a well-formed document without comments. */
+export function serializeXml(root: Element): string {
+  const xml = new XMLSerializer().serializeToString(root, {
+    nodeFilter: (node) => (node.nodeType === node.COMMENT_NODE ? null : node),
+  });
+  return `<?xml version="1.0" encoding="UTF-8"?>\n${xml.replace(UNSTORABLE_CHARACTER_PATTERN, '')}`;
+}
+
+export async function readMarkup(archive: EpubArchive, path: string): Promise<string> {
+  return decodeBuffer(Buffer.from(await archive.readFile(path, MAX_DOCUMENT_BYTES)), { defaultEncoding: 'utf-8' });
+}
+
+export async function readXml(archive: EpubArchive, path: string): Promise<Element> {
+  const source = await readMarkup(archive, path);
+  try {
+    return parseXml(source, { isStrict: false });
+  } catch (cause) {
+    if (!(cause instanceof ParseError)) throw cause;
+    throw new EpubError(`"${path}" is not well-formed XML: ${cause.message}`, { cause });
+  }
+}
+
+/** Finds descendants in any namespace. */
+export function findElements(root: Element, localName: string): Element[] {
+  return Array.from(root.getElementsByTagNameNS('*', localName));
+}
+
+export function findChildren(parent: Element, localName?: string): Element[] {
+  return Array.from(parent.childNodes).filter(
+    (child): child is Element => child.nodeType === child.ELEMENT_NODE && (!localName || child.localName === localName),
+  );
+}
+
+/** Splits a space-separated attribute. */
+export function getAttributeTokens(element: Element, attributeName: string): string[] {
+  return element.getAttribute(attributeName)?.match(/\S+/g) ?? [];
+}
+
+/** Returns the `epub:type` values and the equivalent ARIA roles, so `role="doc-noteref"` gives `noteref`. */
+export function getSemanticTypes(element: Element): string[] {
+  const roles = getAttributeTokens(element, 'role').map((role) => role.replace(/^doc-/, ''));
+  return [...getAttributeTokens(element, 'epub:type'), ...roles];
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\p{White_Space}+/gu, ' ').trim();
+}
+
+export function getElementText(element: Element | undefined): string {
+  return collapseWhitespace(element?.textContent ?? '');
+}
