@@ -2,7 +2,7 @@ import type { Chapter } from '../manuscript';
 import { formatChapterNumber, type ChapterNarration } from '../narration';
 import type { SampleMetadata } from '../source-files';
 
-export interface Book {
+export interface SampleBook {
   metadata: SampleMetadata;
   coverPng: Uint8Array;
   chapters: Chapter[];

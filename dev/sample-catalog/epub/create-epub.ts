@@ -1,7 +1,7 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
 
 import { renderNarratedXhtml, renderXhtml } from '../manuscript';
-import { getChapterId, type Book } from './book';
+import { getChapterId, type SampleBook } from './book';
 import {
   createChapterDocument,
   createMediaOverlay,
@@ -21,7 +21,7 @@ const CONTAINER_DOCUMENT = `<?xml version="1.0" encoding="UTF-8"?>
 </container>
 `;
 
-export function createEpub(book: Book): Uint8Array {
+export function createEpub(book: SampleBook): Uint8Array {
   const entries: Zippable = {
     // EPUB requires this entry to be first and uncompressed.
     mimetype: [strToU8('application/epub+zip'), UNCOMPRESSED],

@@ -2,9 +2,9 @@ import { calculateSum } from '@/domain/math';
 
 import { escapeHtml } from '../manuscript';
 import type { ChapterNarration } from '../narration';
-import { getChapterId, type Book } from './book';
+import { getChapterId, type SampleBook } from './book';
 
-export function createPackageDocument({ metadata, chapters, narrations }: Book): string {
+export function createPackageDocument({ metadata, chapters, narrations }: SampleBook): string {
   const chapterIds = chapters.map((_, index) => getChapterId(index));
   const chapterItems = chapterIds.map(narrations.length > 0 ? createNarratedChapterItems : createChapterItem);
   return `<?xml version="1.0" encoding="UTF-8"?>
