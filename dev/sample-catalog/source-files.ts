@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 export const SOURCE_DIRECTORY = __dirname;
 
-/** The keys of title.yaml and course.yaml that EPUBs and covers need. Publishing validates the whole file. */
+/** The keys of title.yaml that an EPUB needs. Publishing validates the whole file. */
 const metadataSchema = z.object({
   id: z.string(),
   name: z.string(),
