@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@/domain/admin-inputs';
 import { truncateText } from '@/domain/text';
 
 import type { TocEntry } from './navigation';
@@ -7,7 +8,6 @@ import { collapseWhitespace, findChildren, getSemanticTypes } from './xml';
 
 /** The chapter list is stored in the title's Firestore document, which holds 1 MiB. */
 const MAX_CHAPTER_COUNT = 1500;
-const MAX_CHAPTER_NAME_LENGTH = 200;
 const NUMERAL_PATTERN = /^(\d{1,3}|[IVXLC]+)\.?$/;
 
 export interface ChapterLocation extends BookLocation {
@@ -21,7 +21,7 @@ function formatChapterName(label: string, { element, section }: BookLocation): s
 
   const numeral = NUMERAL_PATTERN.exec(label)?.[1];
   const isChapter = [element, ...findChildren(element).slice(0, 1)].flatMap(getSemanticTypes).includes('chapter');
-  return numeral && isChapter ? `Chapter ${numeral}` : truncateText(label, MAX_CHAPTER_NAME_LENGTH);
+  return numeral && isChapter ? `Chapter ${numeral}` : truncateText(label, MAX_NAME_LENGTH);
 }
 
 /** Stands in for a missing table of contents: one entry per section with text, named by its first heading. */

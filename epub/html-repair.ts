@@ -22,16 +22,31 @@ function copyAttributes(source: DefaultTreeAdapterTypes.Element, target: Element
   }
 }
 
-function convertElement(source: DefaultTreeAdapterTypes.Element, document: Document): Element {
+function createElement(source: DefaultTreeAdapterTypes.Element, document: Document): Element {
   // Word exports tags such as <o:p>, whose prefix is not declared.
   const tagName = XML_NAME_PATTERN.test(source.tagName) ? source.tagName : 'span';
   const element = document.createElementNS(source.namespaceURI, tagName);
   copyAttributes(source, element);
-  for (const child of source.childNodes) {
-    if (defaultTreeAdapter.isElementNode(child)) element.appendChild(convertElement(child, document));
-    else if (defaultTreeAdapter.isTextNode(child)) element.appendChild(document.createTextNode(child.value));
-  }
   return element;
+}
+
+/** Iterates and does not recurse, because unclosed tags can nest to any depth. */
+function convertTree(sourceRoot: DefaultTreeAdapterTypes.Element): Element {
+  const document = new DOMImplementation().createDocument(null, '');
+  const root = createElement(sourceRoot, document);
+  const queue = [{ source: sourceRoot, target: root }];
+  for (const { source, target } of queue) {
+    for (const child of source.childNodes) {
+      if (defaultTreeAdapter.isTextNode(child)) {
+        target.appendChild(document.createTextNode(child.value));
+      } else if (defaultTreeAdapter.isElementNode(child)) {
+        const element = createElement(child, document);
+        target.appendChild(element);
+        queue.push({ source: child, target: element });
+      }
+    }
+  }
+  return root;
 }
 
 /** Parses markup with a browser's error recovery and returns its `html` element as an XML tree. */
@@ -40,5 +55,5 @@ export function parseHtml(source: string): Element {
   const html = source.replace(DOCTYPE_PATTERN, '').replace(SELF_CLOSING_TAG_PATTERN, '<$1$2></$1>');
   const root = parse(html, { scriptingEnabled: false }).childNodes.find(defaultTreeAdapter.isElementNode);
   if (!root) throw new Error('parse5 returned a document without a root element');
-  return convertElement(root, new DOMImplementation().createDocument(null, ''));
+  return convertTree(root);
 }

@@ -11,7 +11,7 @@ const MAIN_TYPE_PATTERN = /^(bodymatter|chapter|part)$/;
 const AUXILIARY_TYPE_PATTERN =
   /^(frontmatter|backmatter|acknowledgments|appendix|bibliography|colophon|copyright-page|cover|dedication|(end|foot|rear)notes|glossary|imprint|index|loi|(half)?titlepage|toc)$/;
 const AUXILIARY_NAME_PATTERN =
-  /^(cover( page)?|(half[ -]?)?title( page)?|(brief |table of )?contents|copyright( page| notice|\W+\d.*)?|dedication|epigraph|imprint|colophon|acknowledge?ments?|(end|foot)?notes|references|(selected )?bibliography|further reading|glossary|index|credits|appendix\b.*|about the (authors?|publisher|translator)|(also by|praise for|list of) .*|.*\blicen[cs]e)[.:]?$/i;
+  /^(cover( page)?|(half[ -]?)?title( page)?|(brief |table of )?contents|copyright( page| notice|\W+\d.*)?|dedication|epigraph|imprint|colophon|acknowledge?ments?|(end|foot)?notes|references|(selected )?bibliography|further reading|glossary|index|credits|appendix\b.*|about the (authors?|publisher|translator)|(also by|praise for|list of) .*|(.*gutenberg.*)?licen[cs]e)[.:]?$/i;
 const GUTENBERG_FOOTER_PATTERN = /(\*{3} ?)?END OF (THE |THIS )?PROJECT GUTENBERG/i;
 
 interface Division {

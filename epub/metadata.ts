@@ -1,5 +1,8 @@
 import type { Element, Node } from '@xmldom/xmldom';
 
+import { MAX_AUTHOR_COUNT, MAX_NAME_LENGTH, MAX_SYNOPSIS_LENGTH } from '@/domain/admin-inputs';
+import { truncateText } from '@/domain/text';
+
 import { parseHtml } from './html-repair';
 import { findGuideTarget, type ManifestItem, type PackageDocument } from './package-document';
 import { extractTextBlocks } from './text-blocks';
@@ -7,7 +10,9 @@ import { TextIndex } from './text-index';
 import { selectTopics } from './topics';
 import { collapseWhitespace, findElements, getElementText } from './xml';
 
-/** A value that the package document lacks is empty. */
+const UNKNOWN_AUTHOR_NAME = 'Unknown author';
+
+/** A value that the package document lacks is empty, except `authors`. */
 export interface EpubMetadata {
   name: string;
   authors: string[];
@@ -38,6 +43,8 @@ function getRoles(root: Element, person: Element): string[] {
 
 function getAuthors(root: Element): string[] {
   const creators = findElements(root, 'creator').filter((creator) => getElementText(creator) !== '');
+  if (creators.length === 0) return [UNKNOWN_AUTHOR_NAME];
+
   const authors = creators.filter((creator) => {
     const roles = getRoles(root, creator);
     return roles.length === 0 || roles.includes('aut');
@@ -64,10 +71,12 @@ export function parseMetadata(packageDocument: PackageDocument): EpubMetadata {
   const root = findElements(packageDocument.root, 'metadata')[0] ?? packageDocument.root;
   const genres = [...getProperties(root, 'schema:genre'), ...getProperties(root, 'se:subject')];
   return {
-    name: getMainTitle(root),
-    authors: getAuthors(root),
-    narrator: getNarrator(root),
-    synopsis: getSynopsis(root),
+    name: truncateText(getMainTitle(root), MAX_NAME_LENGTH),
+    authors: getAuthors(root)
+      .slice(0, MAX_AUTHOR_COUNT)
+      .map((name) => truncateText(name, MAX_NAME_LENGTH)),
+    narrator: truncateText(getNarrator(root), MAX_NAME_LENGTH),
+    synopsis: truncateText(getSynopsis(root), MAX_SYNOPSIS_LENGTH),
     topics: selectTopics([...genres, ...findElements(root, 'subject').map(getElementText)]),
   };
 }

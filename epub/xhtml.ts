@@ -1,10 +1,14 @@
 import { type Element, NAMESPACE, ParseError } from '@xmldom/xmldom';
 
 import type { EpubArchive } from './archive';
+import { EpubError } from './epub-error';
 import { parseHtml } from './html-repair';
 import { findChildren, parseXml, readMarkup, serializeXml } from './xml';
 
-export interface XhtmlDocument {
+/** Bounds the recursion of every tree walk, in the Reader too. */
+const MAX_ELEMENT_DEPTH = 500;
+
+interface XhtmlDocument {
   /** Well-formed XML, with named entities expanded. */
   source: string;
   root: Element;
@@ -20,9 +24,19 @@ function parseXhtml(source: string): Element {
   return parseHtml(source);
 }
 
+function assertBoundedDepth(root: Element, path: string): void {
+  let elements = [root];
+  for (let depth = 1; elements.length > 0; depth += 1) {
+    if (depth > MAX_ELEMENT_DEPTH) throw new EpubError(`"${path}" nests elements more than ${MAX_ELEMENT_DEPTH} deep`);
+    elements = elements.flatMap((element) => findChildren(element));
+  }
+}
+
 /** Reads a content document and repairs it. The Reader would parse a malformed one as HTML, which shifts CFIs. */
 export async function readXhtml(archive: EpubArchive, path: string): Promise<XhtmlDocument> {
-  const source = serializeXml(parseXhtml(await readMarkup(archive, path)));
+  const root = parseXhtml(await readMarkup(archive, path));
+  assertBoundedDepth(root, path);
+  const source = serializeXml(root);
   // Offsets and CFIs must describe the stored text, so the tree is parsed from it.
   return { source, root: parseXml(source, { isStrict: false }) };
 }

@@ -32,7 +32,10 @@ export function serializeXml(root: Element): string {
 }
 
 export async function readMarkup(archive: EpubArchive, path: string): Promise<string> {
-  return decodeBuffer(Buffer.from(await archive.readFile(path, MAX_DOCUMENT_BYTES)), { defaultEncoding: 'utf-8' });
+  const content = Buffer.from(await archive.readFile(path, MAX_DOCUMENT_BYTES));
+  // XML states its encoding in the first tag. A later <meta charset> is often left over from a conversion.
+  const maxBytes = content.indexOf('>') + 1;
+  return decodeBuffer(content, { defaultEncoding: 'utf-8', maxBytes });
 }
 
 export async function readXml(archive: EpubArchive, path: string): Promise<Element> {

@@ -1,0 +1,50 @@
+import pMap from 'p-map';
+
+import { createUploadUrlsEndpoint } from '@/domain/admin-endpoints';
+import { NetworkError } from '@/domain/api-error';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/endpoint';
+import { type FetchFunction, sendEndpointRequest } from '@/domain/endpoint-request';
+
+const UPLOAD_CONCURRENCY = 4;
+
+export interface AdminConnection {
+  baseUrl: string;
+  fetch: FetchFunction;
+  /** Called for each request, because a run can outlast a token. */
+  getIdToken(): Promise<string>;
+}
+
+export class AdminClient {
+  constructor(private readonly connection: AdminConnection) {}
+
+  async sendRequest<E extends Endpoint>(endpoint: E, input: EndpointInput<E>): Promise<EndpointResponse<E>> {
+    const { baseUrl, fetch, getIdToken } = this.connection;
+    return sendEndpointRequest(endpoint, input, { baseUrl, fetch, idToken: await getIdToken() });
+  }
+
+  /** Uploads the files that the object store does not have yet. */
+  async uploadFiles(
+    blobByFileKey: ReadonlyMap<string, Blob>,
+    reportProgress: (message: string) => void,
+  ): Promise<void> {
+    const fileKeys = [...blobByFileKey.keys()];
+    const { urlByFileKey } = await this.sendRequest(createUploadUrlsEndpoint, { body: { fileKeys } });
+    const uploads = Object.entries(urlByFileKey);
+    await pMap(
+      uploads,
+      ([fileKey, url], index) => {
+        reportProgress(`uploading file ${index + 1} of ${uploads.length}`);
+        return this.putBlob(url, blobByFileKey.get(fileKey));
+      },
+      { concurrency: UPLOAD_CONCURRENCY },
+    );
+  }
+
+  private async putBlob(url: string, body: Blob | undefined): Promise<void> {
+    const { origin } = new URL(url);
+    const response = await this.connection.fetch(url, { method: 'PUT', body }).catch((cause: unknown) => {
+      throw new NetworkError(`upload to ${origin} received no response`, { cause });
+    });
+    if (!response.ok) throw new Error(`upload to ${origin} failed with status ${response.status}`);
+  }
+}

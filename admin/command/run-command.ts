@@ -1,0 +1,11 @@
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Runs a command's main function. An error becomes its message on stderr and exit code 1. */
+export function runCommand(runMain: () => Promise<void>): void {
+  runMain().catch((error: unknown) => {
+    console.error(getErrorMessage(error));
+    process.exitCode = 1;
+  });
+}

@@ -1,0 +1,39 @@
+import { listAdminItemsEndpoint, updateCourseEndpoint, updateTitleEndpoint } from '@/domain/admin-endpoints';
+import { formatAuthorNames } from '@/domain/catalog';
+
+import { AdminClient } from './command/admin-client';
+import { runCommand } from './command/run-command';
+import { signInEditor } from './command/sign-in-editor';
+
+const USAGE = 'Usage: npm run manage:catalog -- list | unlist <id> | relist <id> | token';
+
+async function printItems(): Promise<void> {
+  const { items } = await new AdminClient(await signInEditor()).sendRequest(listAdminItemsEndpoint, {});
+  for (const item of items) {
+    const listing = item.isListed ? 'listed  ' : 'unlisted';
+    console.log(`${listing}  ${item.kind.padEnd(6)}  ${item.id}  (${item.name}, by ${formatAuthorNames(item)})`);
+  }
+}
+
+async function setListing(itemId: string, isListed: boolean): Promise<void> {
+  const client = new AdminClient(await signInEditor());
+  const item = (await client.sendRequest(listAdminItemsEndpoint, {})).items.find(({ id }) => id === itemId);
+  if (!item) throw new Error(`no title or course has id "${itemId}"`);
+
+  const endpoint = item.kind === 'title' ? updateTitleEndpoint : updateCourseEndpoint;
+  await client.sendRequest(endpoint, { params: { itemId }, body: { isListed } });
+  console.log(`${item.name} is ${isListed ? 'listed' : 'unlisted'}.`);
+}
+
+async function printIdToken(): Promise<void> {
+  const { getIdToken } = await signInEditor();
+  console.log(await getIdToken());
+}
+
+runCommand(async () => {
+  const [action, itemId, ...extraArguments] = process.argv.slice(2);
+  if (action === 'list') return printItems();
+  if (action === 'token') return printIdToken();
+  if (!itemId || extraArguments.length > 0 || (action !== 'unlist' && action !== 'relist')) throw new Error(USAGE);
+  return setListing(itemId, action === 'relist');
+});

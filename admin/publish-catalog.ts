@@ -1,0 +1,62 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { AdminClient } from './command/admin-client';
+import { runCommand } from './command/run-command';
+import { signInEditor } from './command/sign-in-editor';
+import { publishSources } from './publishing/publish-sources';
+import { formatResult, formatSummary } from './publishing/report';
+import { findSources } from './sources/find-sources';
+
+const USAGE = `Usage: npm run publish:catalog -- [--dry-run] [--force] <path>...
+
+  <path>     An EPUB, an M4B, a rules file, an author, title or course directory, or a directory of these
+  --dry-run  Check the files without a server or a login
+  --force    Process files again although they are unchanged`;
+
+/** On a terminal each status replaces the previous one. In a log each has its own line. */
+function showStatus(status: string): void {
+  const { stderr } = process;
+  if (stderr.isTTY) {
+    stderr.cursorTo(0);
+    stderr.clearLine(0);
+    stderr.write(status.slice(0, stderr.columns - 1));
+  } else if (status) {
+    console.error(status);
+  }
+}
+
+async function connectClient(): Promise<AdminClient> {
+  const connection = await signInEditor();
+  console.log(`Publishing to ${connection.baseUrl}`);
+  return new AdminClient(connection);
+}
+
+runCommand(async () => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { 'dry-run': { type: 'boolean' }, force: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } },
+  });
+  if (values.help) return console.log(USAGE);
+  if (positionals.length === 0) throw new Error(USAGE);
+
+  // npm takes a --dry-run that is typed before "--" for itself, and still runs the script.
+  const isDryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
+  // npm runs scripts in the repository root; INIT_CWD is where the editor typed the command.
+  const sources = await findSources(positionals.map((input) => path.resolve(process.env.INIT_CWD ?? '', input)));
+  const formatPosition = (index: number): string => `[${index + 1}/${sources.length}]`;
+
+  const results = await publishSources(sources, {
+    client: isDryRun ? null : await connectClient(),
+    isForced: values.force,
+    onProgress: (index, message) => showStatus(`${formatPosition(index)} ${message}…`),
+    onResult(index, result) {
+      showStatus('');
+      console.log(`${formatPosition(index)} ${formatResult(result)}`);
+    },
+  });
+
+  console.log(`\n${formatSummary(results)}`);
+  if (isDryRun) console.log('This was a dry run: nothing was published.');
+  if (results.some((result) => result.outcome === 'failed')) process.exitCode = 1;
+});

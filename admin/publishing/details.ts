@@ -1,0 +1,11 @@
+import { calculateTotalDurationSec } from '@/domain/catalog';
+import { formatCount, formatDuration } from '@/domain/format';
+
+export function describeNarration(parts: readonly { durationSec: number }[], noun: string): string {
+  return `${formatCount(parts.length, noun)}, ${formatDuration(calculateTotalDurationSec(parts))}`;
+}
+
+export function describeAlignment(name: string, alignment: { confidence: number; isApproximate: boolean }): string {
+  const confidence = `${Math.round(alignment.confidence * 100)}%`.padStart(4);
+  return `${confidence} confidence: ${name}${alignment.isApproximate ? ' (approximate)' : ''}`;
+}

@@ -1,0 +1,98 @@
+import path from 'node:path';
+
+import { publishCourseEndpoint } from '@/domain/admin-endpoints';
+import type { CourseInput, LessonInput } from '@/domain/admin-inputs';
+import type { Attachment } from '@/domain/catalog';
+import { getPathKey } from '@/epub/archive';
+
+import { describeAlignment, describeNarration } from './details';
+import { prepareTranscript } from './prepare-transcript';
+import { createItemId, prepareRequest, type Publication } from './publication';
+import { type Destination, getExtension, type Workspace } from './workspace';
+import { createSegment, readAudioFile } from '../audio/audio-file';
+import { encodeSegment } from '../audio/encode-segments';
+import { findSingleFile, getSingleFile } from '../sources/file-names';
+import type { Source } from '../sources/find-sources';
+import { type AttachmentYaml, courseYamlSchema, type LessonYaml } from '../sources/metadata-schemas';
+import { readBoundedFile, runWithFileContext } from '../sources/read-file';
+import { convertSlide } from '../sources/read-image';
+import { readYamlFile, TEXT_SCALARS } from '../sources/read-yaml';
+
+const MAX_ATTACHMENT_BYTES = 50_000_000;
+
+interface CourseContext {
+  itemId: string;
+  source: Source;
+  workspace: Workspace;
+  /** Collects lines for the summary. */
+  details: string[];
+}
+
+function resolveCourseFile(source: Source, relativePath: string): string {
+  const pathKey = getPathKey(path.resolve(source.path, getPathKey(relativePath)));
+  const filePath = source.filePaths.find((candidate) => getPathKey(candidate) === pathKey);
+  if (!filePath) throw new Error(`course.yaml: "${relativePath}" is not a file in the course directory`);
+  return filePath;
+}
+
+async function prepareAttachment(
+  { itemId, source, workspace }: CourseContext,
+  { name, file }: AttachmentYaml,
+): Promise<Attachment> {
+  const filePath = resolveCourseFile(source, file);
+  return runWithFileContext(filePath, async () => {
+    const blob = new Blob([await readBoundedFile(filePath, MAX_ATTACHMENT_BYTES)]);
+    const extension = getExtension(filePath);
+    if (blob.size === 0) throw new Error('file is empty');
+    if (!extension) throw new Error('file name has no extension, which a phone needs to open it');
+    return { name, fileKey: await workspace.addBlob({ itemId, format: 'worksheet' }, blob, extension) };
+  });
+}
+
+async function prepareLesson(context: CourseContext, lesson: LessonYaml): Promise<LessonInput> {
+  const { itemId, source, workspace, details } = context;
+  workspace.reportProgress(`preparing lesson "${lesson.name}"`);
+
+  const slide = await convertSlide(resolveCourseFile(source, lesson.slide));
+  const audioFile = await readAudioFile(resolveCourseFile(source, lesson.narration));
+  const narration = await encodeSegment(createSegment(audioFile), workspace);
+  const { transcript, alignment } = await prepareTranscript(resolveCourseFile(source, lesson.transcript), narration);
+  if (alignment) details.push(describeAlignment(lesson.name, alignment));
+
+  const destination: Destination = { itemId, format: 'course' };
+  return {
+    id: lesson.id,
+    name: lesson.name,
+    slideKey: await workspace.addBlob(destination, slide, 'webp'),
+    narrationKey: await workspace.addAudio(destination, narration.path),
+    transcriptKey: await workspace.addJson(destination, transcript),
+    durationSec: narration.durationSec,
+    attachments: await Promise.all(lesson.attachments.map((attachment) => prepareAttachment(context, attachment))),
+  };
+}
+
+export async function prepareCourse(source: Source, workspace: Workspace, sourceHash: string): Promise<Publication> {
+  const yamlPath = getSingleFile(source.filePaths, 'courseYaml');
+  const { id: declaredId, ...fields } = await readYamlFile(yamlPath, courseYamlSchema, TEXT_SCALARS);
+  const itemId = declaredId ?? createItemId(fields.name, fields.authors);
+  const context: CourseContext = { itemId, source, workspace, details: [] };
+
+  const coverPath = findSingleFile(source.filePaths, 'cover');
+  const coverKey = coverPath && (await workspace.addSourceImage(coverPath));
+  const attachments = await Promise.all(fields.attachments.map((attachment) => prepareAttachment(context, attachment)));
+  const modules: CourseInput['modules'] = [];
+  for (const { name, lessons: lessonYamls } of fields.modules) {
+    const lessons: LessonInput[] = [];
+    for (const lessonYaml of lessonYamls) lessons.push(await prepareLesson(context, lessonYaml));
+    modules.push({ name, lessons });
+  }
+
+  const allLessons = modules.flatMap(({ lessons }) => lessons);
+  const body = { ...fields, coverKey, attachments, modules, sourceHash };
+  return {
+    id: itemId,
+    name: fields.name,
+    details: [`course: ${describeNarration(allLessons, 'lesson')}`, ...context.details],
+    submitRequest: prepareRequest(publishCourseEndpoint, { params: { itemId }, body }),
+  };
+}

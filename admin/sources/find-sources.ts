@@ -1,0 +1,68 @@
+import { statSync } from 'node:fs';
+import path from 'node:path';
+
+import { type FileType, filterFiles, hasFileType } from './file-names';
+import { listDirectory, listFilesRecursively } from './list-directory';
+
+/** In publishing order: items name their authors, and rules name items. */
+const SOURCE_KINDS = ['author', 'title', 'course', 'rules'] as const;
+
+const AUDIO_DIRECTORY_PATTERN = /^(audio(book)?|mp3s?|narration|tracks|(cd|dis[ck]|part)[ _-]*\d+)$/i;
+
+/** The files of one thing to publish. */
+export interface Source {
+  kind: (typeof SOURCE_KINDS)[number];
+  /** Its directory, or its only file. */
+  path: string;
+  filePaths: string[];
+}
+
+function createFileSource(filePath: string): Source {
+  return { kind: hasFileType(filePath, 'yaml') ? 'rules' : 'title', path: filePath, filePaths: [filePath] };
+}
+
+async function findDirectorySources(directory: string): Promise<Source[]> {
+  const { filePaths, directoryPaths } = await listDirectory(directory);
+  const hasFile = (type: FileType): boolean => filterFiles(filePaths, type).length > 0;
+
+  if (hasFile('courseYaml') || hasFile('titleYaml')) {
+    const kind = hasFile('courseYaml') ? 'course' : 'title';
+    return [{ kind, path: directory, filePaths: await listFilesRecursively(directory) }];
+  }
+
+  const audioDirectories = directoryPaths.filter((child) => AUDIO_DIRECTORY_PATTERN.test(path.basename(child)));
+  const titleFilePaths = [filePaths, ...(await Promise.all(audioDirectories.map(listFilesRecursively)))].flat();
+  const epubPaths = filterFiles(titleFilePaths, 'epub');
+  const isTitleDirectory =
+    filterFiles(titleFilePaths, 'audio').length > 0 || (epubPaths.length === 1 && hasFile('cover'));
+
+  const sources = filterFiles(filePaths, 'rulesYaml').map(createFileSource);
+  if (hasFile('authorYaml')) sources.push({ kind: 'author', path: directory, filePaths });
+  if (isTitleDirectory) sources.push({ kind: 'title', path: directory, filePaths: titleFilePaths });
+  else sources.push(...epubPaths.map(createFileSource));
+
+  for (const child of directoryPaths) {
+    if (!audioDirectories.includes(child)) sources.push(...(await findDirectorySources(child)));
+  }
+  return sources;
+}
+
+async function findPathSources(inputPath: string): Promise<Source[]> {
+  const stats = statSync(inputPath, { throwIfNoEntry: false });
+  if (!stats) throw new Error(`"${inputPath}" does not exist`);
+  if (stats.isDirectory()) return findDirectorySources(inputPath);
+  if (hasFileType(inputPath, 'authorYaml', 'titleYaml', 'courseYaml'))
+    return findDirectorySources(path.dirname(inputPath));
+  return hasFileType(inputPath, 'epub', 'm4b', 'yaml') ? [createFileSource(inputPath)] : [];
+}
+
+/** Finds what can be published at `inputPaths`, in publishing order. Throws for a path that holds nothing. */
+export async function findSources(inputPaths: readonly string[]): Promise<Source[]> {
+  const sources: Source[] = [];
+  for (const inputPath of inputPaths) {
+    const pathSources = await findPathSources(inputPath);
+    if (pathSources.length === 0) throw new Error(`"${inputPath}" holds no EPUB, audio, author, course or rules file`);
+    sources.push(...pathSources);
+  }
+  return sources.sort((left, right) => SOURCE_KINDS.indexOf(left.kind) - SOURCE_KINDS.indexOf(right.kind));
+}

@@ -1,0 +1,25 @@
+import { parse, type SchemaOptions } from 'yaml';
+import type { z } from 'zod';
+
+import { formatValidationError } from '@/domain/validation';
+
+import { readTextFile, runWithFileContext } from './read-file';
+
+/** Keeps every scalar as it was typed, so `name: 1984` and `name: 2.10` stay text. */
+export const TEXT_SCALARS: SchemaOptions = { schema: 'failsafe', customTags: ['null'] };
+
+/** Reads and validates a YAML file. A key without a value counts as absent. */
+export function readYamlFile<Schema extends z.ZodType>(
+  filePath: string,
+  schema: Schema,
+  options: SchemaOptions = {},
+): Promise<z.output<Schema>> {
+  return runWithFileContext(filePath, async () => {
+    const document: unknown = parse(await readTextFile(filePath), (_key, value) => value ?? undefined, options);
+    const result = schema.safeParse(document ?? {}, {
+      error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+    });
+    if (!result.success) throw new Error(formatValidationError(result.error));
+    return result.data;
+  });
+}

@@ -1,0 +1,33 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { AdminClient } from '@/admin/command/admin-client';
+import { publishSources } from '@/admin/publishing/publish-sources';
+import { formatSummary } from '@/admin/publishing/report';
+import { findSources } from '@/admin/sources/find-sources';
+
+import { requestIdToken } from './create-login';
+import { getDevUrls } from '../addresses';
+import { buildSampleCatalog } from '../sample-catalog/build-sample-catalog';
+import { TEST_LOGINS } from '../test-logins';
+
+/** Connects to the emulated admin API as the test editor, whose login must exist. */
+export async function connectTestEditor(): Promise<AdminClient> {
+  const idToken = await requestIdToken(TEST_LOGINS.editor.email);
+  return new AdminClient({ baseUrl: getDevUrls().admin, fetch, getIdToken: async () => idToken });
+}
+
+/** Publishes the sample catalog through the admin API, as an editor would. Repeating it changes nothing. */
+export async function publishSampleCatalog(): Promise<void> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'cairnway-sample-catalog-'));
+  try {
+    await buildSampleCatalog(directory);
+    const results = await publishSources(await findSources([directory]), { client: await connectTestEditor() });
+    if (results.some((result) => result.outcome === 'failed')) {
+      throw new Error(`publishing the sample catalog failed. ${formatSummary(results)}`);
+    }
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}

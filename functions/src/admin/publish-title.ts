@@ -1,0 +1,77 @@
+import type { ItemResult } from '@/domain/admin-endpoints';
+import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin-inputs';
+import { ApiError } from '@/domain/api-error';
+import { calculateTotalDurationSec, type Title } from '@/domain/catalog';
+import { syncMapSchema } from '@/domain/timed-text';
+
+import type { AdminContext } from './admin-context';
+import { resolveAuthors } from './authors';
+import { storeCover } from './images';
+import { ingestEpub } from './ingest-epub';
+import { calculateContentVersion, findStoredItem, getRetainedFields, savePublication } from './save-item';
+import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
+
+const DEFAULT_PRICE = 9.99;
+const DEFAULT_CURRENCY = 'USD';
+
+/** Publishing a corrected EPUB on its own must not take the audiobook away from its buyers. */
+function assertNoFormatRemoved(storedTitle: Title | null, { epubKey, audioChapters }: TitleInput): void {
+  const isEbookRemoved = storedTitle?.hasEbook && !epubKey;
+  const isAudioRemoved = storedTitle?.hasAudio && audioChapters.length === 0;
+  if (!isEbookRemoved && !isAudioRemoved) return;
+  const message = `title "${storedTitle.id}" has ${isEbookRemoved ? 'an ebook' : 'audio'}, which this version lacks; publish all of its files together`;
+  throw new ApiError(409, 'format_removed', message);
+}
+
+async function verifyAudioFiles(
+  { objectStore }: AdminContext,
+  itemId: string,
+  { audioChapters, syncMapKey }: TitleInput,
+): Promise<Title['bytesByFileKey']> {
+  const fileKeys = audioChapters.map((chapter) => chapter.audioKey).concat(syncMapKey ?? []);
+  const bytesByFileKey = await measureContentFiles(objectStore, { itemId, format: 'audio' }, fileKeys);
+  if (syncMapKey) await assertTimedTextFile(objectStore, syncMapKey, syncMapSchema);
+  return bytesByFileKey;
+}
+
+export async function publishTitle(context: AdminContext, itemId: string, input: TitleInput): Promise<ItemResult> {
+  const { objectStore } = context;
+  const bytesByFileKey = await verifyAudioFiles(context, itemId, input);
+  const epub = input.epubKey ? await ingestEpub(objectStore, itemId, input.epubKey) : null;
+  if (epub) bytesByFileKey[epub.fileKey] = epub.byteCount;
+
+  const { name, authors, synopsis = '', topics = [], narrator } = { ...epub?.book.metadata, ...input };
+  if (!name || !authors) throw new ApiError(400, 'invalid_request', 'name and authors are required');
+
+  const coverImage = input.coverKey ? await readUpload(objectStore, input.coverKey, MAX_IMAGE_BYTES) : epub?.coverImage;
+  const cover = await storeCover(objectStore, itemId, coverImage ?? null);
+
+  // Read after the slow steps, so that a change made meanwhile is retained.
+  const storedTitle = await findStoredItem(context, 'title', itemId);
+  assertNoFormatRemoved(storedTitle, input);
+
+  const title: Title = {
+    id: itemId,
+    kind: 'title',
+    name,
+    synopsis,
+    topics: [...new Set(topics)],
+    narrator: narrator || null,
+    ...(await resolveAuthors(context, authors)),
+    ...cover,
+    ...getRetainedFields(context, storedTitle, input.minTier),
+    price: input.price ?? storedTitle?.price ?? DEFAULT_PRICE,
+    currency: input.currency ?? storedTitle?.currency ?? DEFAULT_CURRENCY,
+    hasEbook: epub !== null,
+    epubKey: epub?.fileKey ?? null,
+    ebook: epub?.book.structure ?? null,
+    hasAudio: input.audioChapters.length > 0,
+    audioChapters: input.audioChapters.map((chapter, index) => ({ ...chapter, index })),
+    durationSec: calculateTotalDurationSec(input.audioChapters),
+    syncMapKey: input.syncMapKey ?? null,
+    lessonCount: 0,
+    bytesByFileKey,
+    contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
+  };
+  return savePublication(context, storedTitle, title, input.sourceHash);
+}
