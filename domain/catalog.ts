@@ -139,3 +139,8 @@ export function formatAuthorNames(item: Pick<CatalogItem, 'authors'>): string {
 export function calculateTotalDurationSec(parts: readonly { durationSec: number }[]): number {
   return calculateSum(parts.map((part) => part.durationSec));
 }
+
+/** The line under an item's name. */
+export function formatByline(item: Pick<CatalogItem, 'kind' | 'authors'>): string {
+  return [item.kind === 'course' && 'Course', formatAuthorNames(item)].filter(Boolean).join(' · ');
+}

@@ -73,6 +73,11 @@ export class CatalogIndex {
     return itemIds.flatMap((itemId) => this.entryById.get(itemId) ?? []);
   }
 
+  /** Includes unlisted items. */
+  listAllEntries(): CatalogEntry[] {
+    return [...this.entryById.values()];
+  }
+
   searchEntries(filters: CatalogFilters): CatalogEntry[] {
     const text = filters.text?.trim();
     const candidates = text ? this.searchText(text) : this.listedEntries;

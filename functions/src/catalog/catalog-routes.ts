@@ -17,7 +17,7 @@ import { createRoute, type Route } from '../http/route';
 const MAX_FACET_COUNT = 100;
 const MAX_NEWEST_ITEM_COUNT = 12;
 
-export function createCatalogRoutes(catalog: CatalogRepository): Route[] {
+export function createCatalogRoutes(catalog: Pick<CatalogRepository, 'loadIndex' | 'getItem' | 'findAuthor'>): Route[] {
   return [
     createRoute(searchCatalogEndpoint, async ({ query: { offset, ...filters } }) => {
       const entries = (await catalog.loadIndex()).searchEntries(filters);

@@ -1,0 +1,22 @@
+/** Formats a length for a sentence: "54 min", "6 h 10 min". Anything under a minute is "1 min". */
+export function formatDuration(durationSec: number): string {
+  const totalMinutes = Math.max(1, Math.round(durationSec / 60));
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** Formats a playback position: "12:30", "1:02:05". */
+export function formatTimecode(positionSec: number): string {
+  const totalSec = Math.max(0, Math.floor(positionSec));
+  const hours = Math.floor(totalSec / 3600);
+  const minutes = Math.floor(totalSec / 60) % 60;
+  const seconds = String(totalSec % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** Formats a count with its noun: "1 title", "3 titles". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+}

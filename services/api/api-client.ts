@@ -1,0 +1,74 @@
+import { ApiError, hasErrorCode, NetworkError } from '@/domain/api-error';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/endpoint';
+import { sendEndpointRequest } from '@/domain/endpoint-request';
+
+import type { Adapters } from '../adapters';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+interface ApiClientDependencies extends Pick<Adapters, 'apiUrl' | 'auth' | 'clock' | 'fetch'> {
+  /** Null for a guest. A client only ever sends this member's token. */
+  uid: string | null;
+  /** Called when the server refuses a freshly refreshed token. */
+  onSessionExpired(): void;
+}
+
+function rejectOnAbort(signal: AbortSignal, message: string): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new NetworkError(message))));
+}
+
+export class ApiClient {
+  private readonly deadlineMsByController = new Map<AbortController, number>();
+
+  constructor(private readonly dependencies: ApiClientDependencies) {}
+
+  /** Throws `ApiError` for a refusal, and `NetworkError` when no response arrives within `timeoutMs`. */
+  async sendRequest<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    timeoutMs = REQUEST_TIMEOUT_MS,
+  ): Promise<EndpointResponse<E>> {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    this.deadlineMsByController.set(controller, this.dependencies.clock.getNowMs() + timeoutMs);
+    try {
+      // The race also bounds the token refresh, which takes no abort signal.
+      return await Promise.race([
+        rejectOnAbort(controller.signal, `request to "${endpoint.path}" exceeded the timeout of ${timeoutMs} ms`),
+        this.sendAttempt(endpoint, input, controller.signal, false),
+      ]);
+    } finally {
+      clearTimeout(timer);
+      this.deadlineMsByController.delete(controller);
+    }
+  }
+
+  /** Android suspends JavaScript timers in the background, so playback status events call this to apply timeouts. */
+  abortExpiredRequests(): void {
+    for (const [controller, deadlineMs] of this.deadlineMsByController) {
+      if (this.dependencies.clock.getNowMs() >= deadlineMs) controller.abort();
+    }
+  }
+
+  private async sendAttempt<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    signal: AbortSignal,
+    forceRefresh: boolean,
+  ): Promise<EndpointResponse<E>> {
+    const { apiUrl: baseUrl, auth, fetch, uid, onSessionExpired } = this.dependencies;
+    if (endpoint.access === 'public') return sendEndpointRequest(endpoint, input, { fetch, baseUrl, signal });
+
+    const idToken = uid && (await auth.getIdToken(uid, forceRefresh));
+    if (!idToken) throw new ApiError(401, 'unauthenticated', `path "${endpoint.path}" needs a signed-in member`);
+
+    try {
+      return await sendEndpointRequest(endpoint, input, { fetch, baseUrl, signal, idToken });
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthenticated')) throw error;
+      if (!forceRefresh) return this.sendAttempt(endpoint, input, signal, true);
+      onSessionExpired();
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,55 @@
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { Adapters } from './adapters';
+import { type AppServices, loadAppServices } from './app-services';
+import { loadServices, type Services } from './services';
+
+interface SessionState {
+  /** Null until the first session has loaded. */
+  services: Services | null;
+  /** True in a guest session that began because the server refused the member's token. */
+  isAfterExpiry: boolean;
+}
+
+/** Replaces the services whenever the signed-in account changes. */
+export class SessionManager {
+  readonly store = createStore<SessionState>(() => ({ services: null, isAfterExpiry: false }));
+
+  private readonly mutex = new Mutex();
+  private cleanupTasks: (() => void)[] = [];
+  private isExpired = false;
+
+  /** Starts from the stored uid, because Firebase Auth can wait on the network before it reports one. */
+  async startFirstSession(adapters: Adapters): Promise<void> {
+    const app = await loadAppServices(adapters);
+    const storedUid = await app.deviceStorage.readValue('uid', z.string().nullable());
+    await this.switchSession(app, storedUid ?? null);
+    app.auth.subscribeToUid((uid) => void this.mutex.runExclusive(() => this.switchSession(app, uid)));
+  }
+
+  endSession(): void {
+    for (const runTask of this.cleanupTasks) runTask();
+    this.cleanupTasks = [];
+  }
+
+  private async switchSession(app: AppServices, uid: string | null): Promise<void> {
+    if (this.store.getState().services?.uid === uid) return;
+
+    this.endSession();
+    const isAfterExpiry = this.isExpired && uid === null;
+    this.isExpired = false;
+    await app.deviceStorage.writeValues({ uid });
+
+    const services = await loadServices(app, {
+      uid,
+      registerCleanup: (task) => void this.cleanupTasks.unshift(task),
+      onSessionExpired: () => {
+        this.isExpired = true;
+        void app.auth.signOut();
+      },
+    });
+    this.store.setState({ services, isAfterExpiry });
+  }
+}

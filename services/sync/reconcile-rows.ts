@@ -1,0 +1,41 @@
+import { areRecordsEqual, mergeRecords } from '@/domain/merge-records';
+import { getRecordKey, type MemberRecord } from '@/domain/records';
+import type { SyncResponse } from '@/domain/sync';
+
+import type { RecordRow, RecordTable } from './record-table';
+
+/** Dates a refused record again, as if the current clock offset had been known when it was written. */
+function correctTimestamp(row: RecordRow, clockOffsetMs: number, serverTime: number): RecordRow {
+  const updatedAt = Math.min(row.record.updatedAt - (row.clockOffsetMs ?? 0) + clockOffsetMs, serverTime);
+  return { record: { ...row.record, updatedAt }, isPending: true, clockOffsetMs };
+}
+
+/** Returns the rows that a sync response changes. */
+export function reconcileRows(
+  table: RecordTable,
+  sentRecords: readonly MemberRecord[],
+  { results, changes, serverTime }: SyncResponse,
+  clockOffsetMs: number,
+): RecordRow[] {
+  const changedRowByKey = new Map<string, RecordRow>();
+
+  for (const [index, record] of sentRecords.entries()) {
+    const row = table.getRow(record);
+    // A record that was edited while the request was in flight stays pending.
+    if (row?.record !== record) continue;
+
+    const status = results[index]?.status;
+    if (status === 'merged') changedRowByKey.set(getRecordKey(record), { record, isPending: false });
+    if (status === 'future_timestamp')
+      changedRowByKey.set(getRecordKey(record), correctTimestamp(row, clockOffsetMs, serverTime));
+  }
+
+  for (const change of changes) {
+    const key = getRecordKey(change);
+    const row = changedRowByKey.get(key) ?? table.getRow(change);
+    if (row?.isPending) changedRowByKey.set(key, { ...row, record: mergeRecords(change, row.record) });
+    else if (!areRecordsEqual(row?.record, change)) changedRowByKey.set(key, { record: change, isPending: false });
+  }
+
+  return [...changedRowByKey.values()];
+}
