@@ -1,0 +1,37 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '@/constants/layout';
+import { usePalette } from '@/contexts/PaletteContext';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+
+/** The gradient behind every screen, with either two faint circles or the tint of a cover (`#RRGGBB`). */
+export function Background({ tintColor }: { tintColor?: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <LinearGradient colors={usePalette().backgroundGradient} style={[StyleSheet.absoluteFill, styles.gradient]}>
+      {tintColor ? (
+        <LinearGradient colors={[tintColor, `${tintColor}00`]} style={styles.tint} />
+      ) : (
+        <>
+          <View style={[styles.circle, styles.upperCircle]} />
+          <View style={[styles.circle, styles.lowerCircle]} />
+        </>
+      )}
+    </LinearGradient>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  gradient: { overflow: 'hidden', pointerEvents: 'none' },
+  tint: { height: '50%', opacity: palette.coverTintOpacity },
+  circle: {
+    position: 'absolute',
+    aspectRatio: 1,
+    borderRadius: RADII.round,
+    backgroundColor: palette.backgroundCircle,
+  },
+  upperCircle: { width: 400, top: -120, right: -140 },
+  lowerCircle: { width: 300, top: 240, left: -130 },
+}));

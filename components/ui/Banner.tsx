@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADII, SPACING } from '@/constants/layout';
+import { type Tone, TONE_COLORS } from '@/constants/palettes';
+import { usePalette } from '@/contexts/PaletteContext';
+
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress(): void; disabled?: boolean };
+}
+
+export function Banner({ icon, title, message, tone = 'gold', action }: BannerProps): ReactElement {
+  const { background, foreground } = TONE_COLORS[tone];
+  return (
+    <Row gap="md" style={[styles.banner, { backgroundColor: usePalette()[background] }]}>
+      <Icon name={icon} color={foreground} />
+      <Column fill>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="secondaryText">
+          {message}
+        </Text>
+      </Column>
+      {action && <TextButton color={foreground} {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderRadius: RADII.control },
+});

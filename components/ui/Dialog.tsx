@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+
+import { Button, type ButtonProps } from './Button';
+import { Entrance } from './Entrance';
+import { Overlay } from './Overlay';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface DialogProps {
+  /** An `IconCircle` or a `Celebration` above the title. */
+  illustration?: ReactNode;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  closeLabel?: string;
+  onClose(): void;
+  /** Extra content above the buttons. */
+  children?: ReactNode;
+}
+
+/** A question or a notice. It is open while it is mounted: `{isOpen && <Dialog … />}`. */
+export function Dialog({
+  illustration,
+  title,
+  message,
+  action,
+  closeLabel = 'Cancel',
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Overlay label={title} justify="center" onClose={onClose}>
+      <Entrance onAccessibilityEscape={onClose} style={styles.dialog}>
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Column gap="md" align="center">
+            {illustration}
+            <Text role="heading" variant="title" align="center">
+              {title}
+            </Text>
+            <Text color="secondaryText" align="center" style={styles.message}>
+              {message}
+            </Text>
+          </Column>
+          {children}
+          <Column gap="sm">
+            {action && <Button {...action} />}
+            <Button variant="secondary" label={closeLabel} onPress={onClose} />
+          </Column>
+        </ScrollView>
+      </Entrance>
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  dialog: {
+    flexShrink: 1,
+    width: '88%',
+    maxWidth: SIZES.maxDialogWidth,
+    marginBottom: SPACING.xxxl,
+    borderRadius: RADII.sheet,
+    backgroundColor: palette.surfaceFill,
+    boxShadow: palette.elevatedShadow,
+  },
+  content: { gap: SPACING.xl, padding: SPACING.xxl },
+  message: { alignSelf: 'stretch' },
+}));

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/layout';
+import type { ForegroundColor } from '@/constants/palettes';
+
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Partial<TouchableProps> {
+  label: string;
+  description?: string;
+  /** Short text before the accessory, such as the current setting. */
+  value?: string;
+  icon?: IconName;
+  color?: ForegroundColor;
+  /** Replaces the chevron; null removes it. */
+  accessory?: ReactNode;
+}
+
+/** A row of a settings card, a sheet or a chapter list. It is a control when it has `onPress`. */
+export function ListRow({
+  label,
+  description,
+  value,
+  icon,
+  color,
+  accessory,
+  onPress,
+  ...props
+}: ListRowProps): ReactElement {
+  const hasChevron = onPress !== undefined && accessory === undefined;
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {icon && <Icon name={icon} color={color ?? 'accent'} />}
+      <Column fill>
+        <Text color={color}>{label}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {value !== undefined && (
+        <Text variant="caption" color="secondaryText" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {hasChevron ? <Icon name="chevron-forward" size="sm" color="tertiaryText" /> : accessory}
+    </Row>
+  );
+  if (!onPress) return content;
+
+  return (
+    <Touchable onPress={onPress} {...props}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.touchTarget + SPACING.xs, paddingVertical: SPACING.sm },
+  value: { maxWidth: '45%' },
+});

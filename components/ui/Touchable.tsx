@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { DISABLED_OPACITY } from '@/constants/layout';
+import { DURATIONS_MS, PRESSED_OPACITY, PRESSED_SCALE } from '@/constants/motion';
+import { playPressHaptic } from '@/services/feedback/haptics';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+/** The base of every control: it dims and scales while pressed, and plays a light haptic. */
+export function Touchable({ style, onPress, disabled, role = 'button', ...props }: TouchableProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const enabledOpacity = isPressed ? PRESSED_OPACITY : 1;
+
+  function handlePress(): void {
+    playPressHaptic();
+    onPress();
+  }
+
+  return (
+    <AnimatedPressable
+      role={role}
+      disabled={disabled}
+      onPress={handlePress}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        {
+          opacity: disabled ? DISABLED_OPACITY : enabledOpacity,
+          transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
+          transitionProperty: 'transform',
+          transitionDuration: DURATIONS_MS.fast,
+        },
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { CatalogItem } from '@/domain/catalog';
+import { type CatalogFilters, searchCatalogEndpoint } from '@/domain/catalog-endpoints';
+
+import { getEndpointQueryKey } from '../api/use-endpoint-query';
+
+export interface CatalogSearch {
+  /** Undefined until the first page has loaded. */
+  items: CatalogItem[] | undefined;
+  totalCount: number;
+  /** Null while a request is in flight. */
+  error: Error | null;
+  hasNextPage: boolean;
+  fetchNextPage(): void;
+  refetch(): void;
+}
+
+export function useCatalogSearch(filters: CatalogFilters): CatalogSearch {
+  const { api, uid } = useServices();
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: [...getEndpointQueryKey(searchCatalogEndpoint, uid), filters],
+    queryFn: ({ pageParam }) => api.sendRequest(searchCatalogEndpoint, { query: { ...filters, offset: pageParam } }),
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    placeholderData: keepPreviousData,
+  });
+
+  // A title published between two page requests shifts the offsets and repeats an item.
+  const items = useMemo(
+    () => data && [...new Map(data.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
+    [data],
+  );
+
+  return {
+    items,
+    totalCount: data?.pages[0]?.totalCount ?? 0,
+    error: isFetching ? null : error,
+    hasNextPage,
+    fetchNextPage: () => {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+    refetch: () => void refetch(),
+  };
+}

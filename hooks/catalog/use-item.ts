@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { ApiError } from '@/domain/api-error';
+import type { TitleOrCourse } from '@/domain/catalog';
+
+export interface ItemResult<Item> {
+  /** Undefined while loading and after an error. */
+  item: Item | undefined;
+  /** Set only when there is no item to show. */
+  error: Error | null;
+  refetch(): void;
+}
+
+/** Returns the device's copy of a title or course at once, and refreshes it from the server. */
+export function useItem(itemId: string): ItemResult<TitleOrCourse> {
+  const { itemCache, uid } = useServices();
+  const item = useStore(itemCache.details.store, (details) => details.get(itemId));
+  const query = useQuery({ queryKey: [uid, 'item', itemId], queryFn: () => itemCache.fetchDetail(itemId) });
+  return { item: item ?? query.data, error: item ? null : query.error, refetch: () => void query.refetch() };
+}
+
+/** As `useItem`, for a screen that shows one kind. A link to the other kind gives a not-found error. */
+export function useItemOfKind<Kind extends TitleOrCourse['kind']>(
+  kind: Kind,
+  itemId: string,
+): ItemResult<Extract<TitleOrCourse, { kind: Kind }>> {
+  const result = useItem(itemId);
+  if (result.item && result.item.kind !== kind) {
+    return { ...result, item: undefined, error: new ApiError(404, 'not_found', `itemId "${itemId}" is not a ${kind}`) };
+  }
+  return result as ItemResult<Extract<TitleOrCourse, { kind: Kind }>>;
+}

@@ -1,0 +1,26 @@
+import { useServices } from '@/contexts/ServicesContext';
+import type { CatalogItem } from '@/domain/catalog';
+
+import { useRecord } from './use-records';
+
+export function useIsSaved(itemId: string): boolean {
+  return useRecord('savedTitle', itemId) !== undefined;
+}
+
+export function useSetSaved(): (item: CatalogItem, isSaved: boolean) => void {
+  const { records, itemCache, toasts } = useServices();
+
+  return (item, isSaved) => {
+    const record = records.store.getState().savedTitle.get(item.id);
+    if (isSaved) {
+      itemCache.storeSummaries([item]);
+      records.addRecord({ kind: 'savedTitle', titleId: item.id });
+    } else if (record) {
+      records.deleteRecord(record);
+      toasts.showToast({
+        message: 'Removed from Saved',
+        action: { label: 'Undo', onPress: () => records.restoreRecord(record) },
+      });
+    }
+  };
+}
