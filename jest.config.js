@@ -2,7 +2,23 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/.dev/', '<rootDir>/dist/'];
 
 /** Packages that publish only ES modules, which Jest must transform. */
-const ES_MODULE_PACKAGES = ['@?hono', 'entities', 'foliate-js', 'jose', 'parse5'];
+const ES_MODULE_PACKAGES = [
+  '@?hono',
+  '@bjorn3',
+  '@borewit',
+  '@exodus',
+  'encoding-sniffer',
+  'media-typer',
+  'music-metadata',
+  'p-map',
+  'strtok3',
+  'token-types',
+  'win-guid',
+  'entities',
+  'foliate-js',
+  'jose',
+  'parse5',
+];
 const REACT_NATIVE_PACKAGES = ['@?react-native', '@?expo', '@react-navigation', '@shopify/flash-list', '@?firebase'];
 
 function createNodeProject(displayName, directories) {

@@ -31,6 +31,7 @@ async function writeAdminEnvironmentFile(): Promise<void> {
     GCLOUD_PROJECT: DEV_PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: process.env.FIREBASE_AUTH_EMULATOR_HOST,
     FIRESTORE_EMULATOR_HOST: process.env.FIRESTORE_EMULATOR_HOST,
+    METADATA_SERVER_DETECTION: 'none',
   };
   const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
   await writeFile(path.join(REPOSITORY_ROOT, '.env.admin'), lines.join(''));

@@ -1,5 +1,6 @@
 import { TEST_LOGINS } from '../test-logins';
 import { connectToEmulators, createLogin, type EmulatorClients } from './create-login';
+import { publishSampleCatalog } from './publish-sample-catalog';
 
 async function createMissingLogins(clients: EmulatorClients): Promise<void> {
   const logins = Object.values(TEST_LOGINS);
@@ -12,4 +13,5 @@ async function createMissingLogins(clients: EmulatorClients): Promise<void> {
 /** Adds the test logins and the sample catalog to the running backend. Repeating it changes nothing. */
 export async function seedBackend(): Promise<void> {
   await createMissingLogins(connectToEmulators());
+  await publishSampleCatalog();
 }

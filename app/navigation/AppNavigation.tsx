@@ -1,0 +1,31 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { type ReactElement, useEffect, useMemo } from 'react';
+
+import { usePalette } from '@/contexts/PaletteContext';
+
+import { LINKING_OPTIONS } from './linking';
+import type { StackParamList } from './routes';
+import { StackNavigator } from './StackNavigator';
+
+export function AppNavigation({ isAfterExpiry }: { isAfterExpiry: boolean }): ReactElement {
+  const palette = usePalette();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: palette.name === 'dark',
+      colors: { ...DefaultTheme.colors, background: palette.backgroundGradient[2] },
+    }),
+    [palette],
+  );
+
+  useEffect(() => {
+    if (isAfterExpiry) navigationRef.navigate('SignIn', { isContinuation: true });
+  }, [isAfterExpiry, navigationRef]);
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={LINKING_OPTIONS} theme={theme}>
+      <StackNavigator />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,61 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { StackParamList } from './routes';
+import { MemberLayout, PublicLayout } from './screen-layouts';
+import { TabNavigator } from './TabNavigator';
+import { AssessmentScreen } from '../screens/AssessmentScreen';
+import { AuthorScreen } from '../screens/AuthorScreen';
+import { ContactUsScreen } from '../screens/ContactUsScreen';
+import { CourseScreen } from '../screens/CourseScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/EditProfileScreen';
+import { LegalScreen } from '../screens/LegalScreen';
+import { LessonScreen } from '../screens/LessonScreen';
+import { PasskeysScreen } from '../screens/PasskeysScreen';
+import { PastSeasonsScreen } from '../screens/PastSeasonsScreen';
+import { PlansScreen } from '../screens/PlansScreen';
+import { PlayerScreen } from '../screens/PlayerScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { ProgressScreen } from '../screens/ProgressScreen';
+import { ReaderScreen } from '../screens/ReaderScreen';
+import { ReminderScreen } from '../screens/ReminderScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SubscriptionScreen } from '../screens/SubscriptionScreen';
+import { TitleDetailScreen } from '../screens/TitleDetailScreen';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** These screens rise like modals and stay cards, so that a screen opened from one of them is an ordinary push on iOS. */
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+export function StackNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Group screenLayout={({ children }) => <PublicLayout>{children}</PublicLayout>}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="TitleDetail" component={TitleDetailScreen} />
+        <Stack.Screen name="Author" component={AuthorScreen} />
+        <Stack.Screen name="Course" component={CourseScreen} />
+        <Stack.Screen name="Assessment" component={AssessmentScreen} />
+        <Stack.Screen name="PastSeasons" component={PastSeasonsScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
+        <Stack.Screen name="Plans" component={PlansScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="SignIn" component={SignInScreen} options={MODAL_OPTIONS} />
+      </Stack.Group>
+      <Stack.Group screenLayout={({ children }) => <MemberLayout>{children}</MemberLayout>}>
+        <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Player" component={PlayerScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="Reminder" component={ReminderScreen} />
+        <Stack.Screen name="ContactUs" component={ContactUsScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

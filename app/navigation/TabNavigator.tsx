@@ -1,0 +1,47 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar, type TabBarItem } from '@/components/ui/TabBar';
+
+import type { TabParamList } from './routes';
+import { CatalogScreen } from '../tabs/CatalogScreen';
+import { CompanionScreen } from '../tabs/CompanionScreen';
+import { HomeScreen } from '../tabs/HomeScreen';
+import { LibraryScreen } from '../tabs/LibraryScreen';
+import { PathwayScreen } from '../tabs/PathwayScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS = {
+  Home: 'home',
+  Catalog: 'search',
+  Pathway: 'trail-sign',
+  Companion: 'sparkles',
+  Library: 'library',
+} as const;
+
+function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const items = state.routes.map(({ name, params }, index): TabBarItem => {
+    const isSelected = index === state.index;
+    const icon = TAB_ICONS[name as keyof TabParamList];
+    return {
+      label: name,
+      icon: isSelected ? icon : `${icon}-outline`,
+      isSelected,
+      onPress: () => navigation.navigate(name, params),
+    };
+  });
+  return <TabBar items={items} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Catalog" component={CatalogScreen} />
+      <Tab.Screen name="Pathway" component={PathwayScreen} />
+      <Tab.Screen name="Companion" component={CompanionScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { StackParamList } from './routes';
+
+function parseSeconds(text: string): number {
+  return Math.max(0, Number(text) || 0);
+}
+
+export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
+  prefixes: [createURL('/'), createURL('')],
+  config: {
+    // A deep link opens above the tabs, so Back always has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { Home: '', Catalog: 'catalog', Pathway: 'pathway', Companion: 'companion', Library: 'library' },
+      },
+      TitleDetail: 'titles/:titleId',
+      Author: 'authors/:authorId',
+      Reader: { path: 'titles/:titleId/read', parse: { audioSec: parseSeconds } },
+      Player: { path: 'titles/:titleId/listen', parse: { startSec: parseSeconds } },
+      Course: 'courses/:courseId',
+      Lesson: { path: 'courses/:courseId/lessons/:lessonId', parse: { startSec: parseSeconds } },
+      Assessment: 'assessment',
+      PastSeasons: 'seasons',
+      Progress: 'progress',
+      Plans: 'plans',
+      SignIn: 'sign-in',
+      Profile: 'profile',
+      EditProfile: 'profile/edit',
+      Passkeys: 'profile/passkeys',
+      Subscription: 'profile/subscription',
+      Reminder: 'profile/reminder',
+      ContactUs: 'profile/contact',
+      DeleteAccount: 'profile/delete',
+      Legal: 'legal/:document',
+    },
+  },
+};
+
+/** Returns the link that opens `path` in the app, for sharing. */
+export function createDeepLink(path: `titles/${string}` | `authors/${string}`): string {
+  return createURL(path);
+}

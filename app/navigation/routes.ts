@@ -1,0 +1,52 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { CatalogFilters } from '@/domain/catalog-endpoints';
+import type { ContentFormat } from '@/domain/plans';
+
+export type TabParamList = {
+  Home: undefined;
+  Catalog: Omit<CatalogFilters, 'text'> | undefined;
+  Pathway: undefined;
+  /** `passage` is selected book text to ask about. */
+  Companion: { scope?: 'book' | 'author' | 'general'; scopeId?: string; passage?: string } | undefined;
+  Library: { section?: 'saved' | 'bookmarks' | 'highlights' | 'downloads' | 'following' | 'purchased' } | undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  TitleDetail: { titleId: string };
+  Author: { authorId: string };
+  /**
+   * Without a target it resumes. `cfi` opens at a position, `markedCfiRange` also marks that passage, and `audioSec`
+   * opens at the sentence narrated at those whole-book seconds.
+   */
+  Reader: { titleId: string; cfi?: string; markedCfiRange?: string; audioSec?: number };
+  /** Plays from `startSec`, or resumes. `keepsPlaybackState` only shows the loaded title, playing or paused. */
+  Player: { titleId: string; startSec?: number; keepsPlaybackState?: boolean };
+  Course: { courseId: string };
+  Lesson: { courseId: string; lessonId: string; startSec?: number };
+  Assessment: undefined;
+  PastSeasons: undefined;
+  Progress: undefined;
+  /** `itemId` and `format` name what was locked. `itemId` alone offers that title for a one-off purchase. */
+  Plans: { itemId?: string; format?: ContentFormat; reason?: 'companionLimit' } | undefined;
+  /** With `isContinuation`, success returns to the screen that asked for it; otherwise it leads to Home. */
+  SignIn: { isContinuation?: boolean } | undefined;
+  Profile: undefined;
+  EditProfile: undefined;
+  Passkeys: undefined;
+  Subscription: undefined;
+  Reminder: undefined;
+  ContactUs: undefined;
+  DeleteAccount: undefined;
+  Legal: { document: 'terms' | 'privacy' };
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackParamList>;
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<'Tabs'>
+>;

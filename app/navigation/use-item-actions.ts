@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { ItemActions } from '@/components/catalog/ItemRow';
+import { useSetSaved } from '@/hooks/records/use-saved-state';
+
+import type { StackNavigation } from './routes';
+import { useMemberAction } from './use-member-action';
+
+export function useItemActions(): ItemActions {
+  const navigation = useNavigation<StackNavigation>();
+  return {
+    onSavedChange: useMemberAction(useSetSaved()),
+    onOpenItem({ id, kind }) {
+      if (kind === 'course') navigation.navigate('Course', { courseId: id });
+      else navigation.navigate('TitleDetail', { titleId: id });
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+
+import type { StackNavigation } from './routes';
+
+/**
+ * Wraps an action that needs an account. For a guest it opens Sign-in, and runs the action afterwards with the new
+ * member's services. Call it in a component that stays mounted while the account changes, such as the screen.
+ */
+export function useMemberAction<Arguments extends unknown[]>(
+  action: (...actionArguments: Arguments) => void,
+): (...actionArguments: Arguments) => void {
+  const navigation = useNavigation<StackNavigation>();
+  const isFocused = useIsFocused();
+  const isSignedIn = useServices().uid !== null;
+  const pendingArgumentsRef = useRef<Arguments | null>(null);
+
+  const runPendingAction = useEffectEvent(() => {
+    const pendingArguments = pendingArgumentsRef.current;
+    pendingArgumentsRef.current = null;
+    if (pendingArguments && isSignedIn) action(...pendingArguments);
+  });
+
+  useEffect(() => {
+    if (isFocused) runPendingAction();
+  }, [isFocused]);
+
+  return (...actionArguments) => {
+    if (isSignedIn) return action(...actionArguments);
+    pendingArgumentsRef.current = actionArguments;
+    navigation.navigate('SignIn', { isContinuation: true });
+  };
+}

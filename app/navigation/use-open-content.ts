@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { GatedItem } from '@/domain/entitlements';
+import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+
+import type { StackNavigation, StackParamList } from './routes';
+import { useMemberAction } from './use-member-action';
+
+export type ContentTarget =
+  | { format: 'ebook'; params?: Omit<StackParamList['Reader'], 'titleId'> }
+  | { format: 'audio'; params?: Omit<StackParamList['Player'], 'titleId'> }
+  | { format: 'course'; params: Omit<StackParamList['Lesson'], 'courseId'> };
+
+/** Opens the Reader, the Player or a lesson. A guest signs in first, and a locked format opens Plans instead. */
+export function useOpenContent(): (item: GatedItem, target: ContentTarget) => void {
+  const navigation = useNavigation<StackNavigation>();
+  const isFormatLocked = useIsFormatLocked();
+
+  return useMemberAction((item: GatedItem, { format, params }: ContentTarget) => {
+    if (isFormatLocked(item, format)) navigation.navigate('Plans', { itemId: item.id, format });
+    else if (format === 'ebook') navigation.navigate('Reader', { ...params, titleId: item.id });
+    else if (format === 'audio') navigation.navigate('Player', { ...params, titleId: item.id });
+    else navigation.navigate('Lesson', { ...params, courseId: item.id });
+  });
+}

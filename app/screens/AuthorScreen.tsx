@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+
+import type { StackScreenProps } from '../navigation/routes';
+
+export function AuthorScreen({ navigation }: StackScreenProps<'Author'>): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader onBack={navigation.goBack} />
+    </Screen>
+  );
+}

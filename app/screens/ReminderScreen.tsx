@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+
+import type { StackScreenProps } from '../navigation/routes';
+
+export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader onBack={navigation.goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogSearch } from '@/hooks/catalog/use-catalog-search';
+
+import { ItemRowsSkeleton } from './ItemRowsSkeleton';
+import type { ButtonProps } from '../ui/Button';
+import { ErrorState } from '../ui/ErrorState';
+import { ScrollContent } from '../ui/ScrollContent';
+import { VirtualList } from '../ui/VirtualList';
+
+interface CatalogResultsProps {
+  search: CatalogSearch;
+  renderRow(item: CatalogItem): ReactElement;
+  header?: ReactElement;
+  emptyState: ReactElement;
+  /** Offered under Retry. */
+  errorAction?: ButtonProps;
+}
+
+/** The pages of a catalog search, with its loading, empty and error states. */
+export function CatalogResults({
+  search,
+  renderRow,
+  header,
+  emptyState,
+  errorAction,
+}: CatalogResultsProps): ReactElement {
+  const { items, error, hasNextPage, fetchNextPage, refetch } = search;
+
+  if (error || !items?.length) {
+    return (
+      <ScrollContent>
+        {header}
+        {error && <ErrorState error={error} onRetry={refetch} secondaryAction={errorAction} />}
+        {!error && (items ? emptyState : <ItemRowsSkeleton />)}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <VirtualList
+      // A different first result means a different search, whose list starts at the top.
+      key={items[0]?.id}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={header}
+      ListFooterComponent={hasNextPage ? <ItemRowsSkeleton rowCount={1} /> : null}
+      onEndReached={fetchNextPage}
+      onEndReachedThreshold={1}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { COVER_WIDTHS, SPACING } from '@/constants/layout';
+import { type CatalogItem, formatByline } from '@/domain/catalog';
+
+import { Cover } from './Cover';
+import { HorizontalScroll } from '../ui/HorizontalScroll';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ItemCarouselProps {
+  items: readonly CatalogItem[];
+  onOpenItem(item: CatalogItem): void;
+}
+
+export function ItemCarousel({ items, onOpenItem }: ItemCarouselProps): ReactElement {
+  return (
+    <HorizontalScroll hasShadows gap="lg">
+      {items.map((item) => (
+        <Touchable key={item.id} style={styles.item} onPress={() => onOpenItem(item)}>
+          <Cover item={item} width={COVER_WIDTHS.xl} />
+          <Column>
+            <Text variant="captionStrong" numberOfLines={2}>
+              {item.name}
+            </Text>
+            <Text variant="footnote" color="secondaryText" numberOfLines={1}>
+              {formatByline(item)}
+            </Text>
+          </Column>
+        </Touchable>
+      ))}
+    </HorizontalScroll>
+  );
+}
+
+const styles = StyleSheet.create({ item: { width: COVER_WIDTHS.xl, gap: SPACING.sm } });

@@ -1,0 +1,32 @@
+import { initializeApp } from 'firebase/app';
+import { z } from 'zod';
+
+import { startApp } from '@/app/start-app';
+import { parseSettings } from '@/domain/validation';
+import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
+import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
+import { createDeviceAdapters } from '@/services/device/device-adapters';
+
+const settingsSchema = z.object({
+  EXPO_PUBLIC_API_URL: z.url(),
+  EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
+});
+
+// Expo inlines a setting only where the source names it in full.
+const settings = parseSettings(settingsSchema, {
+  EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+});
+
+const firebaseApp = initializeApp({
+  apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
+  projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+});
+
+startApp({
+  ...createDeviceAdapters(),
+  apiUrl: settings.EXPO_PUBLIC_API_URL,
+  auth: createFirebaseAuthService(initializeNativeAuth(firebaseApp)),
+});

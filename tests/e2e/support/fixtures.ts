@@ -1,0 +1,42 @@
+import { type BrowserContext, expect, type Page, test as baseTest } from '@playwright/test';
+
+/** Chromium logs every refused or unanswered request, and tests cause those on purpose. */
+const NETWORK_LOG_PATTERN = /^Failed to load resource/;
+
+async function prepareContext(context: BrowserContext, consoleErrors: string[]) {
+  context.on('weberror', (webError) => consoleErrors.push(String(webError.error())));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) consoleErrors.push(message.text());
+  });
+  // Against a running `npm run dev`, an edit must not reload the page in the middle of a test.
+  await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+}
+
+interface Fixtures {
+  /** Must be empty when the test ends. A test that expects an error removes it. */
+  consoleErrors: string[];
+  /** A page with storage of its own. */
+  secondDevice: Page;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  consoleErrors: async ({}, provideFixture) => {
+    const consoleErrors: string[] = [];
+    await provideFixture(consoleErrors);
+    expect(consoleErrors).toEqual([]);
+  },
+
+  context: async ({ context, consoleErrors }, provideFixture) => {
+    await prepareContext(context, consoleErrors);
+    await provideFixture(context);
+  },
+
+  secondDevice: async ({ browser, consoleErrors }, provideFixture) => {
+    const context = await browser.newContext();
+    await prepareContext(context, consoleErrors);
+    await provideFixture(await context.newPage());
+    await context.close();
+  },
+});
+
+export { expect };

@@ -1,0 +1,34 @@
+import { getButton, getHeading } from '@/tests/e2e/support/controls';
+import { test } from '@/tests/e2e/support/fixtures';
+import { createMember, launchAsMember } from '@/tests/e2e/support/members';
+
+import { captureState } from './support/capture-state';
+
+test('Catalog', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'explorer' }), '/catalog');
+  await getButton(page, /^Save /)
+    .first()
+    .click();
+  await captureState(page, 'catalog');
+
+  for (const filterName of ['Format', 'Topic', 'Author']) {
+    await getButton(page, filterName).click();
+    await page.getByRole('radio').nth(1).waitFor();
+    await captureState(page, `catalog-${filterName.toLowerCase()}-filter`);
+    await page.getByRole('radio').first().click();
+  }
+
+  await page.getByRole('searchbox').fill('zymurgy');
+  await getHeading(page, 'Nothing matches').waitFor();
+  await captureState(page, 'catalog-empty');
+});
+
+test('Catalog, loading and offline', async ({ page }) => {
+  await page.route('**/v1/catalog?*', () => {});
+  await page.goto('/catalog');
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'catalog-loading');
+
+  await getHeading(page, 'You’re offline').waitFor();
+  await captureState(page, 'catalog-offline');
+});

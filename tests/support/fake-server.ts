@@ -1,0 +1,95 @@
+import { type Account, getAccountEndpoint } from '@/domain/account';
+import { ApiError } from '@/domain/api-error';
+import type { Author, TitleOrCourse } from '@/domain/catalog';
+import type { Endpoint, EndpointRequest, EndpointResponse } from '@/domain/endpoint';
+import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC } from '@/domain/media';
+import { syncEndpoint } from '@/domain/sync';
+import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
+import { createCatalogRoutes } from '@/functions/src/catalog/catalog-routes';
+
+import { buildAccount, buildTitle } from './catalog-builders';
+import { FakeClock } from './fake-clock';
+import { FakeSyncStore } from './fake-sync-store';
+
+export const MEMBER_UID = 'member-1';
+
+type Handler<E extends Endpoint> = (
+  request: EndpointRequest<E> & { uid: string },
+) => EndpointResponse<E> | Promise<EndpointResponse<E>>;
+
+function matchPath(endpoint: Endpoint, pathname: string) {
+  return new RegExp(`^${endpoint.path.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`).exec(pathname);
+}
+
+/** An in-memory API for service and screen tests. It answers account, catalog, media URL and sync requests by default. */
+export class FakeServer {
+  readonly clock = new FakeClock();
+  account: Partial<Account> = {};
+  items: TitleOrCourse[] = [buildTitle()];
+  authors: Author[] = [{ id: 'ada-stone', name: 'Ada Stone', bio: 'Ada writes about delegation.', photoUrl: null }];
+
+  private readonly handlerByEndpoint = new Map<Endpoint, Handler<Endpoint>>();
+  private readonly receivedRequests: { endpoint: Endpoint; request: unknown }[] = [];
+  private readonly syncStoreByUid: Record<string, FakeSyncStore> = {};
+
+  constructor() {
+    this.setHandler(getAccountEndpoint, ({ uid }) => buildAccount({ id: uid, ...this.account }));
+    this.setHandler(syncEndpoint, ({ uid, body }) => this.getSyncStore(uid).handleSync(body, this.clock.getNowMs()));
+    this.setHandler(createMediaUrlEndpoint, ({ body }) => {
+      const expiresAt = this.clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000;
+      return { url: `https://media.test/${body.fileKey}?expiresAt=${expiresAt}`, expiresAt };
+    });
+
+    const catalogRoutes = createCatalogRoutes({
+      loadIndex: async () => new CatalogIndex(this.items),
+      findAuthor: async (authorId) => this.authors.find(({ id }) => id === authorId) ?? null,
+      getItem: async (itemId) =>
+        this.items.find(({ id }) => id === itemId) ??
+        Promise.reject(new ApiError(404, 'not_found', `no item has itemId "${itemId}"`)),
+    });
+    for (const route of catalogRoutes) {
+      this.setHandler(route.endpoint, (request) =>
+        route.handleRequest({ ...request, member: null, headers: new Headers() }),
+      );
+    }
+  }
+
+  /** A handler refuses a request by throwing an `ApiError`. */
+  setHandler<E extends Endpoint>(endpoint: E, handler: Handler<E>) {
+    this.handlerByEndpoint.set(endpoint, handler as Handler<Endpoint>);
+  }
+
+  getRequests<E extends Endpoint>(endpoint: E) {
+    return this.receivedRequests
+      .filter((entry) => entry.endpoint === endpoint)
+      .map((entry) => entry.request as EndpointRequest<E>);
+  }
+
+  getSyncStore(uid = MEMBER_UID) {
+    return (this.syncStoreByUid[uid] ??= new FakeSyncStore());
+  }
+
+  async handleRequest(url: string, { method, headers, body }: RequestInit) {
+    const { pathname, searchParams } = new URL(url);
+    const [endpoint, handler] =
+      [...this.handlerByEndpoint].find(
+        ([candidate]) => candidate.method === method?.toLowerCase() && matchPath(candidate, pathname),
+      ) ?? [];
+    // The app sees an endpoint without a handler as unreachable.
+    if (!endpoint || !handler) throw new Error(`no handler for ${method} ${pathname}`);
+
+    const request = endpoint.request.parse({
+      params: { ...matchPath(endpoint, pathname)?.groups },
+      query: Object.fromEntries(searchParams),
+      body: body && JSON.parse(String(body)),
+    });
+    this.receivedRequests.push({ endpoint, request });
+    try {
+      const uid = new Headers(headers).get('Authorization')?.replace('Bearer ', '') ?? '';
+      return Response.json(await handler({ ...request, uid }));
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      return Response.json({ code: error.code, message: error.message }, { status: error.status });
+    }
+  }
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+
+import { createStore } from 'zustand/vanilla';
+
+import type { Adapters } from '@/services/adapters';
+import type { Services } from '@/services/services';
+import { SessionManager } from '@/services/session-manager';
+
+import { FakeAuthService } from './fake-auth-service';
+import { FakeServer, MEMBER_UID } from './fake-server';
+import { flushPromises } from './flush-promises';
+import { MemoryStorage } from './memory-storage';
+
+const runningDevices = new Set<TestDevice>();
+afterEach(() => runningDevices.forEach((device) => device.killApp()));
+
+/** A phone that runs the real services on in-memory adapters. Its storage survives `killApp` and `launchApp`. */
+export class TestDevice {
+  readonly storage = new MemoryStorage();
+  readonly status = createStore(() => ({ isOnline: true, isCellular: false, isForeground: true }));
+  readonly auth: FakeAuthService;
+  /** How far the device clock runs ahead of the server's. */
+  clockSkewMs = 0;
+  /** Applied at the next launch. */
+  adapterOverrides: Partial<Adapters> = {};
+  sessionManager = new SessionManager();
+
+  constructor(
+    readonly server = new FakeServer(),
+    uid: string | null = MEMBER_UID,
+  ) {
+    this.auth = new FakeAuthService(uid);
+  }
+
+  get services() {
+    return this.sessionManager.store.getState().services as Services;
+  }
+
+  /** Kills a running app first, and resolves after the launch's requests have been answered. */
+  async launchApp() {
+    this.killApp();
+    runningDevices.add(this);
+    this.sessionManager = new SessionManager();
+    await this.sessionManager.startFirstSession({ ...this.createAdapters(), ...this.adapterOverrides });
+    await flushPromises();
+    return this;
+  }
+
+  /** Stops the app's timers and listeners, and discards whatever it tries to store while stopping. */
+  killApp() {
+    if (!runningDevices.delete(this)) return;
+    const storedValues = new Map(this.storage.values);
+    this.sessionManager.endSession();
+    this.services.queryClient.clear();
+    this.storage.values = storedValues;
+  }
+
+  async updateStatus(status: Partial<ReturnType<typeof this.status.getState>>) {
+    this.status.setState(status);
+    await flushPromises();
+  }
+
+  async switchAccount(uid: string | null) {
+    this.auth.setUid(uid);
+    await flushPromises();
+  }
+
+  private createAdapters(): Adapters {
+    return {
+      apiUrl: 'https://api.test',
+      auth: this.auth,
+      clock: { getNowMs: () => this.server.clock.getNowMs() + this.clockSkewMs },
+      createId: randomUUID,
+      deviceStatus: this.status,
+      keyValueStorage: this.storage,
+      fetch: async (url, init) => {
+        if (!this.status.getState().isOnline) throw new TypeError('Network request failed');
+        return this.server.handleRequest(url, init);
+      },
+    };
+  }
+}
