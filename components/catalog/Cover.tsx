@@ -1,9 +1,11 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
 import { COVER_COLORS } from '@/constants/palettes';
+import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog';
 
 import { Text } from '../ui/Text';
@@ -37,7 +39,8 @@ function NameLabel({ name, coverWidth }: { name: string; coverWidth: number }): 
 
 /** A 2:3 cover. Without an image it is a cloth binding with a paper label. */
 export function Cover({ item, width = COVER_WIDTHS.md }: CoverProps): ReactElement {
-  const imageUri = item.coverUrl;
+  const localUri = useStore(useServices().downloads.repository.coverUris, (uriByItemId) => uriByItemId[item.id]);
+  const imageUri = localUri ?? item.coverUrl;
   const shape = {
     width,
     height: width / COVER_ASPECT_RATIO,

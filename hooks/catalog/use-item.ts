@@ -13,12 +13,21 @@ export interface ItemResult<Item> {
   refetch(): void;
 }
 
-/** Returns the device's copy of a title or course at once, and refreshes it from the server. */
-export function useItem(itemId: string): ItemResult<TitleOrCourse> {
+/** Returns the last fetched version of a title or course at once, and refreshes it from the server. */
+export function useLatestItem(itemId: string): ItemResult<TitleOrCourse> {
   const { itemCache, uid } = useServices();
   const item = useStore(itemCache.details.store, (details) => details.get(itemId));
   const query = useQuery({ queryKey: [uid, 'item', itemId], queryFn: () => itemCache.fetchDetail(itemId) });
   return { item: item ?? query.data, error: item ? null : query.error, refetch: () => void query.refetch() };
+}
+
+/** Returns the version of a title or course to open: the latest, unless the device has downloaded another one. */
+export function useItem(itemId: string): ItemResult<TitleOrCourse> {
+  const { downloads } = useServices();
+  const downloadedItem = useStore(downloads.repository.store, () => downloads.getDownloadedItem(itemId));
+  const result = useLatestItem(itemId);
+  if (!downloadedItem || downloadedItem.contentVersion === result.item?.contentVersion) return result;
+  return { ...result, item: downloadedItem, error: null };
 }
 
 /** As `useItem`, for a screen that shows one kind. A link to the other kind gives a not-found error. */

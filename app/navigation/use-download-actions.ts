@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { TitleOrCourse } from '@/domain/catalog';
+import { listItemFormats } from '@/domain/downloads';
+import type { ContentFormat } from '@/domain/plans';
+import type { DownloadActions } from '@/hooks/downloads/use-status-action';
+import { getErrorMessage } from '@/services/api/error-messages';
+
+import type { StackNavigation } from './routes';
+import { useMemberAction } from './use-member-action';
+
+/** The callbacks of a download control. A guest signs in first, and a member with no format of the item sees Plans. */
+export function useDownloadActions(): DownloadActions {
+  const navigation = useNavigation<StackNavigation>();
+  const { downloads, toasts } = useServices();
+
+  function openPlans(item: TitleOrCourse, format?: ContentFormat): void {
+    navigation.navigate('Plans', { itemId: item.id, format });
+  }
+
+  async function requestDownload(item: TitleOrCourse): Promise<void> {
+    try {
+      const isQueued = await downloads.requestDownload(item);
+      if (!isQueued) openPlans(item, listItemFormats(item)[0]);
+      else if (downloads.queue.isWaitingForWifi()) toasts.showToast({ message: 'This will download on Wi-Fi' });
+    } catch (error) {
+      toasts.showError(getErrorMessage(error));
+    }
+  }
+
+  return { onDownload: useMemberAction(requestDownload), onOpenPlans: openPlans };
+}

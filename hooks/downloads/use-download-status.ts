@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { type DownloadStatus, getDownloadStatus } from '@/domain/download-status';
+import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+
+import { useAccount } from '../account/use-account';
+import { useLatestItem } from '../catalog/use-item';
+
+/** Null when the item has no download. */
+export function useDownloadStatus(itemId: string): DownloadStatus | null {
+  const { deviceStatus, downloads } = useServices();
+  const download = useStore(downloads.repository.store, (downloadByItemId) => downloadByItemId.get(itemId));
+  const progress = useStore(downloads.queue.progress, (state) => (download?.state === 'downloading' ? state : null));
+  const isCellular = useStore(deviceStatus, (status) => status.isCellular);
+  const { isWifiOnly } = useStore(downloads.settings);
+  const { checkedAtMs } = useStore(downloads.lastCheck);
+  const account = useAccount();
+  const latestItem = useLatestItem(itemId).item;
+  if (!download) return null;
+
+  return getDownloadStatus(download, {
+    entitlements: account ?? NO_ENTITLEMENTS,
+    isWaitingForWifi: isWifiOnly && isCellular,
+    latestItem: latestItem ?? download.item,
+    nowMs: checkedAtMs,
+    progress,
+  });
+}

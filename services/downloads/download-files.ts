@@ -1,0 +1,89 @@
+import type { CatalogItem } from '@/domain/catalog';
+import { calculateContentBytes, type ContentFile, type DownloadContent, listContentFiles } from '@/domain/downloads';
+import { calculateSum } from '@/domain/math';
+
+import type { FilePath, TransferOptions } from '../files/file-store';
+import { getMemberDirectories } from '../files/member-directories';
+import { type TransferDependencies, transferFile } from '../files/transfer-file';
+import type { MediaStore } from '../media/media-store';
+
+/** Left free so that a download cannot stop the phone from saving progress and notes. */
+const RESERVED_BYTES = 100_000_000;
+
+export class InsufficientStorageError extends Error {
+  override readonly name = 'InsufficientStorageError';
+}
+
+/** The files of one member's downloads. A file is at its path only once it is complete. */
+export class DownloadFiles {
+  private readonly directory: FilePath;
+
+  constructor(private readonly dependencies: TransferDependencies & { mediaStore: MediaStore }) {
+    this.directory = getMemberDirectories(dependencies.uid).downloads;
+  }
+
+  getFilePath(fileKey: string): FilePath {
+    return `${this.directory}/${fileKey}`;
+  }
+
+  getCoverPath({ id, coverUrl }: CatalogItem): FilePath | null {
+    return coverUrl === null ? null : `${this.directory}/covers/${id}/${coverUrl.split('/').at(-1)}`;
+  }
+
+  listRequiredPaths(content: DownloadContent): FilePath[] {
+    const filePaths = listContentFiles(content).map(({ fileKey }) => this.getFilePath(fileKey));
+    return [this.getCoverPath(content.item), ...filePaths].filter((path) => path !== null);
+  }
+
+  async listStoredPaths(): Promise<Set<FilePath>> {
+    return new Set((await this.dependencies.fileStore.listFiles(this.directory)).map(({ path }) => path));
+  }
+
+  /** Fetches the files of `content` that the device lacks. `onProgress` also counts those that it already has. */
+  async fetchContent(
+    content: DownloadContent,
+    signal: AbortSignal,
+    onProgress: (receivedBytes: number) => void,
+  ): Promise<void> {
+    const storedPaths = await this.listStoredPaths();
+    const missingFiles = listContentFiles(content).filter(({ fileKey }) => !storedPaths.has(this.getFilePath(fileKey)));
+    const missingBytes = calculateSum(missingFiles.map((file) => file.bytes));
+    let storedBytes = calculateContentBytes(content) - missingBytes;
+    onProgress(storedBytes);
+    await this.assertFreeSpace(missingBytes);
+
+    for (const file of missingFiles) {
+      await this.fetchFile(file, {
+        signal,
+        onProgress: ({ receivedBytes }) => onProgress(storedBytes + receivedBytes),
+      });
+      storedBytes += file.bytes;
+    }
+    await this.fetchCover(content.item, signal);
+  }
+
+  private async assertFreeSpace(requiredBytes: number): Promise<void> {
+    const freeBytes = await this.dependencies.fileStore.getFreeBytes();
+    if (freeBytes < requiredBytes + RESERVED_BYTES) {
+      throw new InsufficientStorageError(`freeBytes ${freeBytes} is too low for requiredBytes ${requiredBytes}`);
+    }
+  }
+
+  private async fetchFile({ fileKey, bytes }: ContentFile, options: TransferOptions): Promise<void> {
+    const { fileStore, mediaStore } = this.dependencies;
+    const temporaryPath = await mediaStore.download(fileKey, { ...options, continuesInBackground: true });
+    const receivedBytes = await fileStore.getFileBytes(temporaryPath);
+    if (receivedBytes !== bytes) {
+      await fileStore.deleteFile(temporaryPath);
+      throw new Error(`fileKey "${fileKey}" has ${receivedBytes} bytes, expected ${bytes}`);
+    }
+    await fileStore.moveFile(temporaryPath, this.getFilePath(fileKey));
+  }
+
+  private async fetchCover(item: CatalogItem, signal: AbortSignal): Promise<void> {
+    const coverPath = this.getCoverPath(item);
+    if (!item.coverUrl || !coverPath) return;
+    const temporaryPath = await transferFile(this.dependencies, item.coverUrl, { signal, continuesInBackground: true });
+    await this.dependencies.fileStore.moveFile(temporaryPath, coverPath);
+  }
+}

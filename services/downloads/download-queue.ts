@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { ApiError, NetworkError } from '@/domain/api-error';
+import type { DownloadProgress } from '@/domain/download-status';
+import { calculateContentBytes, type Download, type DownloadFailure } from '@/domain/downloads';
+
+import { logBackgroundError } from '../api/log-background-error';
+import type { CoreServices } from '../core-services';
+import { type DownloadFiles, InsufficientStorageError } from './download-files';
+import type { DownloadRepository } from './download-repository';
+import { subscribeToResume } from '../device/device-status';
+
+export const downloadSettingsSchema = z.object({ isWifiOnly: z.boolean() });
+export type DownloadSettings = z.infer<typeof downloadSettingsSchema>;
+
+interface DownloadQueueDependencies extends Pick<CoreServices, 'account' | 'deviceStatus' | 'registerCleanup'> {
+  files: DownloadFiles;
+  repository: DownloadRepository;
+  settings: StoreApi<DownloadSettings>;
+}
+
+function classifyFailure(error: unknown): DownloadFailure {
+  if (error instanceof NetworkError) return 'network';
+  if (error instanceof InsufficientStorageError) return 'storage';
+  return error instanceof ApiError && error.status === 403 ? 'refused' : 'unknown';
+}
+
+/** Transfers queued downloads one at a time. Changing or deleting the active download's record aborts its transfer. */
+export class DownloadQueue {
+  /** The progress of the one download whose state is `downloading`. */
+  readonly progress = createStore<DownloadProgress>(() => ({ receivedBytes: 0, totalBytes: 0 }));
+
+  private activeTransfer: { itemId: string; controller: AbortController } | null = null;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: DownloadQueueDependencies) {}
+
+  startProcessing(): void {
+    const { deviceStatus, registerCleanup, repository, settings } = this.dependencies;
+    // A download is still in this state when the app was killed during its transfer.
+    this.requeueDownloads(({ state }) => state === 'downloading');
+
+    for (const store of [repository.store, settings, deviceStatus]) {
+      registerCleanup(store.subscribe(() => this.advanceQueue()));
+    }
+    registerCleanup(
+      subscribeToResume(deviceStatus, () => this.requeueDownloads(({ failure }) => failure === 'network')),
+    );
+    registerCleanup(() => {
+      this.isStopped = true;
+      this.activeTransfer?.controller.abort();
+    });
+    this.advanceQueue();
+  }
+
+  isWaitingForWifi(): boolean {
+    const { deviceStatus, settings } = this.dependencies;
+    return settings.getState().isWifiOnly && deviceStatus.getState().isCellular;
+  }
+
+  private requeueDownloads(isSelected: (download: Download) => boolean): void {
+    const { repository } = this.dependencies;
+    for (const download of repository.listDownloads().filter(isSelected)) {
+      repository.saveDownload({ ...download, state: 'queued', failure: null });
+    }
+  }
+
+  private advanceQueue(): void {
+    const { repository } = this.dependencies;
+    if (this.isStopped) return;
+    if (this.isWaitingForWifi()) this.requeueDownloads(({ state }) => state === 'downloading');
+
+    if (this.activeTransfer) {
+      const { itemId, controller } = this.activeTransfer;
+      if (repository.getDownload(itemId)?.state !== 'downloading') controller.abort();
+    } else if (!this.isWaitingForWifi()) {
+      const nextDownload = repository.listDownloads().find(({ state }) => state === 'queued');
+      if (nextDownload) void this.transferDownload(nextDownload);
+    }
+  }
+
+  private async transferDownload(download: Download): Promise<void> {
+    const { files, repository } = this.dependencies;
+    const controller = new AbortController();
+    this.activeTransfer = { itemId: download.item.id, controller };
+    this.progress.setState({ receivedBytes: 0, totalBytes: calculateContentBytes(download) });
+    repository.saveDownload({ ...download, state: 'downloading' });
+
+    try {
+      await files.fetchContent(download, controller.signal, (receivedBytes) =>
+        this.progress.setState({ receivedBytes }),
+      );
+      controller.signal.throwIfAborted();
+      this.updateDownload(download.item.id, { state: 'done', previousContent: null });
+      await repository.resolveCoverUri(download.item);
+    } catch (error) {
+      if (!controller.signal.aborted) this.recordFailure(download.item.id, error);
+    }
+    this.activeTransfer = null;
+    this.advanceQueue();
+  }
+
+  private recordFailure(itemId: string, error: unknown): void {
+    const failure = classifyFailure(error);
+    if (failure === 'refused') this.dependencies.account.refreshInBackground();
+    if (failure === 'unknown') logBackgroundError(`download of itemId "${itemId}"`, error);
+    this.updateDownload(itemId, { state: 'failed', failure });
+  }
+
+  private updateDownload(itemId: string, changes: Partial<Download>): void {
+    const { repository } = this.dependencies;
+    const download = repository.getDownload(itemId);
+    if (download) repository.replaceDownload({ ...download, ...changes });
+  }
+}

@@ -1,0 +1,91 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { CatalogItem } from '@/domain/catalog';
+import { type Download, getCompleteContent } from '@/domain/downloads';
+
+import type { DownloadFiles } from './download-files';
+import { logBackgroundError } from '../api/log-background-error';
+import type { FilePath, FileStore } from '../files/file-store';
+import type { PersistedCollection } from '../storage/persisted-collection';
+
+/** Keeps the download records and the files on the device in agreement. */
+export class DownloadRepository {
+  readonly store: StoreApi<ReadonlyMap<string, Download>>;
+  /** Local cover URIs by item ID. They are absolute, so they are resolved at each launch and never stored. */
+  readonly coverUris = createStore<Partial<Record<string, string>>>(() => ({}));
+
+  constructor(
+    private readonly collection: PersistedCollection<Download>,
+    private readonly files: DownloadFiles,
+    private readonly fileStore: FileStore,
+  ) {
+    this.store = collection.store;
+  }
+
+  /** Repairs whatever a killed app or a restored backup left behind, and resolves the covers. */
+  async loadFiles(): Promise<void> {
+    await this.detectMissingFiles();
+    const contents = this.listDownloads().flatMap((download) => getCompleteContent(download) ?? []);
+    await Promise.all(contents.map(({ item }) => this.resolveCoverUri(item)));
+    void this.deleteUnusedFiles();
+  }
+
+  getDownload(itemId: string): Download | undefined {
+    return this.store.getState().get(itemId);
+  }
+
+  /** Lists downloads in the order in which they were requested. */
+  listDownloads(): Download[] {
+    return [...this.store.getState().values()].sort((left, right) => left.requestedAt - right.requestedAt);
+  }
+
+  saveDownload(download: Download): void {
+    void this.collection.setValues({ [download.item.id]: download });
+  }
+
+  /** As `saveDownload`, for a change that may leave files unused. A download without formats is deleted. */
+  replaceDownload(download: Download): void {
+    if (download.formats.length === 0) return this.deleteDownload(download.item.id);
+    this.saveDownload(download);
+    void this.deleteUnusedFiles();
+  }
+
+  deleteDownload(itemId: string): void {
+    this.coverUris.setState({ [itemId]: undefined });
+    void this.collection.deleteValue(itemId);
+    void this.deleteUnusedFiles();
+  }
+
+  async resolveCoverUri(item: CatalogItem): Promise<void> {
+    const path = this.files.getCoverPath(item);
+    const hasCover = path !== null && (await this.fileStore.getFileBytes(path)) !== null;
+    this.coverUris.setState({ [item.id]: hasCover ? await this.fileStore.getUri(path) : undefined });
+  }
+
+  /** Marks a download as failed when its files are gone, as after restoring a backup that holds only the records. */
+  private async detectMissingFiles(): Promise<void> {
+    const storedPaths = await this.files.listStoredPaths();
+    for (const download of this.listDownloads()) {
+      const content = getCompleteContent(download);
+      if (content && this.files.listRequiredPaths(content).some((path) => !storedPaths.has(path))) {
+        this.saveDownload({ ...download, state: 'failed', failure: 'unknown', previousContent: null });
+      }
+    }
+  }
+
+  private async deleteUnusedFiles(): Promise<void> {
+    try {
+      const storedPaths = await this.files.listStoredPaths();
+      const usedPaths = new Set(this.listDownloads().flatMap((download) => this.listUsedPaths(download)));
+      const unusedPaths = [...storedPaths].filter((path) => !usedPaths.has(path));
+      await Promise.all(unusedPaths.map((path) => this.fileStore.deleteFile(path)));
+    } catch (error) {
+      logBackgroundError('deletion of unused download files', error);
+    }
+  }
+
+  private listUsedPaths(download: Download): FilePath[] {
+    const previousPaths = download.previousContent ? this.files.listRequiredPaths(download.previousContent) : [];
+    return [...this.files.listRequiredPaths(download), ...previousPaths];
+  }
+}

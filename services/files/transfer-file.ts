@@ -1,0 +1,53 @@
+import { NetworkError } from '@/domain/api-error';
+
+import type { CoreServices } from '../core-services';
+import type { FilePath, TransferOptions } from './file-store';
+import { getMemberDirectories } from './member-directories';
+
+const STALL_TIMEOUT_MS = 30_000;
+
+export type TransferDependencies = Pick<CoreServices, 'createId' | 'deviceStatus' | 'fileStore' | 'uid'>;
+
+/**
+ * Fetches `url` into a temporary file, which the caller moves to its destination.
+ * Throws `NetworkError`, and leaves no file, when the transfer fails, stalls or is aborted.
+ */
+export async function transferFile(
+  { createId, deviceStatus, fileStore, uid }: TransferDependencies,
+  url: string,
+  options: TransferOptions,
+): Promise<FilePath> {
+  const path: FilePath = `${getMemberDirectories(uid).partialFiles}/${createId()}`;
+  const stallController = new AbortController();
+  const signal = options.signal ? AbortSignal.any([options.signal, stallController.signal]) : stallController.signal;
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartStallTimer(): void {
+    clearTimeout(stallTimer);
+    // A suspended iOS app receives no progress events although its transfer continues, so only foreground time counts.
+    stallTimer = setTimeout(
+      () => (deviceStatus.getState().isForeground ? stallController.abort() : restartStallTimer()),
+      STALL_TIMEOUT_MS,
+    );
+  }
+
+  try {
+    signal.throwIfAborted();
+    restartStallTimer();
+    // Android can leave the promise of an aborted transfer pending, so the abort event rejects as well.
+    await new Promise((resolve, reject) => {
+      signal.addEventListener('abort', () => reject(signal.reason));
+      const onProgress: TransferOptions['onProgress'] = (progress) => {
+        restartStallTimer();
+        options.onProgress?.(progress);
+      };
+      fileStore.downloadFile(url, path, { ...options, signal, onProgress }).then(resolve, reject);
+    });
+    return path;
+  } catch (error) {
+    await fileStore.deleteFile(path);
+    throw new NetworkError(`transfer to path "${path}" did not complete`, { cause: error });
+  } finally {
+    clearTimeout(stallTimer);
+  }
+}

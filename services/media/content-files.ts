@@ -1,0 +1,102 @@
+import type { z } from 'zod';
+
+import { buildFileName, getFileExtension } from '@/domain/file-names';
+
+import type { MediaStore } from './media-store';
+import { trimCache } from './trim-cache';
+import { logBackgroundError } from '../api/log-background-error';
+import type { FileEncoding, FilePath, FileStore, TransferOptions } from '../files/file-store';
+import { getMemberDirectories } from '../files/member-directories';
+import type { ShareSheet } from '../share/share-sheet';
+
+const MAX_CACHE_BYTES = 200_000_000;
+
+export interface ContentUri {
+  uri: string;
+  /** When a signed URL expires, in server time. Null for a local file. */
+  expiresAt: number | null;
+}
+
+interface GeneratedFile {
+  /** Any text. It is turned into a valid file name. */
+  name: string;
+  extension: string;
+  content: string;
+  encoding: FileEncoding;
+}
+
+interface ContentFilesDependencies {
+  uid: string | null;
+  fileStore: FileStore;
+  mediaStore: MediaStore;
+  shareSheet: ShareSheet;
+  /** Returns null unless the file belongs to a complete download that the member may open. */
+  findDownloadedPath(fileKey: string): FilePath | null;
+  /** Whether the stored entitlements cover the file, so that a cached copy may be opened without the server. */
+  isEntitled(fileKey: string): boolean;
+}
+
+/** Gives screens a catalog file from the nearest source: a download, the cache, or the server. */
+export class ContentFiles {
+  constructor(private readonly dependencies: ContentFilesDependencies) {}
+
+  /** Resolves to the path of the complete file, for `FileStore.readBytes`. */
+  async getLocalPath(fileKey: string, options?: TransferOptions): Promise<FilePath> {
+    const { uid, fileStore, mediaStore, isEntitled } = this.dependencies;
+    const downloadedPath = await this.findDownloadedFile(fileKey);
+    if (downloadedPath) return downloadedPath;
+
+    const { contentCache } = getMemberDirectories(uid);
+    const cachedPath: FilePath = `${contentCache}/${fileKey}`;
+    if (isEntitled(fileKey) && (await this.hasFile(cachedPath))) return cachedPath;
+
+    await fileStore.moveFile(await mediaStore.download(fileKey, options), cachedPath);
+    trimCache(fileStore, contentCache, MAX_CACHE_BYTES).catch((error) => logBackgroundError('cache trim', error));
+    return cachedPath;
+  }
+
+  /** Resolves to a URI to play or display: the downloaded file, or else a newly signed URL. */
+  async getUri(fileKey: string): Promise<ContentUri> {
+    const { fileStore, mediaStore } = this.dependencies;
+    const downloadedPath = await this.findDownloadedFile(fileKey);
+    if (downloadedPath) return { uri: await fileStore.getUri(downloadedPath), expiresAt: null };
+
+    const { url, expiresAt } = await mediaStore.getSignedUrl(fileKey);
+    return { uri: url, expiresAt };
+  }
+
+  async readJson<T>(fileKey: string, schema: z.ZodType<T>): Promise<T> {
+    const json = await this.dependencies.fileStore.readText(await this.getLocalPath(fileKey));
+    return schema.parse(JSON.parse(json));
+  }
+
+  /** Opens the share sheet with a copy of the file, named `name` plus the extension of `fileKey`. */
+  async shareContentFile(fileKey: string, name: string): Promise<void> {
+    const sourcePath = await this.getLocalPath(fileKey);
+    await this.shareFile(buildFileName(name, getFileExtension(fileKey)), (path) =>
+      this.dependencies.fileStore.copyFile(sourcePath, path),
+    );
+  }
+
+  async shareGeneratedFile({ name, extension, content, encoding }: GeneratedFile): Promise<void> {
+    await this.shareFile(buildFileName(name, extension), (path) =>
+      this.dependencies.fileStore.writeFile(path, content, encoding),
+    );
+  }
+
+  private async shareFile(fileName: string, writeFile: (path: FilePath) => Promise<void>): Promise<void> {
+    const { uid, fileStore, shareSheet } = this.dependencies;
+    const path: FilePath = `${getMemberDirectories(uid).sharedFiles}/${fileName}`;
+    await writeFile(path);
+    await shareSheet.shareFile(await fileStore.getUri(path), fileName);
+  }
+
+  private async findDownloadedFile(fileKey: string): Promise<FilePath | null> {
+    const path = this.dependencies.findDownloadedPath(fileKey);
+    return path && (await this.hasFile(path)) ? path : null;
+  }
+
+  private async hasFile(path: FilePath): Promise<boolean> {
+    return (await this.dependencies.fileStore.getFileBytes(path)) !== null;
+  }
+}

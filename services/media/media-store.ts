@@ -1,0 +1,25 @@
+import { createMediaUrlEndpoint, type SignedUrl } from '@/domain/media';
+
+import type { ApiClient } from '../api/api-client';
+import type { FilePath, TransferOptions } from '../files/file-store';
+import { type TransferDependencies, transferFile } from '../files/transfer-file';
+
+/** The catalog's private files. Both methods throw `ApiError` for a refusal and `NetworkError` when offline. */
+export interface MediaStore {
+  getSignedUrl(fileKey: string): Promise<SignedUrl>;
+  /** Resolves to the path of a complete temporary file, which the caller moves to its destination. */
+  download(fileKey: string, options?: TransferOptions): Promise<FilePath>;
+}
+
+export type MediaStoreFactory = (session: TransferDependencies & { api: ApiClient }) => MediaStore;
+
+export const createMediaStore: MediaStoreFactory = (session) => {
+  function getSignedUrl(fileKey: string): Promise<SignedUrl> {
+    return session.api.sendRequest(createMediaUrlEndpoint, { body: { fileKey } });
+  }
+
+  return {
+    getSignedUrl,
+    download: async (fileKey, options = {}) => transferFile(session, (await getSignedUrl(fileKey)).url, options),
+  };
+};
