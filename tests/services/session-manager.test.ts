@@ -1,0 +1,38 @@
+import { buildHighlight } from '@/tests/support/record-builders';
+import { TestDevice } from '@/tests/support/test-device';
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await new TestDevice().launchApp();
+});
+
+test('launches into the stored account while Firebase Auth has not answered', async () => {
+  jest.spyOn(device.auth, 'subscribeToUid').mockReturnValue(() => {});
+  await device.updateStatus({ isOnline: false });
+
+  await device.launchApp();
+
+  expect(device.services.account.store.getState().account?.displayName).toBe('Maya');
+});
+
+describe('after signing out with an unsynced highlight', () => {
+  beforeEach(async () => {
+    await device.updateStatus({ isOnline: false });
+    device.services.records.addRecord(buildHighlight());
+    await device.switchAccount(null);
+    await device.updateStatus({ isOnline: true });
+  });
+
+  test('the next account does not see it', async () => {
+    await device.switchAccount('member-2');
+
+    expect(device.services.records.store.getState().highlight.size).toBe(0);
+  });
+
+  test('it syncs at the next sign-in of its own account', async () => {
+    await device.switchAccount('member-1');
+
+    expect(device.server.getSyncStore('member-1').getRecords('highlight')).toHaveLength(1);
+  });
+});
