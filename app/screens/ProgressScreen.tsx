@@ -1,14 +1,37 @@
 import type { ReactElement } from 'react';
 
+import { DailyGoalCard } from '@/components/progress/DailyGoalCard';
+import { StatisticTile } from '@/components/progress/StatisticTile';
+import { WeeklyChart } from '@/components/progress/WeeklyChart';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Row } from '@/components/ui/Stack';
+import { formatHours } from '@/domain/learning-statistics';
+import { useCompletionCounts } from '@/hooks/progress/use-completion-counts';
+import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
 
 import type { StackScreenProps } from '../navigation/routes';
 
 export function ProgressScreen({ navigation }: StackScreenProps<'Progress'>): ReactElement {
+  const statistics = useLearningStatistics();
+  const { finishedTitleCount, completedCourseCount } = useCompletionCounts();
+
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      <ScreenHeader title="Progress" onBack={navigation.goBack} />
+      <ScrollContent gap="md">
+        <Row gap="md" align="stretch">
+          <StatisticTile label="Day streak" value={statistics.streakDayCount} icon="flame" iconColor="goldText" />
+          <StatisticTile label="Hours learned" value={formatHours(statistics.durationSecByDate.values())} icon="time" />
+        </Row>
+        <Row gap="md" align="stretch">
+          <StatisticTile label="Titles finished" value={finishedTitleCount} icon="book" />
+          <StatisticTile label="Courses completed" value={completedCourseCount} icon="school" />
+        </Row>
+        <WeeklyChart statistics={statistics} />
+        <DailyGoalCard statistics={statistics} />
+      </ScrollContent>
     </Screen>
   );
 }

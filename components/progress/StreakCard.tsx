@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { RADII, SPACING } from '@/constants/layout';
+import { formatCount } from '@/domain/format';
+import { type DayTotal, formatHours, getWeekTotals } from '@/domain/learning-statistics';
+import { STREAK_MINIMUM_SEC } from '@/domain/streaks';
+import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+
+import { Figure } from './Figure';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function DayDot({ day, isToday }: { day: DayTotal; isToday: boolean }): ReactElement {
+  const styles = useStyles();
+  const isStreakDay = day.durationSec >= STREAK_MINIMUM_SEC;
+  return (
+    <Column gap="xs" align="center">
+      <Column
+        align="center"
+        justify="center"
+        style={[styles.dot, isToday && styles.todayDot, isStreakDay && styles.streakDot]}
+      >
+        {isStreakDay && <Icon name="checkmark" size="sm" color="onAccent" />}
+      </Column>
+      <Text
+        isCompact
+        variant={isToday ? 'footnoteStrong' : 'footnote'}
+        color={isToday ? 'primaryText' : 'secondaryText'}
+      >
+        {day.weekdayName.charAt(0)}
+      </Text>
+    </Column>
+  );
+}
+
+export function StreakCard({ onPress }: { onPress(): void }): ReactElement {
+  const { currentDate, durationSecByDate, todaySec, streakDayCount } = useLearningStatistics();
+  const week = getWeekTotals(durationSecByDate, currentDate);
+  const weekHours = formatHours(week.map((day) => day.durationSec));
+  const todayMinutes = Math.floor(todaySec / 60);
+  const label = `Streak ${formatCount(streakDayCount, 'day')}, ${weekHours} hours this week, ${formatCount(todayMinutes, 'minute')} today`;
+
+  return (
+    <Touchable aria-label={label} onPress={onPress}>
+      <Card gap="md">
+        <Row wrap gap="sm" justify="space-between">
+          <Figure label="Streak" value={streakDayCount} unit={streakDayCount === 1 ? 'day' : 'days'} />
+          <Figure label="This week" value={weekHours} unit="hours" />
+          <Figure
+            label="Today"
+            value={todayMinutes}
+            unit={todaySec < STREAK_MINIMUM_SEC ? `of ${STREAK_MINIMUM_SEC / 60} min` : 'min'}
+          />
+        </Row>
+        <Row justify="space-between">
+          {week.map((day) => (
+            <DayDot key={day.date} day={day} isToday={day.date === currentDate} />
+          ))}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  dot: { width: SPACING.xxxl - 2, aspectRatio: 1, borderRadius: RADII.round, backgroundColor: palette.controlFill },
+  todayDot: { borderWidth: 2, borderColor: palette.accent, backgroundColor: palette.accentTint },
+  streakDot: { backgroundColor: palette.accent },
+}));

@@ -1,0 +1,83 @@
+import { daysInWeek } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SIZES } from '@/constants/layout';
+import { formatHours, getWeekTotals } from '@/domain/learning-statistics';
+import { getMondayDate, shiftDate } from '@/domain/local-date';
+import type { LocalDate } from '@/domain/primitives';
+import type { LearningStatistics } from '@/hooks/progress/use-learning-statistics';
+
+import { DayBar, MAX_BAR_HEIGHT } from './DayBar';
+import { Figure } from './Figure';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+/** Keeps a week of a few minutes from filling the chart. */
+const MIN_SCALE_SEC = 20 * 60;
+
+function getWeekName(mondayDate: LocalDate, weeksAgo: number): string {
+  return ['This week', 'Last week'][weeksAgo] ?? `Week of ${format(parseISO(mondayDate), 'd MMM yyyy')}`;
+}
+
+export function WeeklyChart({
+  statistics: { currentDate, durationSecByDate },
+}: {
+  statistics: LearningStatistics;
+}): ReactElement {
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const mondayDate = shiftDate(getMondayDate(currentDate), -weeksAgo * daysInWeek);
+  const week = getWeekTotals(durationSecByDate, mondayDate);
+  const durationsSec = week.map((day) => day.durationSec);
+  const maxDurationSec = Math.max(...durationsSec);
+  const hasEarlierWeek = [...durationSecByDate.keys()].some((date) => date < mondayDate);
+
+  return (
+    <Card gap="md">
+      <Row gap="sm">
+        <Column fill accessible>
+          <Figure label={getWeekName(mondayDate, weeksAgo)} value={formatHours(durationsSec)} unit="hours" />
+        </Column>
+        <IconButton
+          icon="chevron-back"
+          label="Previous week"
+          disabled={!hasEarlierWeek}
+          onPress={() => setWeeksAgo(weeksAgo + 1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next week"
+          disabled={weeksAgo === 0}
+          onPress={() => setWeeksAgo(weeksAgo - 1)}
+        />
+      </Row>
+      <Column justify="flex-end" style={styles.plot}>
+        {maxDurationSec < 60 && (
+          <Column fill justify="center">
+            <Text color="secondaryText" align="center">
+              {weeksAgo === 0
+                ? 'Read or listen for a few minutes, and your week takes shape here.'
+                : 'No learning time that week.'}
+            </Text>
+          </Column>
+        )}
+        <Row align="flex-end">
+          {week.map((day) => (
+            <DayBar
+              key={day.date}
+              day={day}
+              scaleSec={Math.max(MIN_SCALE_SEC, maxDurationSec)}
+              isToday={day.date === currentDate}
+            />
+          ))}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ plot: { minHeight: MAX_BAR_HEIGHT + SIZES.touchTarget } });

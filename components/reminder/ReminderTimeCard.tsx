@@ -1,0 +1,71 @@
+import { minutesInDay } from 'date-fns/constants';
+import { type ReactElement, useState } from 'react';
+
+import { formatMinuteOfDay } from '@/domain/reminders';
+
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
+import { Slider } from '../ui/Slider';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const STEP_MINUTES = 15;
+
+const PRESETS = [
+  { label: 'Morning', minuteOfDay: 7 * 60 + 30 },
+  { label: 'Lunch', minuteOfDay: 12 * 60 + 30 },
+  { label: 'Evening', minuteOfDay: 19 * 60 + 30 },
+];
+
+interface ReminderTimeCardProps {
+  minuteOfDay: number;
+  onChange(minuteOfDay: number): void;
+}
+
+export function ReminderTimeCard({ minuteOfDay, onChange }: ReminderTimeCardProps): ReactElement {
+  const [draggedMinute, setDraggedMinute] = useState<number | null>(null);
+  const timeText = formatMinuteOfDay(draggedMinute ?? minuteOfDay);
+  const shiftTime = (minutes: number): void => onChange((minuteOfDay + minutes + minutesInDay) % minutesInDay);
+
+  function finishDragging(minute: number): void {
+    setDraggedMinute(null);
+    onChange(Math.round(minute));
+  }
+
+  return (
+    <Card gap="sm">
+      <Text variant="label" color="secondaryText" align="center">
+        Remind me at
+      </Text>
+      <Row justify="space-between">
+        <IconButton icon="remove" label={`${STEP_MINUTES} minutes earlier`} onPress={() => shiftTime(-STEP_MINUTES)} />
+        <Text isCompact variant="largeTitle">
+          {timeText}
+        </Text>
+        <IconButton icon="add" label={`${STEP_MINUTES} minutes later`} onPress={() => shiftTime(STEP_MINUTES)} />
+      </Row>
+      <Slider
+        label="Reminder time"
+        value={minuteOfDay}
+        valueText={timeText}
+        minimumValue={0}
+        maximumValue={minutesInDay - STEP_MINUTES}
+        step={STEP_MINUTES}
+        onValueChange={setDraggedMinute}
+        onSlidingComplete={finishDragging}
+      />
+      <Row wrap role="radiogroup" gap="sm" justify="center">
+        {PRESETS.map((preset) => (
+          <Chip
+            key={preset.label}
+            role="radio"
+            label={preset.label}
+            isSelected={preset.minuteOfDay === minuteOfDay}
+            onPress={() => onChange(preset.minuteOfDay)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}

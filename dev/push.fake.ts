@@ -1,0 +1,44 @@
+import type { PushPermission, PushService } from '@/services/push/push-service';
+
+/** Records what the app asks for, and shows no notification. */
+export class FakePushService implements PushService {
+  permission: PushPermission = 'undetermined';
+  /** What the member answers to the system prompt. */
+  promptAnswer: PushPermission = 'granted';
+  scheduledTimesMs: readonly number[] = [];
+  readonly calls: (keyof PushService)[] = [];
+  private readonly tapListeners = new Set<() => void>();
+
+  async getPermission(): Promise<PushPermission> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<PushPermission> {
+    this.calls.push('requestPermission');
+    if (this.permission === 'undetermined') this.permission = this.promptAnswer;
+    return this.permission;
+  }
+
+  async getToken(): Promise<null> {
+    this.calls.push('getToken');
+    return null;
+  }
+
+  async scheduleStreakReminder(timesMs: readonly number[]): Promise<void> {
+    this.calls.push('scheduleStreakReminder');
+    this.scheduledTimesMs = timesMs;
+  }
+
+  async openSystemSettings(): Promise<void> {
+    this.calls.push('openSystemSettings');
+  }
+
+  subscribeToReminderTaps(listener: () => void): () => void {
+    this.tapListeners.add(listener);
+    return () => this.tapListeners.delete(listener);
+  }
+
+  tapReminder(): void {
+    for (const listener of this.tapListeners) listener();
+  }
+}

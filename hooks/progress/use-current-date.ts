@@ -1,0 +1,27 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { getLocalDate } from '@/domain/local-date';
+import type { LocalDate } from '@/domain/primitives';
+import { subscribeToResume } from '@/services/device/device-status';
+
+const CHECK_INTERVAL_MS = 30_000;
+
+/** The local date, which changes at midnight and when the app returns in another time zone. */
+export function useCurrentDate(): LocalDate {
+  const { clock, deviceStatus } = useServices();
+
+  const subscribeToDate = useCallback(
+    (onChange: () => void) => {
+      const timer = setInterval(onChange, CHECK_INTERVAL_MS);
+      const unsubscribeFromResume = subscribeToResume(deviceStatus, onChange);
+      return () => {
+        clearInterval(timer);
+        unsubscribeFromResume();
+      };
+    },
+    [deviceStatus],
+  );
+
+  return useSyncExternalStore(subscribeToDate, () => getLocalDate(clock.getNowMs()));
+}

@@ -1,0 +1,22 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { formatMinuteOfDay } from '@/domain/reminders';
+import type { PushPermission } from '@/services/push/push-service';
+
+interface Reminder {
+  /** The member wants reminders and the system allows them. */
+  isActive: boolean;
+  minuteOfDay: number;
+  permission: PushPermission;
+  /** The time, or "Off". */
+  statusText: string;
+}
+
+export function useReminder(): Reminder {
+  const { reminders } = useServices();
+  const { isEnabled, minuteOfDay } = useStore(reminders.settingsStore);
+  const { permission } = useStore(reminders.permissionStore);
+  const isActive = isEnabled && permission === 'granted';
+  return { isActive, minuteOfDay, permission, statusText: isActive ? formatMinuteOfDay(minuteOfDay) : 'Off' };
+}

@@ -1,0 +1,14 @@
+/** `undetermined` means that the system will still show its prompt. After `denied`, only Settings can change it. */
+export type PushPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  /** Returns the APNs or FCM device token, or null when there is none. */
+  getToken(): Promise<string | null>;
+  /** Replaces the scheduled reminders with one at each of `timesMs`. An empty list cancels them all. */
+  scheduleStreakReminder(timesMs: readonly number[]): Promise<void>;
+  /** Reports each tap on a reminder, including the one that launched the app. */
+  subscribeToReminderTaps(listener: () => void): () => void;
+  openSystemSettings(): Promise<void>;
+}
