@@ -1,14 +1,104 @@
 import type { ReactElement } from 'react';
 
+import { ItemAbout } from '@/components/catalog/ItemAbout';
+import { DownloadAction } from '@/components/downloads/DownloadAction';
+import { FormatButtons } from '@/components/title/FormatButtons';
+import { MarkFinishedButton } from '@/components/title/MarkFinishedButton';
+import { TitleChapters } from '@/components/title/TitleChapters';
+import { TitleHero } from '@/components/title/TitleHero';
+import { TitleSkeleton } from '@/components/title/TitleSkeleton';
+import { ActionBar, ActionBarItem } from '@/components/ui/ActionBar';
+import { Banner } from '@/components/ui/Banner';
+import { Entrance } from '@/components/ui/Entrance';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useServices } from '@/contexts/ServicesContext';
+import { formatAuthorNames, type Title } from '@/domain/catalog';
+import type { TitleChapter } from '@/domain/title-chapters';
+import { useItemOfKind } from '@/hooks/catalog/use-item';
+import { useIsSaved } from '@/hooks/records/use-saved-state';
 
+import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';
+import { useDownloadActions } from '../navigation/use-download-actions';
+import { useItemActions } from '../navigation/use-item-actions';
+import { useOpenContent } from '../navigation/use-open-content';
 
-export function TitleDetailScreen({ navigation }: StackScreenProps<'TitleDetail'>): ReactElement {
+type Props = StackScreenProps<'TitleDetail'>;
+
+function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title: Title }): ReactElement {
+  const { uid } = useServices();
+  const isSaved = useIsSaved(title.id);
+  const { onSavedChange } = useItemActions();
+  const downloadActions = useDownloadActions();
+  const openContent = useOpenContent();
+
+  function openChapter(chapter: TitleChapter): void {
+    if ('cfi' in chapter) openContent(title, { format: 'ebook', params: { cfi: chapter.cfi } });
+    else openContent(title, { format: 'audio', params: { startSec: chapter.startSec } });
+  }
+
+  function openCompanion(): void {
+    navigation.popTo('Tabs', { screen: 'Companion', params: { scope: 'book', scopeId: title.id } });
+  }
+
   return (
-    <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+    <>
+      <Entrance>
+        <TitleHero title={title} onOpenAuthor={(authorId) => navigation.push('Author', { authorId })} />
+      </Entrance>
+      {!title.isListed && (
+        <Banner
+          icon="archive-outline"
+          title="No longer in the library"
+          message="Members who bought this title keep it."
+        />
+      )}
+      <FormatButtons title={title} onOpenFormat={(format) => openContent(title, { format })} />
+      <ActionBar>
+        {title.hasEbook && <ActionBarItem icon="sparkles-outline" label="Ask this book" onPress={openCompanion} />}
+        <ActionBarItem
+          icon={isSaved ? 'heart' : 'heart-outline'}
+          label={isSaved ? 'Saved' : 'Save'}
+          isActive={isSaved}
+          onPress={() => onSavedChange(title, !isSaved)}
+        />
+        <DownloadAction item={title} {...downloadActions} />
+      </ActionBar>
+      <ItemAbout
+        item={title}
+        onOpenTopic={(topic) => navigation.popTo('Tabs', { screen: 'Catalog', params: { topic } })}
+      />
+      <TitleChapters title={title} onOpenChapter={openChapter} />
+      {uid !== null && <MarkFinishedButton title={title} />}
+    </>
+  );
+}
+
+export function TitleDetailScreen({ navigation, route }: Props): ReactElement {
+  const { shareSheet } = useServices();
+  const { item: title, error, refetch } = useItemOfKind('title', route.params.titleId);
+
+  function shareTitle({ id, name, authors }: Title): void {
+    void shareSheet.shareText(
+      `${name}, by ${formatAuthorNames({ authors })}, on Cairnway: ${createDeepLink(`titles/${id}`)}`,
+    );
+  }
+
+  return (
+    <Screen tintColor={title?.coverColor}>
+      <ScreenHeader
+        onBack={navigation.goBack}
+        actions={title && <IconButton icon="share-outline" label="Share" onPress={() => shareTitle(title)} />}
+      />
+      <ScrollContent>
+        {title && <TitleContent title={title} navigation={navigation} />}
+        {error && <ErrorState error={error} onRetry={refetch} />}
+        {!title && !error && <TitleSkeleton />}
+      </ScrollContent>
     </Screen>
   );
 }

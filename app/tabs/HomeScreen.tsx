@@ -1,12 +1,67 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { VerifyEmailBanner } from '@/components/account/VerifyEmailBanner';
+import { ItemRowsSkeleton } from '@/components/catalog/ItemRowsSkeleton';
+import { AssessmentPrompt } from '@/components/home/AssessmentPrompt';
+import { ContinueLearning } from '@/components/home/ContinueLearning';
+import { GuestHeader } from '@/components/home/GuestHeader';
+import { MemberHeader } from '@/components/home/MemberHeader';
+import { NewestItems } from '@/components/home/NewestItems';
+import { StreakCard } from '@/components/progress/StreakCard';
+import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Section } from '@/components/ui/Section';
+import { useServices } from '@/contexts/ServicesContext';
+import { useContinueLearningIds } from '@/hooks/records/use-continue-learning-ids';
 
-export function HomeScreen(): ReactElement {
+import type { TabScreenProps } from '../navigation/routes';
+import { useItemActions } from '../navigation/use-item-actions';
+import { useResumeItem } from '../navigation/use-resume-item';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const { uid, sync } = useServices();
+  const isFirstSync = useStore(sync.store, (state) => state.isFirstSync);
+  const continueIds = useContinueLearningIds();
+  const resumeItem = useResumeItem();
+  const { onOpenItem } = useItemActions();
+
+  const hasProgress = continueIds.length > 0;
+  const openProgress = (): void => navigation.navigate('Progress');
+
   return (
     <Screen isTab>
-      <TabHeader title="Home" />
+      {uid === null ? (
+        <GuestHeader onSignIn={() => navigation.navigate('SignIn')} />
+      ) : (
+        <MemberHeader onOpenProgress={openProgress} onOpenProfile={() => navigation.navigate('Profile')} />
+      )}
+      <ScrollContent>
+        <VerifyEmailBanner />
+        {isFirstSync && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
+        {hasProgress && (
+          <>
+            <Entrance>
+              <StreakCard onPress={openProgress} />
+            </Entrance>
+            <Entrance index={1}>
+              <ContinueLearning itemIds={continueIds} onResume={resumeItem} />
+            </Entrance>
+          </>
+        )}
+        <Entrance index={2}>
+          <AssessmentPrompt onStart={() => navigation.navigate('Assessment')} />
+        </Entrance>
+        <Entrance index={3}>
+          <Section
+            title={hasProgress ? 'New in the library' : 'Start your first title'}
+            action={{ label: 'See all', onPress: () => navigation.navigate('Catalog') }}
+          >
+            <NewestItems onOpenItem={onOpenItem} />
+          </Section>
+        </Entrance>
+      </ScrollContent>
     </Screen>
   );
 }

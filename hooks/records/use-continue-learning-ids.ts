@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { selectContinueLearningIds } from '@/domain/continue-learning';
+
+export function useContinueLearningIds(): string[] {
+  return useStore(
+    useServices().records.store,
+    useShallow((state) => selectContinueLearningIds(state.progress.values())),
+  );
+}
