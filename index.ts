@@ -6,6 +6,10 @@ import { parseSettings } from '@/domain/validation';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { createDeviceAdapters } from '@/services/device/device-adapters';
+import { nativeFileStore } from '@/services/files/native-file-store';
+import { createMediaStore } from '@/services/media/media-store';
+import { nativePushService } from '@/services/push/native-push-service';
+import { nativeShareSheet } from '@/services/share/native-share-sheet';
 
 const settingsSchema = z.object({
   EXPO_PUBLIC_API_URL: z.url(),
@@ -29,4 +33,8 @@ startApp({
   ...createDeviceAdapters(),
   apiUrl: settings.EXPO_PUBLIC_API_URL,
   auth: createFirebaseAuthService(initializeNativeAuth(firebaseApp)),
+  createMediaStore,
+  fileStore: nativeFileStore,
+  push: nativePushService,
+  shareSheet: nativeShareSheet,
 });

@@ -19,7 +19,14 @@ const ES_MODULE_PACKAGES = [
   'jose',
   'parse5',
 ];
-const REACT_NATIVE_PACKAGES = ['@?react-native', '@?expo', '@react-navigation', '@shopify/flash-list', '@?firebase'];
+const REACT_NATIVE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@?firebase',
+  'foliate-js',
+];
 
 function createNodeProject(displayName, directories) {
   return {

@@ -4,8 +4,8 @@ export interface Palette {
   name: ThemeName;
   backgroundGradient: readonly [string, string, string];
   backgroundCircle: string;
-  /** How strongly a cover's colour tints the top of a screen. */
-  coverTintOpacity: number;
+  /** The CIE LCh lightness and greatest chroma with which a cover's colour tints the top of a screen. */
+  coverTint: { lightness: number; maxChroma: number };
   cardGradient: readonly [string, string];
   cardBorder: string;
   /** The top and left edges of a card, which face the light. */
@@ -50,7 +50,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     name: 'dark',
     backgroundGradient: ['#16301F', '#0D1D14', '#07100A'],
     backgroundCircle: 'rgba(71, 200, 112, 0.05)',
-    coverTintOpacity: 0.42,
+    coverTint: { lightness: 22, maxChroma: 30 },
     cardGradient: ['#1D2C22', '#131E17'],
     cardBorder: 'rgba(255, 255, 255, 0.08)',
     cardLitBorder: 'rgba(88, 204, 137, 0.18)',
@@ -77,7 +77,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     name: 'light',
     backgroundGradient: ['#F8F4EA', '#F3EDDF', '#EFE7D6'],
     backgroundCircle: 'rgba(184, 173, 150, 0.09)',
-    coverTintOpacity: 0.24,
+    coverTint: { lightness: 86, maxChroma: 20 },
     cardGradient: ['#FFFDF8', '#FAF6EC'],
     cardBorder: 'rgba(40, 37, 32, 0.12)',
     cardLitBorder: 'rgba(255, 255, 255, 0.9)',
@@ -110,9 +110,10 @@ export const COVER_COLORS = {
   labelText: '#1C1B1A',
 } as const;
 
-/** Tinted surfaces with their matching foreground: green for action, gold for streaks and anything paid. */
+/** Surfaces with their matching foreground: green for action, gold for streaks and anything paid. */
 export const TONE_COLORS = {
   accent: { background: 'accentTint', foreground: 'accent' },
   gold: { background: 'goldTint', foreground: 'goldText' },
+  solid: { background: 'accent', foreground: 'onAccent' },
 } as const;
 export type Tone = keyof typeof TONE_COLORS;

@@ -1,15 +1,29 @@
 import type { Services } from '@/services/services';
 
+import type { FakeMediaSettings } from './media.fake';
+import type { FakePushService } from './push.fake';
+
+/** Switches the fakes: through the `cairnwayDev` global in a browser, and through the Expo dev menu on a phone. */
 export interface DevControls {
   /** Null until the app has loaded. */
   getServices(): Services | null;
+  media: FakeMediaSettings;
+  push: FakePushService;
 }
 
 declare global {
   var cairnwayDev: DevControls;
 }
 
-/** Makes the fakes switchable from the `cairnwayDev` global in a browser and from the Expo dev menu on a phone. */
-export function installDevControls(controls: DevControls): void {
-  globalThis.cairnwayDev = controls;
+const SLOW_MEDIA_DELAY_MS = 5000;
+
+export function createDevMenuItems({ media, push }: DevControls): { name: string; callback(): void }[] {
+  return [
+    { name: 'Media: normal', callback: () => Object.assign(media, { isForbidden: false, delayMs: 0 }) },
+    { name: 'Media: slow', callback: () => (media.delayMs = SLOW_MEDIA_DELAY_MS) },
+    { name: 'Media: refuse with 403', callback: () => (media.isForbidden = true) },
+    { name: 'Notifications: grant', callback: () => (push.permission = 'granted') },
+    { name: 'Notifications: deny', callback: () => (push.permission = 'denied') },
+    { name: 'Notifications: tap a reminder', callback: () => push.tapReminder() },
+  ];
 }

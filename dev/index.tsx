@@ -2,12 +2,19 @@ import { startApp } from '@/app/start-app';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { createDeviceAdapters } from '@/services/device/device-adapters';
+import { nativeFileStore } from '@/services/files/native-file-store';
+import { nativeShareSheet } from '@/services/share/native-share-sheet';
+import { registerDevMenuItems } from 'expo-dev-client';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { DEV_API_KEY, DEV_PROJECT_ID, getDevUrls } from './addresses';
-import { installDevControls } from './dev-controls';
+import { browserFileStore } from './browser/browser-file-store';
+import { browserShareSheet } from './browser/browser-share-sheet';
+import { createDevMenuItems } from './dev-controls';
+import { createFakeMediaStore, fakeMediaSettings } from './media.fake';
+import { FakePushService } from './push.fake';
 
 const isBrowser = Platform.OS === 'web';
 const urls = getDevUrls(process.env.EXPO_PUBLIC_DEV_HOST);
@@ -18,10 +25,21 @@ const firebaseAuth = isBrowser
   : initializeNativeAuth(firebaseApp);
 connectAuthEmulator(firebaseAuth, urls.auth, { disableWarnings: true });
 
+const push = new FakePushService();
+
 const sessionManager = startApp({
   ...createDeviceAdapters(),
   apiUrl: urls.api,
   auth: createFirebaseAuthService(firebaseAuth),
+  createMediaStore: createFakeMediaStore,
+  fileStore: isBrowser ? browserFileStore : nativeFileStore,
+  push,
+  shareSheet: isBrowser ? browserShareSheet : nativeShareSheet,
 });
 
-installDevControls({ getServices: () => sessionManager.store.getState().services });
+globalThis.cairnwayDev = {
+  getServices: () => sessionManager.store.getState().services,
+  media: fakeMediaSettings,
+  push,
+};
+if (!isBrowser) void registerDevMenuItems(createDevMenuItems(cairnwayDev));

@@ -1,12 +1,20 @@
 import type { Clock } from '@/domain/clock';
 import type { FetchFunction } from '@/domain/endpoint-request';
 
+import type { PhotoPicker } from './account/photo-picker';
 import type { AuthService } from './auth/auth-service';
+import type { PasskeyClient } from './auth/passkey-client';
 import type { DeviceStatusStore } from './device/device-status';
+import type { FileStore } from './files/file-store';
+import type { MediaStoreFactory } from './media/media-store';
+import type { AudioEngine } from './playback/audio-engine';
+import type { PushService } from './push/push-service';
+import type { ShareSheet } from './share/share-sheet';
 import type { KeyValueStorage } from './storage/key-value-storage';
 
 /** Adapters that are the same in production and in development. Only tests replace them. */
 export interface DeviceAdapters {
+  audioEngine: AudioEngine;
   /** The device's own clock. */
   clock: Clock;
   /** Returns a random UUID. */
@@ -14,10 +22,16 @@ export interface DeviceAdapters {
   deviceStatus: DeviceStatusStore;
   fetch: FetchFunction;
   keyValueStorage: KeyValueStorage;
+  passkeyClient: PasskeyClient;
+  photoPicker: PhotoPicker;
 }
 
 /** Everything that an entry point hands in. Services reach the platform only through these. */
 export interface Adapters extends DeviceAdapters {
   apiUrl: string;
   auth: AuthService;
+  createMediaStore: MediaStoreFactory;
+  fileStore: FileStore;
+  push: PushService;
+  shareSheet: ShareSheet;
 }

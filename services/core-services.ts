@@ -1,5 +1,4 @@
-import { selectContinueLearning } from '@/domain/continue-learning';
-import { getCatalogItemId } from '@/domain/records';
+import { selectContinueLearningIds } from '@/domain/continue-learning';
 
 import { type AccountService, loadAccountService } from './account/account-service';
 import { ApiClient } from './api/api-client';
@@ -38,7 +37,7 @@ export async function loadCoreServices(app: AppServices, session: Session): Prom
   const api = new ApiClient({ ...app, ...session });
   const table = new RecordTable(storage);
   const [account, itemCache] = await Promise.all([
-    loadAccountService(storage, api),
+    loadAccountService(storage, api, app.auth),
     loadItemCache(storage, api),
     table.loadRows(),
   ]);
@@ -46,7 +45,7 @@ export async function loadCoreServices(app: AppServices, session: Session): Prom
   const sync = new SyncService({ ...app, api, table });
   const records = new RecordService({ ...app, table, sync });
   const learningTime = new LearningTimeService(records, app.createId);
-  itemCache.deleteDetailsExcept(selectContinueLearning(table.store.getState().progress.values()).map(getCatalogItemId));
+  itemCache.deleteDetailsExcept(selectContinueLearningIds(table.store.getState().progress.values()));
 
   if (uid !== null) {
     registerCleanup(() => app.queryClient.removeQueries({ queryKey: [uid] }));

@@ -1,10 +1,20 @@
 import type { AppServices } from './app-services';
 import { type CoreServices, loadCoreServices, type Session } from './core-services';
+import { loadMediaServices, type MediaServices } from './media/media-services';
+import { loadPlaybackServices, type PlaybackServices } from './playback/playback-services';
+import { loadReminderService, type ReminderService } from './push/reminder-service';
 
 /** Everything that hooks and screens can use. Each session has its own, so no state passes between accounts. */
-export type Services = CoreServices;
+export interface Services extends CoreServices, MediaServices, PlaybackServices {
+  reminders: ReminderService;
+}
 
 export async function loadServices(app: AppServices, session: Session): Promise<Services> {
   const core = await loadCoreServices(app, session);
-  return { ...core };
+  const media = await loadMediaServices(core);
+  const [playback, reminders] = await Promise.all([
+    loadPlaybackServices({ ...core, ...media }),
+    loadReminderService(core),
+  ]);
+  return { ...core, ...media, ...playback, reminders };
 }

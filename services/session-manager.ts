@@ -38,8 +38,6 @@ export class SessionManager {
     if (this.store.getState().services?.uid === uid) return;
 
     this.endSession();
-    const isAfterExpiry = this.isExpired && uid === null;
-    this.isExpired = false;
     await app.deviceStorage.writeValues({ uid });
 
     const services = await loadServices(app, {
@@ -50,6 +48,7 @@ export class SessionManager {
         void app.auth.signOut();
       },
     });
-    this.store.setState({ services, isAfterExpiry });
+    this.store.setState({ services, isAfterExpiry: this.isExpired && uid === null });
+    this.isExpired = false;
   }
 }

@@ -1,9 +1,10 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { TabBar, type TabBarItem } from '@/components/ui/TabBar';
+import { useServices } from '@/contexts/ServicesContext';
 
-import type { TabParamList } from './routes';
+import type { StackScreenProps, TabParamList } from './routes';
 import { CatalogScreen } from '../tabs/CatalogScreen';
 import { CompanionScreen } from '../tabs/CompanionScreen';
 import { HomeScreen } from '../tabs/HomeScreen';
@@ -34,7 +35,10 @@ function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return <TabBar items={items} />;
 }
 
-export function TabNavigator(): ReactElement {
+export function TabNavigator({ navigation }: StackScreenProps<'Tabs'>): ReactElement {
+  const { push } = useServices();
+  useEffect(() => push.subscribeToReminderTaps(() => navigation.popTo('Tabs', { screen: 'Home' })), [push, navigation]);
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />

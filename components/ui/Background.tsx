@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getCoverTint } from '@/constants/cover-tint';
 import { RADII } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
@@ -9,10 +10,12 @@ import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 /** The gradient behind every screen, with either two faint circles or the tint of a cover (`#RRGGBB`). */
 export function Background({ tintColor }: { tintColor?: string }): ReactElement {
   const styles = useStyles();
+  const palette = usePalette();
+  const tint = tintColor && getCoverTint(tintColor, palette);
   return (
-    <LinearGradient colors={usePalette().backgroundGradient} style={[StyleSheet.absoluteFill, styles.gradient]}>
-      {tintColor ? (
-        <LinearGradient colors={[tintColor, `${tintColor}00`]} style={styles.tint} />
+    <LinearGradient colors={palette.backgroundGradient} style={[StyleSheet.absoluteFill, styles.gradient]}>
+      {tint ? (
+        <LinearGradient colors={[tint, `${tint}00`]} style={styles.tint} />
       ) : (
         <>
           <View style={[styles.circle, styles.upperCircle]} />
@@ -25,7 +28,7 @@ export function Background({ tintColor }: { tintColor?: string }): ReactElement 
 
 const useStyles = createStylesHook((palette) => ({
   gradient: { overflow: 'hidden', pointerEvents: 'none' },
-  tint: { height: '50%', opacity: palette.coverTintOpacity },
+  tint: { height: '50%' },
   circle: {
     position: 'absolute',
     aspectRatio: 1,

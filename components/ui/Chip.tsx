@@ -20,7 +20,7 @@ export function Chip({ label, icon, trailingIcon, isSelected = false, onPress, .
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'primaryText';
   const pill = (
-    <Row gap="sm" style={[styles.pill, isSelected && styles.selected]}>
+    <Row gap="sm" style={[styles.pill, trailingIcon && styles.pillWithTrailingIcon, isSelected && styles.selected]}>
       {icon && <Icon name={icon} size="sm" color={color} />}
       <Text variant="captionStrong" color={color}>
         {label}
@@ -53,5 +53,6 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADII.card,
     backgroundColor: palette.controlFill,
   },
+  pillWithTrailingIcon: { paddingRight: SPACING.md },
   selected: { backgroundColor: palette.accent },
 }));

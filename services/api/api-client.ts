@@ -59,15 +59,17 @@ export class ApiClient {
     const { apiUrl: baseUrl, auth, fetch, uid, onSessionExpired } = this.dependencies;
     if (endpoint.access === 'public') return sendEndpointRequest(endpoint, input, { fetch, baseUrl, signal });
 
-    const idToken = uid && (await auth.getIdToken(uid, forceRefresh));
-    if (!idToken) throw new ApiError(401, 'unauthenticated', `path "${endpoint.path}" needs a signed-in member`);
+    if (uid === null) throw new ApiError(401, 'unauthenticated', `path "${endpoint.path}" needs a signed-in member`);
 
     try {
+      const idToken = await auth.getIdToken(uid, forceRefresh);
+      if (idToken === null)
+        throw new NetworkError(`request to "${endpoint.path}" was not sent: uid "${uid}" signed out`);
       return await sendEndpointRequest(endpoint, input, { fetch, baseUrl, signal, idToken });
     } catch (error) {
-      if (!hasErrorCode(error, 'unauthenticated')) throw error;
-      if (!forceRefresh) return this.sendAttempt(endpoint, input, signal, true);
-      onSessionExpired();
+      const isTokenRefused = hasErrorCode(error, 'unauthenticated');
+      if (isTokenRefused && !forceRefresh) return this.sendAttempt(endpoint, input, signal, true);
+      if (isTokenRefused || hasErrorCode(error, 'session_expired')) onSessionExpired();
       throw error;
     }
   }

@@ -3,15 +3,21 @@ import { randomUUID } from 'expo-crypto';
 
 import { systemClock } from '@/domain/clock';
 
+import { nativePhotoPicker } from '../account/native-photo-picker';
 import type { DeviceAdapters } from '../adapters';
 import { createNativeDeviceStatus } from './native-device-status';
+import { nativePasskeyClient } from '../auth/native-passkey-client';
+import { ExpoAudioEngine } from '../playback/expo-audio-engine';
 
 export function createDeviceAdapters(): DeviceAdapters {
   return {
+    audioEngine: new ExpoAudioEngine(),
     clock: systemClock,
     createId: randomUUID,
     deviceStatus: createNativeDeviceStatus(),
     fetch: (url, init) => fetch(url, init),
     keyValueStorage: AsyncStorage,
+    passkeyClient: nativePasskeyClient,
+    photoPicker: nativePhotoPicker,
   };
 }

@@ -2,13 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import { createStore } from 'zustand/vanilla';
 
+import { FakePushService } from '@/dev/push.fake';
 import type { Adapters } from '@/services/adapters';
+import { createMediaStore } from '@/services/media/media-store';
 import type { Services } from '@/services/services';
 import { SessionManager } from '@/services/session-manager';
 
+import { createFakeAccountAdapters } from './fake-account-adapters';
+import { FakeAudioEngine } from './fake-audio-engine';
 import { FakeAuthService } from './fake-auth-service';
 import { FakeServer, MEMBER_UID } from './fake-server';
+import { FakeShareSheet } from './fake-share-sheet';
 import { flushPromises } from './flush-promises';
+import { MemoryFileStore } from './memory-file-store';
 import { MemoryStorage } from './memory-storage';
 
 const runningDevices = new Set<TestDevice>();
@@ -18,7 +24,11 @@ afterEach(() => runningDevices.forEach((device) => device.killApp()));
 export class TestDevice {
   readonly storage = new MemoryStorage();
   readonly status = createStore(() => ({ isOnline: true, isCellular: false, isForeground: true }));
+  readonly push = new FakePushService();
+  readonly audioEngine: FakeAudioEngine;
   readonly auth: FakeAuthService;
+  readonly fileStore: MemoryFileStore;
+  readonly shareSheet: FakeShareSheet;
   /** How far the device clock runs ahead of the server's. */
   clockSkewMs = 0;
   /** Applied at the next launch. */
@@ -29,7 +39,10 @@ export class TestDevice {
     readonly server = new FakeServer(),
     uid: string | null = MEMBER_UID,
   ) {
+    this.audioEngine = new FakeAudioEngine(server.clock);
     this.auth = new FakeAuthService(uid);
+    this.fileStore = new MemoryFileStore(server, () => this.status.getState().isOnline);
+    this.shareSheet = new FakeShareSheet(this.fileStore);
   }
 
   get services() {
@@ -67,11 +80,17 @@ export class TestDevice {
 
   private createAdapters(): Adapters {
     return {
+      ...createFakeAccountAdapters(),
       apiUrl: 'https://api.test',
+      audioEngine: this.audioEngine,
       auth: this.auth,
       clock: { getNowMs: () => this.server.clock.getNowMs() + this.clockSkewMs },
       createId: randomUUID,
       deviceStatus: this.status,
+      createMediaStore,
+      fileStore: this.fileStore,
+      push: this.push,
+      shareSheet: this.shareSheet,
       keyValueStorage: this.storage,
       fetch: async (url, init) => {
         if (!this.status.getState().isOnline) throw new TypeError('Network request failed');

@@ -1,0 +1,24 @@
+import { useServices } from '@/contexts/ServicesContext';
+import type { TitleOrCourse } from '@/domain/catalog';
+import { calculateCourseProgress } from '@/domain/course-progress';
+import { summarizeProgress } from '@/domain/progress-summary';
+
+import { useItemActions } from './use-item-actions';
+import { useOpenContent } from './use-open-content';
+
+/** Opens an item in the format and at the position where the member left it. A finished item opens its own screen. */
+export function useResumeItem(): (item: TitleOrCourse) => void {
+  const { records } = useServices();
+  const openContent = useOpenContent();
+  const { onOpenItem } = useItemActions();
+
+  return (item) => {
+    const progressById = records.store.getState().progress;
+    const summary = summarizeProgress(item, progressById);
+    const lesson = item.kind === 'course' ? calculateCourseProgress(item, progressById).nextLesson : undefined;
+
+    if (!summary || summary.isFinished) onOpenItem(item);
+    else if (lesson) openContent(item, { format: 'course', params: { lessonId: lesson.id } });
+    else openContent(item, { format: summary.itemType === 'audio' ? 'audio' : 'ebook' });
+  };
+}
