@@ -1,14 +1,67 @@
-import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
 
+import { DeletionSummary } from '@/components/account/DeletionSummary';
+import { ExportDataRow } from '@/components/account/ExportDataRow';
+import { ReauthenticationSheet } from '@/components/account/ReauthenticationSheet';
+import { RowGroup } from '@/components/account/RowGroup';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { FixedContent } from '@/components/ui/FixedContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useServices } from '@/contexts/ServicesContext';
+import { deleteAccount } from '@/services/account/account-data';
+import { getAccountErrorMessage } from '@/services/account/account-error-messages';
 
 import type { StackScreenProps } from '../navigation/routes';
 
 export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAccount'>): ReactElement {
+  const services = useServices();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(services),
+    onSuccess() {
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
+      services.toasts.showToast({ message: 'Your account has been deleted.' });
+    },
+  });
+
+  function confirmDeletion(): void {
+    setIsDialogOpen(false);
+    deletion.mutate();
+  }
+
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      <ScreenHeader title="Delete account" onBack={navigation.goBack} />
+      <ScrollContent>
+        <DeletionSummary onManageSubscription={() => navigation.navigate('Subscription')} />
+        <RowGroup>
+          <ExportDataRow description="Keep a copy of your notes and progress" />
+        </RowGroup>
+      </ScrollContent>
+      <FixedContent>
+        <ErrorText message={getAccountErrorMessage(deletion.error)} />
+        <Button
+          variant="danger"
+          label="Delete my account"
+          isLoading={deletion.isPending}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </FixedContent>
+      {isDialogOpen && (
+        <Dialog
+          title="Delete your account?"
+          message="Everything in it will be gone for good. A subscription must still be cancelled in the store."
+          action={{ label: 'Delete permanently', variant: 'danger', onPress: confirmDeletion }}
+          closeLabel="Keep my account"
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+      <ReauthenticationSheet mutation={deletion} />
     </Screen>
   );
 }

@@ -1,14 +1,40 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { CodeStep } from '@/components/sign-in/CodeStep';
+import { PasswordResetStep } from '@/components/sign-in/PasswordResetStep';
+import { PasswordStep } from '@/components/sign-in/PasswordStep';
+import type { SignInStep } from '@/components/sign-in/sign-in-step';
+import { SignUpStep } from '@/components/sign-in/SignUpStep';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useServices } from '@/contexts/ServicesContext';
 
 import type { StackScreenProps } from '../navigation/routes';
 
-export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactElement {
+  const isContinuation = route.params?.isContinuation;
+  const isSignedIn = useServices().uid !== null;
+  const [step, setStep] = useState<SignInStep>({ name: 'password', email: '' });
+  const stepProps = { email: step.email, onStepChange: setStep };
+
+  useEffect(() => {
+    if (!isSignedIn) return;
+    if (isContinuation) navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Home' });
+  }, [isSignedIn, isContinuation, navigation]);
+
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      <ScreenHeader backButton="close" onBack={navigation.goBack} />
+      <ScrollContent key={step.name}>
+        {step.name === 'password' && <PasswordStep {...stepProps} />}
+        {step.name === 'code' && <CodeStep {...stepProps} />}
+        {step.name === 'passwordReset' && <PasswordResetStep {...stepProps} />}
+        {step.name === 'signUp' && (
+          <SignUpStep {...stepProps} onOpenLegal={(document) => navigation.navigate('Legal', { document })} />
+        )}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { type Account, accountSchema, getAccountEndpoint } from '@/domain/accoun
 
 import type { ApiClient } from '../api/api-client';
 import { logBackgroundError } from '../api/log-background-error';
+import type { AuthService } from '../auth/auth-service';
 import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 import { loadPersistedStore } from '../storage/persisted-store';
 import type { StorageNamespace } from '../storage/storage-namespace';
@@ -17,10 +18,13 @@ export class AccountService {
   constructor(
     readonly store: StoreApi<z.infer<typeof accountStateSchema>>,
     private readonly api: ApiClient,
+    private readonly auth: AuthService,
   ) {}
 
   async refreshAccount(): Promise<Account> {
     const account = await this.api.sendRequest(getAccountEndpoint, {});
+    // The server reads verification from the token, so the token must agree before the app acts as verified.
+    if (account.emailVerified) await this.auth.refreshUnverifiedToken();
     this.store.setState({ account });
     return account;
   }
@@ -36,6 +40,11 @@ export class AccountService {
   }
 }
 
-export async function loadAccountService(storage: StorageNamespace, api: ApiClient): Promise<AccountService> {
-  return new AccountService(await loadPersistedStore(storage, 'account', accountStateSchema, { account: null }), api);
+export async function loadAccountService(
+  storage: StorageNamespace,
+  api: ApiClient,
+  auth: AuthService,
+): Promise<AccountService> {
+  const store = await loadPersistedStore(storage, 'account', accountStateSchema, { account: null });
+  return new AccountService(store, api, auth);
 }

@@ -1,29 +1,112 @@
+import { Mutex } from 'async-mutex';
 import { FirebaseError } from 'firebase/app';
-import { type Auth, AuthErrorCodes, onAuthStateChanged, signInWithEmailAndPassword } from 'firebase/auth';
+import {
+  type Auth,
+  AuthErrorCodes,
+  createUserWithEmailAndPassword,
+  onAuthStateChanged,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  updateProfile,
+  type User,
+  verifyBeforeUpdateEmail,
+} from 'firebase/auth';
 
-import { NetworkError } from '@/domain/api-error';
+import type { SignUpInput } from '@/domain/account-inputs';
+import { ApiError, hasErrorCode, NetworkError } from '@/domain/api-error';
 
 import type { AuthService } from './auth-service';
+import { logBackgroundError } from '../api/log-background-error';
+
+const ERROR_CODE_BY_FIREBASE_CODE: Record<string, string> = {
+  [AuthErrorCodes.CREDENTIAL_TOO_OLD_LOGIN_AGAIN]: 'recent_sign_in_required',
+  [AuthErrorCodes.EMAIL_EXISTS]: 'email_in_use',
+  [AuthErrorCodes.INVALID_EMAIL]: 'invalid_email',
+  [AuthErrorCodes.TOKEN_EXPIRED]: 'session_expired',
+  [AuthErrorCodes.TOO_MANY_ATTEMPTS_TRY_LATER]: 'rate_limited',
+  [AuthErrorCodes.USER_DISABLED]: 'account_disabled',
+  [AuthErrorCodes.WEAK_PASSWORD]: 'weak_password',
+  'auth/password-does-not-meet-requirements': 'weak_password',
+  // A project with email enumeration protection reports the first of these three in place of the other two.
+  [AuthErrorCodes.INVALID_LOGIN_CREDENTIALS]: 'invalid_credentials',
+  [AuthErrorCodes.INVALID_PASSWORD]: 'invalid_credentials',
+  [AuthErrorCodes.USER_DELETED]: 'invalid_credentials',
+};
+
+function throwConvertedError(error: unknown): never {
+  if (!(error instanceof FirebaseError)) throw error;
+  if (error.code === AuthErrorCodes.NETWORK_REQUEST_FAILED) {
+    throw new NetworkError('Firebase Auth request received no response', { cause: error });
+  }
+  throw new ApiError(400, ERROR_CODE_BY_FIREBASE_CODE[error.code] ?? error.code, error.message);
+}
 
 export function createFirebaseAuthService(auth: Auth): AuthService {
+  // Firebase reports a new user before it has a name. Holding back the report lets the first account request read it.
+  const signUpMutex = new Mutex();
+
+  async function getCurrentUser(): Promise<User> {
+    await auth.authStateReady();
+    if (!auth.currentUser) throw new ApiError(401, 'unauthenticated', 'Firebase Auth has no current user');
+    return auth.currentUser;
+  }
+
+  async function createAccount({ displayName, email, password }: SignUpInput): Promise<void> {
+    const { user } = await createUserWithEmailAndPassword(auth, email, password).catch(throwConvertedError);
+    // The account now exists, so neither failure below fails the sign-up. Profile offers both steps again.
+    await updateProfile(user, { displayName }).catch((error: unknown) => logBackgroundError('name update', error));
+    sendEmailVerification(user).catch((error: unknown) => logBackgroundError('verification email', error));
+  }
+
   return {
-    subscribeToUid: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
+    subscribeToUid: (listener) =>
+      onAuthStateChanged(auth, (user) => void signUpMutex.runExclusive(() => listener(user?.uid ?? null))),
 
     async getIdToken(uid, forceRefresh) {
       await auth.authStateReady();
       if (auth.currentUser?.uid !== uid) return null;
+      return auth.currentUser.getIdToken(forceRefresh).catch(throwConvertedError);
+    },
+
+    async refreshUnverifiedToken() {
+      const user = auth.currentUser;
+      if (!user) return;
+      const { claims } = await user.getIdTokenResult().catch(throwConvertedError);
+      if (claims.email_verified !== true) await user.getIdToken(true).catch(throwConvertedError);
+    },
+
+    signUp: (input) => signUpMutex.runExclusive(() => createAccount(input)),
+
+    async signInWithPassword(email, password) {
+      await signInWithEmailAndPassword(auth, email, password).catch(throwConvertedError);
+    },
+
+    async signInWithCustomToken(customToken) {
+      await signInWithCustomToken(auth, customToken).catch(throwConvertedError);
+    },
+
+    async sendPasswordResetEmail(email) {
       try {
-        return await auth.currentUser.getIdToken(forceRefresh);
+        await sendPasswordResetEmail(auth, email).catch(throwConvertedError);
       } catch (error) {
-        if (error instanceof FirebaseError && error.code === AuthErrorCodes.NETWORK_REQUEST_FAILED) {
-          throw new NetworkError('ID token refresh received no response', { cause: error });
-        }
-        throw error;
+        if (!hasErrorCode(error, 'invalid_credentials')) throw error;
       }
     },
 
-    async signInWithPassword(email, password) {
-      await signInWithEmailAndPassword(auth, email, password);
+    async sendVerificationEmail() {
+      await sendEmailVerification(await getCurrentUser()).catch(throwConvertedError);
+    },
+
+    async requestEmailChange(newEmail) {
+      await verifyBeforeUpdateEmail(await getCurrentUser(), newEmail).catch(throwConvertedError);
+    },
+
+    async updateProfile({ displayName, avatarUrl }) {
+      // The REST API ignores a null photo URL and clears an empty one.
+      const profile = { displayName, photoURL: avatarUrl ?? '' };
+      await updateProfile(await getCurrentUser(), profile).catch(throwConvertedError);
     },
 
     signOut: () => auth.signOut(),

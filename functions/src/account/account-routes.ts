@@ -1,9 +1,66 @@
 import { getAccountEndpoint } from '@/domain/account';
+import {
+  createAvatarUploadEndpoint,
+  deleteAccountEndpoint,
+  deleteUnusedAvatarsEndpoint,
+  exportAccountEndpoint,
+  publishAvatarEndpoint,
+  sendContactMessageEndpoint,
+  setPhoneNumberEndpoint,
+} from '@/domain/account-endpoints';
 
-import type { ServerDependencies } from '../dependencies';
+import { assertRecentSignIn } from './auth-users';
+import { createAvatarUploadUrl, deleteUnusedAvatars, publishAvatar } from './avatars';
+import { buildContactMail } from './contact-message';
+import { deleteAccount } from './delete-account';
+import { exportAccount } from './export-account';
+import { consumeRateLimit } from './rate-limit';
 import { readAccount } from './read-account';
+import { getUserDocument } from './user-document';
+import type { ServerDependencies } from '../dependencies';
 import { createRoute, type Route } from '../http/route';
 
 export function createAccountRoutes(dependencies: ServerDependencies): Route[] {
-  return [createRoute(getAccountEndpoint, ({ member }) => readAccount(dependencies, member.uid))];
+  const { clock, firestore, mailer, objectStore } = dependencies;
+  return [
+    createRoute(getAccountEndpoint, ({ member }) => readAccount(dependencies, member.uid)),
+
+    createRoute(setPhoneNumberEndpoint, async ({ member, body }) => {
+      await getUserDocument(firestore, member.uid).set({ phoneNumber: body.phoneNumber || null }, { merge: true });
+      return {};
+    }),
+
+    createRoute(createAvatarUploadEndpoint, async ({ member }) => {
+      await consumeRateLimit(dependencies, 'avatarUploads', member.uid);
+      return { uploadUrl: await createAvatarUploadUrl(objectStore, member.uid) };
+    }),
+
+    createRoute(publishAvatarEndpoint, async ({ member }) => {
+      await deleteUnusedAvatars(dependencies, member.uid);
+      return { avatarUrl: await publishAvatar(objectStore, member.uid) };
+    }),
+
+    createRoute(deleteUnusedAvatarsEndpoint, async ({ member }) => {
+      await deleteUnusedAvatars(dependencies, member.uid);
+      return {};
+    }),
+
+    createRoute(sendContactMessageEndpoint, async ({ member, body }) => {
+      await consumeRateLimit(dependencies, 'contactMessages', member.uid);
+      const account = await readAccount(dependencies, member.uid);
+      await mailer.sendMail(buildContactMail(dependencies.accountSettings.supportEmail, account, body.message));
+      return {};
+    }),
+
+    createRoute(exportAccountEndpoint, async ({ member }) => {
+      await consumeRateLimit(dependencies, 'exports', member.uid);
+      return exportAccount(dependencies, member.uid);
+    }),
+
+    createRoute(deleteAccountEndpoint, async ({ member }) => {
+      assertRecentSignIn(member, clock.getNowMs());
+      await deleteAccount(dependencies, member);
+      return {};
+    }),
+  ];
 }

@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { PickedPhoto } from '@/services/account/photo-picker';
+
+import { Avatar } from '../ui/Avatar';
+import { ErrorText } from '../ui/ErrorText';
+import { Column, Row } from '../ui/Stack';
+import { TextButton } from '../ui/TextButton';
+
+const PREVIEW_SIZE = 96;
+
+interface AvatarPickerProps {
+  name: string;
+  imageUrl: string | null;
+  /** Null means that the member removed the photo. */
+  onChange(photo: PickedPhoto | null): void;
+}
+
+export function AvatarPicker({ name, imageUrl, onChange }: AvatarPickerProps): ReactElement {
+  const { photoPicker } = useServices();
+  const { mutate: pickPhoto, isError } = useMutation({
+    mutationFn: () => photoPicker.pickPhoto(),
+    onSuccess: (photo) => photo && onChange(photo),
+  });
+
+  return (
+    <Column align="center">
+      <Avatar name={name} imageUrl={imageUrl} size={PREVIEW_SIZE} />
+      <Row wrap gap="xl" justify="center">
+        <TextButton label={imageUrl === null ? 'Add a photo' : 'Change photo'} onPress={pickPhoto} />
+        {imageUrl !== null && <TextButton label="Remove photo" color="secondaryText" onPress={() => onChange(null)} />}
+      </Row>
+      {isError && <ErrorText message="We couldn’t open that photo. Try another one." />}
+    </Column>
+  );
+}

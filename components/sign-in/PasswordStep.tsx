@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { passwordSignInSchema } from '@/domain/account-inputs';
+import { useAccountForm } from '@/hooks/account/use-account-form';
+
+import { EMAIL_INPUT_PROPS, NEXT_KEY_PROPS } from './input-props';
+import { PasswordField } from './PasswordField';
+import { PasswordlessButtons } from './PasswordlessButtons';
+import type { SignInStep, SignInStepProps } from './sign-in-step';
+import { StepLayout } from './StepLayout';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+
+export function PasswordStep({ email, onStepChange }: SignInStepProps): ReactElement {
+  const { auth } = useServices();
+  const form = useAccountForm(passwordSignInSchema, { email, password: '' }, (values) =>
+    auth.signInWithPassword(values.email, values.password),
+  );
+  const openStep = (name: SignInStep['name']): void => onStepChange({ name, email: form.getValues('email') });
+
+  return (
+    <StepLayout
+      title="Welcome back"
+      message="Pick up exactly where you left off."
+      footer={{ prompt: 'New here?', label: 'Create an account', onPress: () => openStep('signUp') }}
+    >
+      <FormField
+        {...EMAIL_INPUT_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="email"
+        textContentType="username"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        autoComplete="current-password"
+        labelAction={{ label: 'Forgot password?', onPress: () => openStep('passwordReset') }}
+        errorMessage={form.errorMessage}
+        onSubmitEditing={form.submitForm}
+      />
+      <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <PasswordlessButtons onCodePress={() => openStep('code')} />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/domain/account-inputs';
+import { useAccountForm } from '@/hooks/account/use-account-form';
+
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, NEXT_KEY_PROPS } from './input-props';
+import { PasswordField } from './PasswordField';
+import type { SignInStepProps } from './sign-in-step';
+import { StepLayout } from './StepLayout';
+import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
+import { FormField } from '../ui/FormField';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+
+interface SignUpStepProps extends SignInStepProps {
+  onOpenLegal(document: 'terms' | 'privacy'): void;
+}
+
+export function SignUpStep({ email, onStepChange, onOpenLegal }: SignUpStepProps): ReactElement {
+  const { auth } = useServices();
+  const form = useAccountForm(signUpSchema, { displayName: '', email, password: '' }, (values) => auth.signUp(values));
+
+  return (
+    <StepLayout
+      title="Join Cairnway"
+      message="Keep your place and your notes on every device."
+      footer={{
+        prompt: 'Have an account?',
+        label: 'Sign in',
+        onPress: () => onStepChange({ name: 'password', email: form.getValues('email') }),
+      }}
+    >
+      <FormField
+        {...NAME_INPUT_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="displayName"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormField
+        {...EMAIL_INPUT_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="email"
+        textContentType="username"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        autoComplete="new-password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        onSubmitEditing={form.submitForm}
+      />
+      <ErrorText message={form.errorMessage} />
+      <Button label="Create account" isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Column>
+        <Text variant="caption" color="tertiaryText" align="center">
+          By creating an account, you agree to our
+        </Text>
+        <Row wrap gap="lg" justify="center">
+          <TextButton isSmall role="link" label="Terms of Use" onPress={() => onOpenLegal('terms')} />
+          <TextButton isSmall role="link" label="Privacy Policy" onPress={() => onOpenLegal('privacy')} />
+        </Row>
+      </Column>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,45 @@
+import { ApiError } from '@/domain/api-error';
+
+import { findUser } from './auth-users';
+import { deleteAllAvatars } from './avatars';
+import { getUserDocument } from './user-document';
+import { deleteBillingData } from '../billing/store-lookups';
+import type { ServerDependencies } from '../dependencies';
+import type { Member, Route } from '../http/route';
+import { deleteAllPasskeys } from '../sign-in/passkey-repository';
+import { deleteSignInCode } from '../sign-in/sign-in-codes';
+
+async function deleteMemberData({ firestore, objectStore }: ServerDependencies, uid: string): Promise<void> {
+  // First, so that a store webhook finds no owner and writes nothing.
+  await deleteBillingData(firestore, uid);
+  await Promise.all([
+    deleteAllAvatars(objectStore, uid),
+    deleteAllPasskeys(firestore, uid),
+    firestore.recursiveDelete(getUserDocument(firestore, uid)),
+  ]);
+}
+
+export async function deleteAccount(dependencies: ServerDependencies, { uid, email }: Member): Promise<void> {
+  // The data goes first, so that after a failure the member can still sign in and try again.
+  await Promise.all([deleteMemberData(dependencies, uid), deleteSignInCode(dependencies.firestore, email)]);
+  await dependencies.auth.deleteUser(uid);
+  // Other devices could write until the previous line. `guardAgainstDeletion` covers writes that finish later.
+  await deleteMemberData(dependencies, uid);
+}
+
+async function assertAccountExists(dependencies: ServerDependencies, uid: string): Promise<void> {
+  if (await findUser(dependencies.auth, uid)) return;
+  await deleteMemberData(dependencies, uid);
+  throw new ApiError(401, 'unauthenticated', `uid "${uid}" was deleted during the request`);
+}
+
+/** Undoes and refuses a write that was authenticated before its account was deleted and finished afterwards. */
+export function guardAgainstDeletion(dependencies: ServerDependencies, route: Route): Route {
+  const { endpoint, handleRequest } = route;
+  if (endpoint.method === 'get' || endpoint.method === 'delete') return route;
+  return {
+    endpoint,
+    handleRequest: (request) =>
+      handleRequest(request).finally(() => request.member && assertAccountExists(dependencies, request.member.uid)),
+  };
+}

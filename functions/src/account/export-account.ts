@@ -1,0 +1,43 @@
+import type { exportAccountEndpoint } from '@/domain/account-endpoints';
+import type { EndpointResponse } from '@/domain/endpoint';
+import type { CollectionReference, DocumentData, DocumentReference } from 'firebase-admin/firestore';
+
+import { readAccount } from './read-account';
+import { getUserDocument } from './user-document';
+import type { ServerDependencies } from '../dependencies';
+import { listPasskeys } from '../sign-in/passkey-repository';
+
+/** Looking for subcollections costs one request per document. These collections are large and have none. */
+const LEAF_COLLECTION_IDS = ['records', 'messages'];
+
+type DocumentEntry = [path: string, fields: DocumentData];
+
+async function readCollectionTree(collection: CollectionReference): Promise<DocumentEntry[]> {
+  // Unlike a query, `listDocuments` includes parents that have subcollections and no fields.
+  const parents = LEAF_COLLECTION_IDS.includes(collection.id) ? [] : await collection.listDocuments();
+  const [{ docs: snapshots }, descendants] = await Promise.all([
+    collection.get(),
+    Promise.all(parents.map(readDescendants)),
+  ]);
+  return [...snapshots.map((snapshot): DocumentEntry => [snapshot.ref.path, snapshot.data()]), ...descendants.flat()];
+}
+
+async function readDescendants(document: DocumentReference): Promise<DocumentEntry[]> {
+  const collections = await document.listCollections();
+  return (await Promise.all(collections.map(readCollectionTree))).flat();
+}
+
+export async function exportAccount(
+  dependencies: ServerDependencies,
+  uid: string,
+): Promise<EndpointResponse<typeof exportAccountEndpoint>> {
+  const userDocument = getUserDocument(dependencies.firestore, uid);
+  const [account, passkeys, userSnapshot, descendants] = await Promise.all([
+    readAccount(dependencies, uid),
+    listPasskeys(dependencies, uid),
+    userDocument.get(),
+    readDescendants(userDocument),
+  ]);
+  const documents = { [userDocument.path]: userSnapshot.data() ?? {}, ...Object.fromEntries(descendants) };
+  return { exportedAt: dependencies.clock.getNowMs(), account, passkeys, documents };
+}

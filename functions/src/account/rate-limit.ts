@@ -1,0 +1,50 @@
+import { hash } from 'node:crypto';
+
+import { ApiError } from '@/domain/api-error';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import type { ServerDependencies } from '../dependencies';
+
+const HOUR_MS = 3_600_000;
+
+const RATE_LIMITS = {
+  codesPerAddressHourly: { maxCount: 5, windowMs: HOUR_MS },
+  codesPerAddressDaily: { maxCount: 10, windowMs: 24 * HOUR_MS },
+  signInsPerClient: { maxCount: 100, windowMs: HOUR_MS },
+  contactMessages: { maxCount: 5, windowMs: HOUR_MS },
+  avatarUploads: { maxCount: 20, windowMs: HOUR_MS },
+  exports: { maxCount: 10, windowMs: HOUR_MS },
+} as const;
+
+/** Counts one request by `subject` in a fixed window, or throws 429. Only a hash of `subject` is stored. */
+export async function consumeRateLimit(
+  { firestore, clock }: ServerDependencies,
+  limitName: keyof typeof RATE_LIMITS,
+  subject: string,
+): Promise<void> {
+  const { maxCount, windowMs } = RATE_LIMITS[limitName];
+  const document = firestore.collection('rateLimits').doc(hash('sha256', `${limitName} ${subject}`));
+
+  await firestore.runTransaction(async (transaction) => {
+    const window = (await transaction.get(document)).data();
+    const nowMs = clock.getNowMs();
+    if (!window || window.expireTime.toMillis() <= nowMs) {
+      transaction.set(document, { count: 1, expireTime: Timestamp.fromMillis(nowMs + windowMs) });
+    } else if (window.count < maxCount) {
+      transaction.update(document, { count: window.count + 1 });
+    } else {
+      throw new ApiError(
+        429,
+        'rate_limited',
+        `limit "${limitName}" allows ${maxCount} requests in ${windowMs / HOUR_MS} h`,
+      );
+    }
+  });
+}
+
+/** Limits the public sign-in routes by IP address. */
+export async function consumeClientRateLimit(dependencies: ServerDependencies, headers: Headers): Promise<void> {
+  // Google's front end appends the address that it saw. A caller can forge the earlier entries.
+  const clientAddress = headers.get('X-Forwarded-For')?.split(',').at(-1)?.trim();
+  if (clientAddress) await consumeRateLimit(dependencies, 'signInsPerClient', clientAddress);
+}

@@ -1,0 +1,40 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { Account } from '@/domain/account';
+import { type ProfileInput, profileInputSchema } from '@/domain/account-inputs';
+import type { PickedPhoto } from '@/services/account/photo-picker';
+import { type ProfileChanges, saveProfile } from '@/services/account/save-profile';
+
+import { type AccountForm, useAccountForm } from './use-account-form';
+
+export interface ProfileEditor {
+  form: AccountForm<ProfileInput>;
+  saveMutation: UseMutationResult<void, Error, ProfileChanges>;
+  /** The avatar as it will be after saving. */
+  previewUrl: string | null;
+  hasUnsavedInput: boolean;
+  setPhoto(photo: PickedPhoto | null): void;
+}
+
+export function useProfileEditor(account: Account): ProfileEditor {
+  const services = useServices();
+  const [photo, setPhoto] = useState<ProfileChanges['photo']>();
+  const saveMutation = useMutation({
+    mutationFn: (changes: ProfileChanges) => saveProfile(services, account, changes),
+  });
+  const form = useAccountForm(
+    profileInputSchema,
+    { displayName: account.displayName, email: account.email, phoneNumber: account.phoneNumber ?? '' },
+    (values) => saveMutation.mutateAsync({ ...values, photo }),
+  );
+
+  return {
+    form,
+    saveMutation,
+    previewUrl: photo === undefined ? account.avatarUrl : (photo?.uri ?? null),
+    hasUnsavedInput: (form.isDirty || photo !== undefined) && !saveMutation.isSuccess,
+    setPhoto,
+  };
+}
