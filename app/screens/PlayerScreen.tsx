@@ -1,14 +1,87 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffectEvent, useLayoutEffect } from 'react';
 
+import { AudiobookFinished } from '@/components/player/AudiobookFinished';
+import { AudiobookPlayer } from '@/components/player/AudiobookPlayer';
+import { PlayerSkeleton } from '@/components/player/PlayerSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useServices } from '@/contexts/ServicesContext';
+import type { Title } from '@/domain/catalog';
+import { createAudiobookSource } from '@/domain/playback-source';
+import { useItemOfKind } from '@/hooks/catalog/use-item';
+import { useIsPlaybackFinished } from '@/hooks/playback/use-playback';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { usePlaybackPlansRedirect } from '../navigation/use-playback-plans-redirect';
 
-export function PlayerScreen({ navigation }: StackScreenProps<'Player'>): ReactElement {
+function LoadedPlayer({
+  title,
+  navigation,
+  route,
+}: StackScreenProps<'Player'> & { title: Title }): ReactElement | null {
+  const { params } = route;
+  const { playback } = useServices();
+  const source = createAudiobookSource(title);
+  const isLocked = usePlaybackPlansRedirect(source);
+  const isFinished = useIsPlaybackFinished(source);
+
+  const startPlayback = useEffectEvent(() => {
+    if (!isLocked && !params.keepsPlaybackState) playback.playSource(source, params.startSec);
+  });
+  useLayoutEffect(() => startPlayback(), [params]);
+
+  function openReader(): void {
+    playback.pausePlayback();
+    navigation.popTo('Reader', { titleId: title.id, audioSec: playback.getPosition(source) });
+  }
+
+  if (isLocked) return null;
+  if (isFinished) {
+    return (
+      <>
+        <ScreenHeader backButton="minimize" onBack={navigation.goBack} />
+        <AudiobookFinished title={title} onFindNext={() => navigation.popTo('Tabs', { screen: 'Pathway' })} />
+      </>
+    );
+  }
+  return (
+    <AudiobookPlayer
+      title={title}
+      isStartChosen={params.startSec !== undefined}
+      onMinimize={navigation.goBack}
+      onRead={openReader}
+    />
+  );
+}
+
+export function PlayerScreen({ navigation, route }: StackScreenProps<'Player'>): ReactElement {
+  const { titleId } = route.params;
+  const { item: title, error, refetch } = useItemOfKind('title', titleId);
+
+  if (title?.hasAudio) {
+    return (
+      <Screen tintColor={title.coverColor}>
+        <LoadedPlayer key={titleId} title={title} navigation={navigation} route={route} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      <ScreenHeader backButton="minimize" onBack={navigation.goBack} />
+      <ScrollContent>
+        {!title && (error ? <ErrorState error={error} onRetry={refetch} /> : <PlayerSkeleton />)}
+        {title && (
+          <EmptyState
+            icon="headset-outline"
+            title="No audiobook yet"
+            message={`${title.name} comes as an ebook only.`}
+            action={{ label: 'See the book', onPress: () => navigation.replace('TitleDetail', { titleId }) }}
+          />
+        )}
+      </ScrollContent>
     </Screen>
   );
 }

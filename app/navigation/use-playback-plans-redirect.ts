@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { PlaybackSource } from '@/domain/playback-source';
+import { usePlaybackError } from '@/hooks/playback/use-playback';
+
+import { usePlansRedirect } from './use-plans-redirect';
+
+/** As `usePlansRedirect`. It also unloads a refused source, whose error would otherwise outlast an upgrade. */
+export function usePlaybackPlansRedirect(source: PlaybackSource): boolean {
+  const { playback } = useServices();
+  const error = usePlaybackError(source);
+  const isLocked = usePlansRedirect(source.item, source.itemType === 'audio' ? 'audio' : 'course', error);
+
+  useEffect(() => {
+    if (isLocked && error) playback.stopPlayback();
+  }, [isLocked, error, playback]);
+
+  return isLocked;
+}

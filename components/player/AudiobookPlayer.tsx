@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/layout';
+import { PLAYER_SIZES } from '@/constants/player';
+import type { Title } from '@/domain/catalog';
+import { createAudiobookSource } from '@/domain/playback-source';
+import { useSyncMap } from '@/hooks/playback/use-sync-map';
+
+import { BookmarkButton } from './BookmarkButton';
+import { ChapterSkipButton } from './ChapterSkipButton';
+import { NowPlaying } from './NowPlaying';
+import { PlayerActions } from './PlayerActions';
+import { PlayerCaption } from './PlayerCaption';
+import { Scrubber } from './Scrubber';
+import { TransportControls } from './TransportControls';
+import { Button } from '../ui/Button';
+import { FixedContent } from '../ui/FixedContent';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Column } from '../ui/Stack';
+
+interface AudiobookPlayerProps {
+  title: Title;
+  /** True when the member came for a particular position, such as a bookmark. */
+  isStartChosen: boolean;
+  onMinimize(): void;
+  onRead(): void;
+}
+
+export function AudiobookPlayer({ title, isStartChosen, onMinimize, onRead }: AudiobookPlayerProps): ReactElement {
+  const source = createAudiobookSource(title);
+  const { data: syncMap } = useSyncMap(title);
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < PLAYER_SIZES.compactWindowHeight;
+
+  return (
+    <>
+      <View style={!isCompact && styles.overlappingHeader}>
+        <ScreenHeader
+          backButton="minimize"
+          onBack={onMinimize}
+          actions={<BookmarkButton source={source} sentences={syncMap} />}
+        />
+      </View>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <NowPlaying source={source} isCompact={isCompact} />
+        <PlayerCaption title={title} isStartChosen={isStartChosen} />
+      </ScrollView>
+      <FixedContent gap={isCompact ? 'sm' : 'lg'} style={styles.controls}>
+        <Scrubber source={source} />
+        <TransportControls
+          source={source}
+          isSmall={isCompact}
+          leading={<ChapterSkipButton source={source} direction="previous" />}
+          trailing={<ChapterSkipButton source={source} direction="next" />}
+        />
+        <Column gap="sm">
+          <PlayerActions title={title} />
+          {title.hasEbook && (
+            <Button
+              variant="secondary"
+              icon="book-outline"
+              label="Read from here"
+              isSmall={isCompact}
+              onPress={onRead}
+            />
+          )}
+        </Column>
+      </FixedContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The cover rises between the two buttons of the header.
+  overlappingHeader: { zIndex: 1, marginBottom: -SPACING.xxxl },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SIZES.screenMargin },
+  controls: { paddingTop: SPACING.none },
+});

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import type { PlaybackSource } from '@/domain/playback-source';
+import type { TimedSentence } from '@/domain/timed-text';
+import { useAddBookmark } from '@/hooks/playback/use-audio-bookmarks';
+
+import { IconButton } from '../ui/IconButton';
+
+interface BookmarkButtonProps {
+  source: PlaybackSource;
+  /** The bookmark quotes the sentence that is being spoken. */
+  sentences?: readonly TimedSentence[];
+}
+
+export function BookmarkButton({ source, sentences = [] }: BookmarkButtonProps): ReactElement {
+  return <IconButton icon="bookmark-outline" label="Add bookmark" onPress={useAddBookmark(source, sentences)} />;
+}

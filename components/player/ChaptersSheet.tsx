@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { PlaybackSource } from '@/domain/playback-source';
+
+import { AudioBookmarkList } from './AudioBookmarkList';
+import { ChapterList } from './ChapterList';
+import { FixedContent } from '../ui/FixedContent';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Sheet } from '../ui/Sheet';
+
+const SECTION_OPTIONS = [
+  { value: 'chapters', label: 'Chapters' },
+  { value: 'bookmarks', label: 'Bookmarks' },
+];
+
+interface ChaptersSheetProps {
+  source: PlaybackSource;
+  onClose(): void;
+}
+
+export function ChaptersSheet({ source, onClose }: ChaptersSheetProps): ReactElement {
+  const { playback } = useServices();
+  const [section, setSection] = useState('chapters');
+  const List = section === 'chapters' ? ChapterList : AudioBookmarkList;
+
+  function selectPosition(positionSec: number): void {
+    onClose();
+    playback.seekToPosition(source, positionSec);
+  }
+
+  return (
+    <Sheet title={source.item.name} height="full" onClose={onClose}>
+      <FixedContent>
+        <SegmentedControl label="Show" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+      </FixedContent>
+      <List source={source} onSelect={selectPosition} />
+    </Sheet>
+  );
+}

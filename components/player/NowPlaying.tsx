@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
+import { PLAYER_SIZES } from '@/constants/player';
+import type { CatalogItem } from '@/domain/catalog';
+import { formatSourceCredit, type PlaybackSource } from '@/domain/playback-source';
+import { useCurrentTrack } from '@/hooks/playback/use-playback';
+
+import { Cover } from '../catalog/Cover';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface NowPlayingProps {
+  source: PlaybackSource;
+  /** Puts a small cover beside the names. */
+  isCompact: boolean;
+}
+
+/** The largest cover that fits the space which the rest of the screen leaves. */
+function FittedCover({ item }: { item: CatalogItem }): ReactElement {
+  const [height, setHeight] = useState(0);
+  return (
+    <View style={styles.coverArea} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
+        {height > 0 && <Cover item={item} width={Math.min(height * COVER_ASPECT_RATIO, PLAYER_SIZES.maxCoverWidth)} />}
+      </Column>
+    </View>
+  );
+}
+
+/** The cover, the chapter and the book. */
+export function NowPlaying({ source, isCompact }: NowPlayingProps): ReactElement {
+  const { name } = useCurrentTrack(source);
+  const align = isCompact ? 'left' : 'center';
+  const names = (
+    <Column fill={isCompact}>
+      <Text isCompact role="heading" variant="title" align={align} numberOfLines={isCompact ? 3 : 2}>
+        {name}
+      </Text>
+      <Text isCompact color="secondaryText" align={align} numberOfLines={2}>
+        {formatSourceCredit(source)}
+      </Text>
+    </Column>
+  );
+
+  return isCompact ? (
+    <Row gap="lg" style={styles.container}>
+      <Cover item={source.item} width={COVER_WIDTHS.lg} />
+      {names}
+    </Row>
+  ) : (
+    <Column gap="lg" style={styles.container}>
+      <FittedCover item={source.item} />
+      {names}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  coverArea: { flexGrow: 1, minHeight: COVER_WIDTHS.lg / COVER_ASPECT_RATIO },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import type { Title } from '@/domain/catalog';
+import { createAudiobookSource } from '@/domain/playback-source';
+import { usePlaybackError } from '@/hooks/playback/use-playback';
+import { usePositionOffer } from '@/hooks/playback/use-position-offer';
+import { useSyncMap } from '@/hooks/playback/use-sync-map';
+
+import { CurrentSentence } from './CurrentSentence';
+import { PlaybackErrorBanner } from './PlaybackErrorBanner';
+import { PositionOfferCard } from './PositionOfferCard';
+
+interface PlayerCaptionProps {
+  title: Title;
+  isStartChosen: boolean;
+}
+
+/** The space above the scrubber: an error, else a newer position, else the sentence that is being spoken. */
+export function PlayerCaption({ title, isStartChosen }: PlayerCaptionProps): ReactElement | null {
+  const source = createAudiobookSource(title);
+  const { data: syncMap } = useSyncMap(title);
+  const error = usePlaybackError(source);
+  const offer = usePositionOffer(source, syncMap, isStartChosen);
+
+  if (error) return <PlaybackErrorBanner source={source} />;
+  if (offer) return <PositionOfferCard source={source} offer={offer} />;
+  return title.syncMapKey === null ? null : <CurrentSentence source={source} syncMap={syncMap} />;
+}

@@ -1,0 +1,70 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { formatDuration } from '@/domain/format';
+import {
+  getTrack,
+  getTrackAtPosition,
+  getTrackRemainingSec,
+  type LocatedTrack,
+  type PlaybackSource,
+} from '@/domain/playback-source';
+import { findSentenceIndex, type TimedSentence } from '@/domain/timed-text';
+import { type PlaybackStatus, selectSourceState } from '@/services/playback/playback-state';
+
+/** A seek to the start of a sentence can land a few milliseconds before it. */
+const SEEK_TOLERANCE_SEC = 0.05;
+
+export function useLoadedSource(): PlaybackSource | null {
+  return useStore(useServices().playback.store, (state) => (state.status === 'idle' ? null : state.source));
+}
+
+/** Returns `idle` unless `source` is the loaded one. */
+export function usePlaybackStatus(source: PlaybackSource): PlaybackStatus {
+  return useStore(useServices().playback.store, (state) => selectSourceState(state, source)?.status ?? 'idle');
+}
+
+/** Returns null unless `source` has failed. */
+export function usePlaybackError(source: PlaybackSource): unknown {
+  return useStore(useServices().playback.store, (state) => {
+    const sourceState = selectSourceState(state, source);
+    return sourceState?.status === 'failed' ? sourceState.error : null;
+  });
+}
+
+/** Derives a value from the live or stored position of `source`, and re-renders only when that value changes. */
+export function usePlaybackPosition<Value extends number | string | boolean>(
+  source: PlaybackSource,
+  selectValue: (positionSec: number) => Value,
+): Value {
+  const { playback, records } = useServices();
+  const getValue = (): Value => selectValue(playback.getPosition(source));
+  // The position of a source that is not loaded changes in the record store.
+  useStore(records.store, getValue);
+  return useStore(playback.store, getValue);
+}
+
+export function useCurrentTrack(source: PlaybackSource): LocatedTrack {
+  const index = usePlaybackPosition(source, (positionSec) => getTrackAtPosition(source, positionSec).index);
+  return getTrack(source, index);
+}
+
+/** Returns -1 before the first sentence. */
+export function useCurrentSentenceIndex(source: PlaybackSource, sentences: readonly TimedSentence[] = []): number {
+  return usePlaybackPosition(source, (positionSec) => findSentenceIndex(sentences, positionSec + SEEK_TOLERANCE_SEC));
+}
+
+export function usePlaybackRate(source: PlaybackSource): number {
+  const { playback } = useServices();
+  return useStore(playback.rates.store, () => playback.getRate(source));
+}
+
+export function useIsPlaybackFinished(source: PlaybackSource): boolean {
+  return useStore(useServices().playback.store, (state) => selectSourceState(state, source)?.status === 'finished');
+}
+
+/** Returns the real time to the end of the current track, at the chosen rate: "11 min". */
+export function useTrackTimeLeft(source: PlaybackSource): string {
+  const rate = usePlaybackRate(source);
+  return usePlaybackPosition(source, (positionSec) => formatDuration(getTrackRemainingSec(source, positionSec) / rate));
+}

@@ -1,0 +1,53 @@
+import { useServices } from '@/contexts/ServicesContext';
+import type { Title } from '@/domain/catalog';
+import { createAudiobookSource } from '@/domain/playback-source';
+import { MAX_HIGHLIGHT_TEXT_LENGTH, MAX_LABEL_LENGTH } from '@/domain/records';
+import { findMarkerChapter } from '@/domain/sync-map';
+import { truncateText } from '@/domain/text';
+import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/timed-text';
+
+import { useAddRecord } from './use-add-record';
+import { useRecords } from '../records/use-records';
+
+/** A press this soon after a sentence has begun is meant for the sentence before it. */
+const REACTION_TIME_SEC = 0.8;
+const TOAST_QUOTE_LENGTH = 48;
+
+export function useIsSentenceHighlighted(titleId: string): (marker: SyncMarker) => boolean {
+  const highlights = useRecords('highlight');
+  return (marker) => highlights.some((record) => record.titleId === titleId && record.cfiRange === marker.cfiRange);
+}
+
+/** Returns the action that saves the sentence just heard as an ordinary text highlight. */
+export function useHighlightSentence(title: Title, syncMap: SyncMap = []): () => void {
+  const { playback, toasts } = useServices();
+  const addRecord = useAddRecord();
+  const isHighlighted = useIsSentenceHighlighted(title.id);
+
+  function findHeardMarker(): SyncMarker | undefined {
+    const source = createAudiobookSource(title);
+    const isPlaying = playback.store.getState().status === 'playing';
+    const heardSec = playback.getPosition(source) - (isPlaying ? REACTION_TIME_SEC * playback.getRate(source) : 0);
+    return syncMap[Math.max(0, findSentenceIndex(syncMap, heardSec))];
+  }
+
+  return () => {
+    const marker = findHeardMarker();
+    if (!marker || !title.ebook) return toasts.showError('The text of this book hasn’t loaded yet.');
+    if (isHighlighted(marker)) return toasts.showToast({ message: 'Already highlighted' });
+
+    addRecord(
+      {
+        kind: 'highlight',
+        titleId: title.id,
+        contentVersion: title.contentVersion,
+        cfiRange: marker.cfiRange,
+        chapterName: truncateText(findMarkerChapter(title.ebook, marker)?.name ?? '', MAX_LABEL_LENGTH),
+        text: truncateText(marker.text, MAX_HIGHLIGHT_TEXT_LENGTH),
+        color: 'yellow',
+        note: null,
+      },
+      `Highlighted “${truncateText(marker.text, TOAST_QUOTE_LENGTH)}”`,
+    );
+  };
+}

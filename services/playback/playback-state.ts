@@ -1,0 +1,22 @@
+import { isSameSource, type PlaybackSource } from '@/domain/playback-source';
+
+export interface SourcePosition {
+  source: PlaybackSource;
+  positionSec: number;
+}
+
+export type LoadedState = SourcePosition &
+  ({ status: 'buffering' | 'playing' | 'paused' | 'finished' } | { status: 'failed'; error: unknown });
+
+export type PlaybackState = { status: 'idle' } | LoadedState;
+export type PlaybackStatus = PlaybackState['status'];
+
+/** True while audio is playing or will play as soon as it has loaded. */
+export function isPlaybackActive(status: PlaybackStatus): boolean {
+  return status === 'playing' || status === 'buffering';
+}
+
+/** Returns null unless `source` is the loaded one. */
+export function selectSourceState(state: PlaybackState, source: PlaybackSource): LoadedState | null {
+  return state.status !== 'idle' && isSameSource(state.source, source) ? state : null;
+}

@@ -1,0 +1,35 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isLongJump } from '@/domain/playback-settings';
+import { getResumePosition } from '@/domain/playback-source';
+import { buildProgressId } from '@/domain/records';
+
+import type { PlaybackService } from './playback-service';
+import type { SourcePosition } from './playback-state';
+import type { CoreServices } from '../core-services';
+
+/** Holds another device's position until the member takes or dismisses it. */
+export type RemotePositionStore = StoreApi<{ offer: SourcePosition | null }>;
+
+/** Moves the loaded source to a newer position from another device, or offers it once the member has moved. */
+export function followRemoteProgress(core: CoreServices, playback: PlaybackService): RemotePositionStore {
+  const store: RemotePositionStore = createStore(() => ({ offer: null }));
+
+  const unsubscribe = core.records.store.subscribe((records, previousRecords) => {
+    const state = playback.store.getState();
+    if (state.status === 'idle') return;
+
+    const { source } = state;
+    const progressId = buildProgressId(source.itemType, source.itemId);
+    const progress = records.progress.get(progressId);
+    const isNewVersion = progress?.updatedAt !== previousRecords.progress.get(progressId)?.updatedAt;
+    if (!isNewVersion || progress?.deviceId === core.deviceId) return;
+
+    const position = { source, positionSec: getResumePosition(source, progress) };
+    const isAdopted = playback.adoptPosition(position);
+    store.setState({ offer: !isAdopted && isLongJump(state.positionSec, position.positionSec) ? position : null });
+  });
+
+  core.registerCleanup(unsubscribe);
+  return store;
+}
