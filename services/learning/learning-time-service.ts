@@ -1,3 +1,4 @@
+import type { Clock } from '@/domain/clock';
 import { getLocalDate, splitAtLocalMidnight, type TimeInterval } from '@/domain/local-date';
 import type { LearningSession } from '@/domain/records';
 
@@ -17,16 +18,17 @@ export class LearningTimeService {
 
   constructor(
     private readonly records: RecordService,
+    private readonly clock: Clock,
     private readonly createId: () => string,
   ) {}
 
   /** `interval` is in device time. Time that is already recorded is skipped, so reading along counts once. */
   recordInterval(itemId: string, { startMs, endMs }: TimeInterval): void {
+    const isClockSetBack = this.recordedUntilMs > this.clock.getNowMs() && endMs < this.recordedUntilMs;
+    if (isClockSetBack) this.recordedUntilMs = startMs;
+
     const newInterval = { startMs: Math.max(startMs, this.recordedUntilMs), endMs };
     for (const interval of splitAtLocalMidnight(newInterval)) this.extendSession(itemId, interval);
-
-    const isClockSetBack = this.recordedUntilMs - endMs > MAX_SESSION_GAP_MS;
-    if (isClockSetBack) this.recordedUntilMs = endMs;
   }
 
   private extendSession(itemId: string, { startMs, endMs }: TimeInterval): void {
