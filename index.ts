@@ -2,9 +2,11 @@ import { initializeApp } from 'firebase/app';
 import { z } from 'zod';
 
 import { startApp } from '@/app/start-app';
+import { NativeReaderView } from '@/components/reader/NativeReaderView';
 import { parseSettings } from '@/domain/validation';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
+import { createUnavailableBillingService } from '@/services/billing/unavailable-billing-service';
 import { createDeviceAdapters } from '@/services/device/device-adapters';
 import { nativeFileStore } from '@/services/files/native-file-store';
 import { createMediaStore } from '@/services/media/media-store';
@@ -33,8 +35,10 @@ startApp({
   ...createDeviceAdapters(),
   apiUrl: settings.EXPO_PUBLIC_API_URL,
   auth: createFirebaseAuthService(initializeNativeAuth(firebaseApp)),
+  createBillingService: createUnavailableBillingService,
   createMediaStore,
   fileStore: nativeFileStore,
   push: nativePushService,
+  ReaderView: NativeReaderView,
   shareSheet: nativeShareSheet,
 });

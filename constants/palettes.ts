@@ -77,7 +77,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     name: 'light',
     backgroundGradient: ['#F8F4EA', '#F3EDDF', '#EFE7D6'],
     backgroundCircle: 'rgba(184, 173, 150, 0.09)',
-    coverTint: { lightness: 86, maxChroma: 20 },
+    coverTint: { lightness: 89.5, maxChroma: 18 },
     cardGradient: ['#FFFDF8', '#FAF6EC'],
     cardBorder: 'rgba(40, 37, 32, 0.12)',
     cardLitBorder: 'rgba(255, 255, 255, 0.9)',

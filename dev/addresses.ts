@@ -9,6 +9,7 @@ export const DEV_PORTS = {
   firestore: firebaseConfig.emulators.firestore.port,
   functions: firebaseConfig.emulators.functions.port,
   media: 9400,
+  store: 9401,
   smtp: 2525,
   app: 8081,
 } as const;
@@ -21,6 +22,7 @@ export interface DevUrls {
   api: string;
   admin: string;
   media: string;
+  store: string;
 }
 
 export function getDevUrls(host: string = LOOPBACK_HOST): DevUrls {
@@ -30,5 +32,6 @@ export function getDevUrls(host: string = LOOPBACK_HOST): DevUrls {
     api: `${functionsUrl}/api`,
     admin: `${functionsUrl}/admin`,
     media: `http://${host}:${DEV_PORTS.media}`,
+    store: `http://${host}:${DEV_PORTS.store}`,
   };
 }

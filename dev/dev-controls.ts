@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { FAKE_PURCHASE_OUTCOMES, type FakeBilling } from './billing.fake';
 import type { FakeMediaSettings } from './media.fake';
 import type { FakePushService } from './push.fake';
 
@@ -7,6 +8,7 @@ import type { FakePushService } from './push.fake';
 export interface DevControls {
   /** Null until the app has loaded. */
   getServices(): Services | null;
+  billing: FakeBilling;
   media: FakeMediaSettings;
   push: FakePushService;
 }
@@ -17,8 +19,13 @@ declare global {
 
 const SLOW_MEDIA_DELAY_MS = 5000;
 
-export function createDevMenuItems({ media, push }: DevControls): { name: string; callback(): void }[] {
+export function createDevMenuItems({ billing, media, push }: DevControls): { name: string; callback(): void }[] {
   return [
+    ...FAKE_PURCHASE_OUTCOMES.map((outcome) => ({
+      name: `Purchases: ${outcome}`,
+      callback: () => (billing.outcome = outcome),
+    })),
+    { name: 'Purchases: settle pending', callback: () => billing.settlePendingPurchases() },
     { name: 'Media: normal', callback: () => Object.assign(media, { isForbidden: false, delayMs: 0 }) },
     { name: 'Media: slow', callback: () => (media.delayMs = SLOW_MEDIA_DELAY_MS) },
     { name: 'Media: refuse with 403', callback: () => (media.isForbidden = true) },

@@ -1,4 +1,5 @@
 import { startApp } from '@/app/start-app';
+import { NativeReaderView } from '@/components/reader/NativeReaderView';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { createDeviceAdapters } from '@/services/device/device-adapters';
@@ -10,8 +11,10 @@ import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'fi
 import { Platform } from 'react-native';
 
 import { DEV_API_KEY, DEV_PROJECT_ID, getDevUrls } from './addresses';
+import { FakeBilling } from './billing.fake';
 import { browserFileStore } from './browser/browser-file-store';
 import { browserShareSheet } from './browser/browser-share-sheet';
+import { BrowserReaderView } from './browser/BrowserReaderView';
 import { createDevMenuItems } from './dev-controls';
 import { createFakeMediaStore, fakeMediaSettings } from './media.fake';
 import { FakePushService } from './push.fake';
@@ -25,20 +28,24 @@ const firebaseAuth = isBrowser
   : initializeNativeAuth(firebaseApp);
 connectAuthEmulator(firebaseAuth, urls.auth, { disableWarnings: true });
 
+const billing = new FakeBilling(urls.store);
 const push = new FakePushService();
 
 const sessionManager = startApp({
   ...createDeviceAdapters(),
   apiUrl: urls.api,
   auth: createFirebaseAuthService(firebaseAuth),
+  createBillingService: billing.createBillingService,
   createMediaStore: createFakeMediaStore,
   fileStore: isBrowser ? browserFileStore : nativeFileStore,
   push,
+  ReaderView: isBrowser ? BrowserReaderView : NativeReaderView,
   shareSheet: isBrowser ? browserShareSheet : nativeShareSheet,
 });
 
 globalThis.cairnwayDev = {
   getServices: () => sessionManager.store.getState().services,
+  billing,
   media: fakeMediaSettings,
   push,
 };

@@ -15,7 +15,7 @@ export function convertOffsetToPercent(ebook: EbookStructure, offset: number): n
 
 /** The inverse of `convertOffsetToPercent`. */
 export function convertPercentToOffset(ebook: EbookStructure, percent: number): number {
-  return ebook.mainTextStartOffset + Math.round((percent / 100) * getMainTextLength(ebook));
+  return ebook.mainTextStartOffset + Math.ceil((percent / 100) * getMainTextLength(ebook));
 }
 
 export function findEbookChapter(ebook: EbookStructure, offset: number): EbookChapter | undefined {

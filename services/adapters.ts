@@ -4,11 +4,13 @@ import type { FetchFunction } from '@/domain/endpoint-request';
 import type { PhotoPicker } from './account/photo-picker';
 import type { AuthService } from './auth/auth-service';
 import type { PasskeyClient } from './auth/passkey-client';
+import type { BillingServiceFactory } from './billing/billing-service';
 import type { DeviceStatusStore } from './device/device-status';
 import type { FileStore } from './files/file-store';
 import type { MediaStoreFactory } from './media/media-store';
 import type { AudioEngine } from './playback/audio-engine';
 import type { PushService } from './push/push-service';
+import type { ReaderView } from './reader/reader-view';
 import type { ShareSheet } from './share/share-sheet';
 import type { KeyValueStorage } from './storage/key-value-storage';
 
@@ -30,8 +32,10 @@ export interface DeviceAdapters {
 export interface Adapters extends DeviceAdapters {
   apiUrl: string;
   auth: AuthService;
+  createBillingService: BillingServiceFactory;
   createMediaStore: MediaStoreFactory;
   fileStore: FileStore;
   push: PushService;
+  ReaderView: ReaderView;
   shareSheet: ShareSheet;
 }

@@ -7,6 +7,7 @@ import type { Adapters } from './adapters';
 import { createQueryClient } from './api/query-client';
 import { type Appearance, loadAppearance } from './device/appearance';
 import { ToastService } from './feedback/toast-service';
+import { loadReaderSettings, type ReaderSettingsStore } from './reader/reader-settings';
 import { StorageNamespace } from './storage/storage-namespace';
 import { loadServerClock, type ServerClock } from './sync/server-clock';
 
@@ -19,6 +20,7 @@ export interface AppServices extends Adapters {
   getAccountStorage(uid: string | null): StorageNamespace;
   appearance: StoreApi<Appearance>;
   queryClient: QueryClient;
+  readerSettings: ReaderSettingsStore;
   serverClock: ServerClock;
   toasts: ToastService;
 }
@@ -43,9 +45,10 @@ export async function loadAppServices(adapters: Adapters): Promise<AppServices> 
   }
 
   const deviceStorage = createStorage('device');
-  const [deviceId, appearance, serverClock] = await Promise.all([
+  const [deviceId, appearance, readerSettings, serverClock] = await Promise.all([
     loadDeviceId(deviceStorage, adapters.createId),
     loadAppearance(deviceStorage),
+    loadReaderSettings(deviceStorage),
     loadServerClock(deviceStorage, adapters.clock),
   ]);
 
@@ -56,6 +59,7 @@ export async function loadAppServices(adapters: Adapters): Promise<AppServices> 
     getAccountStorage: (uid) => createStorage(uid === null ? 'guest' : `members/${uid}`),
     appearance,
     queryClient: createQueryClient(adapters.deviceStatus),
+    readerSettings,
     serverClock,
     toasts,
   };

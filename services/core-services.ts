@@ -44,7 +44,7 @@ export async function loadCoreServices(app: AppServices, session: Session): Prom
 
   const sync = new SyncService({ ...app, api, table });
   const records = new RecordService({ ...app, table, sync });
-  const learningTime = new LearningTimeService(records, app.createId);
+  const learningTime = new LearningTimeService(records, app.clock, app.createId);
   itemCache.deleteDetailsExcept(selectContinueLearningIds(table.store.getState().progress.values()));
 
   if (uid !== null) {

@@ -1,4 +1,5 @@
 import type { AppServices } from './app-services';
+import { type CheckoutService, loadCheckoutService } from './billing/checkout-service';
 import { type CoreServices, loadCoreServices, type Session } from './core-services';
 import { loadMediaServices, type MediaServices } from './media/media-services';
 import { loadPlaybackServices, type PlaybackServices } from './playback/playback-services';
@@ -6,15 +7,17 @@ import { loadReminderService, type ReminderService } from './push/reminder-servi
 
 /** Everything that hooks and screens can use. Each session has its own, so no state passes between accounts. */
 export interface Services extends CoreServices, MediaServices, PlaybackServices {
+  checkout: CheckoutService;
   reminders: ReminderService;
 }
 
 export async function loadServices(app: AppServices, session: Session): Promise<Services> {
   const core = await loadCoreServices(app, session);
   const media = await loadMediaServices(core);
-  const [playback, reminders] = await Promise.all([
+  const [playback, checkout, reminders] = await Promise.all([
     loadPlaybackServices({ ...core, ...media }),
+    loadCheckoutService(core, core.createBillingService),
     loadReminderService(core),
   ]);
-  return { ...core, ...media, ...playback, reminders };
+  return { ...core, ...media, ...playback, checkout, reminders };
 }

@@ -25,7 +25,7 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
       Assessment: 'assessment',
       PastSeasons: 'seasons',
       Progress: 'progress',
-      Plans: 'plans',
+      Plans: { path: 'plans', parse: { startSec: parseSeconds, audioSec: parseSeconds } },
       SignIn: 'sign-in',
       Profile: 'profile',
       EditProfile: 'profile/edit',

@@ -14,6 +14,15 @@ export type TabParamList = {
   Library: { section?: 'saved' | 'bookmarks' | 'highlights' | 'downloads' | 'following' | 'purchased' } | undefined;
 };
 
+/** Where the member was going when a lock opened Plans, so that a purchase continues there. */
+interface LockedPosition {
+  lessonId?: string;
+  startSec?: number;
+  cfi?: string;
+  markedCfiRange?: string;
+  audioSec?: number;
+}
+
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TitleDetail: { titleId: string };
@@ -31,7 +40,7 @@ export type StackParamList = {
   PastSeasons: undefined;
   Progress: undefined;
   /** `itemId` and `format` name what was locked. `itemId` alone offers that title for a one-off purchase. */
-  Plans: { itemId?: string; format?: ContentFormat; reason?: 'companionLimit' } | undefined;
+  Plans: ({ itemId?: string; format?: ContentFormat; reason?: 'companionLimit' } & LockedPosition) | undefined;
   /** With `isContinuation`, success returns to the screen that asked for it; otherwise it leads to Home. */
   SignIn: { isContinuation?: boolean } | undefined;
   Profile: undefined;

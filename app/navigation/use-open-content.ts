@@ -17,7 +17,7 @@ export function useOpenContent(): (item: GatedItem, target: ContentTarget) => vo
   const isFormatLocked = useIsFormatLocked();
 
   return useMemberAction((item: GatedItem, { format, params }: ContentTarget) => {
-    if (isFormatLocked(item, format)) navigation.navigate('Plans', { itemId: item.id, format });
+    if (isFormatLocked(item, format)) navigation.navigate('Plans', { ...params, itemId: item.id, format });
     else if (format === 'ebook') navigation.navigate('Reader', { ...params, titleId: item.id });
     else if (format === 'audio') navigation.navigate('Player', { ...params, titleId: item.id });
     else navigation.navigate('Lesson', { ...params, courseId: item.id });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -15,6 +15,7 @@ import type { StackNavigation } from './routes';
  */
 export function usePlansRedirect(item: GatedItem, format: ContentFormat, error?: unknown): boolean {
   const navigation = useNavigation<StackNavigation>();
+  const { params } = useRoute();
   const { account } = useServices();
   const isFormatLocked = useIsFormatLocked();
   const isLocked = isFormatLocked(item, format) || hasErrorCode(error, 'entitlement_required');
@@ -22,8 +23,8 @@ export function usePlansRedirect(item: GatedItem, format: ContentFormat, error?:
   useEffect(() => {
     if (!isLocked) return;
     account.refreshInBackground();
-    navigation.replace('Plans', { itemId: item.id, format });
-  }, [isLocked, account, navigation, item.id, format]);
+    navigation.replace('Plans', { ...params, itemId: item.id, format });
+  }, [isLocked, account, navigation, params, item.id, format]);
 
   return isLocked;
 }

@@ -18,6 +18,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatAuthorNames, type Title } from '@/domain/catalog';
 import type { TitleChapter } from '@/domain/title-chapters';
+import { useTitlePriceLabel } from '@/hooks/billing/use-products';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsSaved } from '@/hooks/records/use-saved-state';
 
@@ -33,6 +34,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   const { uid } = useServices();
   const isSaved = useIsSaved(title.id);
   const { onSavedChange } = useItemActions();
+  const priceLabel = useTitlePriceLabel(title.id);
   const downloadActions = useDownloadActions();
   const openContent = useOpenContent();
 
@@ -67,6 +69,13 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
           onPress={() => onSavedChange(title, !isSaved)}
         />
         <DownloadAction item={title} {...downloadActions} />
+        {priceLabel !== null && (
+          <ActionBarItem
+            icon="pricetag-outline"
+            label={`Buy ${priceLabel}`}
+            onPress={() => navigation.navigate('Plans', { itemId: title.id })}
+          />
+        )}
       </ActionBar>
       <ItemAbout
         item={title}

@@ -44,6 +44,7 @@ Cairnway is ready.
   Browser preview    ${DEV_APP_URL}
   API                ${getDevUrls(host).api}
   Admin API          ${getDevUrls(host).admin}
+  Fake store         ${getDevUrls(host).store}
 
   Test logins, all with the password "${TEST_PASSWORD}":`);
   for (const { email } of Object.values(TEST_LOGINS)) console.log(`    ${email}`);

@@ -6,14 +6,15 @@ import { searchCatalogEndpoint } from '@/domain/catalog-endpoints';
 import { systemClock } from '@/domain/clock';
 import { sendEndpointRequest } from '@/domain/endpoint-request';
 import { getFunctionsBuildOptions } from '@/functions/build-options';
-import { serve } from '@hono/node-server';
 import { build, context } from 'esbuild';
 
+import { serveApp } from './serve-app';
 import { DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '../addresses';
 import { startEmulators } from './emulators';
 import { startMailServer } from './mail-server';
 import { DEV_OUTPUT_DIRECTORY, REPOSITORY_ROOT } from './paths';
 import { assertPortsAvailable } from './prerequisites';
+import { createFakeStoreApp } from '../fake-store/fake-store-app';
 import { createMediaApp } from '../media-server/media-app';
 
 interface BackendOptions {
@@ -32,7 +33,7 @@ export async function watchFunctions(): Promise<void> {
 
 /** Starts the three emulators, the media server and the mail server, and resolves once the API answers. */
 export async function startBackend({ host = LOOPBACK_HOST, isPersistent = false }: BackendOptions = {}): Promise<void> {
-  await assertPortsAvailable(['media', 'smtp']);
+  await assertPortsAvailable(['media', 'store', 'smtp']);
 
   // Stored cover URLs contain the host, so each host has its own data.
   const stateDirectory = path.join(DEV_OUTPUT_DIRECTORY, isPersistent ? `data-${host}` : 'data-temporary');
@@ -45,12 +46,13 @@ export async function startBackend({ host = LOOPBACK_HOST, isPersistent = false 
   await mkdir(mediaSettings.directory, { recursive: true });
 
   const listenHost = host === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0';
-  serve({
-    fetch: createMediaApp(mediaSettings, systemClock).fetch,
-    hostname: listenHost,
-    port: DEV_PORTS.media,
-    overrideGlobalObjects: false,
-  });
+  const storeSettings = {
+    filePath: path.join(stateDirectory, 'fake-store.json'),
+    signingKey: mediaSettings.signingKey,
+    apiUrl: getDevUrls().api,
+  };
+  serveApp(createMediaApp(mediaSettings, systemClock), listenHost, DEV_PORTS.media);
+  serveApp(createFakeStoreApp(storeSettings), listenHost, DEV_PORTS.store);
   await startMailServer();
   await build(FUNCTIONS_BUILD_OPTIONS);
   await startEmulators({

@@ -1,9 +1,9 @@
 import path from 'node:path';
 
-import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
+import { serveApp } from './serve-app';
 import { DEV_PORTS, LOOPBACK_HOST } from '../addresses';
 import { DEV_OUTPUT_DIRECTORY, REPOSITORY_ROOT } from './paths';
 import { assertPortsAvailable } from './prerequisites';
@@ -17,6 +17,7 @@ export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 /** Exports the dev entry as an optimized web build and serves it at `DEV_APP_URL`. */
 export async function startWebBuild(): Promise<void> {
   await assertPortsAvailable(['app']);
+  await runProcess('npm', ['run', '--silent', 'build:reader']);
   await runProcess('expo', ['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIRECTORY], {
     cwd: path.join(REPOSITORY_ROOT, 'dev'),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
@@ -26,5 +27,5 @@ export async function startWebBuild(): Promise<void> {
   const app = new Hono()
     .use(serveStatic({ root: WEB_BUILD_DIRECTORY }))
     .use(serveStatic({ root: WEB_BUILD_DIRECTORY, path: 'index.html' }));
-  serve({ fetch: app.fetch, hostname: LOOPBACK_HOST, port: DEV_PORTS.app, overrideGlobalObjects: false });
+  serveApp(app, LOOPBACK_HOST, DEV_PORTS.app);
 }

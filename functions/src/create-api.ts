@@ -2,22 +2,34 @@ import { MAX_MEMBER_BODY_BYTES } from '@/domain/endpoint';
 import type { Hono } from 'hono';
 
 import { createAccountRoutes } from './account/account-routes';
+import { guardAgainstDeletion } from './account/delete-account';
+import { createBillingRoutes } from './billing/billing-routes';
 import { CatalogRepository } from './catalog/catalog-repository';
 import { createCatalogRoutes } from './catalog/catalog-routes';
 import type { ServerDependencies } from './dependencies';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createMediaRoutes } from './media/media-routes';
+import { createAssociationRoutes } from './sign-in/association-routes';
+import { createCodeRoutes } from './sign-in/code-routes';
+import { createPasskeyRoutes } from './sign-in/passkey-routes';
 import { createSyncRoutes } from './sync/sync-routes';
 
 export function createApiRoutes(dependencies: ServerDependencies): Route[] {
   const catalog = new CatalogRepository(dependencies.firestore);
-  return [
-    ...createAccountRoutes(dependencies),
+  const readOnlyRoutes = [
+    ...createAssociationRoutes(dependencies.accountSettings),
     ...createCatalogRoutes(catalog),
     ...createMediaRoutes(dependencies, catalog),
+  ];
+  const writingRoutes = [
+    ...createAccountRoutes(dependencies),
+    ...createBillingRoutes(dependencies, catalog),
+    ...createCodeRoutes(dependencies),
+    ...createPasskeyRoutes(dependencies),
     ...createSyncRoutes(dependencies),
   ];
+  return [...readOnlyRoutes, ...writingRoutes.map((route) => guardAgainstDeletion(dependencies, route))];
 }
 
 /** The API that the app and the stores call. */

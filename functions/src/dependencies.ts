@@ -2,6 +2,8 @@ import type { Clock } from '@/domain/clock';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { AccountSettings } from './account/account-settings';
+import type { ReceiptVerifier } from './billing/receipt-verifier';
 import type { Mailer } from './mail/mailer';
 import type { ObjectStore } from './storage/object-store';
 
@@ -9,6 +11,8 @@ import type { ObjectStore } from './storage/object-store';
 export interface ServerAdapters {
   objectStore: ObjectStore;
   mailer: Mailer;
+  receiptVerifiers: readonly ReceiptVerifier[];
+  accountSettings: AccountSettings;
 }
 
 export interface ServerDependencies extends ServerAdapters {

@@ -1,5 +1,7 @@
 import { parseSettings } from '@/domain/validation';
 
+import { accountSettingsSchema } from './account/account-settings';
+import { createProductionVerifiers } from './billing/production-verifiers';
 import { createCloudFunctions } from './create-cloud-functions';
 import type { ServerAdapters } from './dependencies';
 import { createSmtpMailer, smtpSettingsSchema } from './mail/smtp-mailer';
@@ -10,6 +12,8 @@ const SECRET_NAMES = ['S3_SECRET_ACCESS_KEY', 'SMTP_PASSWORD'];
 function createProductionAdapters(): ServerAdapters {
   return {
     objectStore: createS3ObjectStore(parseSettings(s3SettingsSchema, process.env)),
+    accountSettings: parseSettings(accountSettingsSchema, process.env),
+    receiptVerifiers: createProductionVerifiers(process.env),
     mailer: createSmtpMailer(parseSettings(smtpSettingsSchema, process.env)),
   };
 }

@@ -17,6 +17,7 @@ function parseStoredValue<T>(key: string, json: string, schema: z.ZodType<T>): T
 /** Validated JSON values under one key prefix: the device's, the guest's or one member's. */
 export class StorageNamespace {
   private readonly prefix: string;
+  private isDestroyed = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -40,7 +41,8 @@ export class StorageNamespace {
   }
 
   /** Resolves to false, after reporting the error, when the write fails. */
-  writeValues(valueByName: Record<string, unknown>): Promise<boolean> {
+  async writeValues(valueByName: Record<string, unknown>): Promise<boolean> {
+    if (this.isDestroyed) return false;
     const entries = Object.entries(valueByName).map(([name, value]): [string, string] => [
       this.prefix + name,
       JSON.stringify(value),
@@ -52,7 +54,9 @@ export class StorageNamespace {
     return this.reportWrite(this.storage.multiRemove([this.prefix + name]));
   }
 
-  async deleteAllValues(): Promise<void> {
+  /** Deletes every value and ignores later writes, such as those of a response that is still in flight. */
+  async destroyNamespace(): Promise<void> {
+    this.isDestroyed = true;
     const keys = await this.listKeys('');
     if (keys.length > 0) await this.reportWrite(this.storage.multiRemove(keys));
   }

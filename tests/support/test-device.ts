@@ -11,6 +11,8 @@ import { SessionManager } from '@/services/session-manager';
 import { createFakeAccountAdapters } from './fake-account-adapters';
 import { FakeAudioEngine } from './fake-audio-engine';
 import { FakeAuthService } from './fake-auth-service';
+import { FakeBillingService } from './fake-billing-service';
+import { FakeReaderPage } from './fake-reader-page';
 import { FakeServer, MEMBER_UID } from './fake-server';
 import { FakeShareSheet } from './fake-share-sheet';
 import { flushPromises } from './flush-promises';
@@ -25,8 +27,10 @@ export class TestDevice {
   readonly storage = new MemoryStorage();
   readonly status = createStore(() => ({ isOnline: true, isCellular: false, isForeground: true }));
   readonly push = new FakePushService();
+  readonly readerPage = new FakeReaderPage();
   readonly audioEngine: FakeAudioEngine;
   readonly auth: FakeAuthService;
+  readonly billing: FakeBillingService;
   readonly fileStore: MemoryFileStore;
   readonly shareSheet: FakeShareSheet;
   /** How far the device clock runs ahead of the server's. */
@@ -41,6 +45,7 @@ export class TestDevice {
   ) {
     this.audioEngine = new FakeAudioEngine(server.clock);
     this.auth = new FakeAuthService(uid);
+    this.billing = new FakeBillingService(server);
     this.fileStore = new MemoryFileStore(server, () => this.status.getState().isOnline);
     this.shareSheet = new FakeShareSheet(this.fileStore);
   }
@@ -87,9 +92,11 @@ export class TestDevice {
       clock: { getNowMs: () => this.server.clock.getNowMs() + this.clockSkewMs },
       createId: randomUUID,
       deviceStatus: this.status,
+      createBillingService: this.billing.createBillingService,
       createMediaStore,
       fileStore: this.fileStore,
       push: this.push,
+      ReaderView: this.readerPage.ReaderView,
       shareSheet: this.shareSheet,
       keyValueStorage: this.storage,
       fetch: async (url, init) => {

@@ -1,4 +1,6 @@
+import { DEV_ACCOUNT_SETTINGS } from '@/dev/account-settings';
 import { DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '@/dev/addresses';
+import { createFakeStoreVerifier } from '@/dev/fake-store/fake-store-verifier';
 import { createDirectoryObjectStore } from '@/dev/media-server/directory-object-store';
 import { systemClock } from '@/domain/clock';
 import { parseSettings } from '@/domain/validation';
@@ -22,6 +24,8 @@ function createDevAdapters(): ServerAdapters {
       { directory: settings.DEV_MEDIA_DIRECTORY, baseUrl: urls.media, signingKey: settings.DEV_SIGNING_KEY },
       systemClock,
     ),
+    accountSettings: DEV_ACCOUNT_SETTINGS,
+    receiptVerifiers: [createFakeStoreVerifier(settings.DEV_SIGNING_KEY, urls.store)],
     mailer: createSmtpMailer({
       host: LOOPBACK_HOST,
       port: DEV_PORTS.smtp,

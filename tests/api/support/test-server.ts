@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { Firestore } from 'firebase-admin/firestore';
 
+import { DEV_ACCOUNT_SETTINGS } from '@/dev/account-settings';
 import { createDirectoryObjectStore } from '@/dev/media-server/directory-object-store';
 import { createMediaApp } from '@/dev/media-server/media-app';
 import { connectToEmulators, createLogin, requestIdToken } from '@/dev/seed/create-login';
@@ -39,6 +40,8 @@ export function createTestServer(overrides: Partial<ServerDependencies> = {}) {
     firestore,
     clock,
     objectStore: createDirectoryObjectStore(mediaSettings, clock),
+    accountSettings: DEV_ACCOUNT_SETTINGS,
+    receiptVerifiers: [],
     mailer: { sendMail: async (message) => void sentMail.push(message) },
     ...overrides,
   };

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { LibraryActions } from '@/components/library/library-actions';
+import type { Bookmark } from '@/domain/records';
+
+import type { TabScreenProps } from './routes';
+import { useDownloadActions } from './use-download-actions';
+import { useItemActions } from './use-item-actions';
+import { type ContentTarget, useOpenContent } from './use-open-content';
+import { useResumeItem } from './use-resume-item';
+
+function getBookmarkTarget({ itemType, itemId, position }: Bookmark): ContentTarget {
+  switch (itemType) {
+    case 'ebook':
+      return { format: 'ebook', params: { cfi: position } };
+    case 'audio':
+      return { format: 'audio', params: { startSec: Number(position) } };
+    case 'lesson':
+      return { format: 'course', params: { lessonId: itemId, startSec: Number(position) } };
+  }
+}
+
+export function useLibraryActions(): LibraryActions {
+  const navigation = useNavigation<TabScreenProps<'Library'>['navigation']>();
+  const openContent = useOpenContent();
+
+  return {
+    ...useDownloadActions(),
+    onBrowseCatalog: () => navigation.navigate('Catalog'),
+    onOpenAuthor: (authorId) => navigation.navigate('Author', { authorId }),
+    onOpenBookmark: (item, bookmark) => openContent(item, getBookmarkTarget(bookmark)),
+    onOpenFormat: (item, format) => openContent(item, { format }),
+    // A highlight shows before its title has been fetched, so the Reader makes the entitlement check.
+    onOpenHighlight: ({ titleId, cfiRange }) => navigation.navigate('Reader', { titleId, cfi: cfiRange }),
+    onOpenItem: useItemActions().onOpenItem,
+    onResumeItem: useResumeItem(),
+  };
+}
