@@ -1,14 +1,61 @@
 import type { ReactElement } from 'react';
 
+import { CheckoutProgress, isFullScreenStep } from '@/components/billing/CheckoutProgress';
+import { PlansContent } from '@/components/billing/PlansContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { useServices } from '@/contexts/ServicesContext';
+import type { Product } from '@/domain/products';
+import { useCheckout } from '@/hooks/billing/use-checkout';
+import { useOffers } from '@/hooks/billing/use-offers';
+import { usePlansTrigger } from '@/hooks/billing/use-plans-trigger';
+import { useRestorePurchases } from '@/hooks/billing/use-restore-purchases';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { useMemberAction } from '../navigation/use-member-action';
+import { useOpenUnlocked } from '../navigation/use-open-unlocked';
 
-export function PlansScreen({ navigation }: StackScreenProps<'Plans'>): ReactElement {
+export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): ReactElement {
+  const services = useServices();
+  const { trigger, isLoading } = usePlansTrigger(route.params ?? {});
+  const selection = useOffers(trigger);
+  const checkout = useCheckout();
+  const restore = useRestorePurchases();
+  const openUnlocked = useOpenUnlocked(trigger.item, route.params);
+  const startCheckout = useMemberAction((product: Product) => void services.checkout.startCheckout(product));
+  const restorePurchases = useMemberAction(() => restore.mutate(undefined, { onSuccess: openUnlocked }));
+
+  function closePlans(): void {
+    if (checkout?.status !== 'succeeded' || !openUnlocked()) navigation.goBack();
+  }
+
+  if (checkout && isFullScreenStep(checkout)) {
+    return (
+      <Screen>
+        <ScreenHeader backButton="close" onBack={closePlans} />
+        <CheckoutProgress checkout={checkout} onClose={closePlans} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      <ScreenHeader
+        backButton="close"
+        onBack={closePlans}
+        actions={
+          <TextButton isSmall label="Restore purchases" disabled={restore.isPending} onPress={restorePurchases} />
+        }
+      />
+      <PlansContent
+        trigger={trigger}
+        selection={selection}
+        checkout={checkout}
+        isLoading={isLoading || selection.isLoading}
+        onPurchase={startCheckout}
+        onOpenLegal={(document) => navigation.navigate('Legal', { document })}
+      />
     </Screen>
   );
 }

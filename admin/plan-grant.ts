@@ -1,0 +1,39 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Auth } from 'firebase-admin/auth';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import type { PlanGrant } from '@/domain/entitlements';
+import { PAID_PLANS } from '@/domain/plans';
+import { formatValidationError } from '@/domain/validation';
+
+const grantOptionsSchema = z.object({
+  plan: z.string().trim().toLowerCase().pipe(z.enum(PAID_PLANS)),
+  until: z.iso.date('must be a date written as YYYY-MM-DD'),
+});
+
+/** Builds a grant that lasts through the whole UTC day `until`. */
+export function parsePlanGrant(options: { plan?: string; until?: string }, nowMs: number): PlanGrant {
+  const result = grantOptionsSchema.safeParse(options);
+  if (!result.success) throw new Error(formatValidationError(result.error));
+
+  const { plan, until } = result.data;
+  const expiresAt = Date.parse(until) + millisecondsInDay - 1;
+  if (expiresAt <= nowMs) throw new Error(`until "${until}" is in the past`);
+  return { plan, planPeriod: null, expiresAt, willRenew: false };
+}
+
+/** Replaces the account's operator grant, or removes it when `grant` is null. Store purchases are untouched. */
+export async function setOperatorGrant(
+  { auth, firestore }: { auth: Auth; firestore: Firestore },
+  email: string,
+  grant: PlanGrant | null,
+): Promise<void> {
+  const [user] = (await auth.getUsers([{ email }])).users;
+  if (!user) throw new Error(`no account has email "${email}"`);
+  // Anyone can register an address that is not theirs.
+  if (grant && !user.emailVerified) throw new Error(`email "${email}" is not verified`);
+
+  const planGrants = { operator: grant ?? FieldValue.delete() };
+  await firestore.collection('users').doc(user.uid).set({ planGrants }, { merge: true });
+}

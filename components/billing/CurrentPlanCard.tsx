@@ -1,0 +1,76 @@
+import { formatDate } from 'date-fns/format';
+import type { ReactElement } from 'react';
+
+import { getDailyQuestionLimit } from '@/domain/companion';
+import { PERIOD_NOUNS } from '@/domain/offers';
+import { DEFAULT_MIN_TIERS, isPlanAtLeast, PLAN_NAMES } from '@/domain/plans';
+import { findPlanProduct } from '@/domain/products';
+import type { CurrentPlan } from '@/hooks/billing/use-current-plan';
+
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const BENEFITS = [
+  { label: 'Every ebook', minTier: DEFAULT_MIN_TIERS.ebook },
+  { label: 'Every audiobook', minTier: DEFAULT_MIN_TIERS.audio },
+  { label: 'Guided courses', minTier: DEFAULT_MIN_TIERS.course },
+  { label: 'Worksheets and study guides', minTier: DEFAULT_MIN_TIERS.worksheet },
+];
+
+function describeRenewal({ entitlements, subscription }: CurrentPlan): string {
+  const { planPeriod, planRenewsAt, willRenew } = entitlements;
+  if (planRenewsAt === null) return 'Your pathway and the titles you buy need no plan.';
+
+  const date = formatDate(planRenewsAt, 'PP');
+  if (planPeriod === null) return `Provided by Cairnway until ${date}.`;
+  if (subscription?.isInGracePeriod) return `Ends on ${date} unless the payment goes through.`;
+  if (!willRenew) return `Cancelled. Yours until ${date}.`;
+
+  const nextProduct = findPlanProduct(subscription?.nextProductId ?? null);
+  return nextProduct && nextProduct.productId !== subscription?.productId
+    ? `Changes to ${nextProduct.planPeriod} ${PLAN_NAMES[nextProduct.plan]} on ${date}.`
+    : `Billed each ${PERIOD_NOUNS[planPeriod]}. Renews on ${date}.`;
+}
+
+function BenefitRow({ label, isIncluded }: { label: string; isIncluded: boolean }): ReactElement {
+  return (
+    <Row accessible role="listitem" aria-label={isIncluded ? label : `${label}, not included`} gap="md">
+      <Icon
+        name={isIncluded ? 'checkmark-circle' : 'lock-closed-outline'}
+        color={isIncluded ? 'accent' : 'tertiaryText'}
+      />
+      <Text color={isIncluded ? 'primaryText' : 'tertiaryText'}>{label}</Text>
+    </Row>
+  );
+}
+
+export function CurrentPlanCard(props: CurrentPlan): ReactElement {
+  const { plan } = props.entitlements;
+  return (
+    <Card padding="xl" gap="lg" outline={plan === 'none' ? undefined : 'gold'}>
+      <Column gap="xs">
+        <Row gap="md">
+          <Column fill gap="xs">
+            <Text variant="label" color="goldText">
+              Current plan
+            </Text>
+            <Text isCompact role="heading" variant="largeTitle">
+              {PLAN_NAMES[plan]}
+            </Text>
+          </Column>
+          <IconCircle tone="gold" icon={plan === 'none' ? 'diamond-outline' : 'diamond'} />
+        </Row>
+        <Text color="secondaryText">{describeRenewal(props)}</Text>
+      </Column>
+      <Column role="list" gap="sm">
+        {BENEFITS.map(({ label, minTier }) => (
+          <BenefitRow key={label} label={label} isIncluded={isPlanAtLeast(plan, minTier)} />
+        ))}
+        <BenefitRow isIncluded label={`${getDailyQuestionLimit(plan)} companion questions a day`} />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { getDailyQuestionLimit } from '@/domain/companion';
+import { getRequiredPlan, type PlansTrigger } from '@/domain/offers';
+import { type ContentFormat, DEFAULT_MIN_TIERS, type Plan } from '@/domain/plans';
+
+import { Cover } from '../catalog/Cover';
+import { IconCircle } from '../ui/IconCircle';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const WORDING_BY_FORMAT: Record<ContentFormat, { verb: string; pluralNoun: string }> = {
+  ebook: { verb: 'Read', pluralNoun: 'Ebooks' },
+  audio: { verb: 'Listen to', pluralNoun: 'Audiobooks' },
+  course: { verb: 'Take', pluralNoun: 'Courses' },
+  worksheet: { verb: 'Get the worksheets for', pluralNoun: 'Worksheets' },
+};
+
+const PLAN_LIST_BY_MIN_TIER: Record<Plan, string> = {
+  none: 'every account',
+  explorer: 'every plan',
+  strategist: 'Strategist and Visionary',
+  visionary: 'Visionary',
+};
+
+function getWording(trigger: PlansTrigger): { title: string; message: string } {
+  const { item, format, reason } = trigger;
+  if (reason === 'companionLimit') {
+    const message = `Visionary raises your ${getDailyQuestionLimit('none')} questions a day to ${getDailyQuestionLimit('visionary')}.`;
+    return { title: 'Ask more questions', message };
+  }
+  if (!format) {
+    return item
+      ? { title: `Get ${item.name}`, message: 'Buy it once, or open the library with a plan.' }
+      : { title: 'Choose your plan', message: 'Read, listen and learn. Cancel any time.' };
+  }
+
+  const { verb, pluralNoun } = WORDING_BY_FORMAT[format];
+  const minTier = getRequiredPlan(trigger);
+  const subject = minTier === DEFAULT_MIN_TIERS[format] ? `${pluralNoun} come` : 'Included';
+  return {
+    title: item ? `${verb} ${item.name}` : `Unlock ${pluralNoun.toLowerCase()}`,
+    message: `${subject} with ${PLAN_LIST_BY_MIN_TIER[minTier]}.`,
+  };
+}
+
+/** Names what was locked, and the plans that include it. */
+export function PlansHeadline({ trigger }: { trigger: PlansTrigger }): ReactElement {
+  const { title, message } = getWording(trigger);
+  return (
+    <Row gap="lg">
+      {trigger.item ? (
+        <Cover item={trigger.item} />
+      ) : (
+        <IconCircle tone="gold" icon={trigger.reason ? 'sparkles' : 'diamond'} />
+      )}
+      <Column fill gap="xs">
+        <Text role="heading" variant="title" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {message}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,47 @@
+import { formatDate } from 'date-fns/format';
+import type { ReactElement } from 'react';
+
+import type { ForegroundColor } from '@/constants/palettes';
+import type { Purchase, PurchaseStatus } from '@/domain/billing';
+import type { CatalogItem } from '@/domain/catalog';
+import { formatPrice } from '@/domain/products';
+
+import { ItemSummary } from '../catalog/ItemSummary';
+import { LibraryCard } from '../library/LibraryCard';
+import { Icon, type IconName } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const APPEARANCE_BY_STATUS: Record<PurchaseStatus, { label: string; icon: IconName; color: ForegroundColor }> = {
+  paid: { label: 'Paid', icon: 'checkmark-circle', color: 'accent' },
+  pending: { label: 'Processing', icon: 'time', color: 'goldText' },
+  failed: { label: 'Payment failed', icon: 'alert-circle', color: 'danger' },
+  refunded: { label: 'Refunded', icon: 'arrow-undo-circle', color: 'secondaryText' },
+};
+
+interface PurchaseCardProps {
+  purchase: Purchase;
+  item: CatalogItem;
+  onOpen(): void;
+}
+
+export function PurchaseCard({ purchase, item, onOpen }: PurchaseCardProps): ReactElement {
+  const { amount, currency, purchasedAt, status } = purchase;
+  const { label, icon, color } = APPEARANCE_BY_STATUS[status];
+  return (
+    <LibraryCard onPress={onOpen} controls={<Icon name="chevron-forward" size="sm" color="tertiaryText" />}>
+      <ItemSummary item={item}>
+        <Text variant="caption" color="secondaryText">
+          {formatDate(purchasedAt, 'PP')}
+          {amount !== null && currency !== null && ` · ${formatPrice({ amount, currency })}`}
+        </Text>
+        <Row gap="xs">
+          <Icon name={icon} size="sm" color={color} />
+          <Text variant="captionStrong" color={color}>
+            {label}
+          </Text>
+        </Row>
+      </ItemSummary>
+    </LibraryCard>
+  );
+}

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { Account } from '@/domain/account';
+import type { Product } from '@/domain/products';
+import { useAccount } from '@/hooks/account/use-account';
+import { useResendVerification } from '@/hooks/account/use-resend-verification';
+import { getErrorMessage } from '@/services/api/error-messages';
+
+import { EmptyState } from '../ui/EmptyState';
+
+/** Stands between an unverified member and the store, and then resumes the purchase of `product`. */
+export function VerificationPrompt({ product }: { product: Product }): ReactElement {
+  const services = useServices();
+  const account = useAccount();
+  const resend = useResendVerification();
+  const recheck = useMutation({
+    mutationFn: () => services.account.refreshAccount(),
+    onError: (error) => services.toasts.showError(getErrorMessage(error)),
+  });
+
+  function resumeCheckout({ emailVerified }: Account): void {
+    if (emailVerified) void services.checkout.startCheckout(product);
+    else services.toasts.showError('Your email isn’t verified yet. Open the link we sent you.');
+  }
+
+  if (account?.emailVerified) {
+    return (
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title="Email verified"
+        message="Thank you. You can finish your purchase now."
+        action={{ label: 'Continue to payment', variant: 'gold', onPress: () => resumeCheckout(account) }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="mail-unread-outline"
+      tone="gold"
+      title="Verify your email to buy"
+      message={`Open the link we sent to ${account?.email ?? 'you'}, then come back. It keeps your purchases tied to you.`}
+      action={{
+        label: 'I’ve opened the link',
+        isLoading: recheck.isPending,
+        onPress: () => recheck.mutate(undefined, { onSuccess: resumeCheckout }),
+      }}
+      secondaryAction={{ label: 'Send a new link', isLoading: resend.isPending, onPress: resend.mutate }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { receiptSchema } from '@/domain/billing';
+import type { Endpoint } from '@/domain/endpoint';
+import { productSchema } from '@/domain/products';
+import { z } from 'zod';
+
+export const FAKE_STORE_NAME = 'fake-store';
+
+/** Each member has a store account of their own, named by their uid. */
+const customerParamsSchema = z.object({ customerId: z.string() });
+const receiptListSchema = z.object({ receipts: z.array(receiptSchema) });
+
+export const fakeOrderSchema = z.object({
+  product: productSchema,
+  accountToken: z.string().nullable(),
+  isPending: z.boolean(),
+});
+export type FakeOrder = z.infer<typeof fakeOrderSchema>;
+
+export const createFakeOrderEndpoint = {
+  method: 'post',
+  path: '/customers/{customerId}/orders',
+  access: 'public',
+  summary: 'Order a product',
+  request: z.object({ params: customerParamsSchema, body: fakeOrderSchema }),
+  response: receiptSchema,
+} satisfies Endpoint;
+
+export const listFakeReceiptsEndpoint = {
+  method: 'get',
+  path: '/customers/{customerId}/receipts',
+  access: 'public',
+  summary: 'Sign a current receipt for each transaction',
+  request: z.object({ params: customerParamsSchema }),
+  response: receiptListSchema,
+} satisfies Endpoint;
+
+export const settleFakeOrdersEndpoint = {
+  method: 'post',
+  path: '/customers/{customerId}/settlements',
+  access: 'public',
+  summary: 'Complete the payment of every pending order',
+  request: z.object({ params: customerParamsSchema }),
+  response: receiptListSchema,
+} satisfies Endpoint;

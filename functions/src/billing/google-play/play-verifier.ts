@@ -1,0 +1,80 @@
+import type { Clock } from '@/domain/clock';
+import { findPlanProduct } from '@/domain/products';
+
+import { InvalidReceiptError, type ReceiptVerifier, type Verification } from '../receipt-verifier';
+import { PlayApi, type PlayApiOptions } from './play-api';
+import { type PlayPushOptions, type PurchaseReference, readNotification } from './play-notifications';
+import {
+  convertProductPurchase,
+  convertSubscriptionPurchase,
+  orderSchema,
+  type PlayPurchase,
+  productPurchaseSchema,
+  subscriptionPurchaseSchema,
+} from './play-purchases';
+
+export interface PlayOptions extends PlayApiOptions, PlayPushOptions {
+  clock: Clock;
+  /** Also accepts the free purchases of licence testers. */
+  acceptsTestPurchases: boolean;
+}
+
+/** A purchase token or a notification is only a signal: the state is always fetched from Google Play. */
+export function createPlayVerifier(options: PlayOptions): ReceiptVerifier {
+  const api = new PlayApi(options);
+
+  async function fetchPurchase(
+    { purchaseToken, isSubscription }: PurchaseReference,
+    nowMs: number,
+  ): Promise<PlayPurchase> {
+    if (isSubscription) {
+      const path = 'purchases/subscriptionsv2/tokens';
+      return convertSubscriptionPurchase(
+        await api.readResource(subscriptionPurchaseSchema, path, purchaseToken),
+        nowMs,
+      );
+    }
+    const path = 'purchases/productsv2/tokens';
+    return convertProductPurchase(await api.readResource(productPurchaseSchema, path, purchaseToken), nowMs);
+  }
+
+  async function verifyPurchase(reference: PurchaseReference): Promise<Verification> {
+    const { purchaseToken, isSubscription, voidedOrderId } = reference;
+    // Taken before the request, so a slow answer cannot outrank one that was requested after it.
+    const signedAt = options.clock.getNowMs();
+    const { fields, orderId, isTest, isAcknowledged } = await fetchPurchase(reference, signedAt);
+    if (isTest && !options.acceptsTestPurchases)
+      throw new InvalidReceiptError(`orderId "${orderId}" is a test purchase`);
+
+    const isCharged = orderId !== undefined && fields.status !== 'pending' && fields.status !== 'failed';
+    const order = isCharged ? await api.readResource(orderSchema, 'orders', orderId) : null;
+    const isRefunded = order !== null && (order.isRefunded || orderId === voidedOrderId);
+    const tokensPath = `purchases/${isSubscription ? 'subscriptions' : 'products'}/${fields.productId}/tokens`;
+    return {
+      event: {
+        ...fields,
+        transactionId: purchaseToken,
+        providerRef: orderId ?? '',
+        price: order?.price ?? null,
+        status: isRefunded ? 'refunded' : fields.status,
+        signedAt,
+      },
+      acknowledgePurchase: isAcknowledged ? undefined : () => api.acknowledgePurchase(tokensPath, purchaseToken),
+    };
+  }
+
+  return {
+    store: 'google-play',
+    getManagementUrl: (productId) =>
+      `https://play.google.com/store/account/subscriptions?sku=${productId}&package=${options.packageName}`,
+
+    // The requested product only selects which kind of purchase to look the token up as.
+    verifyReceipt: ({ payload, productId }) =>
+      verifyPurchase({ purchaseToken: payload, isSubscription: findPlanProduct(productId) !== undefined }),
+
+    async verifyWebhook(body, headers) {
+      const reference = await readNotification(options, body, headers);
+      return reference && verifyPurchase(reference);
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { formatPrice, getTitleProductId, type Product } from '@/domain/products';
+
+import { useAccount } from '../account/use-account';
+
+/** The store's plans, and the title `itemId` once the device has fetched it. */
+export function useProducts(itemId = ''): UseQueryResult<Product[]> {
+  const { checkout, itemCache, uid } = useServices();
+  const isItemFetched = useStore(itemCache.details.store, (details) => details.has(itemId));
+  return useQuery({
+    queryKey: [uid, 'products', isItemFetched && itemId],
+    queryFn: () => checkout.billing.listProducts(),
+  });
+}
+
+/** The store's one-off price of a title, such as "$6.99". Null when the member owns it or cannot buy it. */
+export function useTitlePriceLabel(titleId: string): string | null {
+  const isOwned = useAccount()?.purchasedTitleIds.includes(titleId);
+  const product = useProducts(titleId).data?.find(({ productId }) => productId === getTitleProductId(titleId));
+  return product && !isOwned ? formatPrice(product.price) : null;
+}

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { hasErrorCode } from '@/domain/api-error';
+import { type Receipt, receiptSchema, type ReceiptStatus, submitReceiptEndpoint } from '@/domain/billing';
+
+import type { ApiClient } from '../api/api-client';
+import { logBackgroundError } from '../api/log-background-error';
+
+const POLL_INTERVAL_MS = 3000;
+const POLL_TIMEOUT_MS = 60_000;
+
+/** Refusals that repeating the request cannot change. After any other failure the receipt is kept. */
+const FINAL_ERROR_CODES = ['invalid_receipt', 'receipt_claimed'];
+
+export const receiptQueueStateSchema = z.object({ receipts: z.array(receiptSchema) });
+export type ReceiptQueueStore = StoreApi<z.infer<typeof receiptQueueStateSchema>>;
+
+interface ReceiptListeners {
+  /** A rejection keeps the receipt in the queue. */
+  onSettled(productId: string, status: Exclude<ReceiptStatus, 'pending'>): Promise<void>;
+  onRefused(productId: string, error: unknown): void;
+  onTimeout(): void;
+}
+
+export function isReceiptRefusal(error: unknown): boolean {
+  return FINAL_ERROR_CODES.some((code) => hasErrorCode(error, code));
+}
+
+/** Keeps each receipt on the device, and submits it until the server reports its outcome. */
+export class ReceiptQueue {
+  private intervalTimer?: ReturnType<typeof setInterval>;
+  private timeoutTimer?: ReturnType<typeof setTimeout>;
+  private isSubmitting = false;
+
+  constructor(
+    readonly store: ReceiptQueueStore,
+    private readonly api: ApiClient,
+    private readonly listeners: ReceiptListeners,
+  ) {}
+
+  /** Replaces an earlier receipt for the same product. */
+  addReceipt(receipt: Receipt): void {
+    this.store.setState(({ receipts }) => ({
+      receipts: [...receipts.filter(({ productId }) => productId !== receipt.productId), receipt],
+    }));
+  }
+
+  startPolling(): void {
+    this.stopPolling();
+    if (this.store.getState().receipts.length === 0) return;
+
+    this.timeoutTimer = setTimeout(() => {
+      this.stopPolling();
+      this.listeners.onTimeout();
+    }, POLL_TIMEOUT_MS);
+    this.intervalTimer = setInterval(() => void this.submitReceipts(), POLL_INTERVAL_MS);
+    void this.submitReceipts();
+  }
+
+  stopPolling(): void {
+    clearInterval(this.intervalTimer);
+    clearTimeout(this.timeoutTimer);
+  }
+
+  private async submitReceipts(): Promise<void> {
+    if (this.isSubmitting) return;
+    this.isSubmitting = true;
+    await Promise.all(this.store.getState().receipts.map((receipt) => this.submitReceipt(receipt)));
+    this.isSubmitting = false;
+    if (this.store.getState().receipts.length === 0) this.stopPolling();
+  }
+
+  private async submitReceipt(receipt: Receipt): Promise<void> {
+    try {
+      const { status } = await this.api.sendRequest(submitReceiptEndpoint, { body: receipt });
+      if (status === 'pending') return;
+      await this.listeners.onSettled(receipt.productId, status);
+    } catch (error) {
+      if (!isReceiptRefusal(error)) return logBackgroundError('receipt submission', error);
+      this.listeners.onRefused(receipt.productId, error);
+    }
+    this.store.setState(({ receipts }) => ({ receipts: receipts.filter((queued) => queued !== receipt) }));
+  }
+}
