@@ -33,7 +33,8 @@ export function getDownloadAccess(
  */
 export function applyEntitlements(download: Download, entitlements: Entitlements, nowMs: number): Download {
   const { item, formats, previousContent, removalTimeByFormat } = download;
-  const lapsedFormats = formats.filter((format) => !canAccessFormat(entitlements, item, format));
+  const storedFormats = [...formats, ...(previousContent?.formats ?? [])];
+  const lapsedFormats = storedFormats.filter((format) => !canAccessFormat(entitlements, item, format));
   if (lapsedFormats.length === 0 && Object.keys(removalTimeByFormat).length === 0) return download;
 
   const getRemovalTime = (format: ContentFormat): number => removalTimeByFormat[format] ?? nowMs + GRACE_PERIOD_MS;

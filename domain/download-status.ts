@@ -70,8 +70,8 @@ function findExpiringStatus({ formats, removalTimeByFormat }: Download, nowMs: n
   if (!format) return null;
 
   const dayCount = Math.max(1, Math.ceil((removalTime - nowMs) / millisecondsInDay));
-  const subject = removalTimes.length === formats.length ? 'Access ended' : FORMAT_NAMES[format];
-  return { kind: 'expiring', format, description: `${subject} · ${formatCount(dayCount, 'day')} left` };
+  const prefix = removalTimes.length === formats.length ? 'Expires' : `${FORMAT_NAMES[format]}: expires`;
+  return { kind: 'expiring', format, description: `${prefix} in ${formatCount(dayCount, 'day')}` };
 }
 
 function getCompleteStatus(

@@ -1,14 +1,72 @@
 import type { ReactElement } from 'react';
 
+import { AuthorProfile } from '@/components/author/AuthorProfile';
+import { AuthorSkeleton } from '@/components/author/AuthorSkeleton';
+import { CatalogResults } from '@/components/catalog/CatalogResults';
+import { ItemRow } from '@/components/catalog/ItemRow';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/contexts/ServicesContext';
+import type { Author } from '@/domain/catalog';
+import { getAuthorEndpoint } from '@/domain/catalog-endpoints';
+import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
+import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
+import { useSetFollowing } from '@/hooks/records/use-set-following';
 
+import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';
+import { useItemActions } from '../navigation/use-item-actions';
+import { useMemberAction } from '../navigation/use-member-action';
 
-export function AuthorScreen({ navigation }: StackScreenProps<'Author'>): ReactElement {
+export function AuthorScreen({ navigation, route }: StackScreenProps<'Author'>): ReactElement {
+  const { authorId } = route.params;
+  const { shareSheet } = useServices();
+  const { data: author, error, refetch } = useEndpointQuery(getAuthorEndpoint, { params: { authorId } });
+  const search = useCatalogSearch({ authorId });
+  const itemActions = useItemActions();
+  const setFollowing = useMemberAction(useSetFollowing());
+
+  function shareAuthor({ name }: Author): void {
+    void shareSheet.shareText(`${name} on Cairnway\n${createDeepLink(`authors/${authorId}`)}`);
+  }
+
+  function retryRequests(): void {
+    void refetch();
+    search.refetch();
+  }
+
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      <ScreenHeader
+        onBack={navigation.goBack}
+        actions={author && <IconButton icon="share-outline" label="Share" onPress={() => shareAuthor(author)} />}
+      />
+      {author ? (
+        <CatalogResults
+          search={search}
+          renderRow={(item) => <ItemRow item={item} {...itemActions} />}
+          emptyState={<Text color="secondaryText">Nothing in the library yet. Follow to see new titles on Home.</Text>}
+          header={
+            <AuthorProfile
+              author={author}
+              items={search.items}
+              totalItemCount={search.totalCount}
+              onFollowingChange={(isFollowing) => setFollowing(author, isFollowing)}
+              onAsk={() =>
+                navigation.popTo('Tabs', { screen: 'Companion', params: { scope: 'author', scopeId: authorId } })
+              }
+            />
+          }
+        />
+      ) : (
+        <ScrollContent>
+          {error ? <ErrorState error={error} onRetry={retryRequests} /> : <AuthorSkeleton />}
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

@@ -46,7 +46,7 @@ export class DownloadService {
       failure: null,
       requestedAt: existingDownload?.requestedAt ?? serverClock.getNowMs(),
       previousContent: existingDownload ? getCompleteContent(existingDownload) : null,
-      removalTimeByFormat: {},
+      removalTimeByFormat: existingDownload?.removalTimeByFormat ?? {},
     });
     return true;
   }

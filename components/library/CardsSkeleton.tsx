@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
+
+import { Card } from '../ui/Card';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { Column, Row } from '../ui/Stack';
+
+const NAME_WIDTHS = ['75%', '55%', '85%', '60%'] as const;
+
+export function CardsSkeleton(): ReactElement {
+  return (
+    <Skeleton gap="md">
+      {NAME_WIDTHS.map((nameWidth) => (
+        <Card key={nameWidth} padding="md">
+          <Row gap="md">
+            <SkeletonBlock width={COVER_WIDTHS.sm} height={COVER_WIDTHS.sm / COVER_ASPECT_RATIO} />
+            <Column fill gap="sm">
+              <SkeletonBlock width={nameWidth} />
+              <SkeletonBlock width="35%" />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,47 @@
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { TitleOrCourse } from '@/domain/catalog';
+import { formatBytes } from '@/domain/download-status';
+import { calculateContentBytes, getCompleteContent } from '@/domain/downloads';
+import { calculateSum } from '@/domain/math';
+
+import { DownloadCard } from './DownloadCard';
+import type { LibraryActions } from './library-actions';
+import { LibraryList } from './LibraryList';
+import { DownloadSheet } from '../downloads/DownloadSheet';
+import { WifiOnlySwitch } from '../downloads/WifiOnlySwitch';
+
+export function DownloadsSection({ actions }: { actions: LibraryActions }): ReactElement {
+  const downloadByItemId = useStore(useServices().downloads.repository.store);
+  const [selectedItem, setSelectedItem] = useState<TitleOrCourse | null>(null);
+  const downloads = [...downloadByItemId.values()].sort((left, right) => right.requestedAt - left.requestedAt);
+  const completeContents = downloads.flatMap((download) => getCompleteContent(download) ?? []);
+  const storedBytes = calculateSum(completeContents.map(calculateContentBytes));
+
+  return (
+    <>
+      <LibraryList
+        rows={downloads.map(({ item }) => item)}
+        caption={`${formatBytes(storedBytes)} on this phone`}
+        footer={<WifiOnlySwitch />}
+        renderRow={(item) => (
+          <DownloadCard
+            item={item}
+            actions={actions}
+            onOpen={() => actions.onResumeItem(item)}
+            onOpenOptions={() => setSelectedItem(item)}
+          />
+        )}
+        emptyState={{
+          icon: 'download-outline',
+          title: 'No downloads yet',
+          message: 'Download a title or course to read and listen with no connection.',
+          action: { label: 'Browse the catalog', onPress: actions.onBrowseCatalog },
+        }}
+      />
+      {selectedItem && <DownloadSheet {...actions} item={selectedItem} onClose={() => setSelectedItem(null)} />}
+    </>
+  );
+}

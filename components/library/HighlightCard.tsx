@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import type { Highlight } from '@/domain/records';
+import { useDeleteWithUndo } from '@/hooks/records/use-delete-with-undo';
+
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface HighlightCardProps {
+  highlight: Highlight;
+  /** Undefined until the device has fetched the title. */
+  titleName: string | undefined;
+  onOpen(): void;
+  onShare(): void;
+}
+
+export function HighlightCard({ highlight, titleName, onOpen, onShare }: HighlightCardProps): ReactElement {
+  const deleteWithUndo = useDeleteWithUndo();
+  return (
+    <Card padding="none">
+      <Touchable accessibilityHint="Opens the book at this passage" style={styles.link} onPress={onOpen}>
+        <Row gap="md" align="stretch">
+          <View style={[styles.colorBar, { backgroundColor: HIGHLIGHT_COLORS[highlight.color] }]} />
+          <Text variant="quotation" numberOfLines={8}>
+            {highlight.text}
+          </Text>
+        </Row>
+        {highlight.note ? (
+          <Row gap="sm" align="flex-start">
+            <Icon name="create-outline" size="sm" color="secondaryText" />
+            <Text variant="caption" color="secondaryText" numberOfLines={6}>
+              {highlight.note}
+            </Text>
+          </Row>
+        ) : null}
+      </Touchable>
+      <Row style={styles.footer}>
+        <Column fill>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {[titleName, highlight.chapterName].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        <IconButton variant="plain" icon="share-outline" color="secondaryText" label="Share quote" onPress={onShare} />
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          color="secondaryText"
+          label="Delete highlight"
+          onPress={() => deleteWithUndo(highlight)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: SIZES.touchTarget, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  colorBar: { width: SPACING.xs, borderRadius: RADII.round },
+  footer: { padding: SPACING.xs, paddingLeft: SPACING.lg },
+});

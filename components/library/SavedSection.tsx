@@ -1,0 +1,33 @@
+import { type ReactElement, useState } from 'react';
+
+import { useItemRows } from '@/hooks/library/use-item-rows';
+import { useNewestRecords } from '@/hooks/library/use-newest-records';
+
+import { ItemOptionsSheet } from './ItemOptionsSheet';
+import type { LibraryActions } from './library-actions';
+import { LibraryList } from './LibraryList';
+import { SavedCard } from './SavedCard';
+
+export function SavedSection({ actions }: { actions: LibraryActions }): ReactElement {
+  const savedTitles = useItemRows(useNewestRecords('savedTitle'), (record) => record.titleId);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedRow = savedTitles.rows.find(({ id }) => id === selectedId);
+
+  return (
+    <>
+      <LibraryList
+        {...savedTitles}
+        renderRow={({ id, item }) => (
+          <SavedCard item={item} actions={actions} onOpenOptions={() => setSelectedId(id)} />
+        )}
+        emptyState={{
+          icon: 'heart-outline',
+          title: 'Nothing saved yet',
+          message: 'Tap the heart on a title or course to keep it here for later.',
+          action: { label: 'Browse the catalog', onPress: actions.onBrowseCatalog },
+        }}
+      />
+      {selectedRow && <ItemOptionsSheet {...selectedRow} actions={actions} onClose={() => setSelectedId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import type { LayoutRectangle, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Chip } from '../ui/Chip';
+import { HorizontalScroll } from '../ui/HorizontalScroll';
+
+const SECTIONS = [
+  { name: 'saved', label: 'Saved' },
+  { name: 'bookmarks', label: 'Bookmarks' },
+  { name: 'highlights', label: 'Highlights' },
+  { name: 'downloads', label: 'Downloads' },
+  { name: 'following', label: 'Following' },
+  { name: 'purchased', label: 'Purchased' },
+] as const;
+export type LibrarySection = (typeof SECTIONS)[number]['name'];
+
+interface SectionTabsProps {
+  section: LibrarySection;
+  onChange(section: LibrarySection): void;
+}
+
+/** Keeps the selected tab centred, so that its neighbours show that the row scrolls. */
+export function SectionTabs({ section, onChange }: SectionTabsProps): ReactElement {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isMotionReduced = useReducedMotion();
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [centerXBySection, setCenterXBySection] = useState<Partial<Record<LibrarySection, number>>>({});
+  const scrollX = Math.max(0, (centerXBySection[section] ?? 0) - viewportWidth / 2);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
+  }, [scrollX, isMotionReduced]);
+
+  function storeLayout(name: LibrarySection, { x, width }: LayoutRectangle): void {
+    setCenterXBySection((previous) => ({ ...previous, [name]: x + width / 2 }));
+  }
+
+  return (
+    <HorizontalScroll
+      ref={scrollRef}
+      role="tablist"
+      aria-label="Library sections"
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+    >
+      {SECTIONS.map(({ name, label }) => (
+        <Chip
+          key={name}
+          role="tab"
+          label={label}
+          isSelected={name === section}
+          onLayout={({ nativeEvent }) => storeLayout(name, nativeEvent.layout)}
+          onPress={() => onChange(name)}
+        />
+      ))}
+    </HorizontalScroll>
+  );
+}

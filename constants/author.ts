@@ -1,0 +1,1 @@
+export const AUTHOR_PHOTO_SIZE = 104;

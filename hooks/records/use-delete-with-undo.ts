@@ -1,0 +1,21 @@
+import { useServices } from '@/contexts/ServicesContext';
+import type { DeletableRecord } from '@/domain/records';
+
+const MESSAGE_BY_KIND: Record<DeletableRecord['kind'], string> = {
+  highlight: 'Highlight deleted',
+  bookmark: 'Bookmark deleted',
+  savedTitle: 'Removed from Saved',
+  follow: 'No longer following',
+};
+
+export function useDeleteWithUndo(): (record: DeletableRecord) => void {
+  const { records, toasts } = useServices();
+
+  return (record) => {
+    records.deleteRecord(record);
+    toasts.showToast({
+      message: MESSAGE_BY_KIND[record.kind],
+      action: { label: 'Undo', onPress: () => records.restoreRecord(record) },
+    });
+  };
+}
