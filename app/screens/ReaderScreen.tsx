@@ -1,14 +1,130 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { BookPage } from '@/components/reader/BookPage';
+import { EndOfBook } from '@/components/reader/EndOfBook';
+import { HighlightEditor } from '@/components/reader/HighlightEditor';
+import { LinkHandler } from '@/components/reader/LinkHandler';
+import { NarrationControls } from '@/components/reader/NarrationControls';
+import { PagePlaceholder } from '@/components/reader/PagePlaceholder';
+import { PositionOffer } from '@/components/reader/PositionOffer';
+import { HeaderBar } from '@/components/reader/ReaderBar';
+import { ReaderFooter } from '@/components/reader/ReaderFooter';
+import { ReaderHeader } from '@/components/reader/ReaderHeader';
+import { ReaderSurface } from '@/components/reader/ReaderSurface';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Column } from '@/components/ui/Stack';
+import { useServices } from '@/contexts/ServicesContext';
+import type { CatalogItem } from '@/domain/catalog';
+import { convertLocationToAudioSec, type EbookTitle, isEbookTitle } from '@/domain/reading-position';
+import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useItemOfKind } from '@/hooks/catalog/use-item';
+import { useSyncMap } from '@/hooks/playback/use-sync-map';
+import { useControlsVisibility } from '@/hooks/reader/use-controls-visibility';
+import { useNarration } from '@/hooks/reader/use-narration';
+import { useIsBookOpen, useReaderSession } from '@/hooks/reader/use-reader-session';
+import { useReadingActivity } from '@/hooks/reader/use-reading-activity';
+import { useRequestedTarget } from '@/hooks/reader/use-requested-target';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { useItemActions } from '../navigation/use-item-actions';
+import { useOpenContent } from '../navigation/use-open-content';
+import { usePlansRedirect } from '../navigation/use-plans-redirect';
 
-export function ReaderScreen({ navigation }: StackScreenProps<'Reader'>): ReactElement {
+type ReaderScreenProps = StackScreenProps<'Reader'>;
+
+function BookReader({ title, navigation, route }: ReaderScreenProps & { title: EbookTitle }): ReactElement | null {
+  const session = useReaderSession(title);
+  useRequestedTarget(session, route.params);
+
+  const isOpen = useIsBookOpen(session);
+  const isForeground = useStore(useServices().deviceStatus, (status) => status.isForeground);
+  const isReading = useIsFocused() && isForeground && isOpen;
+  useReadingActivity(session, isReading);
+  const { isPlaying, loadSyncMap, toggleReadAlong } = useNarration(session, isReading);
+  const controls = useControlsVisibility(session, isPlaying);
+
+  const openContent = useOpenContent();
+  const { onOpenItem, onSavedChange } = useItemActions();
+  const isFormatLocked = useIsFormatLocked();
+  const error = useStore(session.loader.store, (state) => state.error);
+  if (usePlansRedirect(title, 'ebook', error)) return null;
+
+  async function listenFromHere(): Promise<void> {
+    const syncMap = await loadSyncMap();
+    const { location } = session.position.store.getState();
+    if (!location || !navigation.isFocused()) return;
+    openContent(title, { format: 'audio', params: { startSec: convertLocationToAudioSec(title, syncMap, location) } });
+  }
+
+  function askAboutPassage(passage: string): void {
+    navigation.popTo('Tabs', { screen: 'Companion', params: { scope: 'book', scopeId: title.id, passage } });
+  }
+
+  function openNextItem(item: CatalogItem): void {
+    navigation.goBack();
+    onOpenItem(item);
+  }
+
   return (
-    <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
-    </Screen>
+    <>
+      <ReaderHeader session={session} {...controls} onBack={navigation.goBack} />
+      <Column fill>
+        <BookPage session={session} />
+        {!isPlaying && <PositionOffer session={session} />}
+        <HighlightEditor session={session} onAsk={askAboutPassage} />
+      </Column>
+      <ReaderFooter session={session} {...controls}>
+        {title.hasAudio && (
+          <NarrationControls
+            session={session}
+            isPlaying={isPlaying}
+            isLocked={isFormatLocked(title, 'audio')}
+            onToggleReadAlong={toggleReadAlong}
+            onListen={listenFromHere}
+            onOpenPlayer={() => navigation.navigate('Player', { titleId: title.id, keepsPlaybackState: true })}
+          />
+        )}
+      </ReaderFooter>
+      <LinkHandler session={session} />
+      <EndOfBook session={session} onDone={navigation.goBack} onOpenItem={openNextItem} onSavedChange={onSavedChange} />
+    </>
+  );
+}
+
+/** Waits for the sync map when the route names an audio position, so that the book opens once, on its sentence. */
+function TitleReader(props: ReaderScreenProps & { title: EbookTitle }): ReactElement {
+  const { title, navigation, route } = props;
+  const { isLoading, isFetched } = useSyncMap(title);
+  if (route.params.audioSec !== undefined && isLoading && !isFetched) return <HeaderBar onBack={navigation.goBack} />;
+  return <BookReader key={`${title.id}:${title.contentVersion}`} {...props} />;
+}
+
+export function ReaderScreen(props: ReaderScreenProps): ReactElement {
+  const { navigation, route } = props;
+  const { titleId } = route.params;
+  const { item: title, error, refetch } = useItemOfKind('title', titleId);
+
+  return (
+    <ReaderSurface isFocused={useIsFocused()}>
+      {title && isEbookTitle(title) ? (
+        <TitleReader title={title} {...props} />
+      ) : (
+        <HeaderBar onBack={navigation.goBack} />
+      )}
+      {!title && <PagePlaceholder error={error} onRetry={refetch} />}
+      {title && !isEbookTitle(title) && (
+        <ScrollContent>
+          <EmptyState
+            icon="headset-outline"
+            title="This title is audio only"
+            message="It has no ebook edition."
+            action={{ label: 'Listen', icon: 'headset', onPress: () => navigation.replace('Player', { titleId }) }}
+          />
+        </ScrollContent>
+      )}
+    </ReaderSurface>
   );
 }

@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import type { VerticalBounds } from '@/domain/reader-protocol';
+import { type HighlightColor, highlightColorSchema } from '@/domain/records';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+
+import { ActionBarItem } from '../ui/ActionBar';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+
+const MENU_HEIGHT = 64;
+/** Room for the selection handles below the text, and for iOS's Look Up menu above it. */
+const CLEARANCES = { below: SPACING.xxl, above: SIZES.control + SPACING.sm };
+
+interface HighlightMenuProps {
+  bounds: VerticalBounds;
+  /** Null for text that is not highlighted yet. */
+  currentColor: HighlightColor | null;
+  onPickColor(color: HighlightColor): void;
+  onDelete(): void;
+  onNote(): void;
+  onAsk(): void;
+  onCopy(): void;
+  onClose(): void;
+}
+
+/** Below the text if it fits, else above it, else over its middle. */
+function calculateMenuTop({ top, bottom }: VerticalBounds, pageHeight: number): number {
+  if (bottom + CLEARANCES.below + MENU_HEIGHT <= pageHeight) return bottom + CLEARANCES.below;
+  const topWhenAbove = top - CLEARANCES.above - MENU_HEIGHT;
+  return topWhenAbove >= 0 ? topWhenAbove : (pageHeight - MENU_HEIGHT) / 2;
+}
+
+export function HighlightMenu({ bounds, currentColor, ...actions }: HighlightMenuProps): ReactElement {
+  const styles = useStyles();
+  const [pageHeight, setPageHeight] = useState(0);
+  const placement = { top: calculateMenuTop(bounds, pageHeight), opacity: pageHeight > 0 ? 1 : 0 };
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.layer]}
+      onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+    >
+      {/* A selection has handles that must stay within reach, and the page itself dismisses it. */}
+      {currentColor && (
+        <Pressable role="button" aria-label="Dismiss" style={StyleSheet.absoluteFill} onPress={actions.onClose} />
+      )}
+      <Row role="toolbar" aria-label="Highlight menu" style={[styles.menu, placement]}>
+        {highlightColorSchema.options.map((color) => (
+          <Touchable
+            key={color}
+            aria-label={color === currentColor ? 'Delete highlight' : `Highlight ${color}`}
+            style={styles.swatchButton}
+            onPress={color === currentColor ? actions.onDelete : () => actions.onPickColor(color)}
+          >
+            <Column
+              align="center"
+              justify="center"
+              style={[styles.swatch, { backgroundColor: HIGHLIGHT_COLORS[color] }]}
+            >
+              {color === currentColor && <Icon name="trash-outline" size="sm" color="onGold" />}
+            </Column>
+          </Touchable>
+        ))}
+        <ActionBarItem icon="create-outline" label="Note" onPress={actions.onNote} />
+        <ActionBarItem icon="sparkles-outline" label="Ask" onPress={actions.onAsk} />
+        <ActionBarItem icon="copy-outline" label="Copy" onPress={actions.onCopy} />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  layer: { alignItems: 'center', paddingHorizontal: SPACING.xs / 2, pointerEvents: 'box-none' },
+  menu: {
+    width: '100%',
+    maxWidth: SIZES.maxDialogWidth - SPACING.xl,
+    height: MENU_HEIGHT,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.card,
+    backgroundColor: palette.elevatedFill,
+    boxShadow: palette.elevatedShadow,
+  },
+  swatchButton: { width: SIZES.touchTarget, height: SIZES.touchTarget, padding: SPACING.sm - 1 },
+  swatch: { flex: 1, borderRadius: RADII.round },
+}));

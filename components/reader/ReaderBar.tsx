@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/layout';
+import { READER_BAR_HEIGHTS } from '@/constants/reader';
+
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+export function HeaderBar({ onBack, children }: { onBack(): void; children?: ReactNode }): ReactElement {
+  return (
+    <Row justify="space-between" style={styles.header}>
+      <IconButton variant="plain" icon="chevron-back" label="Back" onPress={onBack} />
+      <Row>{children}</Row>
+    </Row>
+  );
+}
+
+export function FooterBar({ children }: { children?: ReactNode }): ReactElement {
+  return <Column style={styles.footer}>{children}</Column>;
+}
+
+interface CollapsedBarProps {
+  bar: keyof typeof READER_BAR_HEIGHTS;
+  text: string;
+  onPress(): void;
+}
+
+/** A bar whose controls are hidden: one quiet line, like the running head of a printed page. */
+export function CollapsedBar({ bar, text, onPress }: CollapsedBarProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Shows the controls"
+      style={[styles[bar], styles.collapsed]}
+      onPress={onPress}
+    >
+      <Text isCompact variant="caption" color="tertiaryText" align="center" numberOfLines={1}>
+        {text}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: READER_BAR_HEIGHTS.header, paddingHorizontal: SPACING.sm },
+  footer: {
+    height: READER_BAR_HEIGHTS.footer,
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth + 2 * SIZES.screenMargin,
+    alignSelf: 'center',
+    paddingHorizontal: SIZES.screenMargin,
+  },
+  collapsed: { justifyContent: 'center', paddingHorizontal: SPACING.xxxl },
+});

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { RADII, SIZES } from '@/constants/layout';
+import { READER_THEMES } from '@/constants/reader';
+import { useServices } from '@/contexts/ServicesContext';
+import {
+  FONT_SIZE_RANGE,
+  LINE_SPACING_RANGE,
+  READER_FONT_NAMES,
+  READER_THEME_NAMES,
+  type ReaderThemeName,
+} from '@/domain/reader-settings';
+import { useReaderTheme } from '@/hooks/reader/use-reader-theme';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+
+import { SettingSlider } from './SettingSlider';
+import { Chip } from '../ui/Chip';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const MODE_OPTIONS = [
+  { value: 'pages', label: 'Pages' },
+  { value: 'scroll', label: 'Scroll' },
+] as const;
+
+function ThemeOption({ name, onPress }: { name: ReaderThemeName; onPress(): void }): ReactElement {
+  const styles = useStyles();
+  const theme = READER_THEMES[name];
+  const isSelected = useReaderTheme() === theme;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.theme, isSelected && styles.selectedTheme, { backgroundColor: theme.colors.page }]}
+      onPress={onPress}
+    >
+      <Text isCompact variant="smallTitle" style={{ color: theme.colors.text }}>
+        {theme.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function SettingsSheet({ onClose }: { onClose(): void }): ReactElement {
+  const styles = useStyles();
+  const { readerSettings } = useServices();
+  const settings = useStore(readerSettings);
+
+  return (
+    <Sheet isTitleHidden isDimmed={false} title="Reader settings" gap="md" onClose={onClose}>
+      <Row role="radiogroup" aria-label="Theme" gap="md">
+        {READER_THEME_NAMES.map((themeName) => (
+          <ThemeOption key={themeName} name={themeName} onPress={() => readerSettings.setState({ themeName })} />
+        ))}
+      </Row>
+      <Row wrap role="radiogroup" aria-label="Font" gap="sm" style={styles.fonts}>
+        {READER_FONT_NAMES.map((fontName) => (
+          <Chip
+            key={fontName}
+            role="radio"
+            label={fontName}
+            isSelected={fontName === settings.fontName}
+            onPress={() => readerSettings.setState({ fontName })}
+          />
+        ))}
+      </Row>
+      <SettingSlider
+        label="Size"
+        range={FONT_SIZE_RANGE}
+        value={settings.fontSizePt}
+        valueText={`${settings.fontSizePt} pt`}
+        onChange={(fontSizePt) => readerSettings.setState({ fontSizePt })}
+      />
+      <SettingSlider
+        label="Line spacing"
+        range={LINE_SPACING_RANGE}
+        value={settings.lineSpacing}
+        valueText={settings.lineSpacing.toFixed(1)}
+        onChange={(lineSpacing) => readerSettings.setState({ lineSpacing })}
+      />
+      <SegmentedControl
+        label="Mode"
+        options={MODE_OPTIONS}
+        value={settings.mode}
+        onChange={(mode) => readerSettings.setState({ mode })}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  theme: {
+    flex: 1,
+    height: SIZES.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: palette.cardBorder,
+  },
+  selectedTheme: { borderWidth: 2, borderColor: palette.accent },
+  fonts: { rowGap: 0 },
+}));

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { isCfiVisible } from '@/domain/cfi';
+import { convertOffsetToPercent } from '@/domain/ebook-position';
+import { getChapterName } from '@/domain/reading-position';
+import type { Bookmark } from '@/domain/records';
+import type { ReaderSession } from '@/services/reader/reader-session';
+
+import { useRecords } from '../records/use-records';
+
+export function useEbookBookmarks(titleId: string): Bookmark[] {
+  const bookmarks = useRecords('bookmark');
+  return useMemo(
+    () => bookmarks.filter(({ itemId, itemType }) => itemId === titleId && itemType === 'ebook'),
+    [bookmarks, titleId],
+  );
+}
+
+export function usePageBookmark({ title, position }: ReaderSession): { isBookmarked: boolean; toggleBookmark(): void } {
+  const { records } = useServices();
+  const bookmarks = useEbookBookmarks(title.id);
+  const bookmark = useStore(position.store, ({ location }) =>
+    bookmarks.find((candidate) => location && isCfiVisible(candidate.position, location)),
+  );
+
+  function addBookmark(): void {
+    const { location } = position.store.getState();
+    if (!location) return;
+    records.addRecord({
+      kind: 'bookmark',
+      itemId: title.id,
+      itemType: 'ebook',
+      courseId: null,
+      position: location.startCfi,
+      percent: convertOffsetToPercent(title.ebook, location.startOffset),
+      chapterName: getChapterName(title.ebook, location.startOffset),
+      excerpt: location.excerpt,
+    });
+  }
+
+  return {
+    isBookmarked: bookmark !== undefined,
+    toggleBookmark: bookmark ? () => records.deleteRecord(bookmark) : addBookmark,
+  };
+}

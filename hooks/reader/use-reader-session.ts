@@ -1,0 +1,28 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { ReaderEvent, ReaderLocation } from '@/domain/reader-protocol';
+import type { EbookTitle } from '@/domain/reading-position';
+import { createReaderSession, type ReaderSession } from '@/services/reader/reader-session';
+
+/** The session keeps the first `title`. Give the calling component a new key to open another content version. */
+export function useReaderSession(title: EbookTitle): ReaderSession {
+  const services = useServices();
+  const [session] = useState(() => createReaderSession(services, title));
+  useEffect(() => session.startSession(), [session]);
+  return session;
+}
+
+export function usePageEvents({ page }: ReaderSession, listener: (event: ReaderEvent) => void): void {
+  const handleEvent = useEffectEvent(listener);
+  useEffect(() => page.subscribeToEvents((event) => handleEvent(event)), [page]);
+}
+
+export function useIsBookOpen({ loader }: ReaderSession): boolean {
+  return useStore(loader.store, ({ status }) => status === 'open');
+}
+
+export function useReaderLocation({ position }: ReaderSession): ReaderLocation | null {
+  return useStore(position.store, ({ location }) => location);
+}

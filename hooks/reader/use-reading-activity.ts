@@ -1,0 +1,25 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useId } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { logBackgroundError } from '@/services/api/log-background-error';
+import type { ReaderSession } from '@/services/reader/reader-session';
+import { startCountingReadingTime } from '@/services/reader/reading-time';
+
+/** While `isReading`, counts learning time and keeps the screen awake. */
+export function useReadingActivity({ page, title }: ReaderSession, isReading: boolean): void {
+  const services = useServices();
+  const wakeLockTag = useId();
+
+  useEffect(
+    () => (isReading ? startCountingReadingTime(services, page, title.id) : undefined),
+    [isReading, services, page, title],
+  );
+
+  useEffect(() => {
+    if (!isReading) return undefined;
+    const logError = (error: unknown): void => logBackgroundError('keeping the screen awake', error);
+    const activation = activateKeepAwakeAsync(wakeLockTag).catch(logError);
+    return () => void activation.then(() => deactivateKeepAwake(wakeLockTag)).catch(logError);
+  }, [isReading, wakeLockTag]);
+}

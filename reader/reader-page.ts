@@ -1,0 +1,105 @@
+import type { LocationCause, PageStyle, Passage, ReaderCommand, ReaderTarget } from '@/domain/reader-protocol';
+
+import { Book } from './book';
+import { BookFile } from './book-file';
+import { BookSearch } from './book-search';
+import { BookView } from './book-view';
+import { postEvent } from './bridge';
+import { openPublication } from './foliate-adapter';
+import { createFontFace } from './fonts';
+import { listenForSelection } from './selection';
+import { listenForSwipes } from './swipes';
+import { listenForKeys, listenForMarginTaps, listenForSectionTaps } from './taps';
+import { openZipArchive } from './zip-archive';
+
+function createInteractiveView(book: Book): BookView {
+  const view = new BookView(book, (displayed) => {
+    listenForSectionTaps(view, displayed);
+    listenForSwipes(view, displayed.section.document);
+    listenForKeys(view, displayed.section.document);
+    listenForSelection(displayed.section);
+  });
+  return view;
+}
+
+/** Carries out the app's commands. Fonts and style arrive first, while the app is still fetching the book. */
+export class ReaderPage {
+  private fontFaces: FontFace[] = [];
+  private style: PageStyle | null = null;
+  private file: BookFile | null = null;
+  private opening: Promise<void> | null = null;
+  private view: BookView | null = null;
+  private search: BookSearch | null = null;
+
+  async handleCommand(command: ReaderCommand): Promise<void> {
+    switch (command.type) {
+      case 'setFonts':
+        this.fontFaces = command.files.map(createFontFace);
+        return this.view?.setFontFaces(this.fontFaces);
+      case 'setStyle':
+        return this.setStyle(command.style);
+      case 'openBook':
+        this.opening = this.openBook(command);
+        return this.opening;
+      case 'receiveBlock':
+        return this.file?.receiveBlock(command.blockIndex, command.base64);
+      case 'goToTarget':
+        await this.opening;
+        return this.goToTarget(command.target, command.cause);
+      case 'turnPage':
+        return this.view?.turnPage(command.isForward);
+      case 'setHighlights':
+        return this.view?.setHighlights(command.highlights);
+      case 'anchorPassages':
+        return this.anchorPassages(command.passages);
+      case 'clearSelection':
+        return this.view?.clearSelection();
+      case 'searchBook':
+        return this.searchBook(command.query);
+      case 'markSpokenSentence':
+        return this.view?.markSpokenSentence(command.cfiRange);
+      case 'followNarration':
+        return this.view?.followNarration(command.cfiRange, command.fraction);
+    }
+  }
+
+  private setStyle(style: PageStyle): void {
+    const { page, mark, link } = style.colors;
+    document.documentElement.style.cssText = `background: ${page}; --mark-color: ${mark}; --link-color: ${link}`;
+    this.style = style;
+    this.view?.setStyle(style);
+  }
+
+  private async openBook(command: Extract<ReaderCommand, { type: 'openBook' }>): Promise<void> {
+    this.file = new BookFile(command.fileBytes);
+    const book = new Book(await openPublication(await openZipArchive(this.file)), command.sectionCharacterCounts);
+    this.search = new BookSearch(book);
+    this.view = createInteractiveView(book);
+    this.view.setFontFaces(this.fontFaces);
+    if (this.style) this.view.setStyle(this.style);
+    await this.goToTarget(command.target, 'visit');
+
+    listenForMarginTaps(this.view);
+    listenForSwipes(this.view, document);
+    listenForKeys(this.view, document);
+  }
+
+  private async goToTarget(target: ReaderTarget, cause: LocationCause): Promise<void> {
+    const { cfi, text } = target;
+    const anchoredCfi = cfi && text ? await this.search?.anchorPassage({ cfiRange: cfi, text }) : null;
+    await this.view?.goToTarget({ ...target, cfi: anchoredCfi ?? cfi }, cause);
+  }
+
+  private async searchBook(query: string): Promise<void> {
+    postEvent({ type: 'searchFinished', query, matches: (await this.search?.findMatches(query)) ?? [] });
+  }
+
+  private async anchorPassages(passages: readonly Passage[]): Promise<void> {
+    const anchors = [];
+    for (const passage of passages) {
+      const cfiRange = await this.search?.anchorPassage(passage);
+      if (cfiRange) anchors.push({ passage, cfiRange });
+    }
+    postEvent({ type: 'passagesAnchored', anchors });
+  }
+}

@@ -1,0 +1,62 @@
+import type { BookView, DisplayedSection } from './book-view';
+import { postEvent, postFailure } from './bridge';
+import { createLinkEvent } from './links';
+import { convertToPagePoint, getVisibleBounds, hasSelection } from './selection';
+
+/** The share of the width, at each side, in which a tap turns the page. In read-along the text itself is the control. */
+const TURN_ZONE_RATIOS = { reading: 0.27, readAlong: 0.1 };
+
+function turnPageToSide(view: BookView, isRightSide: boolean): void {
+  void view.turnPage(isRightSide !== view.renderer.isRightToLeft);
+}
+
+function handlePageTap(view: BookView, pageX: number, getTappedCfi: () => string | null): void {
+  const zoneWidth = innerWidth * (view.spokenCfiRange ? TURN_ZONE_RATIOS.readAlong : TURN_ZONE_RATIOS.reading);
+  const isInTurnZone = pageX < zoneWidth || pageX > innerWidth - zoneWidth;
+  if (isInTurnZone && !view.renderer.isScrolled) turnPageToSide(view, pageX > zoneWidth);
+  else postEvent({ type: 'pageTapped', cfi: getTappedCfi() });
+}
+
+function handleTextTap(view: BookView, { section, marks }: DisplayedSection, { clientX, clientY }: MouseEvent): void {
+  const highlight = marks.findHighlightAtPoint(clientX, clientY);
+  if (highlight) {
+    const bounds = getVisibleBounds(section.document, highlight.rects);
+    return postEvent({ type: 'highlightTapped', id: highlight.mark.id, bounds });
+  }
+  handlePageTap(view, convertToPagePoint(section.document, clientX, clientY).x, () => {
+    const offset = section.findOffsetAtPoint(clientX, clientY);
+    return offset === null ? null : section.createPointCfi(offset);
+  });
+}
+
+export function listenForMarginTaps(view: BookView): void {
+  document.addEventListener('click', ({ clientX }) => handlePageTap(view, clientX, () => null));
+}
+
+export function listenForSectionTaps(view: BookView, displayed: DisplayedSection): void {
+  const { section } = displayed;
+  let hadSelection = false;
+
+  section.document.addEventListener('pointerdown', () => {
+    hadSelection = hasSelection(section.document);
+  });
+  section.document.addEventListener('click', (event) => {
+    const link = (event.target as Element).closest('a[*|href], area[href]');
+    if (link) event.preventDefault();
+    // A tap that makes or dismisses a selection does nothing else.
+    if (hadSelection || hasSelection(section.document)) return;
+    if (!link) return handleTextTap(view, displayed, event);
+    createLinkEvent(view.book, section, link).then((linkEvent) => linkEvent && postEvent(linkEvent), postFailure);
+  });
+}
+
+/** For keyboards and page-turning remotes. */
+export function listenForKeys(view: BookView, target: Document): void {
+  target.addEventListener('keydown', (event) => {
+    const { key, shiftKey } = event;
+    if (shiftKey || !['ArrowLeft', 'ArrowRight', 'PageUp', 'PageDown'].includes(key)) return;
+    event.preventDefault();
+    if (key.startsWith('Arrow')) turnPageToSide(view, key === 'ArrowRight');
+    else void view.turnPage(key === 'PageDown');
+  });
+}

@@ -1,0 +1,106 @@
+import { fromByteArray } from 'base64-js';
+import { createStore } from 'zustand/vanilla';
+
+import { BLOCK_BYTES, type ReaderEvent, type ReaderTarget } from '@/domain/reader-protocol';
+import type { EbookTitle } from '@/domain/reading-position';
+
+import type { PageConnection } from './page-connection';
+import type { FilePath, FileStore, TransferProgress } from '../files/file-store';
+import type { ContentFiles } from '../media/content-files';
+
+interface BookLoaderDependencies {
+  title: EbookTitle;
+  page: PageConnection;
+  contentFiles: ContentFiles;
+  fileStore: FileStore;
+  getOpeningTarget(): ReaderTarget;
+}
+
+interface LoadingState {
+  status: 'loading' | 'open' | 'failed';
+  error: unknown;
+  downloadedPercent: number;
+  /** Each attempt needs a new page, so this is the key of the Reader view. */
+  attemptIndex: number;
+}
+
+/** Fetches the EPUB while the page starts, opens it whenever the page has started, and serves the page its blocks. */
+export class BookLoader {
+  readonly store = createStore<LoadingState>(() => ({
+    status: 'loading',
+    error: null,
+    downloadedPercent: 0,
+    attemptIndex: 0,
+  }));
+
+  private abortController = new AbortController();
+  private localPath: Promise<FilePath> | null = null;
+
+  constructor(private readonly dependencies: BookLoaderDependencies) {}
+
+  /** Returns the function that stops loading. */
+  startLoading(): () => void {
+    this.abortController = new AbortController();
+    this.localPath = null;
+    this.reportFailure(this.getLocalPath());
+    const unsubscribe = this.dependencies.page.subscribeToEvents((event) =>
+      this.reportFailure(this.handleEvent(event)),
+    );
+    return () => {
+      unsubscribe();
+      this.abortController.abort();
+    };
+  }
+
+  retryLoading(): void {
+    this.localPath = null;
+    this.store.setState(({ attemptIndex }) => ({ ...this.store.getInitialState(), attemptIndex: attemptIndex + 1 }));
+  }
+
+  private getLocalPath(): Promise<FilePath> {
+    const { contentFiles, title } = this.dependencies;
+    this.localPath ??= contentFiles.getLocalPath(title.epubKey, {
+      signal: this.abortController.signal,
+      onProgress: (progress) => this.updateDownloadedPercent(progress),
+    });
+    return this.localPath;
+  }
+
+  private updateDownloadedPercent({ receivedBytes, totalBytes }: TransferProgress): void {
+    if (totalBytes) this.store.setState({ downloadedPercent: Math.floor((receivedBytes / totalBytes) * 100) });
+  }
+
+  private async handleEvent(event: ReaderEvent): Promise<void> {
+    if (event.type === 'pageStarted') await this.openBook();
+    if (event.type === 'blockRequested') await this.sendBlock(event.blockIndex);
+    if (event.type === 'pageFailed') throw new Error(`the Reader page failed: ${event.message}`);
+    if (event.type === 'locationChanged' && this.store.getState().status === 'loading') {
+      this.store.setState({ status: 'open' });
+    }
+  }
+
+  private async openBook(): Promise<void> {
+    const { page, title, getOpeningTarget } = this.dependencies;
+    await this.getLocalPath();
+    this.store.setState({ status: 'loading' });
+    page.sendCommand({
+      type: 'openBook',
+      fileBytes: title.bytesByFileKey[title.epubKey] ?? 0,
+      sectionCharacterCounts: title.ebook.sectionCharacterCounts,
+      target: getOpeningTarget(),
+    });
+  }
+
+  private async sendBlock(blockIndex: number): Promise<void> {
+    const { page, fileStore } = this.dependencies;
+    const bytes = await fileStore.readBytes(await this.getLocalPath(), blockIndex * BLOCK_BYTES, BLOCK_BYTES);
+    page.sendCommand({ type: 'receiveBlock', blockIndex, base64: fromByteArray(bytes) });
+  }
+
+  private reportFailure(operation: Promise<unknown>): void {
+    const { signal } = this.abortController;
+    operation.catch((error: unknown) => {
+      if (!signal.aborted) this.store.setState({ status: 'failed', error });
+    });
+  }
+}

@@ -1,0 +1,52 @@
+import { type ReaderCommand, type ReaderEvent, readerEventSchema } from '@/domain/reader-protocol';
+
+import type { ReaderViewHandle } from './reader-view';
+
+type EventListener = (event: ReaderEvent) => void;
+
+/** The app's end of the message bridge. */
+export class PageConnection {
+  private view: ReaderViewHandle | null = null;
+  private isPageStarted = false;
+  private readonly listeners = new Set<EventListener>();
+  private readonly retainedCommandByType = new Map<ReaderCommand['type'], ReaderCommand>();
+
+  readonly attachView = (view: ReaderViewHandle | null): void => {
+    this.view = view;
+  };
+
+  readonly receiveMessage = (message: string): void => {
+    const event = parseEvent(message);
+    if (!event) return;
+    if (event.type === 'pageStarted') {
+      this.isPageStarted = true;
+      for (const command of this.retainedCommandByType.values()) this.sendCommand(command);
+    }
+    for (const listener of this.listeners) listener(event);
+  };
+
+  subscribeToEvents(listener: EventListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Does nothing until the page has started. */
+  sendCommand(command: ReaderCommand): void {
+    if (this.isPageStarted) this.view?.postMessage(JSON.stringify(command));
+  }
+
+  /** Sends `command` now, and again whenever the page starts, until one of the same type replaces it. */
+  sendRetainedCommand(command: ReaderCommand): void {
+    this.retainedCommandByType.set(command.type, command);
+    this.sendCommand(command);
+  }
+}
+
+function parseEvent(message: string): ReaderEvent | null {
+  try {
+    return readerEventSchema.parse(JSON.parse(message));
+  } catch (error) {
+    console.warn('ignored a message that is not a ReaderEvent', error);
+    return null;
+  }
+}

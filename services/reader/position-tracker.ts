@@ -1,0 +1,184 @@
+import { createStore } from 'zustand/vanilla';
+
+import { convertOffsetToPercent } from '@/domain/ebook-position';
+import { findNewestTitleProgress } from '@/domain/progress-summary';
+import type { LocationCause, ReaderEvent, ReaderLocation, ReaderTarget } from '@/domain/reader-protocol';
+import {
+  convertRecordToTarget,
+  type EbookTitle,
+  getLocationPercent,
+  isLastMainTextPage,
+} from '@/domain/reading-position';
+import { buildProgressId, type Progress } from '@/domain/records';
+
+import type { PageConnection } from './page-connection';
+import type { ProgressWriter } from './progress-writer';
+import type { RecordService } from '../sync/record-service';
+import type { RecordsByKind } from '../sync/record-table';
+
+/** After this many page turns the member has settled, and the way back from a jump is no longer offered. */
+const MAX_UNDO_TURN_COUNT = 10;
+/** A stored CFI that resolves further than this from its stored percent belongs to an earlier content version. */
+const MAX_RESUME_DRIFT_PERCENT = 3;
+
+interface PositionTrackerDependencies {
+  title: EbookTitle;
+  page: PageConnection;
+  records: RecordService;
+  progressWriter: ProgressWriter;
+  deviceId: string;
+}
+
+interface PositionState {
+  /** Null until the first page is shown. */
+  location: ReaderLocation | null;
+  /** Where `undoJump` leads. */
+  returnTarget: Pick<ReaderLocation, 'cfi' | 'offset'> | null;
+  /** A newer position from the audiobook or from another device. */
+  offeredProgress: Progress | null;
+  isEndShown: boolean;
+}
+
+/** Decides where the Reader goes and which of its locations are the member's progress. */
+export class PositionTracker {
+  readonly store = createStore<PositionState>(() => ({
+    location: null,
+    returnTarget: null,
+    offeredProgress: null,
+    isEndShown: false,
+  }));
+
+  private target: ReaderTarget = {};
+  /** `resumed`: showing the stored position. `visiting`: showing another one. Neither has changed the progress. */
+  private phase: 'resumed' | 'visiting' | 'moved' = 'resumed';
+  private turnCountSinceJump = 0;
+
+  constructor(private readonly dependencies: PositionTrackerDependencies) {}
+
+  /** Starts at the stored position. Returns the function that stops tracking. */
+  startTracking(): () => void {
+    const { page, records, title } = this.dependencies;
+    const newestProgress = findNewestTitleProgress(title.id, records.store.getState().progress);
+    if (newestProgress?.itemType === 'audio') this.store.setState({ offeredProgress: newestProgress });
+    this.target = this.getStoredTarget() ?? { offset: title.ebook.mainTextStartOffset };
+
+    const unsubscribeFromPage = page.subscribeToEvents((event) => this.handleEvent(event));
+    const unsubscribeFromRecords = records.store.subscribe((state, previous) => this.handleRecords(state, previous));
+    return () => {
+      unsubscribeFromPage();
+      unsubscribeFromRecords();
+    };
+  }
+
+  /** Where a page that starts now, or restarts, should open. */
+  getOpeningTarget(): ReaderTarget {
+    return this.target;
+  }
+
+  /** A `visit` shows a citation, a highlight or a search result and writes no progress. Both causes can be undone. */
+  goToTarget(target: ReaderTarget, cause: 'visit' | 'jump'): void {
+    const { location, returnTarget } = this.store.getState();
+    // Several jumps in a row, as with the slider, are undone together.
+    const isConsecutiveJump = returnTarget !== null && this.turnCountSinceJump === 0;
+    const origin = isConsecutiveJump ? returnTarget : (location ?? this.getStoredTarget());
+    this.store.setState({ returnTarget: origin && { cfi: origin.cfi, offset: origin.offset }, offeredProgress: null });
+    this.turnCountSinceJump = 0;
+    if (this.phase === 'resumed') this.phase = 'visiting';
+    this.sendTarget(target, cause);
+  }
+
+  undoJump(): void {
+    const { returnTarget } = this.store.getState();
+    if (!returnTarget) return;
+    this.store.setState({ returnTarget: null });
+    this.sendTarget(returnTarget, this.phase === 'moved' ? 'jump' : 'visit');
+  }
+
+  dismissOffer(): void {
+    this.store.setState({ offeredProgress: null });
+  }
+
+  dismissEnd(): void {
+    this.store.setState({ isEndShown: false });
+  }
+
+  private getStoredTarget(): PositionState['returnTarget'] {
+    const { records, title } = this.dependencies;
+    const progress = records.getProgress('ebook', title.id);
+    return progress ? convertRecordToTarget(title.ebook, progress) : null;
+  }
+
+  private sendTarget(target: ReaderTarget, cause: LocationCause): void {
+    this.target = target;
+    this.dependencies.page.sendCommand({ type: 'goToTarget', target, cause });
+  }
+
+  private handleRecords({ progress }: RecordsByKind, { progress: previousProgress }: RecordsByKind): void {
+    const { title, deviceId } = this.dependencies;
+    const isUpdated = (record: Progress): boolean => record.updatedAt !== previousProgress.get(record.id)?.updatedAt;
+
+    const reading = progress.get(buildProgressId('ebook', title.id));
+    if (reading && isUpdated(reading) && reading.deviceId !== deviceId) this.handleRemoteProgress(reading);
+    const newest = findNewestTitleProgress(title.id, progress);
+    if (newest?.itemType === 'audio' && isUpdated(newest)) this.store.setState({ offeredProgress: newest });
+  }
+
+  private handleRemoteProgress(progress: Progress): void {
+    const target = convertRecordToTarget(this.dependencies.title.ebook, progress);
+    if (this.phase === 'resumed') this.sendTarget(target, 'visit');
+    if (this.phase === 'visiting') this.store.setState({ returnTarget: target });
+    this.store.setState({ offeredProgress: this.phase === 'moved' ? progress : null });
+  }
+
+  private handleEvent(event: ReaderEvent): void {
+    if (event.type === 'locationChanged') this.handleLocation(event.location, event.cause);
+    if (event.type === 'endReached') this.handleBookEnd();
+  }
+
+  private handleLocation(location: ReaderLocation, cause: LocationCause): void {
+    const previousLocation = this.store.getState().location;
+    const requestedTarget = this.target;
+    this.target = { cfi: location.cfi, offset: location.offset };
+    this.store.setState({ location });
+
+    if (cause === 'visit' && this.phase === 'resumed') this.correctResumeDrift(requestedTarget, location);
+    if (cause === 'jump') this.saveLocation(location, false);
+    if (cause === 'turn' || cause === 'narration') this.handleTurn(previousLocation ?? location, location);
+  }
+
+  private correctResumeDrift({ cfi, offset = 0 }: ReaderTarget, location: ReaderLocation): void {
+    const { ebook } = this.dependencies.title;
+    const storedPercent = convertOffsetToPercent(ebook, offset);
+    const driftPercent = Math.abs(convertOffsetToPercent(ebook, location.offset) - storedPercent);
+    // "Mark as finished" stores 100 percent with the position at which the member stopped.
+    if (cfi && storedPercent < 100 && driftPercent > MAX_RESUME_DRIFT_PERCENT) this.sendTarget({ offset }, 'visit');
+  }
+
+  private handleTurn(previous: ReaderLocation, location: ReaderLocation): void {
+    const { mainTextEndOffset } = this.dependencies.title.ebook;
+    const isFinished = previous.startOffset < mainTextEndOffset && mainTextEndOffset <= location.endOffset;
+    this.saveLocation(location, isFinished);
+    if (isFinished && location.startOffset >= mainTextEndOffset) this.store.setState({ isEndShown: true });
+
+    this.turnCountSinceJump += 1;
+    if (this.turnCountSinceJump === MAX_UNDO_TURN_COUNT) this.store.setState({ returnTarget: null });
+  }
+
+  /** The last page of the notes, reached by a link, is not the end of the main text. */
+  private handleBookEnd(): void {
+    const { title, records } = this.dependencies;
+    const { location } = this.store.getState();
+    const isCompleted = records.getProgress('ebook', title.id)?.completed;
+    if (!location || !(isCompleted || isLastMainTextPage(title.ebook, location))) return;
+    this.saveLocation(location, true);
+    this.store.setState({ isEndShown: true });
+  }
+
+  private saveLocation(location: ReaderLocation, completed: boolean): void {
+    const { title, progressWriter } = this.dependencies;
+    this.phase = 'moved';
+    if (this.store.getState().offeredProgress?.itemType === 'audio') this.dismissOffer();
+    const percent = getLocationPercent(title.ebook, location);
+    progressWriter.saveProgress({ itemId: title.id, itemType: 'ebook', position: location.cfi, percent, completed });
+  }
+}

@@ -1,0 +1,102 @@
+import { createStore } from 'zustand/vanilla';
+
+import { isCfiVisible } from '@/domain/cfi';
+import { clampNumber } from '@/domain/math';
+import { createAudiobookSource, type PlaybackSource } from '@/domain/playback-source';
+import type { ReaderEvent } from '@/domain/reader-protocol';
+import { convertLocationToAudioSec, type EbookTitle } from '@/domain/reading-position';
+import { findMarkerAtCfi } from '@/domain/sync-map';
+import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/timed-text';
+
+import type { PageConnection } from './page-connection';
+import type { PositionTracker } from './position-tracker';
+import type { PlaybackService } from '../playback/playback-service';
+import { selectSourceState } from '../playback/playback-state';
+
+interface ReadAlongDependencies {
+  title: EbookTitle;
+  page: PageConnection;
+  position: PositionTracker;
+  playback: PlaybackService;
+}
+
+/** Marks the narrated sentence, keeps it in view, and plays from a tapped sentence. */
+export class ReadAlong {
+  /** `isFollowing` is false after the member has moved away from the narrated sentence. */
+  readonly store = createStore(() => ({ isFollowing: true }));
+  readonly source: PlaybackSource;
+
+  private markedSentence: SyncMarker | undefined;
+
+  constructor(private readonly dependencies: ReadAlongDependencies) {
+    this.source = createAudiobookSource(dependencies.title);
+  }
+
+  /** Resumes if the narration paused on the visible page, and otherwise plays from the reading position. */
+  playFromPage(syncMap: SyncMap): void {
+    const { title, position, playback } = this.dependencies;
+    const { location } = position.store.getState();
+    if (!location) return;
+
+    const spoken = this.findSpokenSentence(syncMap);
+    const isPausedOnPage = spoken && isCfiVisible(spoken.sentence.cfiRange, location);
+    this.setFollowing(true);
+    playback.playSource(this.source, isPausedOnPage ? undefined : convertLocationToAudioSec(title, syncMap, location));
+  }
+
+  setFollowing(isFollowing: boolean): void {
+    this.store.setState({ isFollowing });
+  }
+
+  /** Returns the function that removes the mark and stops. */
+  startMarking(syncMap: SyncMap): () => void {
+    const { page, playback } = this.dependencies;
+    const unsubscribeFromPage = page.subscribeToEvents((event) => this.handleEvent(event, syncMap));
+    const unsubscribeFromPlayback = playback.store.subscribe(() => this.showSpokenSentence(syncMap));
+    this.showSpokenSentence(syncMap);
+    return () => {
+      unsubscribeFromPage();
+      unsubscribeFromPlayback();
+      this.markSentence(undefined);
+    };
+  }
+
+  private findSpokenSentence(syncMap: SyncMap): { sentence: SyncMarker; fraction: number } | null {
+    const state = selectSourceState(this.dependencies.playback.store.getState(), this.source);
+    const sentence = state && syncMap[findSentenceIndex(syncMap, state.positionSec)];
+    if (!state || !sentence) return null;
+    const fraction = (state.positionSec - sentence.startSec) / (sentence.endSec - sentence.startSec || 1);
+    return { sentence, fraction: clampNumber(fraction, 0, 1) };
+  }
+
+  private markSentence(sentence: SyncMarker | undefined): void {
+    if (sentence === this.markedSentence) return;
+    this.markedSentence = sentence;
+    this.dependencies.page.sendCommand({ type: 'markSpokenSentence', cfiRange: sentence?.cfiRange ?? null });
+  }
+
+  private showSpokenSentence(syncMap: SyncMap): void {
+    const spoken = this.findSpokenSentence(syncMap);
+    this.markSentence(spoken?.sentence);
+    if (!spoken || !this.store.getState().isFollowing) return;
+    const { sentence, fraction } = spoken;
+    this.dependencies.page.sendCommand({ type: 'followNarration', cfiRange: sentence.cfiRange, fraction });
+  }
+
+  private handleEvent(event: ReaderEvent, syncMap: SyncMap): void {
+    if (event.type === 'locationChanged' && event.cause !== 'narration' && event.cause !== 'reflow') {
+      this.setFollowing(!this.markedSentence || isCfiVisible(this.markedSentence.cfiRange, event.location));
+    }
+    if (event.type === 'pageTapped' && event.cfi !== null) this.playTappedSentence(event.cfi, syncMap);
+  }
+
+  private playTappedSentence(cfi: string, syncMap: SyncMap): void {
+    const { position, playback } = this.dependencies;
+    const { location } = position.store.getState();
+    const sentence = findMarkerAtCfi(syncMap, cfi);
+    // On a page that is not narrated, the nearest sentence can be chapters away.
+    if (!sentence || !location || !isCfiVisible(sentence.cfiRange, location)) return;
+    playback.playSource(this.source, sentence.startSec);
+    this.setFollowing(true);
+  }
+}
