@@ -1,11 +1,12 @@
 import { listAdminItemsEndpoint, updateCourseEndpoint, updateTitleEndpoint } from '@/domain/admin-endpoints';
 import { formatAuthorNames } from '@/domain/catalog';
+import { listReportsEndpoint } from '@/domain/companion-endpoints';
 
 import { AdminClient } from './command/admin-client';
 import { runCommand } from './command/run-command';
 import { signInEditor } from './command/sign-in-editor';
 
-const USAGE = 'Usage: npm run manage:catalog -- list | unlist <id> | relist <id> | token';
+const USAGE = 'Usage: npm run manage:catalog -- list | unlist <id> | relist <id> | reports | token';
 
 async function printItems(): Promise<void> {
   const { items } = await new AdminClient(await signInEditor()).sendRequest(listAdminItemsEndpoint, {});
@@ -25,6 +26,11 @@ async function setListing(itemId: string, isListed: boolean): Promise<void> {
   console.log(`${item.name} is ${isListed ? 'listed' : 'unlisted'}.`);
 }
 
+async function printReports(): Promise<void> {
+  const { reports } = await new AdminClient(await signInEditor()).sendRequest(listReportsEndpoint, {});
+  console.log(JSON.stringify(reports, null, 2));
+}
+
 async function printIdToken(): Promise<void> {
   const { getIdToken } = await signInEditor();
   console.log(await getIdToken());
@@ -33,6 +39,7 @@ async function printIdToken(): Promise<void> {
 runCommand(async () => {
   const [action, itemId, ...extraArguments] = process.argv.slice(2);
   if (action === 'list') return printItems();
+  if (action === 'reports') return printReports();
   if (action === 'token') return printIdToken();
   if (!itemId || extraArguments.length > 0 || (action !== 'unlist' && action !== 'relist')) throw new Error(USAGE);
   return setListing(itemId, action === 'relist');

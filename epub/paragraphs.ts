@@ -26,6 +26,10 @@ export interface BookParagraph {
   isMainText: boolean;
   /** Never empty. */
   sentences: BookSentence[];
+  /** The paragraph's prose, with its whitespace unchanged. */
+  text: string;
+  /** Locates any part of `text`, such as a clause, in the book. */
+  createSpan(range: OffsetRange): BookSentence;
 }
 
 function createSentence(section: Section, block: TextBlock, range: OffsetRange): BookSentence {
@@ -53,7 +57,8 @@ export function extractParagraphs(
   mainTextRange: OffsetRange,
 ): BookParagraph[] {
   return extractTextBlocks(section.body, section.textIndex).flatMap((block) => {
-    const sentences = findSentenceRanges(block.text).map((range) => createSentence(section, block, range));
+    const createSpan = (range: OffsetRange): BookSentence => createSentence(section, block, range);
+    const sentences = findSentenceRanges(block.text).map(createSpan);
     const startOffset = sentences[0]?.startOffset;
     if (startOffset === undefined) return [];
     return {
@@ -63,6 +68,8 @@ export function extractParagraphs(
       isNote: block.isNote,
       isMainText: section.item.isLinear && !block.isNote && isOffsetInRange(startOffset, mainTextRange),
       sentences,
+      text: block.text,
+      createSpan,
     };
   });
 }

@@ -7,7 +7,7 @@ import pMap from 'p-map';
 import { findExceededAudioLimit } from '@/domain/admin-inputs';
 
 import { type AudioSegment, readAudioFile } from './audio-file';
-import { runFfmpegTool } from './ffmpeg';
+import { runFfmpeg } from './ffmpeg';
 import type { NarrationFile } from '../alignment/read-narration';
 import type { Workspace } from '../publishing/workspace';
 import { runWithFileContext } from '../sources/read-file';
@@ -34,14 +34,7 @@ export async function encodeSegment(
   const outputPath = path.join(workspace.temporaryDirectory, `${randomUUID()}.m4a`);
   const rangeOptions = isWholeFile ? [] : ['-ss', String(startSec), '-t', String(durationSec)];
   return runWithFileContext(file.path, async () => {
-    await runFfmpegTool('ffmpeg', [
-      '-nostdin',
-      ...rangeOptions,
-      '-i',
-      `file:${file.path}`,
-      ...OUTPUT_OPTIONS,
-      outputPath,
-    ]);
+    await runFfmpeg([...rangeOptions, '-i', `file:${file.path}`, ...OUTPUT_OPTIONS, outputPath]);
     const output = await readAudioFile(outputPath);
     if (durationSec - output.durationSec > MAX_DURATION_DIFFERENCE_SEC) {
       throw new Error(`file is damaged: only ${output.durationSec} s of ${durationSec} s can be decoded`);

@@ -1,13 +1,15 @@
 import { execFile } from 'node:child_process';
 
-/** Runs ffmpeg or ffprobe and returns its standard output. */
-export function runFfmpegTool(tool: 'ffmpeg' | 'ffprobe', toolArguments: readonly string[]): Promise<string> {
+export function runFfmpeg(ffmpegArguments: readonly string[]): Promise<void> {
   return new Promise((resolve, reject) => {
-    execFile(tool, ['-v', 'error', ...toolArguments], (error, stdout, stderr) => {
-      if (!error) resolve(stdout);
-      else if (error.code === 'ENOENT')
-        reject(new Error(`${tool} is not on the PATH; install ffmpeg to publish this audio`));
-      else reject(new Error(`${tool} failed: ${stderr.trim().split('\n').at(-1)}`));
+    execFile('ffmpeg', ['-nostdin', '-v', 'error', ...ffmpegArguments], (error, _stdout, stderr) => {
+      if (!error) resolve();
+      else if (error.code === 'ENOENT') reject(new Error('ffmpeg is not on the PATH; install ffmpeg to publish audio'));
+      else reject(new Error(`ffmpeg failed: ${stderr.trim().split('\n').at(-1)}`));
     });
   });
+}
+
+export function assertFfmpegInstalled(): Promise<void> {
+  return runFfmpeg(['-version']);
 }

@@ -6,6 +6,7 @@ import { roundToMilliseconds } from './audio-file';
 import type { Audiobook } from './audiobook';
 import { nameChapters } from './chapter-names';
 import { encodeChapters } from './encode-segments';
+import { assertFfmpegInstalled } from './ffmpeg';
 import type { PlannedChapter } from './plan-chapters';
 import { alignBook } from '../alignment/align-book';
 import type { ChapterAlignment } from '../alignment/align-chapters';
@@ -25,7 +26,7 @@ interface AlignmentResult extends Omit<Audiobook, 'chapters'> {
 }
 
 /** Groups sentences by chapter. Notes are omitted, as narrators skip them, and subsections join their chapter. */
-export function listTextChapters({ paragraphs, structure }: Book): TextChapter[] {
+function listTextChapters({ paragraphs, structure }: Book): TextChapter[] {
   const textChapters: (TextChapter & { index: number; depth: number; sectionIndex: number })[] = [];
   for (const { chapterIndex, sectionIndex, isNote, sentences } of paragraphs) {
     const chapter = structure.chapters[chapterIndex];
@@ -56,6 +57,7 @@ async function alignWithBook(
   files: readonly NarrationFile[],
   workspace: Workspace,
 ): Promise<AlignmentResult> {
+  await assertFfmpegInstalled();
   workspace.reportProgress('aligning the narration with the text');
   const textChapters = listTextChapters(book);
   const sentenceTexts = textChapters.map(({ sentences }) => sentences.map((sentence) => sentence.text));

@@ -1,5 +1,20 @@
-import type { Publication } from './publication';
+import { formatCount } from '@/domain/format';
+import { publishPathwayRulesEndpoint } from '@/domain/pathway-endpoints';
+import { pathwayRulesSchema } from '@/domain/pathway-rules';
 
-export async function prepareRules(): Promise<Publication> {
-  throw new Error('the admin API has no route for pathway rules');
+import type { Publication } from './publication';
+import type { Source } from '../sources/find-sources';
+import { readYamlFile } from '../sources/read-yaml';
+
+export async function prepareRules(source: Source): Promise<Publication> {
+  const body = await readYamlFile(source.path, pathwayRulesSchema);
+  return {
+    id: 'pathway-rules',
+    name: 'Pathway rules',
+    details: [formatCount(body.rules.length, 'rule')],
+    async submitRequest(client) {
+      const { status } = await client.sendRequest(publishPathwayRulesEndpoint, { body });
+      return { outcome: status };
+    },
+  };
 }

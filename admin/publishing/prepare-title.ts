@@ -86,8 +86,8 @@ export async function prepareTitle(
   const { book, epubKey } = epubPath ? await prepareEbook(epubPath, coverPath !== undefined, workspace) : {};
   const plannedChapters = await planChapters(audioPaths);
 
-  const { album, artist } = plannedChapters[0]?.file.tags ?? {};
-  const name = fields.name ?? book?.metadata.name ?? album;
+  const { album, title, artist } = plannedChapters[0]?.file.tags ?? {};
+  const name = fields.name ?? book?.metadata.name ?? album ?? (audioPaths.length === 1 ? title : undefined);
   const authors = fields.authors ?? book?.metadata.authors ?? (artist ? [artist] : undefined);
   if (!name || !authors) throw new Error(`the files do not state "${name ? 'authors' : 'name'}"; add it to title.yaml`);
 

@@ -3,6 +3,7 @@ import type { Transcript } from '@/domain/timed-text';
 import { getExtension } from './workspace';
 import { alignLesson } from '../alignment/align-lesson';
 import type { NarrationFile } from '../alignment/read-narration';
+import { assertFfmpegInstalled } from '../audio/ffmpeg';
 import { readTextFile, runWithFileContext } from '../sources/read-file';
 import { parseWebVtt, splitPlainTranscript } from '../sources/transcripts';
 
@@ -25,6 +26,7 @@ function convertTimedText(text: string, { durationSec }: NarrationFile): Prepare
 async function alignPlainText(text: string, narration: NarrationFile): Promise<PreparedTranscript> {
   const sentences = splitPlainTranscript(text);
   if (sentences.length === 0) throw new Error('transcript has no text');
+  await assertFfmpegInstalled();
   const { transcript, ...alignment } = await alignLesson(sentences, narration);
   return { transcript, alignment };
 }

@@ -21,6 +21,14 @@ function createFileSource(filePath: string): Source {
   return { kind: hasFileType(filePath, 'yaml') ? 'rules' : 'title', path: filePath, filePaths: [filePath] };
 }
 
+/** Lists the files of a directory such as "Audio" or "Disc 2", which belongs to the title above it. */
+async function listAudioDirectory(directory: string): Promise<string[]> {
+  if (!AUDIO_DIRECTORY_PATTERN.test(path.basename(directory))) return [];
+  const { filePaths, directoryPaths } = await listDirectory(directory);
+  if (filterFiles(filePaths, 'epub', 'titleYaml', 'courseYaml').length > 0) return [];
+  return [filterFiles(filePaths, 'audio'), ...(await Promise.all(directoryPaths.map(listAudioDirectory)))].flat();
+}
+
 async function findDirectorySources(directory: string): Promise<Source[]> {
   const { filePaths, directoryPaths } = await listDirectory(directory);
   const hasFile = (type: FileType): boolean => filterFiles(filePaths, type).length > 0;
@@ -30,8 +38,8 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
     return [{ kind, path: directory, filePaths: await listFilesRecursively(directory) }];
   }
 
-  const audioDirectories = directoryPaths.filter((child) => AUDIO_DIRECTORY_PATTERN.test(path.basename(child)));
-  const titleFilePaths = [filePaths, ...(await Promise.all(audioDirectories.map(listFilesRecursively)))].flat();
+  const audioPathsByChild = await Promise.all(directoryPaths.map(listAudioDirectory));
+  const titleFilePaths = [...filePaths, ...audioPathsByChild.flat()];
   const epubPaths = filterFiles(titleFilePaths, 'epub');
   const isTitleDirectory =
     filterFiles(titleFilePaths, 'audio').length > 0 || (epubPaths.length === 1 && hasFile('cover'));
@@ -41,8 +49,8 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
   if (isTitleDirectory) sources.push({ kind: 'title', path: directory, filePaths: titleFilePaths });
   else sources.push(...epubPaths.map(createFileSource));
 
-  for (const child of directoryPaths) {
-    if (!audioDirectories.includes(child)) sources.push(...(await findDirectorySources(child)));
+  for (const [index, child] of directoryPaths.entries()) {
+    if (audioPathsByChild[index]?.length === 0) sources.push(...(await findDirectorySources(child)));
   }
   return sources;
 }

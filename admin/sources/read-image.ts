@@ -3,12 +3,17 @@ import sharp from 'sharp';
 import { MAX_IMAGE_BYTES } from '@/domain/admin-inputs';
 
 import { readBoundedFile, runWithFileContext } from './read-file';
+import { getErrorMessage } from '../command/run-command';
 
 /** Leaves enough detail to zoom into on a phone. */
 const SLIDE_SIZE = { width: 2048, height: 2048, fit: 'inside', withoutEnlargement: true } as const;
 
 export async function assertDecodableImage(content: Uint8Array): Promise<void> {
-  await sharp(content, { failOn: 'error' }).resize(1, 1, { fit: 'fill' }).toBuffer();
+  try {
+    await sharp(content, { failOn: 'error' }).resize(1, 1, { fit: 'fill' }).toBuffer();
+  } catch (cause) {
+    throw new Error(`image cannot be decoded: ${getErrorMessage(cause)}`, { cause });
+  }
 }
 
 /** Reads a cover or a photo, which the server resizes. */

@@ -14,8 +14,7 @@ const AUDIO_ONLY_TITLE_IDS = ['steady-under-load'];
 
 /** Writes authors/, titles/, courses/ and pathway-rules.yaml in the format that `npm run publish:catalog` reads. */
 export async function buildSampleCatalog(outputDirectory: string): Promise<void> {
-  const existingPaths = COPIED_PATHS.filter((relativePath) => existsSync(path.join(SOURCE_DIRECTORY, relativePath)));
-  await copyPaths(existingPaths, SOURCE_DIRECTORY, outputDirectory);
+  await copyPaths(COPIED_PATHS, SOURCE_DIRECTORY, outputDirectory);
 
   for (const titleDirectory of await listSourceDirectories('titles')) {
     const titleId = path.basename(titleDirectory);

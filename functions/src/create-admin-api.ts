@@ -1,22 +1,29 @@
 import type { Hono } from 'hono';
 
+import type { AdminDependencies } from './admin/admin-context';
 import { createAuthorRoutes } from './admin/author-routes';
 import { createItemRoutes } from './admin/item-routes';
 import { createOpenApiRoute } from './admin/openapi-route';
 import { CatalogRepository } from './catalog/catalog-repository';
-import type { ServerDependencies } from './dependencies';
+import { createReportRoutes } from './companion/report-routes';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
+import { createPathwayRulesRoutes } from './pathway/rules-routes';
 
 const MAX_ADMIN_BODY_BYTES = 5_000_000;
 
-export function createAdminRoutes(dependencies: ServerDependencies): Route[] {
+export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
   const context = { ...dependencies, catalog: new CatalogRepository(dependencies.firestore) };
-  return [...createItemRoutes(context), ...createAuthorRoutes(context)];
+  return [
+    ...createItemRoutes(context),
+    ...createAuthorRoutes(context),
+    ...createPathwayRulesRoutes(context),
+    ...createReportRoutes(context),
+  ];
 }
 
 /** The API that catalog editors call. */
-export function createAdminApi(dependencies: ServerDependencies): Hono {
+export function createAdminApi(dependencies: AdminDependencies): Hono {
   const routes = createAdminRoutes(dependencies);
   return createHttpApp({
     auth: dependencies.auth,

@@ -10,6 +10,7 @@ import { storeCover } from './images';
 import { ingestEpub } from './ingest-epub';
 import { calculateContentVersion, findStoredItem, getRetainedFields, savePublication } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
+import { indexTitle } from '../companion/indexing/index-title';
 
 const DEFAULT_PRICE = 9.99;
 const DEFAULT_CURRENCY = 'USD';
@@ -73,5 +74,6 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
   };
+  if (epub) await indexTitle(context, title, epub.book);
   return savePublication(context, storedTitle, title, input.sourceHash);
 }

@@ -6,6 +6,7 @@ import { ApiError } from '@/domain/api-error';
 import { type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
 
 import type { AdminContext } from './admin-context';
+import { needsIndexing } from '../companion/indexing/index-title';
 
 const CONTENT_VERSION_LENGTH = 16;
 
@@ -71,11 +72,12 @@ export async function savePublication(
   return result;
 }
 
-export async function findItemBySourceHash(
-  { firestore, catalog }: AdminContext,
-  sourceHash: string,
-): Promise<TitleOrCourse | null> {
-  const query = firestore.collection(PUBLICATIONS_COLLECTION).where('sourceHash', '==', sourceHash).limit(1);
+/** Returns null when the files must be published, which includes an unchanged title whose companion index is outdated. */
+export async function findItemBySourceHash(context: AdminContext, sourceHash: string): Promise<TitleOrCourse | null> {
+  const query = context.firestore.collection(PUBLICATIONS_COLLECTION).where('sourceHash', '==', sourceHash).limit(1);
   const [publication] = (await query.get()).docs;
-  return publication ? catalog.getItem(publication.id) : null;
+  if (!publication) return null;
+
+  const item = await context.catalog.getItem(publication.id);
+  return (await needsIndexing(context, item)) ? null : item;
 }

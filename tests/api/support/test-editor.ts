@@ -1,0 +1,39 @@
+import { AdminClient } from '@/admin/command/admin-client';
+import { courseSchema, titleSchema } from '@/domain/catalog';
+import { getItemEndpoint, searchCatalogEndpoint } from '@/domain/catalog-endpoints';
+import type { FetchFunction } from '@/domain/endpoint-request';
+import { createMediaUrlEndpoint } from '@/domain/media';
+import { type EditorFiles, publishFiles } from '@/tests/support/editor-files';
+
+import { createTestServer, type TestMember } from './test-server';
+
+export type TestEditor = Awaited<ReturnType<typeof createTestEditor>>;
+
+/** An editor on an empty in-process server, with shortcuts to what members then see. */
+export async function createTestEditor() {
+  const server = createTestServer();
+  const account = await server.createMember({ isEditor: true, plan: 'visionary' });
+  const createClient = (fetch: FetchFunction) =>
+    new AdminClient({ baseUrl: 'http://admin.test', fetch, getIdToken: async () => account.idToken });
+  const client = createClient(server.fetch);
+  const getItem = (itemId: string) => server.sendRequest(getItemEndpoint, { params: { itemId } });
+
+  return {
+    server,
+    client,
+    createClient,
+    publishFiles: (files: EditorFiles) => publishFiles(files, { client }),
+    getTitle: async (itemId: string) => titleSchema.parse(await getItem(itemId)),
+    getCourse: async (itemId: string) => courseSchema.parse(await getItem(itemId)),
+
+    async searchItemIds(text?: string) {
+      const { items } = await server.sendRequest(searchCatalogEndpoint, { query: { text } });
+      return items.map((item) => item.id);
+    },
+
+    async downloadFile(fileKey: string | null | undefined, member: TestMember = account) {
+      const { url } = await server.sendRequest(createMediaUrlEndpoint, { body: { fileKey: fileKey! } }, member);
+      return server.fetch(url);
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { parseBuffer } from 'music-metadata';
+
+import { createTestEditor, type TestEditor } from '@/tests/api/support/test-editor';
+import { publishFiles, writeEditorFiles } from '@/tests/support/editor-files';
+
+const TITLE_FILES = { 'title.yaml': 'id: steady\nname: Steady\nauthors: Ada Stone' };
+
+let editor: TestEditor;
+
+beforeEach(async () => {
+  editor = await createTestEditor();
+});
+
+/** Encodes a tone. `metadata` is in ffmpeg's metadata file format. */
+function encodeTone(fileName: string, durationSec: number, metadata = '') {
+  const cwd = writeEditorFiles({ 'metadata.txt': `;FFMETADATA1\n${metadata}` });
+  const inputOptions = ['-f', 'lavfi', '-i', `sine=sample_rate=8000:duration=${durationSec}`, '-i', 'metadata.txt'];
+  execFileSync('ffmpeg', ['-v', 'fatal', ...inputOptions, '-map_metadata', '1', fileName], { cwd });
+  return readFileSync(path.join(cwd, fileName));
+}
+
+function formatChapter(name: string, startSec: number, endSec: number) {
+  return `[CHAPTER]\nTIMEBASE=1/1\nSTART=${startSec}\nEND=${endSec}\ntitle=${name}\n`;
+}
+
+async function downloadChapter(index: number) {
+  const { audioChapters } = await editor.getTitle('steady');
+  return Buffer.from(await (await editor.downloadFile(audioChapters[index]?.audioKey)).arrayBuffer());
+}
+
+test('the chapters of an M4B are ordered by start time and not by ID', async () => {
+  const chapters = formatChapter('Middle', 200, 500) + formatChapter('End', 500, 900) + formatChapter('Start', 0, 200);
+
+  await editor.publishFiles({ ...TITLE_FILES, 'book.m4b': encodeTone('book.m4b', 900, chapters) });
+
+  expect((await editor.getTitle('steady')).audioChapters).toMatchObject([
+    { name: 'Start', durationSec: 200 },
+    { name: 'Middle', durationSec: 300 },
+    // The last chapter includes the encoder's padding.
+    { name: 'End', durationSec: expect.closeTo(400, 0) },
+  ]);
+});
+
+test('each chapter of an M4B becomes a file of its own length', async () => {
+  const chapters = formatChapter('One', 0, 5) + formatChapter('Two', 5, 12) + formatChapter('Three', 12, 20);
+  await editor.publishFiles({ ...TITLE_FILES, 'book.m4b': encodeTone('book.m4b', 20, chapters) });
+
+  const { format } = await parseBuffer(await downloadChapter(1), 'audio/mp4');
+
+  expect(format.duration).toBeCloseTo(7, 0);
+});
+
+test('an M4A with chapter marks is split too', async () => {
+  const chapters = formatChapter('One', 0, 5) + formatChapter('Two', 5, 10);
+
+  await editor.publishFiles({ ...TITLE_FILES, 'book.m4a': encodeTone('book.m4a', 10, chapters) });
+
+  expect((await editor.getTitle('steady')).audioChapters).toMatchObject([{ name: 'One' }, { name: 'Two' }]);
+});
+
+test('an M4B on its own is named by its tags', async () => {
+  await editor.publishFiles({ 'book.m4b': encodeTone('book.m4b', 5, 'title=Calm\nartist=Bo Reed\n') });
+
+  expect(await editor.searchItemIds()).toEqual(['calm-bo-reed']);
+});
+
+test('an MP3 becomes an M4A whose index precedes its audio', async () => {
+  await editor.publishFiles({ ...TITLE_FILES, '-1 100% Trust.MP3': encodeTone('tone.mp3', 5) });
+
+  expect((await downloadChapter(0)).toString('latin1')).toMatch(/^.{4}ftypM4A.*moov.*mdat/s);
+});
+
+test('encoding the same MP3 again makes no new version', async () => {
+  const files = { ...TITLE_FILES, '1.mp3': encodeTone('tone.mp3', 5) };
+  await editor.publishFiles(files);
+
+  expect(await publishFiles(files, { client: editor.client, isForced: true })).toMatchObject([
+    { outcome: 'unchanged' },
+  ]);
+});
+
+test('a truncated MP3 is refused', async () => {
+  const mp3 = encodeTone('tone.mp3', 60);
+
+  const [result] = await editor.publishFiles({ ...TITLE_FILES, '1.mp3': mp3.subarray(0, mp3.length / 2) });
+
+  expect(result).toMatchObject({ message: expect.stringContaining('1.mp3: file is damaged') });
+});
