@@ -1,0 +1,30 @@
+import { calculateSum } from '@/domain/math';
+
+import { countCharacters, type LocatedSentence, selectNarrated } from './located-sentence';
+
+const MIN_BOOK_SHARE = 0.3;
+const MIN_CHAPTER_SHARE = 0.5;
+const MIN_CHAPTER_CHARACTER_COUNT = 150;
+
+/** Removes the matches of a book, or of a chapter, that has too few of them to be what the narrator is reading. */
+export function discardChanceMatches(chapters: readonly LocatedSentence[][], frameCount: number): LocatedSentence[][] {
+  const isRightBook = isBookNarrated(chapters.flat(), frameCount);
+  return chapters.map((sentences) =>
+    isRightBook && isChapterNarrated(sentences)
+      ? sentences
+      : sentences.map((sentence) => ({ ...sentence, frames: undefined })),
+  );
+}
+
+/** Either share suffices, since the audio may be an excerpt of the text or the text an excerpt of the audio. */
+function isBookNarrated(sentences: readonly LocatedSentence[], frameCount: number): boolean {
+  const matchedFrameCount = calculateSum(sentences.map(({ frames }) => (frames ? frames.end - frames.start : 0)));
+  const textShare = countCharacters(selectNarrated(sentences)) / countCharacters(sentences);
+  return Math.max(textShare, matchedFrameCount / frameCount) >= MIN_BOOK_SHARE;
+}
+
+/** Credits often repeat a line of unread front matter, such as the title. */
+function isChapterNarrated(sentences: readonly LocatedSentence[]): boolean {
+  const minCharacterCount = Math.min(MIN_CHAPTER_SHARE * countCharacters(sentences), MIN_CHAPTER_CHARACTER_COUNT);
+  return countCharacters(selectNarrated(sentences)) >= minCharacterCount;
+}

@@ -1,0 +1,43 @@
+import { type AcousticModel, calculateLogDensity } from './acoustic-model';
+import { type Features, getVector } from './features';
+import { FILLER_UNIT, PHONE_UNIT_COUNT } from './phone-units';
+
+// Looking up a global in an inner loop is slow in Jest's sandbox.
+const { exp, log, max } = Math;
+
+/** Neighbouring frames and dimensions are correlated, so unscaled likelihoods are overconfident. */
+const ACOUSTIC_SCALE = 0.5;
+const MIN_PHONE_SCORE = -5;
+/** Stops a path from resting in one phone that happens to resemble the audio. */
+const SPEECH_ADVANCE_SCORE = 0.8;
+
+/** Log-domain scores that a path collects in one frame. */
+export interface FrameScores {
+  /** For being in a state of each unit. */
+  scoreByUnit: readonly number[];
+  /** For having moved on from the previous state. */
+  advanceScore: number;
+}
+
+/** A narrator may pause anywhere, preferably between sentences, but reads nothing while silent. */
+const SILENCE_SCORES: FrameScores = {
+  scoreByUnit: Array.from({ length: PHONE_UNIT_COUNT + 1 }, (_, unit) => (unit === FILLER_UNIT ? 0 : -0.1)),
+  advanceScore: -2,
+};
+
+/** A phone unit's score is the log of how much better it explains the frame than the average unit does. */
+export function scoreFrame(
+  model: AcousticModel,
+  features: Features,
+  frameIndex: number,
+  fillerScore: number,
+): FrameScores {
+  if (!features.speechFlags[frameIndex]) return SILENCE_SCORES;
+
+  const vector = getVector(features, frameIndex);
+  const logLikelihoods = model.map((gaussian) => ACOUSTIC_SCALE * calculateLogDensity(gaussian, vector));
+  const logAverage = log(logLikelihoods.reduce((sum, value) => sum + exp(value), 0) / model.length);
+  const scoreByUnit = logLikelihoods.map((logLikelihood) => max(logLikelihood - logAverage, MIN_PHONE_SCORE));
+  scoreByUnit[FILLER_UNIT] = fillerScore;
+  return { scoreByUnit, advanceScore: SPEECH_ADVANCE_SCORE };
+}
