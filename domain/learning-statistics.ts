@@ -2,7 +2,7 @@ import type { CatalogItem } from './catalog';
 import { getMondayDate, shiftDate } from './local-date';
 import { calculateSum } from './math';
 import type { LocalDate } from './primitives';
-import type { Progress } from './records';
+import { getCatalogItemId, type Progress } from './records';
 import type { DurationSecByDate } from './streaks';
 
 export interface DayTotal {
@@ -35,12 +35,14 @@ export function getFinishedTitleIds(progressRecords: readonly Progress[]): Set<s
   );
 }
 
-export function isCourseCompleted(
-  course: Pick<CatalogItem, 'id' | 'lessonCount'>,
+/** Returns when a title was first finished in either format, or a course's last lesson was completed; else null. */
+export function getCompletedAt(
+  item: Pick<CatalogItem, 'id' | 'kind' | 'lessonCount'>,
   progressRecords: readonly Progress[],
-): boolean {
-  return (
-    progressRecords.filter(({ completed, courseId }) => completed && courseId === course.id).length >=
-    course.lessonCount
-  );
+): number | null {
+  const completionTimes = progressRecords
+    .filter((progress) => getCatalogItemId(progress) === item.id)
+    .flatMap((progress) => progress.completedAt ?? []);
+  if (item.kind === 'course') return completionTimes.length >= item.lessonCount ? Math.max(...completionTimes) : null;
+  return completionTimes.length > 0 ? Math.min(...completionTimes) : null;
 }

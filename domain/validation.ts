@@ -2,7 +2,9 @@ import type { z } from 'zod';
 
 /** Formats every issue as `path: message` on one line. */
 export function formatValidationError(error: z.ZodError): string {
-  return error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; ');
+  return error.issues
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .join('; ');
 }
 
 /** Validates environment variables. The error names each one that is missing or invalid. */

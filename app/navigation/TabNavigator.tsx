@@ -1,8 +1,10 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { TabBar, type TabBarItem } from '@/components/ui/TabBar';
 import { useServices } from '@/contexts/ServicesContext';
+import type { PlaybackSource } from '@/domain/playback-source';
 
 import type { StackScreenProps, TabParamList } from './routes';
 import { CatalogScreen } from '../tabs/CatalogScreen';
@@ -32,7 +34,18 @@ function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
       onPress: () => navigation.navigate(name, params),
     };
   });
-  return <TabBar items={items} />;
+
+  function openSource({ itemId, courseId }: PlaybackSource): void {
+    if (courseId === null) navigation.navigate('Player', { titleId: itemId, keepsPlaybackState: true });
+    else navigation.navigate('Lesson', { courseId, lessonId: itemId });
+  }
+
+  return (
+    <>
+      <MiniPlayer onOpen={openSource} />
+      <TabBar items={items} />
+    </>
+  );
 }
 
 export function TabNavigator({ navigation }: StackScreenProps<'Tabs'>): ReactElement {

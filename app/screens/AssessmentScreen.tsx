@@ -1,14 +1,100 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { QuestionView } from '@/components/assessment/QuestionView';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Entrance } from '@/components/ui/Entrance';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { FixedContent } from '@/components/ui/FixedContent';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import { QUESTIONS } from '@/domain/assessment-questions';
+import { useAssessmentSteps, useAssessmentSubmission } from '@/hooks/pathway/use-assessment';
+import { useCurrentPathway } from '@/hooks/pathway/use-pathway';
+import { getErrorMessage } from '@/services/api/error-messages';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { useAndroidBack } from '../navigation/use-android-back';
+
+const MESSAGE_BY_CODE = {
+  catalog_finished: 'You’ve finished everything in the library. Your answers are saved for when new titles arrive.',
+  rules_not_published: 'Pathways aren’t ready yet. Your answers are saved, so try again soon.',
+};
 
 export function AssessmentScreen({ navigation }: StackScreenProps<'Assessment'>): ReactElement {
+  const { question, questionIndex, value, setValue, setQuestionIndex } = useAssessmentSteps();
+  const { isSubmitting, error, submitAssessment } = useAssessmentSubmission(() =>
+    navigation.popTo('Tabs', { screen: 'Pathway' }),
+  );
+  const currentPathway = useCurrentPathway();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isLastQuestion = questionIndex === QUESTIONS.length - 1;
+
+  function goBack(): void {
+    if (questionIndex === 0) navigation.goBack();
+    else setQuestionIndex(questionIndex - 1);
+  }
+
+  function goForward(): void {
+    if (value !== undefined) setValue(value);
+    if (!isLastQuestion) setQuestionIndex(questionIndex + 1);
+    else if (currentPathway) setIsConfirming(true);
+    else submitAssessment();
+  }
+
+  function confirmReplacement(): void {
+    setIsConfirming(false);
+    submitAssessment();
+  }
+
+  useAndroidBack(goBack);
+
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      <ScreenHeader
+        onBack={goBack}
+        actions={
+          <>
+            <Text isCompact variant="caption" color="secondaryText">
+              {questionIndex + 1} of {QUESTIONS.length}
+            </Text>
+            <IconButton icon="close" label="Finish later" variant="plain" onPress={navigation.goBack} />
+          </>
+        }
+      >
+        <ProgressBar label="Assessment progress" percent={((questionIndex + 1) / QUESTIONS.length) * 100} />
+      </ScreenHeader>
+      <ScrollContent key={question.id}>
+        <Entrance style={styles.question}>
+          <QuestionView question={question} value={value} onChange={setValue} />
+        </Entrance>
+      </ScrollContent>
+      <FixedContent>
+        <ErrorText message={error && getErrorMessage(error, MESSAGE_BY_CODE)} />
+        <Button
+          label={isLastQuestion ? 'See my pathway' : 'Continue'}
+          disabled={value === undefined}
+          isLoading={isSubmitting}
+          onPress={goForward}
+        />
+      </FixedContent>
+
+      {isConfirming && (
+        <Dialog
+          title="Start a new season?"
+          message={`${currentPathway?.seasonName} moves to your past seasons. Your progress stays as it is.`}
+          action={{ label: 'Start new season', onPress: confirmReplacement }}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ question: { paddingTop: SPACING.lg } });

@@ -8,14 +8,14 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Row } from '@/components/ui/Stack';
 import { formatHours } from '@/domain/learning-statistics';
-import { useCompletionCounts } from '@/hooks/progress/use-completion-counts';
+import { useFinishedIds } from '@/hooks/progress/use-finished-ids';
 import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
 
 import type { StackScreenProps } from '../navigation/routes';
 
 export function ProgressScreen({ navigation }: StackScreenProps<'Progress'>): ReactElement {
   const statistics = useLearningStatistics();
-  const { finishedTitleCount, completedCourseCount } = useCompletionCounts();
+  const { titleIds, courseIds } = useFinishedIds();
 
   return (
     <Screen>
@@ -26,8 +26,8 @@ export function ProgressScreen({ navigation }: StackScreenProps<'Progress'>): Re
           <StatisticTile label="Hours learned" value={formatHours(statistics.durationSecByDate.values())} icon="time" />
         </Row>
         <Row gap="md" align="stretch">
-          <StatisticTile label="Titles finished" value={finishedTitleCount} icon="book" />
-          <StatisticTile label="Courses completed" value={completedCourseCount} icon="school" />
+          <StatisticTile label="Titles finished" value={titleIds.length} icon="book" />
+          <StatisticTile label="Courses completed" value={courseIds.length} icon="school" />
         </Row>
         <WeeklyChart statistics={statistics} />
         <DailyGoalCard statistics={statistics} />

@@ -2,18 +2,22 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { VerifyEmailBanner } from '@/components/account/VerifyEmailBanner';
+import { FollowedAuthorsSection } from '@/components/author/FollowedAuthorsSection';
 import { ItemRowsSkeleton } from '@/components/catalog/ItemRowsSkeleton';
 import { AssessmentPrompt } from '@/components/home/AssessmentPrompt';
 import { ContinueLearning } from '@/components/home/ContinueLearning';
 import { GuestHeader } from '@/components/home/GuestHeader';
 import { MemberHeader } from '@/components/home/MemberHeader';
 import { NewestItems } from '@/components/home/NewestItems';
+import { GuestPathwayOffer } from '@/components/pathway/GuestPathwayOffer';
+import { SeasonRecommendation } from '@/components/pathway/SeasonRecommendation';
 import { StreakCard } from '@/components/progress/StreakCard';
 import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCurrentPathway } from '@/hooks/pathway/use-pathway';
 import { useContinueLearningIds } from '@/hooks/records/use-continue-learning-ids';
 
 import type { TabScreenProps } from '../navigation/routes';
@@ -24,11 +28,13 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const { uid, sync } = useServices();
   const isFirstSync = useStore(sync.store, (state) => state.isFirstSync);
   const continueIds = useContinueLearningIds();
+  const pathway = useCurrentPathway();
   const resumeItem = useResumeItem();
   const { onOpenItem } = useItemActions();
 
   const hasProgress = continueIds.length > 0;
   const openProgress = (): void => navigation.navigate('Progress');
+  const startAssessment = (): void => navigation.navigate('Assessment');
 
   return (
     <Screen isTab>
@@ -39,6 +45,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       )}
       <ScrollContent>
         <VerifyEmailBanner />
+        <GuestPathwayOffer />
         {isFirstSync && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
         {hasProgress && (
           <>
@@ -51,8 +58,18 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           </>
         )}
         <Entrance index={2}>
-          <AssessmentPrompt onStart={() => navigation.navigate('Assessment')} />
+          {pathway ? (
+            <Section
+              title="Next in your season"
+              action={{ label: 'Pathway', onPress: () => navigation.navigate('Pathway') }}
+            >
+              <SeasonRecommendation pathway={pathway} onOpenItem={onOpenItem} onStartAssessment={startAssessment} />
+            </Section>
+          ) : (
+            <AssessmentPrompt onStart={startAssessment} />
+          )}
         </Entrance>
+        <FollowedAuthorsSection onOpenItem={onOpenItem} />
         <Entrance index={3}>
           <Section
             title={hasProgress ? 'New in the library' : 'Start your first title'}

@@ -1,12 +1,81 @@
 import type { ReactElement } from 'react';
 
+import { AssessmentPrompt } from '@/components/home/AssessmentPrompt';
+import { GuestPathwayOffer } from '@/components/pathway/GuestPathwayOffer';
+import { PathwayContent } from '@/components/pathway/PathwayContent';
+import { PathwayIntroduction } from '@/components/pathway/PathwayIntroduction';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useServices } from '@/contexts/ServicesContext';
+import type { CatalogItem } from '@/domain/catalog';
+import { findNewestTitleProgress } from '@/domain/progress-summary';
+import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway';
 
-export function PathwayScreen(): ReactElement {
+import type { TabScreenProps } from '../navigation/routes';
+import { useItemActions } from '../navigation/use-item-actions';
+import { useOpenContent } from '../navigation/use-open-content';
+
+export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactElement {
+  const { uid, records } = useServices();
+  const pathway = useCurrentPathway();
+  const { status } = usePathwayStatus(pathway);
+  const { onOpenItem } = useItemActions();
+  const openContent = useOpenContent();
+  const startAssessment = (): void => navigation.navigate('Assessment');
+
+  function startItem(item: CatalogItem): void {
+    if (item.kind === 'course') return onOpenItem(item);
+    const wasListening = findNewestTitleProgress(item.id, records.store.getState().progress)?.itemType === 'audio';
+    openContent(item, { format: item.hasEbook && !wasListening ? 'ebook' : 'audio' });
+  }
+
+  if (!pathway) {
+    return (
+      <Screen isTab>
+        <TabHeader title="Pathway" />
+        <ScrollContent>
+          <AssessmentPrompt onStart={startAssessment} />
+          <PathwayIntroduction />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
   return (
     <Screen isTab>
-      <TabHeader title="Pathway" />
+      <TabHeader
+        title={pathway.seasonName}
+        overline={
+          <Text isCompact variant="label" color="goldText">
+            Your pathway{status && ` · ${status.doneCount} of ${status.steps.length} done`}
+          </Text>
+        }
+        actions={<IconButton icon="refresh" label="Retake the assessment" onPress={startAssessment} />}
+      />
+      <ScrollContent gap="md">
+        <GuestPathwayOffer />
+        <PathwayContent
+          pathway={pathway}
+          onOpenItem={onOpenItem}
+          onStartItem={startItem}
+          onStartAssessment={startAssessment}
+        />
+        {uid === null && (
+          <Banner
+            tone="accent"
+            icon="phone-portrait-outline"
+            title="Saved on this phone"
+            message="A free account keeps it on every device."
+            action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn', { isContinuation: true }) }}
+          />
+        )}
+        <TextButton label="Past seasons" onPress={() => navigation.navigate('PastSeasons')} />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,31 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { RADII, SPACING } from '@/constants/layout';
 import { formatCount } from '@/domain/format';
 import { type DayTotal, formatHours, getWeekTotals } from '@/domain/learning-statistics';
 import { STREAK_MINIMUM_SEC } from '@/domain/streaks';
 import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
-import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
 import { Figure } from './Figure';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
+import { StepMarker } from '../ui/StepMarker';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function DayDot({ day, isToday }: { day: DayTotal; isToday: boolean }): ReactElement {
-  const styles = useStyles();
-  const isStreakDay = day.durationSec >= STREAK_MINIMUM_SEC;
   return (
     <Column gap="xs" align="center">
-      <Column
-        align="center"
-        justify="center"
-        style={[styles.dot, isToday && styles.todayDot, isStreakDay && styles.streakDot]}
-      >
-        {isStreakDay && <Icon name="checkmark" size="sm" color="onAccent" />}
-      </Column>
+      <StepMarker isDone={day.durationSec >= STREAK_MINIMUM_SEC} isCurrent={isToday} />
       <Text
         isCompact
         variant={isToday ? 'footnoteStrong' : 'footnote'}
@@ -65,9 +55,3 @@ export function StreakCard({ onPress }: { onPress(): void }): ReactElement {
     </Touchable>
   );
 }
-
-const useStyles = createStylesHook((palette) => ({
-  dot: { width: SPACING.xxxl - 2, aspectRatio: 1, borderRadius: RADII.round, backgroundColor: palette.controlFill },
-  todayDot: { borderWidth: 2, borderColor: palette.accent, backgroundColor: palette.accentTint },
-  streakDot: { backgroundColor: palette.accent },
-}));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/layout';
+import { ICON_SIZES, SIZES, SPACING } from '@/constants/layout';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -18,7 +18,9 @@ interface ActionBarItemProps extends TouchableProps {
 export function ActionBarItem({ label, icon, isActive, ...props }: ActionBarItemProps): ReactElement {
   return (
     <Touchable aria-label={label} style={styles.item} {...props}>
-      {typeof icon === 'string' ? <Icon name={icon} color={isActive ? 'accent' : 'primaryText'} /> : icon}
+      <View style={styles.icon}>
+        {typeof icon === 'string' ? <Icon name={icon} color={isActive ? 'accent' : 'primaryText'} /> : icon}
+      </View>
       <Text isCompact variant="footnote" color={isActive ? 'accent' : 'secondaryText'} align="center">
         {label}
       </Text>
@@ -36,6 +38,7 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  icon: { minHeight: ICON_SIZES.lg, justifyContent: 'center' },
   bar: { flexDirection: 'row' },
   item: { flex: 1, minHeight: SIZES.control, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
 });

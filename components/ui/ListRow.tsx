@@ -15,6 +15,8 @@ export interface ListRowProps extends Partial<TouchableProps> {
   /** Short text before the accessory, such as the current setting. */
   value?: string;
   icon?: IconName;
+  /** Shown instead of an icon. */
+  leading?: ReactNode;
   color?: ForegroundColor;
   /** Replaces the chevron; null removes it. */
   accessory?: ReactNode;
@@ -26,6 +28,7 @@ export function ListRow({
   description,
   value,
   icon,
+  leading,
   color,
   accessory,
   onPress,
@@ -34,7 +37,7 @@ export function ListRow({
   const hasChevron = onPress !== undefined && accessory === undefined;
   const content = (
     <Row gap="md" style={styles.row}>
-      {icon && <Icon name={icon} color={color ?? 'accent'} />}
+      {icon ? <Icon name={icon} color={color ?? 'accent'} /> : leading}
       <Column fill>
         <Text color={color}>{label}</Text>
         {description !== undefined && (

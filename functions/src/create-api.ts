@@ -10,6 +10,7 @@ import type { ServerDependencies } from './dependencies';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createMediaRoutes } from './media/media-routes';
+import { createPathwayRoutes } from './pathway/pathway-routes';
 import { createAssociationRoutes } from './sign-in/association-routes';
 import { createCodeRoutes } from './sign-in/code-routes';
 import { createPasskeyRoutes } from './sign-in/passkey-routes';
@@ -27,6 +28,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createBillingRoutes(dependencies, catalog),
     ...createCodeRoutes(dependencies),
     ...createPasskeyRoutes(dependencies),
+    ...createPathwayRoutes(dependencies, catalog),
     ...createSyncRoutes(dependencies),
   ];
   return [...readOnlyRoutes, ...writingRoutes.map((route) => guardAgainstDeletion(dependencies, route))];

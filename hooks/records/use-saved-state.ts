@@ -1,6 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog';
 
+import { useDeleteWithUndo } from './use-delete-with-undo';
 import { useRecord } from './use-records';
 
 export function useIsSaved(itemId: string): boolean {
@@ -8,7 +9,8 @@ export function useIsSaved(itemId: string): boolean {
 }
 
 export function useSetSaved(): (item: CatalogItem, isSaved: boolean) => void {
-  const { records, itemCache, toasts } = useServices();
+  const { records, itemCache } = useServices();
+  const deleteWithUndo = useDeleteWithUndo();
 
   return (item, isSaved) => {
     const record = records.store.getState().savedTitle.get(item.id);
@@ -16,11 +18,7 @@ export function useSetSaved(): (item: CatalogItem, isSaved: boolean) => void {
       itemCache.storeSummaries([item]);
       records.addRecord({ kind: 'savedTitle', titleId: item.id });
     } else if (record) {
-      records.deleteRecord(record);
-      toasts.showToast({
-        message: 'Removed from Saved',
-        action: { label: 'Undo', onPress: () => records.restoreRecord(record) },
-      });
+      deleteWithUndo(record);
     }
   };
 }

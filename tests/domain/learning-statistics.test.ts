@@ -1,4 +1,4 @@
-import { formatHours, getFinishedTitleIds, getWeekTotals, isCourseCompleted } from '@/domain/learning-statistics';
+import { formatHours, getFinishedTitleIds, getWeekTotals, getCompletedAt } from '@/domain/learning-statistics';
 import { buildProgress } from '@/tests/support/record-builders';
 
 test.each(['2027-03-01', '2027-03-07'])('the week of %s starts on Monday 2027-03-01', (date) => {
@@ -29,10 +29,10 @@ test('a completed lesson is not a finished title', () => {
 });
 
 test.each([
-  [1, true],
-  [2, false],
-])('with one completed lesson, a course of %i lessons is completed: %s', (lessonCount, expected) => {
+  [1, 1000],
+  [2, null],
+])('with one completed lesson, a course of %i lessons has the completion time %s', (lessonCount, expected) => {
   const records = [buildProgress({ itemType: 'lesson', courseId: 'course', completed: true })];
 
-  expect(isCourseCompleted({ id: 'course', lessonCount }, records)).toBe(expected);
+  expect(getCompletedAt({ id: 'course', kind: 'course', lessonCount }, records)).toBe(expected);
 });

@@ -14,7 +14,9 @@ const DOCUMENT_PATHS = [
   'passkeyChallenges/challenge',
   'rateLimits/limit',
   'signInCodes/code',
+  'pathwayRules/current',
   'users/owner',
+  'users/owner/pathways/pathway',
   'users/owner/records/record',
   'users/owner/sync/state',
 ];

@@ -23,7 +23,7 @@ export function buildProgress(overrides: Partial<Progress> = {}): Progress {
     position: '18',
     percent: 10,
     completed: false,
-    completedAt: null,
+    completedAt: overrides.completed ? 1000 : null,
     ...overrides,
   };
 }

@@ -29,7 +29,8 @@ export type TestMember = Awaited<ReturnType<TestServer['createMember']>>;
 export function createTestServer(overrides: Partial<ServerDependencies> = {}) {
   const clock = new FakeClock(Date.now());
   const sentMail: MailMessage[] = [];
-  const firestore = new Firestore({ projectId: `demo-${randomUUID()}` });
+  // An emulator with imported data copies it into every default database. A named database starts empty.
+  const firestore = new Firestore({ projectId: `demo-${randomUUID()}`, databaseId: 'test' });
   const mediaSettings = {
     directory: mkdtempSync(path.join(tmpdir(), 'cairnway-media-')),
     baseUrl: 'http://media.test',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getRecordKey, type MemberRecord } from '@/domain/records';
+import { getRecordKey, type MemberRecord, type Progress } from '@/domain/records';
 import { FakeServer } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 import {
@@ -73,7 +73,9 @@ function calculateReferenceMerge(writes: MemberRecord[]) {
     const isDeletionFinal = lastWrite.kind === 'highlight' || lastWrite.kind === 'bookmark';
     if (isDeletionFinal ? versions.some(isDeletion) : isDeletion(lastWrite)) return [];
     if (lastWrite.kind !== 'progress') return [lastWrite];
-    return [{ ...lastWrite, completed: versions.some((version) => 'completed' in version && version.completed) }];
+    const completion = versions.find((version) => version.kind === 'progress' && version.completed) ?? lastWrite;
+    const { completed, completedAt } = completion as Progress;
+    return [{ ...lastWrite, completed, completedAt }];
   });
 }
 

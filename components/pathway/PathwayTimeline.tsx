@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import type { CatalogItem } from '@/domain/catalog';
+import type { PathwayStatus } from '@/domain/pathway';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+
+import { CurrentStepCard } from './CurrentStepCard';
+import { PathwayStepRow } from './PathwayStepRow';
+import { Entrance } from '../ui/Entrance';
+import { Column } from '../ui/Stack';
+import { StepMarker } from '../ui/StepMarker';
+
+export interface PathwayActions {
+  onOpenItem(item: CatalogItem): void;
+  onStartItem(item: CatalogItem): void;
+}
+
+export function PathwayTimeline({
+  status: { steps, currentIndex },
+  onOpenItem,
+  onStartItem,
+}: PathwayActions & { status: PathwayStatus }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column>
+      {steps.map((step, index) => (
+        <Entrance key={step.itemId} index={index} style={styles.step}>
+          <Column align="center">
+            <View style={[styles.connector, index > 0 && styles.visibleConnector]} />
+            <StepMarker
+              isDone={step.completedAt !== null}
+              isCurrent={index === currentIndex}
+              label={step.done ? '–' : index + 1}
+            />
+            <View style={[styles.connector, index < steps.length - 1 && styles.visibleConnector]} />
+          </Column>
+          <Column fill style={styles.content}>
+            {index === currentIndex ? (
+              <CurrentStepCard step={step} onStart={onStartItem} />
+            ) : (
+              <PathwayStepRow step={step} onPress={() => onOpenItem(step.item)} />
+            )}
+          </Column>
+        </Entrance>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  step: { flexDirection: 'row', gap: SPACING.md },
+  connector: { flex: 1, width: 2 },
+  visibleConnector: { backgroundColor: palette.controlFill },
+  content: { paddingVertical: SPACING.sm },
+}));

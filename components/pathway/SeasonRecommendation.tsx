@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { COVER_WIDTHS } from '@/constants/layout';
+import type { CatalogItem } from '@/domain/catalog';
+import type { Pathway } from '@/domain/pathway';
+import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
+import { getErrorMessage } from '@/services/api/error-messages';
+
+import { StepSummary } from './StepSummary';
+import { ItemRowsSkeleton } from '../catalog/ItemRowsSkeleton';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { Touchable } from '../ui/Touchable';
+
+interface SeasonRecommendationProps {
+  pathway: Pathway;
+  onOpenItem(item: CatalogItem): void;
+  onStartAssessment(): void;
+}
+
+export function SeasonRecommendation({
+  pathway,
+  onOpenItem,
+  onStartAssessment,
+}: SeasonRecommendationProps): ReactElement {
+  const { status, error, refetch } = usePathwayStatus(pathway);
+  const { seasonName } = pathway;
+
+  if (error)
+    return (
+      <Banner
+        tone="accent"
+        icon="cloud-offline-outline"
+        title={seasonName}
+        message={getErrorMessage(error)}
+        action={{ label: 'Retry', onPress: refetch }}
+      />
+    );
+  if (!status) return <ItemRowsSkeleton rowCount={1} />;
+
+  const step = status.steps[status.currentIndex];
+  if (!step)
+    return (
+      <Banner
+        icon="trophy"
+        title={`${seasonName} is complete`}
+        message="Find out what to work on next."
+        action={{ label: 'Start', onPress: onStartAssessment }}
+      />
+    );
+
+  return (
+    <Touchable onPress={() => onOpenItem(step.item)}>
+      <Card>
+        <StepSummary
+          step={step}
+          label={`${seasonName} · ${status.currentIndex + 1} of ${status.steps.length}`}
+          labelColor="goldText"
+          coverWidth={COVER_WIDTHS.lg}
+        />
+      </Card>
+    </Touchable>
+  );
+}

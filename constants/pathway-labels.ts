@@ -1,0 +1,19 @@
+import type { Goal, Stage } from '@/domain/assessment-questions';
+
+export const GOAL_LABELS: Record<Goal, string> = {
+  feedback: 'Feedback',
+  focus: 'Focus',
+  decisions: 'Decisions',
+  delegation: 'Delegation',
+  resilience: 'Resilience',
+  coaching: 'Coaching',
+  strategy: 'Strategy',
+  trust: 'Trust',
+};
+
+export const STAGE_LABELS: Record<Stage, string> = {
+  emerging: 'Emerging leader',
+  developing: 'Developing leader',
+  established: 'Established leader',
+  executive: 'Executive',
+};

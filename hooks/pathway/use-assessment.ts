@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { type Question, QUESTIONS } from '@/domain/assessment-questions';
+import { scoreAssessmentEndpoint } from '@/domain/pathway-endpoints';
+import { playSuccessHaptic } from '@/services/feedback/haptics';
+
+import { useFinishedIds } from '../progress/use-finished-ids';
+
+interface AssessmentSteps {
+  question: Question;
+  questionIndex: number;
+  /** Undefined until a choice is made. A slider starts in the middle. */
+  value: number | undefined;
+  setValue(value: number): void;
+  setQuestionIndex(questionIndex: number): void;
+}
+
+/** Steps through the questions. Every answer is stored, and a draft resumes at its first unanswered question. */
+export function useAssessmentSteps(): AssessmentSteps {
+  const { store } = useServices().pathways;
+  const draftValues = useStore(store, (state) => state.draftValues);
+  const [questionIndex, setQuestionIndex] = useState(Math.min(draftValues.length, QUESTIONS.length - 1));
+  const question = QUESTIONS[questionIndex];
+  if (!question) throw new RangeError(`questionIndex ${questionIndex} is out of range`);
+
+  function setValue(value: number): void {
+    const nextValues = [...draftValues];
+    nextValues[questionIndex] = value;
+    store.setState({ draftValues: nextValues });
+  }
+
+  const defaultValue = question.kind === 'slider' ? Math.floor(question.options.length / 2) : undefined;
+  return { question, questionIndex, value: draftValues[questionIndex] ?? defaultValue, setValue, setQuestionIndex };
+}
+
+interface AssessmentSubmission {
+  isSubmitting: boolean;
+  error: Error | null;
+  submitAssessment(): void;
+}
+
+export function useAssessmentSubmission(onSuccess: () => void): AssessmentSubmission {
+  const { api, pathways } = useServices();
+  const { titleIds, courseIds } = useFinishedIds();
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async () => {
+      const { draftValues } = pathways.store.getState();
+      const answers = draftValues.map((value, index) => ({ questionId: QUESTIONS[index]?.id ?? '', value }));
+      const body = { answers, finishedItemIds: [...titleIds, ...courseIds] };
+      pathways.adoptPathway(await api.sendRequest(scoreAssessmentEndpoint, { body }));
+      pathways.store.setState({ draftValues: [] });
+      playSuccessHaptic();
+    },
+  });
+  return { isSubmitting: isPending, error, submitAssessment: () => mutate(undefined, { onSuccess }) };
+}
