@@ -1,14 +1,105 @@
 import type { ReactElement } from 'react';
 
+import { ItemAbout } from '@/components/catalog/ItemAbout';
+import { AttachmentRow } from '@/components/course/AttachmentRow';
+import { CourseHeader } from '@/components/course/CourseHeader';
+import { CourseSkeleton } from '@/components/course/CourseSkeleton';
+import { ModuleCard } from '@/components/course/ModuleCard';
+import { DownloadButton } from '@/components/downloads/DownloadButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Section } from '@/components/ui/Section';
+import type { Course, Lesson } from '@/domain/catalog';
+import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useItemOfKind } from '@/hooks/catalog/use-item';
+import { useCourseProgress } from '@/hooks/course/use-course-progress';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { useDownloadActions } from '../navigation/use-download-actions';
+import { useOpenContent } from '../navigation/use-open-content';
 
-export function CourseScreen({ navigation }: StackScreenProps<'Course'>): ReactElement {
+type Props = StackScreenProps<'Course'>;
+
+function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { course: Course }): ReactElement {
+  const progress = useCourseProgress(course);
+  const isFormatLocked = useIsFormatLocked();
+  const openContent = useOpenContent();
+
+  const { nextLesson, isStarted } = progress;
+  const attachments = [...course.attachments, ...course.lessons.flatMap((lesson) => lesson.attachments)];
+  const openLesson = (lesson: Lesson): void =>
+    openContent(course, { format: 'course', params: { lessonId: lesson.id } });
+  const openWorksheetPlans = (): void => navigation.navigate('Plans', { itemId: course.id, format: 'worksheet' });
+
+  return (
+    <>
+      <CourseHeader course={course} progress={progress} />
+      {nextLesson ? (
+        <Button
+          icon={isFormatLocked(course, 'course') ? 'lock-closed' : 'play'}
+          label={isStarted ? `Continue lesson ${course.lessons.indexOf(nextLesson) + 1}` : 'Start course'}
+          onPress={() => openLesson(nextLesson)}
+        />
+      ) : (
+        <Banner icon="trophy" title="Course complete" message="Every lesson stays here to revisit." />
+      )}
+      {course.modules.map((courseModule) => (
+        <ModuleCard
+          key={courseModule.id}
+          course={course}
+          courseModule={courseModule}
+          progress={progress}
+          onOpenLesson={openLesson}
+        />
+      ))}
+      {attachments.length > 0 && (
+        <Section title="Guides and worksheets">
+          <Card>
+            {attachments.map((attachment, index) => (
+              <AttachmentRow key={index} course={course} attachment={attachment} onLocked={openWorksheetPlans} />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <ItemAbout
+        item={course}
+        onOpenTopic={(topic) => navigation.popTo('Tabs', { screen: 'Catalog', params: { topic } })}
+      />
+      {course.authors.map(({ id: authorId, name }) => (
+        <ListRow
+          key={authorId}
+          leading={<Avatar name={name} />}
+          label={name}
+          description="Instructor"
+          onPress={() => navigation.push('Author', { authorId })}
+        />
+      ))}
+    </>
+  );
+}
+
+export function CourseScreen({ navigation, route }: Props): ReactElement {
+  const { item: course, error, refetch } = useItemOfKind('course', route.params.courseId);
+  const downloadActions = useDownloadActions();
+
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      <ScreenHeader
+        onBack={navigation.goBack}
+        actions={course && <DownloadButton item={course} {...downloadActions} />}
+      />
+      <ScrollContent>
+        {course && <CourseContent course={course} navigation={navigation} />}
+        {error && <ErrorState error={error} onRetry={refetch} />}
+        {!course && !error && <CourseSkeleton />}
+      </ScrollContent>
     </Screen>
   );
 }

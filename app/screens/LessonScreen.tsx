@@ -1,14 +1,109 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
+import { LessonCompletion } from '@/components/course/LessonCompletion';
+import { LessonPlaceholder } from '@/components/course/LessonPlaceholder';
+import { LessonSlide } from '@/components/course/LessonSlide';
+import { TranscriptView } from '@/components/course/TranscriptView';
+import { WorksheetsButton } from '@/components/course/WorksheetsButton';
+import { BookmarkButton } from '@/components/player/BookmarkButton';
+import { PlaybackErrorBanner } from '@/components/player/PlaybackErrorBanner';
+import { Scrubber } from '@/components/player/Scrubber';
+import { SpeedButton } from '@/components/player/SpeedButton';
+import { TransportControls } from '@/components/player/TransportControls';
+import { FixedContent } from '@/components/ui/FixedContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useServices } from '@/contexts/ServicesContext';
+import { ApiError } from '@/domain/api-error';
+import type { Course, Lesson } from '@/domain/catalog';
+import { createLessonSource } from '@/domain/playback-source';
+import { useItemOfKind } from '@/hooks/catalog/use-item';
+import { useLessonFiles } from '@/hooks/course/use-lesson-files';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { usePlaybackPlansRedirect } from '../navigation/use-playback-plans-redirect';
 
-export function LessonScreen({ navigation }: StackScreenProps<'Lesson'>): ReactElement {
+type Props = StackScreenProps<'Lesson'>;
+
+function LessonContent({
+  course,
+  lesson,
+  navigation,
+  route,
+}: Props & { course: Course; lesson: Lesson }): ReactElement | null {
+  const { startSec } = route.params;
+  const { playback } = useServices();
+  const source = createLessonSource(course, lesson);
+  const { data: files, error, refetch } = useLessonFiles(lesson);
+  const isLocked = usePlaybackPlansRedirect(source, error);
+
+  const playRequestedPosition = useEffectEvent(() => {
+    if (startSec !== undefined && !isLocked) playback.playSource(source, startSec);
+  });
+  useEffect(() => playRequestedPosition(), [startSec]);
+
+  if (isLocked) return null;
+  return (
+    <>
+      <ScreenHeader
+        title={`Lesson ${course.lessons.indexOf(lesson) + 1} of ${course.lessons.length}`}
+        onBack={navigation.goBack}
+        actions={
+          <WorksheetsButton
+            course={course}
+            lesson={lesson}
+            onLocked={() => navigation.navigate('Plans', { itemId: course.id, format: 'worksheet' })}
+          />
+        }
+      />
+      {files ? (
+        <>
+          <FixedContent>
+            <LessonSlide uri={files.slideUri} name={lesson.name} />
+          </FixedContent>
+          <TranscriptView source={source} transcript={files.transcript} />
+          <FixedContent>
+            <PlaybackErrorBanner source={source} />
+            <Scrubber isInline source={source} />
+            <TransportControls
+              isSmall
+              source={source}
+              leading={<SpeedButton source={source} />}
+              trailing={<BookmarkButton source={source} sentences={files.transcript} />}
+            />
+            <LessonCompletion
+              course={course}
+              lesson={lesson}
+              onOpenLesson={({ id }) => navigation.setParams({ lessonId: id, startSec: 0 })}
+              onOpenCourse={() => navigation.popTo('Course', { courseId: course.id })}
+            />
+          </FixedContent>
+        </>
+      ) : (
+        <LessonPlaceholder error={error} onRetry={refetch} />
+      )}
+    </>
+  );
+}
+
+export function LessonScreen({ navigation, route }: Props): ReactElement {
+  const { courseId, lessonId } = route.params;
+  const { item: course, error, refetch } = useItemOfKind('course', courseId);
+  const lesson = course?.lessons.find(({ id }) => id === lessonId);
+
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
+      {course && lesson ? (
+        <LessonContent key={lessonId} course={course} lesson={lesson} navigation={navigation} route={route} />
+      ) : (
+        <>
+          <ScreenHeader onBack={navigation.goBack} />
+          <LessonPlaceholder
+            error={course ? new ApiError(404, 'not_found', `no lesson has lessonId "${lessonId}"`) : error}
+            onRetry={refetch}
+          />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { usePalette } from '@/contexts/PaletteContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { hasErrorCode } from '@/domain/api-error';
+import type { Attachment, Course } from '@/domain/catalog';
+import { getMinTier } from '@/domain/entitlements';
+import { getFileExtension } from '@/domain/file-names';
+import { PLAN_NAMES } from '@/domain/plans';
+import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { getErrorMessage } from '@/services/api/error-messages';
+
+import { Badge } from '../ui/Badge';
+import { ErrorText } from '../ui/ErrorText';
+import { Icon } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+import { ListRow } from '../ui/ListRow';
+
+interface AttachmentRowProps {
+  course: Course;
+  attachment: Attachment;
+  onLocked(): void;
+}
+
+/** A worksheet or study guide, which opens in the share sheet. */
+export function AttachmentRow({ course, attachment: { name, fileKey }, onLocked }: AttachmentRowProps): ReactElement {
+  const { contentFiles } = useServices();
+  const { accent } = usePalette();
+  const isFormatLocked = useIsFormatLocked();
+  const isLocked = isFormatLocked(course, 'worksheet');
+
+  const sharing = useMutation({
+    mutationFn: () => contentFiles.shareContentFile(fileKey, name),
+    onError: (error) => {
+      if (hasErrorCode(error, 'entitlement_required')) onLocked();
+    },
+  });
+  const sharingIndicator = sharing.isPending ? (
+    <ActivityIndicator aria-hidden color={accent} />
+  ) : (
+    <Icon name="share-outline" color="secondaryText" />
+  );
+
+  return (
+    <>
+      <ListRow
+        leading={<IconCircle icon="document-text-outline" />}
+        label={name}
+        description={getFileExtension(fileKey).toUpperCase()}
+        accessory={
+          isLocked ? (
+            <Badge tone="gold" icon="lock-closed" label={PLAN_NAMES[getMinTier(course, 'worksheet')]} />
+          ) : (
+            sharingIndicator
+          )
+        }
+        disabled={sharing.isPending}
+        onPress={isLocked ? onLocked : sharing.mutate}
+      />
+      <ErrorText message={sharing.error && getErrorMessage(sharing.error)} />
+    </>
+  );
+}

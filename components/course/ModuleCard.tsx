@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import type { Course, CourseModule, Lesson } from '@/domain/catalog';
+import type { CourseProgress } from '@/domain/course-progress';
+import { formatDuration } from '@/domain/format';
+
+import { ExpandableCard } from '../ui/ExpandableCard';
+import { ListRow } from '../ui/ListRow';
+import { StepMarker } from '../ui/StepMarker';
+
+interface ModuleCardProps {
+  course: Course;
+  courseModule: CourseModule;
+  progress: CourseProgress;
+  onOpenLesson(lesson: Lesson): void;
+}
+
+export function ModuleCard({
+  course,
+  courseModule,
+  progress: { completedLessonIds, nextLesson },
+  onOpenLesson,
+}: ModuleCardProps): ReactElement {
+  const lessons = course.lessons.filter((lesson) => lesson.moduleId === courseModule.id);
+  const completedCount = lessons.filter((lesson) => completedLessonIds.has(lesson.id)).length;
+  const isComplete = completedCount === lessons.length;
+
+  return (
+    <ExpandableCard
+      label={`Module ${courseModule.order + 1} · ${isComplete ? 'Complete' : `${completedCount} of ${lessons.length}`}`}
+      title={courseModule.name}
+      leading={isComplete && <StepMarker isDone />}
+      isInitiallyExpanded={nextLesson?.moduleId === courseModule.id}
+    >
+      {lessons.map((lesson) => {
+        const isDone = completedLessonIds.has(lesson.id);
+        const durationText = formatDuration(lesson.durationSec);
+        return (
+          <ListRow
+            key={lesson.id}
+            aria-label={`${lesson.name}, ${isDone ? 'complete' : durationText}`}
+            leading={
+              <StepMarker
+                isDone={isDone}
+                isCurrent={lesson === nextLesson}
+                label={course.lessons.indexOf(lesson) + 1}
+              />
+            }
+            label={lesson.name}
+            value={durationText}
+            accessory={null}
+            onPress={() => onOpenLesson(lesson)}
+          />
+        );
+      })}
+    </ExpandableCard>
+  );
+}

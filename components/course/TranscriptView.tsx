@@ -1,0 +1,88 @@
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { useServices } from '@/contexts/ServicesContext';
+import type { PlaybackSource } from '@/domain/playback-source';
+import type { Transcript } from '@/domain/timed-text';
+import { useCurrentSentenceIndex } from '@/hooks/playback/use-playback';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** The spoken sentence rests this far down the visible part of the transcript. */
+const RESTING_HEIGHT_RATIO = 0.2;
+
+/** Follows the narration until the member scrolls by hand. Tapping a sentence plays from it and follows again. */
+export function TranscriptView({
+  source,
+  transcript,
+}: {
+  source: PlaybackSource;
+  transcript: Transcript;
+}): ReactElement {
+  const styles = useStyles();
+  const { playback } = useServices();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [topByIndex, setTopByIndex] = useState<Record<number, number>>({});
+  const currentIndex = useCurrentSentenceIndex(source, transcript);
+  const followedOffset = Math.max(0, (topByIndex[currentIndex] ?? 0) - viewportHeight * RESTING_HEIGHT_RATIO);
+
+  useEffect(() => {
+    if (isFollowing) scrollViewRef.current?.scrollTo({ y: followedOffset, animated: !isMotionReduced });
+  }, [isFollowing, followedOffset, isMotionReduced]);
+
+  function playFromPosition(startSec: number): void {
+    setIsFollowing(true);
+    playback.playSource(source, startSec);
+  }
+
+  return (
+    <Column fill onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
+      <ScrollView
+        ref={scrollViewRef}
+        role="group"
+        aria-label="Transcript"
+        contentContainerStyle={styles.content}
+        onScrollBeginDrag={() => setIsFollowing(false)}
+      >
+        {transcript.map(({ text, startSec }, index) => (
+          <Touchable
+            key={index}
+            accessibilityHint={index === currentIndex ? 'Current sentence' : 'Plays from this sentence'}
+            style={[styles.sentence, index === currentIndex && styles.currentSentence]}
+            onLayout={({ nativeEvent: { layout } }) => setTopByIndex((tops) => ({ ...tops, [index]: layout.y }))}
+            onPress={() => playFromPosition(startSec)}
+          >
+            <Text variant="quotation" color={index === currentIndex ? 'primaryText' : 'secondaryText'}>
+              {text}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+      {!isFollowing && (
+        <Button
+          isSmall
+          icon="locate"
+          label="Follow narration"
+          style={styles.followButton}
+          onPress={() => setIsFollowing(true)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  content: { paddingHorizontal: SIZES.screenMargin - SPACING.sm, paddingBottom: SIZES.control },
+  sentence: { minHeight: SIZES.touchTarget, justifyContent: 'center', padding: SPACING.sm, borderRadius: RADII.small },
+  currentSentence: { backgroundColor: palette.accentTint },
+  followButton: { position: 'absolute', bottom: SPACING.sm, alignSelf: 'center', boxShadow: palette.elevatedShadow },
+}));
