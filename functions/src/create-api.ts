@@ -6,6 +6,7 @@ import { guardAgainstDeletion } from './account/delete-account';
 import { createBillingRoutes } from './billing/billing-routes';
 import { CatalogRepository } from './catalog/catalog-repository';
 import { createCatalogRoutes } from './catalog/catalog-routes';
+import { createCompanionRoutes } from './companion/companion-routes';
 import type { ServerDependencies } from './dependencies';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
@@ -27,6 +28,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createAccountRoutes(dependencies),
     ...createBillingRoutes(dependencies, catalog),
     ...createCodeRoutes(dependencies),
+    ...createCompanionRoutes(dependencies, catalog),
     ...createPasskeyRoutes(dependencies),
     ...createPathwayRoutes(dependencies, catalog),
     ...createSyncRoutes(dependencies),

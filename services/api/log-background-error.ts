@@ -1,6 +1,7 @@
-import { NetworkError } from '@/domain/api-error';
+import { ApiError, NetworkError } from '@/domain/api-error';
 
-/** For work that retries by itself and shows no error. Being offline is normal and is not logged. */
+/** For work that retries by itself and shows no error. Being offline or signed out is not logged. */
 export function logBackgroundError(operationName: string, error: unknown): void {
-  if (!(error instanceof NetworkError)) console.warn(`${operationName} failed`, error);
+  const isExpected = error instanceof NetworkError || (error instanceof ApiError && error.status === 401);
+  if (!isExpected) console.warn(`${operationName} failed`, error);
 }

@@ -1,0 +1,23 @@
+import { QUESTIONS } from '@/domain/assessment-questions';
+import type { Pathway } from '@/domain/pathway';
+
+/** Answers every question with its first option, except those in `valueById`. */
+export function buildAnswers(valueById: Record<string, number> = {}) {
+  return QUESTIONS.map(({ id }) => ({ questionId: id, value: valueById[id] ?? 0 }));
+}
+
+export function buildPathway(overrides: Partial<Pathway> = {}): Pathway {
+  return {
+    id: 'pathway-1',
+    seasonName: 'Season of Focus',
+    items: [
+      { itemId: 'test-title', itemType: 'title', order: 0, reason: 'You want to delegate.' },
+      { itemId: 'test-course', itemType: 'course', order: 1, reason: 'You want to give feedback.' },
+    ],
+    assessment: null,
+    skippedItemIds: [],
+    createdAt: 1000,
+    updatedAt: 1000,
+    ...overrides,
+  };
+}
