@@ -1,5 +1,6 @@
+import { seedHistory } from './seed-history';
 import { TEST_LOGINS } from '../test-logins';
-import { connectToEmulators, createLogin, type EmulatorClients } from './create-login';
+import { connectToEmulators, createLogin, type EmulatorClients, requestIdToken } from './create-login';
 import { publishSampleCatalog } from './publish-sample-catalog';
 
 async function createMissingLogins(clients: EmulatorClients): Promise<void> {
@@ -10,8 +11,9 @@ async function createMissingLogins(clients: EmulatorClients): Promise<void> {
   }
 }
 
-/** Adds the test logins and the sample catalog to the running backend. Repeating it changes nothing. */
+/** Adds the test logins, the sample catalog and one login's history to the running backend. Repeating it changes nothing. */
 export async function seedBackend(): Promise<void> {
   await createMissingLogins(connectToEmulators());
   await publishSampleCatalog();
+  await seedHistory(await requestIdToken(TEST_LOGINS.visionary.email));
 }

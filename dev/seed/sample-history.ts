@@ -1,0 +1,24 @@
+import type { HighlightColor } from '@/domain/records';
+
+/** Minutes of learning per day, from today backwards. */
+export const DAILY_MINUTES = [
+  3, 32, 18, 41, 12, 26, 22, 9, 35, 14, 28, 7, 19, 0, 11, 24, 0, 0, 16, 21, 38, 8, 13, 27, 6, 17, 31, 10, 23, 15, 44,
+  12, 9, 20, 29, 6, 14, 0, 4, 25, 18, 7,
+];
+
+/** Sentences of "your-first-team". */
+export const HIGHLIGHTS: { textPrefix: string; color: HighlightColor; note: string | null }[] = [
+  { textPrefix: 'Tell people whether you are thinking aloud', color: 'yellow', note: 'Say this at Monday’s planning.' },
+  { textPrefix: 'Before you grant a favour', color: 'blue', note: null },
+  { textPrefix: 'Choose three people outside the team', color: 'green', note: 'Finance, Sales and the night shift.' },
+  { textPrefix: 'You will be tempted to agree', color: 'pink', note: null },
+  { textPrefix: 'A manager is measured by', color: 'yellow', note: null },
+];
+
+export const SAVED_ITEM_IDS = ['decide-by-friday', 'steady-under-load', 'better-one-to-ones'];
+
+/** Answers to the assessment, in question order. */
+export const SEASONS = [
+  { daysAgo: 41, answerValues: [1, 0, 1, 0, 1, 1, 3, 3, 3, 3, 2, 1] },
+  { daysAgo: 12, answerValues: [1, 0, 1, 1, 2, 3, 0, 2, 1, 3, 2, 2] },
+];

@@ -1,0 +1,139 @@
+import { QUESTIONS } from '@/domain/assessment-questions';
+import { convertToChapterPosition } from '@/domain/audio-position';
+import { courseSchema, type Title, titleSchema } from '@/domain/catalog';
+import { getItemEndpoint } from '@/domain/catalog-endpoints';
+import { type RequestOptions, sendEndpointRequest } from '@/domain/endpoint-request';
+import { getLocalDate, shiftDate } from '@/domain/local-date';
+import { createMediaUrlEndpoint } from '@/domain/media';
+import type { Pathway } from '@/domain/pathway';
+import { scoreAssessmentEndpoint, syncPathwaysEndpoint } from '@/domain/pathway-endpoints';
+import {
+  convertToLocation,
+  createAudiobookSource,
+  createLessonSource,
+  type PlaybackSource,
+} from '@/domain/playback-source';
+import { buildProgressId, type MemberRecord, type Progress } from '@/domain/records';
+import { syncEndpoint } from '@/domain/sync';
+import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import { DAILY_MINUTES, HIGHLIGHTS, SAVED_ITEM_IDS, SEASONS } from './sample-history';
+import { getDevUrls } from '../addresses';
+
+interface Version {
+  createdAt: number;
+  updatedAt: number;
+  deletedAt: null;
+  deviceId: string;
+}
+
+function createVersion(daysAgo: number): Version {
+  const timeMs = Date.now() - daysAgo * millisecondsInDay - millisecondsInHour;
+  return { createdAt: timeMs, updatedAt: timeMs, deletedAt: null, deviceId: 'seed' };
+}
+
+function buildProgress(source: PlaybackSource, percent: number, daysAgo: number): Progress {
+  const version = createVersion(daysAgo);
+  const completed = percent === 100;
+  return {
+    ...version,
+    ...convertToLocation(source, (source.durationSec * percent) / 100),
+    kind: 'progress',
+    id: buildProgressId(source.itemType, source.itemId),
+    percent,
+    completed,
+    completedAt: completed ? version.updatedAt : null,
+  };
+}
+
+function buildSessions(itemId: string): MemberRecord[] {
+  return DAILY_MINUTES.map((minutes, daysAgo) => {
+    const version = createVersion(daysAgo);
+    const localDate = shiftDate(getLocalDate(Date.now()), -daysAgo);
+    return {
+      ...version,
+      kind: 'session',
+      id: localDate,
+      itemId,
+      startedAt: version.createdAt,
+      seconds: minutes * 60,
+      localDate,
+    };
+  });
+}
+
+function buildHighlights(title: Title, syncMap: SyncMap): MemberRecord[] {
+  return HIGHLIGHTS.map(({ textPrefix, color, note }, index) => {
+    const marker = syncMap.find(({ text }) => text.startsWith(textPrefix));
+    if (!marker) throw new Error(`no sentence of titleId "${title.id}" starts with "${textPrefix}"`);
+    const { chapterIndex } = convertToChapterPosition(title.audioChapters, marker.startSec);
+    const passage = {
+      titleId: title.id,
+      contentVersion: title.contentVersion,
+      cfiRange: marker.cfiRange,
+      text: marker.text,
+    };
+    const chapterName = title.audioChapters[chapterIndex]?.name ?? '';
+    return { ...createVersion(index), ...passage, kind: 'highlight', id: `sample-${index}`, chapterName, color, note };
+  });
+}
+
+async function buildRecords(options: RequestOptions): Promise<MemberRecord[]> {
+  const fetchItem = (itemId: string): Promise<unknown> =>
+    sendEndpointRequest(getItemEndpoint, { params: { itemId } }, options);
+  const currentTitle = titleSchema.parse(await fetchItem('your-first-team'));
+  const finishedTitle = titleSchema.parse(await fetchItem('the-quiet-hour'));
+  const earlierTitle = titleSchema.parse(await fetchItem('say-the-hard-thing'));
+  const course = courseSchema.parse(await fetchItem('feedback-that-lands'));
+  const { url } = await sendEndpointRequest(
+    createMediaUrlEndpoint,
+    { body: { fileKey: currentTitle.syncMapKey ?? '' } },
+    options,
+  );
+  const syncMap = syncMapSchema.parse(await (await fetch(url)).json());
+
+  return [
+    buildProgress(createAudiobookSource(currentTitle), 46, 0),
+    buildProgress(createAudiobookSource(finishedTitle), 100, 4),
+    buildProgress(createAudiobookSource(earlierTitle), 100, 30),
+    ...course.lessons
+      .slice(0, 3)
+      .map((lesson, index) => buildProgress(createLessonSource(course, lesson), 100, 3 - index)),
+    ...buildSessions(currentTitle.id),
+    ...buildHighlights(currentTitle, syncMap),
+    ...SAVED_ITEM_IDS.map((id, index): MemberRecord => ({
+      ...createVersion(index),
+      kind: 'savedTitle',
+      id,
+      titleId: id,
+    })),
+    ...currentTitle.authors.map(({ id, name }): MemberRecord => ({
+      ...createVersion(9),
+      kind: 'follow',
+      id,
+      authorId: id,
+      authorName: name,
+    })),
+  ];
+}
+
+async function buildPathway(
+  { daysAgo, answerValues }: (typeof SEASONS)[number],
+  options: RequestOptions,
+): Promise<Pathway> {
+  const answers = QUESTIONS.map(({ id }, index) => ({ questionId: id, value: answerValues[index] ?? 0 }));
+  const draft = await sendEndpointRequest(scoreAssessmentEndpoint, { body: { answers } }, options);
+  return { ...draft, ...createVersion(daysAgo), id: `sample-${daysAgo}`, skippedItemIds: [] };
+}
+
+/** Gives an account six weeks of learning, highlights and two seasons, unless it already has records. */
+export async function seedHistory(idToken: string): Promise<void> {
+  const options = { fetch, baseUrl: getDevUrls().api, idToken };
+  const { cursor } = await sendEndpointRequest(syncEndpoint, { body: { cursor: 0, records: [] } }, options);
+  if (cursor > 0) return;
+
+  const pathways = await Promise.all(SEASONS.map((season) => buildPathway(season, options)));
+  await sendEndpointRequest(syncPathwaysEndpoint, { body: { pathways } }, options);
+  await sendEndpointRequest(syncEndpoint, { body: { cursor, records: await buildRecords(options) } }, options);
+}
