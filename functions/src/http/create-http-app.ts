@@ -5,7 +5,6 @@ import type { Auth } from 'firebase-admin/auth';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { Hono, type HonoRequest } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 
 import { authenticateRequest } from './authenticate';
@@ -19,16 +18,20 @@ interface HttpAppOptions {
   maxBodyBytes: number;
 }
 
-async function readJsonBody(request: HonoRequest): Promise<unknown> {
+async function readJsonBody(request: HonoRequest, maxBodyBytes: number): Promise<unknown> {
+  const text = await request.text();
+  if (Buffer.byteLength(text) > maxBodyBytes) {
+    throw new ApiError(413, 'body_too_large', `body exceeds the limit of ${maxBodyBytes} bytes`);
+  }
   try {
-    return await request.json();
+    return JSON.parse(text);
   } catch {
     throw new ApiError(400, 'invalid_request', 'body is not valid JSON');
   }
 }
 
-async function parseRequest(endpoint: Endpoint, request: HonoRequest): Promise<object> {
-  const body = 'body' in endpoint.request.shape ? await readJsonBody(request) : undefined;
+async function parseRequest(endpoint: Endpoint, request: HonoRequest, maxBodyBytes: number): Promise<object> {
+  const body = 'body' in endpoint.request.shape ? await readJsonBody(request, maxBodyBytes) : undefined;
   const result = endpoint.request.safeParse({ params: request.param(), query: request.query(), body });
   if (!result.success) throw new ApiError(400, 'invalid_request', formatValidationError(result.error));
   return result.data;
@@ -49,17 +52,15 @@ function createErrorResponse({ status, code, message }: ApiError): Response {
 
 export function createHttpApp({ auth, routes, maxBodyBytes }: HttpAppOptions): Hono {
   const app = new Hono();
-  const bodyTooLargeError = new ApiError(413, 'body_too_large', `body exceeds the limit of ${maxBodyBytes} bytes`);
 
   // Any origin may call: requests are authorized by a Bearer token and never by a cookie.
   app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SEC }));
-  app.use(bodyLimit({ maxSize: maxBodyBytes, onError: () => createErrorResponse(bodyTooLargeError) }));
 
   for (const { endpoint, handleRequest } of routes) {
     app.on(endpoint.method, endpoint.path.replace(/\{(\w+)\}/g, ':$1'), async ({ req: request }) => {
       const { headers } = request.raw;
       const member = await authenticateRequest(auth, endpoint.access, headers);
-      const input = await parseRequest(endpoint, request);
+      const input = await parseRequest(endpoint, request, maxBodyBytes);
       // Parsing drops any field that the contract does not declare.
       return Response.json(endpoint.response.parse(await handleRequest({ ...input, member, headers })));
     });
