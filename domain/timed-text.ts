@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { searchLastIndex } from './binary-search';
 import { cfiSchema } from './primitives';
 
 export const timedSentenceSchema = z.object({
@@ -26,5 +27,5 @@ export type SyncMap = z.infer<typeof syncMapSchema>;
 
 /** Returns the index of the last sentence that starts at or before `positionSec`, or -1 when there is none. */
 export function findSentenceIndex(sentences: readonly TimedSentence[], positionSec: number): number {
-  return sentences.findLastIndex((sentence) => sentence.startSec <= positionSec);
+  return searchLastIndex(sentences, (sentence) => sentence.startSec <= positionSec);
 }

@@ -57,7 +57,7 @@ export function ListRow({
   if (!onPress) return content;
 
   return (
-    <Touchable onPress={onPress} {...props}>
+    <Touchable aria-label={[label, description, value].filter(Boolean).join(', ')} onPress={onPress} {...props}>
       {content}
     </Touchable>
   );

@@ -11,8 +11,12 @@ import { runProcess } from './processes';
 
 const WEB_BUILD_DIRECTORY = path.join(DEV_OUTPUT_DIRECTORY, 'web');
 
-/** Expo needs no account, telemetry or download to bundle the app. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // A lazily bundled module is requested relative to dev/, where node_modules does not exist.
+  EXPO_NO_METRO_LAZY: '1',
+};
 
 /** Exports the dev entry as an optimized web build and serves it at `DEV_APP_URL`. */
 export async function startWebBuild(): Promise<void> {
