@@ -20,8 +20,8 @@ export function GuestPathwayOffer(): ReactElement | null {
         Switch to your new pathway?
       </Text>
       <Text color="secondaryText">
-        You made {guestPathway.seasonName} before signing in. Switching moves {currentPathway.seasonName} to your past
-        seasons.
+        You made {guestPathway.seasonName} before signing in. Switching moves the pathway that your account already has
+        to your past seasons.
       </Text>
       <Row gap="sm" align="stretch">
         <Button isSmall fill label="Switch" onPress={() => pathways.adoptPathway(guestPathway)} />

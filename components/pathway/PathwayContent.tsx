@@ -11,7 +11,7 @@ import { Card } from '../ui/Card';
 import { Celebration } from '../ui/Celebration';
 import { Chip } from '../ui/Chip';
 import { ErrorState } from '../ui/ErrorState';
-import { Row } from '../ui/Stack';
+import { HorizontalScroll } from '../ui/HorizontalScroll';
 import { Text } from '../ui/Text';
 
 interface PathwayContentProps extends PathwayActions {
@@ -28,12 +28,12 @@ export function PathwayContent({ pathway, onStartAssessment, ...actions }: Pathw
   return (
     <>
       {assessment && (
-        <Row wrap gap="sm">
+        <HorizontalScroll>
           {assessment.goals.map((goal) => (
             <Chip key={goal} label={GOAL_LABELS[goal]} />
           ))}
           <Chip label={STAGE_LABELS[assessment.stage]} icon="trending-up" />
-        </Row>
+        </HorizontalScroll>
       )}
       {status.currentIndex === -1 && (
         <Card gap="md">

@@ -17,7 +17,7 @@ interface StepSummaryProps {
 /** A recommended item with the reason for it. */
 export function StepSummary({ step, label, labelColor, coverWidth }: StepSummaryProps): ReactElement {
   return (
-    <Row gap="md" align="flex-start">
+    <Row gap="md">
       <Cover item={step.item} width={coverWidth} />
       <Column fill gap="xs">
         <Text variant="label" color={labelColor} numberOfLines={2}>
