@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { searchLastIndex } from './binary-search';
 import { cfiSchema } from './primitives';
 
+/** A seek to the start of a sentence can land a few milliseconds before it. */
+const SEEK_TOLERANCE_SEC = 0.05;
+
 export const timedSentenceSchema = z.object({
   text: z.string(),
   startSec: z.number().nonnegative(),
@@ -27,5 +30,5 @@ export type SyncMap = z.infer<typeof syncMapSchema>;
 
 /** Returns the index of the last sentence that starts at or before `positionSec`, or -1 when there is none. */
 export function findSentenceIndex(sentences: readonly TimedSentence[], positionSec: number): number {
-  return searchLastIndex(sentences, (sentence) => sentence.startSec <= positionSec);
+  return searchLastIndex(sentences, (sentence) => sentence.startSec <= positionSec + SEEK_TOLERANCE_SEC);
 }
