@@ -7,10 +7,10 @@ import { usePlaybackError } from '@/hooks/playback/use-playback';
 import { usePlansRedirect } from './use-plans-redirect';
 
 /** As `usePlansRedirect`. It also unloads a refused source, whose error would otherwise outlast an upgrade. */
-export function usePlaybackPlansRedirect(source: PlaybackSource): boolean {
+export function usePlaybackPlansRedirect(source: PlaybackSource, loadError?: unknown): boolean {
   const { playback } = useServices();
   const error = usePlaybackError(source);
-  const isLocked = usePlansRedirect(source.item, source.itemType === 'audio' ? 'audio' : 'course', error);
+  const isLocked = usePlansRedirect(source.item, source.itemType === 'audio' ? 'audio' : 'course', error ?? loadError);
 
   useEffect(() => {
     if (isLocked && error) playback.stopPlayback();

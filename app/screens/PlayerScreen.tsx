@@ -1,8 +1,8 @@
 import { type ReactElement, useEffectEvent, useLayoutEffect } from 'react';
 
-import { AudiobookFinished } from '@/components/player/AudiobookFinished';
 import { AudiobookPlayer } from '@/components/player/AudiobookPlayer';
 import { PlayerSkeleton } from '@/components/player/PlayerSkeleton';
+import { FinishedTitle } from '@/components/title/FinishedTitle';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +15,7 @@ import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsPlaybackFinished } from '@/hooks/playback/use-playback';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { useItemActions } from '../navigation/use-item-actions';
 import { usePlaybackPlansRedirect } from '../navigation/use-playback-plans-redirect';
 
 function LoadedPlayer({
@@ -24,6 +25,7 @@ function LoadedPlayer({
 }: StackScreenProps<'Player'> & { title: Title }): ReactElement | null {
   const { params } = route;
   const { playback } = useServices();
+  const itemActions = useItemActions();
   const source = createAudiobookSource(title);
   const isLocked = usePlaybackPlansRedirect(source);
   const isFinished = useIsPlaybackFinished(source);
@@ -38,12 +40,22 @@ function LoadedPlayer({
     navigation.popTo('Reader', { titleId: title.id, audioSec: playback.getPosition(source) });
   }
 
+  function closePlayer(): void {
+    navigation.goBack();
+    playback.stopPlayback();
+  }
+
   if (isLocked) return null;
   if (isFinished) {
     return (
       <>
         <ScreenHeader backButton="minimize" onBack={navigation.goBack} />
-        <AudiobookFinished title={title} onFindNext={() => navigation.popTo('Tabs', { screen: 'Pathway' })} />
+        <FinishedTitle
+          title={title}
+          returnAction={{ label: 'Listen again', onPress: () => playback.playSource(source) }}
+          onDone={closePlayer}
+          {...itemActions}
+        />
       </>
     );
   }

@@ -32,10 +32,11 @@ export function AudiobookPlayer({ title, isStartChosen, onMinimize, onRead }: Au
   const { data: syncMap } = useSyncMap(title);
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < PLAYER_SIZES.compactWindowHeight;
+  const isCoverBesideNames = isCompact && title.hasEbook;
 
   return (
     <>
-      <View style={!isCompact && styles.overlappingHeader}>
+      <View style={!isCoverBesideNames && styles.overlappingHeader}>
         <ScreenHeader
           backButton="minimize"
           onBack={onMinimize}
@@ -43,10 +44,10 @@ export function AudiobookPlayer({ title, isStartChosen, onMinimize, onRead }: Au
         />
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <NowPlaying source={source} isCompact={isCompact} />
+        <NowPlaying source={source} isCompact={isCoverBesideNames} />
         <PlayerCaption title={title} isStartChosen={isStartChosen} />
       </ScrollView>
-      <FixedContent gap={isCompact ? 'sm' : 'lg'} style={styles.controls}>
+      <FixedContent gap={isCompact ? 'sm' : 'md'} style={styles.controls}>
         <Scrubber source={source} />
         <TransportControls
           source={source}
@@ -74,6 +75,6 @@ export function AudiobookPlayer({ title, isStartChosen, onMinimize, onRead }: Au
 const styles = StyleSheet.create({
   // The cover rises between the two buttons of the header.
   overlappingHeader: { zIndex: 1, marginBottom: -SPACING.xxxl },
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SIZES.screenMargin },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SIZES.screenMargin },
   controls: { paddingTop: SPACING.none },
 });

@@ -13,7 +13,7 @@ import { Touchable } from '../ui/Touchable';
 import { VirtualList } from '../ui/VirtualList';
 
 /** The rows that stay in view above the current chapter. */
-const LEADING_ROW_COUNT = 3;
+const LEADING_ROW_COUNT = 2;
 
 interface ChapterRowProps {
   track: Track;

@@ -2,32 +2,36 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
-import type { PlaybackSource } from '@/domain/playback-source';
-import type { SyncMap } from '@/domain/timed-text';
+import type { Title } from '@/domain/catalog';
+import { createAudiobookSource } from '@/domain/playback-source';
 import { useCurrentSentenceIndex } from '@/hooks/playback/use-playback';
 import { useIsSentenceHighlighted } from '@/hooks/playback/use-sentence-highlight';
+import { useSyncMap } from '@/hooks/playback/use-sync-map';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
+import { SentenceBlocks } from './PlayerSkeleton';
+import { Skeleton } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 const LINE_COUNT = 3;
 
-interface CurrentSentenceProps {
-  source: PlaybackSource;
-  syncMap: SyncMap | undefined;
-}
-
 /** The sentence that is being spoken. Its height is fixed, so that the cover does not move between sentences. */
-export function CurrentSentence({ source, syncMap }: CurrentSentenceProps): ReactElement {
+export function CurrentSentence({ title }: { title: Title }): ReactElement {
   const styles = useStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.standard);
-  const isHighlighted = useIsSentenceHighlighted(source.itemId);
-  const sentenceIndex = useCurrentSentenceIndex(source, syncMap);
+  const isHighlighted = useIsSentenceHighlighted(title.id);
+  const { data: syncMap, isLoading } = useSyncMap(title);
+  const sentenceIndex = useCurrentSentenceIndex(createAudiobookSource(title), syncMap);
   const marker = syncMap?.[sentenceIndex];
 
   return (
     <Column justify="center" style={{ minHeight: LINE_COUNT * TEXT_VARIANTS.quotation.lineHeight * fontScale }}>
+      {isLoading && (
+        <Skeleton>
+          <SentenceBlocks />
+        </Skeleton>
+      )}
       {marker && (
         <Text variant="quotation" color="secondaryText" align="center" numberOfLines={LINE_COUNT}>
           <NativeText style={isHighlighted(marker) && styles.highlight}>{marker.text}</NativeText>

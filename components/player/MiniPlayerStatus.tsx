@@ -1,30 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NetworkError } from '@/domain/api-error';
 import type { PlaybackSource } from '@/domain/playback-source';
-import {
-  useCurrentTrack,
-  useIsPlaybackFinished,
-  usePlaybackError,
-  useTrackTimeLeft,
-} from '@/hooks/playback/use-playback';
+import { useCurrentTrack, useIsPlaybackFinished, useTimeLeft } from '@/hooks/playback/use-playback';
+import { usePlaybackNotice } from '@/hooks/playback/use-playback-notice';
 
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** The mini player's second line: the chapter and its remaining time, or why nothing plays. */
+/** The mini player's second line: the chapter and the time left, or why nothing plays. */
 export function MiniPlayerStatus({ source }: { source: PlaybackSource }): ReactElement {
-  const error = usePlaybackError(source);
+  const notice = usePlaybackNotice(source);
   const isFinished = useIsPlaybackFinished(source);
   const { name } = useCurrentTrack(source);
-  const timeLeft = useTrackTimeLeft(source);
+  const timeLeft = useTimeLeft(source);
 
-  if (error || isFinished) {
-    const errorText = error instanceof NetworkError ? 'You’re offline' : 'This didn’t play';
+  if (notice || isFinished) {
     return (
-      <Text isCompact variant="caption" color={error ? 'goldText' : 'accent'} numberOfLines={1}>
-        {error ? errorText : 'Finished'}
+      <Text isCompact variant="caption" color={notice ? 'goldText' : 'accent'} numberOfLines={1}>
+        {notice?.title ?? 'Finished'}
       </Text>
     );
   }

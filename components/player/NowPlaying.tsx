@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
+import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
 import { PLAYER_SIZES } from '@/constants/player';
 import type { CatalogItem } from '@/domain/catalog';
 import { formatSourceCredit, type PlaybackSource } from '@/domain/playback-source';
@@ -19,11 +19,16 @@ interface NowPlayingProps {
 
 /** The largest cover that fits the space which the rest of the screen leaves. */
 function FittedCover({ item }: { item: CatalogItem }): ReactElement {
-  const [height, setHeight] = useState(0);
+  const [coverWidth, setCoverWidth] = useState(0);
+
+  function fitCover({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setCoverWidth(Math.min(layout.width, layout.height * COVER_ASPECT_RATIO, PLAYER_SIZES.maxCoverWidth));
+  }
+
   return (
-    <View style={styles.coverArea} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View style={styles.coverArea} onLayout={fitCover}>
       <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
-        {height > 0 && <Cover item={item} width={Math.min(height * COVER_ASPECT_RATIO, PLAYER_SIZES.maxCoverWidth)} />}
+        {coverWidth > 0 && <Cover item={item} width={coverWidth} />}
       </Column>
     </View>
   );
@@ -34,11 +39,17 @@ export function NowPlaying({ source, isCompact }: NowPlayingProps): ReactElement
   const { name } = useCurrentTrack(source);
   const align = isCompact ? 'left' : 'center';
   const names = (
-    <Column fill={isCompact}>
-      <Text isCompact role="heading" variant="title" align={align} numberOfLines={isCompact ? 3 : 2}>
+    <Column gap="xs" fill={isCompact}>
+      <Text
+        isCompact
+        role="heading"
+        variant={isCompact ? 'smallTitle' : 'title'}
+        align={align}
+        numberOfLines={isCompact ? 3 : 2}
+      >
         {name}
       </Text>
-      <Text isCompact color="secondaryText" align={align} numberOfLines={2}>
+      <Text isCompact variant={isCompact ? 'caption' : 'body'} color="secondaryText" align={align} numberOfLines={2}>
         {formatSourceCredit(source)}
       </Text>
     </Column>
@@ -59,5 +70,10 @@ export function NowPlaying({ source, isCompact }: NowPlayingProps): ReactElement
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  coverArea: { flexGrow: 1, minHeight: COVER_WIDTHS.lg / COVER_ASPECT_RATIO },
+  // The margins keep the cover clear of the header's buttons.
+  coverArea: {
+    flexGrow: 1,
+    marginHorizontal: SIZES.touchTarget + SPACING.lg,
+    minHeight: COVER_WIDTHS.lg / COVER_ASPECT_RATIO,
+  },
 });

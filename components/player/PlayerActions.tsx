@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { ICON_SIZES } from '@/constants/layout';
 import type { Title } from '@/domain/catalog';
 import { formatRate } from '@/domain/playback-settings';
 import { createAudiobookSource } from '@/domain/playback-source';
@@ -40,7 +38,7 @@ export function PlayerActions({ title }: { title: Title }): ReactElement {
           label="Speed"
           aria-label={`Speed, ${rateText}`}
           icon={
-            <Text variant="heading" allowFontScaling={false} style={styles.rate}>
+            <Text variant="heading" allowFontScaling={false}>
               {rateText}
             </Text>
           }
@@ -56,5 +54,3 @@ export function PlayerActions({ title }: { title: Title }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ rate: { lineHeight: ICON_SIZES.md } });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Title } from '@/domain/catalog';
 import { createAudiobookSource } from '@/domain/playback-source';
-import { usePlaybackError } from '@/hooks/playback/use-playback';
+import { usePlaybackNotice } from '@/hooks/playback/use-playback-notice';
 import { usePositionOffer } from '@/hooks/playback/use-position-offer';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
 
@@ -19,10 +19,10 @@ interface PlayerCaptionProps {
 export function PlayerCaption({ title, isStartChosen }: PlayerCaptionProps): ReactElement | null {
   const source = createAudiobookSource(title);
   const { data: syncMap } = useSyncMap(title);
-  const error = usePlaybackError(source);
+  const notice = usePlaybackNotice(source);
   const offer = usePositionOffer(source, syncMap, isStartChosen);
 
-  if (error) return <PlaybackErrorBanner source={source} />;
+  if (notice) return <PlaybackErrorBanner source={source} />;
   if (offer) return <PositionOfferCard source={source} offer={offer} />;
-  return title.syncMapKey === null ? null : <CurrentSentence source={source} syncMap={syncMap} />;
+  return title.syncMapKey === null ? null : <CurrentSentence title={title} />;
 }

@@ -8,6 +8,15 @@ import { Column, Row } from '../ui/Stack';
 
 const BUTTON_SIZES = [PLAYER_SIZES.skipIcon, PLAYER_SIZES.playButton, PLAYER_SIZES.skipIcon];
 
+export function SentenceBlocks(): ReactElement {
+  return (
+    <Column gap="sm" align="center">
+      <SkeletonBlock width="90%" />
+      <SkeletonBlock width="60%" />
+    </Column>
+  );
+}
+
 export function PlayerSkeleton(): ReactElement {
   return (
     <Skeleton gap="xxxl">
@@ -16,10 +25,7 @@ export function PlayerSkeleton(): ReactElement {
         <SkeletonBlock width="55%" height={SPACING.xxl} />
         <SkeletonBlock width="70%" />
       </Column>
-      <Column gap="sm" align="center">
-        <SkeletonBlock width="90%" />
-        <SkeletonBlock width="60%" />
-      </Column>
+      <SentenceBlocks />
       <SkeletonBlock height={SPACING.xs} />
       <Row gap="xxxl" justify="center">
         {BUTTON_SIZES.map((size, index) => (

@@ -7,11 +7,11 @@ import { formatPosition, type PlaybackSource } from '@/domain/playback-source';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import type { PositionOffer } from '@/hooks/playback/use-position-offer';
 
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 
 const TITLES = { ebook: 'Where you last read', device: 'On your other device' } as const;
 
@@ -40,7 +40,7 @@ export function PositionOfferCard({ source, offer }: PositionOfferCardProps): Re
           {positionText}
         </Text>
       </Column>
-      <Button isSmall label="Go there" onPress={acceptOffer} />
+      <TextButton label="Go there" onPress={acceptOffer} />
       <IconButton icon="close" label="Stay here" variant="plain" color="secondaryText" onPress={offer.dismissOffer} />
     </Card>
   );

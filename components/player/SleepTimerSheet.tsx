@@ -4,7 +4,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { SLEEP_TIMER_EXTENSION_MINUTES, SLEEP_TIMER_MINUTES } from '@/domain/playback-settings';
 import type { PlaybackSource } from '@/domain/playback-source';
-import { useTrackTimeLeft } from '@/hooks/playback/use-playback';
+import { useCurrentTrack, useTimeLeft } from '@/hooks/playback/use-playback';
 import { useSleepCountdown, useSleepTimerSetting } from '@/hooks/playback/use-sleep-timer';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
@@ -47,7 +47,8 @@ function Countdown(): ReactElement | null {
 export function SleepTimerSheet({ source, onClose }: SleepTimerSheetProps): ReactElement {
   const { sleepTimer } = useServices().playback;
   const currentSetting = useSleepTimerSetting();
-  const chapterTimeLeft = useTrackTimeLeft(source);
+  const { startSec, durationSec } = useCurrentTrack(source);
+  const chapterTimeLeft = useTimeLeft(source, startSec + durationSec);
   const options = [
     { setting: 'off', label: 'Off', applySetting: () => sleepTimer.cancelTimer() },
     ...SLEEP_TIMER_MINUTES.map((minutes) => ({

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatDuration } from '@/domain/format';
 import { formatRate, RATE_RANGE } from '@/domain/playback-settings';
 import type { PlaybackSource } from '@/domain/playback-source';
-import { usePlaybackPosition, usePlaybackRate } from '@/hooks/playback/use-playback';
+import { usePlaybackRate, useTimeLeft } from '@/hooks/playback/use-playback';
 
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -24,9 +23,7 @@ interface SpeedSheetProps {
 export function SpeedSheet({ source, onClose }: SpeedSheetProps): ReactElement {
   const { playback } = useServices();
   const rate = usePlaybackRate(source);
-  const timeLeft = usePlaybackPosition(source, (positionSec) =>
-    formatDuration((source.durationSec - positionSec) / rate),
-  );
+  const timeLeft = useTimeLeft(source);
   const { minimum, maximum, step } = RATE_RANGE;
   const setRate = (newRate: number): void => playback.setRate(source, newRate);
 

@@ -2,18 +2,9 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { formatDuration } from '@/domain/format';
-import {
-  getTrack,
-  getTrackAtPosition,
-  getTrackRemainingSec,
-  type LocatedTrack,
-  type PlaybackSource,
-} from '@/domain/playback-source';
+import { getTrack, getTrackAtPosition, type LocatedTrack, type PlaybackSource } from '@/domain/playback-source';
 import { findSentenceIndex, type TimedSentence } from '@/domain/timed-text';
 import { type PlaybackStatus, selectSourceState } from '@/services/playback/playback-state';
-
-/** A seek to the start of a sentence can land a few milliseconds before it. */
-const SEEK_TOLERANCE_SEC = 0.05;
 
 export function useLoadedSource(): PlaybackSource | null {
   return useStore(useServices().playback.store, (state) => (state.status === 'idle' ? null : state.source));
@@ -51,7 +42,7 @@ export function useCurrentTrack(source: PlaybackSource): LocatedTrack {
 
 /** Returns -1 before the first sentence. */
 export function useCurrentSentenceIndex(source: PlaybackSource, sentences: readonly TimedSentence[] = []): number {
-  return usePlaybackPosition(source, (positionSec) => findSentenceIndex(sentences, positionSec + SEEK_TOLERANCE_SEC));
+  return usePlaybackPosition(source, (positionSec) => findSentenceIndex(sentences, positionSec));
 }
 
 export function usePlaybackRate(source: PlaybackSource): number {
@@ -63,8 +54,8 @@ export function useIsPlaybackFinished(source: PlaybackSource): boolean {
   return useStore(useServices().playback.store, (state) => selectSourceState(state, source)?.status === 'finished');
 }
 
-/** Returns the real time to the end of the current track, at the chosen rate: "11 min". */
-export function useTrackTimeLeft(source: PlaybackSource): string {
+/** Returns the real time until `endSec` at the chosen rate: "11 min". */
+export function useTimeLeft(source: PlaybackSource, endSec: number = source.durationSec): string {
   const rate = usePlaybackRate(source);
-  return usePlaybackPosition(source, (positionSec) => formatDuration(getTrackRemainingSec(source, positionSec) / rate));
+  return usePlaybackPosition(source, (positionSec) => formatDuration((endSec - positionSec) / rate));
 }

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { isLongJump } from '@/domain/playback-settings';
-import { isSameSource, type PlaybackSource } from '@/domain/playback-source';
-import { buildProgressId } from '@/domain/records';
+import { getResumePosition, isSameSource, type PlaybackSource } from '@/domain/playback-source';
+import { buildProgressId, type Progress } from '@/domain/records';
 import { findMarkerAtCfi } from '@/domain/sync-map';
 import type { SyncMap } from '@/domain/timed-text';
 
@@ -16,20 +16,27 @@ export interface PositionOffer {
   dismissOffer(): void;
 }
 
-/** Compares with the audio progress as it was on opening, because playing soon makes the audio the newer one. */
+/** The audio progress without what this device has saved since mounting, which would always be the newest. */
+function usePriorAudioProgress(titleId: string): Progress | undefined {
+  const { deviceId, records } = useServices();
+  const [priorProgress, setPriorProgress] = useState(() => records.getProgress('audio', titleId));
+  const remoteProgress = useStore(records.store, () => {
+    const progress = records.getProgress('audio', titleId);
+    return progress?.deviceId === deviceId ? undefined : progress;
+  });
+  if (remoteProgress && remoteProgress !== priorProgress) setPriorProgress(remoteProgress);
+  return priorProgress;
+}
+
 function useEbookOffer(source: PlaybackSource, syncMap: SyncMap = []): PositionOffer | null {
-  const { playback, records } = useServices();
   const ebookProgress = useRecord('progress', buildProgressId('ebook', source.itemId));
+  const audioProgress = usePriorAudioProgress(source.itemId);
   const [isDismissed, setIsDismissed] = useState(false);
-  const [initialAudio] = useState(() => ({
-    positionSec: playback.getPosition(source),
-    updatedAt: records.getProgress('audio', source.itemId)?.updatedAt ?? 0,
-  }));
   if (isDismissed || !ebookProgress) return null;
 
-  const isNewerAndUnfinished = ebookProgress.updatedAt > initialAudio.updatedAt && ebookProgress.percent < 100;
+  const isNewerAndUnfinished = ebookProgress.updatedAt > (audioProgress?.updatedAt ?? 0) && ebookProgress.percent < 100;
   const marker = isNewerAndUnfinished ? findMarkerAtCfi(syncMap, ebookProgress.position) : undefined;
-  if (!marker || !isLongJump(initialAudio.positionSec, marker.startSec)) return null;
+  if (!marker || !isLongJump(getResumePosition(source, audioProgress), marker.startSec)) return null;
   return { origin: 'ebook', positionSec: marker.startSec, dismissOffer: () => setIsDismissed(true) };
 }
 

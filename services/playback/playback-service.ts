@@ -108,6 +108,12 @@ export class PlaybackService {
     return true;
   }
 
+  /** Loads a failed source again, paused. */
+  clearFailure(): void {
+    const state = this.store.getState();
+    if (state.status === 'failed') this.moveToPosition(state, false);
+  }
+
   /** A stream that stalled on a lost connection does not always continue by itself. */
   reloadStalledTrack(): void {
     if (this.store.getState().status === 'buffering') void this.trackPlayer.loadFile();
@@ -169,20 +175,20 @@ export class PlaybackService {
   private handleTrackEvent(event: TrackEvent): void {
     const isFinished = this.store.getState().status === 'finished';
     if (isFinished && event.status !== 'playing') return;
-    if (event.status === 'ended') return this.advanceTrack(event);
+    if (event.status === 'ended') return this.advanceTrack(event, event.shouldContinue);
 
     if (event.status === 'playing') this.progress.recordTick(event);
     else if (event.status !== 'buffering') this.progress.recordPause(event);
     this.setState(event);
   }
 
-  private advanceTrack({ source, positionSec }: SourcePosition): void {
+  private advanceTrack({ source, positionSec }: SourcePosition, shouldContinue: boolean): void {
     const { index, startSec, durationSec } = getTrackAtPosition(source, positionSec);
     if (index === source.tracks.length - 1) return this.finishSource(source);
 
     const shouldSleep = this.sleepTimer.store.getState().mode === 'endOfChapter';
     if (shouldSleep) this.sleepTimer.cancelTimer();
-    this.saveAndMove({ source, positionSec: startSec + durationSec }, !shouldSleep);
+    this.saveAndMove({ source, positionSec: startSec + durationSec }, shouldContinue && !shouldSleep);
   }
 
   /** The end of the last file is the end of the source, even when the file is shorter than declared. */

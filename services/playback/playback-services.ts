@@ -1,7 +1,7 @@
 import { rateSchema } from '@/domain/playback-settings';
 
+import { resumeOnReconnection, retryOnAccountChange } from './failure-recovery';
 import { PlaybackService } from './playback-service';
-import { resumeOnReconnection } from './reconnection';
 import { followRemoteProgress, type RemotePositionStore } from './remote-progress';
 import type { CoreServices } from '../core-services';
 import type { MediaServices } from '../media/media-services';
@@ -15,5 +15,6 @@ export interface PlaybackServices {
 export async function loadPlaybackServices(core: CoreServices & MediaServices): Promise<PlaybackServices> {
   const playback = new PlaybackService(core, await loadPersistedCollection(core.storage, 'playbackRates', rateSchema));
   resumeOnReconnection(core, playback);
+  retryOnAccountChange(core, playback);
   return { playback, remoteAudioPosition: followRemoteProgress(core, playback) };
 }

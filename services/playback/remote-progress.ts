@@ -5,7 +5,7 @@ import { getResumePosition } from '@/domain/playback-source';
 import { buildProgressId } from '@/domain/records';
 
 import type { PlaybackService } from './playback-service';
-import type { SourcePosition } from './playback-state';
+import { selectSourceState, type SourcePosition } from './playback-state';
 import type { CoreServices } from '../core-services';
 
 /** Holds another device's position until the member takes or dismisses it. */
@@ -15,7 +15,7 @@ export type RemotePositionStore = StoreApi<{ offer: SourcePosition | null }>;
 export function followRemoteProgress(core: CoreServices, playback: PlaybackService): RemotePositionStore {
   const store: RemotePositionStore = createStore(() => ({ offer: null }));
 
-  const unsubscribe = core.records.store.subscribe((records, previousRecords) => {
+  const unsubscribeFromRecords = core.records.store.subscribe((records, previousRecords) => {
     const state = playback.store.getState();
     if (state.status === 'idle') return;
 
@@ -30,6 +30,12 @@ export function followRemoteProgress(core: CoreServices, playback: PlaybackServi
     store.setState({ offer: !isAdopted && isLongJump(state.positionSec, position.positionSec) ? position : null });
   });
 
-  core.registerCleanup(unsubscribe);
+  const unsubscribeFromPlayback = playback.store.subscribe((state) => {
+    const { offer } = store.getState();
+    if (offer && !selectSourceState(state, offer.source)) store.setState({ offer: null });
+  });
+
+  core.registerCleanup(unsubscribeFromRecords);
+  core.registerCleanup(unsubscribeFromPlayback);
   return store;
 }

@@ -17,7 +17,11 @@ interface PlaybackTarget extends SourcePosition {
 }
 
 export type TrackEvent = SourcePosition &
-  ({ status: 'buffering' | 'playing' | 'paused' } | { status: 'ended' } | { status: 'failed'; error: unknown });
+  (
+    | { status: 'buffering' | 'playing' | 'paused' }
+    | { status: 'ended'; shouldContinue: boolean }
+    | { status: 'failed'; error: unknown }
+  );
 
 type TrackFile = { state: 'missing' | 'requested' } | { state: 'loaded'; contentUri: ContentUri };
 
@@ -36,6 +40,8 @@ export class TrackPlayer {
   private target: PlaybackTarget | null = null;
   private file: TrackFile = { state: 'missing' };
   private lastErrorPositionSec = Infinity;
+  /** `target.shouldPlay` cannot say this, because iOS also reports a pause just before the end of a file. */
+  private isPauseRequested = false;
 
   constructor(
     private readonly engine: AudioEngine,
@@ -46,6 +52,7 @@ export class TrackPlayer {
   applyTarget(target: PlaybackTarget): void {
     const previous = this.target;
     this.target = target;
+    this.isPauseRequested = !target.shouldPlay;
     this.lastErrorPositionSec = Infinity;
 
     const isFileUnusable = this.file.state === 'missing' || (target.shouldPlay && this.isFileExpired());
@@ -84,6 +91,7 @@ export class TrackPlayer {
   handleStatus(status: EngineStatus): void {
     const { target } = this;
     if (!target) return;
+    if (status.state === 'playing') this.isPauseRequested = false;
 
     if (this.file.state !== 'loaded') {
       // The lock screen started whichever file the engine still holds.
@@ -91,7 +99,7 @@ export class TrackPlayer {
     } else if (status.state === 'failed') {
       this.recoverFromError(target, status.message);
     } else if (status.state === 'ended') {
-      this.onEvent({ source: target.source, positionSec: target.positionSec, status: 'ended' });
+      this.onEvent({ ...target, status: 'ended', shouldContinue: !this.isPauseRequested });
     } else if (status.state === 'buffering' && this.isFileExpired()) {
       // iOS reports no error for an expired URL and buffers forever.
       this.reloadFile({ ...target, shouldPlay: true });

@@ -91,7 +91,7 @@ export class FakeAudioEngine implements AudioEngine {
     });
   }
 
-  private emitStatus(status: EngineStatus) {
+  emitStatus(status: EngineStatus) {
     for (const listener of this.listeners) listener(status);
   }
 }

@@ -1,4 +1,4 @@
-import { NetworkError } from '@/domain/api-error';
+import { hasErrorCode, NetworkError } from '@/domain/api-error';
 
 import type { PlaybackService } from './playback-service';
 import { isPlaybackActive } from './playback-state';
@@ -23,10 +23,20 @@ export function resumeOnReconnection(
   const unsubscribeFromNetwork = deviceStatus.subscribe(({ isOnline }, previous) => {
     if (!isOnline || previous.isOnline) return;
     const state = playback.store.getState();
-    if (state.status === 'failed' && clock.getNowMs() < resumeDeadlineMs) playback.playSource(state.source);
-    else playback.reloadStalledTrack();
+    if (state.status !== 'failed') playback.reloadStalledTrack();
+    else if (clock.getNowMs() < resumeDeadlineMs) playback.playSource(state.source);
+    else playback.clearFailure();
   });
 
   registerCleanup(unsubscribeFromPlayback);
   registerCleanup(unsubscribeFromNetwork);
+}
+
+/** Asks again for a source that the server refused, because an upgrade or a purchase may have unlocked it. */
+export function retryOnAccountChange({ account, registerCleanup }: CoreServices, playback: PlaybackService): void {
+  const unsubscribe = account.store.subscribe(() => {
+    const state = playback.store.getState();
+    if (state.status === 'failed' && hasErrorCode(state.error, 'entitlement_required')) playback.clearFailure();
+  });
+  registerCleanup(unsubscribe);
 }

@@ -1,0 +1,213 @@
+import { getFinishedTitleIds } from '@/domain/learning-statistics';
+import { syncEndpoint } from '@/domain/sync';
+import { flushPromises } from '@/tests/support/flush-promises';
+import { startAudiobook } from '@/tests/support/playback';
+import { buildProgress } from '@/tests/support/record-builders';
+import { TestDevice } from '@/tests/support/test-device';
+
+function saveRemotePosition({ server }: TestDevice, positionSec: number) {
+  server.clock.advanceTime(100);
+  server
+    .getSyncStore()
+    .saveRecords([buildProgress({ position: String(positionSec), updatedAt: server.clock.getNowMs() })]);
+}
+
+/** Returns the function that lets the server answer. */
+function blockSyncResponses({ server }: TestDevice) {
+  let releaseResponses = () => {};
+  const barrier = new Promise<void>((resolve) => (releaseResponses = resolve));
+  server.setHandler(syncEndpoint, async ({ body }) => {
+    await barrier;
+    return server.getSyncStore().handleSync(body, server.clock.getNowMs());
+  });
+  return releaseResponses;
+}
+
+describe('saving', () => {
+  test.each([
+    { rate: 1, expectedSec: 755 },
+    { rate: 3, expectedSec: 774 },
+  ])('resumes at $expectedSec s after a kill 9 s past 750 s at $rate×', async ({ rate, expectedSec }) => {
+    const { device, engine } = await startAudiobook({ chapterDurationSec: 1000, startSec: 750, rate });
+    await device.updateStatus({ isOnline: false });
+    await engine.advanceTime(9);
+
+    const relaunched = await startAudiobook({ chapterDurationSec: 1000, device });
+
+    expect(relaunched.getState()).toMatchObject({ positionSec: expectedSec });
+  });
+
+  test('sends progress every 10 s', async () => {
+    const { device, engine } = await startAudiobook();
+    const initialRequestCount = device.server.getRequests(syncEndpoint).length;
+
+    await engine.advanceTime(35);
+
+    const sentRecords = device.server
+      .getRequests(syncEndpoint)
+      .slice(initialRequestCount)
+      .map(({ body }) => body.records);
+    expect(sentRecords).toEqual(
+      ['10', '20', '30'].map((position) => expect.arrayContaining([expect.objectContaining({ position })])),
+    );
+  });
+
+  test('sends the exact position on pause', async () => {
+    const { engine, playback, getServerProgress } = await startAudiobook();
+    await engine.advanceTime(12.5);
+
+    playback.pausePlayback();
+    await flushPromises();
+
+    expect(getServerProgress()?.position).toBe('12.5');
+  });
+
+  test('sends the exact position on leaving the foreground', async () => {
+    const { device, engine, getServerProgress } = await startAudiobook();
+    await engine.advanceTime(13);
+
+    await device.updateStatus({ isForeground: false });
+
+    expect(getServerProgress()?.position).toBe('13');
+  });
+
+  test('writes nothing when the member opens a title and does not move', async () => {
+    const { device, playback, getLocalProgress } = await startAudiobook();
+
+    playback.pausePlayback();
+    await device.updateStatus({ isForeground: false });
+
+    expect(getLocalProgress()).toBeUndefined();
+  });
+
+  test('keeps offline progress when the server holds an older position', async () => {
+    const device = new TestDevice();
+    saveRemotePosition(device, 600);
+    const { engine, playback, getServerProgress } = await startAudiobook({ device, chapterDurationSec: 3000, rate: 3 });
+    await device.updateStatus({ isOnline: false });
+    await engine.advanceTime(600);
+    playback.pausePlayback();
+    await flushPromises();
+
+    device.killApp();
+    await device.updateStatus({ isOnline: true });
+    await device.launchApp();
+    await device.services.sync.syncRecords();
+
+    expect(device.services.records.getProgress('audio', 'test-title')?.position).toBe('2400');
+    expect(getServerProgress()?.position).toBe('2400');
+    expect(device.server.getRequests(syncEndpoint).at(-1)?.body.records).toEqual([]);
+  });
+});
+
+describe('completion', () => {
+  test('completes a book whose last file ends 4 s before its declared duration', async () => {
+    const { engine, getState, getServerProgress } = await startAudiobook({ chapterDurationSec: 600, startSec: 1790 });
+    engine.fileDurationSec = 596;
+
+    await engine.advanceTime(6);
+
+    expect(getState().status).toBe('finished');
+    expect(getServerProgress()).toMatchObject({ completed: true, percent: 100 });
+  });
+
+  test('counts a book once when it is finished twice', async () => {
+    const { device, engine, playback, source } = await startAudiobook({ startSec: 178 });
+    await engine.advanceTime(2);
+
+    playback.playSource(source, 178);
+    await engine.advanceTime(2);
+
+    expect(getFinishedTitleIds(device.server.getSyncStore().getRecords('progress')).size).toBe(1);
+  });
+
+  test('starts a finished book again and keeps it completed', async () => {
+    const { engine, playback, source, getLocalProgress } = await startAudiobook({ startSec: 178 });
+    await engine.advanceTime(2);
+
+    playback.playSource(source);
+    await engine.advanceTime(5);
+
+    expect(getLocalProgress()).toMatchObject({ position: '5', completed: true });
+  });
+});
+
+describe('another device', () => {
+  test('goes to a newer position that a slow sync delivers after Play', async () => {
+    const { device, engine, playback, source, getState, getServerProgress } = await startAudiobook();
+    playback.pausePlayback();
+    saveRemotePosition(device, 140);
+    const releaseResponses = blockSyncResponses(device);
+    playback.playSource(source);
+    await engine.advanceTime(8);
+
+    releaseResponses();
+    await flushPromises();
+
+    expect(getState()).toMatchObject({ status: 'playing', positionSec: 140 });
+    expect(getServerProgress()).toMatchObject({ position: '140', deviceId: 'device-a' });
+  });
+
+  test('goes to a newer position while paused, and writes nothing', async () => {
+    const { device, engine, playback, getState, getLocalProgress } = await startAudiobook();
+    await engine.advanceTime(12);
+    playback.pausePlayback();
+    saveRemotePosition(device, 140);
+
+    await device.services.sync.syncRecords();
+    await flushPromises();
+
+    expect(getState()).toMatchObject({ status: 'paused', positionSec: 140 });
+    expect(getLocalProgress()?.deviceId).toBe('device-a');
+  });
+
+  test('offers a newer position once the member has moved', async () => {
+    const { device, engine, getState } = await startAudiobook();
+    await engine.advanceTime(12);
+    saveRemotePosition(device, 140);
+
+    await device.services.sync.syncRecords();
+
+    expect(getState()).toMatchObject({ positionSec: 12 });
+    expect(device.services.remoteAudioPosition.getState().offer?.positionSec).toBe(140);
+  });
+});
+
+describe('learning time', () => {
+  function getSessionSeconds({ services }: TestDevice) {
+    return [...services.records.store.getState().session.values()].map((session) => session.seconds);
+  }
+
+  test('counts real time at 3×', async () => {
+    const { device, engine, playback } = await startAudiobook({ rate: 3 });
+
+    await engine.advanceTime(45);
+    playback.pausePlayback();
+
+    expect(getSessionSeconds(device)).toEqual([45]);
+  });
+
+  test('counts neither pauses nor seeks', async () => {
+    const { device, engine, playback, source } = await startAudiobook();
+    await engine.advanceTime(7);
+    playback.pausePlayback();
+    await engine.advanceTime(30);
+
+    playback.playSource(source, 120);
+    await engine.advanceTime(6);
+    playback.pausePlayback();
+
+    expect(getSessionSeconds(device)).toEqual([13]);
+  });
+
+  test('does not count a change of the clock', async () => {
+    const { device, engine, playback } = await startAudiobook();
+    await engine.advanceTime(7);
+
+    device.clockSkewMs = 10 * 60_000;
+    await engine.advanceTime(5.5);
+    playback.pausePlayback();
+
+    expect(getSessionSeconds(device)).toEqual([12]);
+  });
+});
