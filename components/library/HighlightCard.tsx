@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
@@ -17,15 +17,25 @@ interface HighlightCardProps {
   highlight: Highlight;
   /** Undefined until the device has fetched the title. */
   titleName: string | undefined;
-  onOpen(): void;
-  onShare(): void;
+  onOpen(highlight: Highlight): void;
+  onShare(highlight: Highlight): void;
 }
 
-export function HighlightCard({ highlight, titleName, onOpen, onShare }: HighlightCardProps): ReactElement {
+/** Memoized, because every keystroke of a search renders the list again. */
+export const HighlightCard = memo(function HighlightCard({
+  highlight,
+  titleName,
+  onOpen,
+  onShare,
+}: HighlightCardProps): ReactElement {
   const deleteWithUndo = useDeleteWithUndo();
   return (
     <Card padding="none">
-      <Touchable accessibilityHint="Opens the book at this passage" style={styles.link} onPress={onOpen}>
+      <Touchable
+        accessibilityHint="Opens the book at this passage"
+        style={styles.link}
+        onPress={() => onOpen(highlight)}
+      >
         <Row gap="md" align="stretch">
           <View style={[styles.colorBar, { backgroundColor: HIGHLIGHT_COLORS[highlight.color] }]} />
           <Text variant="quotation" numberOfLines={8}>
@@ -47,7 +57,13 @@ export function HighlightCard({ highlight, titleName, onOpen, onShare }: Highlig
             {[titleName, highlight.chapterName].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        <IconButton variant="plain" icon="share-outline" color="secondaryText" label="Share quote" onPress={onShare} />
+        <IconButton
+          variant="plain"
+          icon="share-outline"
+          color="secondaryText"
+          label="Share quote"
+          onPress={() => onShare(highlight)}
+        />
         <IconButton
           variant="plain"
           icon="trash-outline"
@@ -58,7 +74,7 @@ export function HighlightCard({ highlight, titleName, onOpen, onShare }: Highlig
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   link: { minHeight: SIZES.touchTarget, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },

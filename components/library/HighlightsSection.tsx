@@ -69,8 +69,8 @@ export function HighlightsSection({ actions }: { actions: LibraryActions }): Rea
           <HighlightCard
             highlight={highlight}
             titleName={itemById.get(highlight.titleId)?.name}
-            onOpen={() => actions.onOpenHighlight(highlight)}
-            onShare={() => setSharedHighlight(highlight)}
+            onOpen={actions.onOpenHighlight}
+            onShare={setSharedHighlight}
           />
         )}
       />

@@ -17,7 +17,12 @@ export interface ItemResult<Item> {
 export function useLatestItem(itemId: string): ItemResult<TitleOrCourse> {
   const { itemCache, uid } = useServices();
   const item = useStore(itemCache.details.store, (details) => details.get(itemId));
-  const query = useQuery({ queryKey: [uid, 'item', itemId], queryFn: () => itemCache.fetchDetail(itemId) });
+  const query = useQuery({
+    queryKey: [uid, 'item', itemId],
+    queryFn: () => itemCache.fetchDetail(itemId),
+    // Signing in changes the key. Keeping the item keeps the screen mounted, with the guest's pending action.
+    placeholderData: (previousItem) => (previousItem?.id === itemId ? previousItem : undefined),
+  });
   return { item: item ?? query.data, error: item ? null : query.error, refetch: () => void query.refetch() };
 }
 

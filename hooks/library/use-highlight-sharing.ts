@@ -36,5 +36,6 @@ export function useQuoteImageSharing(
       const content = await captureRef(cardRef, { format: 'png', result: 'base64' });
       await contentFiles.shareGeneratedFile({ name: 'Cairnway quote', extension: 'png', content, encoding: 'base64' });
     },
+    onError: (error) => console.warn('quote image sharing failed', error),
   });
 }

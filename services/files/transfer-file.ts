@@ -3,6 +3,7 @@ import { NetworkError } from '@/domain/api-error';
 import type { CoreServices } from '../core-services';
 import type { FilePath, TransferOptions } from './file-store';
 import { getMemberDirectories } from './member-directories';
+import { subscribeToResume } from '../device/device-status';
 
 const STALL_TIMEOUT_MS = 30_000;
 
@@ -31,6 +32,7 @@ export async function transferFile(
     );
   }
 
+  const unsubscribeFromResume = subscribeToResume(deviceStatus, restartStallTimer);
   try {
     signal.throwIfAborted();
     restartStallTimer();
@@ -48,6 +50,7 @@ export async function transferFile(
     await fileStore.deleteFile(path);
     throw new NetworkError(`transfer to path "${path}" did not complete`, { cause: error });
   } finally {
+    unsubscribeFromResume();
     clearTimeout(stallTimer);
   }
 }

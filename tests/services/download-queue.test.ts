@@ -78,6 +78,16 @@ describe('a transfer that stalls after 40% of a file', () => {
     expect(getDownload(device)?.state).toBe('downloading');
   });
 
+  test('gets a full timeout again when the app returns to the foreground', async () => {
+    await device.updateStatus({ isForeground: false });
+    await jest.advanceTimersByTimeAsync(29_000);
+    await device.updateStatus({ isForeground: true });
+
+    await jest.advanceTimersByTimeAsync(29_000);
+
+    expect(getDownload(device)?.state).toBe('downloading');
+  });
+
   test('never serves the partial file', async () => {
     await jest.advanceTimersByTimeAsync(30_000);
     await device.updateStatus({ isOnline: false });
