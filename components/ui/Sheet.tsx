@@ -10,7 +10,9 @@ import { DURATIONS_MS } from '@/constants/motion';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 import { useEntranceProgress } from '@/hooks/theme/use-entrance-progress';
 
+import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
@@ -63,9 +65,12 @@ export function Sheet({
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
             {!isTitleHidden && (
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
+              <Row gap="md" justify="space-between">
+                <Text role="heading" variant="title" numberOfLines={2}>
+                  {title}
+                </Text>
+                {height === 'full' && <IconButton icon="close" label="Close sheet" onPress={onClose} />}
+              </Row>
             )}
           </View>
         </GestureDetector>
