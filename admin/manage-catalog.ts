@@ -10,10 +10,11 @@ const USAGE = 'Usage: npm run manage:catalog -- list | unlist <id> | relist <id>
 
 async function printItems(): Promise<void> {
   const { items } = await new AdminClient(await signInEditor()).sendRequest(listAdminItemsEndpoint, {});
-  for (const item of items) {
+  const lines = items.map((item) => {
     const listing = item.isListed ? 'listed  ' : 'unlisted';
-    console.log(`${listing}  ${item.kind.padEnd(6)}  ${item.id}  (${item.name}, by ${formatAuthorNames(item)})`);
-  }
+    return `${listing}  ${item.kind.padEnd(6)}  ${item.id}  (${item.name}, by ${formatAuthorNames(item)})`;
+  });
+  console.log(lines.join('\n'));
 }
 
 async function setListing(itemId: string, isListed: boolean): Promise<void> {

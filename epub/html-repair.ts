@@ -1,11 +1,7 @@
-import { type Document, DOMImplementation, type Element, NAMESPACE } from '@xmldom/xmldom';
+import { type Document, DOMImplementation, type Element } from '@xmldom/xmldom';
 import { defaultTreeAdapter, type DefaultTreeAdapterTypes, parse } from 'parse5';
 
-const NAMESPACE_BY_PREFIX = new Map([
-  ['epub', 'http://www.idpf.org/2007/ops'],
-  ['xlink', 'http://www.w3.org/1999/xlink'],
-  ['xml', NAMESPACE.XML],
-]);
+import { NAMESPACE_BY_PREFIX } from './xml';
 
 const XML_NAME_PATTERN = /^[a-z_][\w.-]*$/i;
 const SELF_CLOSING_TAG_PATTERN = /<(?!br\b)([a-z][\w:-]*)(\s[^<>]*)?\/>/gi;

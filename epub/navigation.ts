@@ -14,7 +14,7 @@ export interface TocEntry {
   target: LinkTarget;
 }
 
-export interface Navigation {
+interface Navigation {
   toc: TocEntry[];
   /** Where the publisher says that the main text starts. */
   bodyTarget: LinkTarget | null;

@@ -47,7 +47,7 @@ function createSentence(section: Section, block: TextBlock, range: OffsetRange):
   };
 }
 
-export function isOffsetInRange(offset: number, { startOffset, endOffset }: OffsetRange): boolean {
+function isOffsetInRange(offset: number, { startOffset, endOffset }: OffsetRange): boolean {
   return offset >= startOffset && offset < endOffset;
 }
 

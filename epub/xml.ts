@@ -1,10 +1,19 @@
-import { DOMParser, type Element, onWarningStopParsing, ParseError, XMLSerializer } from '@xmldom/xmldom';
+import { DOMParser, type Element, NAMESPACE, onWarningStopParsing, ParseError, XMLSerializer } from '@xmldom/xmldom';
 import { decodeBuffer } from 'encoding-sniffer';
 
 import type { EpubArchive } from './archive';
 import { EpubError } from './epub-error';
 
 const MAX_DOCUMENT_BYTES = 5_000_000;
+
+/** Prefixes that books often use without declaring them. */
+export const NAMESPACE_BY_PREFIX = new Map([
+  ['dc', 'http://purl.org/dc/elements/1.1/'],
+  ['epub', 'http://www.idpf.org/2007/ops'],
+  ['opf', 'http://www.idpf.org/2007/opf'],
+  ['xlink', 'http://www.w3.org/1999/xlink'],
+  ['xml', NAMESPACE.XML],
+]);
 
 /** Characters that XML forbids, and the carriage return, which a parser would convert and so shift offsets. */
 const UNSTORABLE_CHARACTER_PATTERN = /[^\t\n\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
@@ -13,6 +22,7 @@ const UNSTORABLE_CHARACTER_PATTERN = /[^\t\n\u0020-\ud7ff\ue000-\ufffd\u{10000}-
 export function parseXml(source: string, { isStrict }: { isStrict: boolean }): Element {
   const parser = new DOMParser({
     locator: false,
+    xmlns: Object.fromEntries(NAMESPACE_BY_PREFIX),
     onError: isStrict ? onWarningStopParsing : () => undefined,
     // Browsers follow XML 1.0 here, and xmldom follows XML 1.1 by default.
     normalizeLineEndings: (text) => text.replace(/\r\n?/g, '\n'),

@@ -11,7 +11,7 @@ import type { PlannedChapter } from './plan-chapters';
 import { alignBook } from '../alignment/align-book';
 import type { ChapterAlignment } from '../alignment/align-chapters';
 import type { NarrationFile } from '../alignment/read-narration';
-import { describeAlignment } from '../publishing/details';
+import { describeAlignment, describeUnreadChapters } from '../publishing/details';
 import type { Workspace } from '../publishing/workspace';
 
 interface TextChapter {
@@ -65,15 +65,18 @@ async function alignWithBook(
 
   const markerLists: SyncMap[] = [];
   const details: string[] = [];
+  const unreadChapterNames: string[] = [];
   for (const [index, { name, isMainText, sentences }] of textChapters.entries()) {
     const alignment = alignments[index];
     if (alignment?.sentenceTimes.some(Boolean)) {
       markerLists.push(createMarkers(sentences, alignment));
       details.push(describeAlignment(name, alignment));
     } else if (isMainText) {
-      details.push(`   not narrated: ${name}`);
+      unreadChapterNames.push(name);
     }
   }
+  if (unreadChapterNames.length > 0) details.push(describeUnreadChapters(unreadChapterNames));
+
   const ebookChapterNames = chapterIndexByFile.map((index) =>
     index === undefined ? undefined : textChapters[index]?.name,
   );

@@ -1,5 +1,8 @@
 import { calculateTotalDurationSec } from '@/domain/catalog';
 import { formatCount, formatDuration } from '@/domain/format';
+import { truncateText } from '@/domain/text';
+
+const MAX_NAME_LIST_LENGTH = 200;
 
 export function describeNarration(parts: readonly { durationSec: number }[], noun: string): string {
   return `${formatCount(parts.length, noun)}, ${formatDuration(calculateTotalDurationSec(parts))}`;
@@ -8,4 +11,8 @@ export function describeNarration(parts: readonly { durationSec: number }[], nou
 export function describeAlignment(name: string, alignment: { confidence: number; isApproximate: boolean }): string {
   const confidence = `${Math.round(alignment.confidence * 100)}%`.padStart(4);
   return `${confidence} confidence: ${name}${alignment.isApproximate ? ' (approximate)' : ''}`;
+}
+
+export function describeUnreadChapters(names: readonly string[]): string {
+  return `${formatCount(names.length, 'chapter')} not narrated: ${truncateText(names.join('; '), MAX_NAME_LIST_LENGTH)}`;
 }

@@ -75,6 +75,8 @@ export async function prepareTitle(
   workspace: Workspace,
   sourceHash: string,
 ): Promise<Publication> {
+  if (filePaths.length === 0) throw new Error('this EPUB is unpacked; compress it to a ZIP file named *.epub');
+
   const yamlPath = findSingleFile(filePaths, 'titleYaml');
   const coverPath = findSingleFile(filePaths, 'cover');
   const epubPath = findSingleFile(filePaths, 'epub');

@@ -33,6 +33,9 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
   const { filePaths, directoryPaths } = await listDirectory(directory);
   const hasFile = (type: FileType): boolean => filterFiles(filePaths, type).length > 0;
 
+  // Apple Books exports this. It becomes a source so that it is reported and not skipped.
+  if (hasFileType(directory, 'epub')) return [{ kind: 'title', path: directory, filePaths: [] }];
+
   if (hasFile('courseYaml') || hasFile('titleYaml')) {
     const kind = hasFile('courseYaml') ? 'course' : 'title';
     return [{ kind, path: directory, filePaths: await listFilesRecursively(directory) }];

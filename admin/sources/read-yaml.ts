@@ -15,7 +15,9 @@ export function readYamlFile<Schema extends z.ZodType>(
   options: SchemaOptions = {},
 ): Promise<z.output<Schema>> {
   return runWithFileContext(filePath, async () => {
-    const document: unknown = parse(await readTextFile(filePath), (_key, value) => value ?? undefined, options);
+    // Text pasted from a web page has no-break spaces, which YAML does not count as whitespace.
+    const text = (await readTextFile(filePath)).replaceAll('\u00a0', ' ');
+    const document: unknown = parse(text, (_key, value) => value ?? undefined, options);
     const result = schema.safeParse(document ?? {}, {
       error: (issue) => (issue.input === undefined ? 'is required' : undefined),
     });

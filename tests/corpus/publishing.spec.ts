@@ -11,8 +11,9 @@ import { sendEndpointRequest } from '@/domain/endpoint-request';
 import { createMediaUrlEndpoint } from '@/domain/media';
 import { syncMapSchema } from '@/domain/timed-text';
 import { readEpub } from '@/epub/read-epub';
+import { setTitleListing } from '@/tests/e2e/support/publish-epub';
 
-import { getCorpusPath, listCorpusFiles, publishCorpusFile, setTitleListing } from './support/corpus-files';
+import { listCorpusFiles, publishCorpusFile, readCorpusFile } from './support/corpus-files';
 
 const REFUSAL_BY_FILE: Record<string, string> = {
   'epub-conformance/pkg-spine-duplicate-item-rendering.epub':
@@ -83,7 +84,7 @@ for (const file of [...listCorpusFiles('books'), ...listCorpusFiles('epub-confor
 
   test(`${file} is published, and a browser finds every sentence at its CFI`, async ({ publishFile, page }) => {
     const storedFiles = unzipSync(await downloadFile((await publishFile(file)).epubKey));
-    const { sectionPaths, paragraphs } = await readEpub(await readFile(getCorpusPath(file)));
+    const { sectionPaths, paragraphs } = await readEpub(readCorpusFile(file));
     const sections = sectionPaths.map((sectionPath, index) => ({
       source: strFromU8(storedFiles[sectionPath]!),
       cfiRanges: paragraphs

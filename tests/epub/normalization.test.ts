@@ -25,6 +25,8 @@ test.each([
     '<script src="a.js"/><p>One<br></p>',
     '<script src="a.js"></script><p>One<br/></p>',
   ],
+  ['an empty namespace declaration', '<p xmlns:o="">One</p>', '<p>One</p>'],
+  ['a template', '<p>One</p><template>Unused</template>', '<p>One</p>'],
   ['control characters', '<p>One&#13;&#12;\u0003</p>', '<p>One</p>'],
   ['a comment with two hyphens', '<p>One<!-- a -- b --></p>', '<p>One</p>'],
 ])('stores XHTML with %s as well-formed XML', async (_fault, body, expectedBody) => {
@@ -70,6 +72,14 @@ test("stores an entry under the manifest's name when their case differs", async 
   });
 
   expect(Object.keys(files)).toContain('EPUB/chapter-1.xhtml');
+});
+
+test('reads a package document that does not declare its prefixes', async () => {
+  const packageSource = strFromU8(unzipSync(buildEpub())['EPUB/package.opf']!).replace(/xmlns:\w+="[^"]*"/g, '');
+
+  const book = await readEpub(buildEpub({ files: { 'EPUB/package.opf': packageSource } }));
+
+  expect(book.metadata.name).toBe('Handing Over');
 });
 
 test('reads a book that was zipped with its parent directory', async () => {

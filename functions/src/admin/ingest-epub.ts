@@ -10,7 +10,7 @@ import { type Book, readEpub } from '@/epub/read-epub';
 import { readUpload } from './uploaded-files';
 import type { ObjectStore } from '../storage/object-store';
 
-export interface IngestedEpub {
+interface IngestedEpub {
   book: Book;
   coverImage: Uint8Array | null;
   /** The key and size of the normalized EPUB. */

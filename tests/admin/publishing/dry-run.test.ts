@@ -20,6 +20,8 @@ async function findFailureMessage(files: EditorFiles) {
 
 test.each<[string, EditorFiles, string]>([
   ['a damaged EPUB', { 'book.epub': 'text' }, 'book.epub: archive is damaged or is not a ZIP file'],
+  ['an unpacked EPUB', { 'book.epub/mimetype': '' }, 'this EPUB is unpacked'],
+  ['an incomplete rules file', { 'pathway-rules.yaml': 'rules: []' }, 'pathway-rules.yaml: seasonNames: is required'],
   ['a damaged cover', { 'book.epub': buildEpub(), 'cover.jpg': 'text' }, 'cover.jpg: image cannot be decoded'],
   ['a file that is not audio', { ...AUDIO_TITLE_FILES, '1.mp3': 'text' }, '1.mp3: file is damaged or is not audio'],
   ['an empty audio file', { ...AUDIO_TITLE_FILES, '1.m4a': '' }, '1.m4a: file is damaged or is not audio'],

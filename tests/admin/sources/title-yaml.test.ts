@@ -28,6 +28,7 @@ test('asks for UTF-8 when a file is in a legacy encoding', async () => {
 test.each([
   ['', {}],
   ['narrator:', {}],
+  ['name:\u00a0Trust', { name: 'Trust' }],
   ['name: 2.10', { name: '2.10' }],
   ['authors: Martin Luther King, Jr.', { authors: ['Martin Luther King, Jr.'] }],
   ['topics: Trust, New managers', { topics: ['Trust', 'New managers'] }],
