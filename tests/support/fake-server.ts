@@ -17,7 +17,7 @@ type Handler<E extends Endpoint> = (
   request: EndpointRequest<E> & { uid: string },
 ) => EndpointResponse<E> | Promise<EndpointResponse<E>>;
 
-function matchPath(endpoint: Endpoint, pathname: string) {
+export function matchPath(endpoint: Endpoint, pathname: string) {
   return new RegExp(`^${endpoint.path.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`).exec(pathname);
 }
 

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { Firestore } from 'firebase-admin/firestore';
+
+import { DEV_ACCOUNT_SETTINGS } from '@/dev/account-settings';
+import { createDirectoryObjectStore } from '@/dev/media-server/directory-object-store';
+import { createMediaApp } from '@/dev/media-server/media-app';
+import { connectToEmulators, createLogin, requestIdToken } from '@/dev/seed/create-login';
+import type { TestLogin } from '@/dev/test-logins';
+import type { Endpoint, EndpointInput } from '@/domain/endpoint';
+import { type FetchFunction, sendEndpointRequest } from '@/domain/endpoint-request';
+import { CatalogRepository } from '@/functions/src/catalog/catalog-repository';
+import { createAdminApi } from '@/functions/src/create-admin-api';
+import { createApi } from '@/functions/src/create-api';
+import type { ServerDependencies } from '@/functions/src/dependencies';
+import type { MailMessage } from '@/functions/src/mail/mailer';
+import { FakeClock } from '@/tests/support/fake-clock';
+
+/** Creates the API, the admin API and the media server in process, on an empty Firestore project of their own. */
+export function createInProcessServer(
+  overrides: Partial<ServerDependencies> = {},
+  wrapFetch = (fetch: FetchFunction) => fetch,
+) {
+  const clock = new FakeClock(Date.now());
+  const sentMail: MailMessage[] = [];
+  // An emulator with imported data copies it into every default database. A named database starts empty.
+  const firestore = new Firestore({ projectId: `demo-${randomUUID()}`, databaseId: 'test' });
+  const mediaSettings = {
+    directory: mkdtempSync(path.join(tmpdir(), 'cairnway-media-')),
+    baseUrl: 'http://media.test',
+    signingKey: randomUUID(),
+  };
+  const dependencies: ServerDependencies = {
+    auth: connectToEmulators().auth,
+    firestore,
+    clock,
+    objectStore: createDirectoryObjectStore(mediaSettings, clock),
+    accountSettings: DEV_ACCOUNT_SETTINGS,
+    receiptVerifiers: [],
+    mailer: { sendMail: async (message) => void sentMail.push(message) },
+    ...overrides,
+  };
+  const appByHost = {
+    'api.test': createApi(dependencies),
+    'admin.test': createAdminApi(dependencies),
+    'media.test': createMediaApp(mediaSettings, clock),
+  };
+
+  /** Dispatches to the in-process app of the URL's host. No request leaves the process. */
+  const fetchInProcess = wrapFetch(async (url, init) =>
+    appByHost[new URL(url).host as keyof typeof appByHost].request(url, init),
+  );
+
+  return {
+    dependencies,
+    clock,
+    sentMail,
+    catalog: new CatalogRepository(firestore),
+    fetch: (url: string, init: RequestInit = {}) => fetchInProcess(url, init),
+
+    async closeServer() {
+      await firestore.terminate();
+      rmSync(mediaSettings.directory, { recursive: true });
+    },
+
+    sendRequest<E extends Endpoint>(endpoint: E, input: EndpointInput<E>, member?: { idToken: string }) {
+      const baseUrl = endpoint.access === 'editor' ? 'http://admin.test' : 'http://api.test';
+      return sendEndpointRequest(endpoint, input, { fetch: fetchInProcess, baseUrl, idToken: member?.idToken });
+    },
+
+    async createMember(login: Partial<TestLogin> = {}) {
+      const email = login.email ?? `${randomUUID()}@cairnway.test`;
+      const uid = await createLogin(dependencies, { displayName: 'Maya', plan: 'none', ...login, email });
+      return { uid, email, idToken: await requestIdToken(email) };
+    },
+  };
+}
