@@ -129,6 +129,11 @@ export function calculateAnnualSavingPercent(products: readonly Product[]): numb
   return Math.floor(100 * Math.min(...savingRatios));
 }
 
+/** Formats a price with its period, if it has one: "$5.99 a month". */
+export function formatCharge(price: Price, planPeriod: PlanPeriod | null): string {
+  return planPeriod ? `${formatPrice(price)} a ${PERIOD_NOUNS[planPeriod]}` : formatPrice(price);
+}
+
 /** States what the member will be charged, and when. */
 export function describeCharge(
   { name, planPeriod }: Offer,
@@ -137,9 +142,8 @@ export function describeCharge(
 ): { actionLabel: string; terms: string } {
   if (!planPeriod) return { actionLabel: `Buy for ${formatPrice(price)}`, terms: 'One payment. No subscription.' };
 
-  const periodNoun = PERIOD_NOUNS[planPeriod];
-  const charge = `${name} for ${formatPrice(price)} a ${periodNoun}`;
-  const terms = `Renews each ${periodNoun} until you cancel.`;
+  const charge = `${name} for ${formatCharge(price, planPeriod)}`;
+  const terms = `Renews each ${PERIOD_NOUNS[planPeriod]} until you cancel.`;
   if (!subscription) return { actionLabel: `Get ${charge}`, terms };
   return isPlanUpgrade(subscription.productId, productId)
     ? { actionLabel: `Get ${charge}`, terms: `Replaces your plan today. ${terms}` }

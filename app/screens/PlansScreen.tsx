@@ -11,6 +11,7 @@ import { useCheckout } from '@/hooks/billing/use-checkout';
 import { useOffers } from '@/hooks/billing/use-offers';
 import { usePlansTrigger } from '@/hooks/billing/use-plans-trigger';
 import { useRestorePurchases } from '@/hooks/billing/use-restore-purchases';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import type { StackScreenProps } from '../navigation/routes';
 import { useMemberAction } from '../navigation/use-member-action';
@@ -22,6 +23,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
   const selection = useOffers(trigger);
   const checkout = useCheckout();
   const restore = useRestorePurchases();
+  const restoreLabel = useIsNarrowWindow() ? 'Restore' : 'Restore purchases';
   const openUnlocked = useOpenUnlocked(trigger.item, route.params);
   const startCheckout = useMemberAction((product: Product) => void services.checkout.startCheckout(product));
   const restorePurchases = useMemberAction(() => restore.mutate(undefined, { onSuccess: openUnlocked }));
@@ -44,9 +46,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
       <ScreenHeader
         backButton="close"
         onBack={closePlans}
-        actions={
-          <TextButton isSmall label="Restore purchases" disabled={restore.isPending} onPress={restorePurchases} />
-        }
+        actions={<TextButton isSmall label={restoreLabel} disabled={restore.isPending} onPress={restorePurchases} />}
       />
       <PlansContent
         trigger={trigger}
@@ -54,6 +54,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
         checkout={checkout}
         isLoading={isLoading || selection.isLoading}
         onPurchase={startCheckout}
+        onClose={closePlans}
         onOpenLegal={(document) => navigation.navigate('Legal', { document })}
       />
     </Screen>

@@ -1,16 +1,17 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { RADII, SIZES } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import type { Checkout } from '@/services/billing/checkout-service';
 
 import { VerificationPrompt } from './VerificationPrompt';
 import { Celebration } from '../ui/Celebration';
+import { CenteredMessage, type CenteredMessageProps } from '../ui/CenteredMessage';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Column } from '../ui/Stack';
-import { Text } from '../ui/Text';
 
 const SUCCESS_DURATION_MS = 1800;
 const FULL_SCREEN_STATUSES: Checkout['status'][] = ['verificationRequired', 'confirming', 'processing', 'succeeded'];
@@ -25,25 +26,11 @@ export function isFullScreenStep(checkout: Checkout): boolean {
   return FULL_SCREEN_STATUSES.includes(checkout.status);
 }
 
-function StatusMessage({
-  title,
-  message,
-  children,
-}: {
-  title: string;
-  message: string;
-  children: ReactNode;
-}): ReactElement {
-  useAnnouncement(`${title}. ${message}`);
+function StatusMessage(props: CenteredMessageProps): ReactElement {
+  useAnnouncement(`${props.title}. ${props.message}`);
   return (
-    <Column fill gap="md" justify="center">
-      {children}
-      <Text role="heading" variant="title" align="center">
-        {title}
-      </Text>
-      <Text color="secondaryText" align="center">
-        {message}
-      </Text>
+    <Column fill justify="center">
+      <CenteredMessage {...props} />
     </Column>
   );
 }
@@ -55,22 +42,27 @@ function SuccessMessage({ message, onShown }: { message: string; onShown(): void
     return () => clearTimeout(timer);
   }, []);
 
-  return (
-    <StatusMessage title="You’re all set" message={message}>
-      <Celebration icon="lock-open" />
-    </StatusMessage>
-  );
+  return <StatusMessage title="You’re all set" message={message} illustration={<Celebration icon="lock-open" />} />;
 }
 
 export function CheckoutProgress({ checkout, onClose }: CheckoutProgressProps): ReactElement {
-  const { goldText } = usePalette();
+  const { goldText, goldTint } = usePalette();
   return (
     <ScrollContent>
       {checkout.status === 'verificationRequired' && <VerificationPrompt product={checkout.product} />}
       {checkout.status === 'confirming' && (
-        <StatusMessage title="Confirming your payment" message="This usually takes a few seconds.">
-          <ActivityIndicator aria-hidden size="large" color={goldText} />
-        </StatusMessage>
+        <StatusMessage
+          title="Confirming your payment"
+          message="This usually takes a few seconds."
+          illustration={
+            <ActivityIndicator
+              aria-hidden
+              size="large"
+              color={goldText}
+              style={[styles.spinner, { backgroundColor: goldTint }]}
+            />
+          }
+        />
       )}
       {checkout.status === 'processing' && (
         <EmptyState
@@ -85,3 +77,7 @@ export function CheckoutProgress({ checkout, onClose }: CheckoutProgressProps): 
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  spinner: { width: 2 * SIZES.touchTarget, aspectRatio: 1, borderRadius: RADII.round },
+});

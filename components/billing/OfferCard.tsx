@@ -1,24 +1,34 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { calculateMonthlyPrice, type Offer } from '@/domain/offers';
+import { SPACING } from '@/constants/layout';
+import { calculateMonthlyPrice, formatCharge, type Offer, type OfferId } from '@/domain/offers';
 import type { PlanPeriod } from '@/domain/plans';
 import { formatPrice, type Price } from '@/domain/products';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const PERIOD_SUFFIXES: Record<PlanPeriod, string> = { monthly: '/mo', annual: '/yr' };
 
+const ICON_BY_OFFER_ID: Record<OfferId, IconName> = {
+  explorer: 'book',
+  strategist: 'headset',
+  visionary: 'sparkles',
+  title: 'bag-handle',
+};
+
 const BADGE_BY_STATUS: Partial<Record<Offer['status'], ComponentProps<typeof Badge>>> = {
-  current: { label: 'Current plan', icon: 'checkmark' },
-  owned: { label: 'You own this', icon: 'checkmark' },
-  scheduled: { label: 'Your next plan', icon: 'calendar-outline', tone: 'gold' },
-  pending: { label: 'Processing', icon: 'time-outline', tone: 'gold' },
+  current: { label: 'Your plan' },
+  owned: { label: 'Owned' },
+  scheduled: { label: 'Next plan', tone: 'gold' },
+  pending: { label: 'Processing', tone: 'gold' },
 };
 
 interface OfferCardProps {
@@ -38,10 +48,26 @@ function PriceLines({ price, planPeriod }: { price: Price; planPeriod: PlanPerio
       </Text>
       {planPeriod === 'annual' && (
         <Text variant="caption" color="secondaryText">
-          {formatPrice(calculateMonthlyPrice(price))} a month
+          {formatCharge(calculateMonthlyPrice(price), 'monthly')}
         </Text>
       )}
     </>
+  );
+}
+
+function OfferSummary({ offer, children }: { offer: Offer; children?: ReactNode }): ReactElement {
+  const badge = BADGE_BY_STATUS[offer.status];
+  return (
+    <Column fill gap="xs">
+      <Row wrap gap="sm">
+        <Text variant="heading">{offer.name}</Text>
+        {badge && <Badge {...badge} />}
+      </Row>
+      <Text variant="caption" color="secondaryText">
+        {offer.description}
+      </Text>
+      {children}
+    </Column>
   );
 }
 
@@ -49,46 +75,47 @@ function PriceLines({ price, planPeriod }: { price: Price; planPeriod: PlanPerio
 export function OfferCard({ offer, isSelected, onSelect }: OfferCardProps): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();
   const { name, description, product, planPeriod, status } = offer;
-  const badge = BADGE_BY_STATUS[status];
-  const priceLines = product && <PriceLines price={product.price} planPeriod={planPeriod} />;
-  const details = (
-    <Column fill gap="xs" align="flex-start">
-      <Text variant="heading">{name}</Text>
-      <Text variant="caption" color="secondaryText">
-        {description}
-      </Text>
-      {isNarrowWindow && priceLines && (
-        <Row wrap gap="sm" align="baseline">
-          {priceLines}
-        </Row>
-      )}
-      {badge && <Badge {...badge} />}
-    </Column>
-  );
   if (!product) {
     return (
-      <Card>
-        <Row>{details}</Row>
+      <Card style={[styles.card, styles.centered]}>
+        <IconCircle tone="gold" icon={ICON_BY_OFFER_ID[offer.id]} />
+        <OfferSummary offer={offer} />
       </Card>
     );
   }
 
+  const priceLines = <PriceLines price={product.price} planPeriod={planPeriod} />;
+  const labelParts = [name, formatCharge(product.price, planPeriod), description, BADGE_BY_STATUS[status]?.label];
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect}>
-      <Card outline={isSelected ? 'gold' : undefined}>
-        <Row gap="md" align="flex-start">
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isSelected ? 'goldText' : 'tertiaryText'}
-          />
-          {details}
-          {!isNarrowWindow && (
-            <Column gap="xs" align="flex-end">
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={onSelect}
+    >
+      <Card outline={isSelected ? 'gold' : undefined} style={styles.card}>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          color={isSelected ? 'goldText' : 'tertiaryText'}
+        />
+        <OfferSummary offer={offer}>
+          {isNarrowWindow && (
+            <Row wrap gap="sm" align="baseline">
               {priceLines}
-            </Column>
+            </Row>
           )}
-        </Row>
+        </OfferSummary>
+        {!isNarrowWindow && (
+          <Column gap="xs" align="flex-end">
+            {priceLines}
+          </Column>
+        )}
       </Card>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, paddingVertical: SPACING.md },
+  centered: { alignItems: 'center' },
+});

@@ -6,18 +6,25 @@ import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { OfferList } from './OfferList';
 import { PlansHeadline } from './PlansHeadline';
 import { PlansSkeleton } from './PlansSkeleton';
-import { PurchaseFooter } from './PurchaseFooter';
+import { PurchaseButton } from './PurchaseButton';
+import { PurchaseTerms } from './PurchaseTerms';
 import { FixedContent } from '../ui/FixedContent';
 import { ScrollContent } from '../ui/ScrollContent';
 
-interface PlansContentProps extends ComponentProps<typeof PurchaseFooter> {
+interface PlansContentProps extends ComponentProps<typeof PurchaseButton>, ComponentProps<typeof PurchaseTerms> {
   trigger: PlansTrigger;
   isLoading: boolean;
 }
 
-export function PlansContent({ trigger, isLoading, ...footerProps }: PlansContentProps): ReactElement {
-  // With little room, a fixed footer would hide most of the offers.
-  const isFooterScrolled = useIsNarrowWindow();
+export function PlansContent({
+  trigger,
+  isLoading,
+  selection,
+  onOpenLegal,
+  ...buttonProps
+}: PlansContentProps): ReactElement {
+  // With little room, fixed terms would hide most of the offers.
+  const areTermsScrolled = useIsNarrowWindow();
   if (isLoading) {
     return (
       <ScrollContent>
@@ -26,15 +33,18 @@ export function PlansContent({ trigger, isLoading, ...footerProps }: PlansConten
     );
   }
 
-  const footer = <PurchaseFooter {...footerProps} />;
+  const terms = <PurchaseTerms selection={selection} onOpenLegal={onOpenLegal} />;
   return (
     <>
       <ScrollContent>
         <PlansHeadline trigger={trigger} />
-        <OfferList selection={footerProps.selection} />
-        {isFooterScrolled && footer}
+        <OfferList selection={selection} />
+        {areTermsScrolled && terms}
       </ScrollContent>
-      {!isFooterScrolled && <FixedContent>{footer}</FixedContent>}
+      <FixedContent>
+        <PurchaseButton selection={selection} {...buttonProps} />
+        {!areTermsScrolled && terms}
+      </FixedContent>
     </>
   );
 }

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { getDailyQuestionLimit } from '@/domain/companion';
 import { getRequiredPlan, type PlansTrigger } from '@/domain/offers';
 import { type ContentFormat, DEFAULT_MIN_TIERS, type Plan } from '@/domain/plans';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Cover } from '../catalog/Cover';
+import { CenteredMessage } from '../ui/CenteredMessage';
 import { IconCircle } from '../ui/IconCircle';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -47,13 +49,23 @@ function getWording(trigger: PlansTrigger): { title: string; message: string } {
 /** Names what was locked, and the plans that include it. */
 export function PlansHeadline({ trigger }: { trigger: PlansTrigger }): ReactElement {
   const { title, message } = getWording(trigger);
+  const isNarrowWindow = useIsNarrowWindow();
+  if (!trigger.item) {
+    return (
+      <CenteredMessage
+        illustration={
+          !isNarrowWindow && <IconCircle isLarge tone="gold" icon={trigger.reason ? 'sparkles' : 'diamond'} />
+        }
+        title={title}
+        titleVariant={isNarrowWindow ? 'title' : 'largeTitle'}
+        message={message}
+      />
+    );
+  }
+
   return (
     <Row gap="lg">
-      {trigger.item ? (
-        <Cover item={trigger.item} />
-      ) : (
-        <IconCircle tone="gold" icon={trigger.reason ? 'sparkles' : 'diamond'} />
-      )}
+      <Cover item={trigger.item} />
       <Column fill gap="xs">
         <Text role="heading" variant="title" numberOfLines={3}>
           {title}

@@ -4,7 +4,7 @@ import { listPurchasesEndpoint } from '@/domain/billing';
 import type { CatalogItem } from '@/domain/catalog';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 import { useRestorePurchases } from '@/hooks/billing/use-restore-purchases';
-import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
+import { useItemRows } from '@/hooks/library/use-item-rows';
 
 import { PurchaseCard } from './PurchaseCard';
 import { LibraryList } from '../library/LibraryList';
@@ -16,24 +16,15 @@ interface PurchasedSectionProps {
 
 export function PurchasedSection({ onOpenItem, onBrowse }: PurchasedSectionProps): ReactElement {
   const query = useEndpointQuery(listPurchasesEndpoint, {}, { staleTime: 0 });
-  const purchases = query.data?.purchases ?? [];
-  const summaries = useItemSummaries(purchases.map(({ titleId }) => titleId));
+  const records = query.data?.purchases ?? [];
+  const purchases = useItemRows({ records, isLoading: query.isPending }, ({ titleId }) => titleId);
   const restore = useRestorePurchases();
-
-  const error = query.data ? summaries.error : query.error;
-  const rows = purchases.flatMap((purchase) => {
-    const item = summaries.itemById.get(purchase.titleId);
-    return item ? { id: purchase.id, purchase, item } : [];
-  });
 
   return (
     <LibraryList
-      rows={rows}
-      isLoading={query.isPending || summaries.isLoading}
-      failure={error && { error, onRetry: query.data ? summaries.refetch : () => void query.refetch() }}
-      renderRow={({ purchase, item }) => (
-        <PurchaseCard purchase={purchase} item={item} onOpen={() => onOpenItem(item)} />
-      )}
+      {...purchases}
+      failure={query.isLoadingError ? { error: query.error, onRetry: () => void query.refetch() } : purchases.failure}
+      renderRow={({ record, item }) => <PurchaseCard purchase={record} item={item} onOpen={() => onOpenItem(item)} />}
       emptyState={{
         icon: 'bag-handle-outline',
         title: 'No purchases yet',

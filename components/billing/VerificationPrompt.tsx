@@ -30,7 +30,7 @@ export function VerificationPrompt({ product }: { product: Product }): ReactElem
       <EmptyState
         icon="checkmark-circle-outline"
         title="Email verified"
-        message="Thank you. You can finish your purchase now."
+        message="You can finish your purchase now."
         action={{ label: 'Continue to payment', variant: 'gold', onPress: () => resumeCheckout(account) }}
       />
     );

@@ -4,7 +4,7 @@ import { findPlanProduct } from '@/domain/products';
 import { StoreUnavailableError } from './billing-service';
 import { getErrorMessage } from '../api/error-messages';
 
-export const PAYMENT_FAILED_MESSAGE = 'The store couldn’t take the payment. You haven’t been charged.';
+export const PAYMENT_FAILED_MESSAGE = 'Payment failed. You haven’t been charged.';
 export const PURCHASE_ENDED_MESSAGE = 'The store reports that this purchase has ended or was refunded.';
 const STORE_UNAVAILABLE_MESSAGE = 'The store isn’t available right now.';
 

@@ -20,6 +20,18 @@ export function buildReceipt(productId: string): Receipt {
   return { store: 'fake-store', productId, payload: `receipt of ${productId}` };
 }
 
+export function buildSubscription(overrides: Partial<Subscription> = {}): Subscription {
+  return {
+    store: 'fake-store',
+    productId: 'plan.strategist.monthly',
+    nextProductId: 'plan.strategist.monthly',
+    expiresAt: new Date(2027, 2, 31, 12).getTime(),
+    isInGracePeriod: false,
+    managementUrl: 'https://store.test/subscriptions',
+    ...overrides,
+  };
+}
+
 /** An in-memory store. It also answers the billing endpoints of `server` from its fields. */
 export class FakeBillingService {
   purchaseStatus: PurchaseResult['status'] = 'ordered';

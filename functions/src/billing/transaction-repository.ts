@@ -1,16 +1,25 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { ApiError } from '@/domain/api-error';
-import { storedGrantsSchema } from '@/domain/entitlements';
+import { type StoredGrants, storedGrantsSchema } from '@/domain/entitlements';
 import type { CollectionReference, Firestore, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { StoreEvent } from './store-event';
 import { getStoreAccounts, getTransactionOwners } from './store-lookups';
 import { deriveStoreGrants, type TransactionRecord, transactionRecordSchema } from './transaction-records';
-import { applyEvent } from './transaction-state';
+import { applyEvent, type TransactionState } from './transaction-state';
 import { getUserDocument } from '../account/user-document';
 
-/** A Google Play purchase token is too long for a document ID. */
+interface RecordChange {
+  id: string;
+  store: string;
+  previous: TransactionRecord | undefined;
+  state: TransactionState;
+  /** The account that made the newest payment, or else the one that holds the transaction already. */
+  ownerUid: string | undefined;
+}
+
+/** A store's own ID is opaque, so it may not be a valid document ID. */
 function getRecordId(store: string, transactionId: string): string {
   return createHash('sha256').update(`${store}/${transactionId}`).digest('hex');
 }
@@ -41,18 +50,21 @@ export class TransactionRepository {
   /** Applies a webhook's event. Returns null, having written nothing, when the transaction belongs to no account. */
   saveEvent(store: string, event: StoreEvent): Promise<TransactionRecord | null> {
     return this.firestore.runTransaction(async (transaction) => {
-      const uid = await this.findOwnerUid(transaction, store, event);
-      return uid === null ? null : this.writeEvent(transaction, uid, store, event);
+      const change = await this.prepareChange(transaction, store, event);
+      return change.ownerUid ? this.writeChange(transaction, change, change.ownerUid) : null;
     });
   }
 
   /** Applies the event of a receipt that `uid` submitted. Throws a 409 when the transaction is another account's. */
-  claimEvent(uid: string, store: string, event: StoreEvent): Promise<TransactionRecord> {
+  claimEvent(uid: string, store: string, event: StoreEvent): Promise<TransactionState> {
     return this.firestore.runTransaction(async (transaction) => {
-      const ownerUid = (await this.findOwnerUid(transaction, store, event)) ?? uid;
-      if (ownerUid !== uid)
-        throw new ApiError(409, 'receipt_claimed', `the transaction does not belong to uid "${uid}"`);
-      return this.writeEvent(transaction, uid, store, event);
+      const change = await this.prepareChange(transaction, store, event);
+      if ((change.ownerUid ?? uid) === uid) return this.writeChange(transaction, change, uid);
+
+      const isPayer = (await this.findTokenUid(transaction, event)) === uid;
+      const isAwaitingTransfer = isPayer && event.status === 'pending' && event.purchasedAt > change.state.purchasedAt;
+      if (isAwaitingTransfer) return event;
+      throw new ApiError(409, 'receipt_claimed', `the transaction does not belong to uid "${uid}"`);
     });
   }
 
@@ -70,44 +82,62 @@ export class TransactionRepository {
     return getUserDocument(this.firestore, uid).collection('purchases');
   }
 
-  private async findOwnerUid(transaction: Transaction, store: string, event: StoreEvent): Promise<string | null> {
-    const owner = await transaction.get(
-      getTransactionOwners(this.firestore).doc(getRecordId(store, event.transactionId)),
-    );
-    if (owner.exists) return owner.get('uid');
-    if (event.accountToken === null) return null;
-
-    const accounts = await transaction.get(
-      getStoreAccounts(this.firestore).where('accountToken', '==', event.accountToken),
-    );
-    return accounts.docs[0]?.id ?? null;
+  private async findTokenUid(transaction: Transaction, { accountToken }: StoreEvent): Promise<string | undefined> {
+    const accounts = await transaction.get(getStoreAccounts(this.firestore).where('accountToken', '==', accountToken));
+    return accounts.docs[0]?.id;
   }
 
-  private async writeEvent(
+  private async findRecord(transaction: Transaction, id: string): Promise<TransactionRecord | undefined> {
+    const owner = await transaction.get(getTransactionOwners(this.firestore).doc(id));
+    if (!owner.exists) return undefined;
+    return transactionRecordSchema
+      .optional()
+      .parse((await transaction.get(this.getRecords(owner.get('uid')).doc(id))).data());
+  }
+
+  private async prepareChange(transaction: Transaction, store: string, event: StoreEvent): Promise<RecordChange> {
+    const id = getRecordId(store, event.transactionId);
+    const previous = await this.findRecord(transaction, id);
+    const state = applyEvent(previous, event);
+    // The App Store keeps a subscription's ID when a second account pays for it with the same Apple Account.
+    const ownerUid = (await this.findTokenUid(transaction, state)) ?? previous?.userId;
+    return { id, store, previous, state, ownerUid };
+  }
+
+  /** Returns the grants that `uid` has once `record` is stored, whether or not the record is theirs. */
+  private async calculateGrants(
     transaction: Transaction,
     uid: string,
-    store: string,
-    event: StoreEvent,
+    record: TransactionRecord,
+  ): Promise<StoredGrants> {
+    const user = await transaction.get(getUserDocument(this.firestore, uid));
+    const otherRecords = parseRecords(await transaction.get(this.getRecords(uid))).filter(({ id }) => id !== record.id);
+    const grants = deriveStoreGrants(record.userId === uid ? [record, ...otherRecords] : otherRecords);
+    const { operator } = storedGrantsSchema.parse(user.data() ?? {}).planGrants;
+    if (operator) grants.planGrants.operator = operator;
+    return grants;
+  }
+
+  private async writeChange(
+    transaction: Transaction,
+    change: RecordChange,
+    userId: string,
   ): Promise<TransactionRecord> {
-    const id = getRecordId(store, event.transactionId);
-    const userDocument = getUserDocument(this.firestore, uid);
-    const storedGrants = storedGrantsSchema.parse((await transaction.get(userDocument)).data() ?? {});
-    const records = parseRecords(await transaction.get(this.getRecords(uid)));
+    const { id, store, previous, state } = change;
+    const formerUid = previous?.userId === userId ? undefined : previous?.userId;
+    const notifiedOutcome = previous && !formerUid ? previous.notifiedOutcome : null;
+    const record = { ...state, id, userId, store, notifiedOutcome };
 
-    const previous = records.find((candidate) => candidate.id === id);
-    const record = {
-      ...applyEvent(previous, event),
-      id,
-      userId: uid,
-      store,
-      notifiedOutcome: previous?.notifiedOutcome ?? null,
-    };
-    const grants = deriveStoreGrants([record, ...records.filter((other) => other !== previous)]);
-    if (storedGrants.planGrants.operator) grants.planGrants.operator = storedGrants.planGrants.operator;
-
-    transaction.set(getTransactionOwners(this.firestore).doc(id), { uid });
-    transaction.set(this.getRecords(uid).doc(id), record);
-    transaction.set(userDocument, grants, { mergeFields: Object.keys(grants) });
+    const grantsByUid = { [userId]: await this.calculateGrants(transaction, userId, record) };
+    if (formerUid) {
+      grantsByUid[formerUid] = await this.calculateGrants(transaction, formerUid, record);
+      transaction.delete(this.getRecords(formerUid).doc(id));
+    }
+    transaction.set(getTransactionOwners(this.firestore).doc(id), { uid: userId });
+    transaction.set(this.getRecords(userId).doc(id), record);
+    for (const [uid, grants] of Object.entries(grantsByUid)) {
+      transaction.set(getUserDocument(this.firestore, uid), grants, { mergeFields: Object.keys(grants) });
+    }
     return record;
   }
 }

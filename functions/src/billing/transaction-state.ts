@@ -79,9 +79,9 @@ export function getReceiptStatus(
   nowMs: number,
 ): ReceiptStatus {
   const status = getCurrentStatus(state, nowMs);
-  const periodDifferenceMs = getPeriodStart(state) - getPeriodStart(receiptEvent);
-  if (periodDifferenceMs < 0) return 'pending';
-  if (status !== 'paid' || state.productId === productId) return status;
+  if (status === 'paid' && state.productId === productId) return 'paid';
+  if (receiptEvent.purchasedAt > state.purchasedAt) return 'pending';
+  if (status !== 'paid') return status;
   if (getNextProductId(state) === productId) return 'scheduled';
-  return periodDifferenceMs > 0 ? 'replaced' : 'pending';
+  return receiptEvent.purchasedAt < state.purchasedAt ? 'replaced' : 'pending';
 }

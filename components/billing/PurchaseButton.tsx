@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { describeCharge, type Offer } from '@/domain/offers';
+import type { Product } from '@/domain/products';
+import type { OfferSelection } from '@/hooks/billing/use-offers';
+import { useAnnouncement } from '@/hooks/feedback/use-announcement';
+import type { Checkout } from '@/services/billing/checkout-service';
+
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+const DISABLED_LABEL_BY_STATUS: Partial<Record<Offer['status'], string>> = {
+  current: 'This is your plan',
+  scheduled: 'This is your next plan',
+  owned: 'You own this title',
+  pending: 'Processing, we’ll notify you',
+};
+
+interface PurchaseButtonProps {
+  selection: OfferSelection;
+  checkout: Checkout | null;
+  onPurchase(product: Product): void;
+  onClose(): void;
+}
+
+function Notice({ message, color = 'goldText' }: { message: string; color?: 'goldText' | 'danger' }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Text role="alert" variant="captionStrong" color={color} align="center">
+      {message}
+    </Text>
+  );
+}
+
+/** The main button of Plans, below how the last attempt to buy the selected offer ended. */
+export function PurchaseButton({ selection, checkout, onPurchase, onClose }: PurchaseButtonProps): ReactElement {
+  const { selectedOffer: offer, subscription } = selection;
+  const product = offer?.product;
+  if (!product) return <Button variant="secondary" label="Keep browsing" onPress={onClose} />;
+
+  const disabledLabel = DISABLED_LABEL_BY_STATUS[offer.status];
+  const attempt = checkout?.product.productId === product.productId ? checkout : null;
+  return (
+    <>
+      {offer.status === 'insufficient' && <Notice message={`${offer.name} doesn’t unlock what you opened.`} />}
+      {attempt?.status === 'cancelled' && <Notice message="Purchase cancelled. You haven’t been charged." />}
+      {attempt?.status === 'failed' && <Notice message={attempt.message} color="danger" />}
+      <Button
+        variant={disabledLabel ? 'secondary' : 'gold'}
+        label={disabledLabel ?? describeCharge(offer, product, subscription).actionLabel}
+        disabled={disabledLabel !== undefined}
+        isLoading={checkout?.status === 'paying'}
+        onPress={() => onPurchase(product)}
+      />
+    </>
+  );
+}

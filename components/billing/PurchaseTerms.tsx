@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { describeCharge } from '@/domain/offers';
+import type { OfferSelection } from '@/hooks/billing/use-offers';
+
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+
+interface PurchaseTermsProps {
+  selection: OfferSelection;
+  onOpenLegal(document: 'terms' | 'privacy'): void;
+}
+
+export function PurchaseTerms({ selection, onOpenLegal }: PurchaseTermsProps): ReactElement {
+  const { selectedOffer: offer, subscription } = selection;
+  return (
+    <Row wrap justify="center" style={styles.terms}>
+      {offer?.product && offer.status !== 'current' && (
+        <Text variant="footnote" color="secondaryText" align="center">
+          {describeCharge(offer, offer.product, subscription).terms}
+        </Text>
+      )}
+      <Row gap="sm">
+        <TextButton isSmall role="link" label="Terms" onPress={() => onOpenLegal('terms')} />
+        <TextButton isSmall role="link" label="Privacy" onPress={() => onOpenLegal('privacy')} />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ terms: { columnGap: SPACING.sm } });

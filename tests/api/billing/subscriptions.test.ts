@@ -1,0 +1,139 @@
+import { getSubscriptionEndpoint } from '@/domain/billing';
+import type { StoreEvent } from '@/functions/src/billing/store-event';
+import { buildLaterEvent, buildPlanEvent, buildTitleEvent, DAY_MS } from '@/tests/support/store-event-builders';
+
+import { createTestStore, type TestBuyer, type TestStore } from '../support/test-store';
+
+let store: TestStore;
+let buyer: TestBuyer;
+let firstPeriod: StoreEvent;
+
+beforeEach(async () => {
+  store = await createTestStore();
+  buyer = await store.createBuyer();
+  firstPeriod = await startPeriod();
+});
+
+async function startPeriod(overrides: Partial<StoreEvent> = {}) {
+  const event = buildPlanEvent(store.clock.nowMs, { accountToken: buyer.accountToken, ...overrides });
+  await store.sendWebhook(event);
+  return event;
+}
+
+async function getPlanOnDay(dayIndex: number) {
+  store.clock.nowMs = firstPeriod.purchasedAt + dayIndex * DAY_MS;
+  return (await store.getAccount(buyer)).plan;
+}
+
+test('a subscription sets the plan, its period and its renewal date', async () => {
+  expect(await store.getAccount(buyer)).toMatchObject({
+    plan: 'strategist',
+    planPeriod: 'monthly',
+    planRenewsAt: firstPeriod.expiresAt,
+    willRenew: true,
+  });
+});
+
+test('the subscription names its store’s management page', async () => {
+  const { subscription } = await store.sendRequest(getSubscriptionEndpoint, {}, buyer);
+
+  expect(subscription).toMatchObject({ productId: 'plan.strategist.monthly', managementUrl: 'https://store.test' });
+});
+
+test('the plan ends on time when no webhook arrives', async () => {
+  expect(await getPlanOnDay(30)).toBe('none');
+});
+
+test('a renewal extends the plan without another email', async () => {
+  store.clock.advanceTime(30 * DAY_MS);
+
+  await startPeriod();
+
+  expect(await getPlanOnDay(59)).toBe('strategist');
+  expect(store.sentMail).toHaveLength(1);
+});
+
+test('an upgrade applies at once', async () => {
+  store.clock.advanceTime(DAY_MS);
+
+  await startPeriod({ productId: 'plan.visionary.monthly' });
+
+  expect(await getPlanOnDay(1)).toBe('visionary');
+});
+
+test('an upgrade under a new transaction ID retires the previous one for good', async () => {
+  const upgrade = await startPeriod({
+    productId: 'plan.visionary.monthly',
+    transactionId: 'upgrade-transaction',
+    replacedTransactionId: firstPeriod.transactionId,
+  });
+
+  await store.sendWebhook(buildLaterEvent(upgrade, { status: 'refunded' }));
+  await store.sendWebhook(buildLaterEvent(firstPeriod));
+
+  expect(await getPlanOnDay(1)).toBe('none');
+});
+
+test('a downgrade is scheduled and leaves the paid period alone', async () => {
+  await store.sendWebhook(buildLaterEvent(firstPeriod, { renewal: { nextProductId: 'plan.explorer.monthly' } }));
+
+  expect(await store.submitReceipt(buyer, firstPeriod, 'plan.explorer.monthly')).toBe('scheduled');
+  expect(await getPlanOnDay(29)).toBe('strategist');
+});
+
+test('a cancellation applies at the end of the period', async () => {
+  await store.sendWebhook(buildLaterEvent(firstPeriod, { renewal: { nextProductId: null } }));
+
+  expect(await store.getAccount(buyer)).toMatchObject({ willRenew: false });
+  expect([await getPlanOnDay(29), await getPlanOnDay(30)]).toEqual(['strategist', 'none']);
+});
+
+test('a grace period keeps the plan until it ends', async () => {
+  await store.sendWebhook(buildLaterEvent(firstPeriod, { renewal: { graceEndsAt: store.clock.nowMs + 46 * DAY_MS } }));
+
+  expect([await getPlanOnDay(45), await getPlanOnDay(46)]).toEqual(['strategist', 'none']);
+});
+
+test('a refund ends the plan at once and keeps a purchased title', async () => {
+  await store.sendWebhook(buildTitleEvent(store.clock.nowMs, { accountToken: buyer.accountToken }));
+
+  await store.sendWebhook(buildLaterEvent(firstPeriod, { status: 'refunded' }));
+
+  expect(await store.getAccount(buyer)).toMatchObject({ plan: 'none', purchasedTitleIds: ['test-title'] });
+});
+
+describe('when a second account pays for a later period of the same transaction', () => {
+  let secondBuyer: TestBuyer;
+  let laterPeriod: StoreEvent;
+
+  beforeEach(async () => {
+    secondBuyer = await store.createBuyer();
+    store.clock.advanceTime(DAY_MS);
+    laterPeriod = buildPlanEvent(store.clock.nowMs, {
+      accountToken: secondBuyer.accountToken,
+      productId: 'plan.visionary.monthly',
+    });
+  });
+
+  test('its receipt is pending until the webhook', async () => {
+    expect(await store.submitReceipt(secondBuyer, laterPeriod)).toBe('pending');
+  });
+
+  test('the plan moves to that account, despite a replay of the first webhook', async () => {
+    await store.sendWebhook(laterPeriod);
+    await store.sendWebhook(firstPeriod);
+
+    expect([await store.getAccount(buyer), await store.getAccount(secondBuyer)]).toMatchObject([
+      { plan: 'none' },
+      { plan: 'visionary' },
+    ]);
+  });
+
+  test('the first account cannot restore it', async () => {
+    await store.sendWebhook(laterPeriod);
+
+    await expect(store.submitReceipt(buyer, { ...firstPeriod, signedAt: store.clock.nowMs })).rejects.toMatchObject({
+      code: 'receipt_claimed',
+    });
+  });
+});

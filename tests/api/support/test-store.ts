@@ -1,0 +1,72 @@
+import { FAKE_STORE_NAME } from '@/dev/fake-store/fake-store-endpoints';
+import { createFakeStoreVerifier, signFakeEvent } from '@/dev/fake-store/fake-store-verifier';
+import type { TestLogin } from '@/dev/test-logins';
+import { getAccountEndpoint } from '@/domain/account';
+import type { ApiError } from '@/domain/api-error';
+import {
+  createCheckoutEndpoint,
+  listPurchasesEndpoint,
+  receiveStoreWebhookEndpoint,
+  submitReceiptEndpoint,
+} from '@/domain/billing';
+import { createMediaUrlEndpoint } from '@/domain/media';
+import type { ReceiptVerifier } from '@/functions/src/billing/receipt-verifier';
+import type { StoreEvent } from '@/functions/src/billing/store-event';
+import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
+import { TITLE_PRODUCT_ID } from '@/tests/support/store-event-builders';
+
+import { createTestServer, type TestMember } from './test-server';
+
+const SIGNING_KEY = 'test-signing-key';
+
+const FILE_KEY_BY_FORMAT = {
+  ebook: 'content/test-title/ebook/book.epub',
+  audio: 'content/test-title/audio/chapter0.m4a',
+  course: 'content/test-course/course/narration1.m4a',
+  worksheet: 'content/test-course/worksheet/guide.pdf',
+};
+
+export type TestStore = Awaited<ReturnType<typeof createTestStore>>;
+export type TestBuyer = Awaited<ReturnType<TestStore['createBuyer']>>;
+
+/** Creates a test server that has one title and one course and trusts the fake store, besides `otherVerifiers`. */
+export async function createTestStore(otherVerifiers: ReceiptVerifier[] = []) {
+  const fakeVerifier = createFakeStoreVerifier(SIGNING_KEY, 'https://store.test');
+  const server = createTestServer({ receiptVerifiers: [fakeVerifier, ...otherVerifiers] });
+  await server.catalog.saveItems([buildTitle(), buildCourse()]);
+
+  function createCheckout(member: TestMember, productId = TITLE_PRODUCT_ID, store = FAKE_STORE_NAME) {
+    return server.sendRequest(createCheckoutEndpoint, { body: { store, productId } }, member);
+  }
+
+  return {
+    ...server,
+    createCheckout,
+
+    async createBuyer(login?: Partial<TestLogin>) {
+      const member = await server.createMember(login);
+      return { ...member, ...(await createCheckout(member)) };
+    },
+
+    async submitReceipt(member: TestMember, event: StoreEvent, productId = event.productId) {
+      const body = { store: FAKE_STORE_NAME, productId, payload: await signFakeEvent(event, SIGNING_KEY) };
+      return (await server.sendRequest(submitReceiptEndpoint, { body }, member)).status;
+    },
+
+    async sendWebhook(event: StoreEvent, signingKey = SIGNING_KEY) {
+      const body = { payload: await signFakeEvent(event, signingKey) };
+      await server.sendRequest(receiveStoreWebhookEndpoint, { params: { store: FAKE_STORE_NAME }, body });
+    },
+
+    getAccount: (member: TestMember) => server.sendRequest(getAccountEndpoint, {}, member),
+
+    listPurchases: async (member: TestMember) =>
+      (await server.sendRequest(listPurchasesEndpoint, {}, member)).purchases,
+
+    getMediaStatus: (member: TestMember, format: keyof typeof FILE_KEY_BY_FORMAT) =>
+      server.sendRequest(createMediaUrlEndpoint, { body: { fileKey: FILE_KEY_BY_FORMAT[format] } }, member).then(
+        () => 200,
+        (error: ApiError) => error.status,
+      ),
+  };
+}

@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+
+import { purchaseStatusSchema } from '@/domain/billing';
+import { openActionLink } from '@/tests/e2e/support/action-links';
+import { setPurchaseOutcome } from '@/tests/e2e/support/billing';
+import { getButton, getHeading } from '@/tests/e2e/support/controls';
+import { test } from '@/tests/e2e/support/fixtures';
+import { createMember, launchAsMember } from '@/tests/e2e/support/members';
+import { buildSubscription } from '@/tests/support/fake-billing-service';
+
+import { captureState } from './support/capture-state';
+
+const LOCKED_AUDIO_PATH = '/plans?itemId=your-first-team&format=audio';
+
+async function captureWithText(page: Page, text: string, stateName: string) {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureState(page, stateName);
+}
+
+function patchResponse(page: Page, path: string, changes: object) {
+  return page.route(`**${path}`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
+  });
+}
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
+test('Plans, for a guest', async ({ page }) => {
+  await page.goto('/plans');
+  await captureWithText(page, 'Choose your plan', 'plans-guest');
+  await page.goto('/plans?reason=companionLimit');
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await captureState(page, 'plans-companion-limit');
+
+  await patchResponse(page, '/v1/catalog/feedback-that-lands', { name: 'Feedback That Lands Well '.repeat(5) });
+  await page.goto('/plans?itemId=feedback-that-lands&format=worksheet');
+  await page.getByRole('radio', { name: /^Explorer/ }).click();
+  await captureState(page, 'plans-insufficient-long-name');
+
+  await page.route('**/v1/catalog/your-first-team', () => {});
+  await page.goto(LOCKED_AUDIO_PATH);
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'plans-loading');
+});
+
+test('Plans, without a store', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'explorer' }), LOCKED_AUDIO_PATH);
+  await page.evaluate(() => {
+    const { checkout, queryClient } = cairnwayDev.getServices()!;
+    checkout.billing.listProducts = () => Promise.reject(new Error('no store'));
+    return queryClient.resetQueries();
+  });
+  await captureWithText(page, 'The store isn’t available', 'plans-store-unavailable');
+});
+
+test('Plans, checkout', async ({ page }) => {
+  await page.clock.install();
+  await launchAsMember(page, await createMember({ plan: 'explorer' }), LOCKED_AUDIO_PATH);
+  await captureWithText(page, 'Buy this title once', 'plans');
+
+  const purchaseButton = getButton(page, /^Get Strategist/);
+  for (const outcome of ['fail', 'cancel'] as const) {
+    await setPurchaseOutcome(page, outcome);
+    await purchaseButton.click();
+    await captureWithText(page, 'You haven’t been charged', `plans-${outcome}`);
+  }
+
+  await page.route('**/v1/billing/checkouts', () => {}, { times: 1 });
+  await purchaseButton.click();
+  await captureState(page, 'plans-paying');
+  await page.clock.fastForward('00:10');
+
+  await setPurchaseOutcome(page, 'pending');
+  await purchaseButton.click();
+  await captureWithText(page, 'Confirming your payment', 'plans-confirming');
+  await page.clock.fastForward('01:00');
+  await captureWithText(page, 'Processing, we’ll notify you', 'plans-processing');
+
+  await page.reload();
+  await getButton(page, 'Processing, we’ll notify you').waitFor();
+  await captureState(page, 'plans-pending');
+});
+
+test('Plans, verification and success', async ({ page }) => {
+  // Drops the timer with which the success message closes itself.
+  await page.addInitScript(
+    '{ const start = setTimeout; setTimeout = (task, ms, ...rest) => ms === 1800 ? 0 : start(task, ms, ...rest); }',
+  );
+  const member = await createMember({ emailVerified: false });
+  await launchAsMember(page, member, '/plans?itemId=your-first-team');
+  await captureWithText(page, 'Buy for $8.99', 'plans-buy-once');
+  await getButton(page, 'Buy for $8.99').click();
+  await captureWithText(page, 'Verify your email to buy', 'plans-verification');
+
+  await page.evaluate(() => cairnwayDev.getServices()?.auth.sendVerificationEmail());
+  await openActionLink(member.email, 'VERIFY_EMAIL');
+  await page.evaluate(() => cairnwayDev.getServices()?.account.refreshAccount());
+  await captureWithText(page, 'Email verified', 'plans-verified');
+  await getButton(page, 'Continue to payment').click();
+  await captureWithText(page, 'You’re all set', 'plans-success');
+});
+
+test('Subscription', async ({ page }) => {
+  await launchAsMember(page, await createMember(), '/profile/subscription');
+  await captureWithText(page, 'See plans', 'subscription-none');
+  await getButton(page, 'See plans').click();
+  await getButton(page, /^Get Strategist/).click();
+  await captureWithText(page, 'Renews on', 'subscription');
+
+  await getButton(page, 'Change plan').click();
+  await page.getByRole('radio', { name: /^Explorer/ }).click();
+  await captureState(page, 'plans-downgrade');
+  await getButton(page, /^Switch to Explorer/).click();
+  await captureWithText(page, 'Changes to annual Explorer', 'subscription-downgrade');
+
+  await patchResponse(page, '/v1/billing/subscription', { subscription: buildSubscription({ isInGracePeriod: true }) });
+  await page.reload();
+  await captureWithText(page, 'Your last payment failed', 'subscription-grace-period');
+
+  await page.route('**/v1/billing/subscription', () => {});
+  await page.reload();
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'subscription-loading');
+  await getHeading(page, 'You’re offline').waitFor();
+  await captureState(page, 'subscription-offline');
+});
+
+test('Library, Purchased', async ({ page }) => {
+  await launchAsMember(page, await createMember(), '/library?section=purchased');
+  await captureWithText(page, 'No purchases yet', 'library-purchased-empty');
+
+  const purchases = ['the-quiet-hour', 'your-first-team', 'hand-it-over', 'small-promises'].map((titleId, index) => ({
+    id: titleId,
+    userId: 'member',
+    titleId,
+    amount: 4.99,
+    currency: 'USD',
+    status: purchaseStatusSchema.options[index],
+    providerRef: titleId,
+    purchasedAt: Date.now(),
+  }));
+  await patchResponse(page, '/v1/billing/purchases', { purchases });
+  await page.reload();
+  await captureWithText(page, 'Refunded', 'library-purchased');
+});
