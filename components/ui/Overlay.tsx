@@ -30,13 +30,13 @@ export function Overlay({ label, justify, isDimmed = true, onClose, children }: 
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       {/* Android hosts a modal in its own window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.fill}>
-        <Animated.View style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: backdrop }, backdropStyle]}>
-          <Pressable role="button" aria-label="Dismiss" style={styles.fill} onPress={onClose} />
-        </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.content, { justifyContent: justify, paddingTop: top + SPACING.xxl }]}
         >
+          <Animated.View style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: backdrop }, backdropStyle]}>
+            <Pressable role="button" aria-label="Dismiss" style={styles.fill} onPress={onClose} />
+          </Animated.View>
           {children}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -46,5 +46,5 @@ export function Overlay({ label, justify, isDimmed = true, onClose, children }: 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  content: { flex: 1, alignItems: 'center' },
 });
