@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
@@ -7,7 +7,11 @@ import { Card } from '../ui/Card';
 
 /** A card of `ListRow`s. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
-  return <Card style={styles.card}>{children}</Card>;
+  return (
+    <Card padding="xs">
+      <View style={styles.rows}>{children}</View>
+    </Card>
+  );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: SPACING.xs, paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({ rows: { paddingHorizontal: SPACING.md } });

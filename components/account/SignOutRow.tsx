@@ -7,10 +7,12 @@ import { Dialog } from '../ui/Dialog';
 import { ListRow } from '../ui/ListRow';
 
 export function SignOutRow({ onSignedOut }: { onSignedOut(): void }): ReactElement {
-  const { auth, sync } = useServices();
+  const { auth, playback, sync } = useServices();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { mutate: signOut, isPending } = useMutation({
     async mutationFn() {
+      // Stopping saves the position, so that it is sent while the token is still valid.
+      playback.stopPlayback();
       await sync.flushPendingRecords();
       setIsDialogOpen(false);
       await auth.signOut();

@@ -49,7 +49,7 @@ export function CodeForm({ email, onSignedIn }: CodeFormProps): ReactElement {
           variant="secondary"
           label="Send a new code"
           isLoading={codeRequest.isPending}
-          onPress={() => codeRequest.mutate(email)}
+          onPress={() => codeRequest.mutate(email, { onSuccess: () => form.reset() })}
         />
         <ErrorText message={getAccountErrorMessage(codeRequest.error)} />
       </Column>

@@ -26,7 +26,7 @@ export function SignUpStep({ email, onStepChange, onOpenLegal }: SignUpStepProps
   return (
     <StepLayout
       title="Join Cairnway"
-      message="Keep your place and your notes on every device."
+      message="Your place and notes, on every device."
       footer={{
         prompt: 'Have an account?',
         label: 'Sign in',
@@ -61,8 +61,11 @@ export function SignUpStep({ email, onStepChange, onOpenLegal }: SignUpStepProps
         <Text variant="caption" color="tertiaryText" align="center">
           By creating an account, you agree to our
         </Text>
-        <Row wrap gap="lg" justify="center">
+        <Row wrap gap="xs" justify="center">
           <TextButton isSmall role="link" label="Terms of Use" onPress={() => onOpenLegal('terms')} />
+          <Text variant="caption" color="tertiaryText">
+            and
+          </Text>
           <TextButton isSmall role="link" label="Privacy Policy" onPress={() => onOpenLegal('privacy')} />
         </Row>
       </Column>

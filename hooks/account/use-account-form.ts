@@ -4,7 +4,10 @@ import type { z } from 'zod';
 
 import { getAccountErrorMessage } from '@/services/account/account-error-messages';
 
-export interface AccountForm<Values extends FieldValues> extends Pick<UseFormReturn<Values>, 'getValues' | 'setFocus'> {
+export interface AccountForm<Values extends FieldValues> extends Pick<
+  UseFormReturn<Values>,
+  'getValues' | 'reset' | 'setFocus'
+> {
   control: Control<Values, unknown, Values>;
   isDirty: boolean;
   isSubmitting: boolean;
@@ -19,7 +22,7 @@ export function useAccountForm<Values extends FieldValues>(
   defaultValues: NoInfer<DefaultValues<Values>>,
   onSubmit: (values: Values) => Promise<unknown>,
 ): AccountForm<Values> {
-  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm<Values, unknown, Values>({
+  const { control, formState, getValues, handleSubmit, reset, setError, setFocus } = useForm<Values, unknown, Values>({
     resolver: zodResolver(schema),
     defaultValues,
   });
@@ -38,5 +41,5 @@ export function useAccountForm<Values extends FieldValues>(
     if (!isSubmitting) void handleSubmit(submitValues)();
   }
 
-  return { control, getValues, setFocus, isDirty, isSubmitting, errorMessage: errors.root?.message, submitForm };
+  return { control, getValues, reset, setFocus, isDirty, isSubmitting, errorMessage: errors.root?.message, submitForm };
 }

@@ -43,6 +43,20 @@ function throwConvertedError(error: unknown): never {
   throw new ApiError(400, ERROR_CODE_BY_FIREBASE_CODE[error.code] ?? error.code, error.message);
 }
 
+/** Unlike an outage, these mean that the refresh token will never work again. */
+const INVALID_SESSION_CODES = [
+  AuthErrorCodes.TOKEN_EXPIRED,
+  AuthErrorCodes.USER_DISABLED,
+  'auth/invalid-refresh-token',
+];
+
+function throwRefreshError(error: unknown): never {
+  if (error instanceof FirebaseError && INVALID_SESSION_CODES.includes(error.code)) {
+    throw new ApiError(401, 'session_expired', `ID token refresh failed with code "${error.code}"`);
+  }
+  throwConvertedError(error);
+}
+
 export function createFirebaseAuthService(auth: Auth): AuthService {
   // Firebase reports a new user before it has a name. Holding back the report lets the first account request read it.
   const signUpMutex = new Mutex();
@@ -67,7 +81,7 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
     async getIdToken(uid, forceRefresh) {
       await auth.authStateReady();
       if (auth.currentUser?.uid !== uid) return null;
-      return auth.currentUser.getIdToken(forceRefresh).catch(throwConvertedError);
+      return auth.currentUser.getIdToken(forceRefresh).catch(throwRefreshError);
     },
 
     async refreshUnverifiedToken() {

@@ -16,7 +16,7 @@ export async function readAccount({ auth, firestore, clock }: ServerDependencies
     email: user.email ?? '',
     emailVerified: user.emailVerified,
     displayName: user.displayName ?? '',
-    avatarUrl: user.photoURL ?? null,
+    avatarUrl: user.photoURL || null,
     phoneNumber: userFields.phoneNumber,
     createdAt: Date.parse(user.metadata.creationTime),
     ...resolveEntitlements(userFields, clock.getNowMs()),

@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 import type { Mailer } from './mailer';
 
+/** The library's defaults are longer than a function may run. */
+const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+
 export interface SmtpOptions {
   host: string;
   port: number;
@@ -28,7 +31,7 @@ export const smtpSettingsSchema = z
   }));
 
 export function createSmtpMailer({ from, ...connectionOptions }: SmtpOptions): Mailer {
-  const transport = createTransport(connectionOptions);
+  const transport = createTransport({ ...connectionOptions, ...TIMEOUTS_MS });
   return {
     async sendMail(message) {
       await transport.sendMail({ ...message, from });

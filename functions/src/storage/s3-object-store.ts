@@ -28,6 +28,10 @@ function parseKeyPage(xml: string): KeyPage {
   return { keys: readValues('Key'), continuationToken: readValues('NextContinuationToken')[0] };
 }
 
+function encodeKey(key: string): string {
+  return key.split('/').map(encodeURIComponent).join('/');
+}
+
 function assertSuccess(response: Response): Response {
   if (!response.ok) throw new Error(`S3 request to "${response.url}" failed with status ${response.status}`);
   return response;
@@ -42,7 +46,7 @@ export function createS3ObjectStore(settings: z.output<typeof s3SettingsSchema>)
     retries: 3,
   });
 
-  const getObjectUrl = (key: string): string => `${settings.S3_BUCKET_URL}/${key}`;
+  const getObjectUrl = (key: string): string => `${settings.S3_BUCKET_URL}/${encodeKey(key)}`;
 
   async function signUrl(method: string, key: string, lifetimeSec: number): Promise<string> {
     const url = `${getObjectUrl(key)}?X-Amz-Expires=${lifetimeSec}`;
@@ -52,7 +56,7 @@ export function createS3ObjectStore(settings: z.output<typeof s3SettingsSchema>)
   return {
     createDownloadUrl: (key, lifetimeSec) => signUrl('GET', key, lifetimeSec),
     createUploadUrl: (key, lifetimeSec) => signUrl('PUT', key, lifetimeSec),
-    getPublicUrl: (key) => `${settings.PUBLIC_MEDIA_URL}/${key}`,
+    getPublicUrl: (key) => `${settings.PUBLIC_MEDIA_URL}/${encodeKey(key)}`,
 
     async getObjectSize(key) {
       const response = await client.fetch(getObjectUrl(key), { method: 'HEAD' });

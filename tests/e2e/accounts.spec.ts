@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { json } from 'node:stream/consumers';
+
+import type { Page } from '@playwright/test';
+
+import { readMailbox } from '@/dev/stack/mail-server';
+import { TEST_PASSWORD } from '@/dev/test-logins';
+
+import { findActionLink, openActionLink } from './support/action-links';
+import { getButton, getHeading } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { fillField } from './support/forms';
+import { createMember, launchAsMember, readServerRecords } from './support/members';
+import { addVirtualAuthenticator } from './support/virtual-authenticator';
+
+function readAppAccount(page: Page) {
+  return page.evaluate(() => cairnwayDev.getServices()?.account.store.getState().account);
+}
+
+function returnToApp(page: Page) {
+  return page.evaluate(() => {
+    for (const isForeground of [false, true]) cairnwayDev.getServices()?.deviceStatus.setState({ isForeground });
+  });
+}
+
+test('after sign-up, Home shows the name and a banner until the email is verified', async ({ page }) => {
+  const email = `noor.${randomUUID().slice(0, 8)}@cairnway.test`;
+  await page.goto('/sign-in');
+  await getButton(page, 'Create an account').click();
+  await fillField(page, 'Name', 'Noor');
+  await fillField(page, 'Email', ` ${email.toUpperCase()} `);
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await getButton(page, 'Create account').click();
+  await expect(getHeading(page, /Noor/)).toBeVisible();
+  await expect(page.getByText('Verify your email')).toBeVisible();
+
+  await expect.poll(() => findActionLink(email, 'VERIFY_EMAIL')).toBeDefined();
+  await openActionLink(email, 'VERIFY_EMAIL');
+  await returnToApp(page);
+
+  await expect(page.getByText('Verify your email')).toBeHidden();
+});
+
+test('an emailed code signs in and verifies the email', async ({ page }) => {
+  const { email, uid } = await createMember({ emailVerified: false });
+  await page.goto('/sign-in');
+  await getButton(page, 'Email me a code').click();
+  await fillField(page, 'Email', email);
+  await getButton(page, 'Send code').click();
+  await getHeading(page, 'Enter your code').waitFor();
+
+  const [mail] = await readMailbox(email);
+  await fillField(page, 'Six-digit code', mail?.text.match(/\d{6}/)?.[0] ?? '');
+  await getButton(page, 'Continue').click();
+
+  await expect.poll(() => readAppAccount(page)).toMatchObject({ id: uid, emailVerified: true });
+});
+
+test('a guest’s action continues after sign-in', async ({ page }) => {
+  const member = await createMember();
+  await page.goto('/catalog?topic=Delegation');
+  await getButton(page, 'Save Hand It Over').click();
+
+  await fillField(page, 'Email', member.email);
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await getButton(page, 'Sign in').click();
+
+  await expect(getHeading(page, 'Catalog')).toBeVisible();
+  await expect.poll(() => readServerRecords(member, 'savedTitle')).toMatchObject([{ titleId: 'hand-it-over' }]);
+});
+
+test('an added passkey signs in', async ({ page }) => {
+  const member = await createMember();
+  await addVirtualAuthenticator(page);
+  await launchAsMember(page, member, '/profile/passkeys');
+  await getButton(page, 'Add a passkey').click();
+  await page.getByText('Not used yet').waitFor();
+  await page.evaluate(() => cairnwayDev.getServices()?.auth.signOut());
+
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'Use a passkey').click();
+
+  await expect.poll(() => readAppAccount(page)).toMatchObject({ id: member.uid });
+});
+
+test('an edited name, photo and phone number appear in the export', async ({ page }) => {
+  await launchAsMember(page, await createMember(), '/profile');
+  await getButton(page, 'Edit profile').click();
+  page.once('filechooser', (chooser) => chooser.setFiles('assets/icon.png'));
+  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Remove photo').waitFor();
+  await fillField(page, 'Name', 'Maya Oyelaran');
+  await fillField(page, 'Phone (optional)', '+1 415 555 0132');
+  await getButton(page, 'Save changes').click();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export my data').click()]);
+
+  expect(await json(await download.createReadStream())).toMatchObject({
+    account: {
+      displayName: 'Maya Oyelaran',
+      phoneNumber: '+1 415 555 0132',
+      avatarUrl: expect.stringContaining('/public/avatars/'),
+    },
+  });
+});
+
+test('deleting the account wipes this device and signs out the other', async ({ page, secondDevice }) => {
+  const member = await createMember();
+  await Promise.all([launchAsMember(page, member, '/profile/delete'), launchAsMember(secondDevice, member)]);
+
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete permanently').click();
+  await page.getByText('Your account has been deleted.').waitFor();
+  await returnToApp(secondDevice);
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.uid);
+  await expect(getHeading(secondDevice, 'Welcome back')).toBeVisible();
+});
