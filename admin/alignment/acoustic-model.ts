@@ -10,16 +10,19 @@ interface Gaussian {
   logNormalizer: number;
 }
 
-/** One diagonal Gaussian for each phone unit. */
-export type AcousticModel = Gaussian[];
+export interface AcousticModel {
+  gaussianByUnit: Gaussian[];
+  /** The filler's score in a speech frame, which text must beat to count as spoken. */
+  fillerScore: number;
+}
 
 export interface LabeledFrame {
   frameIndex: number;
   unit: number;
 }
 
-/** Fits each unit's Gaussian to the speech frames that are labeled with it. */
-export function trainModel(features: Features, frames: readonly LabeledFrame[]): AcousticModel {
+/** Fits each phone unit's diagonal Gaussian to the speech frames that are labeled with it. */
+export function trainGaussians(features: Features, frames: readonly LabeledFrame[]): Gaussian[] {
   const vectorsByUnit = Array.from({ length: PHONE_UNIT_COUNT }, (): Int8Array[] => []);
   for (const { frameIndex, unit } of frames) {
     if (features.speechFlags[frameIndex]) vectorsByUnit[unit]?.push(getVector(features, frameIndex));

@@ -1,8 +1,10 @@
 import { calculateSum } from '@/domain/math';
 
 import { countCharacters, type LocatedSentence, selectNarrated } from './located-sentence';
+import { FRAME_RATE_HZ } from './mel-spectrum';
 
-const MIN_BOOK_SHARE = 0.3;
+const MIN_AUDIO_SHARE = 0.2;
+const MIN_BOOK_FRAME_COUNT = 600 * FRAME_RATE_HZ;
 const MIN_CHAPTER_SHARE = 0.5;
 const MIN_CHAPTER_CHARACTER_COUNT = 150;
 
@@ -16,11 +18,9 @@ export function discardChanceMatches(chapters: readonly LocatedSentence[][], fra
   );
 }
 
-/** Either share suffices, since the audio may be an excerpt of the text or the text an excerpt of the audio. */
 function isBookNarrated(sentences: readonly LocatedSentence[], frameCount: number): boolean {
   const matchedFrameCount = calculateSum(sentences.map(({ frames }) => (frames ? frames.end - frames.start : 0)));
-  const textShare = countCharacters(selectNarrated(sentences)) / countCharacters(sentences);
-  return Math.max(textShare, matchedFrameCount / frameCount) >= MIN_BOOK_SHARE;
+  return matchedFrameCount >= Math.min(MIN_AUDIO_SHARE * frameCount, MIN_BOOK_FRAME_COUNT);
 }
 
 /** Credits often repeat a line of unread front matter, such as the title. */

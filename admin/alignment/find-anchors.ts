@@ -1,15 +1,18 @@
-import { type AcousticModel, trainModel } from './acoustic-model';
+import type { AcousticModel } from './acoustic-model';
 import type { Features } from './features';
 import { divideRange, type IndexRange } from './index-range';
-import { type AlignmentInput, type Anchor, listLabeledFrames, matchWindow, type WindowMatch } from './match-window';
+import { type AlignmentInput, type Anchor, matchWindow, type WindowMatch } from './match-window';
 import { FRAME_RATE_HZ } from './mel-spectrum';
+import { trainNarratorModel } from './narrator-model';
+import { selectReliableMatches } from './select-matches';
 
 const WINDOW_FRAME_COUNT = 10 * FRAME_RATE_HZ;
 const MIN_WINDOW_COUNT = 2;
 /** About 45 seconds of speech. */
 const SEARCH_RADIUS_STATES = 1200;
-const ADAPTED_PASS_COUNT = 2;
-const MAX_TRAINING_WINDOW_COUNT = 200;
+/** About a third of a typical narration rate. */
+const MIN_STATES_PER_FRAME = 0.15;
+const NARRATOR_PASS_COUNT = 2;
 
 interface AudioWindow {
   frames: IndexRange;
@@ -17,7 +20,7 @@ interface AudioWindow {
 }
 
 /**
- * Matches windows of audio to the text, and after each pass adapts the model to the narrator on the matches so far.
+ * Matches audio windows to the text, in one pass for each initial model and then in passes with the narrator's model.
  * Passes alternate in direction, so windows missed while the search was widening are reached from the other side.
  * Returns undefined when the audio does not match the text.
  */
@@ -27,13 +30,15 @@ export function findAnchors(
   unitByState: Uint8Array,
 ): { anchors: Anchor[]; model: AcousticModel } | undefined {
   const windows = splitIntoWindows(features.speechFlags.length);
-  const listMatches = (): WindowMatch[] => selectOrderedMatches(windows.flatMap((window) => window.match ?? []));
-  const trainNarratorModel = (): AcousticModel =>
-    trainModel(features, sampleMatches(listMatches()).flatMap(listLabeledFrames));
+  const listMatches = (): WindowMatch[] => selectReliableMatches(windows.flatMap((window) => window.match ?? []));
 
-  for (let passIndex = 0; passIndex < initialModels.length + ADAPTED_PASS_COUNT; passIndex++) {
+  for (let passIndex = 0; passIndex < initialModels.length + NARRATOR_PASS_COUNT; passIndex++) {
     if (windows.every((window) => window.match)) break;
-    const input = { model: initialModels[passIndex] ?? trainNarratorModel(), features, unitByState };
+    const input = {
+      model: initialModels[passIndex] ?? trainNarratorModel(features, listMatches()),
+      features,
+      unitByState,
+    };
     if (passIndex % 2 === 0) matchWindows(input, windows, 0);
     else matchWindows(input, windows.toReversed(), unitByState.length);
   }
@@ -41,7 +46,7 @@ export function findAnchors(
   const anchors = listMatches().map((match) => match.anchor);
   // A model trained on a few chance matches would confirm them.
   const isCorroborated = anchors.some((anchor, index) => areContinuous(anchors[index - 1], anchor));
-  return isCorroborated ? { anchors, model: trainNarratorModel() } : undefined;
+  return isCorroborated ? { anchors, model: trainNarratorModel(features, listMatches()) } : undefined;
 }
 
 function splitIntoWindows(frameCount: number): AudioWindow[] {
@@ -64,34 +69,15 @@ function matchWindows(input: AlignmentInput, windows: AudioWindow[], initialStat
   }
 }
 
-/** Whether a narrator could read from one anchor to the other without skipping text. */
+/** Whether a narrator could read from one anchor to the other without stopping or skipping text. */
 function areContinuous(first: Anchor | undefined, second: Anchor | undefined): boolean {
   if (!first || !second) return false;
   const statesPerFrame = (second.state - first.state) / (second.frameIndex - first.frameIndex);
-  return statesPerFrame > 0 && statesPerFrame <= 1;
+  return statesPerFrame >= MIN_STATES_PER_FRAME && statesPerFrame <= 1;
 }
 
-/** Widens only after 2, 4, 8, … misses in a row, so that the wrong audio causes few searches of the whole book. */
+/** Widens only after 4, 8, 16, … misses in a row, so that the wrong audio causes few searches of the whole book. */
 export function getSearchRadius(missCount: number): number {
-  return SEARCH_RADIUS_STATES * (Number.isInteger(Math.log2(missCount)) ? missCount ** 3 : 1);
-}
-
-function sampleMatches(matches: WindowMatch[]): WindowMatch[] {
-  const stride = Math.ceil(matches.length / MAX_TRAINING_WINDOW_COUNT);
-  return matches.filter((_, index) => index % stride === 0);
-}
-
-/** Returns the longest subsequence of `matches` that moves forward through the text. */
-export function selectOrderedMatches<Match extends { anchor: Anchor }>(matches: readonly Match[]): Match[] {
-  const lastMatchByLength: Match[] = [];
-  const predecessors = new Map<Match, Match | undefined>();
-  for (const match of matches) {
-    const index = lastMatchByLength.findLastIndex(({ anchor }) => anchor.state < match.anchor.state);
-    predecessors.set(match, lastMatchByLength[index]);
-    lastMatchByLength[index + 1] = match;
-  }
-
-  const reversedMatches: Match[] = [];
-  for (let match = lastMatchByLength.at(-1); match; match = predecessors.get(match)) reversedMatches.push(match);
-  return reversedMatches.reverse();
+  const shouldWiden = missCount >= 4 && Number.isInteger(Math.log2(missCount));
+  return SEARCH_RADIUS_STATES * (shouldWiden ? (missCount / 2) ** 3 : 1);
 }

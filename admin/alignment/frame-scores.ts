@@ -26,18 +26,13 @@ const SILENCE_SCORES: FrameScores = {
 };
 
 /** A phone unit's score is the log of how much better it explains the frame than the average unit does. */
-export function scoreFrame(
-  model: AcousticModel,
-  features: Features,
-  frameIndex: number,
-  fillerScore: number,
-): FrameScores {
+export function scoreFrame(model: AcousticModel, features: Features, frameIndex: number): FrameScores {
   if (!features.speechFlags[frameIndex]) return SILENCE_SCORES;
 
   const vector = getVector(features, frameIndex);
-  const logLikelihoods = model.map((gaussian) => ACOUSTIC_SCALE * calculateLogDensity(gaussian, vector));
-  const logAverage = log(logLikelihoods.reduce((sum, value) => sum + exp(value), 0) / model.length);
+  const logLikelihoods = model.gaussianByUnit.map((gaussian) => ACOUSTIC_SCALE * calculateLogDensity(gaussian, vector));
+  const logAverage = log(logLikelihoods.reduce((sum, value) => sum + exp(value), 0) / PHONE_UNIT_COUNT);
   const scoreByUnit = logLikelihoods.map((logLikelihood) => max(logLikelihood - logAverage, MIN_PHONE_SCORE));
-  scoreByUnit[FILLER_UNIT] = fillerScore;
+  scoreByUnit[FILLER_UNIT] = model.fillerScore;
   return { scoreByUnit, advanceScore: SPEECH_ADVANCE_SCORE };
 }

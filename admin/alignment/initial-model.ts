@@ -1,4 +1,4 @@
-import { type AcousticModel, type LabeledFrame, trainModel } from './acoustic-model';
+import { type AcousticModel, type LabeledFrame, trainGaussians } from './acoustic-model';
 import { extractFeatures } from './features';
 import { type SynthesizedSpeech, synthesizeSpeech } from './flite';
 import { listIndexes } from './index-range';
@@ -17,13 +17,18 @@ const TRAINING_TEXT = `A good leader should usually choose to listen before she 
 
 /** Flite's voice is a low male one. Played faster, it resembles higher male voices and female voices. */
 const SPEED_FACTORS = [1.15, 1, 1.3];
+/** Low enough that the right text beats the filler although the voice is not the narrator's. */
+const FILLER_SCORE = 0.8;
 
 /** Trains a model for each kind of voice on synthesized speech, whose phone timings are known. */
 export async function trainInitialModels(): Promise<AcousticModel[]> {
   const speech = await synthesizeSpeech(TRAINING_TEXT);
   return SPEED_FACTORS.map((factor) => {
     const { samples, segments } = changeSpeed(speech, factor);
-    return trainModel(extractFeatures(samples), labelFrames(segments));
+    return {
+      gaussianByUnit: trainGaussians(extractFeatures(samples), labelFrames(segments)),
+      fillerScore: FILLER_SCORE,
+    };
   });
 }
 

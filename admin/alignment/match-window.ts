@@ -1,6 +1,6 @@
 import { calculateSum } from '@/domain/math';
 
-import type { AcousticModel, LabeledFrame } from './acoustic-model';
+import type { AcousticModel } from './acoustic-model';
 import type { Features } from './features';
 import { scoreFrame } from './frame-scores';
 import { type IndexRange, listIndexes } from './index-range';
@@ -10,8 +10,6 @@ import { findBestPath, scoreEndStates } from './viterbi';
 
 /** How far the best position in the text must outscore every other position. */
 const MIN_SCORE_MARGIN = 45;
-/** Low enough that the right text beats the filler even before the model is adapted. */
-const SEARCH_FILLER_SCORE = 0.8;
 /** Paths that end this close to the best one are variants of it. Beyond it, a repeated line is a rival. */
 const PEAK_RADIUS_STATES = 120;
 const ANCHOR_RADIUS_FRAMES = FRAME_RATE_HZ;
@@ -30,6 +28,7 @@ export interface Anchor {
 
 export interface WindowMatch {
   anchor: Anchor;
+  scoreMargin: number;
   frames: IndexRange;
   unitByFrame: Uint8Array;
 }
@@ -37,9 +36,7 @@ export interface WindowMatch {
 /** Finds where in `states` a few seconds of audio are spoken. Returns undefined unless one position is clearly best. */
 export function matchWindow(input: AlignmentInput, frames: IndexRange, states: IndexRange): WindowMatch | undefined {
   const { model, features, unitByState } = input;
-  const frameScores = listIndexes(frames).map((frameIndex) =>
-    scoreFrame(model, features, frameIndex, SEARCH_FILLER_SCORE),
-  );
+  const frameScores = listIndexes(frames).map((frameIndex) => scoreFrame(model, features, frameIndex));
   // A path advances by at most one state a frame.
   const maxPathLength = frameScores.length;
 
@@ -56,18 +53,15 @@ export function matchWindow(input: AlignmentInput, frames: IndexRange, states: I
     // A short text has no other position, so its phones in reverse stand in for the wrong text.
     findMaximum(scoreEndStates(frameScores, reversePhones(units))),
   );
-  if (bestScore - runnerUpScore < MIN_SCORE_MARGIN) return undefined;
+  const scoreMargin = bestScore - runnerUpScore;
+  if (scoreMargin < MIN_SCORE_MARGIN) return undefined;
 
   const path = findBestPath(frameScores, units, { isStartFixed: false, skipPenalty: Infinity });
   const unitByFrame = Uint8Array.from(path, ({ state }) => units[state] ?? 0);
 
   const offset = findAnchorOffset(path.map((step) => step.score));
   const anchor = { frameIndex: frames.start + offset, state: firstState + (path[offset]?.state ?? 0) };
-  return { anchor, frames, unitByFrame };
-}
-
-export function listLabeledFrames({ frames, unitByFrame }: WindowMatch): LabeledFrame[] {
-  return Array.from(unitByFrame, (unit, offset) => ({ frameIndex: frames.start + offset, unit }));
+  return { anchor, scoreMargin, frames, unitByFrame };
 }
 
 function findMaximum(scores: Float64Array): number {

@@ -3,8 +3,6 @@ import { type IndexRange, listIndexes } from './index-range';
 import type { AlignmentInput, Anchor } from './match-window';
 import { findBestPath, type PathStep } from './viterbi';
 
-/** With a model of the narrator, the right text averages about 2.3 a frame and the wrong text about 1.1. */
-const FILLER_SCORE = 1.3;
 const SKIP_PENALTY = 20;
 /** These bound the back pointers of one search to 80 MB. */
 const MAX_FRAME_COUNT = 8000;
@@ -27,7 +25,7 @@ export function* tracePath(input: AlignmentInput, anchors: readonly Anchor[]): G
 function traceSegment({ model, features, unitByState }: AlignmentInput, from: Anchor, to: Anchor): NarrationStep[] {
   const frameIndexes = listIndexesNearEnds({ start: from.frameIndex, end: to.frameIndex }, MAX_FRAME_COUNT);
   const states = listIndexesNearEnds({ start: from.state, end: to.state + 1 }, MAX_STATE_COUNT);
-  const frameScores = frameIndexes.map((frameIndex) => scoreFrame(model, features, frameIndex, FILLER_SCORE));
+  const frameScores = frameIndexes.map((frameIndex) => scoreFrame(model, features, frameIndex));
   const units = Uint8Array.from(states, (state) => unitByState[state] ?? 0);
 
   const path = findBestPath(frameScores, units, { isStartFixed: true, skipPenalty: SKIP_PENALTY });
