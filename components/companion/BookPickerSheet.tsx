@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { COVER_WIDTHS, SPACING } from '@/constants/layout';
+import { type CatalogItem, formatAuthorNames } from '@/domain/catalog';
+import { useDebouncedText } from '@/hooks/api/use-debounced-text';
+import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
+
+import { CatalogResults } from '../catalog/CatalogResults';
+import { Cover } from '../catalog/Cover';
+import { EmptyState } from '../ui/EmptyState';
+import { FixedContent } from '../ui/FixedContent';
+import { Icon } from '../ui/Icon';
+import { SearchField } from '../ui/SearchField';
+import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface BookPickerSheetProps {
+  selectedId: string | undefined;
+  onSelect(title: CatalogItem): void;
+  onClose(): void;
+}
+
+export function BookPickerSheet({ selectedId, onSelect, onClose }: BookPickerSheetProps): ReactElement {
+  const [text, setText] = useState('');
+  const search = useCatalogSearch({ format: 'ebook', text: useDebouncedText(text) || undefined });
+
+  function renderRow(title: CatalogItem): ReactElement {
+    return (
+      <Touchable role="radio" aria-checked={title.id === selectedId} style={styles.row} onPress={() => onSelect(title)}>
+        <Cover item={title} width={COVER_WIDTHS.sm} />
+        <Column fill>
+          <Text variant="smallTitle" numberOfLines={2}>
+            {title.name}
+          </Text>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {formatAuthorNames(title)}
+          </Text>
+        </Column>
+        {title.id === selectedId && <Icon name="checkmark-circle" size="lg" color="accent" />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Sheet title="Book" height="full" onClose={onClose}>
+      <FixedContent>
+        <SearchField label="Search books" placeholder="Title, author or topic" value={text} onChangeText={setText} />
+      </FixedContent>
+      <CatalogResults
+        search={search}
+        renderRow={renderRow}
+        emptyState={<EmptyState icon="search-outline" title="No book matches" message="Try another word." />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,26 @@
+import { formatDate } from 'date-fns/format';
+import type { ReactElement } from 'react';
+
+import { getDailyQuestionLimit, type Usage } from '@/domain/companion';
+
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FixedContent } from '../ui/FixedContent';
+
+const HIGHEST_LIMIT = getDailyQuestionLimit('visionary');
+
+/** Takes the place of the composer when no questions are left. */
+export function LimitNotice({ usage, onUpgrade }: { usage: Usage; onUpgrade(): void }): ReactElement {
+  return (
+    <FixedContent>
+      <Banner
+        icon="hourglass-outline"
+        title={`That’s all ${usage.limit} for today`}
+        message={`You can ask again at ${formatDate(usage.resetsAt, 'p')}.`}
+      />
+      {usage.limit < HIGHEST_LIMIT && (
+        <Button variant="gold" label={`Get ${HIGHEST_LIMIT} a day with Visionary`} onPress={onUpgrade} />
+      )}
+    </FixedContent>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { CatalogItem } from '@/domain/catalog';
+import { getMinTier } from '@/domain/entitlements';
+import { PLAN_NAMES } from '@/domain/plans';
+import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+
+import { ItemCard } from './ItemCard';
+import type { ReplyActions } from './reply-actions';
+
+/** A title that could not be quoted. The member may have unlocked it since. */
+export function LockedTitleCard({ title, actions }: { title: CatalogItem; actions: ReplyActions }): ReactElement {
+  const isFormatLocked = useIsFormatLocked();
+  if (!isFormatLocked(title, 'ebook')) {
+    return (
+      <ItemCard
+        item={title}
+        overline="In your plan"
+        description="Ask again to see its passages."
+        onPress={actions.onOpenItem}
+      />
+    );
+  }
+  return (
+    <ItemCard
+      isLocked
+      item={title}
+      overline={`With ${PLAN_NAMES[getMinTier(title, 'ebook')]}`}
+      description="See plans to unlock its passages."
+      onPress={actions.onUnlock}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { CatalogItem } from '@/domain/catalog';
+
+export interface ReplyActions {
+  onRead(title: CatalogItem, cfiRange: string): void;
+  onListen(title: CatalogItem, startSec: number): void;
+  onOpenItem(item: CatalogItem): void;
+  onUnlock(title: CatalogItem): void;
+  onPathAdopted(): void;
+}

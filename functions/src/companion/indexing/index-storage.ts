@@ -1,0 +1,15 @@
+import type { Title } from '@/domain/catalog';
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+
+/** Increment it when `TitleText`, `getTerm` or the sketch changes. Publishing then rebuilds each title's index. */
+const INDEX_FORMAT_VERSION = 1;
+
+/** The key is outside `content/`, so the media route never signs it. */
+export function getIndexKey({ id, contentVersion }: Pick<Title, 'id' | 'contentVersion'>): string {
+  return `companion/${id}/${contentVersion}-v${INDEX_FORMAT_VERSION}.json`;
+}
+
+/** One document per title, with the fields `indexKey`, `sketch`, `termCount` and `updatedAt`. */
+export function getSketchCollection(firestore: Firestore): CollectionReference {
+  return firestore.collection('companionSketches');
+}

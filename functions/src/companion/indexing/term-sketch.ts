@@ -1,0 +1,38 @@
+import { hash } from 'node:crypto';
+
+import type { TitleText } from './title-text';
+import { countTerms, splitWords } from '../language/terms';
+import { extractIndexTerms } from '../language/thesaurus';
+
+const BYTES_PER_TERM = 5;
+const HASH_OFFSETS = [0, 4, 8];
+const MAX_COUNT = 255;
+
+export interface TitleSketch {
+  sketch: Uint8Array;
+  /** The length of the title. */
+  termCount: number;
+}
+
+export function hashTerm(term: string): number[] {
+  const digest = hash('sha256', term, 'buffer');
+  return HASH_OFFSETS.map((offset) => digest.readUInt32BE(offset));
+}
+
+/** Creates a count-min sketch: the term counts of a whole book in about 20 KB, which may be overestimated. */
+export function createTitleSketch({ sentences }: TitleText): TitleSketch {
+  const terms = sentences.flatMap(({ text }) => extractIndexTerms(splitWords(text)));
+  const countByTerm = countTerms(terms);
+  const sketch = new Uint8Array(Math.max(1, countByTerm.size * BYTES_PER_TERM));
+  for (const [term, count] of countByTerm) {
+    for (const termHash of hashTerm(term)) {
+      const index = termHash % sketch.length;
+      sketch[index] = Math.max(sketch[index] ?? 0, Math.min(count, MAX_COUNT));
+    }
+  }
+  return { sketch, termCount: terms.length };
+}
+
+export function estimateTermCount(sketch: Uint8Array, termHashes: readonly number[]): number {
+  return termHashes.reduce((count, termHash) => Math.min(count, sketch[termHash % sketch.length] ?? 0), MAX_COUNT);
+}

@@ -1,0 +1,47 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { isEnglishWord } from './dictionary';
+import { getTerm, STOP_WORDS } from './terms';
+import { isBusinessTerm, listThesaurusWords } from './thesaurus';
+
+const MIN_CORRECTED_LENGTH = 4;
+const LETTERS_PER_EDIT = 5;
+const MAX_EDIT_DISTANCE = 2;
+
+export type Vocabulary = SearchableMap<true>;
+
+export function createVocabulary(words: Iterable<string>): Vocabulary {
+  return SearchableMap.from(Array.from(new Set(words), (word): [string, true] => [word, true]));
+}
+
+const THESAURUS_VOCABULARY = createVocabulary([...listThesaurusWords(), ...STOP_WORDS]);
+
+function getLetterSet(word: string): string {
+  return [...new Set(word)].sort().join('');
+}
+
+function getConsonantPattern(word: string): string {
+  return word.replace(/[aeiouy]+/g, '_');
+}
+
+/** Swapped letters, doubled letters and wrong vowels are the most common errors, so they cost less. */
+function calculateEditCost(word: string, candidate: string, editDistance: number): number {
+  if (getLetterSet(word) === getLetterSet(candidate)) return editDistance * 0.5;
+  return getConsonantPattern(word) === getConsonantPattern(candidate) ? editDistance * 0.75 : editDistance;
+}
+
+/** Returns the nearest word of the title or the thesaurus. A real word is never changed: "poker" is not "power". */
+export function correctSpelling(word: string, titleVocabulary?: Vocabulary): string {
+  if (word.length < MIN_CORRECTED_LENGTH || /\d/.test(word)) return word;
+  if (isEnglishWord(word) || isBusinessTerm(getTerm(word))) return word;
+
+  const maxCost = word.length / LETTERS_PER_EDIT;
+  const [correction] = [
+    ...(titleVocabulary?.fuzzyGet(word, MAX_EDIT_DISTANCE) ?? []),
+    ...THESAURUS_VOCABULARY.fuzzyGet(word, MAX_EDIT_DISTANCE),
+  ]
+    .map(([candidate, [, editDistance]]) => ({ candidate, cost: calculateEditCost(word, candidate, editDistance) }))
+    .filter(({ candidate, cost }) => candidate[0] === word[0] && cost <= maxCost)
+    .sort((left, right) => left.cost - right.cost);
+  return correction?.candidate ?? word;
+}

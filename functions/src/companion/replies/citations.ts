@@ -1,0 +1,68 @@
+import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion';
+import { collapse } from 'foliate-js/epubcfi.js';
+
+import { formatChapterName } from './chapters';
+import { dependsOnContext, hasBalancedQuotes } from './sentence-style';
+import type { TitleIndex } from '../retrieval/title-index';
+
+/** A passage shorter than this takes in its neighbours, because one short sentence seldom makes a whole point. */
+const MIN_PASSAGE_LENGTH = 90;
+const CFI_STEP_PATTERN = /\/\d+(?:\[(?:\^.|[^\]])*\])?(?::\d+|!)?/g;
+
+/** Consecutive sentences of one paragraph. Both indexes are inclusive. */
+export interface Passage {
+  firstIndex: number;
+  lastIndex: number;
+}
+
+function getPassageText(index: TitleIndex, { firstIndex, lastIndex }: Passage): string {
+  const sentences = index.sentences.slice(firstIndex, lastIndex + 1);
+  return sentences.reduce((snippet, { separator, text }) => snippet + separator + text, '').trim();
+}
+
+function fitsInSnippet(index: TitleIndex, passage: Passage): boolean {
+  const { [passage.firstIndex]: first, [passage.lastIndex]: last } = index.sentences;
+  return first?.paragraphIndex === last?.paragraphIndex && getPassageText(index, passage).length <= MAX_SNIPPET_LENGTH;
+}
+
+/** Adds the neighbouring sentences that `passage` needs in order to make sense, as far as they fit. */
+export function expandPassage(index: TitleIndex, passage: Passage): Passage {
+  const { firstIndex, lastIndex } = passage;
+  const text = getPassageText(index, passage);
+  const isShort = text.length < MIN_PASSAGE_LENGTH;
+  const isUnfinished = /[?:]$/.test(text) || index.getSentence(lastIndex).isEndCut || !hasBalancedQuotes(text);
+  const next = index.sentences[lastIndex + 1];
+  const withPrevious = { firstIndex: firstIndex - 1, lastIndex };
+  const withNext = { firstIndex, lastIndex: lastIndex + 1 };
+
+  const expandedPassage = [
+    dependsOnContext(index.getSentence(firstIndex)) && withPrevious,
+    (isShort || isUnfinished || (next && dependsOnContext(next))) && withNext,
+    isShort && withPrevious,
+  ].find((candidate) => candidate && fitsInSnippet(index, candidate));
+  return expandedPassage ? expandPassage(index, expandedPassage) : passage;
+}
+
+/** Returns the range from the start of `firstCfiRange` to the end of `lastCfiRange`. */
+function joinCfiRanges(firstCfiRange: string, lastCfiRange: string): string {
+  const startSteps: string[] = collapse(firstCfiRange).match(CFI_STEP_PATTERN) ?? [];
+  const endSteps: string[] = collapse(lastCfiRange, true).match(CFI_STEP_PATTERN) ?? [];
+  const commonCount = startSteps.findIndex((step, index) => step !== endSteps[index]);
+  const paths = [startSteps.slice(0, commonCount), startSteps.slice(commonCount), endSteps.slice(commonCount)];
+  return `epubcfi(${paths.map((steps) => steps.join('')).join(',')})`;
+}
+
+export function createCitation(titleId: string, index: TitleIndex, passage: Passage): Citation {
+  const first = index.getSentence(passage.firstIndex);
+  const last = index.getSentence(passage.lastIndex);
+  return {
+    titleId,
+    chapter: first.chapter,
+    chapterName: formatChapterName(index.chapters, first.chapter),
+    snippet: getPassageText(index, passage),
+    cfiRange: joinCfiRanges(first.cfiRange, last.cfiRange),
+    startSec: first.startSec,
+    isStartCut: first.isStartCut,
+    isEndCut: last.isEndCut,
+  };
+}

@@ -1,0 +1,73 @@
+import { normalizeSearchText } from '@/domain/text';
+
+import { createReplyContext, type ReplyContext } from './reply-context';
+import { isEnglishWord } from '../language/dictionary';
+
+const NAME_WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
+/** A title is often an ordinary phrase, such as "the prince", so it is a mention only next to one of these cues. */
+const TITLE_CUE_BEFORE_PATTERN = /(^|\b(in|of|from|does|to))\W*$/i;
+const TITLE_CUE_AFTER_PATTERN = /^\W*($|(says?|teach(es)?|about|what|how|why)\b)/i;
+
+interface Mention {
+  textBefore: string;
+  textAfter: string;
+}
+
+/** Returns a function that finds a name in `question` as whole words, ignoring case, accents and punctuation. */
+function createMentionFinder(question: string): (name: string) => Mention | null {
+  const matches = [...question.matchAll(NAME_WORD_PATTERN)];
+  const words = matches.map(([word]) => normalizeSearchText(word));
+  return (name) => {
+    const nameWords = name.match(NAME_WORD_PATTERN)?.map(normalizeSearchText) ?? [];
+    const startIndex = words.findIndex((_, index) => nameWords.every((word, offset) => words[index + offset] === word));
+    const { [startIndex]: first, [startIndex + nameWords.length - 1]: last } = matches;
+    if (!first || !last) return null;
+    const endOffset = last.index + last[0].length;
+    return {
+      textBefore: question.slice(0, first.index),
+      textAfter: question.slice(endOffset).replace(/^['’]s\b/, ''),
+    };
+  };
+}
+
+function isTitleMention(mention: Mention | null): mention is Mention {
+  return (
+    mention !== null &&
+    TITLE_CUE_BEFORE_PATTERN.test(mention.textBefore) &&
+    TITLE_CUE_AFTER_PATTERN.test(mention.textAfter)
+  );
+}
+
+/** A General question that names a title or an author is answered in that scope. */
+export function narrowScope(context: ReplyContext, question: string): ReplyContext {
+  if (context.scope === 'book') return context;
+  const findMention = createMentionFinder(question);
+  const isDistinctive = (name: string): boolean => !isEnglishWord(normalizeSearchText(name));
+
+  const title = context.items.find(
+    ({ hasEbook, name }) => hasEbook && isTitleMention(findMention(name)) && isDistinctive(name),
+  );
+  if (title) return createReplyContext(context, { scope: 'book', scopeId: title.id });
+  if (context.scope === 'author') return context;
+
+  const author = context.catalog
+    .listAuthors()
+    .find(({ name }) => [name, name.replace(/.* /, '')].some((form) => findMention(form) && isDistinctive(form)));
+  return author ? createReplyContext(context, { scope: 'author', scopeId: author.id }) : context;
+}
+
+/** Removes the names of the scope's own authors, which say whom to ask and not what about. */
+export function removeAuthorNames({ scope, items }: ReplyContext, question: string): string {
+  if (scope === 'general') return question;
+  const names = items.flatMap(({ authors }) => authors.map(({ name }) => name));
+  const nameWords = new Set(names.join(' ').match(NAME_WORD_PATTERN));
+  return [...nameWords].reduce((text, word) => {
+    const mention = createMentionFinder(text)(word);
+    return mention ? mention.textBefore + mention.textAfter : text;
+  }, question);
+}
+
+export function removeTitleName({ scope, scopeName }: ReplyContext, question: string): string {
+  const mention = scope === 'book' && scopeName ? createMentionFinder(question)(scopeName) : null;
+  return isTitleMention(mention) ? mention.textBefore + mention.textAfter : question;
+}

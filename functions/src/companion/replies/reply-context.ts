@@ -1,0 +1,50 @@
+import { ApiError } from '@/domain/api-error';
+import type { Scope, ScopeSelection } from '@/domain/companion';
+import { canAccessFormat, type Entitlements } from '@/domain/entitlements';
+
+import type { CatalogEntry, CatalogIndex } from '../../catalog/catalog-index';
+import type { Library } from '../retrieval/library';
+
+export interface ReplySources {
+  library: Pick<Library, 'loadIndex' | 'rankTitles'>;
+  catalog: CatalogIndex;
+  entitlements: Entitlements;
+}
+
+export interface ReplyContext extends ReplySources {
+  scope: Scope;
+  /** The name of the title or the author; null in General scope. */
+  scopeName: string | null;
+  /** The titles and courses in the scope, including locked ones. */
+  items: CatalogEntry[];
+}
+
+function isVisible(entitlements: Entitlements, item: CatalogEntry): boolean {
+  return item.isListed || entitlements.purchasedTitleIds.includes(item.id);
+}
+
+export function canQuoteTitle(entitlements: Entitlements, title: CatalogEntry): boolean {
+  return isVisible(entitlements, title) && canAccessFormat(entitlements, title, 'ebook');
+}
+
+/** Throws a 404 when `scopeId` names nothing that the member can see. */
+export function createReplyContext(sources: ReplySources, { scope, scopeId }: ScopeSelection): ReplyContext {
+  const visibleItems = sources.catalog.listAllEntries().filter((item) => isVisible(sources.entitlements, item));
+  if (scope === 'general') return { ...sources, scope, scopeName: null, items: visibleItems };
+
+  const findSubject = (item: CatalogEntry): { name: string } | undefined =>
+    (scope === 'book' ? [item] : item.authors).find(({ id }) => id === scopeId);
+  const items = visibleItems.filter(findSubject);
+  const subject = items[0] && findSubject(items[0]);
+  if (!subject) throw new ApiError(404, 'not_found', `no listed ${scope} has scopeId "${scopeId}"`);
+  return { ...sources, scope, scopeName: subject.name, items };
+}
+
+/** Splits the ebooks in the scope by whether the member may read them. */
+export function listEbooks({ items, entitlements }: ReplyContext): Record<'readable' | 'locked', CatalogEntry[]> {
+  const ebooks = items.filter((item) => item.hasEbook);
+  return {
+    readable: ebooks.filter((title) => canQuoteTitle(entitlements, title)),
+    locked: ebooks.filter((title) => !canQuoteTitle(entitlements, title)),
+  };
+}

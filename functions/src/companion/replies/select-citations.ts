@@ -1,0 +1,91 @@
+import type { Citation } from '@/domain/companion';
+import { clampNumber } from '@/domain/math';
+
+import { createChapterFilter, findChapterByNumber } from './chapters';
+import { createCitation, expandPassage } from './citations';
+import { rateGenerality } from './generality';
+import type { CompanionRequest } from './parse-request';
+import type { TitleMatch } from './search-titles';
+import { selectGreedily } from './select-greedily';
+import { dependsOnContext, isExample } from './sentence-style';
+import type { Sentence } from '../indexing/title-text';
+
+const MAX_CITATION_COUNT = 3;
+const MAX_CANDIDATE_COUNT = 60;
+
+/** The least score that a passage needs, as a share of the best passage's. */
+const MIN_SCORE_RATIO = { first: 0.55, more: 0.4, example: 0.4, passage: 0.15 } as const;
+const FRAGMENT_FACTOR = 0.93;
+const SAME_CHAPTER_FACTOR = 0.8;
+const SAME_AUTHOR_FACTOR = 0.75;
+/** Keeps a passage's style a smaller influence than its relevance. */
+const GENERALITY_EXPONENT = 0.3;
+const GENERALITY_RANGE = [0.3, 1.8] as const;
+const ADVICE_QUESTION_PATTERN = /\b(I|my|we|our|you|should|how to|makes?)\b/i;
+
+interface Candidate {
+  citation: Citation;
+  authorId: string | undefined;
+  sentences: Sentence[];
+  score: number;
+  titleWeight: number;
+}
+
+/** A request for advice is better served by a general statement than by a line from a story. */
+function calculateStyleFactor(sentences: readonly Sentence[], { topic, followUp }: CompanionRequest): number {
+  const [first] = sentences;
+  const flaws = [first?.isStartCut, first && dependsOnContext(first), sentences.at(-1)?.isEndCut];
+  const asksForAdvice = followUp !== 'example' && ADVICE_QUESTION_PATTERN.test(topic);
+  const generality = asksForAdvice ? clampNumber(Math.max(...sentences.map(rateGenerality)), ...GENERALITY_RANGE) : 1;
+  return FRAGMENT_FACTOR ** flaws.filter(Boolean).length * generality ** GENERALITY_EXPONENT;
+}
+
+function listCandidates({ title, index, sentenceMatches, weight }: TitleMatch, request: CompanionRequest): Candidate[] {
+  const chapter = request.chapterReference && findChapterByNumber(index.chapters, request.chapterReference);
+  const isInChapter = chapter ? createChapterFilter(index.chapters, chapter) : () => true;
+  return sentenceMatches
+    .filter(({ sentenceIndex }) => isInChapter(index.getSentence(sentenceIndex).chapter))
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ sentenceIndex, relevance }) => {
+      const passage = expandPassage(index, { firstIndex: sentenceIndex, lastIndex: sentenceIndex });
+      const sentences = index.sentences.slice(passage.firstIndex, passage.lastIndex + 1);
+      const score = relevance * calculateStyleFactor(sentences, request);
+      return {
+        sentences,
+        score,
+        titleWeight: weight,
+        authorId: title.authors[0]?.id,
+        citation: createCitation(title.id, index, passage),
+      };
+    });
+}
+
+function repeatsText({ sentences }: Candidate, texts: readonly string[]): boolean {
+  return sentences.some((sentence) =>
+    texts.some((text) => text.includes(sentence.text) || sentence.text.includes(text)),
+  );
+}
+
+/** Selects the best passages, preferring different authors and chapters and repeating nothing. */
+export function selectCitations(matches: readonly TitleMatch[], request: CompanionRequest): Citation[] {
+  const allCandidates = matches.flatMap((match) => listCandidates(match, request));
+  const minScore = Math.max(...allCandidates.map(({ score }) => score)) * MIN_SCORE_RATIO[request.followUp ?? 'first'];
+  const candidates = allCandidates.filter(
+    ({ score, sentences }) => score >= minScore && (request.followUp !== 'example' || sentences.some(isExample)),
+  );
+
+  function calculatePriority(candidate: Candidate, selected: readonly Candidate[]): number {
+    if (repeatsText(candidate, [...request.seenTexts, ...selected.map(({ citation }) => citation.snippet)])) return 0;
+    const { titleId, chapter } = candidate.citation;
+    const sameAuthor = selected.filter(({ authorId }) => authorId === candidate.authorId);
+    const sameChapter = selected.filter(({ citation }) => citation.titleId === titleId && citation.chapter === chapter);
+    return (
+      candidate.score *
+      candidate.titleWeight *
+      SAME_AUTHOR_FACTOR ** sameAuthor.length *
+      SAME_CHAPTER_FACTOR ** sameChapter.length
+    );
+  }
+
+  return selectGreedily(candidates, MAX_CITATION_COUNT, calculatePriority).map(({ citation }) => citation);
+}

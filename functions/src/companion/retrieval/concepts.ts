@@ -1,0 +1,84 @@
+import { calculateSum } from '@/domain/math';
+
+import { getSpecificity } from '../language/dictionary';
+import { correctSpelling, type Vocabulary } from '../language/spelling';
+import { createWordSet, getTerm, splitWords, STOP_WORDS } from '../language/terms';
+import { extractIndexTerms, findPhrases, getAlternatives, isBusinessTerm } from '../language/thesaurus';
+import wordClasses from '../language/word-classes.json';
+
+const GENERIC_WEIGHT = 0.2;
+const PHRASE_WEIGHT = 0.85;
+const PHRASE_WORD_SIMILARITY = 0.5;
+
+/** Words about the act of asking, such as "explain" and "please". */
+const QUESTION_WORDS = createWordSet(wordClasses.questionWords);
+/** Words that fit a question on any topic, such as "handle" and "best". */
+const GENERIC_TERMS = new Set([...createWordSet(wordClasses.genericWords)].map(getTerm));
+
+/** One idea of a question: a word or a known phrase. */
+export interface Concept {
+  term: string;
+  /** Includes `term`, with a similarity of 1. */
+  similarityByTerm: ReadonlyMap<string, number>;
+  weight: number;
+  isGeneric: boolean;
+}
+
+function isContentWord(word: string): boolean {
+  return !STOP_WORDS.has(word) && !QUESTION_WORDS.has(word);
+}
+
+export function isTopicWord(word: string): boolean {
+  return isContentWord(word) && !GENERIC_TERMS.has(getTerm(word));
+}
+
+function createWordConcept(word: string): Concept {
+  const term = getTerm(word);
+  return isTopicWord(word)
+    ? { term, similarityByTerm: getAlternatives(term), weight: getSpecificity(word), isGeneric: false }
+    : { term, similarityByTerm: new Map([[term, 1]]), weight: GENERIC_WEIGHT, isGeneric: true };
+}
+
+function createPhraseConcept(term: string, words: readonly string[]): Concept {
+  const wordTerms = isBusinessTerm(term) ? [] : words.filter(isTopicWord).map(getTerm);
+  const similarityByTerm = new Map([
+    ...wordTerms.map((wordTerm) => [wordTerm, PHRASE_WORD_SIMILARITY] as const),
+    ...getAlternatives(term),
+  ]);
+  return { term, similarityByTerm, weight: PHRASE_WEIGHT, isGeneric: false };
+}
+
+export function extractConcepts(question: string, titleVocabulary?: Vocabulary): Concept[] {
+  const words = splitWords(question).map((word) => correctSpelling(word, titleVocabulary));
+  const phrases = findPhrases(words);
+  const concepts: Concept[] = [];
+  let phraseEndIndex = 0;
+  for (const [index, word] of words.entries()) {
+    if (index < phraseEndIndex) continue;
+    const phrase = phrases.find(({ startIndex }) => startIndex === index);
+    if (phrase) {
+      concepts.push(createPhraseConcept(phrase.term, words.slice(index, phrase.endIndex)));
+      phraseEndIndex = phrase.endIndex;
+    } else if (isContentWord(word)) {
+      concepts.push(createWordConcept(word));
+    }
+  }
+  return [...new Map(concepts.map((concept) => [concept.term, concept])).values()];
+}
+
+export function hasTopic(question: string): boolean {
+  return extractConcepts(question).some((concept) => !concept.isGeneric);
+}
+
+/** Returns the share of a question's topic that labels such as names and topics cover, from 0 to 1. */
+export function calculateLabelCoverage(concepts: readonly Concept[], labels: readonly string[]): number {
+  const terms = extractIndexTerms(splitWords(labels.join(' ')));
+  const similarities = concepts
+    .filter(({ isGeneric }) => !isGeneric)
+    .map((concept) => findBestSimilarity(concept, terms));
+  return calculateSum(similarities) / Math.max(1, similarities.length);
+}
+
+export function findBestSimilarity({ similarityByTerm }: Concept, terms: readonly string[]): number {
+  return Math.max(0, ...terms.map((term) => similarityByTerm.get(term) ?? 0));
+}

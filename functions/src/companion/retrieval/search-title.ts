@@ -1,0 +1,73 @@
+import { calculateSum } from '@/domain/math';
+
+import { extractConcepts } from './concepts';
+import { type ConceptMatch, matchConcept } from './match-concept';
+import type { TitleIndex } from './title-index';
+import { isBusinessTerm, SIMILARITY_BY_LIST } from '../language/thesaurus';
+
+const UNCONFIRMED_FACTOR = 0.6;
+/** With no second concept to confirm it, a merely related word is not enough. */
+const MIN_SINGLE_CONCEPT_COVERAGE = 0.66;
+const CONTEXT_ONLY_FACTOR = 0.85;
+
+const MIN_CONFIDENCE = 0.8;
+/** A concept that the title has only in other words cannot reach full relevance. */
+const TRANSLATED_CONCEPT_BONUS = 0.6;
+const PASSING_MENTION_PENALTY = 0.15;
+const MAX_PASSING_MENTION_SHARE = 0.003;
+const THREE_CONCEPT_BONUS = 0.15;
+
+export interface SentenceMatch {
+  sentenceIndex: number;
+  /** The weighted share of the question that the sentence and its context cover. Repetition can take it above 1. */
+  relevance: number;
+}
+
+/** One matching concept out of several is usually a coincidence. */
+function isConfirmed(topicConcepts: readonly ConceptMatch[], sentenceIndex: number): boolean {
+  const coverages = topicConcepts.map(({ scores, expectedScore }) => (scores[sentenceIndex] ?? 0) / expectedScore);
+  if (coverages.length > 1) return coverages.filter(Boolean).length > 1;
+  return coverages.every((coverage) => coverage >= MIN_SINGLE_CONCEPT_COVERAGE);
+}
+
+function isMentionedInPassing(index: TitleIndex, { similarityByTerm }: ConceptMatch): boolean {
+  const synonyms = [...similarityByTerm].filter(([, similarity]) => similarity >= SIMILARITY_BY_LIST.synonyms);
+  const mentionCount = calculateSum(synonyms.map(([term]) => index.findSentenceIndexes(term).length));
+  return mentionCount / index.sentences.length < MAX_PASSING_MENTION_SHARE;
+}
+
+/** Adjusts the relevance of the best match by how likely it is to be a coincidence. */
+function calculateConfidence(
+  index: TitleIndex,
+  topicConcepts: readonly ConceptMatch[],
+  bestMatch: SentenceMatch,
+): number {
+  const calculateShare = (predicate: (concept: ConceptMatch) => boolean): number =>
+    topicConcepts.filter(predicate).length / Math.max(1, topicConcepts.length);
+  const matchedConcepts = topicConcepts.filter(({ scores }) => scores[bestMatch.sentenceIndex]);
+  const adjustment =
+    TRANSLATED_CONCEPT_BONUS * calculateShare(({ term }) => index.findSentenceIndexes(term).length === 0) -
+    PASSING_MENTION_PENALTY * calculateShare((concept) => isMentionedInPassing(index, concept)) +
+    (matchedConcepts.length >= 3 ? THREE_CONCEPT_BONUS : 0);
+  return bestMatch.relevance * (1 + adjustment);
+}
+
+/** Returns the matching sentences, best first, or none when even the best does not answer `question`. */
+export function searchTitle(index: TitleIndex, question: string): SentenceMatch[] {
+  const concepts = extractConcepts(question, index.vocabulary).map((concept) => matchConcept(index, concept));
+  if (concepts.some(({ term }) => isBusinessTerm(term) && index.findSentenceIndexes(term).length === 0)) return [];
+
+  const topicConcepts = concepts.filter(({ isGeneric }) => !isGeneric);
+  const expectedTotal = calculateSum(concepts.map(({ weight, expectedScore }) => weight * expectedScore));
+  const matches: SentenceMatch[] = [];
+  for (const [sentenceIndex, { isHeading }] of index.sentences.entries()) {
+    const total = calculateSum(concepts.map(({ weight, scores }) => weight * (scores[sentenceIndex] ?? 0)));
+    if (total === 0 || isHeading) continue;
+    const containsTopic = topicConcepts.some(({ occurrences }) => occurrences.has(sentenceIndex));
+    const factor =
+      (isConfirmed(topicConcepts, sentenceIndex) ? 1 : UNCONFIRMED_FACTOR) * (containsTopic ? 1 : CONTEXT_ONLY_FACTOR);
+    matches.push({ sentenceIndex, relevance: (factor * total) / expectedTotal });
+  }
+  const [bestMatch] = matches.sort((left, right) => right.relevance - left.relevance);
+  return bestMatch && calculateConfidence(index, topicConcepts, bestMatch) >= MIN_CONFIDENCE ? matches : [];
+}

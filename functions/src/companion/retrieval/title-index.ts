@@ -1,0 +1,53 @@
+import type { EbookChapter } from '@/domain/catalog';
+
+import type { Sentence, TitleText } from '../indexing/title-text';
+import { createVocabulary, type Vocabulary } from '../language/spelling';
+import { splitWords } from '../language/terms';
+import { extractIndexTerms } from '../language/thesaurus';
+
+/** Without a ceiling, an ordinary word that a book happens to use once would outweigh the topic of the question. */
+const MAX_RARITY = 0.65;
+
+/** An inverted index of one title's sentences. */
+export class TitleIndex {
+  readonly chapters: readonly EbookChapter[];
+  readonly sentences: readonly Sentence[];
+  readonly vocabulary: Vocabulary;
+  /** The terms of each chapter's name and of the title's main topic. */
+  readonly labelTermsByChapter: readonly string[][];
+  private readonly sentenceIndexesByTerm = new Map<string, number[]>();
+
+  constructor({ chapters, sentences }: TitleText, topics: readonly string[]) {
+    const sentenceWords = sentences.map(({ text }) => splitWords(text));
+    this.chapters = chapters;
+    this.sentences = sentences;
+    this.labelTermsByChapter = chapters.map(({ name }) =>
+      extractIndexTerms(splitWords([name, ...topics.slice(0, 1)].join(' '))),
+    );
+    this.vocabulary = createVocabulary(sentenceWords.flat());
+    for (const [sentenceIndex, words] of sentenceWords.entries()) {
+      for (const term of new Set(extractIndexTerms(words))) {
+        const sentenceIndexes = this.sentenceIndexesByTerm.get(term);
+        if (sentenceIndexes) sentenceIndexes.push(sentenceIndex);
+        else this.sentenceIndexesByTerm.set(term, [sentenceIndex]);
+      }
+    }
+  }
+
+  getSentence(sentenceIndex: number): Sentence {
+    const sentence = this.sentences[sentenceIndex];
+    if (!sentence) throw new RangeError(`sentenceIndex ${sentenceIndex} is out of range`);
+    return sentence;
+  }
+
+  findSentenceIndexes(term: string): readonly number[] {
+    return this.sentenceIndexesByTerm.get(term) ?? [];
+  }
+
+  /** BM25's inverse document frequency over sentences, scaled so that it is comparable between titles. */
+  calculateRarity(term: string): number {
+    const sentenceCount = this.sentences.length + 1;
+    const matchCount = this.findSentenceIndexes(term).length;
+    return Math.min(MAX_RARITY, Math.log(sentenceCount / (matchCount + 0.5)) / Math.log(sentenceCount));
+  }
+}

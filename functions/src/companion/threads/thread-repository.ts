@@ -1,0 +1,137 @@
+import { ApiError } from '@/domain/api-error';
+import {
+  type Message,
+  messageSchema,
+  type Reply,
+  replySchema,
+  type Report,
+  type ReportReason,
+  type ScopeSelection,
+  scopeSelectionSchema,
+  type ThreadSummary,
+  threadSummarySchema,
+} from '@/domain/companion';
+import type { Plan } from '@/domain/plans';
+import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
+
+import { assertQuestionAllowed, getUsageDocument, parseQuestionCounter, type QuestionCounter } from './usage';
+import { getUserDocument } from '../../account/user-document';
+import type { ServerDependencies } from '../../dependencies';
+import { getReportCollection } from '../report-routes';
+
+const MAX_LISTED_THREAD_COUNT = 100;
+const MAX_LISTED_MESSAGE_COUNT = 200;
+
+export interface Exchange {
+  messageId: string;
+  question: string;
+  reply: Reply;
+  selection: ScopeSelection;
+  scopeName: string | null;
+}
+
+/** One member's threads. Every path starts at `users/{uid}`, so another member's IDs name nothing. */
+export class ThreadRepository {
+  private readonly threads: CollectionReference;
+  private readonly usageDocument: DocumentReference;
+
+  constructor(
+    private readonly dependencies: Pick<ServerDependencies, 'firestore' | 'clock'>,
+    uid: string,
+  ) {
+    this.threads = getUserDocument(dependencies.firestore, uid).collection('companionThreads');
+    this.usageDocument = getUsageDocument(dependencies.firestore, uid);
+  }
+
+  async readQuestionCounter(): Promise<QuestionCounter> {
+    return parseQuestionCounter(await this.usageDocument.get(), this.dependencies.clock.getNowMs());
+  }
+
+  async listThreads(): Promise<ThreadSummary[]> {
+    const snapshot = await this.threads.orderBy('updatedAt', 'desc').limit(MAX_LISTED_THREAD_COUNT).get();
+    return snapshot.docs.map((document) => threadSummarySchema.parse(document.data()));
+  }
+
+  /** Returns the newest messages, oldest first. A thread that does not exist has none. */
+  async listMessages(threadId: string): Promise<Message[]> {
+    const snapshot = await this.getMessages(threadId).orderBy('index').limitToLast(MAX_LISTED_MESSAGE_COUNT).get();
+    return snapshot.docs.map((document) => messageSchema.parse(document.data()));
+  }
+
+  /** Stores a question with its reply and counts it, all or nothing. A `messageId` that is stored changes nothing. */
+  async appendExchange(threadId: string, exchange: Exchange, plan: Plan): Promise<void> {
+    const { messageId, question, reply, selection, scopeName } = exchange;
+    const threadDocument = this.threads.doc(threadId);
+    const questionDocument = this.getMessages(threadId).doc(messageId);
+    const replyDocument = this.getMessages(threadId).doc();
+
+    await this.dependencies.firestore.runTransaction(async (transaction) => {
+      const updatedAt = this.dependencies.clock.getNowMs();
+      const counter = parseQuestionCounter(await transaction.get(this.usageDocument), updatedAt);
+      const [thread, storedQuestion] = await Promise.all([
+        transaction.get(threadDocument),
+        transaction.get(questionDocument),
+      ]);
+      if (storedQuestion.exists) return;
+      assertQuestionAllowed(counter, plan);
+      if (thread.exists && (thread.get('scope') !== selection.scope || thread.get('scopeId') !== selection.scopeId)) {
+        throw new ApiError(409, 'scope_mismatch', `threadId "${threadId}" has a different scope or scopeId`);
+      }
+
+      const index: number = thread.get('messageCount') ?? 0;
+      const firstQuestion: string = thread.get('firstQuestion') ?? question;
+      transaction.set(this.usageDocument, { ...counter, questionCount: counter.questionCount + 1 });
+      transaction.set(threadDocument, {
+        ...selection,
+        id: threadId,
+        scopeName,
+        firstQuestion,
+        updatedAt,
+        messageCount: index + 2,
+      });
+      transaction.set(questionDocument, { id: messageId, index, role: 'user', text: question });
+      transaction.set(replyDocument, {
+        ...reply,
+        id: replyDocument.id,
+        index: index + 1,
+        role: 'assistant',
+        question,
+        isReported: false,
+      });
+    });
+  }
+
+  async deleteThread(threadId: string): Promise<void> {
+    await this.dependencies.firestore.recursiveDelete(this.threads.doc(threadId));
+  }
+
+  /** The report takes the reply's random ID, so reporting twice makes one report. */
+  async reportReply(threadId: string, messageId: string, reason: ReportReason): Promise<void> {
+    const { firestore, clock } = this.dependencies;
+    const [thread, message] = await Promise.all([
+      this.threads.doc(threadId).get(),
+      this.getMessages(threadId).doc(messageId).get(),
+    ]);
+    if (message.get('role') !== 'assistant') {
+      throw new ApiError(404, 'not_found', `threadId "${threadId}" has no reply with messageId "${messageId}"`);
+    }
+
+    const report: Report = {
+      ...scopeSelectionSchema.parse(thread.data()),
+      id: messageId,
+      reason,
+      question: message.get('question'),
+      reply: replySchema.parse(message.data()),
+      createdAt: clock.getNowMs(),
+    };
+    await firestore
+      .batch()
+      .set(getReportCollection(firestore).doc(messageId), report)
+      .update(message.ref, { isReported: true })
+      .commit();
+  }
+
+  private getMessages(threadId: string): CollectionReference {
+    return this.threads.doc(threadId).collection('messages');
+  }
+}

@@ -1,0 +1,33 @@
+import { ApiError } from '@/domain/api-error';
+import { getDailyQuestionLimit, type Usage } from '@/domain/companion';
+import type { Plan } from '@/domain/plans';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+
+import { getUserDocument } from '../../account/user-document';
+
+/** The content of the usage document. `questionCount` applies until `resetsAt`, the next midnight UTC. */
+export interface QuestionCounter {
+  questionCount: number;
+  resetsAt: number;
+}
+
+export function getUsageDocument(firestore: Firestore, uid: string): DocumentReference {
+  return getUserDocument(firestore, uid).collection('companionUsage').doc('current');
+}
+
+export function parseQuestionCounter(snapshot: DocumentSnapshot, nowMs: number): QuestionCounter {
+  const resetsAt = (Math.floor(nowMs / millisecondsInDay) + 1) * millisecondsInDay;
+  return { resetsAt, questionCount: snapshot.get('resetsAt') === resetsAt ? snapshot.get('questionCount') : 0 };
+}
+
+export function calculateUsage({ questionCount, resetsAt }: QuestionCounter, plan: Plan): Usage {
+  const limit = getDailyQuestionLimit(plan);
+  return { limit, remainingCount: Math.max(0, limit - questionCount), resetsAt };
+}
+
+export function assertQuestionAllowed(counter: QuestionCounter, plan: Plan): void {
+  const { limit, remainingCount } = calculateUsage(counter, plan);
+  if (remainingCount > 0) return;
+  throw new ApiError(429, 'daily_limit_reached', `plan "${plan}" allows ${limit} questions per UTC day`);
+}

@@ -1,0 +1,150 @@
+import type { Reply } from '@/domain/companion';
+import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+import { createReplyContext, type ReplySources } from '@/functions/src/companion/replies/reply-context';
+import { suggestQuestions } from '@/functions/src/companion/replies/suggestions';
+import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
+import { askInThread, buildChapter, indexTestBook, MANAGING_CHAPTERS } from '@/tests/support/companion-books';
+import { createMemorySources } from '@/tests/support/companion-sources';
+
+const GENERAL_SCOPE = { scope: 'general' } as const;
+const OKAFOR = [{ id: 'ben-okafor', name: 'Ben Okafor' }];
+
+let sources: ReplySources;
+const askLibrary = (...questions: string[]) => askInThread(sources, GENERAL_SCOPE, ...questions);
+const listCitedIds = ({ citations }: Reply) => [...new Set(citations.map(({ titleId }) => titleId))].sort();
+const listRecommendedIds = ({ recommendations }: Reply) => recommendations.map(({ itemId }) => itemId);
+const createBuyerSources = (...purchasedTitleIds: string[]) => ({
+  ...sources,
+  entitlements: { ...NO_ENTITLEMENTS, purchasedTitleIds },
+});
+
+beforeAll(async () => {
+  sources = createMemorySources([
+    await indexTestBook(MANAGING_CHAPTERS, { id: 'handing-over' }),
+    await indexTestBook([buildChapter('Doors', 'Build trust in private.', 'Build trust daily.')], {
+      id: 'open-doors',
+      name: 'Open Doors',
+      topics: ['Trust'],
+    }),
+    await indexTestBook([buildChapter('Crews', 'A crew gives its trust slowly.')], {
+      id: 'at-sea',
+      name: 'At Sea',
+      authors: OKAFOR,
+      topics: ['Resilience'],
+    }),
+    await indexTestBook([buildChapter('Hives', 'Bees swarm in May.')], {
+      id: 'unlisted',
+      name: 'Hives',
+      isListed: false,
+    }),
+    { item: buildTitle({ id: 'audio-only', name: 'Spoken Words', hasEbook: false, topics: [] }) },
+    { item: buildCourse({ id: 'trust-course', topics: ['Trust'] }) },
+  ]);
+});
+
+test('sets different authors side by side', async () => {
+  expect((await askLibrary('trust')).text).toBe('Ada Stone and Ben Okafor each speak to this.');
+});
+
+test("Author scope cites all of that author's titles and no others", async () => {
+  const reply = await askInThread(sources, { scope: 'author', scopeId: 'ada-stone' }, 'trust');
+
+  expect(listCitedIds(reply)).toEqual(['handing-over', 'open-doors']);
+});
+
+test('Author scope says that the words come from the books', async () => {
+  const reply = await askInThread(sources, { scope: 'author', scopeId: 'ben-okafor' }, 'What do you think of trust?');
+
+  expect(reply.text).toBe('In Ben Okafor’s own words, from the books.');
+});
+
+test.each(['What does Okafor say about trust?', 'what does at sea say about trust'])(
+  'narrows "%s" to what it names',
+  async (question) => {
+    expect(listCitedIds(await askLibrary(question))).toEqual(['at-sea']);
+  },
+);
+
+test('explains that an audiobook has no text to quote', async () => {
+  const reply = await askInThread(sources, { scope: 'book', scopeId: 'audio-only' }, 'trust');
+
+  expect(reply.text).toBe('I answer from ebooks, and there isn’t one here to quote.');
+});
+
+test('suggests only questions that the book answers', async () => {
+  const context = createReplyContext(sources, { scope: 'book', scopeId: 'open-doors' });
+
+  expect(await suggestQuestions(context)).toEqual(['What is this book about?', 'How do I build trust?']);
+});
+
+test('loads six titles of a large catalog, including the one that answers', async () => {
+  const { text } = await indexTestBook(MANAGING_CHAPTERS);
+  const largeSources = createMemorySources([
+    ...Array.from({ length: 50 }, (_, index) => ({ item: buildTitle({ id: `volume-${index}` }), text })),
+    await indexTestBook([buildChapter('Hives', 'Bees swarm in May.')], { id: 'hives' }),
+  ]);
+  const loadIndex = jest.spyOn(largeSources.library, 'loadIndex');
+
+  const reply = await askInThread(largeSources, GENERAL_SCOPE, 'bees');
+
+  expect([listCitedIds(reply), loadIndex.mock.calls.length]).toEqual([['hives'], 6]);
+});
+
+test('fails instead of answering "not found" when no index can be read', async () => {
+  const library = { ...sources.library, loadIndex: () => Promise.reject(new Error('object store is down')) };
+
+  await expect(askInThread({ ...sources, library }, GENERAL_SCOPE, 'trust')).rejects.toThrow('object store is down');
+});
+
+describe('access', () => {
+  test.each(['trust', 'Key takeaways', 'summarize chapter 1'])(
+    'answers "%s" about a locked title without its text',
+    async (question) => {
+      const reply = await askInThread(createBuyerSources(), { scope: 'book', scopeId: 'at-sea' }, question);
+
+      expect(reply).toMatchObject({ kind: 'locked', citations: [], lockedTitleIds: ['at-sea'] });
+    },
+  );
+
+  test('quotes a purchased title and only names the locked ones', async () => {
+    const reply = await askInThread(createBuyerSources('at-sea'), GENERAL_SCOPE, 'trust');
+
+    expect(reply).toMatchObject({ citations: [{ titleId: 'at-sea' }], lockedTitleIds: ['open-doors', 'handing-over'] });
+  });
+
+  test('leaves out an unlisted title', async () => {
+    expect((await askLibrary('bees')).kind).toBe('not-found');
+  });
+
+  test('quotes an unlisted title to its buyer', async () => {
+    expect(listCitedIds(await askInThread(createBuyerSources('unlisted'), GENERAL_SCOPE, 'bees'))).toEqual([
+      'unlisted',
+    ]);
+  });
+});
+
+describe('recommendations', () => {
+  test('recommends the closest title first, with a reason', async () => {
+    const { recommendations } = await askLibrary('What should I read about trust?');
+
+    expect(recommendations[0]).toEqual({ itemId: 'open-doors', reason: 'Ada Stone on trust, above all in “Doors”.' });
+  });
+
+  test('recommends nothing on an absent topic', async () => {
+    expect((await askLibrary('What should I read about sourdough?')).kind).toBe('not-found');
+  });
+
+  test("starts a learning path with a title on the thread's topic", async () => {
+    expect(listRecommendedIds(await askLibrary('how do I delegate?', 'Build learning path'))[0]).toBe('handing-over');
+  });
+
+  test('ends a learning path with a course', async () => {
+    expect(listRecommendedIds(await askLibrary('Build a learning path on trust')).at(-1)).toBe('trust-course');
+  });
+
+  test('builds a learning path from the book in scope', async () => {
+    const reply = await askInThread(sources, { scope: 'book', scopeId: 'open-doors' }, 'Build learning path');
+
+    expect(listRecommendedIds(reply)).toEqual(['open-doors', 'trust-course']);
+  });
+});

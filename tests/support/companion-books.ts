@@ -1,0 +1,53 @@
+import type { Title } from '@/domain/catalog';
+import type { Message, ScopeSelection } from '@/domain/companion';
+import { readEpub } from '@/epub/read-epub';
+import { extractTitleText } from '@/functions/src/companion/indexing/title-text';
+import { composeReply } from '@/functions/src/companion/replies/compose-reply';
+import { createReplyContext, type ReplySources } from '@/functions/src/companion/replies/reply-context';
+
+import { buildTitle } from './catalog-builders';
+import { buildEpub, type TestChapter } from './epub-builder';
+
+export function buildChapter(name: string, ...paragraphs: string[]): TestChapter {
+  return { name, body: `<h1>${name}</h1>${paragraphs.map((paragraph) => `<p>${paragraph}</p>`).join('\n')}` };
+}
+
+export const MANAGING_CHAPTERS = [
+  buildChapter(
+    'Letting Go',
+    'Delegate the outcome and leave the method to the person who does the work.',
+    'A manager who keeps every task becomes the slowest part of the team.',
+    'The stationery cupboard is on the second floor.',
+  ),
+  buildChapter(
+    'Keeping Cool',
+    'Never make a decision in anger, because the anger passes and the decision stays.',
+    'Honour the quiet colleague who brings you an unwelcome fact.',
+    'The lifts stop at six.',
+  ),
+  buildChapter(
+    'Small Steps',
+    'Trust grows each time a manager keeps a small promise to the team.',
+    'A broken promise should be named before anyone has to ask about it.',
+    'Parking permits renew in March.',
+  ),
+];
+
+export async function indexTestBook(chapters: TestChapter[], overrides: Partial<Title> = {}) {
+  const book = await readEpub(buildEpub({ chapters }));
+  return { book, item: buildTitle(overrides), text: extractTitleText(book, []) };
+}
+
+/** Asks the questions in one thread and returns the last reply. */
+export async function askInThread(sources: ReplySources, selection: ScopeSelection, ...questions: string[]) {
+  const context = createReplyContext(sources, selection);
+  const history: Message[] = [];
+  for (const text of questions.slice(0, -1)) {
+    const reply = await composeReply(context, text, history);
+    history.push(
+      { id: 'question', role: 'user', text },
+      { ...reply, id: 'reply', role: 'assistant', isReported: false },
+    );
+  }
+  return composeReply(context, questions.at(-1)!, history);
+}

@@ -1,0 +1,23 @@
+import type { TitleOrCourse } from '@/domain/catalog';
+import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
+import { createTitleSketch } from '@/functions/src/companion/indexing/term-sketch';
+import type { TitleText } from '@/functions/src/companion/indexing/title-text';
+import type { ReplySources } from '@/functions/src/companion/replies/reply-context';
+import { rankTitles } from '@/functions/src/companion/retrieval/rank-titles';
+import { TitleIndex } from '@/functions/src/companion/retrieval/title-index';
+
+/** What the companion answers an Explorer from, with the indexes in memory instead of Firestore and the object store. */
+export function createMemorySources(entries: readonly { item: TitleOrCourse; text?: TitleText }[]): ReplySources {
+  const texts = entries.flatMap(({ item, text }) => (text ? { ...item, text } : []));
+  const indexById = new Map(texts.map(({ id, text, topics }) => [id, new TitleIndex(text, topics)]));
+  const sketchById = new Map(texts.map(({ id, text }) => [id, createTitleSketch(text)]));
+  return {
+    catalog: new CatalogIndex(entries.map(({ item }) => item)),
+    entitlements: { ...NO_ENTITLEMENTS, plan: 'explorer' },
+    library: {
+      loadIndex: async ({ id }) => indexById.get(id)!,
+      rankTitles: (titles, question) => rankTitles(titles, sketchById, question),
+    },
+  };
+}
