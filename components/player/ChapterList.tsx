@@ -46,7 +46,11 @@ function ChapterRow({ track, index, isCurrent, onPress }: ChapterRowProps): Reac
         )}
       </Column>
       <Column fill>
-        <Text variant={isCurrent ? 'bodyStrong' : 'body'} color={isCurrent ? 'accent' : 'primaryText'}>
+        <Text
+          variant={isCurrent ? 'bodyStrong' : 'body'}
+          color={isCurrent ? 'accent' : 'primaryText'}
+          numberOfLines={2}
+        >
           {track.name}
         </Text>
       </Column>

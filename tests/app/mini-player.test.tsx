@@ -32,11 +32,15 @@ jest.mock('@/components/ui/Touchable', () => ({
 let device: TestDevice;
 
 beforeEach(async () => {
+  // The tab navigator re-renders on a timer of its own after mounting, which is no part of a playback tick.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   device = new TestDevice();
   device.server.account = { plan: 'strategist' };
   await renderApp('titles/test-title/listen?startSec=70', device);
   await screen.findByRole('heading', { name: 'Chapter 2' });
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('keeps playing when the Player is minimized', async () => {
   await pressControl('Minimize');

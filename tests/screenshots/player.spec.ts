@@ -80,17 +80,18 @@ test('Player, newer ebook position, buffering and offline', async ({ page }) => 
   await captureState(page, 'mini-player-offline');
 });
 
-test('Player, long names', async ({ page }) => {
+test('Player, 60 chapters with long names', async ({ page }) => {
   const name =
     'The Exceedingly Long and Thoroughly Annotated Handbook for Everyone Who Has Ever Been Asked to Lead Their Former Peers';
   await page.route('**/v1/**/your-first-team', async (route) => {
     const response = await route.fetch();
     const title: Title = await response.json();
-    const audioChapters = title.audioChapters.map((chapter) => ({ ...chapter, name }));
+    const audioChapters = Array.from({ length: 60 }, (_, index) => ({ ...title.audioChapters[0], index, name }));
     await route.fulfill({ response, json: { ...title, name, audioChapters } });
   });
-  await launchAsMember(page, await createListener('your-first-team', 1700), PLAYER_PATH);
+  await launchAsMember(page, await createListener('your-first-team', 9000), PLAYER_PATH);
   await waitForPlayback(page);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
   await captureState(page, 'player-long-names');
 
   await getButton(page, 'Chapters').click();
