@@ -32,7 +32,7 @@ export async function readNarration(files: readonly NarrationFile[]): Promise<Fe
 }
 
 /** Passes the file to `consumePcm` as a stream of mono 16-bit samples. */
-export async function decodeAudio(path: string, consumePcm: (pcmStream: Readable) => Promise<void>): Promise<void> {
+async function decodeAudio(path: string, consumePcm: (pcmStream: Readable) => Promise<void>): Promise<void> {
   const outputOptions = ['-vn', '-ac', '1', '-ar', String(SAMPLE_RATE_HZ), '-f', 's16le'];
   const ffmpeg = spawn('ffmpeg', ['-nostdin', '-v', 'error', '-i', `file:${path}`, ...outputOptions, 'pipe:']);
   const [errorOutput] = await Promise.all([text(ffmpeg.stderr), consumePcm(ffmpeg.stdout), waitUntilClosed(ffmpeg)]);
