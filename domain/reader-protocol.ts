@@ -77,6 +77,15 @@ export type SearchMatch = z.infer<typeof searchMatchSchema>;
 const footnoteSchema = z.object({ label: z.string(), text: z.string(), cfi: z.string() });
 export type Footnote = z.infer<typeof footnoteSchema>;
 
+const narrationPositionSchema = z.object({
+  cfiRange: z.string(),
+  /** How much of the sentence has been spoken, so that one that spans two pages turns the page midway. */
+  fraction: z.number(),
+  /** The location that the app last received. If the member has moved since, the narration is not followed. */
+  expectedCfi: z.string(),
+});
+export type NarrationPosition = z.infer<typeof narrationPositionSchema>;
+
 /** Messages from the app to the page. */
 export const readerCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('setFonts'), files: z.array(fontFileSchema) }),
@@ -95,8 +104,7 @@ export const readerCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('clearSelection') }),
   z.object({ type: z.literal('searchBook'), query: z.string() }),
   z.object({ type: z.literal('markSpokenSentence'), cfiRange: z.nullable(z.string()) }),
-  /** Shows the character at `fraction` of the sentence, so a sentence that spans two pages turns the page midway. */
-  z.object({ type: z.literal('followNarration'), cfiRange: z.string(), fraction: z.number() }),
+  z.object({ type: z.literal('followNarration'), narration: narrationPositionSchema }),
 ]);
 export type ReaderCommand = z.infer<typeof readerCommandSchema>;
 

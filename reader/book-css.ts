@@ -4,6 +4,8 @@ import { NOTE_REFERENCE_SELECTOR } from './links';
 
 const HEADINGS = 'h1, h2, h3, h4, h5, h6';
 const TEXT_BLOCKS = 'p, li, dd, dt, blockquote, div';
+/** A page cannot scroll sideways, so a table of four or more columns is shrunk to fit. */
+const WIDE_TABLE_CELLS = 'table:has(tr > :nth-child(4)) :is(td, th)';
 /** Elements whose meaning depends on their own font. */
 const FIXED_FONT_ELEMENTS = 'pre, pre *, code, code *, kbd, samp, math, math *, svg *';
 
@@ -37,8 +39,8 @@ export function buildBookCss({ fontFamilies, fontSizePt, lineSpacing, isScrolled
     a[href] { color: ${colors.link} !important; -webkit-touch-callout: none; }
     ${NOTE_REFERENCE_SELECTOR} {
       position: relative;
-      margin: -14px;
-      padding: 14px;
+      margin: -14px -10px;
+      padding: 14px 10px;
       text-decoration: none;
       -webkit-user-select: none;
       user-select: none;
@@ -46,7 +48,7 @@ export function buildBookCss({ fontFamilies, fontSizePt, lineSpacing, isScrolled
     body :is(img, svg) { background-color: ${colors.image} !important; filter: none !important; }
     pre { white-space: pre-wrap !important; }
     table { max-width: 100% !important; }
-    td, th { overflow-wrap: anywhere; }
+    ${WIDE_TABLE_CELLS} { padding-inline: 0.2em !important; font-size: 0.65rem !important; overflow-wrap: anywhere; }
     ::selection { background-color: ${colors.mark}; }
     ${fontFamilies ? buildFontCss(fontFamilies) : ''}
     ${isScrolled ? 'body::after { content: "· · ·"; display: block; padding-block: 2em; text-align: center; }' : ''}

@@ -2,9 +2,9 @@ import { MAX_SEARCH_MATCH_COUNT, type Passage, type SearchMatch } from '@/domain
 import type { OffsetRange } from '@/epub/text-index';
 
 import type { Book } from './book';
+import { collapseWhiteSpace, getTextAfter, getTextBefore } from './plain-text';
 import { SearchableText } from './searchable-text';
 import type { Section, SpineEntry } from './section';
-import { collapseWhiteSpace } from './white-space';
 
 const CONTEXT_LENGTHS = { before: 50, after: 90 };
 
@@ -14,15 +14,12 @@ interface IndexedSection {
 }
 
 function createSearchMatch(section: Section, { startOffset, endOffset }: OffsetRange): SearchMatch {
-  const textBefore = section.text.substring(startOffset - CONTEXT_LENGTHS.before, startOffset);
-  const textAfter = section.text.substring(endOffset, endOffset + CONTEXT_LENGTHS.after);
   return {
     cfiRange: section.createRangeCfi({ startOffset, endOffset }),
     offset: section.entry.startOffset + startOffset,
     text: collapseWhiteSpace(section.text.slice(startOffset, endOffset)),
-    // The outermost words may be cut in two.
-    textBefore: collapseWhiteSpace(textBefore).replace(/^\S+ /, '…').trimStart(),
-    textAfter: collapseWhiteSpace(textAfter).replace(/ \S+$/, '…').trimEnd(),
+    textBefore: getTextBefore(section.text, startOffset, CONTEXT_LENGTHS.before),
+    textAfter: getTextAfter(section.text, endOffset, CONTEXT_LENGTHS.after),
   };
 }
 

@@ -1,5 +1,11 @@
 import { clampNumber } from '@/domain/math';
-import type { LocationCause, PageHighlight, PageStyle, ReaderTarget } from '@/domain/reader-protocol';
+import type {
+  LocationCause,
+  NarrationPosition,
+  PageHighlight,
+  PageStyle,
+  ReaderTarget,
+} from '@/domain/reader-protocol';
 
 import type { Book } from './book';
 import { buildBookCss } from './book-css';
@@ -56,6 +62,8 @@ export class BookView {
 
   markSpokenSentence(cfiRange: string | null): void {
     this.spokenCfiRange = cfiRange;
+    // Both marks have the same colour.
+    if (cfiRange) this.displayed?.marks.setMarkedRange('passage', null);
     this.displayed?.marks.setMarkedRange('sentence', cfiRange && this.isInDisplayedSection(cfiRange) ? cfiRange : null);
   }
 
@@ -79,8 +87,9 @@ export class BookView {
     });
   }
 
-  followNarration(cfiRange: string, fraction: number): Promise<void> {
+  followNarration({ cfiRange, fraction, expectedCfi }: NarrationPosition): Promise<void> {
     return this.enqueueNavigation(async () => {
+      if (this.position?.cfi !== expectedCfi) return;
       if (!this.isInDisplayedSection(cfiRange)) await this.showCfi(cfiRange, 'narration');
       const section = this.displayed?.section;
       const range = section?.resolveCfi(cfiRange);

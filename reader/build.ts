@@ -19,9 +19,14 @@ const FONT_PACKAGES = [
   { family: 'Fraunces', packageName: 'fraunces', variants: ['600-normal'] },
 ];
 
+/** On a phone the section spans the whole width. Chromium loses a touch that lands just beside its frame. */
 const PAGE_CSS = `
+html { background: var(--page-color); }
 html, body { height: 100%; margin: 0; overflow: hidden; -webkit-tap-highlight-color: transparent; }
-foliate-paginator::part(container) { isolation: isolate; scrollbar-width: none; }`;
+foliate-paginator::part(container) { isolation: isolate; scrollbar-width: none; }
+@media (max-width: 700px) { foliate-paginator::part(container) { grid-column: 1 / -1; } }
+dialog { display: flex; min-width: 100%; min-height: 100%; padding: 0; border: 0; outline: 0; background: var(--page-color); }
+dialog img { flex: none; margin: auto; background: var(--image-color); }`;
 
 function readFontFiles({ family, packageName, variants }: (typeof FONT_PACKAGES)[number]): FontFile[] {
   return SUBSETS.flatMap((subset) =>

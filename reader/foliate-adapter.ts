@@ -1,13 +1,15 @@
 import { EPUB } from 'foliate-js/epub.js';
 import { type Anchor, Paginator, type PaginatorEventDetails } from 'foliate-js/paginator.js';
 
-import { installGroupByPolyfill } from './group-by-polyfill';
 import type { EntryReader } from './zip-archive';
 
 export type { Anchor };
 export type Publication = EPUB;
 
-const LAYOUT_ATTRIBUTES = { margin: '12px', gap: '7%', 'max-inline-size': '680px' };
+const COMMON_ATTRIBUTES = { margin: '12px', 'max-inline-size': '700px' };
+/** A page has half of `gap` at each side, and a scrolling column has all of it. */
+const PAGE_ATTRIBUTES = { ...COMMON_ATTRIBUTES, gap: '12%', flow: 'paginated' };
+const SCROLL_ATTRIBUTES = { ...COMMON_ATTRIBUTES, gap: '6.4%', flow: 'scrolled' };
 const SCROLL_EDGE_TOLERANCE_PX = 2;
 
 export function openPublication(readEntry: EntryReader): Promise<Publication> {
@@ -15,13 +17,13 @@ export function openPublication(readEntry: EntryReader): Promise<Publication> {
   const readPath: EntryReader = async (path) =>
     (await readEntry(path)) ?? readEntry(path.replace(/%[2-4][\dA-F]/gi, decodeURIComponent));
 
-  installGroupByPolyfill();
+  // The title supplies the chapters and the metadata. Parsing the latter needs `Object.groupBy`, so iOS 17.4.
   return new EPUB({
     loadText: (path) => readPath(path).then((bytes) => bytes && new TextDecoder().decode(bytes)),
     loadBlob: async (path) => new Blob([(await readPath(path)) ?? '']),
     // Sizes serve only foliate-js's own percent, which counts bytes and is not used.
     getSize: () => 0,
-  }).init();
+  }).init({ sectionsOnly: true });
 }
 
 interface Overlay {
@@ -57,7 +59,6 @@ export class Renderer {
       if (this.isShowingContent()) listener.onVisibleRangeChange(range, reason === 'anchor');
     });
 
-    for (const [name, value] of Object.entries(LAYOUT_ATTRIBUTES)) this.paginator.setAttribute(name, value);
     this.paginator.open(publication);
     document.body.append(this.paginator);
   }
@@ -77,7 +78,9 @@ export class Renderer {
 
   setLayout(css: string, isScrolled: boolean): void {
     this.paginator.setStyles(css);
-    if (isScrolled !== this.isScrolled) this.paginator.setAttribute('flow', isScrolled ? 'scrolled' : 'paginated');
+    for (const [name, value] of Object.entries(isScrolled ? SCROLL_ATTRIBUTES : PAGE_ATTRIBUTES)) {
+      if (this.paginator.getAttribute(name) !== value) this.paginator.setAttribute(name, value);
+    }
   }
 
   setAnimated(isAnimated: boolean): void {

@@ -17,7 +17,8 @@ declare module 'foliate-js/epub.js' {
     });
     sections: SpineSection[];
     dir: string | null;
-    init(): Promise<this>;
+    /** `sectionsOnly` comes from the patch in patches/. */
+    init(options: { sectionsOnly: boolean }): Promise<this>;
   }
 }
 

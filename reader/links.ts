@@ -1,8 +1,8 @@
 import type { ReaderEvent } from '@/domain/reader-protocol';
 
 import type { Book } from './book';
+import { joinParagraphs } from './plain-text';
 import type { Section } from './section';
-import { joinParagraphs } from './white-space';
 
 export const NOTE_REFERENCE_SELECTOR = 'a[*|type~="noteref"], a[role~="doc-noteref"]';
 const BACK_LINK_SELECTOR = '[*|type~="backlink"], [role~="doc-backlink"]';

@@ -1,10 +1,9 @@
 import type { ReaderLocation } from '@/domain/reader-protocol';
-import { truncateText } from '@/domain/text';
 import { isElementNode } from '@/epub/dom-node';
 
 import type { Anchor } from './foliate-adapter';
+import { getTextAfter } from './plain-text';
 import type { Section } from './section';
-import { collapseWhiteSpace } from './white-space';
 
 const EXCERPT_LENGTH = 140;
 const IMAGE_SELECTOR = 'img, svg';
@@ -54,16 +53,17 @@ export function createLocation(
   isAtSectionEnd: boolean,
 ): ReaderLocation {
   const start = getStartPosition(section, visibleRange);
+  const startOffset = section.skipWhiteSpace(start.offset);
   const endOffset = isAtSectionEnd
     ? section.text.length
     : section.skipWhiteSpace(section.getOffsets(visibleRange).endOffset);
   return {
     cfi: position.cfi,
     offset: section.entry.startOffset + position.offset,
-    excerpt: truncateText(collapseWhiteSpace(section.text.slice(start.offset, endOffset)).trim(), EXCERPT_LENGTH),
+    excerpt: getTextAfter(section.text, startOffset, EXCERPT_LENGTH),
     startCfi: start.cfi,
     endCfi: section.createPointCfi(endOffset),
-    startOffset: section.entry.startOffset + section.skipWhiteSpace(start.offset),
+    startOffset: section.entry.startOffset + startOffset,
     endOffset: section.entry.startOffset + endOffset,
   };
 }

@@ -59,13 +59,14 @@ export class ReaderPage {
       case 'markSpokenSentence':
         return this.view?.markSpokenSentence(command.cfiRange);
       case 'followNarration':
-        return this.view?.followNarration(command.cfiRange, command.fraction);
+        return this.view?.followNarration(command.narration);
     }
   }
 
   private setStyle(style: PageStyle): void {
-    const { page, mark, link } = style.colors;
-    document.documentElement.style.cssText = `background: ${page}; --mark-color: ${mark}; --link-color: ${link}`;
+    for (const [name, color] of Object.entries(style.colors)) {
+      document.documentElement.style.setProperty(`--${name}-color`, color);
+    }
     this.style = style;
     this.view?.setStyle(style);
   }

@@ -1,8 +1,8 @@
 import type { TextSelection, VerticalBounds } from '@/domain/reader-protocol';
 
 import { postEvent } from './bridge';
+import { joinParagraphs } from './plain-text';
 import type { Section } from './section';
-import { joinParagraphs } from './white-space';
 
 /** The menu opens once the selection handles have rested this long. */
 const SELECTION_DEBOUNCE_MS = 200;

@@ -1,4 +1,5 @@
 import type { BookView } from './book-view';
+import { isImageViewerOpen } from './image-viewer';
 import { hasSelection, MAX_PRESS_DISTANCE_PX } from './selection';
 
 /** How far the member scrolls past the edge of a section to enter the adjacent one. */
@@ -34,7 +35,7 @@ function listenForWheel(view: BookView, target: Document): void {
   let gesture: OverscrollGesture | null = null;
   let lastEventMs = -Infinity;
   target.addEventListener('wheel', ({ deltaX, deltaY, timeStamp }) => {
-    if (!view.renderer.isScrolled) return;
+    if (!view.renderer.isScrolled || isImageViewerOpen()) return;
     if (timeStamp - lastEventMs > WHEEL_GESTURE_GAP_MS) gesture = new OverscrollGesture(view);
     lastEventMs = timeStamp;
     gesture?.addScrollDistance(deltaX, deltaY);
@@ -48,7 +49,8 @@ export function listenForSwipes(view: BookView, target: Document): void {
 
   function handleTouchStart({ changedTouches: [start] }: TouchEvent): void {
     const overscroll = new OverscrollGesture(view);
-    swipe = start && { start, overscroll, isAtBookEnd: renderer.isAtBookEnd(), hasMoved: false };
+    const isOnBook = start && !isImageViewerOpen();
+    swipe = isOnBook ? { start, overscroll, isAtBookEnd: renderer.isAtBookEnd(), hasMoved: false } : undefined;
   }
 
   function getScrollDelta({ changedTouches: [touch] }: TouchEvent): [deltaX: number, deltaY: number] {

@@ -1,5 +1,6 @@
 import type { BookView, DisplayedSection } from './book-view';
 import { postEvent, postFailure } from './bridge';
+import { canEnlargeImage, openImageViewer } from './image-viewer';
 import { createLinkEvent } from './links';
 import { convertToPagePoint, getVisibleBounds, hasSelection } from './selection';
 
@@ -10,27 +11,34 @@ function turnPageToSide(view: BookView, isRightSide: boolean): void {
   void view.turnPage(isRightSide !== view.renderer.isRightToLeft);
 }
 
-function handlePageTap(view: BookView, pageX: number, getTappedCfi: () => string | null): void {
+/** Returns whether the tap at `pageX` turned the page. */
+function handleTurnZoneTap(view: BookView, pageX: number): boolean {
   const zoneWidth = innerWidth * (view.spokenCfiRange ? TURN_ZONE_RATIOS.readAlong : TURN_ZONE_RATIOS.reading);
-  const isInTurnZone = pageX < zoneWidth || pageX > innerWidth - zoneWidth;
-  if (isInTurnZone && !view.renderer.isScrolled) turnPageToSide(view, pageX > zoneWidth);
-  else postEvent({ type: 'pageTapped', cfi: getTappedCfi() });
+  const isInTurnZone = !view.renderer.isScrolled && (pageX < zoneWidth || pageX > innerWidth - zoneWidth);
+  if (isInTurnZone) turnPageToSide(view, pageX > zoneWidth);
+  return isInTurnZone;
 }
 
-function handleTextTap(view: BookView, { section, marks }: DisplayedSection, { clientX, clientY }: MouseEvent): void {
+function handleContentTap(view: BookView, { section, marks }: DisplayedSection, event: MouseEvent): void {
+  const { clientX, clientY } = event;
   const highlight = marks.findHighlightAtPoint(clientX, clientY);
   if (highlight) {
     const bounds = getVisibleBounds(section.document, highlight.rects);
     return postEvent({ type: 'highlightTapped', id: highlight.mark.id, bounds });
   }
-  handlePageTap(view, convertToPagePoint(section.document, clientX, clientY).x, () => {
-    const offset = section.findOffsetAtPoint(clientX, clientY);
-    return offset === null ? null : section.createPointCfi(offset);
-  });
+  if (handleTurnZoneTap(view, convertToPagePoint(section.document, clientX, clientY).x)) return;
+
+  const image = (event.target as Element).closest('img');
+  if (image && canEnlargeImage(image)) return openImageViewer(image);
+
+  const offset = section.findOffsetAtPoint(clientX, clientY);
+  postEvent({ type: 'pageTapped', cfi: offset === null ? null : section.createPointCfi(offset) });
 }
 
 export function listenForMarginTaps(view: BookView): void {
-  document.addEventListener('click', ({ clientX }) => handlePageTap(view, clientX, () => null));
+  document.addEventListener('click', ({ clientX }) => {
+    if (!handleTurnZoneTap(view, clientX)) postEvent({ type: 'pageTapped', cfi: null });
+  });
 }
 
 export function listenForSectionTaps(view: BookView, displayed: DisplayedSection): void {
@@ -45,7 +53,7 @@ export function listenForSectionTaps(view: BookView, displayed: DisplayedSection
     if (link) event.preventDefault();
     // A tap that makes or dismisses a selection does nothing else.
     if (hadSelection || hasSelection(section.document)) return;
-    if (!link) return handleTextTap(view, displayed, event);
+    if (!link) return handleContentTap(view, displayed, event);
     createLinkEvent(view.book, section, link).then((linkEvent) => linkEvent && postEvent(linkEvent), postFailure);
   });
 }

@@ -38,8 +38,8 @@ function parseDirectory(directory: Uint8Array): Map<string, ZipEntry> {
 }
 
 /**
- * Reads single entries without loading the whole file, which fflate's `unzip` needs. It supports only the archives
- * that `writeNormalizedEpub` writes: no ZIP64, extra fields or comments.
+ * Reads single entries without loading the whole file. zip.js can too, but would double the script that every open
+ * parses. This supports only what `writeNormalizedEpub` writes: no ZIP64, extra fields or comments.
  */
 export async function openZipArchive(source: ByteSource): Promise<EntryReader> {
   const endBytes = await source.readBytes(source.byteCount - END_RECORD.length, END_RECORD.length);

@@ -1,13 +1,14 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
 import { formatCount } from '@/domain/format';
 import { MAX_NOTE_LENGTH } from '@/domain/records';
+import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
 import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
@@ -17,6 +18,24 @@ interface NoteSheetProps {
   /** `note` is null when the member has emptied it. */
   onSave(note: string | null): void;
   onClose(): void;
+}
+
+function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }): ReactElement {
+  const question = 'Discard what you wrote?';
+  useAnnouncement(question);
+  // On a small phone the keyboard would cover the question.
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <>
+      <Text role="heading" variant="heading">
+        {question}
+      </Text>
+      <Row gap="sm" align="stretch">
+        <Button fill variant="danger" label="Discard" onPress={onDiscard} />
+        <Button fill variant="secondary" label="Keep writing" onPress={onKeep} />
+      </Row>
+    </>
+  );
 }
 
 export function NoteSheet({ passage, initialNote, onSave, onClose }: NoteSheetProps): ReactElement {
@@ -50,16 +69,10 @@ export function NoteSheet({ passage, initialNote, onSave, onClose }: NoteSheetPr
         style={styles.input}
         onChangeText={setText}
       />
-      <Button label="Save note" disabled={excessLength > 0} onPress={saveNote} />
-      {/* Inside the sheet, because iOS cannot present two sibling modals. */}
-      {isConfirmingDiscard && (
-        <Dialog
-          title="Discard this note?"
-          message="What you wrote hasn’t been saved."
-          action={{ label: 'Discard', variant: 'danger', onPress: onClose }}
-          closeLabel="Keep writing"
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+      {isConfirmingDiscard ? (
+        <DiscardQuestion onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+      ) : (
+        <Button label="Save note" disabled={excessLength > 0} onPress={saveNote} />
       )}
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '@/constants/layout';
 import { READER_BAR_HEIGHTS } from '@/constants/reader';
 
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -24,11 +25,12 @@ export function FooterBar({ children }: { children?: ReactNode }): ReactElement 
 interface CollapsedBarProps {
   bar: keyof typeof READER_BAR_HEIGHTS;
   text: string;
+  isBookmarked?: boolean;
   onPress(): void;
 }
 
 /** A bar whose controls are hidden: one quiet line, like the running head of a printed page. */
-export function CollapsedBar({ bar, text, onPress }: CollapsedBarProps): ReactElement {
+export function CollapsedBar({ bar, text, isBookmarked, onPress }: CollapsedBarProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -36,6 +38,7 @@ export function CollapsedBar({ bar, text, onPress }: CollapsedBarProps): ReactEl
       style={[styles[bar], styles.collapsed]}
       onPress={onPress}
     >
+      {isBookmarked && <Icon name="bookmark" size="xs" color="accent" />}
       <Text isCompact variant="caption" color="tertiaryText" align="center" numberOfLines={1}>
         {text}
       </Text>
@@ -52,5 +55,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: SIZES.screenMargin,
   },
-  collapsed: { justifyContent: 'center', paddingHorizontal: SPACING.xxxl },
+  collapsed: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xxxl,
+  },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 import { convertOffsetToPercent, convertPercentToOffset } from '@/domain/ebook-position';
 import { formatDuration } from '@/domain/format';
 import { estimateChapterRemainingSec, getChapterName, getLocationPercent } from '@/domain/reading-position';
@@ -11,10 +11,11 @@ import { useReaderLocation } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { CollapsedBar, FooterBar } from './ReaderBar';
-import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
 import { Slider } from '../ui/Slider';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 /** A screen reader takes over the taps and swipes that turn pages. */
 const PAGE_ACTIONS = [
@@ -28,17 +29,17 @@ interface ReaderFooterProps extends ControlsVisibility {
   children: ReactNode;
 }
 
-function UndoJumpChip({ session: { title, position } }: { session: ReaderSession }): ReactElement | null {
+function UndoJumpButton({ session: { title, position } }: { session: ReaderSession }): ReactElement | null {
   const returnTarget = useStore(position.store, (state) => state.returnTarget);
   if (!returnTarget) return null;
   const label = `${Math.floor(convertOffsetToPercent(title.ebook, returnTarget.offset))}%`;
   return (
-    <Chip
-      icon="arrow-undo-outline"
-      label={label}
-      aria-label={`Return to ${label}`}
-      onPress={() => position.undoJump()}
-    />
+    <Touchable aria-label={`Return to ${label}`} style={styles.undoButton} onPress={() => position.undoJump()}>
+      <Icon name="arrow-undo" size="sm" color="accent" />
+      <Text isCompact variant="captionStrong" color="accent">
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -78,7 +79,7 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
           onValueChange={(value) => setDraggedPercent((current) => (current === null ? null : value))}
           onSlidingComplete={handleSlidingComplete}
         />
-        <UndoJumpChip session={session} />
+        <UndoJumpButton session={session} />
       </Row>
       <Row fill gap="sm" style={styles.status}>
         <Column
@@ -100,4 +101,14 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
   );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1 }, status: { marginBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  slider: { flex: 1 },
+  undoButton: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  status: { marginBottom: SPACING.sm },
+});

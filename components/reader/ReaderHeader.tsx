@@ -64,7 +64,12 @@ export function ReaderHeader({ session, areControlsShown, onShowControls, onBack
           )}
         </HeaderBar>
       ) : (
-        <CollapsedBar bar="header" text={chapterName || title.name} onPress={onShowControls} />
+        <CollapsedBar
+          bar="header"
+          text={chapterName || title.name}
+          isBookmarked={isBookmarked}
+          onPress={onShowControls}
+        />
       )}
       {sheetName === 'search' && <SearchSheet session={session} search={search} onClose={closeSheet} />}
       {sheetName === 'contents' && <ContentsSheet session={session} onClose={closeSheet} />}

@@ -15,13 +15,13 @@ import { useReaderTheme } from '@/hooks/reader/use-reader-theme';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
 import { SettingSlider } from './SettingSlider';
-import { Chip } from '../ui/Chip';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const FONT_OPTIONS = READER_FONT_NAMES.map((name) => ({ value: name, label: name }));
 const MODE_OPTIONS = [
   { value: 'pages', label: 'Pages' },
   { value: 'scroll', label: 'Scroll' },
@@ -46,7 +46,6 @@ function ThemeOption({ name, onPress }: { name: ReaderThemeName; onPress(): void
 }
 
 export function SettingsSheet({ onClose }: { onClose(): void }): ReactElement {
-  const styles = useStyles();
   const { readerSettings } = useServices();
   const settings = useStore(readerSettings);
 
@@ -57,17 +56,12 @@ export function SettingsSheet({ onClose }: { onClose(): void }): ReactElement {
           <ThemeOption key={themeName} name={themeName} onPress={() => readerSettings.setState({ themeName })} />
         ))}
       </Row>
-      <Row wrap role="radiogroup" aria-label="Font" gap="sm" style={styles.fonts}>
-        {READER_FONT_NAMES.map((fontName) => (
-          <Chip
-            key={fontName}
-            role="radio"
-            label={fontName}
-            isSelected={fontName === settings.fontName}
-            onPress={() => readerSettings.setState({ fontName })}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label="Font"
+        options={FONT_OPTIONS}
+        value={settings.fontName}
+        onChange={(fontName) => readerSettings.setState({ fontName })}
+      />
       <SettingSlider
         label="Size"
         range={FONT_SIZE_RANGE}
@@ -103,5 +97,4 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.cardBorder,
   },
   selectedTheme: { borderWidth: 2, borderColor: palette.accent },
-  fonts: { rowGap: 0 },
 }));

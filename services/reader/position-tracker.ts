@@ -137,21 +137,21 @@ export class PositionTracker {
 
   private handleLocation(location: ReaderLocation, cause: LocationCause): void {
     const previousLocation = this.store.getState().location;
-    const requestedTarget = this.target;
     this.target = { cfi: location.cfi, offset: location.offset };
     this.store.setState({ location });
 
-    if (cause === 'visit' && this.phase === 'resumed') this.correctResumeDrift(requestedTarget, location);
+    if (cause === 'visit' && this.phase === 'resumed') this.correctResumeDrift(location);
     if (cause === 'jump') this.saveLocation(location, false);
     if (cause === 'turn' || cause === 'narration') this.handleTurn(previousLocation ?? location, location);
   }
 
-  private correctResumeDrift({ cfi, offset = 0 }: ReaderTarget, location: ReaderLocation): void {
+  private correctResumeDrift(location: ReaderLocation): void {
     const { ebook } = this.dependencies.title;
+    const { offset } = this.getStoredTarget() ?? location;
     const storedPercent = convertOffsetToPercent(ebook, offset);
     const driftPercent = Math.abs(convertOffsetToPercent(ebook, location.offset) - storedPercent);
     // "Mark as finished" stores 100 percent with the position at which the member stopped.
-    if (cfi && storedPercent < 100 && driftPercent > MAX_RESUME_DRIFT_PERCENT) this.sendTarget({ offset }, 'visit');
+    if (storedPercent < 100 && driftPercent > MAX_RESUME_DRIFT_PERCENT) this.sendTarget({ offset }, 'visit');
   }
 
   private handleTurn(previous: ReaderLocation, location: ReaderLocation): void {

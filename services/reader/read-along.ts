@@ -76,21 +76,25 @@ export class ReadAlong {
   }
 
   private showSpokenSentence(syncMap: SyncMap): void {
+    const { page, position } = this.dependencies;
+    const { location } = position.store.getState();
     const spoken = this.findSpokenSentence(syncMap);
     this.markSentence(spoken?.sentence);
-    if (!spoken || !this.store.getState().isFollowing) return;
-    const { sentence, fraction } = spoken;
-    this.dependencies.page.sendCommand({ type: 'followNarration', cfiRange: sentence.cfiRange, fraction });
+    if (!spoken || !location || !this.store.getState().isFollowing) return;
+    const narration = { cfiRange: spoken.sentence.cfiRange, fraction: spoken.fraction, expectedCfi: location.cfi };
+    page.sendCommand({ type: 'followNarration', narration });
   }
 
+  /** A jump takes the narration with it. Turning pages and visiting a passage let it play on. */
   private handleEvent(event: ReaderEvent, syncMap: SyncMap): void {
-    if (event.type === 'locationChanged' && event.cause !== 'narration' && event.cause !== 'reflow') {
-      this.setFollowing(!this.markedSentence || isCfiVisible(this.markedSentence.cfiRange, event.location));
-    }
-    if (event.type === 'pageTapped' && event.cfi !== null) this.playTappedSentence(event.cfi, syncMap);
+    if (event.type === 'pageTapped' && event.cfi !== null) this.playSentenceAtCfi(event.cfi, syncMap);
+    if (event.type !== 'locationChanged' || event.cause === 'narration' || event.cause === 'reflow') return;
+
+    this.setFollowing(!this.markedSentence || isCfiVisible(this.markedSentence.cfiRange, event.location));
+    if (event.cause === 'jump') this.playSentenceAtCfi(event.location.cfi, syncMap);
   }
 
-  private playTappedSentence(cfi: string, syncMap: SyncMap): void {
+  private playSentenceAtCfi(cfi: string, syncMap: SyncMap): void {
     const { position, playback } = this.dependencies;
     const { location } = position.store.getState();
     const sentence = findMarkerAtCfi(syncMap, cfi);

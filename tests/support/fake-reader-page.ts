@@ -27,6 +27,16 @@ export function buildCfiRange(startOffset: number, length: number) {
   return `epubcfi(${buildParagraphPath(startOffset)},/1:${start},/1:${start + length})`;
 }
 
+/** Sixty sentences of 50 characters and 3 seconds each. */
+export function buildSyncMap() {
+  return Array.from({ length: 60 }, (_, index) => ({
+    cfiRange: buildCfiRange(index * 50, 49),
+    text: `Sentence ${index}.`,
+    startSec: index * 3,
+    endSec: index * 3 + 3,
+  }));
+}
+
 /** Speaks the Reader's protocol for the book of `buildTitle`, at 100 characters a page. */
 export class FakeReaderPage {
   readonly commands: ReaderCommand[] = [];

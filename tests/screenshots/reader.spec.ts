@@ -1,0 +1,111 @@
+import { getButton, getHeading } from '@/tests/e2e/support/controls';
+import { createMember, launchAsMember, saveServerRecords } from '@/tests/e2e/support/members';
+import {
+  changeReaderSettings,
+  expectVisibleText,
+  getSectionFrame,
+  launchReader,
+  openChapter,
+  searchBook,
+  selectWords,
+  slideToPercent,
+  tapEdge,
+  tapWord,
+  turnPage,
+} from '@/tests/e2e/support/reader';
+import { test } from '@/tests/e2e/support/reader-fixtures';
+import { buildProgress } from '@/tests/support/record-builders';
+
+import { captureState } from './support/capture-state';
+
+test('Reader, highlights and sheets', async ({ page }) => {
+  await launchReader(page, 'your-first-team');
+  await selectWords(page, 20, 11);
+  await getButton(page, 'Note').waitFor();
+  await captureState(page, 'reader-highlight-menu');
+
+  await getButton(page, 'Note').click();
+  await page.getByRole('textbox').fill('Ask Nadia how her first week felt.');
+  await captureState(page, 'reader-note');
+  await page.keyboard.press('Escape');
+  await getHeading(page, 'Discard what you wrote?').waitFor();
+  await captureState(page, 'reader-note-discard');
+  await getButton(page, 'Keep writing').click();
+  await getButton(page, 'Save note').click();
+  await getButton(page, 'Add bookmark').click();
+  await captureState(page, 'reader');
+
+  await tapWord(page, 22);
+  await captureState(page, 'reader-highlight-edit');
+  await getButton(page, 'Highlight blue').click();
+
+  await getButton(page, 'Reader settings').click();
+  await captureState(page, 'reader-settings');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, 'Contents').click();
+  for (const name of ['Chapters', 'Bookmarks', 'Highlights']) {
+    await page.getByRole('radio', { name }).click();
+    await captureState(page, `reader-${name.toLowerCase()}`);
+  }
+  await page.keyboard.press('Escape');
+
+  await searchBook(page, 'zymurgy');
+  await getHeading(page, 'Not in this book').waitFor();
+  await captureState(page, 'reader-search-empty');
+  await page.getByRole('searchbox').fill('refund');
+  await page.getByText(/\d results/).waitFor();
+  await captureState(page, 'reader-search');
+});
+
+test('Reader, positions and narration', async ({ page }) => {
+  const member = await createMember({ plan: 'strategist' });
+  await saveServerRecords(member, [buildProgress({ itemId: 'your-first-team', position: '750', percent: 34 })]);
+  await launchAsMember(page, member, '/titles/your-first-team/read');
+  await getButton(page, 'Go there').waitFor();
+  await captureState(page, 'reader-position-offer');
+
+  await getButton(page, 'Go there').click();
+  await expectVisibleText(page, 'passage').not.toBe('');
+  await getButton(page, 'Read along').click();
+  await expectVisibleText(page, 'sentence').not.toBe('');
+  await captureState(page, 'reader-read-along');
+  await getButton(page, 'Pause narration').click();
+
+  await slideToPercent(page, 100);
+  await page.getByText('100%').waitFor();
+  await tapEdge(page, 'right');
+  await page.getByText(/^More on /).waitFor();
+  await captureState(page, 'reader-finished');
+});
+
+test('Reader, sepia without controls', async ({ page }) => {
+  await launchReader(page, 'small-promises');
+  await changeReaderSettings(page, { themeName: 'sepia' });
+  await openChapter(page, 1);
+  await getButton(page, /^Return to/).waitFor();
+  await turnPage(page);
+  await captureState(page, 'reader-sepia');
+});
+
+test('Reader, links', async ({ page, testBook }) => {
+  await launchReader(page, testBook.id);
+  await getSectionFrame(page).getByRole('link', { name: '1' }).click();
+  await getHeading(page, 'Note 1').waitFor();
+  await captureState(page, 'reader-footnote');
+  await getButton(page, 'Dismiss').click();
+
+  await getSectionFrame(page).getByRole('link', { name: 'checklist' }).click();
+  await getHeading(page, 'Open this link?').waitFor();
+  await captureState(page, 'reader-external-link');
+});
+
+test('Reader, loading and offline', async ({ page }) => {
+  await page.route('**/v1/media-urls', () => {});
+  await launchAsMember(page, await createMember({ plan: 'explorer' }), '/titles/small-promises/read');
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'reader-loading');
+
+  await getHeading(page, 'You’re offline').waitFor();
+  await captureState(page, 'reader-offline');
+});

@@ -1,0 +1,40 @@
+import { flushPromises } from '@/tests/support/flush-promises';
+import { TestDevice } from '@/tests/support/test-device';
+
+import { openReader } from './open-reader';
+
+test('serves a block from the device after the connection is lost', async () => {
+  const device = await new TestDevice().launchApp();
+  await openReader(device);
+  await device.updateStatus({ isOnline: false });
+
+  device.readerPage.postEvent({ type: 'blockRequested', blockIndex: 0 });
+  await flushPromises();
+
+  expect(device.readerPage.getLastCommand('receiveBlock')).toMatchObject({ blockIndex: 0, base64: 'RVBVQg==' });
+});
+
+test('fails when the page reports an error', async () => {
+  const device = await new TestDevice().launchApp();
+  const { loader } = await openReader(device);
+
+  device.readerPage.postEvent({ type: 'pageFailed', message: 'sectionIndex 2 failed to load' });
+  await flushPromises();
+
+  expect(loader.store.getState().status).toBe('failed');
+});
+
+test.each(['not JSON', '{"type":"locationChanged","cause":"turn"}'])(
+  'ignores the invalid message %s',
+  async (message) => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const { page } = await openReader(await new TestDevice().launchApp());
+    const listener = jest.fn();
+    page.subscribeToEvents(listener);
+
+    page.receiveMessage(message);
+
+    expect(listener).not.toHaveBeenCalled();
+    warn.mockRestore();
+  },
+);
