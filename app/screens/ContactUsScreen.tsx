@@ -48,7 +48,6 @@ function ContactForm({ onSent, onEditProfile }: { onSent(): void; onEditProfile(
             icon="mail-outline"
             label="We’ll reply to"
             description={[account.email, account.phoneNumber].filter(Boolean).join('\n')}
-            value="Edit"
             onPress={onEditProfile}
           />
         </RowGroup>

@@ -17,7 +17,9 @@ export function ProfileSummary({ account, onEdit }: { account: Account; onEdit()
       <Row gap="lg">
         <Avatar name={account.displayName} imageUrl={account.avatarUrl} size={PROFILE_AVATAR_SIZE} />
         <Column fill>
-          <Text variant="title">{account.displayName || 'Add your name'}</Text>
+          <Text variant="title" numberOfLines={2}>
+            {account.displayName || 'Add your name'}
+          </Text>
           <Text variant="caption" color="secondaryText">
             {account.email}
           </Text>

@@ -20,6 +20,10 @@ export function SignOutRow({ onSignedOut }: { onSignedOut(): void }): ReactEleme
     onSuccess: () => onSignedOut(),
   });
 
+  function cancelSignOut(): void {
+    if (!isPending) setIsDialogOpen(false);
+  }
+
   return (
     <>
       <ListRow icon="log-out-outline" label="Sign out" onPress={() => setIsDialogOpen(true)} />
@@ -28,7 +32,7 @@ export function SignOutRow({ onSignedOut }: { onSignedOut(): void }): ReactEleme
           title="Sign out?"
           message="Audio and reminders will stop. Your downloads and anything not yet synced stay on this device for your next sign-in."
           action={{ label: 'Yes, sign out', isLoading: isPending, onPress: signOut }}
-          onClose={() => setIsDialogOpen(false)}
+          onClose={cancelSignOut}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { passwordSignInSchema } from '@/domain/account-inputs';
 import { useAccountForm } from '@/hooks/account/use-account-form';
 
-import { EMAIL_INPUT_PROPS, NEXT_KEY_PROPS } from './input-props';
+import { USERNAME_INPUT_PROPS } from './input-props';
 import { PasswordField } from './PasswordField';
 import { PasswordlessButtons } from './PasswordlessButtons';
 import type { SignInStep, SignInStepProps } from './sign-in-step';
@@ -26,11 +26,9 @@ export function PasswordStep({ email, onStepChange }: SignInStepProps): ReactEle
       footer={{ prompt: 'New here?', label: 'Create an account', onPress: () => openStep('signUp') }}
     >
       <FormField
-        {...EMAIL_INPUT_PROPS}
-        {...NEXT_KEY_PROPS}
+        {...USERNAME_INPUT_PROPS}
         control={form.control}
         name="email"
-        textContentType="username"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField

@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/domain/account-inputs';
 import { useAccountForm } from '@/hooks/account/use-account-form';
 
-import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, NEXT_KEY_PROPS } from './input-props';
+import { NAME_INPUT_PROPS, NEXT_KEY_PROPS, USERNAME_INPUT_PROPS } from './input-props';
 import { PasswordField } from './PasswordField';
 import type { SignInStepProps } from './sign-in-step';
 import { StepLayout } from './StepLayout';
@@ -41,11 +41,9 @@ export function SignUpStep({ email, onStepChange, onOpenLegal }: SignUpStepProps
         onSubmitEditing={() => form.setFocus('email')}
       />
       <FormField
-        {...EMAIL_INPUT_PROPS}
-        {...NEXT_KEY_PROPS}
+        {...USERNAME_INPUT_PROPS}
         control={form.control}
         name="email"
-        textContentType="username"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField

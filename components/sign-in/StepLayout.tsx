@@ -12,7 +12,7 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
-const LOGO_SIZES = { regular: 76, narrow: 48 };
+const LOGO_SIZE = 76;
 const MAX_FORM_WIDTH = 420;
 
 interface StepLayoutProps {
@@ -25,11 +25,12 @@ interface StepLayoutProps {
 }
 
 export function StepLayout({ icon, title, message, footer, children }: StepLayoutProps): ReactElement {
-  const logoSize = useIsNarrowWindow() ? LOGO_SIZES.narrow : LOGO_SIZES.regular;
+  const isNarrowWindow = useIsNarrowWindow();
+  const illustration = icon ? <IconCircle isLarge icon={icon} /> : <Logo size={LOGO_SIZE} />;
   return (
     <Entrance style={styles.step}>
       <Column gap="sm" align="center">
-        {icon ? <IconCircle isLarge icon={icon} /> : <Logo size={logoSize} />}
+        {!isNarrowWindow && illustration}
         <Text role="heading" variant="largeTitle" align="center">
           {title}
         </Text>
