@@ -4,13 +4,13 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { DEV_API_KEY, DEV_APP_URL, DEV_PORTS, DEV_PROJECT_ID, getDevUrls, LOOPBACK_HOST } from '../addresses';
+import { DEV_API_KEY, DEV_APP_URL, DEV_PROJECT_ID, getDevUrls, LOOPBACK_HOST } from '../addresses';
 import { seedBackend } from '../seed/seed-backend';
 import { startBackend, watchFunctions } from '../stack/backend';
+import { startExpoServer } from '../stack/expo-server';
 import { REPOSITORY_ROOT } from '../stack/paths';
 import { assertPortsAvailable } from '../stack/prerequisites';
-import { runProcess, runScript, startProcess } from '../stack/processes';
-import { EXPO_ENVIRONMENT } from '../stack/web-app';
+import { runProcess, runScript } from '../stack/processes';
 import { TEST_LOGINS, TEST_PASSWORD } from '../test-logins';
 
 function findLanAddress(): string {
@@ -64,17 +64,8 @@ runScript(async () => {
   await writeAdminEnvironmentFile();
   await watchFunctions();
 
-  const expoArguments = [
-    'start',
-    'dev',
-    '--dev-client',
-    '--port',
-    String(DEV_PORTS.app),
-    options.lan ? '--lan' : '--localhost',
-  ];
-  const expo = startProcess('expo', expoArguments, {
-    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_DEV_HOST: host, REACT_NATIVE_PACKAGER_HOSTNAME: host },
-  });
+  console.log('Bundling the app, which takes a minute or two the first time…');
+  const expo = await startExpoServer(host);
   printSummary(host);
   [process.exitCode] = await once(expo, 'exit');
 });
