@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RADII, SIZES } from '@/constants/layout';

@@ -17,13 +17,13 @@ interface PurchaseTermsProps {
 export function PurchaseTerms({ selection, onOpenLegal }: PurchaseTermsProps): ReactElement {
   const { selectedOffer: offer, subscription } = selection;
   return (
-    <Row wrap justify="center" style={styles.terms}>
+    <Row wrap justify="center">
       {offer?.product && offer.status !== 'current' && (
         <Text variant="footnote" color="secondaryText" align="center">
           {describeCharge(offer, offer.product, subscription).terms}
         </Text>
       )}
-      <Row gap="sm">
+      <Row gap="sm" style={styles.links}>
         <TextButton isSmall role="link" label="Terms" onPress={() => onOpenLegal('terms')} />
         <TextButton isSmall role="link" label="Privacy" onPress={() => onOpenLegal('privacy')} />
       </Row>
@@ -31,4 +31,4 @@ export function PurchaseTerms({ selection, onOpenLegal }: PurchaseTermsProps): R
   );
 }
 
-const styles = StyleSheet.create({ terms: { columnGap: SPACING.sm } });
+const styles = StyleSheet.create({ links: { paddingHorizontal: SPACING.sm } });
