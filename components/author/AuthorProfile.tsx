@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AUTHOR_PHOTO_SIZE } from '@/constants/author';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { summarizeAuthorItems } from '@/domain/author-summary';
 import type { Author, CatalogItem } from '@/domain/catalog';
 import { useRecord } from '@/hooks/records/use-records';
@@ -27,6 +29,9 @@ export function AuthorProfile({
   onAsk,
 }: AuthorProfileProps): ReactElement {
   const isFollowing = useRecord('follow', author.id) !== undefined;
+  const isSideBySide = useWindowDimensions().fontScale < MAX_FONT_SCALE.compact;
+  const ButtonGroup = isSideBySide ? Row : Column;
+
   return (
     <Column gap="lg">
       <Column gap="sm" align="center">
@@ -40,16 +45,16 @@ export function AuthorProfile({
           </Text>
         )}
       </Column>
-      <Row gap="md" align="stretch">
+      <ButtonGroup gap="md" align="stretch">
         <Button
-          fill
+          fill={isSideBySide}
           variant="secondary"
           icon={isFollowing ? 'checkmark' : 'add'}
           label={isFollowing ? 'Following' : 'Follow'}
           onPress={() => onFollowingChange(!isFollowing)}
         />
-        <Button fill icon="sparkles" label="Ask" onPress={onAsk} />
-      </Row>
+        <Button fill={isSideBySide} icon="sparkles" label="Ask" onPress={onAsk} />
+      </ButtonGroup>
       {author.bio !== '' && <Text color="secondaryText">{author.bio}</Text>}
       <Text role="heading" variant="heading">
         Titles

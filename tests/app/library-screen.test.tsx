@@ -152,6 +152,7 @@ describe('highlights', () => {
     });
 
     test('says when the image could not be made', async () => {
+      jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
       jest.mocked(captureRef).mockRejectedValueOnce(new Error('Failed to snapshot view tag 1'));
 
       await pressControl('Share image');

@@ -7,6 +7,9 @@ import { createMember, launchAsMember } from '@/tests/e2e/support/members';
 
 import { captureState } from './support/capture-state';
 
+const LONG_NAME =
+  'Hand It Over: How First-Time Managers Learn to Give Away the Work They Love and Get Back a Team That Can Run Without Them';
+
 function requestDownload(page: Page, itemId: string) {
   return page.evaluate(async (id) => {
     const services = cairnwayDev.getServices();
@@ -51,6 +54,21 @@ test('Downloads', async ({ page }) => {
 
   await getButton(page, 'Options for Hand It Over').click();
   await captureState(page, 'downloads-sheet');
+});
+
+test('Downloads, an update for a long name', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'explorer' }), '/library?section=downloads');
+  await page.route('**/v1/catalog/hand-it-over*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), name: LONG_NAME } });
+  });
+  await requestDownload(page, 'hand-it-over');
+  await page.getByText(/^Ebook · /).waitFor();
+  await overrideAccount(page, { plan: 'strategist' });
+  await captureState(page, 'downloads-update');
+
+  await getButton(page, /^Options for/).click();
+  await captureState(page, 'downloads-update-sheet');
 });
 
 test('Title Detail, downloading', async ({ page }) => {
