@@ -2,7 +2,7 @@ import { isTombstone, type MemberRecord, type Progress } from './records';
 
 function selectLatestWrite<R extends MemberRecord>(stored: R, incoming: R): R {
   if (incoming.updatedAt !== stored.updatedAt) return incoming.updatedAt > stored.updatedAt ? incoming : stored;
-  return incoming.deviceId > stored.deviceId ? incoming : stored;
+  return incoming.deviceId >= stored.deviceId ? incoming : stored;
 }
 
 /** The latest position wins, and the earliest completion is kept, so rereading does not undo it. */

@@ -29,3 +29,7 @@ test('a later save restores a removed saved title', () => {
     deletedAt: null,
   });
 });
+
+test("a device's second write of one millisecond replaces its first", () => {
+  expect(mergeRecords(buildSavedTitle(), buildSavedTitle({ deletedAt: 1000 }))).toMatchObject({ deletedAt: 1000 });
+});
