@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { getErrorMessage } from '@/services/api/error-messages';
@@ -70,9 +70,6 @@ export function LibraryList<Row extends { id: string }>({
     <VirtualList
       ref={listRef}
       data={rows}
-      // Only a drag may dismiss the keyboard, not the scroll to the top while the member types.
-      keyboardDismissMode="none"
-      onScrollBeginDrag={Keyboard.dismiss}
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       ListHeaderComponent={header}

@@ -17,8 +17,8 @@ export function CenteredMessage({
   message,
 }: CenteredMessageProps): ReactElement {
   return (
-    <Column gap="md" align="center">
-      {illustration}
+    <Column gap="md">
+      {illustration && <Column align="center">{illustration}</Column>}
       <Text role="heading" variant={titleVariant} align="center">
         {title}
       </Text>

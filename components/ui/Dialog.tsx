@@ -5,10 +5,10 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
 import { Button, type ButtonProps } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import { Entrance } from './Entrance';
 import { Overlay } from './Overlay';
 import { Column } from './Stack';
-import { Text } from './Text';
 
 interface DialogProps {
   /** An `IconCircle` or a `Celebration` above the title. */
@@ -37,15 +37,7 @@ export function Dialog({
     <Overlay label={title} justify="center" onClose={onClose}>
       <Entrance onAccessibilityEscape={onClose} style={styles.dialog}>
         <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Column gap="md" align="center">
-            {illustration}
-            <Text role="heading" variant="title" align="center">
-              {title}
-            </Text>
-            <Text color="secondaryText" align="center" style={styles.message}>
-              {message}
-            </Text>
-          </Column>
+          <CenteredMessage illustration={illustration} title={title} message={message} />
           {children}
           <Column gap="sm">
             {action && <Button {...action} />}
@@ -68,5 +60,4 @@ const useStyles = createStylesHook((palette) => ({
     boxShadow: palette.elevatedShadow,
   },
   content: { gap: SPACING.xl, padding: SPACING.xxl },
-  message: { alignSelf: 'stretch' },
 }));

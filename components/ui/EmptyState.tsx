@@ -5,11 +5,11 @@ import { SIZES, SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/palettes';
 
 import { Button, type ButtonProps } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import { Entrance } from './Entrance';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column } from './Stack';
-import { Text } from './Text';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -24,15 +24,7 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, tone, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
   return (
     <Entrance style={styles.container}>
-      <Column gap="md" align="center">
-        <IconCircle isLarge icon={icon} tone={tone} />
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="secondaryText" align="center">
-          {message}
-        </Text>
-      </Column>
+      <CenteredMessage illustration={<IconCircle isLarge icon={icon} tone={tone} />} title={title} message={message} />
       <Column gap="sm" style={styles.actions}>
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="secondary" {...secondaryAction} />}

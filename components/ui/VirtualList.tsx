@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/layout';
 
@@ -11,7 +11,7 @@ const POSITION_NOT_MAINTAINED = { disabled: true };
 export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   return (
     <FlashList
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={POSITION_NOT_MAINTAINED}
       contentContainerStyle={styles.content}
