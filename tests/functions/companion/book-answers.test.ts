@@ -21,10 +21,12 @@ test.each([
   ['its own words', 'decisions made in anger'],
   ["today's words", "should I make big decisions when I'm mad?"],
   ['an idiom', 'I keep losing my temper'],
+  ['a verb that only frames the topic', 'overcoming anger'],
   ['a typo', 'making a decison'],
   ['swapped letters', 'agner'],
   ['capitals and punctuation', '  ANGER?!  '],
   ["the author's name", "What is Ada Stone's advice on anger?"],
+  ["the author's misspelled name", 'What does Stnoe say about anger?'],
   ["the title's name", 'What does Handing Over say about anger?'],
 ])('finds the passage from %s', async (_description, question) => {
   expect((await askBook(question)).citations[0]?.snippet).toBe(ANGER_SENTENCE);

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
 import { extractTitleText } from '@/functions/src/companion/indexing/title-text';
-import { findChapterByNumber, formatChapterName } from '@/functions/src/companion/replies/chapters';
+import {
+  findChapterByNumber,
+  formatChapterName,
+  parseChapterReference,
+} from '@/functions/src/companion/replies/chapters';
 import { selectKeySentences } from '@/functions/src/companion/replies/key-sentences';
 import { askInThread, buildChapter, indexTestBook } from '@/tests/support/companion-books';
 import { createMemorySources } from '@/tests/support/companion-sources';
@@ -21,6 +25,10 @@ test('includes the sentence that a pronoun refers to', async () => {
   const { snippet } = await citeParagraph('Write the date down. This prevents quarrels.', 'quarrels');
 
   expect(snippet).toBe('Write the date down. This prevents quarrels.');
+});
+
+test('matches a word to one derived from it', async () => {
+  expect((await citeParagraph('Recovery takes a week.', 'recover')).snippet).toBe('Recovery takes a week.');
 });
 
 test('resolves the CFI of a passage that crosses inline markup', async () => {
@@ -65,6 +73,10 @@ test('prefers a key sentence that stands alone', async () => {
   ]);
 
   expect(selectKeySentences(text.sentences, 1)).toMatchObject([{ text: maxim }]);
+});
+
+test('does not take the pronoun "I" for a chapter number', () => {
+  expect(parseChapterReference('Feedback is the part I dread')).toBeNull();
 });
 
 test('finds a chapter by its printed number and not by its position', () => {

@@ -56,6 +56,19 @@ export function getTerm(word: string): string {
   return termCache.memo(word);
 }
 
+/** Endings that the stemmer leaves on derived words, as stemmed: "delivery", "speaker", "judgment". */
+const DERIVATION_SUFFIXES = ['i', 'er', 'eri', 'or', 'ment', 'ship', 'ion'];
+const MIN_DERIVATION_BASE_LENGTH = 5;
+
+/** Lists the terms that could be derived from `term`, or that it could be derived from. Most are not real words. */
+export function listDerivedTerms(term: string): string[] {
+  return DERIVATION_SUFFIXES.flatMap((suffix) => {
+    const base = term.endsWith(suffix) ? term.slice(0, -suffix.length) : term;
+    if (base.length < MIN_DERIVATION_BASE_LENGTH) return [];
+    return base === term ? term + suffix : base;
+  });
+}
+
 export function countTerms(terms: readonly string[]): Map<string, number> {
   const countByTerm = new Map<string, number>();
   for (const term of terms) countByTerm.set(term, (countByTerm.get(term) ?? 0) + 1);

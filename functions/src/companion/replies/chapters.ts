@@ -8,8 +8,9 @@ const ORDINAL_WORDS = 'first second third fourth fifth sixth seventh eighth nint
 const ROMAN_DIGIT_VALUES: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 const NUMBER_PATTERN = `\\d+|(?=[clxvi])c*(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})(?<=\\w)|${NUMBER_WORDS.replaceAll(' ', '|')}`;
 
+/** The lookarounds keep "the book one reads" and "the part I dread" from being references. */
 const REFERENCE_PATTERN = new RegExp(
-  `\\b(?<label>chapter|chap|ch|part|section|(?<!(?:the|this|a|that|which) )book)\\.? ?(?<number>${NUMBER_PATTERN})\\b|` +
+  `\\b(?<label>chapter|chap|ch|part|section|(?<!(?:the|this|a|that|which) )book)\\.? ?(?!i (?!about|say|of|in)\\w)(?<number>${NUMBER_PATTERN})\\b|` +
     `\\b(?<ordinal>${ORDINAL_WORDS.replaceAll(' ', '|')}|last|final|\\d+(?:st|nd|rd|th)) chapter\\b`,
   'i',
 );

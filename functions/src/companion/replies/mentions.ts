@@ -2,6 +2,8 @@ import { normalizeSearchText } from '@/domain/text';
 
 import { createReplyContext, type ReplyContext } from './reply-context';
 import { isEnglishWord } from '../language/dictionary';
+import { correctSpelling, createVocabulary } from '../language/spelling';
+import { splitWords } from '../language/terms';
 
 const NAME_WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 /** A title is often an ordinary phrase, such as "the prince", so it is a mention only next to one of these cues. */
@@ -60,11 +62,9 @@ export function narrowScope(context: ReplyContext, question: string): ReplyConte
 export function removeAuthorNames({ scope, items }: ReplyContext, question: string): string {
   if (scope === 'general') return question;
   const names = items.flatMap(({ authors }) => authors.map(({ name }) => name));
-  const nameWords = new Set(names.join(' ').match(NAME_WORD_PATTERN));
-  return [...nameWords].reduce((text, word) => {
-    const mention = createMentionFinder(text)(word);
-    return mention ? mention.textBefore + mention.textAfter : text;
-  }, question);
+  const nameVocabulary = createVocabulary(splitWords(names.join(' ')));
+  const isNameWord = (word: string): boolean => nameVocabulary.has(correctSpelling(word, nameVocabulary));
+  return question.replace(/[\p{L}\p{M}'’]+/gu, (text) => (splitWords(text).some(isNameWord) ? '' : text));
 }
 
 export function removeTitleName({ scope, scopeName }: ReplyContext, question: string): string {

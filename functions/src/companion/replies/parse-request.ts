@@ -12,7 +12,7 @@ const INTENT_PATTERNS = [
   ],
   [
     'recommendations',
-    /\b(should|can|could) I (read|listen to)( next| first)?(?=\W*$| (about|on|to|for|if)\b)|\bwhat to read( next)?\b|\b(recommend|suggest)( me)?( an?| some| any)?( good)? (book|title|course|audiobook|reading)s?\b|\b(any|best|good|which|what) (book|title|course)s? (on|about|for|covers?|should I \w+)\b/gi,
+    /\b(should|can|could) I (read|listen to)( next| first)?(?=\W*$| (about|on|to|for|if|as|when|before|after)\b)|\bwhat to read( next)?\b|\b(recommend|suggest)( me)?( an?| some| any)?( good)? (book|title|course|audiobook|reading)s?\b|\b(any|best|good|which|what) (book|title|course)s? (on|about|for|covers?|should I \w+)\b/gi,
   ],
   [
     'takeaways',

@@ -7,7 +7,7 @@ import { calculateLabelCoverage, extractConcepts } from '../retrieval/concepts';
 /** An editor's topic is better evidence of what an item is about than a passage in it. */
 const METADATA_WEIGHT = 3;
 const MIN_METADATA_COVERAGE = 0.5;
-const MIN_SCORE_RATIO = 0.3;
+const MIN_SCORE_RATIO = 0.4;
 
 export interface RelatedItem {
   item: CatalogEntry;

@@ -2,18 +2,21 @@ import { calculateSum } from '@/domain/math';
 
 import { getSpecificity } from '../language/dictionary';
 import { correctSpelling, type Vocabulary } from '../language/spelling';
-import { createWordSet, getTerm, splitWords, STOP_WORDS } from '../language/terms';
+import { createWordSet, getTerm, listDerivedTerms, splitWords, STOP_WORDS } from '../language/terms';
 import { extractIndexTerms, findPhrases, getAlternatives, isBusinessTerm } from '../language/thesaurus';
 import wordClasses from '../language/word-classes.json';
 
 const GENERIC_WEIGHT = 0.2;
 const PHRASE_WEIGHT = 0.85;
+const DERIVED_WORD_SIMILARITY = 0.8;
 const PHRASE_WORD_SIMILARITY = 0.5;
 
 /** Words about the act of asking, such as "explain" and "please". */
 const QUESTION_WORDS = createWordSet(wordClasses.questionWords);
 /** Words that fit a question on any topic, such as "handle" and "best". */
 const GENERIC_TERMS = new Set([...createWordSet(wordClasses.genericWords)].map(getTerm));
+/** Verbs that are generic when a topic follows them, as in "earn trust". */
+const LIGHT_VERB_TERMS = new Set([...createWordSet(wordClasses.lightVerbs)].map(getTerm));
 
 /** One idea of a question: a word or a known phrase. */
 export interface Concept {
@@ -32,11 +35,16 @@ export function isTopicWord(word: string): boolean {
   return isContentWord(word) && !GENERIC_TERMS.has(getTerm(word));
 }
 
+function createGenericConcept(word: string): Concept {
+  const term = getTerm(word);
+  return { term, similarityByTerm: new Map([[term, 1]]), weight: GENERIC_WEIGHT, isGeneric: true };
+}
+
 function createWordConcept(word: string): Concept {
   const term = getTerm(word);
-  return isTopicWord(word)
-    ? { term, similarityByTerm: getAlternatives(term), weight: getSpecificity(word), isGeneric: false }
-    : { term, similarityByTerm: new Map([[term, 1]]), weight: GENERIC_WEIGHT, isGeneric: true };
+  const derivedEntries = listDerivedTerms(term).map((derivedTerm) => [derivedTerm, DERIVED_WORD_SIMILARITY] as const);
+  const similarityByTerm = new Map([...derivedEntries, ...getAlternatives(term)]);
+  return { term, similarityByTerm, weight: getSpecificity(word), isGeneric: false };
 }
 
 function createPhraseConcept(term: string, words: readonly string[]): Concept {
@@ -60,7 +68,8 @@ export function extractConcepts(question: string, titleVocabulary?: Vocabulary):
       concepts.push(createPhraseConcept(phrase.term, words.slice(index, phrase.endIndex)));
       phraseEndIndex = phrase.endIndex;
     } else if (isContentWord(word)) {
-      concepts.push(createWordConcept(word));
+      const isLightVerb = LIGHT_VERB_TERMS.has(getTerm(word)) && words.slice(index + 1, index + 3).some(isTopicWord);
+      concepts.push(isTopicWord(word) && !isLightVerb ? createWordConcept(word) : createGenericConcept(word));
     }
   }
   return [...new Map(concepts.map((concept) => [concept.term, concept])).values()];

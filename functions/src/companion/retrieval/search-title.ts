@@ -15,7 +15,7 @@ const MIN_CONFIDENCE = 0.8;
 const TRANSLATED_CONCEPT_BONUS = 0.6;
 const PASSING_MENTION_PENALTY = 0.15;
 const MAX_PASSING_MENTION_SHARE = 0.003;
-const THREE_CONCEPT_BONUS = 0.15;
+const THREE_CONCEPT_BONUS = 0.3;
 
 export interface SentenceMatch {
   sentenceIndex: number;
