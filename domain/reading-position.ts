@@ -8,6 +8,8 @@ import { findMarkerAtCfi } from './sync-map';
 import { truncateText } from './text';
 import { findSentenceIndex, type SyncMap } from './timed-text';
 
+const LONG_JUMP_CHARACTER_COUNT = 500;
+
 export type EbookTitle = Title & { epubKey: string; ebook: EbookStructure };
 
 type VisibleOffsets = Pick<ReaderLocation, 'offset' | 'startOffset' | 'endOffset'>;
@@ -18,6 +20,11 @@ export function isEbookTitle(title: Title): title is EbookTitle {
 
 export function isLastMainTextPage({ mainTextEndOffset }: EbookStructure, location: VisibleOffsets): boolean {
   return location.startOffset < mainTextEndOffset && mainTextEndOffset <= location.endOffset;
+}
+
+/** Whether more text lies between two pages than a heading or a short unnarrated page. */
+export function isLongJump(from: VisibleOffsets, to: VisibleOffsets): boolean {
+  return Math.max(to.startOffset - from.endOffset, from.startOffset - to.endOffset) > LONG_JUMP_CHARACTER_COUNT;
 }
 
 export function getLocationPercent(ebook: EbookStructure, location: VisibleOffsets): number {

@@ -28,10 +28,10 @@ export class Section {
 
   /** Returns null for a CFI that names no node of this document, as one from another content version may. */
   resolveCfi(cfi: string): Range | null {
-    const parsedCfi = parse(cfi);
-    // The first list of steps locates the section in the spine.
-    ('parent' in parsedCfi ? parsedCfi.parent : parsedCfi).shift();
     try {
+      const parsedCfi = parse(cfi);
+      // The first list of steps locates the section in the spine.
+      ('parent' in parsedCfi ? parsedCfi.parent : parsedCfi).shift();
       return toRange(this.document, parsedCfi);
     } catch {
       return null;

@@ -8,6 +8,7 @@ import {
   type EbookTitle,
   getLocationPercent,
   isLastMainTextPage,
+  isLongJump,
 } from '@/domain/reading-position';
 import { buildProgressId, type Progress } from '@/domain/records';
 
@@ -80,9 +81,8 @@ export class PositionTracker {
     const { location, returnTarget } = this.store.getState();
     // Several jumps in a row, as with the slider, are undone together.
     const isConsecutiveJump = returnTarget !== null && this.turnCountSinceJump === 0;
-    const origin = isConsecutiveJump ? returnTarget : (location ?? this.getStoredTarget());
-    this.store.setState({ returnTarget: origin && { cfi: origin.cfi, offset: origin.offset }, offeredProgress: null });
-    this.turnCountSinceJump = 0;
+    if (!isConsecutiveJump) this.setReturnTarget(location ?? this.getStoredTarget());
+    this.dismissOffer();
     if (this.phase === 'resumed') this.phase = 'visiting';
     this.sendTarget(target, cause);
   }
@@ -106,6 +106,11 @@ export class PositionTracker {
     const { records, title } = this.dependencies;
     const progress = records.getProgress('ebook', title.id);
     return progress ? convertRecordToTarget(title.ebook, progress) : null;
+  }
+
+  private setReturnTarget(origin: PositionState['returnTarget']): void {
+    this.store.setState({ returnTarget: origin && { cfi: origin.cfi, offset: origin.offset } });
+    this.turnCountSinceJump = 0;
   }
 
   private sendTarget(target: ReaderTarget, cause: LocationCause): void {
@@ -136,13 +141,14 @@ export class PositionTracker {
   }
 
   private handleLocation(location: ReaderLocation, cause: LocationCause): void {
-    const previousLocation = this.store.getState().location;
+    const previous = this.store.getState().location ?? location;
     this.target = { cfi: location.cfi, offset: location.offset };
     this.store.setState({ location });
 
     if (cause === 'visit' && this.phase === 'resumed') this.correctResumeDrift(location);
     if (cause === 'jump') this.saveLocation(location, false);
-    if (cause === 'turn' || cause === 'narration') this.handleTurn(previousLocation ?? location, location);
+    if (cause === 'turn' || cause === 'narration') this.handleTurn(previous, location);
+    if (cause === 'narration' && isLongJump(previous, location)) this.setReturnTarget(previous);
   }
 
   private correctResumeDrift(location: ReaderLocation): void {

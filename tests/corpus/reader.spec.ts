@@ -165,3 +165,14 @@ for (const relativePath of listCorpusFiles('epub-conformance')) {
     await checkPage?.(page, consoleErrors);
   });
 }
+
+test('a tap enlarges a photograph, and another closes it', async ({ page, openFile }) => {
+  await openFile('epub-conformance/ocf-url_link-relative.epub');
+  const viewer = page.frameLocator('iframe').getByRole('dialog');
+
+  await getSectionFrame(page).locator('img').tap();
+  await expect.poll(async () => (await viewer.locator('img').boundingBox())?.width).toBeGreaterThan(390);
+
+  await viewer.tap();
+  await expect(viewer).toBeHidden();
+});

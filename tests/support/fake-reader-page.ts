@@ -80,7 +80,7 @@ export class FakeReaderPage {
     this.showOffset(cfi ? getSectionIndex(cfi) * SECTION_LENGTH + sectionOffset : offset, cause);
   }
 
-  private showOffset(offset: number, cause: LocationCause) {
+  showOffset(offset: number, cause: LocationCause) {
     this.offset = offset;
     const startOffset = offset - (offset % PAGE_LENGTH);
     const endOffset = startOffset + PAGE_LENGTH;

@@ -147,6 +147,14 @@ describe('moving', () => {
     expect(position.store.getState().returnTarget?.offset).toBe(1200);
   });
 
+  test('following a narration that is far ahead can be undone', async () => {
+    const { position } = await openReader(device);
+
+    device.readerPage.showOffset(2000, 'narration');
+
+    expect(position.store.getState().returnTarget?.offset).toBe(0);
+  });
+
   test('one undo reverts several jumps in a row', async () => {
     await saveProgress(device, 10);
     const { position } = await openReader(device);
