@@ -8,6 +8,7 @@ import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { createUnavailableBillingService } from '@/services/billing/unavailable-billing-service';
 import { createDeviceAdapters } from '@/services/device/device-adapters';
+import { setNativeTheme } from '@/services/device/native-theme';
 import { nativeFileStore } from '@/services/files/native-file-store';
 import { createMediaStore } from '@/services/media/media-store';
 import { nativePushService } from '@/services/push/native-push-service';
@@ -40,5 +41,6 @@ startApp({
   fileStore: nativeFileStore,
   push: nativePushService,
   ReaderView: NativeReaderView,
+  setNativeTheme,
   shareSheet: nativeShareSheet,
 });

@@ -3,6 +3,7 @@ import { NativeReaderView } from '@/components/reader/NativeReaderView';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { createDeviceAdapters } from '@/services/device/device-adapters';
+import { setNativeTheme } from '@/services/device/native-theme';
 import { nativeFileStore } from '@/services/files/native-file-store';
 import { nativeShareSheet } from '@/services/share/native-share-sheet';
 import { registerDevMenuItems } from 'expo-dev-client';
@@ -40,6 +41,7 @@ const sessionManager = startApp({
   fileStore: isBrowser ? browserFileStore : nativeFileStore,
   push,
   ReaderView: isBrowser ? BrowserReaderView : NativeReaderView,
+  setNativeTheme: isBrowser ? () => {} : setNativeTheme,
   shareSheet: isBrowser ? browserShareSheet : nativeShareSheet,
 });
 

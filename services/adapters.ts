@@ -5,6 +5,7 @@ import type { PhotoPicker } from './account/photo-picker';
 import type { AuthService } from './auth/auth-service';
 import type { PasskeyClient } from './auth/passkey-client';
 import type { BillingServiceFactory } from './billing/billing-service';
+import type { ThemePreference } from './device/appearance';
 import type { DeviceStatusStore } from './device/device-status';
 import type { FileStore } from './files/file-store';
 import type { MediaStoreFactory } from './media/media-store';
@@ -37,5 +38,7 @@ export interface Adapters extends DeviceAdapters {
   fileStore: FileStore;
   push: PushService;
   ReaderView: ReaderView;
+  /** Applies the theme to the system's own controls, such as pickers, share sheets and selection menus. */
+  setNativeTheme(themePreference: ThemePreference): void;
   shareSheet: ShareSheet;
 }

@@ -47,7 +47,7 @@ export async function loadAppServices(adapters: Adapters): Promise<AppServices> 
   const deviceStorage = createStorage('device');
   const [deviceId, appearance, readerSettings, serverClock] = await Promise.all([
     loadDeviceId(deviceStorage, adapters.createId),
-    loadAppearance(deviceStorage),
+    loadAppearance(deviceStorage, adapters.setNativeTheme),
     loadReaderSettings(deviceStorage),
     loadServerClock(deviceStorage, adapters.clock),
   ]);

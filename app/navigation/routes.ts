@@ -14,8 +14,9 @@ export type TabParamList = {
   Library: { section?: 'saved' | 'bookmarks' | 'highlights' | 'downloads' | 'following' | 'purchased' } | undefined;
 };
 
-/** Where the member was going when a lock opened Plans, so that a purchase continues there. */
-interface LockedPosition {
+/** What the member asked for when a lock opened Plans, so that a purchase continues with it. */
+interface LockedRequest {
+  isDownload?: boolean;
   lessonId?: string;
   startSec?: number;
   cfi?: string;
@@ -40,7 +41,7 @@ export type StackParamList = {
   PastSeasons: undefined;
   Progress: undefined;
   /** `itemId` and `format` name what was locked. `itemId` alone offers that title for a one-off purchase. */
-  Plans: ({ itemId?: string; format?: ContentFormat; reason?: 'companionLimit' } & LockedPosition) | undefined;
+  Plans: ({ itemId?: string; format?: ContentFormat; reason?: 'companionLimit' } & LockedRequest) | undefined;
   /** With `isContinuation`, success returns to the screen that asked for it; otherwise it leads to Home. */
   SignIn: { isContinuation?: boolean } | undefined;
   Profile: undefined;

@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsOverlayOpen } from '@/hooks/feedback/use-overlay-queue';
 
 import type { StackNavigation } from './routes';
 
@@ -31,13 +32,14 @@ function SignInRequired(): ReactElement {
   );
 }
 
-/** The focused screen hosts the toast, because a native modal would cover a host at the root. */
+/** The focused screen hosts the toast, unless an overlay covers the screen and hosts it instead. */
 export function PublicLayout({ children }: LayoutProps): ReactElement {
   const isFocused = useIsFocused();
+  const isOverlayOpen = useIsOverlayOpen();
   return (
     <>
       {children}
-      {isFocused && <ToastHost />}
+      {isFocused && !isOverlayOpen && <ToastHost />}
     </>
   );
 }

@@ -16,7 +16,7 @@ export function useDownloadActions(): DownloadActions {
   const { downloads, toasts } = useServices();
 
   function openPlans(item: TitleOrCourse, format?: ContentFormat): void {
-    navigation.navigate('Plans', { itemId: item.id, format });
+    navigation.navigate('Plans', { itemId: item.id, format, isDownload: true });
   }
 
   async function requestDownload(item: TitleOrCourse): Promise<void> {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { GatedItem } from '@/domain/entitlements';
-import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useConfirmPlan } from '@/hooks/account/use-confirm-plan';
+import { useLockReason } from '@/hooks/account/use-is-format-locked';
 
 import type { StackNavigation, StackParamList } from './routes';
 import { useMemberAction } from './use-member-action';
@@ -11,13 +12,16 @@ export type ContentTarget =
   | { format: 'audio'; params?: Omit<StackParamList['Player'], 'titleId'> }
   | { format: 'course'; params: Omit<StackParamList['Lesson'], 'courseId'> };
 
-/** Opens the Reader, the Player or a lesson. A guest signs in first, and a locked format opens Plans instead. */
+/** Opens the Reader, the Player or a lesson. A guest signs in first, and a format outside the plan opens Plans. */
 export function useOpenContent(): (item: GatedItem, target: ContentTarget) => void {
   const navigation = useNavigation<StackNavigation>();
-  const isFormatLocked = useIsFormatLocked();
+  const getLockReason = useLockReason();
+  const confirmPlan = useConfirmPlan();
 
   return useMemberAction((item: GatedItem, { format, params }: ContentTarget) => {
-    if (isFormatLocked(item, format)) navigation.navigate('Plans', { ...params, itemId: item.id, format });
+    const lockReason = getLockReason(item, format);
+    if (lockReason === 'planUnconfirmed') confirmPlan();
+    else if (lockReason === 'notInPlan') navigation.navigate('Plans', { ...params, itemId: item.id, format });
     else if (format === 'ebook') navigation.navigate('Reader', { ...params, titleId: item.id });
     else if (format === 'audio') navigation.navigate('Player', { ...params, titleId: item.id });
     else navigation.navigate('Lesson', { ...params, courseId: item.id });

@@ -1,21 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { canAccessFormat, type GatedItem } from '@/domain/entitlements';
+import type { TitleOrCourse } from '@/domain/catalog';
+import { canAccessFormat } from '@/domain/entitlements';
 
 import type { StackNavigation, StackParamList } from './routes';
+import { useDownloadActions } from './use-download-actions';
 
-/** Returns a function that replaces Plans with what it was opened for, or returns false if there is nothing to open. */
-export function useOpenUnlocked(item: GatedItem | undefined, params: StackParamList['Plans'] = {}): () => boolean {
+/** Returns a function that leaves Plans for what the member had asked for, or returns false if that is not unlocked. */
+export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackParamList['Plans'] = {}): () => boolean {
   const navigation = useNavigation<StackNavigation>();
   const services = useServices();
-  const { format, lessonId, startSec, cfi, markedCfiRange, audioSec } = params;
+  const { onDownload } = useDownloadActions();
+  const { format, isDownload, lessonId, startSec, cfi, markedCfiRange, audioSec } = params;
+
+  function startDownload(unlockedItem: TitleOrCourse): void {
+    onDownload(unlockedItem);
+    navigation.goBack();
+  }
 
   return () => {
     const { account } = services.account.store.getState();
     if (!account || !item || !format || !canAccessFormat(account, item, format)) return false;
 
-    if (format === 'ebook') navigation.replace('Reader', { titleId: item.id, cfi, markedCfiRange, audioSec });
+    if (isDownload) startDownload(item);
+    else if (format === 'ebook') navigation.replace('Reader', { titleId: item.id, cfi, markedCfiRange, audioSec });
     else if (format === 'audio') navigation.replace('Player', { titleId: item.id, startSec });
     else if (format === 'course' && lessonId) navigation.replace('Lesson', { courseId: item.id, lessonId, startSec });
     else return false;

@@ -1,30 +1,41 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { hasErrorCode } from '@/domain/api-error';
 import type { GatedItem } from '@/domain/entitlements';
 import type { ContentFormat } from '@/domain/plans';
-import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useConfirmPlan } from '@/hooks/account/use-confirm-plan';
+import { useLockReason } from '@/hooks/account/use-is-format-locked';
 
 import type { StackNavigation } from './routes';
 
 /**
- * Replaces a content screen with Plans when its format is known to be locked, as after a deep link, or when `error`
- * is the server's 403. Returns true in that case, so that the screen shows no content meanwhile.
+ * Leaves a content screen when its format is known to be locked, as after a deep link, or when `error` is the server's
+ * 403. Plans replaces it unless the plan only needs confirming. Returns true while the screen must show no content.
  */
 export function usePlansRedirect(item: GatedItem, format: ContentFormat, error?: unknown): boolean {
   const navigation = useNavigation<StackNavigation>();
   const { params } = useRoute();
   const { account } = useServices();
-  const isFormatLocked = useIsFormatLocked();
-  const isLocked = isFormatLocked(item, format) || hasErrorCode(error, 'entitlement_required');
+  const getLockReason = useLockReason();
+  const confirmPlan = useConfirmPlan();
+  const lockReason = hasErrorCode(error, 'entitlement_required') ? 'notInPlan' : getLockReason(item, format);
+  const isLocked = lockReason !== null;
+
+  const leaveScreen = useEffectEvent(() => {
+    if (lockReason === 'planUnconfirmed') {
+      confirmPlan();
+      navigation.goBack();
+    } else {
+      account.refreshInBackground();
+      navigation.replace('Plans', { ...params, itemId: item.id, format });
+    }
+  });
 
   useEffect(() => {
-    if (!isLocked) return;
-    account.refreshInBackground();
-    navigation.replace('Plans', { ...params, itemId: item.id, format });
-  }, [isLocked, account, navigation, params, item.id, format]);
+    if (isLocked) leaveScreen();
+  }, [isLocked]);
 
   return isLocked;
 }

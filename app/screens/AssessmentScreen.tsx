@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,12 +16,12 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { QUESTIONS } from '@/domain/assessment-questions';
+import { useAndroidBack } from '@/hooks/device/use-android-back';
 import { useAssessmentSteps, useAssessmentSubmission } from '@/hooks/pathway/use-assessment';
 import { useCurrentPathway } from '@/hooks/pathway/use-pathway';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import type { StackScreenProps } from '../navigation/routes';
-import { useAndroidBack } from '../navigation/use-android-back';
 
 const MESSAGE_BY_CODE = {
   catalog_finished: 'You’ve finished everything in the library. Your answers are saved for when new titles arrive.',
@@ -53,7 +54,7 @@ export function AssessmentScreen({ navigation }: StackScreenProps<'Assessment'>)
     submitAssessment();
   }
 
-  useAndroidBack(goBack);
+  useAndroidBack(useIsFocused(), goBack);
 
   return (
     <Screen>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { CodeStep } from '@/components/sign-in/CodeStep';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
+import { useAndroidBack } from '@/hooks/device/use-android-back';
 
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -17,6 +19,8 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
   const isSignedIn = useServices().uid !== null;
   const [step, setStep] = useState<SignInStep>({ name: 'password', email: '' });
   const stepProps = { email: step.email, onStepChange: setStep };
+
+  useAndroidBack(useIsFocused() && step.name !== 'password', () => setStep({ ...step, name: 'password' }));
 
   useEffect(() => {
     if (!isSignedIn) return;

@@ -4,14 +4,13 @@ import type { ReactElement } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { getAccountEndpoint } from '@/domain/account';
 import { getEndpointQueryKey } from '@/hooks/api/use-endpoint-query';
-import { getErrorMessage } from '@/services/api/error-messages';
 
 import { PROFILE_AVATAR_SIZE } from './ProfileSummary';
-import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 
-/** Stands in for the account on a device that has never fetched it, and fetches it. */
+/** Fetches the account on a device that has never stored it, with a loading and an error state. */
 export function AccountLoader(): ReactElement {
   const { account, uid } = useServices();
   const { error, isFetching, refetch } = useQuery({
@@ -19,17 +18,7 @@ export function AccountLoader(): ReactElement {
     queryFn: () => account.refreshAccount(),
   });
 
-  if (error && !isFetching) {
-    return (
-      <Banner
-        icon="cloud-offline-outline"
-        tone="accent"
-        title="Your details didn’t load"
-        message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: refetch }}
-      />
-    );
-  }
+  if (error && !isFetching) return <ErrorBanner title="Your details didn’t load" error={error} onRetry={refetch} />;
   return (
     <Skeleton>
       <Row gap="lg">

@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { SelectionIcon } from '../ui/SelectionIcon';
 import { Slider } from '../ui/Slider';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -27,11 +27,7 @@ function ChoiceAnswer({ question, value, onChange }: QuestionViewProps): ReactEl
             <Card outline={isSelected ? 'accent' : undefined}>
               <Row gap="md" justify="space-between">
                 <Text variant="bodyStrong">{label}</Text>
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  size="lg"
-                  color={isSelected ? 'accent' : 'tertiaryText'}
-                />
+                <SelectionIcon isSelected={isSelected} />
               </Row>
             </Card>
           </Touchable>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES } from '@/constants/layout';
+import { SIZES } from '@/constants/layout';
 import { PAID_PLANS } from '@/domain/plans';
 
+import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 
@@ -10,7 +11,7 @@ export function PlansSkeleton(): ReactElement {
   return (
     <Skeleton gap="md">
       <Row gap="lg">
-        <SkeletonBlock width={COVER_WIDTHS.md} height={COVER_WIDTHS.md / COVER_ASPECT_RATIO} />
+        <CoverSkeleton size="md" />
         <Column fill gap="sm">
           <SkeletonBlock width="85%" />
           <SkeletonBlock width="60%" />

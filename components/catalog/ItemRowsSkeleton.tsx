@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
-
+import { CoverSkeleton } from './CoverSkeleton';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 
@@ -10,7 +9,7 @@ export function ItemRowsSkeleton({ rowCount = 5 }: { rowCount?: number }): React
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index} gap="lg">
-          <SkeletonBlock width={COVER_WIDTHS.md} height={COVER_WIDTHS.md / COVER_ASPECT_RATIO} />
+          <CoverSkeleton size="md" />
           <Column fill gap="sm">
             <SkeletonBlock width="70%" />
             <SkeletonBlock width="40%" />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 
+import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 
@@ -9,7 +10,7 @@ export function CourseSkeleton(): ReactElement {
   return (
     <Skeleton>
       <Row gap="lg">
-        <SkeletonBlock width={COVER_WIDTHS.lg} height={COVER_WIDTHS.lg / COVER_ASPECT_RATIO} />
+        <CoverSkeleton size="lg" />
         <Column fill gap="md">
           <SkeletonBlock height={SPACING.xxl} />
           <SkeletonBlock width="60%" />

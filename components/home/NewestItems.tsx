@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
-import { getErrorMessage } from '@/services/api/error-messages';
 
+import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { ItemCarousel } from '../catalog/ItemCarousel';
-import { Banner } from '../ui/Banner';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { ErrorBanner } from '../ui/ErrorBanner';
+import { Skeleton } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -19,22 +18,12 @@ export function NewestItems({ onOpenItem }: { onOpenItem(item: CatalogItem): voi
 
   if (items?.length === 0) return <Text color="secondaryText">The first titles are on their way.</Text>;
   if (items) return <ItemCarousel items={items.slice(0, ITEM_COUNT)} onOpenItem={onOpenItem} />;
-  if (error) {
-    return (
-      <Banner
-        tone="accent"
-        icon="cloud-offline-outline"
-        title="The catalog didn’t load"
-        message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: refetch }}
-      />
-    );
-  }
+  if (error) return <ErrorBanner title="The catalog didn’t load" error={error} onRetry={refetch} />;
   return (
     <Skeleton>
       <Row gap="lg">
         {Array.from({ length: SKELETON_COVER_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} width={COVER_WIDTHS.xl} height={COVER_WIDTHS.xl / COVER_ASPECT_RATIO} />
+          <CoverSkeleton key={index} size="xl" />
         ))}
       </Row>
     </Skeleton>

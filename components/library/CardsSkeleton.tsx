@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
-
+import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { Card } from '../ui/Card';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
@@ -14,7 +13,7 @@ export function CardsSkeleton(): ReactElement {
       {NAME_WIDTHS.map((nameWidth) => (
         <Card key={nameWidth} padding="md">
           <Row gap="md">
-            <SkeletonBlock width={COVER_WIDTHS.sm} height={COVER_WIDTHS.sm / COVER_ASPECT_RATIO} />
+            <CoverSkeleton size="sm" />
             <Column fill gap="sm">
               <SkeletonBlock width={nameWidth} />
               <SkeletonBlock width="35%" />

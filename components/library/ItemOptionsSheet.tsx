@@ -22,7 +22,7 @@ export function ItemOptionsSheet({ item, record, actions, onClose }: ItemOptions
   const deleteWithUndo = useDeleteWithUndo();
   const formatRows = useFormatOptions(item).map(({ format, label, icon, lockHint }): ListRowProps => ({
     label,
-    icon,
+    icon: `${icon}-outline`,
     description: lockHint,
     onPress: () => actions.onOpenFormat(item, format),
   }));

@@ -3,11 +3,10 @@ import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { getErrorMessage } from '@/services/api/error-messages';
 
 import { CardsSkeleton } from './CardsSkeleton';
-import { Banner } from '../ui/Banner';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { ErrorState } from '../ui/ErrorState';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
@@ -57,15 +56,7 @@ export function LibraryList<Row extends { id: string }>({
       {caption}
     </Text>
   ) : null;
-  const failureBanner = failure && (
-    <Banner
-      tone="accent"
-      icon="cloud-offline-outline"
-      title="Some items didn’t load"
-      message={getErrorMessage(failure.error)}
-      action={{ label: 'Retry', onPress: failure.onRetry }}
-    />
-  );
+
   return (
     <VirtualList
       ref={listRef}
@@ -73,7 +64,7 @@ export function LibraryList<Row extends { id: string }>({
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       ListHeaderComponent={header}
-      ListFooterComponent={failureBanner ?? footer}
+      ListFooterComponent={failure ? <ErrorBanner title="Some items didn’t load" {...failure} /> : footer}
     />
   );
 }

@@ -1,10 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { COVER_WIDTHS, ICON_SIZES, RADII, SPACING } from '@/constants/layout';
 import { MIN_QUOTE_FONT_SIZE, QUOTE_CARD, QUOTE_FONT_SIZES } from '@/constants/quote-card';
-import { usePalette } from '@/contexts/PaletteContext';
 import { type CatalogItem, formatAuthorNames } from '@/domain/catalog';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
@@ -41,7 +39,7 @@ export function QuoteCard({ text, item }: QuoteCardProps): ReactElement {
   const fontStyle = { fontSize, lineHeight: fontSize * QUOTE_CARD.lineHeightRatio };
 
   return (
-    <LinearGradient colors={usePalette().backgroundGradient} style={styles.card}>
+    <View style={styles.card}>
       <View style={[styles.circle, styles.topCircle]} />
       <View style={[styles.circle, styles.bottomCircle]} />
       <Column justify="center" style={styles.quotation}>
@@ -61,12 +59,18 @@ export function QuoteCard({ text, item }: QuoteCardProps): ReactElement {
           </Text>
         </Column>
       </Row>
-    </LinearGradient>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  card: { minHeight: QUOTE_CARD.minHeight, gap: SPACING.xxl, padding: SPACING.xxl, overflow: 'hidden' },
+  card: {
+    minHeight: QUOTE_CARD.minHeight,
+    gap: SPACING.xxl,
+    padding: SPACING.xxl,
+    overflow: 'hidden',
+    backgroundImage: `linear-gradient(${palette.backgroundGradient.join(', ')})`,
+  },
   circle: {
     position: 'absolute',
     aspectRatio: 1,

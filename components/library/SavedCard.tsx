@@ -25,7 +25,7 @@ export function SavedCard({ item, actions, onOpenOptions }: SavedCardProps): Rea
       isSmall
       variant="secondary"
       label={label}
-      icon={icon}
+      icon={lockHint ? icon : `${icon}-outline`}
       aria-label={`${label}: ${item.name}`}
       accessibilityHint={lockHint}
       onPress={() => actions.onOpenFormat(item, format)}

@@ -4,12 +4,12 @@ import { COVER_WIDTHS } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog';
 import type { Pathway } from '@/domain/pathway';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
-import { getErrorMessage } from '@/services/api/error-messages';
 
 import { StepSummary } from './StepSummary';
 import { ItemRowsSkeleton } from '../catalog/ItemRowsSkeleton';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Touchable } from '../ui/Touchable';
 
 interface SeasonRecommendationProps {
@@ -26,20 +26,11 @@ export function SeasonRecommendation({
   const { status, error, refetch } = usePathwayStatus(pathway);
   const { seasonName } = pathway;
 
-  if (error)
-    return (
-      <Banner
-        tone="accent"
-        icon="cloud-offline-outline"
-        title={seasonName}
-        message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: refetch }}
-      />
-    );
+  if (error) return <ErrorBanner title={seasonName} error={error} onRetry={refetch} />;
   if (!status) return <ItemRowsSkeleton rowCount={1} />;
 
   const step = status.steps[status.currentIndex];
-  if (!step)
+  if (!step) {
     return (
       <Banner
         icon="trophy"
@@ -48,6 +39,7 @@ export function SeasonRecommendation({
         action={{ label: 'Start', onPress: onStartAssessment }}
       />
     );
+  }
 
   return (
     <Touchable onPress={() => onOpenItem(step.item)}>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 import { PLAYER_SIZES } from '@/constants/player';
 
+import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 
@@ -21,7 +22,7 @@ export function PlayerSkeleton(): ReactElement {
   return (
     <Skeleton gap="xxxl">
       <Column gap="lg" align="center">
-        <SkeletonBlock width={COVER_WIDTHS.hero} height={COVER_WIDTHS.hero / COVER_ASPECT_RATIO} radius="small" />
+        <CoverSkeleton size="hero" />
         <SkeletonBlock width="55%" height={SPACING.xxl} />
         <SkeletonBlock width="70%" />
       </Column>

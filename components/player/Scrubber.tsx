@@ -45,12 +45,6 @@ export function Scrubber({ source, isInline }: ScrubberProps): ReactElement {
     playback.seekToPosition(source, startSec + targetOffsetSec);
   }
 
-  function handleValueChange(value: number): void {
-    if (drag) setDrag({ ...drag, offsetSec: value });
-    // A screen reader changes the value without a drag.
-    else if (Math.abs(value - offsetSec) >= 1) seekToOffset(value);
-  }
-
   const elapsedLabel = <TimeLabel>{formatTimecode(offsetSec)}</TimeLabel>;
   const remainingLabel = <TimeLabel>{`−${formatTimecode(durationSec - offsetSec)}`}</TimeLabel>;
   const slider = (
@@ -62,7 +56,7 @@ export function Scrubber({ source, isInline }: ScrubberProps): ReactElement {
       valueText={`${formatTimecode(offsetSec)} of ${formatTimecode(durationSec)}`}
       style={isInline && styles.inlineSlider}
       onSlidingStart={() => setDrag({ startOffsetSec: offsetSec, offsetSec })}
-      onValueChange={handleValueChange}
+      onValueChange={(value) => setDrag((current) => current && { ...current, offsetSec: value })}
       onSlidingComplete={seekToOffset}
     />
   );

@@ -57,7 +57,7 @@ export function WeeklyChart({
       </Row>
       <Column justify="flex-end" style={styles.plot}>
         {maxDurationSec < 60 && (
-          <Column fill justify="center">
+          <Column justify="center" style={styles.emptyMessage}>
             <Text color="secondaryText" align="center">
               {weeksAgo === 0
                 ? 'Read or listen for a few minutes, and your week takes shape here.'
@@ -80,4 +80,7 @@ export function WeeklyChart({
   );
 }
 
-const styles = StyleSheet.create({ plot: { minHeight: MAX_BAR_HEIGHT + SIZES.touchTarget } });
+const styles = StyleSheet.create({
+  plot: { minHeight: MAX_BAR_HEIGHT + SIZES.touchTarget },
+  emptyMessage: { flexGrow: 1 },
+});

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 
+import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 
@@ -9,7 +10,7 @@ export function TitleSkeleton(): ReactElement {
   return (
     <Skeleton>
       <Column gap="lg" align="center">
-        <SkeletonBlock width={COVER_WIDTHS.hero} height={COVER_WIDTHS.hero / COVER_ASPECT_RATIO} />
+        <CoverSkeleton size="hero" />
         <SkeletonBlock width="60%" height={SPACING.xxxl} />
         <SkeletonBlock width="35%" />
       </Column>

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,21 +12,25 @@ export function Background({ tintColor }: { tintColor?: string }): ReactElement 
   const palette = usePalette();
   const tint = tintColor && getCoverTint(tintColor, palette);
   return (
-    <LinearGradient colors={palette.backgroundGradient} style={[StyleSheet.absoluteFill, styles.gradient]}>
+    <View style={[StyleSheet.absoluteFill, styles.gradient]}>
       {tint ? (
-        <LinearGradient colors={[tint, `${tint}00`]} style={styles.tint} />
+        <View style={[styles.tint, { backgroundImage: `linear-gradient(${tint}, ${tint}00)` }]} />
       ) : (
         <>
           <View style={[styles.circle, styles.upperCircle]} />
           <View style={[styles.circle, styles.lowerCircle]} />
         </>
       )}
-    </LinearGradient>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  gradient: { overflow: 'hidden', pointerEvents: 'none' },
+  gradient: {
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    backgroundImage: `linear-gradient(${palette.backgroundGradient.join(', ')})`,
+  },
   tint: { height: '50%' },
   circle: {
     position: 'absolute',

@@ -1,8 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
-import { ScrollContent } from './ScrollContent';
+import { FailureScreen } from './FailureScreen';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
@@ -23,16 +21,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen>
-        <ScrollContent>
-          <EmptyState
-            icon="trail-sign-outline"
-            title="We lost the trail"
-            message="Something went wrong on this screen. Your progress and notes are saved."
-            action={{ label: 'Start again', icon: 'refresh', onPress: () => this.setState({ hasError: false }) }}
-          />
-        </ScrollContent>
-      </Screen>
+      <FailureScreen
+        message="Something went wrong on this screen. Your progress and notes are saved."
+        onRetry={() => this.setState({ hasError: false })}
+      />
     );
   }
 }

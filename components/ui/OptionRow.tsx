@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { SelectionIcon } from './SelectionIcon';
 
 interface OptionRowProps extends ListRowProps {
   isSelected: boolean;
@@ -10,12 +10,7 @@ interface OptionRowProps extends ListRowProps {
 
 /** One choice of a single-choice list. */
 export function OptionRow({ isSelected, ...props }: OptionRowProps): ReactElement {
-  const indicator = (
-    <Icon
-      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      size="lg"
-      color={isSelected ? 'accent' : 'tertiaryText'}
-    />
+  return (
+    <ListRow role="radio" aria-checked={isSelected} accessory={<SelectionIcon isSelected={isSelected} />} {...props} />
   );
-  return <ListRow role="radio" aria-checked={isSelected} accessory={indicator} {...props} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,7 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
 import { usePalette } from '@/contexts/PaletteContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useIsFirstOverlay } from '@/hooks/feedback/use-overlay-queue';
 import { useEntranceProgress } from '@/hooks/theme/use-entrance-progress';
+
+import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
   label: string;
@@ -19,12 +23,22 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The base of sheets and dialogs. The backdrop and Android's Back close it, and it stays above the keyboard. */
-export function Overlay({ label, justify, isDimmed = true, onClose, children }: OverlayProps): ReactElement {
+/**
+ * The base of sheets and dialogs. The backdrop and Android's Back close it, and it stays above the keyboard.
+ * One that is mounted while another is open waits for that one to close, so do not nest them.
+ */
+export function Overlay({ label, justify, isDimmed = true, onClose, children }: OverlayProps): ReactElement | null {
+  const { toasts } = useServices();
+  const isPresented = useIsFirstOverlay();
   const { backdrop } = usePalette();
   const { top } = useSafeAreaInsets();
   const progress = useEntranceProgress(DURATIONS_MS.fast);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  // An earlier toast would cover the top of the overlay.
+  useLayoutEffect(() => toasts.dismissToast(), [toasts]);
+
+  if (!isPresented) return null;
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
@@ -39,6 +53,7 @@ export function Overlay({ label, justify, isDimmed = true, onClose, children }: 
           </Animated.View>
           {children}
         </KeyboardAvoidingView>
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -16,7 +16,8 @@ export function SwitchRow({ isOn, disabled, onChange, ...props }: SwitchRowProps
   const palette = usePalette();
   const control = (
     <Switch
-      aria-label={props.label}
+      // The native switch ignores `aria-label`.
+      accessibilityLabel={props.label}
       value={isOn}
       disabled={disabled}
       onValueChange={onChange}

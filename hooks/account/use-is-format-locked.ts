@@ -7,20 +7,30 @@ import type { ContentFormat } from '@/domain/plans';
 
 import { useAccount } from './use-account';
 
+/** `planUnconfirmed`: the last known plan includes the download, but the device has been offline past its renewal. */
+export type LockReason = 'notInPlan' | 'planUnconfirmed';
+
 /**
- * Returns a check of whether the member is known to lack a format. A downloaded format follows the offline rules;
- * for any other, the server has the last word on every request.
+ * Returns a function that gives the reason why a format is locked, or null. A downloaded format follows the offline
+ * rules; for any other, the server checks again on every request.
  */
-export function useIsFormatLocked(): (item: GatedItem, format: ContentFormat) => boolean {
+export function useLockReason(): (item: GatedItem, format: ContentFormat) => LockReason | null {
   const { downloads } = useServices();
   const account = useAccount();
   const downloadByItemId = useStore(downloads.repository.store);
   const { checkedAtMs } = useStore(downloads.lastCheck);
 
   return (item, format) => {
-    if (account === null) return false;
+    if (account === null) return null;
     const download = downloadByItemId.get(item.id);
     const access = download && getDownloadAccess(download, format, account, checkedAtMs);
-    return access ? access === 'locked' : !canAccessFormat(account, item, format);
+    if (access === 'usable') return null;
+    if (!canAccessFormat(account, item, format)) return 'notInPlan';
+    return access === 'locked' ? 'planUnconfirmed' : null;
   };
+}
+
+export function useIsFormatLocked(): (item: GatedItem, format: ContentFormat) => boolean {
+  const getLockReason = useLockReason();
+  return (item, format) => getLockReason(item, format) !== null;
 }

@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { ApiError } from '@/domain/api-error';
 import type { TitleOrCourse } from '@/domain/catalog';
 
-export interface ItemResult<Item> {
+interface ItemResult<Item> {
   /** Undefined while loading and after an error. */
   item: Item | undefined;
   /** Set only when there is no item to show. */
@@ -14,12 +14,12 @@ export interface ItemResult<Item> {
 }
 
 /** Returns the last fetched version of a title or course at once, and refreshes it from the server. */
-export function useLatestItem(itemId: string): ItemResult<TitleOrCourse> {
+export function useLatestItem(itemId: string | undefined): ItemResult<TitleOrCourse> {
   const { itemCache, uid } = useServices();
-  const item = useStore(itemCache.details.store, (details) => details.get(itemId));
+  const item = useStore(itemCache.details.store, (details) => (itemId ? details.get(itemId) : undefined));
   const query = useQuery({
     queryKey: [uid, 'item', itemId],
-    queryFn: () => itemCache.fetchDetail(itemId),
+    queryFn: itemId ? () => itemCache.fetchDetail(itemId) : skipToken,
     // Signing in changes the key. Keeping the item keeps the screen mounted, with the guest's pending action.
     placeholderData: (previousItem) => (previousItem?.id === itemId ? previousItem : undefined),
   });

@@ -1,8 +1,8 @@
-import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog';
 import type { DownloadStatus } from '@/domain/download-status';
 import type { ContentFormat } from '@/domain/plans';
-import { getErrorMessage } from '@/services/api/error-messages';
+
+import { useConfirmPlan } from '../account/use-confirm-plan';
 
 export interface DownloadActions {
   onDownload(item: TitleOrCourse): void;
@@ -21,11 +21,7 @@ export function useStatusAction(
   status: DownloadStatus | null,
   { onDownload, onOpenPlans }: DownloadActions,
 ): StatusAction | null {
-  const { account, toasts } = useServices();
-
-  function confirmPlan(): void {
-    account.refreshAccount().catch((error: unknown) => toasts.showError(getErrorMessage(error)));
-  }
+  const confirmPlan = useConfirmPlan();
 
   switch (status?.kind) {
     case 'failed':

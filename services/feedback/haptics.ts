@@ -1,7 +1,17 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  performAndroidHapticsAsync,
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 export function playPressHaptic(): void {
-  void impactAsync(ImpactFeedbackStyle.Light);
+  // On Android `impactAsync` drives the vibrator directly and ignores the system's touch feedback setting.
+  if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Virtual_Key);
+  else void impactAsync(ImpactFeedbackStyle.Light);
 }
 
 export function playSuccessHaptic(): void {

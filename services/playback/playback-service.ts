@@ -70,6 +70,14 @@ export class PlaybackService {
     if (startSec !== undefined && previousSec > 0) this.offerUndo(source, previousSec);
   }
 
+  /** Shows `source` as paused at its stored position. Its audio is not requested until it plays or seeks. */
+  restoreSource(source: PlaybackSource): void {
+    const positionSec = this.getPosition(source);
+    this.progress.setBaseline(positionSec);
+    this.core.audioEngine.setRate(this.getRate(source));
+    this.setState({ source, positionSec, status: 'paused' });
+  }
+
   pausePlayback(): void {
     const state = this.store.getState();
     if (state.status === 'idle' || !isPlaybackActive(state.status)) return;

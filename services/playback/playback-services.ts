@@ -1,6 +1,7 @@
 import { rateSchema } from '@/domain/playback-settings';
 
 import { resumeOnReconnection, retryOnAccountChange } from './failure-recovery';
+import { persistLastSource } from './last-source';
 import { PlaybackService } from './playback-service';
 import { followRemoteProgress, type RemotePositionStore } from './remote-progress';
 import type { CoreServices } from '../core-services';
@@ -14,6 +15,7 @@ export interface PlaybackServices {
 
 export async function loadPlaybackServices(core: CoreServices & MediaServices): Promise<PlaybackServices> {
   const playback = new PlaybackService(core, await loadPersistedCollection(core.storage, 'playbackRates', rateSchema));
+  await persistLastSource(core, playback);
   resumeOnReconnection(core, playback);
   retryOnAccountChange(core, playback);
   return { playback, remoteAudioPosition: followRemoteProgress(core, playback) };

@@ -53,8 +53,12 @@ export class ReminderService {
   }
 
   private async refreshPermission(): Promise<void> {
-    this.permissionStore.setState({ permission: await this.core.push.getPermission() });
-    this.updateSchedule();
+    try {
+      this.permissionStore.setState({ permission: await this.core.push.getPermission() });
+      this.updateSchedule();
+    } catch (error) {
+      logBackgroundError('notification permission check', error);
+    }
   }
 
   private updateSchedule(): void {

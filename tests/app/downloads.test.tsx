@@ -47,6 +47,19 @@ describe('Download on Title Detail', () => {
 
     expect(await screen.findByText('Read Handing Over')).toBeOnTheScreen();
   });
+
+  test('starts after the purchase that unlocks it', async () => {
+    device.server.account = { plan: 'none' };
+    await renderApp(TITLE_PATH, device);
+    await pressControl('Download');
+    await screen.findByRole('button', { name: /^Get Explorer/ });
+
+    device.billing.receiptStatus = 'paid';
+    device.server.account = { plan: 'explorer' };
+    await pressControl(/^Get Explorer/);
+
+    expect(await screen.findByRole('button', { name: /^Downloaded/ })).toBeOnTheScreen();
+  });
 });
 
 test('Retry finishes a download that lacked space', async () => {
@@ -150,6 +163,20 @@ describe('a downloaded title', () => {
       await renderApp(DOWNLOADS_PATH, device);
 
       expect(screen.getByText('Go online to unlock')).toBeOnTheScreen();
+    });
+
+    test('Listen asks the member to go online', async () => {
+      await renderApp(TITLE_PATH, device);
+
+      await pressControl('Listen');
+
+      expect(screen.getByText(/^Go online to unlock this download/)).toBeOnTheScreen();
+    });
+
+    test('a link to the Player asks the member to go online', async () => {
+      await renderApp(`${TITLE_PATH}/listen`, device);
+
+      expect(await screen.findByText(/^Go online to unlock this download/)).toBeOnTheScreen();
     });
 
     test('does not play', async () => {

@@ -62,6 +62,17 @@ test('makes as many requests with ten years of sessions as with one week', async
   expect(await countRequests(3650)).toBe(await countRequests(7));
 });
 
+test('"Start again" opens the app after storage failed to load', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const device = new TestDevice();
+  jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('database is locked'));
+  await renderApp('', device);
+
+  await pressControl('Start again');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
 test('opens Sign-in when the server refuses a refreshed token', async () => {
   const device = await renderApp();
   device.server.setHandler(getAccountEndpoint, () =>

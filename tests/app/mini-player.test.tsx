@@ -32,15 +32,11 @@ jest.mock('@/components/ui/Touchable', () => ({
 let device: TestDevice;
 
 beforeEach(async () => {
-  // The tab navigator re-renders on a timer of its own after mounting, which is no part of a playback tick.
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   device = new TestDevice();
   device.server.account = { plan: 'strategist' };
   await renderApp('titles/test-title/listen?startSec=70', device);
   await screen.findByRole('heading', { name: 'Chapter 2' });
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('keeps playing when the Player is minimized', async () => {
   await pressControl('Minimize');
@@ -66,6 +62,41 @@ test('unloads the audio and disappears on Close', async () => {
 
   expect(screen.queryByRole('button', { name: /^Now playing/ })).toBeNull();
   expect(device.audioEngine.track).toBeNull();
+});
+
+describe('after a relaunch', () => {
+  async function relaunchApp() {
+    await screen.unmount();
+    await renderApp('', device);
+  }
+
+  beforeEach(async () => {
+    await act(() => device.audioEngine.advanceTime(5));
+    await pressControl('Minimize');
+  });
+
+  test('shows the last title without loading its audio', async () => {
+    await relaunchApp();
+
+    expect(screen.getByRole('button', { name: 'Now playing: Handing Over' })).toBeOnTheScreen();
+    expect(device.audioEngine.track).toBeNull();
+  });
+
+  test('plays from the stored position', async () => {
+    await relaunchApp();
+
+    await pressControl('Play');
+
+    expect(device.services.playback.store.getState()).toMatchObject({ status: 'playing', positionSec: 75 });
+  });
+
+  test('stays closed after Close', async () => {
+    await pressControl('Close player');
+
+    await relaunchApp();
+
+    expect(screen.queryByRole('button', { name: /^Now playing/ })).toBeNull();
+  });
 });
 
 describe('a second of playback', () => {

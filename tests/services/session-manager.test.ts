@@ -1,3 +1,4 @@
+import { flushPromises } from '@/tests/support/flush-promises';
 import { buildHighlight } from '@/tests/support/record-builders';
 import { TestDevice } from '@/tests/support/test-device';
 
@@ -14,6 +15,26 @@ test('launches into the stored account while Firebase Auth has not answered', as
   await device.launchApp();
 
   expect(device.services.account.store.getState().account?.displayName).toBe('Maya');
+});
+
+test('launches when the notification permission cannot be read', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(device.push, 'getPermission').mockRejectedValueOnce(new Error('notification service is unavailable'));
+
+  await device.launchApp();
+
+  expect(device.services.uid).toBe('member-1');
+});
+
+test('retryLoading completes an account switch that failed', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('database is locked'));
+  await device.switchAccount('member-2');
+
+  device.sessionManager.store.getState().retryLoading?.();
+  await flushPromises();
+
+  expect(device.services.uid).toBe('member-2');
 });
 
 describe('after signing out with an unsynced highlight', () => {

@@ -97,6 +97,7 @@ export class TestDevice {
       fileStore: this.fileStore,
       push: this.push,
       ReaderView: this.readerPage.ReaderView,
+      setNativeTheme: () => {},
       shareSheet: this.shareSheet,
       keyValueStorage: this.storage,
       fetch: async (url, init) => {

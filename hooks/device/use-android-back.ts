@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Gives Android's Back to a screen that has steps of its own. */
-export function useAndroidBack(onBack: () => void): void {
+/** While `isEnabled`, Android's Back calls `onBack` and does not navigate. Disable it on a screen without focus. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
   const handleBackPress = useEffectEvent(() => {
     onBack();
     return true;
   });
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS !== 'android' || !isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }
