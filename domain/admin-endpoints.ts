@@ -21,13 +21,13 @@ const listingShape = { isListed: z.boolean().optional() };
 
 const adminItemSchema = catalogItemSchema.extend({ isListed: z.boolean(), contentVersion: z.string() });
 
-const outcomeSchema = z.enum(['created', 'updated', 'unchanged']);
-export type PublishOutcome = z.infer<typeof outcomeSchema>;
+export const publishOutcomeSchema = z.enum(['created', 'updated', 'unchanged']);
+export type PublishOutcome = z.infer<typeof publishOutcomeSchema>;
 
-const itemResultSchema = z.object({ outcome: outcomeSchema, item: adminItemSchema });
+const itemResultSchema = z.object({ outcome: publishOutcomeSchema, item: adminItemSchema });
 export type ItemResult = z.infer<typeof itemResultSchema>;
 
-const authorResultSchema = z.object({ outcome: outcomeSchema, author: authorSchema });
+const authorResultSchema = z.object({ outcome: publishOutcomeSchema, author: authorSchema });
 export type AuthorResult = z.infer<typeof authorResultSchema>;
 
 export const createUploadUrlsEndpoint = {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { publishOutcomeSchema } from './admin-endpoints';
 import { answersSchema } from './assessment';
 import type { Endpoint } from './endpoint';
 import { MAX_PATHWAY_COUNT, pathwayDraftSchema, pathwaySchema } from './pathway';
@@ -41,7 +42,7 @@ export const publishPathwayRulesEndpoint = {
   access: 'editor',
   summary: 'Replace the pathway rules',
   request: z.object({ body: pathwayRulesSchema }),
-  response: z.object({ status: z.enum(['created', 'updated', 'unchanged']) }),
+  response: z.object({ outcome: publishOutcomeSchema }),
 } satisfies Endpoint;
 
 export const getPathwayRulesEndpoint = {

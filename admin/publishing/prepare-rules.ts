@@ -2,7 +2,7 @@ import { formatCount } from '@/domain/format';
 import { publishPathwayRulesEndpoint } from '@/domain/pathway-endpoints';
 import { pathwayRulesSchema } from '@/domain/pathway-rules';
 
-import type { Publication } from './publication';
+import { prepareRequest, type Publication } from './publication';
 import type { Source } from '../sources/find-sources';
 import { readYamlFile } from '../sources/read-yaml';
 
@@ -12,9 +12,6 @@ export async function prepareRules(source: Source): Promise<Publication> {
     id: 'pathway-rules',
     name: 'Pathway rules',
     details: [formatCount(body.rules.length, 'rule')],
-    async submitRequest(client) {
-      const { status } = await client.sendRequest(publishPathwayRulesEndpoint, { body });
-      return { outcome: status };
-    },
+    submitRequest: prepareRequest(publishPathwayRulesEndpoint, { body }),
   };
 }

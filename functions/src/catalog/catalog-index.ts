@@ -7,6 +7,10 @@ import { z } from 'zod';
 export const catalogEntrySchema = catalogItemSchema.extend({ isListed: z.boolean(), contentVersion: z.string() });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 
+interface AuthorFacet extends Facet {
+  searchName: string;
+}
+
 /** Two swapped letters count as two edits, so every word of five letters or more is allowed two. */
 function getMaxEditDistance(term: string): number {
   if (term.length >= 5) return 2;
@@ -48,6 +52,22 @@ function countFacets(values: readonly Pick<Facet, 'id' | 'name'>[]): Facet[] {
   );
 }
 
+function compareNewestFirst(left: CatalogEntry, right: CatalogEntry): number {
+  return right.publishedAt - left.publishedAt || left.id.localeCompare(right.id);
+}
+
+function groupByAuthorId(entries: readonly CatalogEntry[]): Map<string, CatalogEntry[]> {
+  const entriesByAuthorId = new Map<string, CatalogEntry[]>();
+  for (const entry of entries) {
+    for (const { id } of entry.authors) {
+      const authorEntries = entriesByAuthorId.get(id) ?? [];
+      authorEntries.push(entry);
+      entriesByAuthorId.set(id, authorEntries);
+    }
+  }
+  return entriesByAuthorId;
+}
+
 /** An immutable in-memory view of the catalog. Derived structures are built on first use. */
 export class CatalogIndex {
   /** Newest first. */
@@ -55,13 +75,12 @@ export class CatalogIndex {
   private readonly entryById: ReadonlyMap<string, CatalogEntry>;
   private textIndex?: MiniSearch;
   private topics?: Facet[];
-  private authors?: Facet[];
+  private authors?: AuthorFacet[];
+  private entriesByAuthorId?: Map<string, CatalogEntry[]>;
 
   constructor(entries: readonly CatalogEntry[]) {
     this.entryById = new Map(entries.map((entry) => [entry.id, entry]));
-    this.listedEntries = [...this.entryById.values()]
-      .filter((entry) => entry.isListed)
-      .sort((left, right) => right.publishedAt - left.publishedAt || left.id.localeCompare(right.id));
+    this.listedEntries = [...this.entryById.values()].filter((entry) => entry.isListed).sort(compareNewestFirst);
   }
 
   mergeEntries(changedEntries: readonly CatalogEntry[]): CatalogIndex {
@@ -78,10 +97,20 @@ export class CatalogIndex {
     return [...this.entryById.values()];
   }
 
-  searchEntries(filters: CatalogFilters): CatalogEntry[] {
+  searchEntries(filters: CatalogFilters): readonly CatalogEntry[] {
+    const { format, topic, authorId } = filters;
     const text = filters.text?.trim();
-    const candidates = text ? this.searchText(text) : this.listedEntries;
-    return candidates.filter((entry) => matchesFilters(entry, filters));
+    if (text) return this.searchText(text).filter((entry) => matchesFilters(entry, filters));
+
+    const candidates = authorId ? this.listEntriesByAuthors([authorId]) : this.listedEntries;
+    return format || topic ? candidates.filter((entry) => matchesFilters(entry, filters)) : candidates;
+  }
+
+  /** Returns the listed items of any of the authors, newest first. */
+  listEntriesByAuthors(authorIds: readonly string[]): CatalogEntry[] {
+    this.entriesByAuthorId ??= groupByAuthorId(this.listedEntries);
+    const entries = [...new Set(authorIds)].flatMap((authorId) => this.entriesByAuthorId?.get(authorId) ?? []);
+    return [...new Set(entries)].sort(compareNewestFirst);
   }
 
   listTopics(): Facet[] {
@@ -91,9 +120,17 @@ export class CatalogIndex {
     return this.topics;
   }
 
-  listAuthors(): Facet[] {
-    this.authors ??= countFacets(this.listedEntries.flatMap((entry) => entry.authors));
+  listAuthors(): AuthorFacet[] {
+    this.authors ??= countFacets(this.listedEntries.flatMap((entry) => entry.authors)).map((facet) => ({
+      ...facet,
+      searchName: normalizeSearchText(facet.name),
+    }));
     return this.authors;
+  }
+
+  searchAuthors(text: string): Facet[] {
+    const searchText = normalizeSearchText(text.trim());
+    return this.listAuthors().filter(({ searchName }) => searchName.includes(searchText));
   }
 
   /** Typo tolerance applies only when the text as typed matches nothing, so it never dilutes good results. */

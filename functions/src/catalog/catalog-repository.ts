@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { ApiError } from '@/domain/api-error';
 import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
@@ -10,13 +10,16 @@ import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-i
 /** An entry is about 600 bytes and a document holds 1 MiB, so 64 shards hold about 100,000 items. */
 const SHARD_COUNT = 64;
 
+/** Holds the `revision` of the newest shard. */
+const STATE_PATH = 'catalog/state';
+
 const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
 
 /** Entries are JSON strings: Firestore decodes one string much faster than a nested map. */
 const shardSchema = z.object({ revision: z.int(), entryJsonById: z.record(z.string(), z.string()) });
 
 function getShardId(itemId: string): string {
-  return String(createHash('sha256').update(itemId).digest().readUInt8() % SHARD_COUNT);
+  return String(hash('sha256', itemId, 'buffer').readUInt8() % SHARD_COUNT);
 }
 
 /**
@@ -30,6 +33,9 @@ export class CatalogRepository {
   constructor(private readonly firestore: Firestore) {}
 
   async loadIndex(): Promise<CatalogIndex> {
+    const revision: number = (await this.firestore.doc(STATE_PATH).get()).get('revision') ?? 0;
+    if (revision <= this.indexRevision) return this.index;
+
     const snapshot = await this.firestore.collection('catalogShards').where('revision', '>', this.indexRevision).get();
     // A concurrent call may have applied newer shards while this query ran.
     const shards = snapshot.docs
@@ -64,7 +70,7 @@ export class CatalogRepository {
 
   /** Writes the items and their list entries in one transaction, so members see all of a change or none of it. */
   async saveItems(items: readonly TitleOrCourse[]): Promise<void> {
-    const stateDocument = this.firestore.doc('catalog/state');
+    const stateDocument = this.firestore.doc(STATE_PATH);
     await this.firestore.runTransaction(async (transaction) => {
       const revision: number = ((await transaction.get(stateDocument)).get('revision') ?? 0) + 1;
       transaction.set(stateDocument, { revision });

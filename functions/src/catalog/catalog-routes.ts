@@ -9,7 +9,6 @@ import {
   searchAuthorsEndpoint,
   searchCatalogEndpoint,
 } from '@/domain/catalog-endpoints';
-import { normalizeSearchText } from '@/domain/text';
 
 import type { CatalogRepository } from './catalog-repository';
 import { createRoute, type Route } from '../http/route';
@@ -34,9 +33,7 @@ export function createCatalogRoutes(catalog: Pick<CatalogRepository, 'loadIndex'
     })),
 
     createRoute(listNewestByAuthorsEndpoint, async ({ body }) => {
-      const authorIds = new Set(body.authorIds);
-      const { listedEntries } = await catalog.loadIndex();
-      const entries = listedEntries.filter((entry) => entry.authors.some((author) => authorIds.has(author.id)));
+      const entries = (await catalog.loadIndex()).listEntriesByAuthors(body.authorIds);
       return { items: entries.slice(0, MAX_NEWEST_ITEM_COUNT) };
     }),
 
@@ -46,13 +43,9 @@ export function createCatalogRoutes(catalog: Pick<CatalogRepository, 'loadIndex'
       topics: (await catalog.loadIndex()).listTopics().slice(0, MAX_FACET_COUNT),
     })),
 
-    createRoute(searchAuthorsEndpoint, async ({ query }) => {
-      const text = normalizeSearchText(query.text.trim());
-      const authors = (await catalog.loadIndex()).listAuthors();
-      return {
-        authors: authors.filter(({ name }) => normalizeSearchText(name).includes(text)).slice(0, MAX_FACET_COUNT),
-      };
-    }),
+    createRoute(searchAuthorsEndpoint, async ({ query }) => ({
+      authors: (await catalog.loadIndex()).searchAuthors(query.text).slice(0, MAX_FACET_COUNT),
+    })),
 
     createRoute(getAuthorEndpoint, async ({ params: { authorId } }) => {
       const author = await catalog.findAuthor(authorId);

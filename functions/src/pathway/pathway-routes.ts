@@ -5,7 +5,7 @@ import { listPathwaysEndpoint, scoreAssessmentEndpoint, syncPathwaysEndpoint } f
 import { selectPathwayItems } from '@/domain/pathway-rules';
 import type { CollectionReference } from 'firebase-admin/firestore';
 
-import { readPathwayRules } from './rules-routes';
+import { readPathwayRules } from './rules-repository';
 import { getUserDocument } from '../account/user-document';
 import type { CatalogRepository } from '../catalog/catalog-repository';
 import type { ServerDependencies } from '../dependencies';
@@ -34,11 +34,12 @@ export function createPathwayRoutes({ firestore, clock }: ServerDependencies, ca
       const [rules, index] = await Promise.all([readPathwayRules(firestore), catalog.loadIndex()]);
       const profile = scoreAssessment(answers);
       const finishedIds = new Set(finishedItemIds);
-      const items = selectPathwayItems(
-        rules,
-        profile,
-        index.listedEntries.filter(({ id }) => !finishedIds.has(id)),
+      const newestEntries = index.listedEntries.slice(0, rules.maxItemCount + finishedIds.size);
+      const ruleEntries = index.getEntries(rules.rules.map((rule) => rule.itemId));
+      const candidates = [...newestEntries, ...ruleEntries].filter(
+        ({ id, isListed }) => isListed && !finishedIds.has(id),
       );
+      const items = selectPathwayItems(rules, profile, candidates);
       if (items.length === 0) throw new ApiError(409, 'catalog_finished', 'finishedItemIds contains every listed item');
 
       return {
