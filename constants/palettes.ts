@@ -9,7 +9,7 @@ export interface Palette {
   cardGradient: readonly [string, string];
   cardBorder: string;
   /** The top and left edges of a card, which face the light. */
-  cardLitBorder: string;
+  cardHighlightBorder: string;
   cardShadow: string;
   /** Inputs, sheets and dialogs. */
   surfaceFill: string;
@@ -53,7 +53,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     coverTint: { lightness: 22, maxChroma: 30 },
     cardGradient: ['#1D2C22', '#131E17'],
     cardBorder: 'rgba(255, 255, 255, 0.08)',
-    cardLitBorder: 'rgba(88, 204, 137, 0.18)',
+    cardHighlightBorder: 'rgba(88, 204, 137, 0.18)',
     cardShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
     surfaceFill: '#1D2C22',
     controlFill: 'rgba(220, 255, 235, 0.11)',
@@ -80,7 +80,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     coverTint: { lightness: 89.5, maxChroma: 18 },
     cardGradient: ['#FFFDF8', '#FAF6EC'],
     cardBorder: 'rgba(40, 37, 32, 0.12)',
-    cardLitBorder: 'rgba(255, 255, 255, 0.9)',
+    cardHighlightBorder: 'rgba(255, 255, 255, 0.9)',
     cardShadow: '0 3px 10px rgba(70, 52, 20, 0.09)',
     surfaceFill: '#FFFDF8',
     controlFill: 'rgba(70, 52, 20, 0.1)',

@@ -13,7 +13,7 @@ export const goalSchema = z.enum([
 export type Goal = z.infer<typeof goalSchema>;
 
 export const roleSchema = z.enum(['contributor', 'manager', 'director', 'founder']);
-export type Role = z.infer<typeof roleSchema>;
+type Role = z.infer<typeof roleSchema>;
 
 export const stageSchema = z.enum(['emerging', 'developing', 'established', 'executive']);
 export type Stage = z.infer<typeof stageSchema>;

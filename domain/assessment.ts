@@ -14,7 +14,7 @@ import { calculateSum } from './math';
 const GOAL_COUNT = 3;
 
 export const answerSchema = z.object({ questionId: z.string().max(100), value: z.number() });
-export type Answer = z.infer<typeof answerSchema>;
+type Answer = z.infer<typeof answerSchema>;
 
 function listAnswerErrors(answers: readonly Answer[]): string[] {
   const unknownQuestionErrors = answers

@@ -5,7 +5,7 @@ interface Track {
   durationSec: number;
 }
 
-export interface ChapterPosition {
+interface ChapterPosition {
   chapterIndex: number;
   offsetSec: number;
 }

@@ -21,7 +21,6 @@ export const catalogFiltersSchema = z.object({
 export type CatalogFilters = z.infer<typeof catalogFiltersSchema>;
 
 const catalogPageSchema = itemListSchema.extend({ totalCount: z.int(), nextOffset: z.int().nullable() });
-export type CatalogPage = z.infer<typeof catalogPageSchema>;
 
 /** A value of the topic or author filter. */
 const facetSchema = z.object({ id: z.string(), name: z.string(), itemCount: z.int() });

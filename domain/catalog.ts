@@ -45,7 +45,7 @@ const itemDetailSchema = catalogItemSchema.extend({
   bytesByFileKey: z.record(z.string(), z.int()),
 });
 
-export const audioChapterSchema = z.object({
+const audioChapterSchema = z.object({
   index: z.int(),
   name: z.string(),
   audioKey: z.string(),
@@ -54,7 +54,7 @@ export const audioChapterSchema = z.object({
 export type AudioChapter = z.infer<typeof audioChapterSchema>;
 
 /** One table-of-contents entry. */
-export const ebookChapterSchema = z.object({
+const ebookChapterSchema = z.object({
   index: z.int(),
   name: z.string(),
   /** Nesting level, starting at 0. */
@@ -68,7 +68,7 @@ export const ebookChapterSchema = z.object({
 export type EbookChapter = z.infer<typeof ebookChapterSchema>;
 
 /** Character counts that give an exact percent for any position without laying the book out. */
-export const ebookStructureSchema = z.object({
+const ebookStructureSchema = z.object({
   chapters: z.array(ebookChapterSchema),
   /** One count per spine item, in spine order. */
   sectionCharacterCounts: z.array(z.int()),
@@ -110,7 +110,7 @@ export const lessonSchema = z.object({
 });
 export type Lesson = z.infer<typeof lessonSchema>;
 
-export const courseModuleSchema = z.object({
+const courseModuleSchema = z.object({
   id: idSchema,
   courseId: idSchema,
   order: z.int(),

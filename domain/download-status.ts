@@ -25,7 +25,7 @@ export interface DownloadProgress {
   totalBytes: number;
 }
 
-export interface DownloadConditions {
+interface DownloadConditions {
   entitlements: Entitlements;
   isWaitingForWifi: boolean;
   latestItem: TitleOrCourse;

@@ -12,7 +12,7 @@ import {
 import { idSchema, timestampSchema } from './primitives';
 
 /** One source of a plan: a store subscription or an operator's grant. */
-export const planGrantSchema = z.object({
+const planGrantSchema = z.object({
   plan: planSchema,
   /** Null for an operator's grant. */
   planPeriod: planPeriodSchema.nullable(),

@@ -19,7 +19,7 @@ import { formatPrice, getPlanProductId, getTitleProductId, isPlanUpgrade, type P
 
 export const PERIOD_NOUNS: Record<PlanPeriod, string> = { monthly: 'month', annual: 'year' };
 
-export const PLAN_DESCRIPTIONS: Record<PaidPlan, string> = {
+const PLAN_DESCRIPTIONS: Record<PaidPlan, string> = {
   explorer: 'Every ebook',
   strategist: 'Ebooks, audiobooks and courses',
   visionary: `Strategist, plus worksheets and ${getDailyQuestionLimit('visionary')} questions a day`,

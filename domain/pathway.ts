@@ -15,7 +15,7 @@ const MAX_STORED_ANSWER_COUNT = 50;
 export const seasonNameSchema = z.string().trim().min(1).max(120);
 export const reasonSchema = z.string().trim().min(1).max(400);
 
-export const pathwayItemSchema = z.object({
+const pathwayItemSchema = z.object({
   itemId: idSchema,
   itemType: z.enum(['title', 'course']),
   order: z.int(),

@@ -85,7 +85,7 @@ export function formatSourceCredit({ item }: PlaybackSource): string {
 }
 
 /** Formats a position as a time within its chapter: "4:10 in The First Week". */
-export function formatPosition(source: PlaybackSource, positionSec: number): string {
+export function formatPlaybackPosition(source: PlaybackSource, positionSec: number): string {
   const { name, startSec } = getTrackAtPosition(source, positionSec);
   const timecode = formatTimecode(positionSec - startSec);
   return source.tracks.length > 1 ? `${timecode} in ${name}` : timecode;

@@ -16,7 +16,7 @@ export type Price = z.infer<typeof priceSchema>;
 export const productSchema = z.object({ store: idSchema, productId: productIdSchema, price: priceSchema });
 export type Product = z.infer<typeof productSchema>;
 
-export interface PlanProduct {
+interface PlanProduct {
   productId: string;
   plan: PaidPlan;
   planPeriod: PlanPeriod;

@@ -8,7 +8,7 @@ export const MAX_LABEL_LENGTH = 300;
 /** The longest local day, at the end of daylight saving time. */
 const MAX_SESSION_SEC = 25 * 60 * 60;
 
-export const itemTypeSchema = z.enum(['ebook', 'audio', 'lesson']);
+const itemTypeSchema = z.enum(['ebook', 'audio', 'lesson']);
 export type ItemType = z.infer<typeof itemTypeSchema>;
 
 export const highlightColorSchema = z.enum(['yellow', 'green', 'blue', 'pink']);

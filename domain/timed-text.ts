@@ -6,7 +6,7 @@ import { cfiSchema } from './primitives';
 /** A seek to the start of a sentence can land a few milliseconds before it. */
 const SEEK_TOLERANCE_SEC = 0.05;
 
-export const timedSentenceSchema = z.object({
+const timedSentenceSchema = z.object({
   text: z.string(),
   startSec: z.number().nonnegative(),
   endSec: z.number().nonnegative(),
@@ -17,7 +17,7 @@ export type TimedSentence = z.infer<typeof timedSentenceSchema>;
 export const transcriptSchema = z.array(timedSentenceSchema);
 export type Transcript = z.infer<typeof transcriptSchema>;
 
-export const syncMarkerSchema = timedSentenceSchema.extend({
+const syncMarkerSchema = timedSentenceSchema.extend({
   cfiRange: cfiSchema,
   /** True when automatic alignment had low confidence in this sentence's chapter. */
   isApproximate: z.boolean().optional(),

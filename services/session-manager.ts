@@ -55,6 +55,8 @@ export class SessionManager {
     if (this.store.getState().services?.uid === uid) return;
 
     this.endSession();
+    // The action of a toast, such as Undo, belongs to the previous session.
+    if (app.toasts.store.getState().toast?.action) app.toasts.dismissToast();
     await app.deviceStorage.writeValues({ uid });
 
     const services = await loadServices(app, {
@@ -65,7 +67,9 @@ export class SessionManager {
         void app.auth.signOut();
       },
     });
-    this.store.setState({ services, isAfterExpiry: this.isExpired && uid === null });
+    const isAfterExpiry = this.isExpired && uid === null;
+    if (isAfterExpiry) app.toasts.showError('You were signed out. Sign in again to carry on.');
+    this.store.setState({ services, isAfterExpiry });
     this.isExpired = false;
   }
 }

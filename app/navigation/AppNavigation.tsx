@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { usePalette } from '@/contexts/PaletteContext';
+import { useToastTimeout } from '@/hooks/feedback/use-toast-timeout';
 
 import { LINKING_OPTIONS } from './linking';
 import type { StackParamList } from './routes';
@@ -18,6 +19,8 @@ export function AppNavigation({ isAfterExpiry }: { isAfterExpiry: boolean }): Re
     }),
     [palette],
   );
+
+  useToastTimeout();
 
   useEffect(() => {
     if (isAfterExpiry) navigationRef.navigate('SignIn', { isContinuation: true });

@@ -1,6 +1,9 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
+import { catalogFiltersSchema } from '@/domain/catalog-endpoints';
+import { librarySectionSchema } from '@/domain/library-sections';
+
 import type { StackParamList } from './routes';
 
 function parseSeconds(text: string): number {
@@ -14,7 +17,16 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
-        screens: { Home: '', Catalog: 'catalog', Pathway: 'pathway', Companion: 'companion', Library: 'library' },
+        screens: {
+          Home: '',
+          Catalog: {
+            path: 'catalog',
+            parse: { format: (text) => catalogFiltersSchema.shape.format.safeParse(text).data },
+          },
+          Pathway: 'pathway',
+          Companion: 'companion',
+          Library: { path: 'library', parse: { section: (text) => librarySectionSchema.safeParse(text).data } },
+        },
       },
       TitleDetail: 'titles/:titleId',
       Author: 'authors/:authorId',

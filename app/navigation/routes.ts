@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CatalogFilters } from '@/domain/catalog-endpoints';
+import type { LibrarySection } from '@/domain/library-sections';
 import type { ContentFormat } from '@/domain/plans';
 
 export type TabParamList = {
@@ -11,7 +12,7 @@ export type TabParamList = {
   Pathway: undefined;
   /** `passage` is selected book text to ask about. */
   Companion: { scope?: 'book' | 'author' | 'general'; scopeId?: string; passage?: string } | undefined;
-  Library: { section?: 'saved' | 'bookmarks' | 'highlights' | 'downloads' | 'following' | 'purchased' } | undefined;
+  Library: { section?: LibrarySection } | undefined;
 };
 
 /** What the member asked for when a lock opened Plans, so that a purchase continues with it. */

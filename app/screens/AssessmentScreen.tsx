@@ -15,6 +15,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { useServices } from '@/contexts/ServicesContext';
 import { QUESTIONS } from '@/domain/assessment-questions';
 import { useAndroidBack } from '@/hooks/device/use-android-back';
 import { useAssessmentSteps, useAssessmentSubmission } from '@/hooks/pathway/use-assessment';
@@ -28,7 +29,7 @@ const MESSAGE_BY_CODE = {
   rules_not_published: 'Pathways aren’t ready yet. Your answers are saved, so try again soon.',
 };
 
-export function AssessmentScreen({ navigation }: StackScreenProps<'Assessment'>): ReactElement {
+function AssessmentForm({ navigation }: StackScreenProps<'Assessment'>): ReactElement {
   const { question, questionIndex, value, setValue, setQuestionIndex } = useAssessmentSteps();
   const { isSubmitting, error, submitAssessment } = useAssessmentSubmission(() =>
     navigation.popTo('Tabs', { screen: 'Pathway' }),
@@ -96,6 +97,11 @@ export function AssessmentScreen({ navigation }: StackScreenProps<'Assessment'>)
       )}
     </Screen>
   );
+}
+
+export function AssessmentScreen(props: StackScreenProps<'Assessment'>): ReactElement {
+  // Each account has its own draft, so the question index must not outlast an expired session.
+  return <AssessmentForm key={useServices().uid} {...props} />;
 }
 
 const styles = StyleSheet.create({ question: { paddingTop: SPACING.lg } });

@@ -21,6 +21,7 @@ import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useLessonFiles } from '@/hooks/course/use-lesson-files';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { useConsumeStartPosition } from '../navigation/use-consume-start-position';
 import { usePlaybackPlansRedirect } from '../navigation/use-playback-plans-redirect';
 
 type Props = StackScreenProps<'Lesson'>;
@@ -41,6 +42,7 @@ function LessonContent({
     if (startSec !== undefined && !isLocked) playback.playSource(source, startSec);
   });
   useEffect(() => playRequestedPosition(), [startSec]);
+  useConsumeStartPosition(source);
 
   if (isLocked) return null;
   return (

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffectEvent, useLayoutEffect } from 'react';
+import { type ReactElement, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { AudiobookPlayer } from '@/components/player/AudiobookPlayer';
 import { PlayerSkeleton } from '@/components/player/PlayerSkeleton';
@@ -15,6 +15,7 @@ import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsPlaybackFinished } from '@/hooks/playback/use-playback';
 
 import type { StackScreenProps } from '../navigation/routes';
+import { useConsumeStartPosition } from '../navigation/use-consume-start-position';
 import { useItemActions } from '../navigation/use-item-actions';
 import { usePlaybackPlansRedirect } from '../navigation/use-playback-plans-redirect';
 
@@ -29,11 +30,13 @@ function LoadedPlayer({
   const source = createAudiobookSource(title);
   const isLocked = usePlaybackPlansRedirect(source);
   const isFinished = useIsPlaybackFinished(source);
+  const [hasStartPosition] = useState(params.startSec !== undefined);
 
   const startPlayback = useEffectEvent(() => {
     if (!isLocked && !params.keepsPlaybackState) playback.playSource(source, params.startSec);
   });
   useLayoutEffect(() => startPlayback(), [params]);
+  useConsumeStartPosition(source);
 
   function openReader(): void {
     playback.pausePlayback();
@@ -62,7 +65,7 @@ function LoadedPlayer({
   return (
     <AudiobookPlayer
       title={title}
-      isStartChosen={params.startSec !== undefined}
+      hasStartPosition={hasStartPosition}
       onMinimize={navigation.goBack}
       onRead={openReader}
     />

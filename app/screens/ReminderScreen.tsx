@@ -17,16 +17,16 @@ import type { StackScreenProps } from '../navigation/routes';
 export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): ReactElement {
   const { reminders, push } = useServices();
   const { isActive, minuteOfDay, permission } = useReminder();
-  const [isPrimerOpen, setIsPrimerOpen] = useState(false);
+  const [isRationaleOpen, setIsRationaleOpen] = useState(false);
 
   function enableReminders(): void {
-    setIsPrimerOpen(false);
+    setIsRationaleOpen(false);
     void reminders.enableReminders();
   }
 
   function handleSwitch(isOn: boolean): void {
     if (!isOn) reminders.settingsStore.setState({ isEnabled: false });
-    else if (permission === 'undetermined') setIsPrimerOpen(true);
+    else if (permission === 'undetermined') setIsRationaleOpen(true);
     else enableReminders();
   }
 
@@ -60,14 +60,14 @@ export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): Re
         )}
       </ScrollContent>
 
-      {isPrimerOpen && (
+      {isRationaleOpen && (
         <Dialog
           illustration={<IconCircle isLarge icon="flame" tone="gold" />}
           title="A nudge for your streak"
           message="One reminder a day at most, at a time you choose, and nothing else. Your phone will ask for permission next."
           action={{ label: 'Continue', onPress: enableReminders }}
           closeLabel="Not now"
-          onClose={() => setIsPrimerOpen(false)}
+          onClose={() => setIsRationaleOpen(false)}
         />
       )}
     </Screen>

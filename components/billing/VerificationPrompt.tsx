@@ -10,7 +10,7 @@ import { getErrorMessage } from '@/services/api/error-messages';
 
 import { EmptyState } from '../ui/EmptyState';
 
-/** Stands between an unverified member and the store, and then resumes the purchase of `product`. */
+/** Asks the member to verify their email address, and then resumes the purchase of `product`. */
 export function VerificationPrompt({ product }: { product: Product }): ReactElement {
   const services = useServices();
   const account = useAccount();

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -37,10 +37,11 @@ function NameLabel({ name, coverWidth }: { name: string; coverWidth: number }): 
   );
 }
 
-/** A 2:3 cover. Without an image it is a cloth binding with a paper label. */
+/** A 2:3 cover. When it has no image, or the image fails to load, it shows the item's name. */
 export function Cover({ item, width = COVER_WIDTHS.md }: CoverProps): ReactElement {
   const localUri = useStore(useServices().downloads.repository.coverUris, (uriByItemId) => uriByItemId[item.id]);
   const imageUri = localUri ?? item.coverUrl;
+  const [failedUri, setFailedUri] = useState<string | null>(null);
   const shape = {
     width,
     height: width / COVER_ASPECT_RATIO,
@@ -52,10 +53,16 @@ export function Cover({ item, width = COVER_WIDTHS.md }: CoverProps): ReactEleme
 
   return (
     <View aria-hidden style={[styles.cover, shape]}>
-      {imageUri === null ? (
+      {imageUri === null || imageUri === failedUri ? (
         <NameLabel name={item.name} coverWidth={width} />
       ) : (
-        <Image source={imageUri} recyclingKey={item.id} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={imageUri}
+          recyclingKey={item.id}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUri(imageUri)}
+        />
       )}
       <View style={styles.spine} />
     </View>

@@ -17,7 +17,7 @@ interface LessonCompletionProps {
   onOpenCourse(): void;
 }
 
-/** "Mark complete", then the way on. Completing the last open lesson, by hand or by listening, is celebrated. */
+/** "Mark complete", then "Next lesson". Completing the last incomplete lesson, also by listening, opens a dialog. */
 export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }: LessonCompletionProps): ReactElement {
   const { records } = useServices();
   const { completedLessonIds, nextLesson: incompleteLesson } = useCourseProgress(course);

@@ -8,7 +8,7 @@ import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
 const LINE_WIDTHS = ['100%', '70%', '95%', '55%', '90%'] as const;
 
-/** Stands in for the slide and the transcript while they load, and after they failed to. */
+/** The loading and error states of the slide and the transcript. */
 export function LessonPlaceholder({ error, onRetry }: { error: Error | null; onRetry(): void }): ReactElement {
   return (
     <ScrollContent>

@@ -14,8 +14,8 @@ import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** The spoken sentence rests this far down the visible part of the transcript. */
-const RESTING_HEIGHT_RATIO = 0.2;
+/** The distance of the spoken sentence from the top of the viewport, as a fraction of its height. */
+const SCROLL_ANCHOR_RATIO = 0.2;
 
 /** Follows the narration until the member scrolls by hand. Tapping a sentence plays from it and follows again. */
 export function TranscriptView({
@@ -33,7 +33,7 @@ export function TranscriptView({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [topByIndex, setTopByIndex] = useState<Record<number, number>>({});
   const currentIndex = useCurrentSentenceIndex(source, transcript);
-  const followedOffset = Math.max(0, (topByIndex[currentIndex] ?? 0) - viewportHeight * RESTING_HEIGHT_RATIO);
+  const followedOffset = Math.max(0, (topByIndex[currentIndex] ?? 0) - viewportHeight * SCROLL_ANCHOR_RATIO);
 
   useEffect(() => {
     if (isFollowing) scrollViewRef.current?.scrollTo({ y: followedOffset, animated: !isMotionReduced });

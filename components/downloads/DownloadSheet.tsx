@@ -27,7 +27,7 @@ export function DownloadSheet({ item, onClose, ...actions }: DownloadSheetProps)
   const statusAction = useStatusAction(item, status, actions);
   if (!status) return null;
 
-  function closeAndRun(action: () => void): void {
+  function runAction(action: () => void): void {
     onClose();
     action();
   }
@@ -43,13 +43,13 @@ export function DownloadSheet({ item, onClose, ...actions }: DownloadSheetProps)
       </ItemSummary>
       <Text color="secondaryText">{STATUS_APPEARANCES[status.kind].explanation}</Text>
       {status.kind === 'waitingForWifi' && <WifiOnlySwitch />}
-      {statusAction && <Button {...statusAction} onPress={() => closeAndRun(statusAction.onPress)} />}
+      {statusAction && <Button {...statusAction} onPress={() => runAction(statusAction.onPress)} />}
       <ListRow
         icon="trash-outline"
         color="danger"
         accessory={null}
         label={removal.label}
-        onPress={() => closeAndRun(removal.onPress)}
+        onPress={() => runAction(removal.onPress)}
       />
     </Sheet>
   );

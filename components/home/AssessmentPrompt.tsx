@@ -12,20 +12,20 @@ import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** The front cover, then the two behind it. */
-const FAN_STYLES = [
+const COVER_TRANSFORMS = [
   { zIndex: 1 },
   { transform: [{ translateX: -64 }, { translateY: 6 }, { rotate: '-9deg' }, { scale: 0.86 }] },
   { transform: [{ translateX: 64 }, { translateY: 6 }, { rotate: '9deg' }, { scale: 0.86 }] },
 ] as const;
 
 export function AssessmentPrompt({ onStart }: { onStart(): void }): ReactElement {
-  const items = useCatalogSearch({}).items?.slice(0, FAN_STYLES.length) ?? [];
+  const items = useCatalogSearch({}).items?.slice(0, COVER_TRANSFORMS.length) ?? [];
   return (
     <Card padding="xl" gap="md">
-      <Column align="center" justify="center" style={styles.fan}>
+      <Column align="center" justify="center" style={styles.coverStack}>
         {items.length === 0 && <Logo size={COVER_WIDTHS.xl} />}
         {items.map((item, index) => (
-          <View key={item.id} style={[styles.fanCover, FAN_STYLES[index]]}>
+          <View key={item.id} style={[styles.cover, COVER_TRANSFORMS[index]]}>
             <Cover item={item} width={COVER_WIDTHS.lg} />
           </View>
         ))}
@@ -42,6 +42,6 @@ export function AssessmentPrompt({ onStart }: { onStart(): void }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  fan: { height: (COVER_WIDTHS.lg / COVER_ASPECT_RATIO) * 1.1 },
-  fanCover: { position: 'absolute' },
+  coverStack: { height: (COVER_WIDTHS.lg / COVER_ASPECT_RATIO) * 1.1 },
+  cover: { position: 'absolute' },
 });

@@ -2,18 +2,19 @@ import { type ComponentRef, type ReactElement, useEffect, useRef, useState } fro
 import type { LayoutRectangle, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { type LibrarySection, librarySectionSchema } from '@/domain/library-sections';
+
 import { Chip } from '../ui/Chip';
 import { HorizontalScroll } from '../ui/HorizontalScroll';
 
-const SECTIONS = [
-  { name: 'saved', label: 'Saved' },
-  { name: 'bookmarks', label: 'Bookmarks' },
-  { name: 'highlights', label: 'Highlights' },
-  { name: 'downloads', label: 'Downloads' },
-  { name: 'following', label: 'Following' },
-  { name: 'purchased', label: 'Purchased' },
-] as const;
-export type LibrarySection = (typeof SECTIONS)[number]['name'];
+const SECTION_LABELS: Record<LibrarySection, string> = {
+  saved: 'Saved',
+  bookmarks: 'Bookmarks',
+  highlights: 'Highlights',
+  downloads: 'Downloads',
+  following: 'Following',
+  purchased: 'Purchased',
+};
 
 interface SectionTabsProps {
   section: LibrarySection;
@@ -43,11 +44,11 @@ export function SectionTabs({ section, onChange }: SectionTabsProps): ReactEleme
       aria-label="Library sections"
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
     >
-      {SECTIONS.map(({ name, label }) => (
+      {librarySectionSchema.options.map((name) => (
         <Chip
           key={name}
           role="tab"
-          label={label}
+          label={SECTION_LABELS[name]}
           isSelected={name === section}
           onLayout={({ nativeEvent }) => storeLayout(name, nativeEvent.layout)}
           onPress={() => onChange(name)}

@@ -22,12 +22,12 @@ import { Column } from '../ui/Stack';
 interface AudiobookPlayerProps {
   title: Title;
   /** True when the member came for a particular position, such as a bookmark. */
-  isStartChosen: boolean;
+  hasStartPosition: boolean;
   onMinimize(): void;
   onRead(): void;
 }
 
-export function AudiobookPlayer({ title, isStartChosen, onMinimize, onRead }: AudiobookPlayerProps): ReactElement {
+export function AudiobookPlayer({ title, hasStartPosition, onMinimize, onRead }: AudiobookPlayerProps): ReactElement {
   const source = createAudiobookSource(title);
   const { data: syncMap } = useSyncMap(title);
   const { height, fontScale } = useWindowDimensions();
@@ -45,7 +45,7 @@ export function AudiobookPlayer({ title, isStartChosen, onMinimize, onRead }: Au
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <NowPlaying source={source} isCompact={isCoverBesideNames} />
-        <PlayerCaption title={title} isStartChosen={isStartChosen} />
+        <PlayerCaption title={title} hasStartPosition={hasStartPosition} />
       </ScrollView>
       <FixedContent gap={isCompact ? 'sm' : 'md'} style={styles.controls}>
         <Scrubber source={source} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PlaybackSource } from '@/domain/playback-source';
-import { useCurrentTrack, useIsPlaybackFinished, useTimeLeft } from '@/hooks/playback/use-playback';
+import { useCurrentTrack, useIsPlaybackFinished, useRemainingTimeText } from '@/hooks/playback/use-playback';
 import { usePlaybackNotice } from '@/hooks/playback/use-playback-notice';
 
 import { Row } from '../ui/Stack';
@@ -13,7 +13,7 @@ export function MiniPlayerStatus({ source }: { source: PlaybackSource }): ReactE
   const notice = usePlaybackNotice(source);
   const isFinished = useIsPlaybackFinished(source);
   const { name } = useCurrentTrack(source);
-  const timeLeft = useTimeLeft(source);
+  const remainingTimeText = useRemainingTimeText(source);
 
   if (notice || isFinished) {
     return (
@@ -27,11 +27,11 @@ export function MiniPlayerStatus({ source }: { source: PlaybackSource }): ReactE
       <Text isCompact variant="caption" color="secondaryText" numberOfLines={1}>
         {name}
       </Text>
-      <Text isCompact variant="caption" color="secondaryText" style={styles.timeLeft}>
-        · {timeLeft} left
+      <Text isCompact variant="caption" color="secondaryText" style={styles.remainingTimeText}>
+        · {remainingTimeText} left
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ timeLeft: { flexShrink: 0 } });
+const styles = StyleSheet.create({ remainingTimeText: { flexShrink: 0 } });

@@ -12,15 +12,15 @@ import { PositionOfferCard } from './PositionOfferCard';
 
 interface PlayerCaptionProps {
   title: Title;
-  isStartChosen: boolean;
+  hasStartPosition: boolean;
 }
 
 /** The space above the scrubber: an error, else a newer position, else the sentence that is being spoken. */
-export function PlayerCaption({ title, isStartChosen }: PlayerCaptionProps): ReactElement | null {
+export function PlayerCaption({ title, hasStartPosition }: PlayerCaptionProps): ReactElement | null {
   const source = createAudiobookSource(title);
   const { data: syncMap } = useSyncMap(title);
   const notice = usePlaybackNotice(source);
-  const offer = usePositionOffer(source, syncMap, isStartChosen);
+  const offer = usePositionOffer(source, syncMap, hasStartPosition);
 
   if (notice) return <PlaybackErrorBanner source={source} />;
   if (offer) return <PositionOfferCard source={source} offer={offer} />;

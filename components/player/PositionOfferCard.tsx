@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatPosition, type PlaybackSource } from '@/domain/playback-source';
+import { formatPlaybackPosition, type PlaybackSource } from '@/domain/playback-source';
 import type { PositionOffer } from '@/hooks/playback/use-position-offer';
 
 import { NoticeBar } from '../ui/NoticeBar';
@@ -25,7 +25,7 @@ export function PositionOfferCard({ source, offer }: PositionOfferCardProps): Re
   return (
     <NoticeBar
       message={TITLES[offer.origin]}
-      description={formatPosition(source, offer.positionSec)}
+      description={formatPlaybackPosition(source, offer.positionSec)}
       action={{ label: 'Go there', onPress: acceptOffer }}
       closeLabel="Stay here"
       style={styles.offer}

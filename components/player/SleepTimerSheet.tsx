@@ -4,7 +4,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { SLEEP_TIMER_EXTENSION_MINUTES, SLEEP_TIMER_MINUTES } from '@/domain/playback-settings';
 import type { PlaybackSource } from '@/domain/playback-source';
-import { useCurrentTrack, useTimeLeft } from '@/hooks/playback/use-playback';
+import { useCurrentTrack, useRemainingTimeText } from '@/hooks/playback/use-playback';
 import { useSleepCountdown, useSleepTimerSetting } from '@/hooks/playback/use-sleep-timer';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
@@ -48,7 +48,7 @@ export function SleepTimerSheet({ source, onClose }: SleepTimerSheetProps): Reac
   const { sleepTimer } = useServices().playback;
   const currentSetting = useSleepTimerSetting();
   const { startSec, durationSec } = useCurrentTrack(source);
-  const chapterTimeLeft = useTimeLeft(source, startSec + durationSec);
+  const chapterRemainingText = useRemainingTimeText(source, startSec + durationSec);
   const options = [
     { setting: 'off', label: 'Off', applySetting: () => sleepTimer.cancelTimer() },
     ...SLEEP_TIMER_MINUTES.map((minutes) => ({
@@ -67,7 +67,7 @@ export function SleepTimerSheet({ source, onClose }: SleepTimerSheetProps): Reac
           <OptionRow
             key={setting}
             label={label}
-            value={setting === 'endOfChapter' ? chapterTimeLeft : undefined}
+            value={setting === 'endOfChapter' ? chapterRemainingText : undefined}
             isSelected={setting === currentSetting}
             onPress={() => {
               applySetting();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatRate, RATE_RANGE } from '@/domain/playback-settings';
 import type { PlaybackSource } from '@/domain/playback-source';
-import { usePlaybackRate, useTimeLeft } from '@/hooks/playback/use-playback';
+import { usePlaybackRate, useRemainingTimeText } from '@/hooks/playback/use-playback';
 
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
@@ -21,7 +21,7 @@ interface SpeedSheetProps {
 export function SpeedSheet({ source, onClose }: SpeedSheetProps): ReactElement {
   const { playback } = useServices();
   const rate = usePlaybackRate(source);
-  const timeLeft = useTimeLeft(source);
+  const remainingTimeText = useRemainingTimeText(source);
 
   const setRate = (newRate: number): void => playback.setRate(source, newRate);
 
@@ -30,7 +30,7 @@ export function SpeedSheet({ source, onClose }: SpeedSheetProps): ReactElement {
       <Column align="center" gap="xs">
         <Text variant="figure">{formatRate(rate)}</Text>
         <Text variant="caption" color="secondaryText">
-          {timeLeft} left at this speed
+          {remainingTimeText} left at this speed
         </Text>
       </Column>
       <StepperSlider

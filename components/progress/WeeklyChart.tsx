@@ -20,8 +20,8 @@ import { Text } from '../ui/Text';
 /** Keeps a week of a few minutes from filling the chart. */
 const MIN_SCALE_SEC = 20 * 60;
 
-function getWeekName(mondayDate: LocalDate, weeksAgo: number): string {
-  return ['This week', 'Last week'][weeksAgo] ?? `Week of ${format(parseISO(mondayDate), 'd MMM yyyy')}`;
+function getWeekName(mondayDate: LocalDate, weekOffset: number): string {
+  return ['This week', 'Last week'][weekOffset] ?? `Week of ${format(parseISO(mondayDate), 'd MMM yyyy')}`;
 }
 
 export function WeeklyChart({
@@ -29,8 +29,8 @@ export function WeeklyChart({
 }: {
   statistics: LearningStatistics;
 }): ReactElement {
-  const [weeksAgo, setWeeksAgo] = useState(0);
-  const mondayDate = shiftDate(getMondayDate(currentDate), -weeksAgo * daysInWeek);
+  const [weekOffset, setWeekOffset] = useState(0);
+  const mondayDate = shiftDate(getMondayDate(currentDate), -weekOffset * daysInWeek);
   const week = getWeekTotals(durationSecByDate, mondayDate);
   const durationsSec = week.map((day) => day.durationSec);
   const maxDurationSec = Math.max(...durationsSec);
@@ -40,26 +40,26 @@ export function WeeklyChart({
     <Card gap="md">
       <Row gap="sm">
         <Column fill accessible>
-          <Figure label={getWeekName(mondayDate, weeksAgo)} value={formatHours(durationsSec)} unit="hours" />
+          <Figure label={getWeekName(mondayDate, weekOffset)} value={formatHours(durationsSec)} unit="hours" />
         </Column>
         <IconButton
           icon="chevron-back"
           label="Previous week"
           disabled={!hasEarlierWeek}
-          onPress={() => setWeeksAgo(weeksAgo + 1)}
+          onPress={() => setWeekOffset(weekOffset + 1)}
         />
         <IconButton
           icon="chevron-forward"
           label="Next week"
-          disabled={weeksAgo === 0}
-          onPress={() => setWeeksAgo(weeksAgo - 1)}
+          disabled={weekOffset === 0}
+          onPress={() => setWeekOffset(weekOffset - 1)}
         />
       </Row>
       <Column justify="flex-end" style={styles.plot}>
         {maxDurationSec < 60 && (
           <Column justify="center" style={styles.emptyMessage}>
             <Text color="secondaryText" align="center">
-              {weeksAgo === 0
+              {weekOffset === 0
                 ? 'Read or listen for a few minutes, and your week takes shape here.'
                 : 'No learning time that week.'}
             </Text>

@@ -28,7 +28,7 @@ export function ReminderTimeCard({ minuteOfDay, onChange }: ReminderTimeCardProp
   const timeText = formatMinuteOfDay(draggedMinute ?? minuteOfDay);
   const shiftTime = (minutes: number): void => onChange((minuteOfDay + minutes + minutesInDay) % minutesInDay);
 
-  function finishDragging(minute: number): void {
+  function handleSlidingComplete(minute: number): void {
     setDraggedMinute(null);
     onChange(Math.round(minute));
   }
@@ -53,7 +53,7 @@ export function ReminderTimeCard({ minuteOfDay, onChange }: ReminderTimeCardProp
         maximumValue={minutesInDay - STEP_MINUTES}
         step={STEP_MINUTES}
         onValueChange={setDraggedMinute}
-        onSlidingComplete={finishDragging}
+        onSlidingComplete={handleSlidingComplete}
       />
       <Row wrap role="radiogroup" gap="sm" justify="center">
         {PRESETS.map((preset) => (

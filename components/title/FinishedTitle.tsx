@@ -23,7 +23,7 @@ interface FinishedTitleProps extends ItemActions {
 
 /** Celebrates the end of an ebook or audiobook, and suggests what is next. */
 export function FinishedTitle({ title, returnAction, onDone, ...itemActions }: FinishedTitleProps): ReactElement {
-  const next = useNextItem(title);
+  const suggestion = useNextItem(title);
   useAnnouncement(`You finished ${title.name}`);
 
   return (
@@ -41,12 +41,12 @@ export function FinishedTitle({ title, returnAction, onDone, ...itemActions }: F
             {formatAuthorNames(title)}
           </Text>
         </Column>
-        {next && (
+        {suggestion && (
           <Card gap="xs">
             <Text variant="label" color="accent">
-              {next.reason}
+              {suggestion.reason}
             </Text>
-            <ItemRow item={next.item} {...itemActions} />
+            <ItemRow item={suggestion.item} {...itemActions} />
           </Card>
         )}
       </ScrollContent>

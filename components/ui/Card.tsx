@@ -27,8 +27,8 @@ const useStyles = createStylesHook((palette) => ({
   },
   plain: {
     borderColor: palette.cardBorder,
-    borderTopColor: palette.cardLitBorder,
-    borderLeftColor: palette.cardLitBorder,
+    borderTopColor: palette.cardHighlightBorder,
+    borderLeftColor: palette.cardHighlightBorder,
   },
   accent: { borderColor: palette.accent },
   gold: { borderColor: palette.goldText },

@@ -25,12 +25,12 @@ export function ExpandableCard({
   isInitiallyExpanded,
   children,
 }: ExpandableCardProps): ReactElement {
-  const [isChosenExpanded, setIsChosenExpanded] = useState<boolean | null>(null);
-  const isExpanded = isChosenExpanded ?? isInitiallyExpanded;
+  const [expandedOverride, setExpandedOverride] = useState<boolean | null>(null);
+  const isExpanded = expandedOverride ?? isInitiallyExpanded;
 
   return (
     <Card gap="sm">
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsChosenExpanded(!isExpanded)}>
+      <Touchable aria-expanded={isExpanded} onPress={() => setExpandedOverride(!isExpanded)}>
         <Row gap="md" style={styles.header}>
           {leading}
           <Column fill>

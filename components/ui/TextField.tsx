@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 /** The action keeps a full touch target without making the label's row taller. */
-const LABEL_OVERHANG = (SIZES.touchTarget - TEXT_VARIANTS.captionStrong.lineHeight) / 2;
+const LABEL_ACTION_INSET = (SIZES.touchTarget - TEXT_VARIANTS.captionStrong.lineHeight) / 2;
 
 export interface TextFieldProps extends InputBoxProps {
   label: string;
@@ -43,5 +43,5 @@ export function TextField({ label, labelAction, hint, errorMessage, ...props }: 
 
 const styles = StyleSheet.create({
   labelWithAction: { flexShrink: 0 },
-  labelAction: { flexShrink: 1, marginVertical: -LABEL_OVERHANG, paddingVertical: LABEL_OVERHANG },
+  labelAction: { flexShrink: 1, marginVertical: -LABEL_ACTION_INSET, paddingVertical: LABEL_ACTION_INSET },
 });

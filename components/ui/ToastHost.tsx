@@ -1,10 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import { TOAST_DURATIONS_MS } from '@/constants/motion';
 import { useServices } from '@/contexts/ServicesContext';
 
 import { NoticeBar } from './NoticeBar';
@@ -16,13 +15,6 @@ export function ToastHost(): ReactElement | null {
   const { top } = useSafeAreaInsets();
   const { toasts } = useServices();
   const { toast } = useStore(toasts.store);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    const durationMs = toast.action ? TOAST_DURATIONS_MS.withAction : TOAST_DURATIONS_MS.message;
-    const timer = setTimeout(() => toasts.dismissToast(), durationMs);
-    return () => clearTimeout(timer);
-  }, [toast, toasts]);
 
   if (!toast) return null;
   const { message, isError, action } = toast;

@@ -8,7 +8,7 @@ import type { ContentFormat } from '@/domain/plans';
 import { useAccount } from './use-account';
 
 /** `planUnconfirmed`: the last known plan includes the download, but the device has been offline past its renewal. */
-export type LockReason = 'notInPlan' | 'planUnconfirmed';
+type LockReason = 'notInPlan' | 'planUnconfirmed';
 
 /**
  * Returns a function that gives the reason why a format is locked, or null. A downloaded format follows the offline

@@ -9,7 +9,7 @@ import { type ProfileChanges, saveProfile } from '@/services/account/save-profil
 
 import { type AccountForm, useAccountForm } from './use-account-form';
 
-export interface ProfileEditor {
+interface ProfileEditor {
   form: AccountForm<ProfileInput>;
   saveMutation: UseMutationResult<void, Error, ProfileChanges>;
   /** The avatar as it will be after saving. */

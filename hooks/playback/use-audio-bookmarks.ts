@@ -1,7 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
 import {
   convertToLocation,
-  formatPosition,
+  formatPlaybackPosition,
   getTrackAtPosition,
   isSameSource,
   parsePosition,
@@ -42,7 +42,7 @@ export function useAddBookmark(source: PlaybackSource, sentences: readonly Timed
         chapterName: truncateText(getTrackAtPosition(source, positionSec).name, MAX_LABEL_LENGTH),
         excerpt: truncateText(sentences[findSentenceIndex(sentences, positionSec)]?.text ?? '', MAX_LABEL_LENGTH),
       },
-      `Bookmarked ${formatPosition(source, positionSec)}`,
+      `Bookmarked ${formatPlaybackPosition(source, positionSec)}`,
     );
   };
 }

@@ -55,7 +55,7 @@ export function useIsPlaybackFinished(source: PlaybackSource): boolean {
 }
 
 /** Returns the real time until `endSec` at the chosen rate: "11 min". */
-export function useTimeLeft(source: PlaybackSource, endSec: number = source.durationSec): string {
+export function useRemainingTimeText(source: PlaybackSource, endSec: number = source.durationSec): string {
   const rate = usePlaybackRate(source);
   return usePlaybackPosition(source, (positionSec) => formatDuration((endSec - positionSec) / rate));
 }

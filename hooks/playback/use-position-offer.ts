@@ -55,8 +55,8 @@ function useDeviceOffer(source: PlaybackSource): PositionOffer | null {
 export function usePositionOffer(
   source: PlaybackSource,
   syncMap: SyncMap | undefined,
-  isStartChosen: boolean,
+  hasStartPosition: boolean,
 ): PositionOffer | null {
   const ebookOffer = useEbookOffer(source, syncMap);
-  return useDeviceOffer(source) ?? (isStartChosen ? null : ebookOffer);
+  return useDeviceOffer(source) ?? (hasStartPosition ? null : ebookOffer);
 }

@@ -24,15 +24,15 @@ export function useHighlightSentence(title: Title, syncMap: SyncMap = []): () =>
   const addRecord = useAddRecord();
   const isHighlighted = useIsSentenceHighlighted(title.id);
 
-  function findHeardMarker(): SyncMarker | undefined {
+  function findSpokenMarker(): SyncMarker | undefined {
     const source = createAudiobookSource(title);
     const isPlaying = playback.store.getState().status === 'playing';
-    const heardSec = playback.getPosition(source) - (isPlaying ? REACTION_TIME_SEC * playback.getRate(source) : 0);
-    return syncMap[Math.max(0, findSentenceIndex(syncMap, heardSec))];
+    const spokenSec = playback.getPosition(source) - (isPlaying ? REACTION_TIME_SEC * playback.getRate(source) : 0);
+    return syncMap[Math.max(0, findSentenceIndex(syncMap, spokenSec))];
   }
 
   return () => {
-    const marker = findHeardMarker();
+    const marker = findSpokenMarker();
     if (!marker || !title.ebook) return toasts.showError('The text of this book hasn’t loaded yet.');
     if (isHighlighted(marker)) return toasts.showToast({ message: 'Already highlighted' });
 

@@ -4,7 +4,7 @@ import type { PlaybackService } from './playback-service';
 import { isPlaybackActive } from './playback-state';
 import type { CoreServices } from '../core-services';
 
-/** Long enough for a tunnel. Any later, audio that starts by itself would be a surprise. */
+/** Covers a brief outage. After a longer one the member does not expect audio to start automatically. */
 const AUTO_RESUME_WINDOW_MS = 5 * 60_000;
 
 /** Continues a stream that a lost connection interrupted, when the connection returns. */

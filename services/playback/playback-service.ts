@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { clampNumber } from '@/domain/math';
 import { DEFAULT_RATE, isLongJump } from '@/domain/playback-settings';
 import {
-  formatPosition,
+  formatPlaybackPosition,
   getResumePosition,
   getTrackAtPosition,
   getTrackRemainingSec,
@@ -175,7 +175,7 @@ export class PlaybackService {
     const positionSec = this.getPosition(source);
     if (!isLongJump(previousSec, positionSec)) return;
     this.core.toasts.showToast({
-      message: message ?? `Moved to ${formatPosition(source, positionSec)}`,
+      message: message ?? `Moved to ${formatPlaybackPosition(source, positionSec)}`,
       action: { label: 'Undo', onPress: () => this.applySeek({ source, positionSec: previousSec }) },
     });
   }

@@ -5,7 +5,7 @@ export interface SourcePosition {
   positionSec: number;
 }
 
-export type LoadedState = SourcePosition &
+type LoadedState = SourcePosition &
   ({ status: 'buffering' | 'playing' | 'paused' | 'finished' } | { status: 'failed'; error: unknown });
 
 export type PlaybackState = { status: 'idle' } | LoadedState;

@@ -8,7 +8,7 @@ import type { AudioEngine } from './audio-engine';
 const FADE_SEC = 5;
 const FULL_VOLUME = 1;
 
-export type SleepTimerState =
+type SleepTimerState =
   { mode: 'off' } | { mode: 'countdown'; durationMinutes: number; remainingSec: number } | { mode: 'endOfChapter' };
 
 /** Counts real playing time on status events, because Android suspends JavaScript timers in the background. */

@@ -18,6 +18,12 @@ test('lists titles and courses', async () => {
   expect(await screen.findAllByText(/^(Handing Over|Giving Feedback)$/)).toHaveLength(2);
 });
 
+test('ignores an unknown format in a link', async () => {
+  await renderApp('catalog?format=vinyl', device);
+
+  expect(await screen.findByText('Handing Over')).toBeOnTheScreen();
+});
+
 test('marks a format outside the plan as locked', async () => {
   await renderApp('catalog', device);
 

@@ -26,6 +26,12 @@ test('asks a guest to sign in', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
+test('a link with an unknown section shows Saved', async () => {
+  await renderApp('library?section=unknown', device);
+
+  expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
+});
+
 test('switches to the section whose tab is pressed', async () => {
   await renderApp('library', device);
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { QUESTIONS } from '@/domain/assessment-questions';
 import { scoreAssessmentEndpoint } from '@/domain/pathway-endpoints';
+import { pressAndroidBack, testOnAndroid } from '@/tests/support/android-back';
 import { addPathwayRoutes } from '@/tests/support/fake-pathway-routes';
 import { buildPathway } from '@/tests/support/pathway-builders';
 import { buildProgress } from '@/tests/support/record-builders';
@@ -36,6 +37,22 @@ describe('Assessment', () => {
     await pressControl('Back');
 
     expect(screen.getByRole('radio', { name: /I manage a team/ })).toBeChecked();
+  });
+
+  testOnAndroid('Android’s Back shows the previous question', async () => {
+    await relaunchWithAnswers(3);
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('3 of 12')).toBeOnTheScreen();
+  });
+
+  test('starts at the first question when the session ends', async () => {
+    await relaunchWithAnswers(11);
+
+    await act(() => device.switchAccount(null));
+
+    expect(screen.getByText('1 of 12')).toBeOnTheScreen();
   });
 
   test('a draft resumes after a restart', async () => {

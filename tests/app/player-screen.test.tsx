@@ -4,6 +4,7 @@ import { ApiError } from '@/domain/api-error';
 import { createMediaUrlEndpoint } from '@/domain/media';
 import type { Progress } from '@/domain/records';
 import { buildTitle } from '@/tests/support/catalog-builders';
+import { MEMBER_UID } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { buildBookmark, buildProgress } from '@/tests/support/record-builders';
 import { pressControl, renderApp } from '@/tests/support/render-app';
@@ -71,6 +72,16 @@ describe('transport', () => {
     await pressControl(label);
 
     expect(getPlaybackState()).toMatchObject({ status: 'playing', positionSec });
+  });
+
+  test('does not return to the requested start after signing in again', async () => {
+    await openPlayer('?startSec=70');
+    await advanceTime(20);
+
+    await act(() => device.switchAccount(null));
+    await act(() => device.switchAccount(MEMBER_UID));
+
+    expect(getPlaybackState()).toMatchObject({ positionSec: 90 });
   });
 
   test('previews a drag of the scrubber without seeking', async () => {

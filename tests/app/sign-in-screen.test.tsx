@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError, NetworkError } from '@/domain/api-error';
 import { PasskeyError } from '@/services/auth/passkey-client';
+import { pressAndroidBack, testOnAndroid } from '@/tests/support/android-back';
 import { fillFields } from '@/tests/support/fill-fields';
 import { pressControl, renderApp } from '@/tests/support/render-app';
 import { setSignInHandlers, VALID_SIGN_IN_CODE } from '@/tests/support/sign-in-handlers';
@@ -80,6 +81,14 @@ describe('opened on its own', () => {
       email: 'noor@cairnway.test',
       password: 'three stones',
     });
+  });
+
+  testOnAndroid('Android’s Back returns from sign-up to the password step', async () => {
+    await pressControl('Create an account');
+
+    await pressAndroidBack();
+
+    expect(screen.getByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
   });
 
   test('keeps the sign-up form while the terms are open', async () => {

@@ -37,6 +37,14 @@ test('retryLoading completes an account switch that failed', async () => {
   expect(device.services.uid).toBe('member-2');
 });
 
+test('signing out dismisses a toast that has an action', async () => {
+  device.services.toasts.showToast({ message: 'Highlight deleted', action: { label: 'Undo', onPress: () => {} } });
+
+  await device.switchAccount(null);
+
+  expect(device.services.toasts.store.getState().toast).toBeNull();
+});
+
 describe('after signing out with an unsynced highlight', () => {
   beforeEach(async () => {
     await device.updateStatus({ isOnline: false });

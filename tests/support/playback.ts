@@ -6,7 +6,7 @@ import { flushPromises } from './flush-promises';
 import { TestDevice } from './test-device';
 
 /** A title with three audio chapters of `durationSec` each. */
-export function buildAudiobook(durationSec: number, overrides: Partial<Title> = {}) {
+function buildAudiobook(durationSec: number, overrides: Partial<Title> = {}) {
   const title = buildTitle({ durationSec: 3 * durationSec, ...overrides });
   return { ...title, audioChapters: title.audioChapters.map((chapter) => ({ ...chapter, durationSec })) };
 }

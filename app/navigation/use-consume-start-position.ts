@@ -1,0 +1,20 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import type { PlaybackSource } from '@/domain/playback-source';
+import { usePlaybackStatus } from '@/hooks/playback/use-playback';
+
+import type { StackScreenProps } from './routes';
+
+type ScreenProps = StackScreenProps<'Player' | 'Lesson'>;
+
+/** Removes the route's `startSec` once `source` plays, so that a remount after a new sign-in does not seek back to it. */
+export function useConsumeStartPosition(source: PlaybackSource): void {
+  const navigation = useNavigation<ScreenProps['navigation']>();
+  const { startSec } = useRoute<ScreenProps['route']>().params;
+  const isPlaying = usePlaybackStatus(source) === 'playing';
+
+  useEffect(() => {
+    if (isPlaying && startSec !== undefined) navigation.setParams({ startSec: undefined });
+  }, [isPlaying, startSec, navigation]);
+}
