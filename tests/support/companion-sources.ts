@@ -1,6 +1,7 @@
 import type { TitleOrCourse } from '@/domain/catalog';
 import { NO_ENTITLEMENTS } from '@/domain/entitlements';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
+import { buildIndex } from '@/functions/src/companion/indexing/build-index';
 import { createTitleSketch } from '@/functions/src/companion/indexing/term-sketch';
 import type { TitleText } from '@/functions/src/companion/indexing/title-text';
 import type { ReplySources } from '@/functions/src/companion/replies/reply-context';
@@ -9,9 +10,9 @@ import { TitleIndex } from '@/functions/src/companion/retrieval/title-index';
 
 /** What the companion answers an Explorer from, with the indexes in memory instead of Firestore and the object store. */
 export function createMemorySources(entries: readonly { item: TitleOrCourse; text?: TitleText }[]): ReplySources {
-  const texts = entries.flatMap(({ item, text }) => (text ? { ...item, text } : []));
-  const indexById = new Map(texts.map(({ id, text, topics }) => [id, new TitleIndex(text, topics)]));
-  const sketchById = new Map(texts.map(({ id, text }) => [id, createTitleSketch(text)]));
+  const ebooks = entries.flatMap(({ item, text }) => (text ? { ...item, index: buildIndex(text) } : []));
+  const indexById = new Map(ebooks.map(({ id, index, topics }) => [id, new TitleIndex(index, topics)]));
+  const sketchById = new Map(ebooks.map(({ id, index }) => [id, createTitleSketch(index)]));
   return {
     catalog: new CatalogIndex(entries.map(({ item }) => item)),
     entitlements: { ...NO_ENTITLEMENTS, plan: 'explorer' },

@@ -1,8 +1,8 @@
 import type { Title } from '@/domain/catalog';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
-/** Increment it when `TitleText`, `getTerm` or the sketch changes. Publishing then rebuilds each title's index. */
-const INDEX_FORMAT_VERSION = 1;
+/** Increment it when `StoredIndex`, the terms or the sketch change. Publishing then rebuilds each title's index. */
+const INDEX_FORMAT_VERSION = 2;
 
 /** The key is outside `content/`, so the media route never signs it. */
 export function getIndexKey({ id, contentVersion }: Pick<Title, 'id' | 'contentVersion'>): string {

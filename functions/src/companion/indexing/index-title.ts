@@ -3,6 +3,7 @@ import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
 import type { Book } from '@/epub/read-epub';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { buildIndex } from './build-index';
 import { getIndexKey, getSketchCollection } from './index-storage';
 import { createTitleSketch } from './term-sketch';
 import { extractTitleText, type TitleText } from './title-text';
@@ -21,12 +22,13 @@ export async function storeIndex(
   text: TitleText,
 ): Promise<void> {
   const indexKey = getIndexKey(title);
-  await objectStore.writeObject(indexKey, JSON.stringify(text), 'application/json');
+  const index = buildIndex(text);
+  await objectStore.writeObject(indexKey, JSON.stringify(index), 'application/json');
   await getSketchCollection(firestore)
     .doc(title.id)
     .set({
       indexKey,
-      ...createTitleSketch(text),
+      ...createTitleSketch(index),
       updatedAt: FieldValue.serverTimestamp(),
     });
 }

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 
-import type { TitleText } from './title-text';
-import { countTerms, splitWords } from '../language/terms';
-import { extractIndexTerms } from '../language/thesaurus';
+import { calculateSum } from '@/domain/math';
+
+import type { StoredIndex } from './build-index';
 
 const BYTES_PER_TERM = 5;
 const HASH_OFFSETS = [0, 4, 8];
@@ -20,9 +20,8 @@ export function hashTerm(term: string): number[] {
 }
 
 /** Creates a count-min sketch: the term counts of a whole book in about 20 KB, which may be overestimated. */
-export function createTitleSketch({ sentences }: TitleText): TitleSketch {
-  const terms = sentences.flatMap(({ text }) => extractIndexTerms(splitWords(text)));
-  const countByTerm = countTerms(terms);
+export function createTitleSketch({ postings }: StoredIndex): TitleSketch {
+  const countByTerm = new Map(postings.map(([term, sentenceIndexes]) => [term, sentenceIndexes.length]));
   const sketch = new Uint8Array(Math.max(1, countByTerm.size * BYTES_PER_TERM));
   for (const [term, count] of countByTerm) {
     for (const termHash of hashTerm(term)) {
@@ -30,7 +29,7 @@ export function createTitleSketch({ sentences }: TitleText): TitleSketch {
       sketch[index] = Math.max(sketch[index] ?? 0, Math.min(count, MAX_COUNT));
     }
   }
-  return { sketch, termCount: terms.length };
+  return { sketch, termCount: calculateSum([...countByTerm.values()]) };
 }
 
 export function estimateTermCount(sketch: Uint8Array, termHashes: readonly number[]): number {

@@ -25,7 +25,7 @@ export interface Sentence extends Pick<Citation, 'chapter' | 'cfiRange' | 'start
   isHeading: boolean;
 }
 
-/** The main text of a title, as stored at publishing. */
+/** The main text of a title. */
 export interface TitleText {
   chapters: EbookChapter[];
   sentences: Sentence[];

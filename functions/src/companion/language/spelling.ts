@@ -8,13 +8,7 @@ const MIN_CORRECTED_LENGTH = 4;
 const LETTERS_PER_EDIT = 5;
 const MAX_EDIT_DISTANCE = 2;
 
-export type Vocabulary = SearchableMap<true>;
-
-export function createVocabulary(words: Iterable<string>): Vocabulary {
-  return SearchableMap.from(Array.from(new Set(words), (word): [string, true] => [word, true]));
-}
-
-const THESAURUS_VOCABULARY = createVocabulary([...listThesaurusWords(), ...STOP_WORDS]);
+const COMMON_VOCABULARY = [...new Set([...listThesaurusWords(), ...STOP_WORDS])];
 
 function getLetterSet(word: string): string {
   return [...new Set(word)].sort().join('');
@@ -31,17 +25,18 @@ function calculateEditCost(word: string, candidate: string, editDistance: number
 }
 
 /** Returns the nearest word of the title or the thesaurus. A real word is never changed: "poker" is not "power". */
-export function correctSpelling(word: string, titleVocabulary?: Vocabulary): string {
+export function correctSpelling(word: string, titleVocabulary: readonly string[] = []): string {
   if (word.length < MIN_CORRECTED_LENGTH || /\d/.test(word)) return word;
   if (isEnglishWord(word) || isBusinessTerm(getTerm(word))) return word;
 
   const maxCost = word.length / LETTERS_PER_EDIT;
-  const [correction] = [
-    ...(titleVocabulary?.fuzzyGet(word, MAX_EDIT_DISTANCE) ?? []),
-    ...THESAURUS_VOCABULARY.fuzzyGet(word, MAX_EDIT_DISTANCE),
-  ]
+  const candidates = [...titleVocabulary, ...COMMON_VOCABULARY].filter(
+    (candidate) => candidate[0] === word[0] && Math.abs(candidate.length - word.length) <= MAX_EDIT_DISTANCE,
+  );
+  const candidateMap = SearchableMap.from(candidates.map((candidate): [string, null] => [candidate, null]));
+  const [correction] = [...candidateMap.fuzzyGet(word, MAX_EDIT_DISTANCE)]
     .map(([candidate, [, editDistance]]) => ({ candidate, cost: calculateEditCost(word, candidate, editDistance) }))
-    .filter(({ candidate, cost }) => candidate[0] === word[0] && cost <= maxCost)
+    .filter(({ cost }) => cost <= maxCost)
     .sort((left, right) => left.cost - right.cost);
   return correction?.candidate ?? word;
 }

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@/domain/text';
 
 import { createReplyContext, type ReplyContext } from './reply-context';
 import { isEnglishWord } from '../language/dictionary';
-import { correctSpelling, createVocabulary } from '../language/spelling';
+import { correctSpelling } from '../language/spelling';
 import { splitWords } from '../language/terms';
 
 const NAME_WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
@@ -62,8 +62,8 @@ export function narrowScope(context: ReplyContext, question: string): ReplyConte
 export function removeAuthorNames({ scope, items }: ReplyContext, question: string): string {
   if (scope === 'general') return question;
   const names = items.flatMap(({ authors }) => authors.map(({ name }) => name));
-  const nameVocabulary = createVocabulary(splitWords(names.join(' ')));
-  const isNameWord = (word: string): boolean => nameVocabulary.has(correctSpelling(word, nameVocabulary));
+  const nameVocabulary = splitWords(names.join(' '));
+  const isNameWord = (word: string): boolean => nameVocabulary.includes(correctSpelling(word, nameVocabulary));
   return question.replace(/[\p{L}\p{M}'’]+/gu, (text) => (splitWords(text).some(isNameWord) ? '' : text));
 }
 

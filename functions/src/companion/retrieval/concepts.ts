@@ -1,7 +1,7 @@
 import { calculateSum } from '@/domain/math';
 
 import { getSpecificity } from '../language/dictionary';
-import { correctSpelling, type Vocabulary } from '../language/spelling';
+import { correctSpelling } from '../language/spelling';
 import { createWordSet, getTerm, listDerivedTerms, splitWords, STOP_WORDS } from '../language/terms';
 import { extractIndexTerms, findPhrases, getAlternatives, isBusinessTerm } from '../language/thesaurus';
 import wordClasses from '../language/word-classes.json';
@@ -56,7 +56,7 @@ function createPhraseConcept(term: string, words: readonly string[]): Concept {
   return { term, similarityByTerm, weight: PHRASE_WEIGHT, isGeneric: false };
 }
 
-export function extractConcepts(question: string, titleVocabulary?: Vocabulary): Concept[] {
+export function extractConcepts(question: string, titleVocabulary?: readonly string[]): Concept[] {
   const words = splitWords(question).map((word) => correctSpelling(word, titleVocabulary));
   const phrases = findPhrases(words);
   const concepts: Concept[] = [];

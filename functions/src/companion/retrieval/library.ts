@@ -11,8 +11,8 @@ import { getIndexKey, getSketchCollection } from '../indexing/index-storage';
 import type { IndexDependencies } from '../indexing/index-title';
 import type { TitleSketch } from '../indexing/term-sketch';
 
-/** A sentence takes about 1 KB of memory with its share of the index. */
-const MAX_CACHED_SENTENCE_COUNT = 200_000;
+/** A sentence takes about 1.5 KB of memory with its share of the index. */
+const MAX_CACHED_SENTENCE_COUNT = 300_000;
 
 const sketchDocumentSchema = z.object({
   sketch: z.custom<Uint8Array>(ArrayBuffer.isView),

@@ -1,7 +1,7 @@
 import type { EbookChapter } from '@/domain/catalog';
 
-import type { Sentence, TitleText } from '../indexing/title-text';
-import { createVocabulary, type Vocabulary } from '../language/spelling';
+import type { StoredIndex } from '../indexing/build-index';
+import type { Sentence } from '../indexing/title-text';
 import { splitWords } from '../language/terms';
 import { extractIndexTerms } from '../language/thesaurus';
 
@@ -12,26 +12,19 @@ const MAX_RARITY = 0.65;
 export class TitleIndex {
   readonly chapters: readonly EbookChapter[];
   readonly sentences: readonly Sentence[];
-  readonly vocabulary: Vocabulary;
+  readonly vocabulary: readonly string[];
   /** The terms of each chapter's name and of the title's main topic. */
   readonly labelTermsByChapter: readonly string[][];
-  private readonly sentenceIndexesByTerm = new Map<string, number[]>();
+  private readonly sentenceIndexesByTerm: ReadonlyMap<string, number[]>;
 
-  constructor({ chapters, sentences }: TitleText, topics: readonly string[]) {
-    const sentenceWords = sentences.map(({ text }) => splitWords(text));
+  constructor({ chapters, sentences, vocabulary, postings }: StoredIndex, topics: readonly string[]) {
     this.chapters = chapters;
     this.sentences = sentences;
     this.labelTermsByChapter = chapters.map(({ name }) =>
       extractIndexTerms(splitWords([name, ...topics.slice(0, 1)].join(' '))),
     );
-    this.vocabulary = createVocabulary(sentenceWords.flat());
-    for (const [sentenceIndex, words] of sentenceWords.entries()) {
-      for (const term of new Set(extractIndexTerms(words))) {
-        const sentenceIndexes = this.sentenceIndexesByTerm.get(term);
-        if (sentenceIndexes) sentenceIndexes.push(sentenceIndex);
-        else this.sentenceIndexesByTerm.set(term, [sentenceIndex]);
-      }
-    }
+    this.vocabulary = vocabulary;
+    this.sentenceIndexesByTerm = new Map(postings);
   }
 
   getSentence(sentenceIndex: number): Sentence {

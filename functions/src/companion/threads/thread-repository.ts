@@ -102,7 +102,10 @@ export class ThreadRepository {
   }
 
   async deleteThread(threadId: string): Promise<void> {
-    await this.dependencies.firestore.recursiveDelete(this.threads.doc(threadId));
+    const messages = await this.getMessages(threadId).select().get();
+    const batch = this.dependencies.firestore.batch().delete(this.threads.doc(threadId));
+    for (const message of messages.docs) batch.delete(message.ref);
+    await batch.commit();
   }
 
   /** The report takes the reply's random ID, so reporting twice makes one report. */

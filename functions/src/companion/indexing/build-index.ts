@@ -1,0 +1,23 @@
+import type { TitleText } from './title-text';
+import { splitWords } from '../language/terms';
+import { extractIndexTerms } from '../language/thesaurus';
+
+/** What publishing stores for a title. Loading it needs no tokenizing. */
+export interface StoredIndex extends TitleText {
+  /** The distinct words of the text, for correcting typos. */
+  vocabulary: string[];
+  postings: [term: string, sentenceIndexes: number[]][];
+}
+
+export function buildIndex(text: TitleText): StoredIndex {
+  const sentenceWords = text.sentences.map((sentence) => splitWords(sentence.text));
+  const sentenceIndexesByTerm = new Map<string, number[]>();
+  for (const [sentenceIndex, words] of sentenceWords.entries()) {
+    for (const term of new Set(extractIndexTerms(words))) {
+      const sentenceIndexes = sentenceIndexesByTerm.get(term);
+      if (sentenceIndexes) sentenceIndexes.push(sentenceIndex);
+      else sentenceIndexesByTerm.set(term, [sentenceIndex]);
+    }
+  }
+  return { ...text, vocabulary: [...new Set(sentenceWords.flat())], postings: [...sentenceIndexesByTerm] };
+}
