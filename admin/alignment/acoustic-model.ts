@@ -48,11 +48,18 @@ function fitGaussian(vectors: Int8Array[]): Gaussian {
   };
 }
 
-export function calculateLogDensity({ means, precisions, logNormalizer }: Gaussian, vector: Int8Array): number {
+function calculateLogDensity({ means, precisions, logNormalizer }: Gaussian, vector: Int8Array): number {
   let distance = 0;
   for (let dimension = 0; dimension < vector.length; dimension++) {
     const difference = (vector[dimension] ?? 0) - (means[dimension] ?? 0);
     distance += difference * difference * (precisions[dimension] ?? 0);
   }
   return logNormalizer - distance / 2;
+}
+
+export function calculateLogDensities(gaussians: readonly Gaussian[], vector: Int8Array): number[] {
+  const logDensities: number[] = [];
+  // `map` would box every result, and this runs for every frame.
+  for (const gaussian of gaussians) logDensities.push(calculateLogDensity(gaussian, vector));
+  return logDensities;
 }

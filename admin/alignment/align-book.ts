@@ -1,7 +1,7 @@
 import { alignChapters, type ChapterAlignment } from './align-chapters';
 import { type NarrationFile, readNarration } from './read-narration';
 
-export interface BookAlignment {
+interface BookAlignment {
   chapters: ChapterAlignment[];
   /** The chapter of the first sentence narrated in each file, or undefined for a file with none, such as credits. */
   chapterIndexByFile: (number | undefined)[];

@@ -3,7 +3,7 @@ import type { Transcript } from '@/domain/timed-text';
 import { alignChapters } from './align-chapters';
 import { type NarrationFile, readNarration } from './read-narration';
 
-export interface LessonAlignment {
+interface LessonAlignment {
   transcript: Transcript;
   confidence: number;
   isApproximate: boolean;

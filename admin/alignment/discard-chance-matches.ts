@@ -10,9 +10,9 @@ const MIN_CHAPTER_CHARACTER_COUNT = 150;
 
 /** Removes the matches of a book, or of a chapter, that has too few of them to be what the narrator is reading. */
 export function discardChanceMatches(chapters: readonly LocatedSentence[][], frameCount: number): LocatedSentence[][] {
-  const isRightBook = isBookNarrated(chapters.flat(), frameCount);
+  const hasBookMatch = isBookNarrated(chapters.flat(), frameCount);
   return chapters.map((sentences) =>
-    isRightBook && isChapterNarrated(sentences)
+    hasBookMatch && isChapterNarrated(sentences)
       ? sentences
       : sentences.map((sentence) => ({ ...sentence, frames: undefined })),
   );

@@ -32,7 +32,7 @@ export async function pronounceWords(words: readonly string[]): Promise<Map<stri
   // A blank line ends an utterance, and Flite prints one line of phones for each.
   const input = new File(Buffer.from(words.map((word) => `${word}\n\n`).join('')));
   // Flite cannot skip the waveform, but a shortened one costs little.
-  const options = ['-ps', '--setf', 'duration_stretch=0.1', '-f', 'words.txt', '-o', 'none'];
+  const options = ['-ps', '--setf', 'duration_stretch=0.02', '-f', 'words.txt', '-o', 'none'];
   const lines = (await runFlite(options, { 'words.txt': input })).split('\n');
   return new Map(words.map((word, index) => [word, lines[index]?.trim().split(' ') ?? []]));
 }

@@ -1,4 +1,4 @@
-import { type AcousticModel, calculateLogDensity } from './acoustic-model';
+import { type AcousticModel, calculateLogDensities } from './acoustic-model';
 import { type Features, getVector } from './features';
 import { FILLER_UNIT, PHONE_UNIT_COUNT } from './phone-units';
 
@@ -14,14 +14,14 @@ const SPEECH_ADVANCE_SCORE = 0.8;
 /** Log-domain scores that a path collects in one frame. */
 export interface FrameScores {
   /** For being in a state of each unit. */
-  scoreByUnit: readonly number[];
+  scoreByUnit: Float64Array;
   /** For having moved on from the previous state. */
   advanceScore: number;
 }
 
 /** A narrator may pause anywhere, preferably between sentences, but reads nothing while silent. */
-const SILENCE_SCORES: FrameScores = {
-  scoreByUnit: Array.from({ length: PHONE_UNIT_COUNT + 1 }, (_, unit) => (unit === FILLER_UNIT ? 0 : -0.1)),
+export const SILENCE_SCORES: FrameScores = {
+  scoreByUnit: Float64Array.from({ length: PHONE_UNIT_COUNT + 1 }, (_, unit) => (unit === FILLER_UNIT ? 0 : -0.1)),
   advanceScore: -2,
 };
 
@@ -29,10 +29,15 @@ const SILENCE_SCORES: FrameScores = {
 export function scoreFrame(model: AcousticModel, features: Features, frameIndex: number): FrameScores {
   if (!features.speechFlags[frameIndex]) return SILENCE_SCORES;
 
-  const vector = getVector(features, frameIndex);
-  const logLikelihoods = model.gaussianByUnit.map((gaussian) => ACOUSTIC_SCALE * calculateLogDensity(gaussian, vector));
-  const logAverage = log(logLikelihoods.reduce((sum, value) => sum + exp(value), 0) / PHONE_UNIT_COUNT);
-  const scoreByUnit = logLikelihoods.map((logLikelihood) => max(logLikelihood - logAverage, MIN_PHONE_SCORE));
+  const logDensities = calculateLogDensities(model.gaussianByUnit, getVector(features, frameIndex));
+  let likelihoodSum = 0;
+  for (const logDensity of logDensities) likelihoodSum += exp(ACOUSTIC_SCALE * logDensity);
+  const logAverage = log(likelihoodSum / PHONE_UNIT_COUNT);
+
+  const scoreByUnit = new Float64Array(PHONE_UNIT_COUNT + 1);
+  for (let unit = 0; unit < logDensities.length; unit++) {
+    scoreByUnit[unit] = max(ACOUSTIC_SCALE * (logDensities[unit] ?? 0) - logAverage, MIN_PHONE_SCORE);
+  }
   scoreByUnit[FILLER_UNIT] = model.fillerScore;
   return { scoreByUnit, advanceScore: SPEECH_ADVANCE_SCORE };
 }

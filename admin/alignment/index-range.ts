@@ -33,3 +33,7 @@ export function divideRange({ start, end }: IndexRange, weights: readonly number
     return { start: getBoundary(cumulativeWeight - weight), end: getBoundary(cumulativeWeight) };
   });
 }
+
+export function divideRangeEqually(range: IndexRange, partCount: number): IndexRange[] {
+  return divideRange(range, new Array<number>(partCount).fill(1));
+}

@@ -38,7 +38,7 @@ function groupBySentence(
     if (isFiller) continue;
 
     const span = (spans[sentenceIndex] ??= { frames: { start: frameIndex, end: frameIndex }, score: 0 });
-    // The path omits the middle of a long stretch without anchors, and a sentence must not extend over that.
+    // The path omits the middle of a long range without anchors, and a sentence must not extend over that.
     if (frameIndex > span.frames.end) continue;
     span.frames.end += 1;
     span.score += score;

@@ -1,16 +1,17 @@
 import { calculateSum } from '@/domain/math';
 
 import type { AcousticModel } from './acoustic-model';
+import { scoreLikelyEndStates } from './coarse-search';
 import type { Features } from './features';
 import { scoreFrame } from './frame-scores';
 import { type IndexRange, listIndexes } from './index-range';
 import { FRAME_RATE_HZ } from './mel-spectrum';
 import { reversePhones } from './phone-units';
-import { findBestPath, scoreEndStates } from './viterbi';
+import { findBestPath, findMaximum, scoreEndStates } from './viterbi';
 
 /** How far the best position in the text must outscore every other position. */
 const MIN_SCORE_MARGIN = 45;
-/** Paths that end this close to the best one are variants of it. Beyond it, a repeated line is a rival. */
+/** Paths that end this close to the best one are variants of it. Beyond it, a repeated line is another position. */
 const PEAK_RADIUS_STATES = 120;
 const ANCHOR_RADIUS_FRAMES = FRAME_RATE_HZ;
 
@@ -40,20 +41,20 @@ export function matchWindow(input: AlignmentInput, frames: IndexRange, states: I
   // A path advances by at most one state a frame.
   const maxPathLength = frameScores.length;
 
-  const endScores = scoreEndStates(frameScores, unitByState.subarray(states.start, states.end));
+  const endScores = scoreLikelyEndStates(frameScores, unitByState.subarray(states.start, states.end));
   const bestScore = findMaximum(endScores);
   const peakIndex = endScores.indexOf(bestScore);
   const lastState = states.start + peakIndex;
   const firstState = Math.max(lastState - maxPathLength, 0);
   const units = unitByState.subarray(firstState, lastState + 1);
 
-  const runnerUpScore = Math.max(
+  const secondBestScore = Math.max(
     findMaximum(endScores.subarray(0, Math.max(peakIndex - PEAK_RADIUS_STATES, 0))),
     findMaximum(endScores.subarray(peakIndex + PEAK_RADIUS_STATES)),
-    // A short text has no other position, so its phones in reverse stand in for the wrong text.
+    // A short text has no other position, so its phones in reverse serve as a non-matching text.
     findMaximum(scoreEndStates(frameScores, reversePhones(units))),
   );
-  const scoreMargin = bestScore - runnerUpScore;
+  const scoreMargin = bestScore - secondBestScore;
   if (scoreMargin < MIN_SCORE_MARGIN) return undefined;
 
   const path = findBestPath(frameScores, units, { isStartFixed: false, skipPenalty: Infinity });
@@ -64,11 +65,7 @@ export function matchWindow(input: AlignmentInput, frames: IndexRange, states: I
   return { anchor, scoreMargin, frames, unitByFrame };
 }
 
-function findMaximum(scores: Float64Array): number {
-  return scores.reduce((maximum, score) => Math.max(maximum, score), -Infinity);
-}
-
-/** Returns the middle of the best-scoring stretch, since the rest of a window may be speech that is not in the text. */
+/** Returns the middle of the best-scoring interval, since the rest of a window may be speech that is not in the text. */
 function findAnchorOffset(scoreByFrame: number[]): number {
   const totals = scoreByFrame.map((_, index) =>
     calculateSum(scoreByFrame.slice(Math.max(index - ANCHOR_RADIUS_FRAMES, 0), index + ANCHOR_RADIUS_FRAMES)),

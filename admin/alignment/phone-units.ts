@@ -13,8 +13,13 @@ export function getPhoneUnits(phone: string): number[] {
   return index < 0 ? [] : [2 * index, 2 * index + 1];
 }
 
+/** Returns the other unit of the same phone. The filler is its own other half. */
+export function getOtherHalf(unit: number): number {
+  if (unit === FILLER_UNIT) return unit;
+  return unit % 2 === 0 ? unit + 1 : unit - 1;
+}
+
 /** Reverses the order of the phones and keeps the order of each phone's halves. */
 export function reversePhones(units: Uint8Array): Uint8Array {
-  const getOtherHalf = (unit: number): number => (unit % 2 === 0 ? unit + 1 : unit - 1);
-  return units.map((unit) => (unit === FILLER_UNIT ? unit : getOtherHalf(unit))).reverse();
+  return units.map(getOtherHalf).reverse();
 }

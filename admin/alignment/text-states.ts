@@ -4,7 +4,7 @@ import { FILLER_UNIT, getPhoneUnits } from './phone-units';
 import { listSpokenWords } from './spoken-words';
 
 /** The text as a left-to-right hidden Markov model, with a filler state before and after every sentence. */
-export interface TextStates {
+interface TextStates {
   unitByState: Uint8Array;
   /** The range is empty for a sentence with nothing to pronounce. */
   statesBySentence: IndexRange[];
@@ -24,5 +24,5 @@ export async function buildTextStates(sentences: readonly string[]): Promise<Tex
     unitSequences.push(Uint8Array.from([...units, FILLER_UNIT]));
     stateCount += units.length + 1;
   }
-  return { unitByState: Buffer.concat(unitSequences), statesBySentence };
+  return { unitByState: new Uint8Array(Buffer.concat(unitSequences)), statesBySentence };
 }

@@ -32,6 +32,10 @@ export function scoreEndStates(frames: readonly FrameScores[], unitByState: Uint
   return pathScores;
 }
 
+export function findMaximum(scores: Float64Array): number {
+  return scores.reduce((maximum, score) => max(maximum, score), -Infinity);
+}
+
 /** `Math.max` for finite numbers. Having no branch to mispredict, it halves the time of `scoreEndStates`. */
 function selectLarger(first: number, second: number): number {
   return (first + second + abs(first - second)) / 2;
@@ -72,14 +76,20 @@ function extendPaths(
   let scoreIfAdvancing = -Infinity;
   let scoreIfSkipping = -Infinity;
   let skipOrigin = 0;
+  // tsx compiles each use of an import to a getter call, which is too slow for this loop.
+  const fillerUnit = FILLER_UNIT;
 
   for (let state = 0; state < unitByState.length; state++) {
     const unit = unitByState[state] ?? 0;
-    const isFiller = unit === FILLER_UNIT;
+    const isFiller = unit === fillerUnit;
     const scoreIfStaying = pathScores[state] ?? 0;
-    let bestScore = max(scoreIfStaying, scoreIfAdvancing);
-    backPointers[state] = scoreIfAdvancing > scoreIfStaying ? state - 1 : state;
+    let bestScore = scoreIfStaying;
+    backPointers[state] = state;
 
+    if (scoreIfAdvancing > bestScore) {
+      bestScore = scoreIfAdvancing;
+      backPointers[state] = state - 1;
+    }
     if (isFiller && scoreIfSkipping > bestScore) {
       bestScore = scoreIfSkipping;
       backPointers[state] = skipOrigin;

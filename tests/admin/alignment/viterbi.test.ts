@@ -4,9 +4,7 @@ import { findBestPath, scoreEndStates } from '@/admin/alignment/viterbi';
 /** Each frame scores 1 for its own unit and -5 for the others. */
 function createFrames(spokenUnits: number[]) {
   return spokenUnits.map((unit) => ({
-    scoreByUnit: Array(FILLER_UNIT + 1)
-      .fill(-5)
-      .with(unit, 1),
+    scoreByUnit: new Float64Array(FILLER_UNIT + 1).fill(-5).with(unit, 1),
     advanceScore: 0,
   }));
 }
