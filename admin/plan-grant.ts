@@ -7,6 +7,8 @@ import type { PlanGrant } from '@/domain/entitlements';
 import { PAID_PLANS } from '@/domain/plans';
 import { formatValidationError } from '@/domain/validation';
 
+import { assertEmailVerified, getAccountByEmail } from './command/accounts';
+
 const grantOptionsSchema = z.object({
   plan: z.string().trim().toLowerCase().pipe(z.enum(PAID_PLANS)),
   until: z.iso.date('must be a date written as YYYY-MM-DD'),
@@ -29,10 +31,8 @@ export async function setOperatorGrant(
   email: string,
   grant: PlanGrant | null,
 ): Promise<void> {
-  const [user] = (await auth.getUsers([{ email }])).users;
-  if (!user) throw new Error(`no account has email "${email}"`);
-  // Anyone can register an address that is not theirs.
-  if (grant && !user.emailVerified) throw new Error(`email "${email}" is not verified`);
+  const user = await getAccountByEmail(auth, email);
+  if (grant) assertEmailVerified(user);
 
   const planGrants = { operator: grant ?? FieldValue.delete() };
   await firestore.collection('users').doc(user.uid).set({ planGrants }, { merge: true });

@@ -25,10 +25,10 @@ function classifyByMarkup({ section, element }: BookLocation): boolean | undefin
 
   // A document's type is on its body, or on an element that wraps all of its content.
   const children = element === section.body ? findChildren(element) : [];
-  const lineage = children.length === 1 ? children : [];
-  for (let node: Node | null = element; node instanceof Element; node = node.parentNode) lineage.unshift(node);
+  const ancestors = children.length === 1 ? children : [];
+  for (let node: Node | null = element; node instanceof Element; node = node.parentNode) ancestors.unshift(node);
 
-  for (const types of lineage.map(getSemanticTypes)) {
+  for (const types of ancestors.map(getSemanticTypes)) {
     if (types.some((type) => AUXILIARY_TYPE_PATTERN.test(type))) return false;
     if (types.some((type) => MAIN_TYPE_PATTERN.test(type))) return true;
   }
@@ -55,7 +55,7 @@ function classifySections(sections: readonly Section[]): Division[] {
   });
 }
 
-/** Project Gutenberg appends its licence to the last chapter, with no markup to tell them apart. */
+/** Project Gutenberg appends its licence to the last chapter, with no markup to distinguish them. */
 function findGutenbergFooterOffset(sections: readonly Section[], minOffset: number): number {
   for (const { body, startOffset } of sections) {
     const index = body.textContent?.search(GUTENBERG_FOOTER_PATTERN) ?? -1;
@@ -64,7 +64,7 @@ function findGutenbergFooterOffset(sections: readonly Section[], minOffset: numb
   return Infinity;
 }
 
-/** Finds the range between the front matter and the back matter. It is the whole book when they cannot be told apart. */
+/** Finds the range between the front matter and the back matter. It is the whole book when they cannot be detected. */
 export function findMainTextRange(
   sections: readonly Section[],
   chapters: readonly ChapterLocation[],

@@ -50,7 +50,9 @@ function getAuthors(root: Element): string[] {
     return roles.length === 0 || roles.includes('aut');
   });
   // An anthology credits only its editors.
-  return (authors.length > 0 ? authors : creators).map(getElementText);
+  const credits = (authors.length > 0 ? authors : creators).map(getElementText);
+  // Word and InDesign export all authors as one creator, separated by semicolons.
+  return credits.flatMap((credit) => credit.split(/ ?; ?/)).filter(Boolean);
 }
 
 function getNarrator(root: Element): string {

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import { DOMParser, type Element, NAMESPACE, onWarningStopParsing, ParseError, XMLSerializer } from '@xmldom/xmldom';
 import { decodeBuffer } from 'encoding-sniffer';
 
@@ -5,6 +7,7 @@ import type { EpubArchive } from './archive';
 import { EpubError } from './epub-error';
 
 const MAX_DOCUMENT_BYTES = 5_000_000;
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Prefixes that books often use without declaring them. */
 export const NAMESPACE_BY_PREFIX = new Map([
@@ -45,7 +48,11 @@ export async function readMarkup(archive: EpubArchive, path: string): Promise<st
   const content = Buffer.from(await archive.readFile(path, MAX_DOCUMENT_BYTES));
   // XML states its encoding in the first tag. A later <meta charset> is often left over from a conversion.
   const maxBytes = content.indexOf('>') + 1;
-  return decodeBuffer(content, { defaultEncoding: 'utf-8', maxBytes });
+  const markup = decodeBuffer(content, { defaultEncoding: 'utf-8', maxBytes });
+  if (markup.includes(REPLACEMENT_CHARACTER) && !isUtf8(content)) {
+    throw new EpubError(`"${path}" is not valid UTF-8; it is encrypted or has an undeclared encoding`);
+  }
+  return markup;
 }
 
 export async function readXml(archive: EpubArchive, path: string): Promise<Element> {

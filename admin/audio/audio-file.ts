@@ -1,7 +1,9 @@
-import { parseFile } from 'music-metadata';
+import { parseFile, selectCover } from 'music-metadata';
 
+import { readMovieDurationSec } from './mp4-boxes';
 import type { ChapterMark } from './nero-chapters';
 import { runWithFileContext } from '../sources/read-file';
+import { assertDecodableImage } from '../sources/read-image';
 
 const PARSER_OPTIONS = { duration: true, skipCovers: true, includeChapters: true };
 const DAMAGED_FILE_MESSAGE = 'file is damaged or is not audio';
@@ -12,7 +14,7 @@ export interface AudioFile {
   /** True for AAC in an MP4 container, which phones seek in exactly and which needs no encoding. */
   isSeekable: boolean;
   chapterMarks: ChapterMark[];
-  tags: { title?: string; album?: string; artist?: string };
+  tags: { title?: string; album?: string; artist?: string; discNumber: number; trackNumber?: number };
 }
 
 /** The part of a file that becomes one published file. */
@@ -37,15 +39,32 @@ export function readAudioFile(filePath: string): Promise<AudioFile> {
       throw new Error(DAMAGED_FILE_MESSAGE, { cause });
     });
     if (!format.duration) throw new Error(DAMAGED_FILE_MESSAGE);
+    const movieDurationSec = await readMovieDurationSec(filePath);
     return {
       path: filePath,
-      durationSec: roundToMilliseconds(format.duration),
+      durationSec: roundToMilliseconds(Math.min(format.duration, movieDurationSec ?? Infinity)),
       isSeekable: format.codec === 'MPEG-4/AAC',
       chapterMarks: (format.chapters ?? []).map(({ title, start, timeScale = 1 }) => ({
         title,
         startSec: start / timeScale,
       })),
-      tags: { title: common.title, album: common.album, artist: common.albumArtist ?? common.artist },
+      tags: {
+        title: common.title,
+        album: common.album,
+        artist: common.albumArtist ?? common.artist,
+        discNumber: common.discNumber ?? 1,
+        trackNumber: common.trackNumber,
+      },
     };
+  });
+}
+
+/** Returns the cover art in a file's tags, or null when it has none. */
+export function readEmbeddedCover(filePath: string): Promise<Blob | null> {
+  return runWithFileContext(filePath, async () => {
+    const picture = selectCover((await parseFile(filePath)).common.picture);
+    if (!picture) return null;
+    await assertDecodableImage(picture.data);
+    return new Blob([new Uint8Array(picture.data)]);
   });
 }

@@ -4,6 +4,8 @@ import pMap from 'p-map';
 
 import { type AudioFile, type AudioSegment, createSegment, readAudioFile } from './audio-file';
 import type { ChapterLabels } from './chapter-names';
+import { assertNoDuplicateFiles } from './duplicate-files';
+import { sortAudioFiles } from './file-order';
 import { type ChapterMark, readNeroChapters } from './nero-chapters';
 import { filterFiles } from '../sources/file-names';
 import { runWithFileContext } from '../sources/read-file';
@@ -27,11 +29,11 @@ async function readChapterMarks(file: AudioFile): Promise<ChapterMark[]> {
   return sortMarks(isOutOfOrder ? neroMarks : file.chapterMarks).filter((mark) => mark.startSec < file.durationSec);
 }
 
-async function planFileChapters(filePath: string): Promise<PlannedChapter[]> {
-  const file = await readAudioFile(filePath);
+async function planFileChapters(file: AudioFile): Promise<PlannedChapter[]> {
   const marks = await readChapterMarks(file);
-  if (marks.length <= 1)
-    return [{ ...createSegment(file), title: file.tags.title, fileName: path.parse(filePath).name }];
+  if (marks.length <= 1) {
+    return [{ ...createSegment(file), title: file.tags.title, fileName: path.parse(file.path).name }];
+  }
 
   // Each chapter runs to the start of the next, so no audio is lost in a gap.
   return marks
@@ -42,11 +44,13 @@ async function planFileChapters(filePath: string): Promise<PlannedChapter[]> {
     .filter((chapter) => chapter.durationSec >= MIN_CHAPTER_DURATION_SEC);
 }
 
-/** Divides audio files, given in playing order, into chapters: at their chapter marks, or else one per file. */
+/** Divides audio files, given in name order, into chapters: at their chapter marks, or else one per file. */
 export async function planChapters(filePaths: readonly string[]): Promise<PlannedChapter[]> {
   const [m4bPath] = filterFiles(filePaths, 'm4b');
   if (m4bPath && filePaths.length > 1) {
     throw new Error(`${path.basename(m4bPath)}: an M4B is a whole book, so it must be the directory's only audio file`);
   }
-  return (await pMap(filePaths, planFileChapters, { concurrency: READ_CONCURRENCY })).flat();
+  const files = await pMap(filePaths, readAudioFile, { concurrency: READ_CONCURRENCY });
+  assertNoDuplicateFiles(files);
+  return (await pMap(sortAudioFiles(files), planFileChapters, { concurrency: READ_CONCURRENCY })).flat();
 }

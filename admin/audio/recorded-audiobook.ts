@@ -11,7 +11,7 @@ import type { PlannedChapter } from './plan-chapters';
 import { alignBook } from '../alignment/align-book';
 import type { ChapterAlignment } from '../alignment/align-chapters';
 import type { NarrationFile } from '../alignment/read-narration';
-import { describeAlignment, describeUnreadChapters } from '../publishing/details';
+import { describeAlignment, describeNames } from '../publishing/details';
 import type { Workspace } from '../publishing/workspace';
 
 interface TextChapter {
@@ -75,7 +75,7 @@ async function alignWithBook(
       unreadChapterNames.push(name);
     }
   }
-  if (unreadChapterNames.length > 0) details.push(describeUnreadChapters(unreadChapterNames));
+  details.push(...describeNames(unreadChapterNames, 'chapter', 'not narrated'));
 
   const ebookChapterNames = chapterIndexByFile.map((index) =>
     index === undefined ? undefined : textChapters[index]?.name,

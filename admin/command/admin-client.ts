@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import pMap from 'p-map';
 
 import { createUploadUrlsEndpoint } from '@/domain/admin-endpoints';
@@ -6,6 +8,8 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/endpoin
 import { type FetchFunction, sendEndpointRequest } from '@/domain/endpoint-request';
 
 const UPLOAD_CONCURRENCY = 4;
+/** S3 answers some valid requests with status 500 or 503, and expects the client to repeat them. */
+const UPLOAD_RETRY_DELAYS_MS = [200, 600, 1800];
 
 export interface AdminConnection {
   baseUrl: string;
@@ -34,10 +38,21 @@ export class AdminClient {
       uploads,
       ([fileKey, url], index) => {
         reportProgress(`uploading file ${index + 1} of ${uploads.length}`);
-        return this.putBlob(url, blobByFileKey.get(fileKey));
+        return this.putBlobWithRetries(url, blobByFileKey.get(fileKey));
       },
       { concurrency: UPLOAD_CONCURRENCY },
     );
+  }
+
+  private async putBlobWithRetries(url: string, body: Blob | undefined): Promise<void> {
+    for (const delayMs of UPLOAD_RETRY_DELAYS_MS) {
+      try {
+        return await this.putBlob(url, body);
+      } catch {
+        await setTimeout(delayMs);
+      }
+    }
+    return this.putBlob(url, body);
   }
 
   private async putBlob(url: string, body: Blob | undefined): Promise<void> {

@@ -13,6 +13,8 @@ export function describeAlignment(name: string, alignment: { confidence: number;
   return `${confidence} confidence: ${name}${alignment.isApproximate ? ' (approximate)' : ''}`;
 }
 
-export function describeUnreadChapters(names: readonly string[]): string {
-  return `${formatCount(names.length, 'chapter')} not narrated: ${truncateText(names.join('; '), MAX_NAME_LIST_LENGTH)}`;
+/** Returns a line such as "2 files not used: a.pdf; b.doc", or no line when `names` is empty. */
+export function describeNames(names: readonly string[], noun: string, state: string): string[] {
+  if (names.length === 0) return [];
+  return [`${formatCount(names.length, noun)} ${state}: ${truncateText(names.join('; '), MAX_NAME_LIST_LENGTH)}`];
 }

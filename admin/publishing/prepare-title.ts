@@ -1,17 +1,21 @@
+import path from 'node:path';
+
 import { publishTitleEndpoint } from '@/domain/admin-endpoints';
 import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin-inputs';
 import { formatCount } from '@/domain/format';
 import { MAX_EPUB_BYTES } from '@/epub/archive';
 import { type Book, readEpub } from '@/epub/read-epub';
 
-import { describeNarration } from './details';
+import { describeNames, describeNarration } from './details';
 import { createItemId, prepareRequest, type Publication } from './publication';
+import { classifyTitleFiles } from './title-files';
 import type { Destination, Workspace } from './workspace';
+import { readEmbeddedCover } from '../audio/audio-file';
 import type { Audiobook } from '../audio/audiobook';
+import { selectUnnumberedFiles } from '../audio/file-order';
 import { createOverlayAudiobook } from '../audio/overlay-audiobook';
 import { planChapters, type PlannedChapter } from '../audio/plan-chapters';
 import { createRecordedAudiobook } from '../audio/recorded-audiobook';
-import { filterFiles, findSingleFile } from '../sources/file-names';
 import type { Source } from '../sources/find-sources';
 import { titleYamlSchema } from '../sources/metadata-schemas';
 import { readBoundedFile, runWithFileContext } from '../sources/read-file';
@@ -23,7 +27,7 @@ interface PreparedEbook {
   epubKey: string;
 }
 
-/** Runs the checks that the server will run, so that a dry run finds the same faults and nothing is uploaded in vain. */
+/** Runs the checks that the server will run, so that a dry run finds the same faults and no invalid file is uploaded. */
 function prepareEbook(epubPath: string, hasSeparateCover: boolean, workspace: Workspace): Promise<PreparedEbook> {
   return runWithFileContext(epubPath, async () => {
     const content = await readBoundedFile(epubPath, MAX_EPUB_BYTES);
@@ -54,10 +58,25 @@ async function addAudioUploads(
 ): Promise<Pick<TitleInput, 'audioChapters' | 'syncMapKey'>> {
   const destination: Destination = { itemId, format: 'audio' };
   const audioChapters: TitleInput['audioChapters'] = [];
-  for (const { name, path, durationSec } of chapters) {
-    audioChapters.push({ name, durationSec, audioKey: await workspace.addAudio(destination, path) });
+  for (const { name, path: audioPath, durationSec } of chapters) {
+    audioChapters.push({ name, durationSec, audioKey: await workspace.addAudio(destination, audioPath) });
   }
   return { audioChapters, syncMapKey: syncMap.length > 0 ? await workspace.addJson(destination, syncMap) : undefined };
+}
+
+async function addAudioCover(audioPath: string | undefined, workspace: Workspace): Promise<string | undefined> {
+  const image = audioPath && (await readEmbeddedCover(audioPath));
+  return image ? workspace.addBlob('source', image, 'image') : undefined;
+}
+
+function describeFiles(plannedChapters: readonly PlannedChapter[], unusedPaths: readonly string[]): string[] {
+  const audioFiles = [...new Set(plannedChapters.map((chapter) => chapter.file))];
+  const unnumberedNames = selectUnnumberedFiles(audioFiles).map((file) => path.basename(file.path));
+  const unusedNames = unusedPaths.map((filePath) => path.basename(filePath));
+  return [
+    ...describeNames(unnumberedNames, 'audio file', 'without a number, in alphabetical order'),
+    ...describeNames(unusedNames, 'file', 'not used'),
+  ];
 }
 
 function describeTitle(book: Book | undefined, audiobook: Audiobook | undefined): string[] {
@@ -75,18 +94,12 @@ export async function prepareTitle(
   workspace: Workspace,
   sourceHash: string,
 ): Promise<Publication> {
-  if (filePaths.length === 0) throw new Error('this EPUB is unpacked; compress it to a ZIP file named *.epub');
-
-  const yamlPath = findSingleFile(filePaths, 'titleYaml');
-  const coverPath = findSingleFile(filePaths, 'cover');
-  const epubPath = findSingleFile(filePaths, 'epub');
-  const audioPaths = filterFiles(filePaths, 'audio');
-  if (!epubPath && audioPaths.length === 0) throw new Error('directory has no EPUB and no audio file');
-
+  const { yamlPath, coverPath, epubPath, audioPaths, unusedPaths } = classifyTitleFiles(filePaths);
   const { id: declaredId, ...fields } = yamlPath ? await readYamlFile(yamlPath, titleYamlSchema, TEXT_SCALARS) : {};
-  const coverKey = coverPath && (await workspace.addSourceImage(coverPath));
+  let coverKey = coverPath && (await workspace.addSourceImage(coverPath));
   const { book, epubKey } = epubPath ? await prepareEbook(epubPath, coverPath !== undefined, workspace) : {};
   const plannedChapters = await planChapters(audioPaths);
+  if (!coverKey && !book?.coverPath) coverKey = await addAudioCover(audioPaths[0], workspace);
 
   const { album, title, artist } = plannedChapters[0]?.file.tags ?? {};
   const name = fields.name ?? book?.metadata.name ?? album ?? (audioPaths.length === 1 ? title : undefined);
@@ -100,7 +113,7 @@ export async function prepareTitle(
   return {
     id: itemId,
     name,
-    details: describeTitle(book, audiobook),
+    details: [...describeTitle(book, audiobook), ...describeFiles(plannedChapters, unusedPaths)],
     submitRequest: prepareRequest(publishTitleEndpoint, { params: { itemId }, body }),
   };
 }

@@ -4,9 +4,12 @@ const FILE_NAME_PATTERNS = {
   epub: /\.epub$/i,
   audio: /\.(aac|aiff?|flac|m4a|m4b|mp3|ogg|opus|wav|wma)$/i,
   m4b: /\.m4b$/i,
-  cover: /^cover\.(jpe?g|png|webp)$/i,
-  photo: /^photo\.(jpe?g|png|webp)$/i,
-  // Notepad appends ".txt", and Windows hides it.
+  drmAudio: /\.(aa|aaxc?|m4p)$/i,
+  partialDownload: /\.(crdownload|part)$/i,
+  image: /\.(gif|heic|jpe?g|png|tiff?|webp)$/i,
+  // Windows hides extensions, so a name that is typed with one gets a second: "cover.jpg.jpg", "title.yaml.txt".
+  cover: /^cover(\.(jpe?g|png|webp))+$/i,
+  photo: /^photo(\.(jpe?g|png|webp))+$/i,
   authorYaml: /^author\.ya?ml(\.txt)?$/i,
   titleYaml: /^title\.ya?ml(\.txt)?$/i,
   courseYaml: /^course\.ya?ml(\.txt)?$/i,

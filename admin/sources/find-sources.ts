@@ -7,9 +7,10 @@ import { listDirectory, listFilesRecursively } from './list-directory';
 /** In publishing order: items name their authors, and rules name items. */
 const SOURCE_KINDS = ['author', 'title', 'course', 'rules'] as const;
 
-const AUDIO_DIRECTORY_PATTERN = /^(audio(book)?|mp3s?|narration|tracks|(cd|dis[ck]|part)[ _-]*\d+)$/i;
+const AUDIO_DIRECTORY_PATTERN =
+  /^((audio(book)?|mp3)([ _-]?files)?|chapters|mp3s|narration|tracks|(cd|dis[ck]|part)[ _-]*\d+\b.*)$/i;
 
-/** The files of one thing to publish. */
+/** The files of one author, title, course or rule set. */
 export interface Source {
   kind: (typeof SOURCE_KINDS)[number];
   /** Its directory, or its only file. */
@@ -31,24 +32,25 @@ async function listAudioDirectory(directory: string): Promise<string[]> {
 
 async function findDirectorySources(directory: string): Promise<Source[]> {
   const { filePaths, directoryPaths } = await listDirectory(directory);
-  const hasFile = (type: FileType): boolean => filterFiles(filePaths, type).length > 0;
+  const hasFile = (...types: FileType[]): boolean => filterFiles(filePaths, ...types).length > 0;
 
   // Apple Books exports this. It becomes a source so that it is reported and not skipped.
   if (hasFileType(directory, 'epub')) return [{ kind: 'title', path: directory, filePaths: [] }];
 
-  if (hasFile('courseYaml') || hasFile('titleYaml')) {
+  const sources = filterFiles(filePaths, 'rulesYaml').map(createFileSource);
+  if (hasFile('authorYaml')) sources.push({ kind: 'author', path: directory, filePaths });
+
+  if (hasFile('courseYaml', 'titleYaml')) {
     const kind = hasFile('courseYaml') ? 'course' : 'title';
-    return [{ kind, path: directory, filePaths: await listFilesRecursively(directory) }];
+    return [...sources, { kind, path: directory, filePaths: await listFilesRecursively(directory) }];
   }
 
   const audioPathsByChild = await Promise.all(directoryPaths.map(listAudioDirectory));
   const titleFilePaths = [...filePaths, ...audioPathsByChild.flat()];
   const epubPaths = filterFiles(titleFilePaths, 'epub');
   const isTitleDirectory =
-    filterFiles(titleFilePaths, 'audio').length > 0 || (epubPaths.length === 1 && hasFile('cover'));
+    filterFiles(titleFilePaths, 'audio', 'drmAudio').length > 0 || (epubPaths.length === 1 && hasFile('image', 'yaml'));
 
-  const sources = filterFiles(filePaths, 'rulesYaml').map(createFileSource);
-  if (hasFile('authorYaml')) sources.push({ kind: 'author', path: directory, filePaths });
   if (isTitleDirectory) sources.push({ kind: 'title', path: directory, filePaths: titleFilePaths });
   else sources.push(...epubPaths.map(createFileSource));
 
@@ -69,11 +71,14 @@ async function findPathSources(inputPath: string): Promise<Source[]> {
 
 /** Finds what can be published at `inputPaths`, in publishing order. Throws for a path that holds nothing. */
 export async function findSources(inputPaths: readonly string[]): Promise<Source[]> {
-  const sources: Source[] = [];
+  // Paths can overlap, such as a directory and one of its files.
+  const sourceByKey = new Map<string, Source>();
   for (const inputPath of inputPaths) {
     const pathSources = await findPathSources(inputPath);
     if (pathSources.length === 0) throw new Error(`"${inputPath}" holds no EPUB, audio, author, course or rules file`);
-    sources.push(...pathSources);
+    for (const source of pathSources) sourceByKey.set(`${source.kind} ${source.path}`, source);
   }
-  return sources.sort((left, right) => SOURCE_KINDS.indexOf(left.kind) - SOURCE_KINDS.indexOf(right.kind));
+  return [...sourceByKey.values()].sort(
+    (left, right) => SOURCE_KINDS.indexOf(left.kind) - SOURCE_KINDS.indexOf(right.kind),
+  );
 }

@@ -11,14 +11,27 @@ import { roundToMilliseconds } from '../audio/audio-file';
 /** A longer sentence is taken for captions without punctuation, and is left divided at its cues. */
 const MAX_JOINED_SENTENCE_LENGTH = 600;
 
+const CUE_TAG_PATTERN = /<(\/?[a-z][^<>]*|[\d:.]+)>/gi;
+/** The signature and any lines under it, such as YouTube's "Kind: captions". */
+const HEADER_PATTERN = /^WEBVTT.*(\n(?!.*-->).+)*/;
+const CUE_SETTINGS_PATTERN = /(?<=--> [\d:.]+) .*/g;
+
+/** Removes parts that a transcript does not use and that the parser can refuse. Line numbers are unchanged. */
+function removeWebVttMetadata(source: string): string {
+  return source
+    .replace(/[ \t]+$/gm, '')
+    .replace(HEADER_PATTERN, (header) => header.replace(/\n.+/g, '\n'))
+    .replace(CUE_SETTINGS_PATTERN, '');
+}
+
 function extractCueText(markup: string): string {
-  return getElementText(parseHtml(markup.replace(/<[\w/][^<>]*>/g, '')));
+  return getElementText(parseHtml(markup.replace(CUE_TAG_PATTERN, '')));
 }
 
 /** Converts WebVTT to timed sentences. Captions break lines anywhere, so cues are joined and split as needed. */
 export function parseWebVtt(source: string): Transcript {
   // In "metadata" mode the parser does not report faults in a cue's markup, which is discarded anyway.
-  const { cues, errors } = new WebVTTParser().parse(source.replace(/[ \t]+$/gm, '').trimStart(), 'metadata');
+  const { cues, errors } = new WebVTTParser().parse(removeWebVttMetadata(source.trimStart()), 'metadata');
   const [error] = errors;
   if (error) throw new Error(`line ${error.line}: ${error.message}`);
 

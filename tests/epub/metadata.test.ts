@@ -23,6 +23,10 @@ test('lists authors in order, without translators', async () => {
   ]);
 });
 
+test('splits a creator at semicolons', async () => {
+  expect((await readMetadata({ authors: ['Ada Stone; Bo Reed;'] })).authors).toEqual(['Ada Stone', 'Bo Reed']);
+});
+
 test('credits a book without a creator to an unknown author', async () => {
   expect((await readMetadata({ authors: [] })).authors).toEqual(['Unknown author']);
 });

@@ -88,13 +88,13 @@ test('reads a book that was zipped with its parent directory', async () => {
   expect(book.metadata.name).toBe('Handing Over');
 });
 
-test('omits narration and stray files from the ebook', async () => {
+test('omits narration and files outside the manifest from the ebook', async () => {
   const files = await readNormalizedFiles({
     chapters: [
       { body: '<p id="a">One.</p>', overlay: '<par><text src="chapter-1.xhtml#a"/><audio src="one.m4a"/></par>' },
     ],
     manifest: '<item id="audio" href="one.m4a" media-type="audio/mp4"/>',
-    files: { 'EPUB/one.m4a': 'audio', '.DS_Store': 'junk' },
+    files: { 'EPUB/one.m4a': 'audio', '.DS_Store': 'metadata' },
   });
 
   expect(Object.keys(files)).toEqual([
@@ -106,7 +106,7 @@ test('omits narration and stray files from the ebook', async () => {
   ]);
 });
 
-test('the normalized EPUB has the same sentences and CFIs as a sloppy source', async () => {
+test('the normalized EPUB has the same sentences and CFIs as a malformed source', async () => {
   const book = await readEpub(buildEpub({ chapters: [{ body: '<p>One&nbsp;two.&#13;\r\n<b>Three.<p>Four & five.' }] }));
 
   const { paragraphs } = await readEpub(await book.createNormalizedEpub());

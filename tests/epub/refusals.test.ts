@@ -57,6 +57,14 @@ test('refuses a ZIP file that is not an EPUB', async () => {
   await expect(readEpub(zipSync({ 'notes.txt': strToU8('Hello') }))).rejects.toThrow('it is not an EPUB');
 });
 
+test('refuses a chapter in an undeclared encoding', async () => {
+  const content = buildEpub({
+    files: { 'EPUB/chapter-1.xhtml': new Uint8Array(Buffer.from('<p>café</p>', 'latin1')) },
+  });
+
+  await expect(readEpub(content)).rejects.toThrow('"EPUB/chapter-1.xhtml" is not valid UTF-8');
+});
+
 test('refuses DRM', async () => {
   const content = buildEncryptedEpub('http://www.w3.org/2001/04/xmlenc#aes128-cbc');
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { parseBuffer } from 'music-metadata';
 
 import { createTestEditor, type TestEditor } from '@/tests/api/support/test-editor';
-import { publishFiles, writeEditorFiles } from '@/tests/support/editor-files';
+import { buildPng, publishFiles, SILENT_M4A, writeEditorFiles } from '@/tests/support/editor-files';
 
 const TITLE_FILES = { 'title.yaml': 'id: steady\nname: Steady\nauthors: Ada Stone' };
 
@@ -15,10 +15,17 @@ beforeEach(async () => {
   editor = await createTestEditor();
 });
 
-/** Encodes a tone. `metadata` is in ffmpeg's metadata file format. */
-function encodeTone(fileName: string, durationSec: number, metadata = '') {
+/** Encodes silence, which is many times faster than sound. `metadata` is in ffmpeg's metadata file format. */
+function encodeSilence(fileName: string, durationSec: number, metadata = '') {
   const cwd = writeEditorFiles({ 'metadata.txt': `;FFMETADATA1\n${metadata}` });
-  const inputOptions = ['-f', 'lavfi', '-i', `sine=sample_rate=8000:duration=${durationSec}`, '-i', 'metadata.txt'];
+  const inputOptions = [
+    '-f',
+    'lavfi',
+    '-i',
+    `anullsrc=channel_layout=mono:sample_rate=8000:duration=${durationSec}`,
+    '-i',
+    'metadata.txt',
+  ];
   execFileSync('ffmpeg', ['-v', 'fatal', ...inputOptions, '-map_metadata', '1', fileName], { cwd });
   return readFileSync(path.join(cwd, fileName));
 }
@@ -35,19 +42,18 @@ async function downloadChapter(index: number) {
 test('the chapters of an M4B are ordered by start time and not by ID', async () => {
   const chapters = formatChapter('Middle', 200, 500) + formatChapter('End', 500, 900) + formatChapter('Start', 0, 200);
 
-  await editor.publishFiles({ ...TITLE_FILES, 'book.m4b': encodeTone('book.m4b', 900, chapters) });
+  await editor.publishFiles({ ...TITLE_FILES, 'book.m4b': encodeSilence('book.m4b', 900, chapters) });
 
   expect((await editor.getTitle('steady')).audioChapters).toMatchObject([
     { name: 'Start', durationSec: 200 },
     { name: 'Middle', durationSec: 300 },
-    // The last chapter includes the encoder's padding.
-    { name: 'End', durationSec: expect.closeTo(400, 0) },
+    { name: 'End', durationSec: 400 },
   ]);
 });
 
 test('each chapter of an M4B becomes a file of its own length', async () => {
   const chapters = formatChapter('One', 0, 5) + formatChapter('Two', 5, 12) + formatChapter('Three', 12, 20);
-  await editor.publishFiles({ ...TITLE_FILES, 'book.m4b': encodeTone('book.m4b', 20, chapters) });
+  await editor.publishFiles({ ...TITLE_FILES, 'book.m4b': encodeSilence('book.m4b', 20, chapters) });
 
   const { format } = await parseBuffer(await downloadChapter(1), 'audio/mp4');
 
@@ -57,25 +63,25 @@ test('each chapter of an M4B becomes a file of its own length', async () => {
 test('an M4A with chapter marks is split too', async () => {
   const chapters = formatChapter('One', 0, 5) + formatChapter('Two', 5, 10);
 
-  await editor.publishFiles({ ...TITLE_FILES, 'book.m4a': encodeTone('book.m4a', 10, chapters) });
+  await editor.publishFiles({ ...TITLE_FILES, 'book.m4a': encodeSilence('book.m4a', 10, chapters) });
 
   expect((await editor.getTitle('steady')).audioChapters).toMatchObject([{ name: 'One' }, { name: 'Two' }]);
 });
 
 test('an M4B on its own is named by its tags', async () => {
-  await editor.publishFiles({ 'book.m4b': encodeTone('book.m4b', 5, 'title=Calm\nartist=Bo Reed\n') });
+  await editor.publishFiles({ 'book.m4b': encodeSilence('book.m4b', 5, 'title=Calm\nartist=Bo Reed\n') });
 
   expect(await editor.searchItemIds()).toEqual(['calm-bo-reed']);
 });
 
 test('an MP3 becomes an M4A whose index precedes its audio', async () => {
-  await editor.publishFiles({ ...TITLE_FILES, '-1 100% Trust.MP3': encodeTone('tone.mp3', 5) });
+  await editor.publishFiles({ ...TITLE_FILES, '-1 100% Trust.MP3': encodeSilence('silence.mp3', 5) });
 
   expect((await downloadChapter(0)).toString('latin1')).toMatch(/^.{4}ftypM4A.*moov.*mdat/s);
 });
 
 test('encoding the same MP3 again makes no new version', async () => {
-  const files = { ...TITLE_FILES, '1.mp3': encodeTone('tone.mp3', 5) };
+  const files = { ...TITLE_FILES, '1.mp3': encodeSilence('silence.mp3', 5) };
   await editor.publishFiles(files);
 
   expect(await publishFiles(files, { client: editor.client, isForced: true })).toMatchObject([
@@ -84,9 +90,29 @@ test('encoding the same MP3 again makes no new version', async () => {
 });
 
 test('a truncated MP3 is refused', async () => {
-  const mp3 = encodeTone('tone.mp3', 60);
+  const mp3 = encodeSilence('silence.mp3', 60);
 
   const [result] = await editor.publishFiles({ ...TITLE_FILES, '1.mp3': mp3.subarray(0, mp3.length / 2) });
 
   expect(result).toMatchObject({ message: expect.stringContaining('1.mp3: file is damaged') });
+});
+
+test('files without numbers in their names are ordered by their track tags', async () => {
+  await editor.publishFiles({
+    ...TITLE_FILES,
+    'Epilogue.m4a': encodeSilence('silence.m4a', 1, 'track=2\n'),
+    'Preface.m4a': encodeSilence('silence.m4a', 1, 'track=1\n'),
+  });
+
+  expect((await editor.getTitle('steady')).audioChapters).toMatchObject([{ name: 'Preface' }, { name: 'Epilogue' }]);
+});
+
+test("the art in an M4B's tags becomes the cover", async () => {
+  const cwd = writeEditorFiles({ 'audio.m4a': SILENT_M4A, 'art.png': await buildPng({ color: '#b83828' }) });
+  const ffmpegArguments = '-v fatal -i audio.m4a -i art.png -map 0 -map 1 -c copy -disposition:v attached_pic book.m4b';
+  execFileSync('ffmpeg', ffmpegArguments.split(' '), { cwd });
+
+  await editor.publishFiles({ ...TITLE_FILES, 'book.m4b': readFileSync(path.join(cwd, 'book.m4b')) });
+
+  expect((await editor.getTitle('steady')).coverColor).toBe('#b83828');
 });

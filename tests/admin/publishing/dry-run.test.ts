@@ -29,6 +29,10 @@ test.each<[string, EditorFiles, string]>([
   ['audio without a name', { '1.m4a': SILENT_M4A }, 'the files do not state "name"; add it to title.yaml'],
   ['a title without content', AUDIO_TITLE_FILES, 'directory has no EPUB and no audio file'],
   ['two EPUBs for one title', { 'a.epub': '', 'b.epub': '', 'title.yaml': '' }, 'keep only one of "a.epub", "b.epub"'],
+  ['audio with DRM', { 'book.epub': buildEpub(), 'book.aax': '' }, 'book.aax: audio has DRM'],
+  ['a partial download', { '1.m4a': SILENT_M4A, '2.m4a.crdownload': '' }, '2.m4a.crdownload: file has not finished'],
+  ['a copy of a chapter', { '1.m4a': SILENT_M4A, '1 (2).m4a': SILENT_M4A }, '"1 (2).m4a" duplicates "1.m4a"'],
+  ['a chapter in two formats', { '1.m4a': SILENT_M4A, '1.aac': SILENT_M4A }, '"1.m4a" duplicates "1.aac"'],
   ['an M4B beside other audio', { ...AUDIO_TITLE_FILES, 'a.m4b': '', 'b.mp3': '' }, "the directory's only audio file"],
   [
     'two items with one ID',
@@ -76,4 +80,18 @@ test('accepts a course path typed on Windows', async () => {
   files['course.yaml'] = String(files['course.yaml']).replace('guides/guide.pdf', '.\\Guides\\Guide.PDF');
 
   expect(await publishFiles(files)).toMatchObject([{ outcome: 'valid' }]);
+});
+
+test('lists the files of a title that are not used', async () => {
+  const [result] = await publishFiles({ 'book.epub': buildEpub(), 'Front.jpg': '', 'metadata.yaml': 'price: 5' });
+
+  expect(result).toMatchObject({ details: expect.arrayContaining(['2 files not used: Front.jpg; metadata.yaml']) });
+});
+
+test('lists the audio files that have no stated position', async () => {
+  const [result] = await publishFiles({ ...AUDIO_TITLE_FILES, '1.m4a': SILENT_M4A, 'Preface.m4a': SILENT_M4A });
+
+  expect(result).toMatchObject({
+    details: expect.arrayContaining(['1 audio file without a number, in alphabetical order: Preface.m4a']),
+  });
 });

@@ -24,6 +24,31 @@ test('an EPUB beside audio is one title', async () => {
   expect(await describeSources(['book.epub', '10.mp3', '2.mp3'])).toEqual([['title', '2.mp3', '10.mp3', 'book.epub']]);
 });
 
+test.each([
+  ['Track_2.mp3', 'Track 10.mp3'],
+  ['1.2 Trust.mp3', '1.10 Focus.mp3'],
+  ['1-10.mp3', '2-1.mp3'],
+  ['Chapter 1.mp3', 'Chapter 1 continued.mp3'],
+])('"%s" comes before "%s"', async (firstName, secondName) => {
+  expect(await describeSources([secondName, firstName])).toEqual([['title', firstName, secondName]]);
+});
+
+test.each(['Audio Files', 'Disc 1 of 3'])('a directory named "%s" belongs to the title above it', async (name) => {
+  expect(await describeSources(['book.epub', `${name}/1.mp3`])).toEqual([['title', 'book.epub', `${name}/1.mp3`]]);
+});
+
+test('an author.yaml beside a title.yaml is an author', async () => {
+  const sources = await describeSources(['author.yaml', 'book.epub', 'title.yaml']);
+
+  expect(sources.map(([kind]) => kind)).toEqual(['author', 'title']);
+});
+
+test('a file that two paths contain is one source', async () => {
+  const directory = writeEditorFiles({ 'book.epub': '' });
+
+  expect(await findSources([directory, path.join(directory, 'book.epub')])).toHaveLength(1);
+});
+
 test('disc directories belong to the title above them', async () => {
   expect(await describeSources(['book.epub', 'Disc 10/1.mp3', 'Disc 2/1.mp3'])).toEqual([
     ['title', 'book.epub', 'Disc 2/1.mp3', 'Disc 10/1.mp3'],

@@ -33,6 +33,8 @@ test.each([
   ['authors: Martin Luther King, Jr.', { authors: ['Martin Luther King, Jr.'] }],
   ['topics: Trust, New managers', { topics: ['Trust', 'New managers'] }],
   ['price: 9,99', { price: 9.99 }],
+  ['price: 5 # 50% off', { price: 5 }],
+  ['synopsis: "The #1 guide"', { synopsis: 'The #1 guide' }],
   ['currency: eur', { currency: 'EUR' }],
   ['minTier: { ebook: None, audio: Explorer }', { minTier: { ebook: 'none', audio: 'explorer' } }],
 ])('reads "%s"', async (yaml, expectedFields) => {
@@ -43,6 +45,7 @@ test.each([
   ['price: 1,299', 'price: must be an amount such as 9.99'],
   ['price: $5', 'price: must be an amount such as 9.99'],
   ['minTier: { audio: visionary }', 'minTier.audio: must not be above "strategist"'],
+  ['synopsis: The #1 guide', '"#" starts a comment in "The #1 guide"'],
   ['id: My Book', 'id: must consist of lower-case letters, digits and hyphens'],
   ['topcs: [Trust]', 'title.yaml: Unrecognized key: "topcs"'],
   ['id: book\nname: Trust: A Guide', 'at line 2'],

@@ -25,6 +25,19 @@ test('removes tags and expands entities', () => {
   expect(sentence?.text).toBe('Q & A <live>.');
 });
 
+test('keeps text between a less-than sign and a greater-than sign', () => {
+  const [sentence] = parseWebVtt('WEBVTT\n\n00:01.000 --> 00:02.000\nTeams of <8 and >3.');
+
+  expect(sentence?.text).toBe('Teams of <8 and >3.');
+});
+
+test.each([
+  ["YouTube's header lines", 'WEBVTT\nKind: captions\nLanguage: en\n\n00:01.000 --> 00:02.000\nAsk.'],
+  ['an obsolete cue setting', 'WEBVTT\n\n00:01.000 --> 00:02.000 align:middle\nAsk.'],
+])('accepts %s', (_variant, source) => {
+  expect(parseWebVtt(source)).toEqual([{ text: 'Ask.', startSec: 1, endSec: 2 }]);
+});
+
 test('names the line of a malformed timestamp', () => {
   expect(() => parseWebVtt('WEBVTT\n\n00:00:01,000 --> 00:00:02,000\nAsk.')).toThrow('line 3: No decimal separator');
 });

@@ -18,7 +18,7 @@ async function listLessonIds() {
 test('a course directory becomes modules and lessons', async () => {
   expect(await editor.getCourse('coaching')).toMatchObject({
     lessonCount: 2,
-    durationSec: expect.closeTo(20, 0),
+    durationSec: 20,
     modules: [{ name: 'Basics', order: 0, lessonIds: ['coaching_ask-first', 'coaching_then-listen'] }],
   });
 });

@@ -102,8 +102,8 @@ test('Media Overlays become audio chapters', async () => {
   await editor.publishFiles({ 'book.epub': buildNarratedEpub() });
 
   expect((await editor.getTitle(TITLE_ID)).audioChapters).toMatchObject([
-    { index: 0, name: 'First', durationSec: expect.closeTo(10, 0) },
-    { index: 1, name: 'Second', durationSec: expect.closeTo(10, 0) },
+    { index: 0, name: 'First', durationSec: 10 },
+    { index: 1, name: 'Second', durationSec: 10 },
   ]);
 });
 
@@ -114,7 +114,7 @@ test('Media Overlays become a sync map in whole-book seconds', async () => {
 
   expect(await response.json()).toMatchObject([
     { text: 'First words.', cfiRange: 'epubcfi(/6/2!/4/2[a],/1:0,/1:12)', startSec: 1 },
-    { text: 'Second words.', cfiRange: 'epubcfi(/6/4!/4/2[a],/1:0,/1:13)', startSec: expect.closeTo(11, 0) },
+    { text: 'Second words.', cfiRange: 'epubcfi(/6/4!/4/2[a],/1:0,/1:13)', startSec: 11 },
   ]);
 });
 

@@ -37,6 +37,15 @@ test('a run after an interruption publishes without uploading again', async () =
   expect(await editor.searchItemIds()).toEqual([TITLE_ID]);
 });
 
+test('an upload that receives status 500 is repeated', async () => {
+  const fetchMedia = jest.fn(editor.server.fetch).mockResolvedValueOnce(new Response(null, { status: 500 }));
+  const client = editor.createClient((url, init) =>
+    url.includes('media.test') ? fetchMedia(url, init) : editor.server.fetch(url, init),
+  );
+
+  expect(await publishFiles(ORIGINAL_FILES, { client })).toMatchObject([{ outcome: 'created' }]);
+});
+
 describe('with a published title', () => {
   beforeEach(() => editor.publishFiles(ORIGINAL_FILES));
 
@@ -54,13 +63,18 @@ describe('with a published title', () => {
     expect(result?.outcome).toBe('unchanged');
   });
 
-  test('a corrected file is a new content version of the same title', async () => {
+  test('a corrected file is a new content version', async () => {
     const { contentVersion } = await editor.getTitle(TITLE_ID);
 
     await editor.publishFiles(CORRECTED_FILES);
 
-    expect(await editor.searchItemIds()).toEqual([TITLE_ID]);
     expect((await editor.getTitle(TITLE_ID)).contentVersion).not.toBe(contentVersion);
+  });
+
+  test('a corrected file makes no second title', async () => {
+    await editor.publishFiles(CORRECTED_FILES);
+
+    expect(await editor.searchItemIds()).toEqual([TITLE_ID]);
   });
 
   test('a new price is not a new content version', async () => {

@@ -10,8 +10,7 @@ import { createTestServer, type TestMember } from './test-server';
 export type TestEditor = Awaited<ReturnType<typeof createTestEditor>>;
 
 /** An editor on an empty in-process server, with shortcuts to what members then see. */
-export async function createTestEditor() {
-  const server = createTestServer();
+export async function createTestEditor(server = createTestServer()) {
   const account = await server.createMember({ isEditor: true, plan: 'visionary' });
   const createClient = (fetch: FetchFunction) =>
     new AdminClient({ baseUrl: 'http://admin.test', fetch, getIdToken: async () => account.idToken });

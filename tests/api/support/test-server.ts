@@ -1,5 +1,3 @@
-import type { ServerDependencies } from '@/functions/src/dependencies';
-
 import { createInProcessServer } from './in-process-server';
 
 export type TestServer = ReturnType<typeof createInProcessServer>;
@@ -9,8 +7,8 @@ const servers: TestServer[] = [];
 afterAll(() => Promise.all(servers.map((server) => server.closeServer())));
 
 /** Creates an in-process server that is closed after the file's last test. */
-export function createTestServer(overrides?: Partial<ServerDependencies>) {
-  const server = createInProcessServer(overrides);
+export function createTestServer(...options: Parameters<typeof createInProcessServer>) {
+  const server = createInProcessServer(...options);
   servers.push(server);
   return server;
 }

@@ -1,0 +1,35 @@
+import path from 'node:path';
+
+import { filterFiles, findSingleFile, hasFileType } from '../sources/file-names';
+
+interface TitleFiles {
+  yamlPath: string | undefined;
+  coverPath: string | undefined;
+  epubPath: string | undefined;
+  audioPaths: string[];
+  /** Listed in the summary, where an editor notices a misnamed cover or metadata file. */
+  unusedPaths: string[];
+}
+
+/** Sorts a title's files by role. Throws when they have no content, or when publishing would omit some of it. */
+export function classifyTitleFiles(filePaths: readonly string[]): TitleFiles {
+  if (filePaths.length === 0) throw new Error('this EPUB is unpacked; compress it to a ZIP file named *.epub');
+  for (const filePath of filePaths) {
+    const fileName = path.basename(filePath);
+    if (hasFileType(filePath, 'drmAudio')) throw new Error(`${fileName}: audio has DRM; publish a copy without DRM`);
+    if (hasFileType(filePath, 'partialDownload')) throw new Error(`${fileName}: file has not finished downloading`);
+  }
+
+  const epubPath = findSingleFile(filePaths, 'epub');
+  const audioPaths = filterFiles(filePaths, 'audio');
+  if (!epubPath && audioPaths.length === 0) throw new Error('directory has no EPUB and no audio file');
+  return {
+    yamlPath: findSingleFile(filePaths, 'titleYaml'),
+    coverPath: findSingleFile(filePaths, 'cover'),
+    epubPath,
+    audioPaths,
+    unusedPaths: filePaths.filter(
+      (filePath) => !hasFileType(filePath, 'epub', 'audio', 'cover', 'photo', 'titleYaml', 'authorYaml', 'rulesYaml'),
+    ),
+  };
+}
