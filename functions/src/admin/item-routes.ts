@@ -14,25 +14,12 @@ import type { TitleOrCourse } from '@/domain/catalog';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
+import { findItemBySourceHash } from './publications';
 import { publishCourse } from './publish-course';
 import { publishTitle } from './publish-title';
-import { findItemBySourceHash, saveItem } from './save-item';
+import { saveItem } from './save-item';
+import { createUploadUrls } from './uploaded-files';
 import { createRoute, type Route } from '../http/route';
-
-/** Long enough to upload the longest audiobook on a slow connection. */
-const UPLOAD_URL_LIFETIME_SEC = 6 * 60 * 60;
-
-/** A stored key gets no URL, so a published file cannot be overwritten and an interrupted run resumes. */
-async function createUploadUrls({ objectStore }: AdminContext, fileKeys: string[]): Promise<Record<string, string>> {
-  const urlByFileKey: Record<string, string> = {};
-  await Promise.all(
-    fileKeys.map(async (fileKey) => {
-      if (await objectStore.getObjectSize(fileKey)) return;
-      urlByFileKey[fileKey] = await objectStore.createUploadUrl(fileKey, UPLOAD_URL_LIFETIME_SEC);
-    }),
-  );
-  return urlByFileKey;
-}
 
 async function updateItem(
   context: AdminContext,
@@ -54,7 +41,7 @@ async function updateItem(
 export function createItemRoutes(context: AdminContext): Route[] {
   return [
     createRoute(createUploadUrlsEndpoint, async ({ body }) => ({
-      urlByFileKey: await createUploadUrls(context, body.fileKeys),
+      urlByFileKey: await createUploadUrls(context.objectStore, body.fileKeys),
     })),
 
     createRoute(listAdminItemsEndpoint, async () => {

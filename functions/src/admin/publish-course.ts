@@ -7,7 +7,8 @@ import { transcriptSchema } from '@/domain/timed-text';
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
 import { storeCover } from './images';
-import { calculateContentVersion, findStoredItem, getRetainedFields, savePublication } from './save-item';
+import { savePublication } from './publications';
+import { calculateContentVersion, findStoredItem, getRetainedFields } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
 
 function createUniqueLessonId(baseId: string, earlierLessons: readonly Lesson[]): string {
@@ -46,7 +47,7 @@ async function verifyCourseFiles(
     ...(await measureContentFiles(objectStore, { itemId, format: 'course' }, lessonKeys)),
     ...(await measureContentFiles(objectStore, { itemId, format: 'worksheet' }, worksheetKeys)),
   };
-  await Promise.all(lessons.map((lesson) => assertTimedTextFile(objectStore, lesson.transcriptKey, transcriptSchema)));
+  for (const { transcriptKey } of lessons) await assertTimedTextFile(objectStore, transcriptKey, transcriptSchema);
   return bytesByFileKey;
 }
 

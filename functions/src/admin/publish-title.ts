@@ -8,7 +8,8 @@ import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
 import { storeCover } from './images';
 import { ingestEpub } from './ingest-epub';
-import { calculateContentVersion, findStoredItem, getRetainedFields, savePublication } from './save-item';
+import { savePublication } from './publications';
+import { calculateContentVersion, findStoredItem, getRetainedFields } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
 import { indexTitle } from '../companion/indexing/index-title';
 

@@ -6,12 +6,10 @@ import { ApiError } from '@/domain/api-error';
 import { type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
 
 import type { AdminContext } from './admin-context';
-import { needsIndexing } from '../companion/indexing/index-title';
 
 const CONTENT_VERSION_LENGTH = 16;
-
-/** Each document has an item's ID and the `sourceHash` that its current version was published with. */
-const PUBLICATIONS_COLLECTION = 'publications';
+/** A Firestore document holds 1 MiB. The margin covers the difference between its encoding and JSON. */
+const MAX_ITEM_JSON_BYTES = 950_000;
 
 /** File keys and cover URLs contain a hash of their content, so the version changes exactly when a file does. */
 export function calculateContentVersion(bytesByFileKey: Record<string, number>, coverUrl: string | null): string {
@@ -47,37 +45,21 @@ export function getRetainedFields(
   };
 }
 
+function assertItemSize(item: TitleOrCourse): void {
+  const byteCount = Buffer.byteLength(JSON.stringify(item));
+  if (byteCount <= MAX_ITEM_JSON_BYTES) return;
+  const message = `the metadata of itemId "${item.id}" is ${byteCount} bytes; the limit is ${MAX_ITEM_JSON_BYTES}`;
+  throw new ApiError(413, 'item_too_large', `${message}. Use fewer chapters, lessons or attachments`);
+}
+
 /** The only step of publishing that members can observe. Every file of `item` must be stored before it. */
 export async function saveItem(
   { catalog }: AdminContext,
   storedItem: TitleOrCourse | null,
   item: TitleOrCourse,
 ): Promise<ItemResult> {
+  assertItemSize(item);
   const outcome = determineOutcome(storedItem, titleOrCourseSchema.parse(item));
   if (outcome !== 'unchanged') await catalog.saveItems([item]);
   return { outcome, item };
-}
-
-export async function savePublication(
-  context: AdminContext,
-  storedItem: TitleOrCourse | null,
-  item: TitleOrCourse,
-  sourceHash: string | undefined,
-): Promise<ItemResult> {
-  // Deleted first, so that an interruption cannot leave the old hash describing the new version.
-  const publicationDocument = context.firestore.collection(PUBLICATIONS_COLLECTION).doc(item.id);
-  await publicationDocument.delete();
-  const result = await saveItem(context, storedItem, item);
-  if (sourceHash) await publicationDocument.set({ sourceHash });
-  return result;
-}
-
-/** Returns null when the files must be published, which includes an unchanged title whose companion index is outdated. */
-export async function findItemBySourceHash(context: AdminContext, sourceHash: string): Promise<TitleOrCourse | null> {
-  const query = context.firestore.collection(PUBLICATIONS_COLLECTION).where('sourceHash', '==', sourceHash).limit(1);
-  const [publication] = (await query.get()).docs;
-  if (!publication) return null;
-
-  const item = await context.catalog.getItem(publication.id);
-  return (await needsIndexing(context, item)) ? null : item;
 }

@@ -1,11 +1,31 @@
 import { ApiError } from '@/domain/api-error';
 import { buildFileKey } from '@/domain/media';
 import type { ContentFormat } from '@/domain/plans';
+import pMap from 'p-map';
 import type { z } from 'zod';
 
 import type { ObjectStore } from '../storage/object-store';
 
 const MAX_JSON_FILE_BYTES = 50_000_000;
+/** Long enough to upload the longest audiobook on a slow connection. */
+const UPLOAD_URL_LIFETIME_SEC = 6 * 60 * 60;
+/** An item can have thousands of files, and each concurrent request to the object store opens a connection. */
+const REQUEST_LIMIT = { concurrency: 16 };
+
+/** A stored key gets no URL, so a published file cannot be overwritten and an interrupted run resumes. */
+export async function createUploadUrls(
+  objectStore: ObjectStore,
+  fileKeys: readonly string[],
+): Promise<Record<string, string>> {
+  const urlByFileKey: Record<string, string> = {};
+  async function addUploadUrl(fileKey: string): Promise<void> {
+    if (await objectStore.getObjectSize(fileKey)) return;
+    urlByFileKey[fileKey] = await objectStore.createUploadUrl(fileKey, UPLOAD_URL_LIFETIME_SEC);
+  }
+
+  await pMap(fileKeys, addUploadUrl, REQUEST_LIMIT);
+  return urlByFileKey;
+}
 
 async function getUploadSize(objectStore: ObjectStore, fileKey: string): Promise<number> {
   const byteCount = await objectStore.getObjectSize(fileKey);
@@ -35,7 +55,7 @@ export async function measureContentFiles(
   if (foreignKey) throw new ApiError(400, 'invalid_request', `fileKey "${foreignKey}" must start with "${prefix}"`);
 
   return Object.fromEntries(
-    await Promise.all(fileKeys.map(async (fileKey) => [fileKey, await getUploadSize(objectStore, fileKey)])),
+    await pMap(fileKeys, async (fileKey) => [fileKey, await getUploadSize(objectStore, fileKey)], REQUEST_LIMIT),
   );
 }
 

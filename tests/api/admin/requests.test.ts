@@ -1,4 +1,11 @@
-import { createUploadUrlsEndpoint, getOpenApiDocumentEndpoint, publishTitleEndpoint } from '@/domain/admin-endpoints';
+import { setImmediate } from 'node:timers/promises';
+
+import {
+  createUploadUrlsEndpoint,
+  getOpenApiDocumentEndpoint,
+  publishCourseEndpoint,
+  publishTitleEndpoint,
+} from '@/domain/admin-endpoints';
 import type { EndpointInput } from '@/domain/endpoint';
 import { buildEpub } from '@/tests/support/epub-builder';
 
@@ -65,6 +72,37 @@ test('an audiobook over 60 hours is refused', async () => {
   await expect(publishAudiobook(`content/book/audio/${HASH}.m4a`, 61 * 3600)).rejects.toThrow(
     '61.0 hours; the limit is 60',
   );
+});
+
+test('a course that is too large for one Firestore document is refused', async () => {
+  const [lessonKey, fileKey] = [`content/large/course/${HASH}.json`, `content/large/worksheet/${HASH}.pdf`];
+  await uploadFile(lessonKey, '[]');
+  await uploadFile(fileKey, '%PDF');
+  const attachments = Array(10).fill({ name: '表'.repeat(200), fileKey });
+  const fileKeys = { slideKey: lessonKey, narrationKey: lessonKey, transcriptKey: lessonKey };
+  const lessons = Array(200).fill({ ...fileKeys, name: 'Lesson', durationSec: 60, attachments });
+  const body = { name: 'Large', authors: ['Ada'], modules: [{ name: 'Module', lessons }] };
+
+  const request = editor.client.sendRequest(publishCourseEndpoint, { params: { itemId: 'large' }, body });
+
+  await expect(request).rejects.toMatchObject({ status: 413, code: 'item_too_large' });
+});
+
+test('signing 100 upload URLs makes 16 object store requests at a time', async () => {
+  let activeCount = 0;
+  let maxActiveCount = 0;
+  jest.spyOn(editor.server.dependencies.objectStore, 'getObjectSize').mockImplementation(async () => {
+    activeCount += 1;
+    maxActiveCount = Math.max(maxActiveCount, activeCount);
+    await setImmediate();
+    activeCount -= 1;
+    return null;
+  });
+  const fileKeys = Array.from({ length: 100 }, (_, index) => `sources/${String(index).padStart(64, '0')}.png`);
+
+  await editor.client.sendRequest(createUploadUrlsEndpoint, { body: { fileKeys } });
+
+  expect(maxActiveCount).toBe(16);
 });
 
 test.each([`public/covers/${HASH}.jpg`, `sources/../${HASH}.epub`, 'sources/book.epub'])(
