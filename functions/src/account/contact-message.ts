@@ -3,7 +3,7 @@ import { PLAN_NAMES } from '@/domain/plans';
 
 import type { MailMessage } from '../mail/mailer';
 
-/** The account's details come first, so that the member's text cannot pass for them. */
+/** The account's details come first, so that the member's text cannot spoof them. */
 export function buildContactMail(supportEmail: string, account: Account, message: string): MailMessage {
   return {
     to: supportEmail,

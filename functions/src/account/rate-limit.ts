@@ -1,19 +1,18 @@
 import { hash } from 'node:crypto';
 
 import { ApiError } from '@/domain/api-error';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import type { ServerDependencies } from '../dependencies';
 
-const HOUR_MS = 3_600_000;
-
 const RATE_LIMITS = {
-  codesPerAddressHourly: { maxCount: 5, windowMs: HOUR_MS },
-  codesPerAddressDaily: { maxCount: 10, windowMs: 24 * HOUR_MS },
-  signInsPerClient: { maxCount: 100, windowMs: HOUR_MS },
-  contactMessages: { maxCount: 5, windowMs: HOUR_MS },
-  avatarUploads: { maxCount: 20, windowMs: HOUR_MS },
-  exports: { maxCount: 10, windowMs: HOUR_MS },
+  codesPerAddressHourly: { maxCount: 5, windowMs: millisecondsInHour },
+  codesPerAddressDaily: { maxCount: 10, windowMs: millisecondsInDay },
+  signInsPerClient: { maxCount: 100, windowMs: millisecondsInHour },
+  contactMessages: { maxCount: 5, windowMs: millisecondsInHour },
+  avatarUploads: { maxCount: 20, windowMs: millisecondsInHour },
+  exports: { maxCount: 10, windowMs: millisecondsInHour },
 } as const;
 
 /** Counts one request by `subject` in a fixed window, or throws 429. Only a hash of `subject` is stored. */
@@ -26,17 +25,17 @@ export async function consumeRateLimit(
   const document = firestore.collection('rateLimits').doc(hash('sha256', `${limitName} ${subject}`));
 
   await firestore.runTransaction(async (transaction) => {
-    const window = (await transaction.get(document)).data();
+    const counter = (await transaction.get(document)).data();
     const nowMs = clock.getNowMs();
-    if (!window || window.expireTime.toMillis() <= nowMs) {
+    if (!counter || counter.expireTime.toMillis() <= nowMs) {
       transaction.set(document, { count: 1, expireTime: Timestamp.fromMillis(nowMs + windowMs) });
-    } else if (window.count < maxCount) {
-      transaction.update(document, { count: window.count + 1 });
+    } else if (counter.count < maxCount) {
+      transaction.update(document, { count: counter.count + 1 });
     } else {
       throw new ApiError(
         429,
         'rate_limited',
-        `limit "${limitName}" allows ${maxCount} requests in ${windowMs / HOUR_MS} h`,
+        `limit "${limitName}" allows ${maxCount} requests in ${windowMs / millisecondsInHour} h`,
       );
     }
   });

@@ -1,7 +1,8 @@
 import { ApiError } from '@/domain/api-error';
-import { findPlanProduct, getProductTitleId, isTitleOnSale, type Product } from '@/domain/products';
+import { findPlanProduct, isTitleOnSale, type Product } from '@/domain/products';
 
 import type { BillingContext } from './billing-context';
+import { findProductTitle } from './product-title';
 import { findActiveSubscription } from './transaction-records';
 import { getNextProductId } from './transaction-state';
 import { readEntitlements } from '../account/user-document';
@@ -31,8 +32,7 @@ async function assertPlanPurchasable(context: BillingContext, uid: string, { sto
 }
 
 async function assertTitlePurchasable(context: BillingContext, uid: string, productId: string): Promise<void> {
-  const titleId = getProductTitleId(productId);
-  const title = titleId === null ? null : await context.catalog.findItem('title', titleId);
+  const title = await findProductTitle(context.catalog, productId);
   if (!title || !isTitleOnSale(title))
     throw new ApiError(404, 'not_on_sale', `productId "${productId}" is not on sale`);
   if ((await readEntitlements(context, uid)).purchasedTitleIds.includes(title.id)) {

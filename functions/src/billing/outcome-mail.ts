@@ -1,17 +1,18 @@
 import type { TransactionStatus } from '@/domain/billing';
 import { PLAN_NAMES } from '@/domain/plans';
-import { findPlanProduct, formatPrice, getProductTitleId } from '@/domain/products';
+import { findPlanProduct, formatPrice } from '@/domain/products';
 
 import type { BillingContext } from './billing-context';
+import { findProductTitle } from './product-title';
 import type { TransactionRecord } from './transaction-records';
 import { getCurrentStatus } from './transaction-state';
 
-interface MailWording {
+interface MailTemplate {
   subjectPrefix: string;
   explanation: string;
 }
 
-const WORDING_BY_STATUS: Partial<Record<TransactionStatus, MailWording>> = {
+const TEMPLATE_BY_STATUS: Partial<Record<TransactionStatus, MailTemplate>> = {
   paid: { subjectPrefix: 'Purchase confirmed', explanation: 'Your payment went through. Open Cairnway to start.' },
   failed: {
     subjectPrefix: 'Payment not completed',
@@ -26,20 +27,20 @@ const WORDING_BY_STATUS: Partial<Record<TransactionStatus, MailWording>> = {
 async function getProductName({ catalog }: BillingContext, productId: string): Promise<string> {
   const planProduct = findPlanProduct(productId);
   if (planProduct) return `${PLAN_NAMES[planProduct.plan]} plan`;
-  const titleId = getProductTitleId(productId);
-  const title = titleId === null ? null : await catalog.findItem('title', titleId);
+  const title = await findProductTitle(catalog, productId);
   return title?.name ?? productId;
 }
 
-async function sendMail(context: BillingContext, record: TransactionRecord, wording: MailWording): Promise<void> {
+async function sendMail(context: BillingContext, record: TransactionRecord, template: MailTemplate): Promise<void> {
   const { email } = await context.auth.getUser(record.userId);
+  if (!email) return;
+
   const productName = await getProductName(context, record.productId);
   const orderLine = record.price ? `${productName}, ${formatPrice(record.price)}` : productName;
-  if (!email) return;
   await context.mailer.sendMail({
     to: email,
-    subject: `${wording.subjectPrefix}: ${productName}`,
-    text: `${wording.explanation}\n\n${orderLine}\n`,
+    subject: `${template.subjectPrefix}: ${productName}`,
+    text: `${template.explanation}\n\n${orderLine}\n`,
   });
 }
 
@@ -48,12 +49,12 @@ export async function sendOutcomeMail(context: BillingContext, record: Transacti
   const { clock, transactions } = context;
   const status = getCurrentStatus(record, clock.getNowMs());
   const outcome = `${status} ${record.productId}`;
-  const wording = WORDING_BY_STATUS[status];
+  const template = TEMPLATE_BY_STATUS[status];
   const isNewOutcome = outcome !== record.notifiedOutcome && (await transactions.swapNotifiedOutcome(record, outcome));
-  if (!isNewOutcome || !wording) return;
+  if (!isNewOutcome || !template) return;
 
   try {
-    await sendMail(context, record, wording);
+    await sendMail(context, record, template);
   } catch (error) {
     await transactions.swapNotifiedOutcome({ ...record, notifiedOutcome: outcome }, record.notifiedOutcome);
     throw error;

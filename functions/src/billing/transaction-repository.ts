@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 import { ApiError } from '@/domain/api-error';
 import { type StoredGrants, storedGrantsSchema } from '@/domain/entitlements';
@@ -21,7 +21,7 @@ interface RecordChange {
 
 /** A store's own ID is opaque, so it may not be a valid document ID. */
 function getRecordId(store: string, transactionId: string): string {
-  return createHash('sha256').update(`${store}/${transactionId}`).digest('hex');
+  return hash('sha256', `${store}/${transactionId}`);
 }
 
 function parseRecords(snapshot: QuerySnapshot): TransactionRecord[] {
@@ -34,7 +34,7 @@ export class TransactionRepository {
 
   /** Returns the member's transactions, newest first. */
   async listRecords(uid: string): Promise<TransactionRecord[]> {
-    return parseRecords(await this.getRecords(uid).orderBy('purchasedAt', 'desc').get());
+    return parseRecords(await this.getRecordCollection(uid).orderBy('purchasedAt', 'desc').get());
   }
 
   /** Returns the member's token, which is created on first use. The App Store accepts only a UUID. */
@@ -70,7 +70,7 @@ export class TransactionRepository {
 
   /** Sets `notifiedOutcome` only if it still has the value in `record`, and returns whether it did. */
   swapNotifiedOutcome(record: TransactionRecord, notifiedOutcome: string | null): Promise<boolean> {
-    const document = this.getRecords(record.userId).doc(record.id);
+    const document = this.getRecordCollection(record.userId).doc(record.id);
     return this.firestore.runTransaction(async (transaction) => {
       const isUnchanged = (await transaction.get(document)).get('notifiedOutcome') === record.notifiedOutcome;
       if (isUnchanged) transaction.update(document, { notifiedOutcome });
@@ -78,7 +78,7 @@ export class TransactionRepository {
     });
   }
 
-  private getRecords(uid: string): CollectionReference {
+  private getRecordCollection(uid: string): CollectionReference {
     return getUserDocument(this.firestore, uid).collection('purchases');
   }
 
@@ -92,7 +92,7 @@ export class TransactionRepository {
     if (!owner.exists) return undefined;
     return transactionRecordSchema
       .optional()
-      .parse((await transaction.get(this.getRecords(owner.get('uid')).doc(id))).data());
+      .parse((await transaction.get(this.getRecordCollection(owner.get('uid')).doc(id))).data());
   }
 
   private async prepareChange(transaction: Transaction, store: string, event: StoreEvent): Promise<RecordChange> {
@@ -111,7 +111,9 @@ export class TransactionRepository {
     record: TransactionRecord,
   ): Promise<StoredGrants> {
     const user = await transaction.get(getUserDocument(this.firestore, uid));
-    const otherRecords = parseRecords(await transaction.get(this.getRecords(uid))).filter(({ id }) => id !== record.id);
+    const otherRecords = parseRecords(await transaction.get(this.getRecordCollection(uid))).filter(
+      ({ id }) => id !== record.id,
+    );
     const grants = deriveStoreGrants(record.userId === uid ? [record, ...otherRecords] : otherRecords);
     const { operator } = storedGrantsSchema.parse(user.data() ?? {}).planGrants;
     if (operator) grants.planGrants.operator = operator;
@@ -131,10 +133,10 @@ export class TransactionRepository {
     const grantsByUid = { [userId]: await this.calculateGrants(transaction, userId, record) };
     if (formerUid) {
       grantsByUid[formerUid] = await this.calculateGrants(transaction, formerUid, record);
-      transaction.delete(this.getRecords(formerUid).doc(id));
+      transaction.delete(this.getRecordCollection(formerUid).doc(id));
     }
     transaction.set(getTransactionOwners(this.firestore).doc(id), { uid: userId });
-    transaction.set(this.getRecords(userId).doc(id), record);
+    transaction.set(this.getRecordCollection(userId).doc(id), record);
     for (const [uid, grants] of Object.entries(grantsByUid)) {
       transaction.set(getUserDocument(this.firestore, uid), grants, { mergeFields: Object.keys(grants) });
     }

@@ -71,7 +71,7 @@ export function getCurrentStatus(state: TransactionState, nowMs: number): Transa
   return state.status === 'paid' && getAccessEnd(state) <= nowMs ? 'expired' : state.status;
 }
 
-/** Says what became of the order for `productId` that `receiptEvent` came from. */
+/** Returns the status of the order for `productId` that `receiptEvent` came from. */
 export function getReceiptStatus(
   state: TransactionState,
   receiptEvent: StoreEvent,

@@ -37,8 +37,7 @@ export async function authenticateRequest(
   if (!idToken) throw new ApiError(401, 'unauthenticated', 'header "Authorization" has no Bearer token');
 
   const claims = await verifyIdToken(auth, idToken);
-  const isEditor = claims.editor === true;
-  if (access === 'editor' && !isEditor) {
+  if (access === 'editor' && claims.editor !== true) {
     throw new ApiError(403, 'editor_required', `uid "${claims.uid}" does not have the "editor" claim`);
   }
 
@@ -46,7 +45,6 @@ export async function authenticateRequest(
     uid: claims.uid,
     email: claims.email ?? '',
     emailVerified: claims.email_verified === true,
-    isEditor,
     authenticatedAt: claims.auth_time * 1000,
   };
 }

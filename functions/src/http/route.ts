@@ -5,7 +5,6 @@ export interface Member {
   uid: string;
   email: string;
   emailVerified: boolean;
-  isEditor: boolean;
   /** When the member last entered a credential. Refreshing the token does not change it. */
   authenticatedAt: number;
 }

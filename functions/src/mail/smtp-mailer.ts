@@ -6,7 +6,7 @@ import type { Mailer } from './mailer';
 /** The library's defaults are longer than a function may run. */
 const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
-export interface SmtpOptions {
+interface SmtpOptions {
   host: string;
   port: number;
   from: string;

@@ -11,9 +11,9 @@ import { consumeClientRateLimit, consumeRateLimit } from '../account/rate-limit'
 import type { ServerDependencies } from '../dependencies';
 import { createRoute, type Route } from '../http/route';
 
-/** Someone other than the address's owner may have registered it, so every earlier way in is removed. */
+/** Someone other than the address's owner may have registered it, so every earlier credential is removed. */
 async function claimUnverifiedAccount({ auth, firestore }: ServerDependencies, uid: string): Promise<void> {
-  // Unlinking the password provider would also clear the email, so the password is replaced by one that nobody knows.
+  // Unlinking the password provider would also clear the email, so the password is replaced by a random one.
   await auth.updateUser(uid, { password: randomBytes(64).toString('base64') });
   await auth.revokeRefreshTokens(uid);
   await deleteAllPasskeys(firestore, uid);

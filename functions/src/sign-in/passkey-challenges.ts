@@ -42,7 +42,7 @@ export async function saveChallenge(
   await getChallengeDocument(firestore, scope, challenge).set({ expireTime });
 }
 
-/** Uses up the challenge that `clientDataJSON` answers, and returns the values against which to verify the response. */
+/** Deletes the challenge in `clientDataJSON`, and returns the values against which to verify the response. */
 export async function consumeChallenge(
   { firestore, clock, accountSettings }: ServerDependencies,
   scope: ChallengeScope,

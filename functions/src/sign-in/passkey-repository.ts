@@ -36,7 +36,7 @@ async function readPasskeySnapshots(firestore: Firestore, uid: string): Promise<
 
 /**
  * A passkey that was added before the email was verified ends with the session that added it. Otherwise whoever
- * registered another person's address would keep a way in after its owner reset the password.
+ * registered another person's address would keep access after its owner reset the password.
  */
 export function isPasskeyRevoked({ unverifiedSignInAt }: StoredPasskey, { tokensValidAfterTime }: UserRecord): boolean {
   if (unverifiedSignInAt === null || tokensValidAfterTime === undefined) return false;

@@ -40,7 +40,7 @@ export async function createSignInCode({ firestore, clock }: ServerDependencies,
   return code;
 }
 
-/** Uses up the code, or counts a failed attempt and throws. */
+/** Deletes the stored code if `code` matches it. Otherwise counts a failed attempt and throws. */
 export async function consumeSignInCode(
   { firestore, clock }: ServerDependencies,
   email: string,

@@ -6,7 +6,7 @@ import { getUserDocument } from '../account/user-document';
 
 const CHANGE_PAGE_SIZE = 500;
 
-export interface ChangePage {
+interface ChangePage {
   changes: MemberRecord[];
   cursor: number;
   hasMore: boolean;

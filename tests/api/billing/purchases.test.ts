@@ -149,10 +149,15 @@ describe('another member', () => {
     await expect(store.submitReceipt(otherBuyer, receiptEvent)).rejects.toMatchObject({ code: 'receipt_claimed' });
   });
 
-  test('neither sees nor opens the purchase', async () => {
+  test('does not see the purchase', async () => {
     await store.sendWebhook(payment);
 
     expect(await store.listPurchases(otherBuyer)).toEqual([]);
+  });
+
+  test('cannot open the title', async () => {
+    await store.sendWebhook(payment);
+
     expect(await store.getMediaStatus(otherBuyer, 'audio')).toBe(403);
   });
 });

@@ -50,10 +50,15 @@ test('an App Store receipt and its notification make one paid purchase', async (
   expect(await store.listPurchases(buyer)).toMatchObject([{ status: 'paid', amount: 6.99, currency: 'USD' }]);
 });
 
-test('a Google Play notification makes a paid purchase and acknowledges it', async () => {
+test('a Google Play notification makes a paid purchase', async () => {
   await sendPlayWebhook();
 
   expect(await store.listPurchases(buyer)).toMatchObject([{ status: 'paid', amount: 7.49, currency: 'EUR' }]);
+});
+
+test('a paid Google Play purchase is acknowledged', async () => {
+  await sendPlayWebhook();
+
   expect(play.acknowledgedPaths).toEqual([`products/title.test_title/tokens/${PURCHASE_TOKEN}:acknowledge`]);
 });
 

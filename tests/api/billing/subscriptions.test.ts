@@ -44,12 +44,19 @@ test('the plan ends on time when no webhook arrives', async () => {
   expect(await getPlanOnDay(30)).toBe('none');
 });
 
-test('a renewal extends the plan without another email', async () => {
+test('a renewal extends the plan', async () => {
   store.clock.advanceTime(30 * DAY_MS);
 
   await startPeriod();
 
   expect(await getPlanOnDay(59)).toBe('strategist');
+});
+
+test('a renewal sends no second email', async () => {
+  store.clock.advanceTime(30 * DAY_MS);
+
+  await startPeriod();
+
   expect(store.sentMail).toHaveLength(1);
 });
 

@@ -55,10 +55,15 @@ describe('a receipt', () => {
     });
   });
 
-  test('of a licence tester is accepted only when test purchases are', async () => {
+  test('of a licence tester is refused by default', async () => {
     play.product.testPurchaseContext = { fopType: 'TEST' };
 
     await expect(verifyReceipt(PURCHASE_TOKEN)).rejects.toThrow('is a test purchase');
+  });
+
+  test('of a licence tester is accepted with acceptsTestPurchases', async () => {
+    play.product.testPurchaseContext = { fopType: 'TEST' };
+
     expect((await verifyReceipt(PURCHASE_TOKEN, { acceptsTestPurchases: true })).event.status).toBe('paid');
   });
 });

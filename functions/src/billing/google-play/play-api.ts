@@ -6,7 +6,7 @@ import { InvalidReceiptError } from '../receipt-verifier';
 
 const REQUEST_TIMEOUT_MS = 8000;
 
-/** The answers to a purchase token that is malformed, unknown, another app's or long expired. */
+/** The response statuses for a purchase token that is malformed, unknown, another app's or long expired. */
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
 
 export interface PlayApiOptions {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { StoreEvent } from '../store-event';
 
 const NANOS_PER_UNIT = 1e9;
+const ACKNOWLEDGED_STATE = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
 
 const STATUS_BY_SUBSCRIPTION_STATE: Record<string, TransactionStatus> = {
   SUBSCRIPTION_STATE_PENDING: 'pending',
@@ -23,10 +24,6 @@ export interface PlayPurchase {
 }
 
 const timeSchema = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
-const acknowledgementSchema = z
-  .string()
-  .optional()
-  .transform((state) => state === 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
 
 const lineItemSchema = z.object({
   productId: z.string(),
@@ -41,7 +38,7 @@ const accountIdentifiersSchema = z.object({ obfuscatedExternalAccountId: z.strin
 /** `SubscriptionPurchaseV2` of the Google Play Developer API. */
 export const subscriptionPurchaseSchema = z.object({
   subscriptionState: z.string(),
-  acknowledgementState: acknowledgementSchema,
+  acknowledgementState: z.string().optional(),
   lineItems: z.array(lineItemSchema).min(1),
   startTime: timeSchema.optional(),
   linkedPurchaseToken: z.string().optional(),
@@ -53,7 +50,7 @@ export const subscriptionPurchaseSchema = z.object({
 /** `ProductPurchaseV2` of the Google Play Developer API. */
 export const productPurchaseSchema = z.object({
   purchaseStateContext: z.object({ purchaseState: z.enum(['PENDING', 'PURCHASED', 'CANCELLED']) }),
-  acknowledgementState: acknowledgementSchema,
+  acknowledgementState: z.string().optional(),
   productLineItem: z.tuple([z.object({ productId: z.string() })]),
   orderId: z.string().optional(),
   purchaseCompletionTime: timeSchema.optional(),
@@ -88,7 +85,7 @@ export function convertSubscriptionPurchase(
   return {
     orderId: item.latestSuccessfulOrderId,
     isTest: purchase.testPurchase !== undefined,
-    isAcknowledged: purchase.acknowledgementState,
+    isAcknowledged: purchase.acknowledgementState === ACKNOWLEDGED_STATE,
     fields: {
       replacedTransactionId: purchase.linkedPurchaseToken ?? null,
       accountToken: account?.obfuscatedExternalAccountId ?? null,
@@ -119,7 +116,7 @@ export function convertProductPurchase(
   return {
     orderId: purchase.orderId,
     isTest: purchase.testPurchaseContext !== undefined,
-    isAcknowledged: purchase.acknowledgementState,
+    isAcknowledged: purchase.acknowledgementState === ACKNOWLEDGED_STATE,
     fields: {
       replacedTransactionId: null,
       accountToken: purchase.obfuscatedExternalAccountId ?? null,

@@ -40,7 +40,7 @@ export function createPlayVerifier(options: PlayOptions): ReceiptVerifier {
 
   async function verifyPurchase(reference: PurchaseReference): Promise<Verification> {
     const { purchaseToken, isSubscription, voidedOrderId } = reference;
-    // Taken before the request, so a slow answer cannot outrank one that was requested after it.
+    // Taken before the request, so a slow response cannot override one that was requested after it.
     const signedAt = options.clock.getNowMs();
     const { fields, orderId, isTest, isAcknowledged } = await fetchPurchase(reference, signedAt);
     if (isTest && !options.acceptsTestPurchases)
