@@ -3,18 +3,13 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/endpoin
 import { sendEndpointRequest } from '@/domain/endpoint-request';
 
 import type { Adapters } from '../adapters';
-
-const REQUEST_TIMEOUT_MS = 10_000;
+import { rejectOnAbort, REQUEST_TIMEOUT_MS } from './request-timeout';
 
 interface ApiClientDependencies extends Pick<Adapters, 'apiUrl' | 'auth' | 'clock' | 'fetch'> {
   /** Null for a guest. A client only ever sends this member's token. */
   uid: string | null;
   /** Called when the server refuses a freshly refreshed token. */
   onSessionExpired(): void;
-}
-
-function rejectOnAbort(signal: AbortSignal, message: string): Promise<never> {
-  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new NetworkError(message))));
 }
 
 export class ApiClient {

@@ -19,6 +19,7 @@ import { ApiError, hasErrorCode, NetworkError } from '@/domain/api-error';
 
 import type { AuthService } from './auth-service';
 import { logBackgroundError } from '../api/log-background-error';
+import { rejectOnAbort, REQUEST_TIMEOUT_MS } from '../api/request-timeout';
 
 const ERROR_CODE_BY_FIREBASE_CODE: Record<string, string> = {
   [AuthErrorCodes.CREDENTIAL_TOO_OLD_LOGIN_AGAIN]: 'recent_sign_in_required',
@@ -41,6 +42,13 @@ function throwConvertedError(error: unknown): never {
     throw new NetworkError('Firebase Auth request received no response', { cause: error });
   }
   throw new ApiError(400, ERROR_CODE_BY_FIREBASE_CODE[error.code] ?? error.code, error.message);
+}
+
+/** Applies the app's timeout and error types. The SDK's own timeout is 60 s on a phone and has no setting. */
+function awaitResponse<T>(request: Promise<T>): Promise<T> {
+  const message = `Firebase Auth request exceeded the timeout of ${REQUEST_TIMEOUT_MS} ms`;
+  const timeout = rejectOnAbort(AbortSignal.timeout(REQUEST_TIMEOUT_MS), message);
+  return Promise.race([request.catch(throwConvertedError), timeout]);
 }
 
 /** Unlike an outage, these mean that the refresh token will never work again. */
@@ -68,7 +76,7 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
   }
 
   async function createAccount({ displayName, email, password }: SignUpInput): Promise<void> {
-    const { user } = await createUserWithEmailAndPassword(auth, email, password).catch(throwConvertedError);
+    const { user } = await createUserWithEmailAndPassword(auth, email, password);
     // The account now exists, so neither failure below fails the sign-up. Profile offers both steps again.
     await updateProfile(user, { displayName }).catch((error: unknown) => logBackgroundError('name update', error));
     sendEmailVerification(user).catch((error: unknown) => logBackgroundError('verification email', error));
@@ -87,40 +95,40 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
     async refreshUnverifiedToken() {
       const user = auth.currentUser;
       if (!user) return;
-      const { claims } = await user.getIdTokenResult().catch(throwConvertedError);
-      if (claims.email_verified !== true) await user.getIdToken(true).catch(throwConvertedError);
+      const { claims } = await awaitResponse(user.getIdTokenResult());
+      if (claims.email_verified !== true) await awaitResponse(user.getIdToken(true));
     },
 
-    signUp: (input) => signUpMutex.runExclusive(() => createAccount(input)),
+    signUp: (input) => awaitResponse(signUpMutex.runExclusive(() => createAccount(input))),
 
     async signInWithPassword(email, password) {
-      await signInWithEmailAndPassword(auth, email, password).catch(throwConvertedError);
+      await awaitResponse(signInWithEmailAndPassword(auth, email, password));
     },
 
     async signInWithCustomToken(customToken) {
-      await signInWithCustomToken(auth, customToken).catch(throwConvertedError);
+      await awaitResponse(signInWithCustomToken(auth, customToken));
     },
 
     async sendPasswordResetEmail(email) {
       try {
-        await sendPasswordResetEmail(auth, email).catch(throwConvertedError);
+        await awaitResponse(sendPasswordResetEmail(auth, email));
       } catch (error) {
         if (!hasErrorCode(error, 'invalid_credentials')) throw error;
       }
     },
 
     async sendVerificationEmail() {
-      await sendEmailVerification(await getCurrentUser()).catch(throwConvertedError);
+      await awaitResponse(getCurrentUser().then(sendEmailVerification));
     },
 
     async requestEmailChange(newEmail) {
-      await verifyBeforeUpdateEmail(await getCurrentUser(), newEmail).catch(throwConvertedError);
+      await awaitResponse(getCurrentUser().then((user) => verifyBeforeUpdateEmail(user, newEmail)));
     },
 
     async updateProfile({ displayName, avatarUrl }) {
       // The REST API ignores a null photo URL and clears an empty one.
       const profile = { displayName, photoURL: avatarUrl ?? '' };
-      await updateProfile(await getCurrentUser(), profile).catch(throwConvertedError);
+      await awaitResponse(getCurrentUser().then((user) => updateProfile(user, profile)));
     },
 
     signOut: () => auth.signOut(),

@@ -7,6 +7,7 @@ import { decodeJwt } from 'jose';
 import { DEV_API_KEY, DEV_PROJECT_ID, getDevUrls } from '@/dev/addresses';
 import { TEST_PASSWORD } from '@/dev/test-logins';
 import { getAccountEndpoint } from '@/domain/account';
+import { NetworkError } from '@/domain/api-error';
 import type { AuthService } from '@/services/auth/auth-service';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { openActionLink } from '@/tests/e2e/support/action-links';
@@ -58,6 +59,17 @@ test('reports a wrong password and an unknown address alike', async () => {
 
 test('a password reset succeeds for an unknown address', async () => {
   await expect(auth.sendPasswordResetEmail(`${randomUUID()}@cairnway.test`)).resolves.toBeUndefined();
+});
+
+test('a request fails with a NetworkError when its 10 s timeout elapses', async () => {
+  const timeoutController = new AbortController();
+  const createTimeoutSignal = jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeoutController.signal);
+  const request = auth.sendPasswordResetEmail(`${randomUUID()}@cairnway.test`);
+
+  timeoutController.abort();
+
+  await expect(request).rejects.toThrow(NetworkError);
+  expect(createTimeoutSignal).toHaveBeenCalledWith(10_000);
 });
 
 test('the reset link sets a password that signs in', async () => {
