@@ -1,6 +1,9 @@
 import { ApiError, NetworkError } from '@/domain/api-error';
 
+import { InsufficientStorageError } from '../files/insufficient-storage-error';
+
 const OFFLINE_MESSAGE = 'You’re offline. Check your connection and try again.';
+const INSUFFICIENT_STORAGE_MESSAGE = 'This phone is out of storage. Free up some space and try again.';
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
 const COMMON_MESSAGE_BY_CODE: Record<string, string> = {
@@ -13,6 +16,7 @@ const COMMON_MESSAGE_BY_CODE: Record<string, string> = {
 /** Puts an error in the member's words. `messageByCode` adds the codes that are particular to a feature. */
 export function getErrorMessage(error: unknown, messageByCode: Record<string, string> = {}): string {
   if (error instanceof NetworkError) return OFFLINE_MESSAGE;
+  if (error instanceof InsufficientStorageError) return INSUFFICIENT_STORAGE_MESSAGE;
   if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
   return messageByCode[error.code] ?? COMMON_MESSAGE_BY_CODE[error.code] ?? DEFAULT_MESSAGE;
 }

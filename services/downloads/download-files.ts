@@ -3,6 +3,7 @@ import { calculateContentBytes, type ContentFile, type DownloadContent, listCont
 import { calculateSum } from '@/domain/math';
 
 import type { FilePath, TransferOptions } from '../files/file-store';
+import { InsufficientStorageError } from '../files/insufficient-storage-error';
 import { getMemberDirectories } from '../files/member-directories';
 import { type TransferDependencies, transferFile } from '../files/transfer-file';
 import type { MediaStore } from '../media/media-store';
@@ -10,9 +11,7 @@ import type { MediaStore } from '../media/media-store';
 /** Left free so that a download cannot stop the phone from saving progress and notes. */
 const RESERVED_BYTES = 100_000_000;
 
-export class InsufficientStorageError extends Error {
-  override readonly name = 'InsufficientStorageError';
-}
+type BytesByPath = ReadonlyMap<FilePath, number>;
 
 /** The files of one member's downloads. A file is at its path only once it is complete. */
 export class DownloadFiles {
@@ -35,8 +34,16 @@ export class DownloadFiles {
     return [this.getCoverPath(content.item), ...filePaths].filter((path) => path !== null);
   }
 
-  async listStoredPaths(): Promise<Set<FilePath>> {
-    return new Set((await this.dependencies.fileStore.listFiles(this.directory)).map(({ path }) => path));
+  async measureStoredFiles(): Promise<BytesByPath> {
+    const entries = await this.dependencies.fileStore.listFiles(this.directory);
+    return new Map(entries.map(({ path, bytes }) => [path, bytes]));
+  }
+
+  /** A stored file of the wrong size counts as missing. */
+  listMissingFiles(content: DownloadContent, bytesByPath: BytesByPath): ContentFile[] {
+    return listContentFiles(content).filter(
+      ({ fileKey, bytes }) => bytesByPath.get(this.getFilePath(fileKey)) !== bytes,
+    );
   }
 
   /** Fetches the files of `content` that the device lacks. `onProgress` also counts those that it already has. */
@@ -45,8 +52,7 @@ export class DownloadFiles {
     signal: AbortSignal,
     onProgress: (receivedBytes: number) => void,
   ): Promise<void> {
-    const storedPaths = await this.listStoredPaths();
-    const missingFiles = listContentFiles(content).filter(({ fileKey }) => !storedPaths.has(this.getFilePath(fileKey)));
+    const missingFiles = this.listMissingFiles(content, await this.measureStoredFiles());
     const missingBytes = calculateSum(missingFiles.map((file) => file.bytes));
     let storedBytes = calculateContentBytes(content) - missingBytes;
     onProgress(storedBytes);

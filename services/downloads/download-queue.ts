@@ -7,9 +7,10 @@ import { calculateContentBytes, type Download, type DownloadFailure } from '@/do
 
 import { logBackgroundError } from '../api/log-background-error';
 import type { CoreServices } from '../core-services';
-import { type DownloadFiles, InsufficientStorageError } from './download-files';
+import type { DownloadFiles } from './download-files';
 import type { DownloadRepository } from './download-repository';
 import { subscribeToResume } from '../device/device-status';
+import { InsufficientStorageError } from '../files/insufficient-storage-error';
 
 export const downloadSettingsSchema = z.object({ isWifiOnly: z.boolean() });
 export type DownloadSettings = z.infer<typeof downloadSettingsSchema>;

@@ -62,12 +62,12 @@ export class DownloadRepository {
     this.coverUris.setState({ [item.id]: hasCover ? await this.fileStore.getUri(path) : undefined });
   }
 
-  /** Marks a download as failed when its files are gone, as after restoring a backup that holds only the records. */
+  /** Marks a download as failed when a file is truncated, or gone as after restoring a backup without the files. */
   private async detectMissingFiles(): Promise<void> {
-    const storedPaths = await this.files.listStoredPaths();
+    const bytesByPath = await this.files.measureStoredFiles();
     for (const download of this.listDownloads()) {
       const content = getCompleteContent(download);
-      if (content && this.files.listRequiredPaths(content).some((path) => !storedPaths.has(path))) {
+      if (content && this.files.listMissingFiles(content, bytesByPath).length > 0) {
         this.saveDownload({ ...download, state: 'failed', failure: 'unknown', previousContent: null });
       }
     }
@@ -75,9 +75,9 @@ export class DownloadRepository {
 
   private async deleteUnusedFiles(): Promise<void> {
     try {
-      const storedPaths = await this.files.listStoredPaths();
+      const bytesByPath = await this.files.measureStoredFiles();
       const usedPaths = new Set(this.listDownloads().flatMap((download) => this.listUsedPaths(download)));
-      const unusedPaths = [...storedPaths].filter((path) => !usedPaths.has(path));
+      const unusedPaths = [...bytesByPath.keys()].filter((path) => !usedPaths.has(path));
       await Promise.all(unusedPaths.map((path) => this.fileStore.deleteFile(path)));
     } catch (error) {
       logBackgroundError('deletion of unused download files', error);

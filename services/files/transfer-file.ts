@@ -2,16 +2,20 @@ import { NetworkError } from '@/domain/api-error';
 
 import type { CoreServices } from '../core-services';
 import type { FilePath, TransferOptions } from './file-store';
+import { InsufficientStorageError } from './insufficient-storage-error';
 import { getMemberDirectories } from './member-directories';
 import { subscribeToResume } from '../device/device-status';
 
 const STALL_TIMEOUT_MS = 30_000;
+/** Native transfer errors have no code for a full disk, so a failure with less free space than this counts as one. */
+const MIN_FREE_BYTES = 10_000_000;
 
 export type TransferDependencies = Pick<CoreServices, 'createId' | 'deviceStatus' | 'fileStore' | 'uid'>;
 
 /**
  * Fetches `url` into a temporary file, which the caller moves to its destination.
- * Throws `NetworkError`, and leaves no file, when the transfer fails, stalls or is aborted.
+ * A transfer that fails, stalls or is aborted leaves no file. It throws `InsufficientStorageError` when the disk is
+ * full, and otherwise `NetworkError`.
  */
 export async function transferFile(
   { createId, deviceStatus, fileStore, uid }: TransferDependencies,
@@ -47,7 +51,13 @@ export async function transferFile(
     });
     return path;
   } catch (error) {
+    const freeBytes = await fileStore.getFreeBytes();
     await fileStore.deleteFile(path);
+    if (freeBytes < MIN_FREE_BYTES) {
+      throw new InsufficientStorageError(`transfer to path "${path}" failed with freeBytes ${freeBytes}`, {
+        cause: error,
+      });
+    }
     throw new NetworkError(`transfer to path "${path}" did not complete`, { cause: error });
   } finally {
     unsubscribeFromResume();

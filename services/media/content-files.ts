@@ -17,6 +17,11 @@ export interface ContentUri {
   expiresAt: number | null;
 }
 
+interface LocalFileOptions extends TransferOptions {
+  /** Fetches the file again, for a cached copy that could not be opened. The copy stays if the fetch fails. */
+  ignoresCache?: boolean;
+}
+
 interface GeneratedFile {
   /** Any text. It is turned into a valid file name. */
   name: string;
@@ -41,14 +46,14 @@ export class ContentFiles {
   constructor(private readonly dependencies: ContentFilesDependencies) {}
 
   /** Resolves to the path of the complete file, for `FileStore.readBytes`. */
-  async getLocalPath(fileKey: string, options?: TransferOptions): Promise<FilePath> {
+  async getLocalPath(fileKey: string, { ignoresCache, ...options }: LocalFileOptions = {}): Promise<FilePath> {
     const { uid, fileStore, mediaStore, isEntitled } = this.dependencies;
     const downloadedPath = await this.findDownloadedFile(fileKey);
     if (downloadedPath) return downloadedPath;
 
     const { contentCache } = getMemberDirectories(uid);
     const cachedPath: FilePath = `${contentCache}/${fileKey}`;
-    if (isEntitled(fileKey) && (await this.hasFile(cachedPath))) return cachedPath;
+    if (!ignoresCache && isEntitled(fileKey) && (await this.hasFile(cachedPath))) return cachedPath;
 
     await fileStore.moveFile(await mediaStore.download(fileKey, options), cachedPath);
     trimCache(fileStore, contentCache, MAX_CACHE_BYTES).catch((error) => logBackgroundError('cache trim', error));
@@ -65,9 +70,16 @@ export class ContentFiles {
     return { uri: url, expiresAt };
   }
 
+  /** Deletes a local copy that is corrupt, so that the next attempt fetches the file again. */
   async readJson<T>(fileKey: string, schema: z.ZodType<T>): Promise<T> {
-    const json = await this.dependencies.fileStore.readText(await this.getLocalPath(fileKey));
-    return schema.parse(JSON.parse(json));
+    const { fileStore } = this.dependencies;
+    const path = await this.getLocalPath(fileKey);
+    try {
+      return schema.parse(JSON.parse(await fileStore.readText(path)));
+    } catch (error) {
+      await fileStore.deleteFile(path);
+      throw error;
+    }
   }
 
   /** Opens the share sheet with a copy of the file, named `name` plus the extension of `fileKey`. */

@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 
+import { NetworkError } from '@/domain/api-error';
 import { BLOCK_BYTES, type ReaderEvent, type ReaderTarget } from '@/domain/reader-protocol';
 import type { EbookTitle } from '@/domain/reading-position';
 
@@ -35,6 +36,7 @@ export class BookLoader {
 
   private abortController = new AbortController();
   private localPath: Promise<FilePath> | null = null;
+  private ignoresCache = false;
 
   constructor(private readonly dependencies: BookLoaderDependencies) {}
 
@@ -53,6 +55,8 @@ export class BookLoader {
   }
 
   retryLoading(): void {
+    // Any failure but a network error can come from a corrupt cached file.
+    this.ignoresCache = !(this.store.getState().error instanceof NetworkError);
     this.localPath = null;
     this.store.setState(({ attemptIndex }) => ({ ...this.store.getInitialState(), attemptIndex: attemptIndex + 1 }));
   }
@@ -60,6 +64,7 @@ export class BookLoader {
   private getLocalPath(): Promise<FilePath> {
     const { contentFiles, title } = this.dependencies;
     this.localPath ??= contentFiles.getLocalPath(title.epubKey, {
+      ignoresCache: this.ignoresCache,
       signal: this.abortController.signal,
       onProgress: (progress) => this.updateDownloadedPercent(progress),
     });

@@ -2,6 +2,7 @@ import { ZodError } from 'zod';
 
 import { NetworkError } from '@/domain/api-error';
 import { transcriptSchema } from '@/domain/timed-text';
+import { getErrorMessage } from '@/services/api/error-messages';
 import { trimCache } from '@/services/media/trim-cache';
 import { AUDIO_KEY, createStrategistDevice, EPUB_KEY, listFileNames } from '@/tests/support/download-helpers';
 import type { TestDevice } from '@/tests/support/test-device';
@@ -59,6 +60,25 @@ test('JSON that does not match its schema is rejected', async () => {
   device.fileStore.remoteFiles.set(fileKey, '[{"text":"Hello."}]');
 
   await expect(device.services.contentFiles.readJson(fileKey, transcriptSchema)).rejects.toThrow(ZodError);
+});
+
+test('a corrupt cached JSON file is fetched again at the next attempt', async () => {
+  const { contentFiles } = device.services;
+  const fileKey = 'content/test-course/course/transcript1.json';
+  device.fileStore.remoteFiles.set(fileKey, '[]');
+  await device.fileStore.writeFile(await contentFiles.getLocalPath(fileKey), '[{', 'utf8');
+  await expect(contentFiles.readJson(fileKey, transcriptSchema)).rejects.toThrow(SyntaxError);
+
+  expect(await contentFiles.readJson(fileKey, transcriptSchema)).toEqual([]);
+});
+
+test('a transfer that fails on a full disk names the storage as the cause', async () => {
+  device.fileStore.freeBytes = 0;
+  jest.spyOn(device.fileStore, 'downloadFile').mockRejectedValue(new Error('write failed: ENOSPC'));
+
+  const message = await device.services.contentFiles.getLocalPath(EPUB_KEY).catch(getErrorMessage);
+
+  expect(message).toBe('This phone is out of storage. Free up some space and try again.');
 });
 
 test.each([

@@ -213,6 +213,25 @@ test('a download whose files are gone is failed at launch', async () => {
   expect(getDownload(device)?.state).toBe('failed');
 });
 
+describe('a download with a truncated file', () => {
+  beforeEach(async () => {
+    await device.fileStore.writeFile(await device.services.contentFiles.getLocalPath(EPUB_KEY), 'PK', 'utf8');
+    await device.launchApp();
+  });
+
+  test('is failed at launch', () => {
+    expect(getDownload(device)?.state).toBe('failed');
+  });
+
+  test('has the whole file after a retry', async () => {
+    await requestDownload(device);
+
+    await relaunchOffline();
+
+    expect(await device.fileStore.getFileBytes(await device.services.contentFiles.getLocalPath(EPUB_KEY))).toBe(1000);
+  });
+});
+
 test('another member cannot open the download', async () => {
   await device.switchAccount('member-2');
 

@@ -24,6 +24,22 @@ test('fails when the page reports an error', async () => {
   expect(loader.store.getState().status).toBe('failed');
 });
 
+test('a retry replaces a cached file that the page could not open', async () => {
+  const device = new TestDevice();
+  device.server.account = { plan: 'explorer' };
+  const { loader, title } = await openReader(await device.launchApp());
+  const cachedPath = await device.services.contentFiles.getLocalPath(title.epubKey);
+  await device.fileStore.writeFile(cachedPath, 'corrupt', 'utf8');
+  device.readerPage.postEvent({ type: 'pageFailed', message: 'the archive has no central directory' });
+  await flushPromises();
+
+  loader.retryLoading();
+  device.readerPage.postEvent({ type: 'pageStarted' });
+  await flushPromises();
+
+  expect(await device.fileStore.readText(cachedPath)).toBe('EPUB');
+});
+
 test.each(['not JSON', '{"type":"locationChanged","cause":"turn"}'])(
   'ignores the invalid message %s',
   async (message) => {

@@ -1,0 +1,3 @@
+export class InsufficientStorageError extends Error {
+  override readonly name = 'InsufficientStorageError';
+}
