@@ -18,6 +18,10 @@ runScript(async () => {
       await startBrowserStack();
       await runJest('api');
       return runPlaywright('e2e');
+    case 'unit':
+      return runJest('unit');
+    case 'screens':
+      return runJest('ios', 'android');
     case 'api':
     case 'integration':
       await startDatabaseStack();
