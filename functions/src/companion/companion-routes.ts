@@ -31,7 +31,7 @@ export function createCompanionRoutes(dependencies: ServerDependencies, catalogR
   const library = new Library(dependencies);
   // Concurrent transactions on one counter time out on its lock, so each member's questions queue first.
   const mutexByUid = new LRUCache<string, Mutex>({ max: 1000, memoMethod: () => new Mutex() });
-  const openThreads = ({ uid }: Member): ThreadRepository => new ThreadRepository(dependencies, uid);
+  const createThreadRepository = ({ uid }: Member): ThreadRepository => new ThreadRepository(dependencies, uid);
 
   async function loadSources({ uid }: Member): Promise<ReplySources> {
     const [catalog, entitlements] = await Promise.all([
@@ -48,7 +48,7 @@ export function createCompanionRoutes(dependencies: ServerDependencies, catalogR
     body,
   }: RouteRequest<AskEndpoint>): Promise<EndpointResponse<AskEndpoint>> {
     const { messageId, text: question, ...selection } = body;
-    const threads = openThreads(member);
+    const threads = createThreadRepository(member);
     const readThreadState = (): Promise<[Message[], QuestionCounter]> =>
       Promise.all([threads.listMessages(params.threadId), threads.readQuestionCounter()]);
     const [sources, [history, previousCounter]] = await Promise.all([loadSources(member), readThreadState()]);
@@ -73,7 +73,7 @@ export function createCompanionRoutes(dependencies: ServerDependencies, catalogR
 
     createRoute(getUsageEndpoint, async ({ member }) => {
       const [counter, { plan }] = await Promise.all([
-        openThreads(member).readQuestionCounter(),
+        createThreadRepository(member).readQuestionCounter(),
         readEntitlements(dependencies, member.uid),
       ]);
       return calculateUsage(counter, plan);
@@ -83,21 +83,26 @@ export function createCompanionRoutes(dependencies: ServerDependencies, catalogR
       questions: await suggestQuestions(createReplyContext(await loadSources(member), query)),
     })),
 
-    createRoute(listThreadsEndpoint, async ({ member }) => ({ threads: await openThreads(member).listThreads() })),
+    createRoute(listThreadsEndpoint, async ({ member }) => ({
+      threads: await createThreadRepository(member).listThreads(),
+    })),
 
     createRoute(getThreadEndpoint, async ({ member, params: { threadId } }) => {
-      const [sources, messages] = await Promise.all([loadSources(member), openThreads(member).listMessages(threadId)]);
+      const [sources, messages] = await Promise.all([
+        loadSources(member),
+        createThreadRepository(member).listMessages(threadId),
+      ]);
       if (messages.length === 0) throw new ApiError(404, 'not_found', `no thread has threadId "${threadId}"`);
       return createConversation(sources, messages);
     }),
 
     createRoute(deleteThreadEndpoint, async ({ member, params }) => {
-      await openThreads(member).deleteThread(params.threadId);
+      await createThreadRepository(member).deleteThread(params.threadId);
       return {};
     }),
 
     createRoute(reportAnswerEndpoint, async ({ member, params, body }) => {
-      await openThreads(member).reportReply(params.threadId, params.messageId, body.reason);
+      await createThreadRepository(member).reportReply(params.threadId, params.messageId, body.reason);
       return {};
     }),
   ];

@@ -54,16 +54,19 @@ export class ThreadRepository {
 
   /** Returns the newest messages, oldest first. A thread that does not exist has none. */
   async listMessages(threadId: string): Promise<Message[]> {
-    const snapshot = await this.getMessages(threadId).orderBy('index').limitToLast(MAX_LISTED_MESSAGE_COUNT).get();
+    const snapshot = await this.getMessageCollection(threadId)
+      .orderBy('index')
+      .limitToLast(MAX_LISTED_MESSAGE_COUNT)
+      .get();
     return snapshot.docs.map((document) => messageSchema.parse(document.data()));
   }
 
-  /** Stores a question with its reply and counts it, all or nothing. A `messageId` that is stored changes nothing. */
+  /** Stores a question with its reply and counts it, in one transaction. A `messageId` that is stored changes nothing. */
   async appendExchange(threadId: string, exchange: Exchange, plan: Plan): Promise<void> {
     const { messageId, question, reply, selection, scopeName } = exchange;
     const threadDocument = this.threads.doc(threadId);
-    const questionDocument = this.getMessages(threadId).doc(messageId);
-    const replyDocument = this.getMessages(threadId).doc();
+    const questionDocument = this.getMessageCollection(threadId).doc(messageId);
+    const replyDocument = this.getMessageCollection(threadId).doc();
 
     await this.dependencies.firestore.runTransaction(async (transaction) => {
       const updatedAt = this.dependencies.clock.getNowMs();
@@ -102,7 +105,7 @@ export class ThreadRepository {
   }
 
   async deleteThread(threadId: string): Promise<void> {
-    const messages = await this.getMessages(threadId).select().get();
+    const messages = await this.getMessageCollection(threadId).select().get();
     const batch = this.dependencies.firestore.batch().delete(this.threads.doc(threadId));
     for (const message of messages.docs) batch.delete(message.ref);
     await batch.commit();
@@ -113,7 +116,7 @@ export class ThreadRepository {
     const { firestore, clock } = this.dependencies;
     const [thread, message] = await Promise.all([
       this.threads.doc(threadId).get(),
-      this.getMessages(threadId).doc(messageId).get(),
+      this.getMessageCollection(threadId).doc(messageId).get(),
     ]);
     if (message.get('role') !== 'assistant') {
       throw new ApiError(404, 'not_found', `threadId "${threadId}" has no reply with messageId "${messageId}"`);
@@ -134,7 +137,7 @@ export class ThreadRepository {
       .commit();
   }
 
-  private getMessages(threadId: string): CollectionReference {
+  private getMessageCollection(threadId: string): CollectionReference {
     return this.threads.doc(threadId).collection('messages');
   }
 }
