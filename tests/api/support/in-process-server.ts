@@ -24,6 +24,8 @@ export function createInProcessServer(
   overrides: Partial<ServerDependencies> = {},
   wrapFetch = (fetch: FetchFunction) => fetch,
 ) {
+  // This comes first because it also points the Firestore client below at the emulator.
+  const { auth } = connectToEmulators();
   const clock = new FakeClock(Date.now());
   const sentMail: MailMessage[] = [];
   // An emulator with imported data copies it into every default database. A named database starts empty.
@@ -34,7 +36,7 @@ export function createInProcessServer(
     signingKey: randomUUID(),
   };
   const dependencies: ServerDependencies = {
-    auth: connectToEmulators().auth,
+    auth,
     firestore,
     clock,
     objectStore: createDirectoryObjectStore(mediaSettings, clock),
