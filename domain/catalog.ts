@@ -93,10 +93,10 @@ export const titleSchema = itemDetailSchema.extend({
 });
 export type Title = z.infer<typeof titleSchema>;
 
-export const attachmentSchema = z.object({ name: z.string(), fileKey: z.string() });
+const attachmentSchema = z.object({ name: z.string(), fileKey: z.string() });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
-export const lessonSchema = z.object({
+const lessonSchema = z.object({
   /** Unique across courses. */
   id: idSchema,
   moduleId: idSchema,

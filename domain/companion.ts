@@ -25,7 +25,7 @@ export function formatPassageQuestion(passage: string): string {
   return `Tell me more about “${truncateText(passage.replace(/\s+/g, ' ').trim(), MAX_SNIPPET_LENGTH)}”`;
 }
 
-export const scopeSchema = z.enum(['book', 'author', 'general']);
+const scopeSchema = z.enum(['book', 'author', 'general']);
 export type Scope = z.infer<typeof scopeSchema>;
 
 /** `scopeId` is a title's ID in Book scope, an author's ID in Author scope, and absent in General scope. */

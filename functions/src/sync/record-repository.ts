@@ -19,7 +19,7 @@ interface MergeResult {
 }
 
 /** Each document is a `MemberRecord` plus the `revision` at which it last changed. */
-export function getRecordCollection(firestore: Firestore, uid: string): CollectionReference {
+function getRecordCollection(firestore: Firestore, uid: string): CollectionReference {
   return getUserDocument(firestore, uid).collection('records');
 }
 
