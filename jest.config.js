@@ -41,13 +41,18 @@ function createNodeProject(displayName, directories) {
 }
 
 function createPlatformProject(platform) {
+  const configFile = require.resolve('./tests/support/babel.config.js');
+  const babelTransform = ['babel-jest', { configFile, caller: { name: 'metro', bundler: 'jest', platform } }];
+
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: ['<rootDir>/tests/{app,components,adapters}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/set-up-screen-tests.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { '\\.mjs$': babelTransform, '\\.[jt]sx?$': babelTransform },
+    // Timers fire only while a test waits, so no animation updates outside `act` and a delay takes no real time.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
     transformIgnorePatterns: [`/node_modules/(?!${REACT_NATIVE_PACKAGES.join('|')})`],
     moduleNameMapper,
     modulePathIgnorePatterns,

@@ -51,6 +51,6 @@ export function formatHighlightsAsMarkdown(
   return `${['# Highlights', ...blocks].join('\n\n')}\n`;
 }
 
-export function formatQuotation(text: string, item: CatalogItem | undefined): string {
+export function formatAttributedQuotation(text: string, item: CatalogItem | undefined): string {
   return item ? `“${text}”\n— ${formatAuthorNames(item)}, ${item.name}` : `“${text}”`;
 }

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { set } from 'date-fns/set';
 
 import { getLocalDate } from './local-date';
@@ -21,5 +22,7 @@ export function listReminderTimes(minuteOfDay: number, durationSecByDate: Durati
 
 /** Formats a time of day as the phone's locale does: "7:30 PM" or "19:30". */
 export function formatMinuteOfDay(minuteOfDay: number): string {
-  return getTimeOnDate(0, minuteOfDay).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  // In UTC, because Hermes's `Date` and the platform's `Intl` need not agree on a time zone's past offsets.
+  const options = { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' } as const;
+  return new Date(minuteOfDay * millisecondsInMinute).toLocaleTimeString(undefined, options);
 }

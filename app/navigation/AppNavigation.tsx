@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { usePalette } from '@/contexts/PaletteContext';
 import { useToastTimeout } from '@/hooks/feedback/use-toast-timeout';
@@ -7,6 +7,7 @@ import { useToastTimeout } from '@/hooks/feedback/use-toast-timeout';
 import { LINKING_OPTIONS } from './linking';
 import type { StackParamList } from './routes';
 import { StackNavigator } from './StackNavigator';
+import { useExpiryNavigation } from './use-expiry-navigation';
 
 export function AppNavigation({ isAfterExpiry }: { isAfterExpiry: boolean }): ReactElement {
   const palette = usePalette();
@@ -21,10 +22,7 @@ export function AppNavigation({ isAfterExpiry }: { isAfterExpiry: boolean }): Re
   );
 
   useToastTimeout();
-
-  useEffect(() => {
-    if (isAfterExpiry) navigationRef.navigate('SignIn', { isContinuation: true });
-  }, [isAfterExpiry, navigationRef]);
+  useExpiryNavigation(navigationRef, isAfterExpiry);
 
   return (
     <NavigationContainer ref={navigationRef} linking={LINKING_OPTIONS} theme={theme}>

@@ -29,6 +29,9 @@ const Stack = createNativeStackNavigator<StackParamList>();
 /** These screens rise like modals and stay cards, so that a screen opened from one of them is an ordinary push on iOS. */
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
+/** From iOS 26 a swipe anywhere on the screen goes back, which conflicts with dragging a slider. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -37,7 +40,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="TitleDetail" component={TitleDetailScreen} />
         <Stack.Screen name="Author" component={AuthorScreen} />
         <Stack.Screen name="Course" component={CourseScreen} />
-        <Stack.Screen name="Assessment" component={AssessmentScreen} />
+        <Stack.Screen name="Assessment" component={AssessmentScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="PastSeasons" component={PastSeasonsScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} options={MODAL_OPTIONS} />
@@ -46,13 +49,13 @@ export function StackNavigator(): ReactElement {
       <Stack.Group screenLayout={({ children }) => <MemberLayout>{children}</MemberLayout>}>
         <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Player" component={PlayerScreen} options={MODAL_OPTIONS} />
-        <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen name="Lesson" component={LessonScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Passkeys" component={PasskeysScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-        <Stack.Screen name="Reminder" component={ReminderScreen} />
+        <Stack.Screen name="Reminder" component={ReminderScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="ContactUs" component={ContactUsScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Group>

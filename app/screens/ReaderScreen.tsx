@@ -41,7 +41,8 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
 
   const isOpen = useIsBookOpen(session);
   const isForeground = useStore(useServices().deviceStatus, (status) => status.isForeground);
-  const isReading = useIsFocused() && isForeground && isOpen;
+  const isFocused = useIsFocused();
+  const isReading = isFocused && isForeground && isOpen;
   useReadingActivity(session, isReading);
   const { isPlaying, loadSyncMap, toggleReadAlong } = useNarration(session, isReading);
   const controls = useControlsVisibility(session, isPlaying);
@@ -74,7 +75,7 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
       <Column fill>
         <BookPage session={session} />
         {!isPlaying && <PositionOffer session={session} />}
-        <HighlightEditor session={session} onAsk={askAboutPassage} />
+        <HighlightEditor session={session} isFocused={isFocused} onAsk={askAboutPassage} />
       </Column>
       <ReaderFooter session={session} {...controls}>
         {title.hasAudio && (

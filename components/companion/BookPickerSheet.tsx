@@ -1,20 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { COVER_WIDTHS, SPACING } from '@/constants/layout';
-import { type CatalogItem, formatAuthorNames } from '@/domain/catalog';
+import { SPACING } from '@/constants/layout';
+import { type CatalogItem } from '@/domain/catalog';
 import { useDebouncedText } from '@/hooks/api/use-debounced-text';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
 
 import { CatalogResults } from '../catalog/CatalogResults';
-import { Cover } from '../catalog/Cover';
+import { ItemSummary } from '../catalog/ItemSummary';
 import { EmptyState } from '../ui/EmptyState';
 import { FixedContent } from '../ui/FixedContent';
 import { Icon } from '../ui/Icon';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface BookPickerSheetProps {
@@ -30,14 +29,8 @@ export function BookPickerSheet({ selectedId, onSelect, onClose }: BookPickerShe
   function renderRow(title: CatalogItem): ReactElement {
     return (
       <Touchable role="radio" aria-checked={title.id === selectedId} style={styles.row} onPress={() => onSelect(title)}>
-        <Cover item={title} width={COVER_WIDTHS.sm} />
         <Column fill>
-          <Text variant="smallTitle" numberOfLines={2}>
-            {title.name}
-          </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            {formatAuthorNames(title)}
-          </Text>
+          <ItemSummary item={title} />
         </Column>
         {title.id === selectedId && <Icon name="checkmark-circle" size="lg" color="accent" />}
       </Touchable>

@@ -9,7 +9,7 @@ import { FixedContent } from '../ui/FixedContent';
 
 const HIGHEST_LIMIT = getDailyQuestionLimit('visionary');
 
-/** Takes the place of the composer when no questions are left. */
+/** Replaces the composer when `usage.remainingCount` is 0. */
 export function LimitNotice({ usage, onUpgrade }: { usage: Usage; onUpgrade(): void }): ReactElement {
   return (
     <FixedContent>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
 import type { Scope, ScopeSelection } from '@/domain/companion';
@@ -11,6 +12,7 @@ import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { LockedTitleCard } from './LockedTitleCard';
 import type { ReplyActions } from './reply-actions';
 import { Card } from '../ui/Card';
+import { CenteredMessage } from '../ui/CenteredMessage';
 import { ErrorState } from '../ui/ErrorState';
 import { Icon } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
@@ -42,16 +44,12 @@ export function ThreadIntro({ selection, actions, canAsk, onAsk }: ThreadIntroPr
   if (error && !data) return <ErrorState error={error} onRetry={refetch} />;
 
   return (
-    <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
-      <Column gap="sm" align="center">
-        {!isNarrowWindow && <IconCircle icon="sparkles" />}
-        <Text role="heading" variant="title" align="center">
-          {heading}
-        </Text>
-        <Text color="secondaryText" align="center">
-          {message}
-        </Text>
-      </Column>
+    <Column gap="xl" justify="center" style={styles.container}>
+      <CenteredMessage
+        illustration={!isNarrowWindow && <IconCircle icon="sparkles" />}
+        title={heading}
+        message={message}
+      />
       <Column gap="sm">
         {title && isFormatLocked(title, 'ebook') && <LockedTitleCard title={title} actions={actions} />}
         {!data && (
@@ -75,3 +73,5 @@ export function ThreadIntro({ selection, actions, canAsk, onAsk }: ThreadIntroPr
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

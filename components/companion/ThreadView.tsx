@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactElement, type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SIZES, SPACING } from '@/constants/layout';
@@ -43,7 +43,12 @@ export function ThreadView({ thread, scope, actions, header, emptyState }: Threa
   }
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+    >
       {header}
       {!conversation && (loadError ? <ErrorState error={loadError} onRetry={thread.refetch} /> : <ReplySkeleton />)}
       {conversation?.messages.length === 0 && pendingQuestion === null && emptyState}

@@ -7,7 +7,7 @@ import { MAX_QUOTE_LENGTH, QUOTE_CARD } from '@/constants/quote-card';
 import { PaletteContext } from '@/contexts/PaletteContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog';
-import { formatQuotation } from '@/domain/highlight-export';
+import { formatAttributedQuotation } from '@/domain/highlight-export';
 import type { Highlight } from '@/domain/records';
 import { truncateText } from '@/domain/text';
 import { useQuoteImageSharing } from '@/hooks/library/use-highlight-sharing';
@@ -40,7 +40,7 @@ export function QuoteSheet({ highlight, item, onClose }: QuoteSheetProps): React
   const imageSharing = useQuoteImageSharing(cardRef);
 
   async function copyQuotation(): Promise<void> {
-    await shareSheet.copyText(formatQuotation(highlight.text, item));
+    await shareSheet.copyText(formatAttributedQuotation(highlight.text, item));
     onClose();
     toasts.showToast({ message: 'Quote copied' });
   }

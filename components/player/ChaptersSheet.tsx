@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { PlaybackSource } from '@/domain/playback-source';
 
 import { AudioBookmarkList } from './AudioBookmarkList';
-import { ChapterList } from './ChapterList';
+import { AudioChapterList } from './AudioChapterList';
 import { FixedContent } from '../ui/FixedContent';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
@@ -22,7 +22,7 @@ interface ChaptersSheetProps {
 export function ChaptersSheet({ source, onClose }: ChaptersSheetProps): ReactElement {
   const { playback } = useServices();
   const [section, setSection] = useState('chapters');
-  const List = section === 'chapters' ? ChapterList : AudioBookmarkList;
+  const List = section === 'chapters' ? AudioChapterList : AudioBookmarkList;
 
   function selectPosition(positionSec: number): void {
     onClose();

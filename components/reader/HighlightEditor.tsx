@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useAndroidBack } from '@/hooks/device/use-android-back';
 import { type MenuSubject, useHighlightMenu } from '@/hooks/reader/use-highlight-menu';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
@@ -9,14 +10,16 @@ import { NoteSheet } from './NoteSheet';
 
 interface HighlightEditorProps {
   session: ReaderSession;
+  isFocused: boolean;
   onAsk(passage: string): void;
 }
 
 /** The Highlight menu over the page, and the note sheet that it opens. */
-export function HighlightEditor({ session, onAsk }: HighlightEditorProps): ReactElement | null {
+export function HighlightEditor({ session, isFocused, onAsk }: HighlightEditorProps): ReactElement | null {
   const { shareSheet, toasts } = useServices();
   const { subject, closeMenu, checkLength, saveHighlight, deleteHighlight } = useHighlightMenu(session);
   const [noteSubject, setNoteSubject] = useState<MenuSubject | null>(null);
+  useAndroidBack(isFocused && subject !== null, closeMenu);
 
   if (noteSubject) {
     return (

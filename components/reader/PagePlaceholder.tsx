@@ -10,7 +10,7 @@ import { Column } from '../ui/Stack';
 
 const LINE_WIDTHS = ['100%', '96%', '100%', '92%', '58%', '100%', '94%', '100%', '97%', '100%', '40%'] as const;
 
-/** Stands in for the page: lines of text while it loads, or the error that stopped it. */
+/** The loading and error states of the page. */
 export function PagePlaceholder({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
   if (error) {
     return (

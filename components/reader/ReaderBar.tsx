@@ -29,7 +29,7 @@ interface CollapsedBarProps {
   onPress(): void;
 }
 
-/** A bar whose controls are hidden: one quiet line, like the running head of a printed page. */
+/** A bar whose controls are hidden. It shows one line of text. */
 export function CollapsedBar({ bar, text, isBookmarked, onPress }: CollapsedBarProps): ReactElement {
   return (
     <Pressable

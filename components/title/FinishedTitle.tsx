@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatAuthorNames, type Title } from '@/domain/catalog';
+import { useNextItem } from '@/hooks/catalog/use-next-item';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
-import { useNextItem } from '@/hooks/reader/use-next-item';
 
 import { type ItemActions, ItemRow } from '../catalog/ItemRow';
 import { Button } from '../ui/Button';

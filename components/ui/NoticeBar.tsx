@@ -42,11 +42,9 @@ export function NoticeBar({
     <Entrance role="status" style={[styles.bar, style]}>
       {icon && <Icon name={icon} color={iconColor} />}
       <Column fill style={[styles.text, icon && styles.textBesideIcon]}>
-        <Text isCompact variant="captionStrong">
-          {message}
-        </Text>
+        <Text variant="captionStrong">{message}</Text>
         {description !== undefined && (
-          <Text isCompact variant="caption" color="secondaryText" numberOfLines={2}>
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {description}
           </Text>
         )}

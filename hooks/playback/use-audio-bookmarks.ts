@@ -11,7 +11,7 @@ import { type Bookmark, MAX_LABEL_LENGTH } from '@/domain/records';
 import { truncateText } from '@/domain/text';
 import { findSentenceIndex, type TimedSentence } from '@/domain/timed-text';
 
-import { useAddRecord } from './use-add-record';
+import { useAddRecord } from '../records/use-add-record';
 import { useRecords } from '../records/use-records';
 
 /** A second press within this distance is a double tap, not a second bookmark. */

@@ -6,7 +6,7 @@ import { findMarkerChapter } from '@/domain/sync-map';
 import { truncateText } from '@/domain/text';
 import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/timed-text';
 
-import { useAddRecord } from './use-add-record';
+import { useAddRecord } from '../records/use-add-record';
 import { useRecords } from '../records/use-records';
 
 /** A press this soon after a sentence has begun is meant for the sentence before it. */

@@ -8,6 +8,7 @@ import { type Highlight, MAX_HIGHLIGHT_TEXT_LENGTH } from '@/domain/records';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { usePageEvents } from './use-reader-session';
+import { useDeleteWithUndo } from '../records/use-delete-with-undo';
 
 type HighlightFields = Omit<Highlight, 'id' | 'updatedAt' | 'deviceId' | 'createdAt' | 'deletedAt'>;
 
@@ -36,6 +37,7 @@ function describeSelection({ title }: ReaderSession, { cfiRange, text, offset }:
 
 export function useHighlightMenu(session: ReaderSession): HighlightMenuState {
   const { records, toasts } = useServices();
+  const deleteWithUndo = useDeleteWithUndo();
   const [subject, setSubject] = useState<MenuSubject | null>(null);
   const findHighlight = (id: string | null): Highlight | undefined => records.store.getState().highlight.get(id ?? '');
 
@@ -74,12 +76,7 @@ export function useHighlightMenu(session: ReaderSession): HighlightMenuState {
     },
     deleteHighlight({ highlightId }) {
       const highlight = findHighlight(highlightId);
-      if (!highlight) return;
-      records.deleteRecord(highlight);
-      toasts.showToast({
-        message: 'Highlight deleted',
-        action: { label: 'Undo', onPress: () => records.restoreRecord(highlight) },
-      });
+      if (highlight) deleteWithUndo(highlight);
     },
   };
 }

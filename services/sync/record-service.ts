@@ -17,7 +17,7 @@ import type { SyncService } from './sync-service';
 type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown ? Omit<Union, Key> : never;
 
 type RecordDraft = OmitFromEach<MemberRecord, 'updatedAt' | 'deviceId'>;
-type NewRecord = OmitFromEach<DeletableRecord, 'id' | 'updatedAt' | 'deviceId' | 'createdAt' | 'deletedAt'>;
+export type NewRecord = OmitFromEach<DeletableRecord, 'id' | 'updatedAt' | 'deviceId' | 'createdAt' | 'deletedAt'>;
 
 export type ProgressUpdate = Pick<Progress, 'itemId' | 'itemType' | 'position' | 'percent'> &
   Partial<Pick<Progress, 'courseId' | 'completed'>>;

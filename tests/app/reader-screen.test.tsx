@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { ApiError } from '@/domain/api-error';
 import { createMediaUrlEndpoint } from '@/domain/media';
 import type { ReaderEvent } from '@/domain/reader-protocol';
+import { pressAndroidBack, testOnAndroid } from '@/tests/support/android-back';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { buildCfiRange, buildSyncMap } from '@/tests/support/fake-reader-page';
 import { flushPromises } from '@/tests/support/flush-promises';
@@ -284,4 +285,14 @@ describe('highlights', () => {
 
     expect(screen.getByText('This note is 3 characters too long.')).toBeOnTheScreen();
   });
+});
+
+testOnAndroid('Android’s Back closes the Highlight menu and stays in the book', async () => {
+  await openReader();
+  await selectText();
+
+  await pressAndroidBack();
+
+  expect(screen.queryByLabelText('Highlight menu')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Contents' })).toBeOnTheScreen();
 });

@@ -6,10 +6,6 @@ import { App } from '@/app/App';
 import { flushPromises } from './flush-promises';
 import { TestDevice } from './test-device';
 
-// Timers fire only while a test waits, so animations never update outside `act` and a delay costs no real time.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] });
-afterEach(() => jest.clearAllTimers());
-
 /** Launches the whole app on `device`, opened by the deep link `cairnway://<path>`. */
 export async function renderApp(path = '', device = new TestDevice()) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`cairnway://${path}`);

@@ -19,6 +19,8 @@ jest.mock('expo-linking', () => ({
   createURL: (path: string) => `cairnway://${path}`,
 }));
 
+afterEach(() => jest.clearAllTimers());
+
 configure({ asyncUtilTimeout: 10_000 });
 // Query updates then arrive inside `act`, and garbage collection timers do not keep Jest running.
 notifyManager.setScheduler(queueMicrotask);

@@ -22,7 +22,7 @@ interface ChapterRowProps {
   onPress(): void;
 }
 
-interface ChapterListProps {
+interface AudioChapterListProps {
   source: PlaybackSource;
   onSelect(positionSec: number): void;
 }
@@ -61,7 +61,7 @@ function ChapterRow({ track, index, isCurrent, onPress }: ChapterRowProps): Reac
   );
 }
 
-export function ChapterList({ source, onSelect }: ChapterListProps): ReactElement {
+export function AudioChapterList({ source, onSelect }: AudioChapterListProps): ReactElement {
   const currentIndex = useCurrentTrack(source).index;
   return (
     <VirtualList

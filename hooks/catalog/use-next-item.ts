@@ -1,6 +1,6 @@
 import type { CatalogItem, Title } from '@/domain/catalog';
 
-import { useCatalogSearch } from '../catalog/use-catalog-search';
+import { useCatalogSearch } from './use-catalog-search';
 import { useCurrentPathway, usePathwayStatus } from '../pathway/use-pathway';
 import { useRecords } from '../records/use-records';
 

@@ -1,7 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { RecordService } from '@/services/sync/record-service';
-
-type NewRecord = Parameters<RecordService['addRecord']>[0];
+import type { NewRecord } from '@/services/sync/record-service';
 
 /** Returns an action that adds a record and confirms it with `message` and Undo. */
 export function useAddRecord(): (fields: NewRecord, message: string) => void {

@@ -1,0 +1,22 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+
+import type { StackParamList } from './routes';
+
+/** Opens Sign-in when a session expires. The same member returns to their screens, and any other starts on Home. */
+export function useExpiryNavigation(navigation: NavigationContainerRef<StackParamList>, isAfterExpiry: boolean): void {
+  const { uid } = useServices();
+  const previousUidRef = useRef(uid);
+
+  useEffect(() => {
+    if (isAfterExpiry) {
+      navigation.navigate('SignIn', { isContinuation: true });
+      return;
+    }
+    const isOtherMember = uid !== null && previousUidRef.current !== null && uid !== previousUidRef.current;
+    if (isOtherMember) navigation.resetRoot({ routes: [{ name: 'Tabs' }] });
+    previousUidRef.current = uid;
+  }, [navigation, isAfterExpiry, uid]);
+}
