@@ -4,12 +4,11 @@ import { json } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 
 import { readMailbox } from '@/dev/stack/mail-server';
-import { TEST_PASSWORD } from '@/dev/test-logins';
 
 import { findActionLink, openActionLink } from './support/action-links';
 import { getButton, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { fillField } from './support/forms';
+import { fillField, submitSignIn, submitSignUp } from './support/forms';
 import { createMember, launchAsMember, readServerRecords } from './support/members';
 import { addVirtualAuthenticator } from './support/virtual-authenticator';
 
@@ -26,11 +25,7 @@ function returnToApp(page: Page) {
 test('after sign-up, Home shows the name and a banner until the email is verified', async ({ page }) => {
   const email = `noor.${randomUUID().slice(0, 8)}@cairnway.test`;
   await page.goto('/sign-in');
-  await getButton(page, 'Create an account').click();
-  await fillField(page, 'Name', 'Noor');
-  await fillField(page, 'Email', ` ${email.toUpperCase()} `);
-  await fillField(page, 'Password', TEST_PASSWORD);
-  await getButton(page, 'Create account').click();
+  await submitSignUp(page, 'Noor', ` ${email.toUpperCase()} `);
   await expect(getHeading(page, /Noor/)).toBeVisible();
   await expect(page.getByText('Verify your email')).toBeVisible();
 
@@ -61,9 +56,7 @@ test('a guest’s action continues after sign-in', async ({ page }) => {
   await page.goto('/catalog?topic=Delegation');
   await getButton(page, 'Save Hand It Over').click();
 
-  await fillField(page, 'Email', member.email);
-  await fillField(page, 'Password', TEST_PASSWORD);
-  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, member.email);
 
   await expect(getHeading(page, 'Catalog')).toBeVisible();
   await expect.poll(() => readServerRecords(member, 'savedTitle')).toMatchObject([{ titleId: 'hand-it-over' }]);

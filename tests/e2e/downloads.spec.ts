@@ -1,21 +1,18 @@
 import { getButton, selectTab } from './support/controls';
+import { isBackendUrl } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { createMember, launchAsMember, readServerRecords } from './support/members';
 
 test(
   'check 12: a downloaded title plays offline and syncs afterwards',
   { tag: '@acceptance' },
-  async ({ page, context, baseURL }) => {
+  async ({ page, context }) => {
     const member = await createMember({ plan: 'strategist' });
     await launchAsMember(page, member, '/titles/hand-it-over');
     await getButton(page, 'Download').click();
     await getButton(page, /^Downloaded/).waitFor();
 
-    // A browser loads the app itself over the network, so the relaunch blocks only the backend.
-    await context.route(
-      (url) => url.origin !== baseURL,
-      (route) => route.abort(),
-    );
+    await context.route(isBackendUrl, (route) => route.abort());
     await page.goto('/library');
     await selectTab(page, 'Downloads');
     await context.setOffline(true);

@@ -1,5 +1,25 @@
 import type { Page } from '@playwright/test';
 
+import { TEST_PASSWORD } from '@/dev/test-logins';
+
+import { getButton } from './controls';
+
 export function fillField(page: Page, label: string, text: string) {
   return page.getByLabel(label, { exact: true }).fill(text);
+}
+
+/** Starts on Sign-in. */
+export async function submitSignIn(page: Page, email: string) {
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await getButton(page, 'Sign in').click();
+}
+
+/** Starts on Sign-in. */
+export async function submitSignUp(page: Page, displayName: string, email: string) {
+  await getButton(page, 'Create an account').click();
+  await fillField(page, 'Name', displayName);
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await getButton(page, 'Create account').click();
 }
