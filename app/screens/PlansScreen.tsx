@@ -25,7 +25,9 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
   const restore = useRestorePurchases();
   const restoreLabel = useIsNarrowWindow() ? 'Restore' : 'Restore purchases';
   const openUnlocked = useOpenUnlocked(trigger.item, route.params);
-  const startCheckout = useMemberAction((product: Product) => void services.checkout.startCheckout(product));
+  const startCheckout = useMemberAction(
+    (product: Product, isGuestChoice: boolean) => void services.checkout.startCheckout(product, { isGuestChoice }),
+  );
   const restorePurchases = useMemberAction(() => restore.mutate(undefined, { onSuccess: openUnlocked }));
 
   function closePlans(): void {
@@ -53,7 +55,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
         selection={selection}
         checkout={checkout}
         isLoading={isLoading || selection.isLoading}
-        onPurchase={startCheckout}
+        onPurchase={(product) => startCheckout(product, services.uid === null)}
         onClose={closePlans}
         onOpenLegal={(document) => navigation.navigate('Legal', { document })}
       />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { NetworkError } from '@/domain/api-error';
+import { hasErrorCode, NetworkError } from '@/domain/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -24,7 +24,7 @@ export function ErrorState({ error, onRetry, secondaryAction }: ErrorStateProps)
   return (
     <EmptyState
       {...state}
-      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+      action={hasErrorCode(error, 'not_found') ? undefined : { label: 'Retry', icon: 'refresh', onPress: onRetry }}
       secondaryAction={secondaryAction}
     />
   );

@@ -9,6 +9,8 @@ import {
   type ReceiptStatus,
   submitReceiptEndpoint,
 } from '@/domain/billing';
+import { listItemFormats } from '@/domain/downloads';
+import { canAccessFormat } from '@/domain/entitlements';
 import { getProductTitleId, isTitleOnSale, type Product } from '@/domain/products';
 
 import type { BillingService, BillingServiceFactory } from './billing-service';
@@ -76,13 +78,19 @@ export class CheckoutService {
     };
   }
 
-  async startCheckout(product: Product): Promise<void> {
+  /** A guest chooses without seeing the account's plan, so with `isGuestChoice` nothing that it covers is ordered. */
+  async startCheckout(product: Product, { isGuestChoice = false } = {}): Promise<void> {
     const currentStatus = this.store.getState().checkout?.status;
     if (currentStatus === 'paying' || currentStatus === 'confirming') return;
 
     this.store.setState({ checkout: { status: 'paying', product } });
     try {
-      await this.orderProduct(product);
+      if (isGuestChoice && (await this.isCoveredByPlan(product))) {
+        this.dismissCheckout();
+        this.core.toasts.showToast({ message: 'This account already has a plan, so nothing was ordered.' });
+      } else {
+        await this.orderProduct(product);
+      }
     } catch (error) {
       if (hasErrorCode(error, 'email_unverified'))
         this.updateCheckout(product.productId, { status: 'verificationRequired' });
@@ -110,6 +118,15 @@ export class CheckoutService {
     }
     await this.refreshEntitlements();
     return result;
+  }
+
+  private async isCoveredByPlan({ productId }: Product): Promise<boolean> {
+    const account = await this.core.account.refreshAccount();
+    if (account.plan === 'none') return false;
+    const titleId = getProductTitleId(productId);
+    if (!titleId) return true;
+    const title = await this.core.itemCache.fetchDetail(titleId);
+    return listItemFormats(title).every((format) => canAccessFormat(account, title, format));
   }
 
   private async orderProduct({ store, productId }: Product): Promise<void> {

@@ -186,6 +186,26 @@ test('a guest signs in and the purchase continues', async () => {
   expect(await screen.findByText('Confirming your payment')).toBeOnTheScreen();
 });
 
+test.each([
+  ['plans', 'explorer', 0],
+  ['plans', 'none', 1],
+  [BUY_ONCE_PATH, 'strategist', 0],
+  [BUY_ONCE_PATH, 'explorer', 1],
+] as const)(
+  'a guest’s choice on %s, after signing in with plan "%s", makes %i orders',
+  async (path, plan, orderCount) => {
+    device.auth.setUid(null);
+    device.server.account = { plan };
+    await renderApp(path, device);
+    await pressControl(/^(Get Strategist|Buy for)/);
+
+    await act(() => device.switchAccount(MEMBER_UID));
+    await screen.findByText(/^(Confirming your payment|This account already has a plan)/);
+
+    expect(device.billing.orders).toHaveLength(orderCount);
+  },
+);
+
 test('without a store it describes the plans and sells nothing', async () => {
   device.adapterOverrides = { createBillingService: createUnavailableBillingService };
 
