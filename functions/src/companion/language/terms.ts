@@ -1,6 +1,7 @@
-import { normalizeSearchText } from '@/domain/text';
 import { LRUCache } from 'lru-cache';
 import { stem } from 'porter2';
+
+import { normalizeSearchText } from '@/domain/text';
 
 import irregularForms from './irregular-forms.json';
 import wordClasses from './word-classes.json';

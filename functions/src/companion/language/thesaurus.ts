@@ -67,6 +67,10 @@ export function getAlternatives(term: string): ReadonlyMap<string, number> {
   return ALTERNATIVES_BY_TERM.get(term) ?? new Map([[term, 1]]);
 }
 
+export function isThesaurusTerm(term: string): boolean {
+  return ALTERNATIVES_BY_TERM.has(term);
+}
+
 /** A business term has no paraphrase: "stock" near "option" is not about stock options. */
 export function isBusinessTerm(term: string): boolean {
   return BUSINESS_TERMS.has(term);

@@ -47,7 +47,9 @@ export async function composeAnswer(context: ReplyContext, request: CompanionReq
     .map(({ title }) => title.id);
 
   if (citations.length > 0) {
-    const isConfident = matches.some(({ score, weight }) => score / weight >= MIN_CONFIDENT_RELEVANCE);
+    const isConfident = matches.some(
+      ({ sentenceMatches }) => (sentenceMatches[0]?.relevance ?? 0) >= MIN_CONFIDENT_RELEVANCE,
+    );
     const text =
       isConfident || context.scope === 'author'
         ? formatLeadIn(context, request, citations)

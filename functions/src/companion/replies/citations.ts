@@ -1,5 +1,6 @@
-import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion';
 import { collapse } from 'foliate-js/epubcfi.js';
+
+import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion';
 
 import { formatChapterName } from './chapters';
 import { dependsOnContext, hasBalancedQuotes } from './sentence-style';
@@ -21,7 +22,8 @@ function getPassageText(index: TitleIndex, { firstIndex, lastIndex }: Passage): 
 }
 
 function fitsInSnippet(index: TitleIndex, passage: Passage): boolean {
-  const { [passage.firstIndex]: first, [passage.lastIndex]: last } = index.sentences;
+  const first = index.sentences[passage.firstIndex];
+  const last = index.sentences[passage.lastIndex];
   return first?.paragraphIndex === last?.paragraphIndex && getPassageText(index, passage).length <= MAX_SNIPPET_LENGTH;
 }
 
@@ -35,11 +37,11 @@ export function expandPassage(index: TitleIndex, passage: Passage): Passage {
   const withPrevious = { firstIndex: firstIndex - 1, lastIndex };
   const withNext = { firstIndex, lastIndex: lastIndex + 1 };
 
-  const expandedPassage = [
-    dependsOnContext(index.getSentence(firstIndex)) && withPrevious,
-    (isShort || isUnfinished || (next && dependsOnContext(next))) && withNext,
-    isShort && withPrevious,
-  ].find((candidate) => candidate && fitsInSnippet(index, candidate));
+  const candidates: Passage[] = [];
+  if (dependsOnContext(index.getSentence(firstIndex))) candidates.push(withPrevious);
+  if (isShort || isUnfinished || (next && dependsOnContext(next))) candidates.push(withNext);
+  if (isShort) candidates.push(withPrevious);
+  const expandedPassage = candidates.find((candidate) => fitsInSnippet(index, candidate));
   return expandedPassage ? expandPassage(index, expandedPassage) : passage;
 }
 

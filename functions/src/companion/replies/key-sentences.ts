@@ -4,7 +4,7 @@ import { rateGenerality } from './generality';
 import { selectGreedily } from './select-greedily';
 import type { Sentence } from '../indexing/title-text';
 import { countTerms, getTerm, splitWords } from '../language/terms';
-import { getAlternatives } from '../language/thesaurus';
+import { isThesaurusTerm } from '../language/thesaurus';
 import { isTopicWord } from '../retrieval/concepts';
 
 const MAX_CANDIDATE_COUNT = 200;
@@ -30,7 +30,7 @@ function listCandidates(sentences: readonly Sentence[]): Candidate[] {
   const sentenceTerms = sentences.map(({ text }) => [...new Set(splitWords(text).filter(isTopicWord).map(getTerm))]);
   const countByTerm = countTerms(sentenceTerms.flat());
   const scoreTerm = (term: string): number =>
-    Math.log1p(countByTerm.get(term) ?? 0) * (getAlternatives(term).size > 1 ? 1 : CONCRETE_TERM_FACTOR);
+    Math.log1p(countByTerm.get(term) ?? 0) * (isThesaurusTerm(term) ? 1 : CONCRETE_TERM_FACTOR);
 
   const candidates = sentences.map((sentence, index) => {
     const terms = sentenceTerms[index] ?? [];

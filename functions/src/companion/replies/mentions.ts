@@ -22,7 +22,8 @@ function createMentionFinder(question: string): (name: string) => Mention | null
   return (name) => {
     const nameWords = name.match(NAME_WORD_PATTERN)?.map(normalizeSearchText) ?? [];
     const startIndex = words.findIndex((_, index) => nameWords.every((word, offset) => words[index + offset] === word));
-    const { [startIndex]: first, [startIndex + nameWords.length - 1]: last } = matches;
+    const first = matches[startIndex];
+    const last = matches[startIndex + nameWords.length - 1];
     if (!first || !last) return null;
     const endOffset = last.index + last[0].length;
     return {

@@ -1,7 +1,7 @@
 import type { Sentence } from '../indexing/title-text';
 
 const CONNECTIVE_START_PATTERN =
-  /^\W*(and|but|or|nor|so|yet|for|then|thus|hence|therefore|however|also|again|now|still|instead|otherwise|besides|moreover|further|nevertheless|likewise|accordingly|consequently|finally|second(ly)?|third(ly)?|fourth(ly)?|next|meanwhile|afterwards?|yes|here|neither|both|another|because|in (short|fact|other words|like manner)|on the (contrary|other hand)|after all|at length|even so)\b/i;
+  /^\W*(and|but|or|nor|so|yet|for|then|thus|hence|therefore|however|indeed|also|again|now|still|instead|otherwise|besides|moreover|further|nevertheless|likewise|accordingly|consequently|finally|second(ly)?|third(ly)?|fourth(ly)?|next|meanwhile|afterwards?|yes|here|neither|both|another|because|in (short|fact|other words|like manner)|on the (contrary|other hand)|after all|at length|even so)\b/i;
 const PRONOUN_START_PATTERN =
   /^\W*((\w+ )?(this|that|these|those(?! who)|such|he(?! who| that)|she|they|his|her|their|its|them)|it(?! is (\w+ ){1,4}(to|that)\b)|the (other|rest|first|second|third|last|same))\b/i;
 const BACK_REFERENCE_PATTERN =
@@ -9,7 +9,7 @@ const BACK_REFERENCE_PATTERN =
 const EXAMPLE_PATTERN =
   /\b([Ff]or (example|instance)|[Ss]uppose|[Ii]magine|an (example|instance)|(I|[Ww]e) (once|remember)|[Oo]ne (day|morning|evening|night)|[Oo]n one occasion)\b/;
 const PAST_TENSE_PATTERN =
-  /\b(was|were|had|did|went|came|took|told|gave|saw|began|became|asked|seemed|appeared|(I|we|he|she|they|who) (\w+[^e]ed|said|wrote|held|made|sent|found|thought|knew|kept|left|felt))\b/i;
+  /\b(was|were|had|did|went|came|took|told|gave|saw|began|became|asked|seemed|appeared|felt|spent|(must|would|could|might) have|that (morning|day|night|evening)|(I|we|he|she|they|who) (\w+[^e]ed|said|wrote|held|made|sent|found|thought|knew|kept|left))\b/i;
 
 /** True when the sentence continues or refers to the one before it. */
 export function dependsOnContext({ text, isStartCut }: Sentence): boolean {

@@ -1,8 +1,9 @@
-import { ApiError } from '@/domain/api-error';
 import { Mutex } from 'async-mutex';
 import { Timestamp } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+
+import { ApiError } from '@/domain/api-error';
 
 import { rankTitles, type RankedTitle } from './rank-titles';
 import { TitleIndex } from './title-index';
@@ -51,8 +52,9 @@ export class Library {
   private async readIndex(title: CatalogEntry): Promise<TitleIndex> {
     const indexKey = getIndexKey(title);
     const content = await this.dependencies.objectStore.readObject(indexKey);
-    if (!content)
+    if (!content) {
       throw new ApiError(503, 'index_missing', `indexKey "${indexKey}" does not exist; republish the title`);
+    }
     return new TitleIndex(JSON.parse(new TextDecoder().decode(content)), title.topics);
   }
 

@@ -64,7 +64,7 @@ function scoreSentences(index: TitleIndex, concept: Concept, occurrences: Readon
 export function matchConcept(index: TitleIndex, concept: Concept): ConceptMatch {
   const occurrences = findOccurrences(index, concept);
   const scores = scoreSentences(index, concept, occurrences);
-  const factor =
-    EXPECTED_SCORE_FACTORS[concept.isGeneric ? 'generic' : 'topic'][scores.some(Boolean) ? 'present' : 'absent'];
+  const factors = concept.isGeneric ? EXPECTED_SCORE_FACTORS.generic : EXPECTED_SCORE_FACTORS.topic;
+  const factor = scores.some((score) => score > 0) ? factors.present : factors.absent;
   return { ...concept, occurrences, scores, expectedScore: factor * index.calculateRarity(concept.term) };
 }

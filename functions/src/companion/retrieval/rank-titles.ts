@@ -33,7 +33,7 @@ export function rankTitles(
   const scoresByConcept = concepts.map((concept) => {
     const scoreSketch = createConceptScorer(concept);
     const scores = sketches.map((sketch) => (sketch ? scoreSketch(sketch) : 0));
-    // Scaling by the best title gives a concept that is rare everywhere a say beside a common one.
+    // Scaling by the best title keeps a common concept from outweighing one that is rare in every title.
     const scale = concept.weight / totalWeight / Math.sqrt(Math.max(...scores) || 1);
     return scores.map((score) => score * scale);
   });

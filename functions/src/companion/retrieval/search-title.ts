@@ -10,7 +10,9 @@ const UNCONFIRMED_FACTOR = 0.6;
 const MIN_SINGLE_CONCEPT_COVERAGE = 0.66;
 const CONTEXT_ONLY_FACTOR = 0.85;
 
-const MIN_CONFIDENCE = 0.8;
+/** A short title has fewer sentences that could match by coincidence. */
+const MIN_CONFIDENCE = { shortTitle: 0.68, longTitle: 0.8 } as const;
+const MAX_SHORT_TITLE_SENTENCE_COUNT = 500;
 /** A concept that the title has only in other words cannot reach full relevance. */
 const TRANSLATED_CONCEPT_BONUS = 0.6;
 const PASSING_MENTION_PENALTY = 0.15;
@@ -69,5 +71,7 @@ export function searchTitle(index: TitleIndex, question: string): SentenceMatch[
     matches.push({ sentenceIndex, relevance: (factor * total) / expectedTotal });
   }
   const [bestMatch] = matches.sort((left, right) => right.relevance - left.relevance);
-  return bestMatch && calculateConfidence(index, topicConcepts, bestMatch) >= MIN_CONFIDENCE ? matches : [];
+  const isShortTitle = index.sentences.length <= MAX_SHORT_TITLE_SENTENCE_COUNT;
+  const minConfidence = isShortTitle ? MIN_CONFIDENCE.shortTitle : MIN_CONFIDENCE.longTitle;
+  return bestMatch && calculateConfidence(index, topicConcepts, bestMatch) >= minConfidence ? matches : [];
 }
