@@ -1,3 +1,8 @@
+import { registerDevMenuItems } from 'expo-dev-client';
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { Platform } from 'react-native';
+
 import { startApp } from '@/app/start-app';
 import { NativeReaderView } from '@/components/reader/NativeReaderView';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
@@ -6,10 +11,6 @@ import { createDeviceAdapters } from '@/services/device/device-adapters';
 import { setNativeTheme } from '@/services/device/native-theme';
 import { nativeFileStore } from '@/services/files/native-file-store';
 import { nativeShareSheet } from '@/services/share/native-share-sheet';
-import { registerDevMenuItems } from 'expo-dev-client';
-import { initializeApp } from 'firebase/app';
-import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
-import { Platform } from 'react-native';
 
 import { DEV_API_KEY, DEV_PROJECT_ID, getDevUrls } from './addresses';
 import { FakeBilling } from './billing.fake';

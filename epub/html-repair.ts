@@ -12,9 +12,9 @@ function copyAttributes(source: DefaultTreeAdapterTypes.Element, target: Element
     const name = attribute.prefix ? `${attribute.prefix}:${attribute.name}` : attribute.name;
     const [prefix = '', ...localParts] = name.split(':');
     const namespace = NAMESPACE_BY_PREFIX.get(prefix);
-    if (namespace && XML_NAME_PATTERN.test(localParts.join(':')))
+    if (namespace && XML_NAME_PATTERN.test(localParts.join(':'))) {
       target.setAttributeNS(namespace, name, attribute.value);
-    else if (XML_NAME_PATTERN.test(name) && name !== 'xmlns') target.setAttribute(name, attribute.value);
+    } else if (XML_NAME_PATTERN.test(name) && name !== 'xmlns') target.setAttribute(name, attribute.value);
   }
 }
 

@@ -36,8 +36,9 @@ async function decodeAudio(path: string, consumePcm: (pcmStream: Readable) => Pr
   const outputOptions = ['-vn', '-ac', '1', '-ar', String(SAMPLE_RATE_HZ), '-f', 's16le'];
   const ffmpeg = spawn('ffmpeg', ['-nostdin', '-v', 'error', '-i', `file:${path}`, ...outputOptions, 'pipe:']);
   const [errorOutput] = await Promise.all([text(ffmpeg.stderr), consumePcm(ffmpeg.stdout), waitUntilClosed(ffmpeg)]);
-  if (ffmpeg.exitCode !== 0)
+  if (ffmpeg.exitCode !== 0) {
     throw new Error(`ffmpeg cannot decode "${path}": ${errorOutput.trim().split('\n').at(-1)}`);
+  }
 }
 
 async function waitUntilClosed(ffmpeg: ChildProcess): Promise<void> {

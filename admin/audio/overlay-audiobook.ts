@@ -61,8 +61,9 @@ function createSyncMap(book: Book, segments: readonly OverlaySegment[]): SyncMap
   let chapterStartSec = 0;
   for (const { clips, startSec, durationSec } of segments) {
     const shiftSec = chapterStartSec - startSec;
-    for (const clip of clips)
+    for (const clip of clips) {
       bookClips.push({ ...clip, startSec: clip.startSec + shiftSec, endSec: clip.endSec + shiftSec });
+    }
     chapterStartSec += durationSec;
   }
 

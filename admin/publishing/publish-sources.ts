@@ -51,8 +51,9 @@ async function calculateSourceHash(source: Source): Promise<string> {
 function reserveItemId({ sourceByItemId }: PublishRun, source: Source, id: string): void {
   if (source.kind !== 'title' && source.kind !== 'course') return;
   const otherSource = sourceByItemId.get(id);
-  if (otherSource)
+  if (otherSource) {
     throw new Error(`id "${id}" is also that of "${otherSource.path}"; set another in ${source.kind}.yaml`);
+  }
   sourceByItemId.set(id, source);
 }
 

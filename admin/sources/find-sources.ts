@@ -64,8 +64,9 @@ async function findPathSources(inputPath: string): Promise<Source[]> {
   const stats = statSync(inputPath, { throwIfNoEntry: false });
   if (!stats) throw new Error(`"${inputPath}" does not exist`);
   if (stats.isDirectory()) return findDirectorySources(inputPath);
-  if (hasFileType(inputPath, 'authorYaml', 'titleYaml', 'courseYaml'))
+  if (hasFileType(inputPath, 'authorYaml', 'titleYaml', 'courseYaml')) {
     return findDirectorySources(path.dirname(inputPath));
+  }
   return hasFileType(inputPath, 'epub', 'm4b', 'yaml') ? [createFileSource(inputPath)] : [];
 }
 

@@ -24,8 +24,9 @@ export function PasskeyList(): ReactElement {
       </Skeleton>
     );
   }
-  if (data.passkeys.length === 0)
+  if (data.passkeys.length === 0) {
     return <EmptyState icon="finger-print" title="Skip the password" message={EXPLANATION} />;
+  }
 
   return (
     <>

@@ -30,8 +30,9 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
     playSuccessHaptic();
   }
 
-  if (!completedLessonIds.has(lesson.id))
+  if (!completedLessonIds.has(lesson.id)) {
     return <Button variant="secondary" icon="checkmark-circle-outline" label="Mark complete" onPress={markComplete} />;
+  }
   return (
     <>
       {nextLesson ? (

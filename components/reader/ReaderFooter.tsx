@@ -52,8 +52,9 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
 
   const percent = Math.floor(getLocationPercent(ebook, location));
   const remainingText = `${formatDuration(estimateChapterRemainingSec(ebook, location.offset))} left in chapter`;
-  if (!areControlsShown)
+  if (!areControlsShown) {
     return <CollapsedBar bar="footer" text={`${percent}% · ${remainingText}`} onPress={onShowControls} />;
+  }
 
   // 100 percent is the last page of the main text, not the first page after it.
   const getOffset = (value: number): number =>

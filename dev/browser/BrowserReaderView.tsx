@@ -1,5 +1,6 @@
-import type { ReaderViewProps } from '@/services/reader/reader-view';
 import { type ReactElement, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+
+import type { ReaderViewProps } from '@/services/reader/reader-view';
 
 /** Stands in for the bridge that react-native-webview injects. It precedes the page's CSP, so it may run. */
 const BRIDGE_SCRIPT = '<script>ReactNativeWebView = { postMessage: (message) => parent.postMessage(message) }</script>';

@@ -1,11 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { receiveStoreWebhookEndpoint } from '@/domain/billing';
-import { systemClock } from '@/domain/clock';
-import { sendEndpointRequest } from '@/domain/endpoint-request';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { html } from 'hono/html';
+
+import { receiveStoreWebhookEndpoint } from '@/domain/billing';
+import { systemClock } from '@/domain/clock';
+import { sendEndpointRequest } from '@/domain/endpoint-request';
 
 import { FakeStore } from './fake-store';
 import { FAKE_STORE_NAME, fakeOrderSchema } from './fake-store-endpoints';

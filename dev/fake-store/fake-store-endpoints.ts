@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { receiptSchema } from '@/domain/billing';
 import type { Endpoint } from '@/domain/endpoint';
 import { productSchema } from '@/domain/products';
-import { z } from 'zod';
 
 export const FAKE_STORE_NAME = 'fake-store';
 

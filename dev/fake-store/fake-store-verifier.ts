@@ -1,3 +1,6 @@
+import { jwtVerify, SignJWT } from 'jose';
+import { z } from 'zod';
+
 import {
   InvalidReceiptError,
   parseStoreData,
@@ -5,8 +8,6 @@ import {
   type Verification,
 } from '@/functions/src/billing/receipt-verifier';
 import { type StoreEvent, storeEventSchema } from '@/functions/src/billing/store-event';
-import { jwtVerify, SignJWT } from 'jose';
-import { z } from 'zod';
 
 import { FAKE_STORE_NAME } from './fake-store-endpoints';
 

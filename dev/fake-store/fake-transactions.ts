@@ -1,8 +1,9 @@
-import { findPlanProduct } from '@/domain/products';
-import { type StoreEvent, storeEventSchema } from '@/functions/src/billing/store-event';
 import { addMonths } from 'date-fns/addMonths';
 import { monthsInYear } from 'date-fns/constants';
 import { z } from 'zod';
+
+import { findPlanProduct } from '@/domain/products';
+import { type StoreEvent, storeEventSchema } from '@/functions/src/billing/store-event';
 
 export const fakeTransactionSchema = storeEventSchema.extend({ customerId: z.string() });
 export type FakeTransaction = z.infer<typeof fakeTransactionSchema>;

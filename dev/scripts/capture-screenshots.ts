@@ -5,8 +5,9 @@ import { startBrowserStack } from '../stack/test-stack';
 
 runScript(async () => {
   const [outputDirectory, ...runnerArguments] = process.argv.slice(2);
-  if (!outputDirectory)
+  if (!outputDirectory) {
     throw new Error('usage: npm run capture:screenshots -- <outputDirectory> [Playwright arguments]');
+  }
 
   await startBrowserStack();
   await runProcess('playwright', ['test', ...runnerArguments, '--project', 'screenshots'], {

@@ -1,8 +1,9 @@
 import path from 'node:path';
 
+import sharp from 'sharp';
+
 import { LOGO_STONES, LOGO_VIEW_BOX_SIZE } from '@/constants/logo';
 import { type Palette, PALETTES } from '@/constants/palettes';
-import sharp from 'sharp';
 
 import { REPOSITORY_ROOT } from '../stack/paths';
 import { runScript } from '../stack/processes';

@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
 import { QUESTIONS } from '@/domain/assessment-questions';
 import { convertToChapterPosition } from '@/domain/audio-position';
 import { courseSchema, type Title, titleSchema } from '@/domain/catalog';
@@ -16,7 +18,6 @@ import {
 import { buildProgressId, type MemberRecord, type Progress } from '@/domain/records';
 import { syncEndpoint } from '@/domain/sync';
 import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { DAILY_MINUTES, HIGHLIGHTS, SAVED_ITEM_IDS, SEASONS } from './sample-history';
 import { getDevUrls } from '../addresses';

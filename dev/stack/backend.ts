@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { build, context } from 'esbuild';
+
 import { searchCatalogEndpoint } from '@/domain/catalog-endpoints';
 import { systemClock } from '@/domain/clock';
 import { sendEndpointRequest } from '@/domain/endpoint-request';
 import { getFunctionsBuildOptions } from '@/functions/build-options';
-import { build, context } from 'esbuild';
 
 import { serveApp } from './serve-app';
 import { DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '../addresses';

@@ -4,9 +4,10 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import type { MailMessage } from '@/functions/src/mail/mailer';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
+
+import type { MailMessage } from '@/functions/src/mail/mailer';
 
 import { DEV_PORTS, LOOPBACK_HOST } from '../addresses';
 import { DEV_OUTPUT_DIRECTORY } from './paths';

@@ -1,5 +1,6 @@
-import { MAX_MEMBER_BODY_BYTES } from '@/domain/endpoint';
 import type { Hono } from 'hono';
+
+import { MAX_MEMBER_BODY_BYTES } from '@/domain/endpoint';
 
 import { createAccountRoutes } from './account/account-routes';
 import { guardAgainstDeletion } from './account/delete-account';

@@ -1,4 +1,3 @@
-import { systemClock } from '@/domain/clock';
 import { getRequestListener } from '@hono/node-server';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -6,6 +5,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/v2/core';
 import { type HttpsFunction, type HttpsOptions, onRequest } from 'firebase-functions/v2/https';
 import type { Hono } from 'hono';
+
+import { systemClock } from '@/domain/clock';
 
 import { createAdminApi } from './create-admin-api';
 import { createApi } from './create-api';

@@ -1,6 +1,7 @@
-import type { Clock } from '@/domain/clock';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Clock } from '@/domain/clock';
 
 import type { AccountSettings } from './account/account-settings';
 import type { ReceiptVerifier } from './billing/receipt-verifier';

@@ -45,8 +45,9 @@ export async function saveProfile(services: CoreServices, current: Account, chan
   if (photo !== undefined) {
     await api.sendRequest(deleteUnusedAvatarsEndpoint, {});
   }
-  if (phoneNumber !== (current.phoneNumber ?? ''))
+  if (phoneNumber !== (current.phoneNumber ?? '')) {
     await api.sendRequest(setPhoneNumberEndpoint, { body: { phoneNumber } });
+  }
   await account.refreshAccount();
 
   // Last, so that a retry after another step's failure does not send a second link.

@@ -58,8 +58,9 @@ export class ApiClient {
 
     try {
       const idToken = await auth.getIdToken(uid, forceRefresh);
-      if (idToken === null)
+      if (idToken === null) {
         throw new NetworkError(`request to "${endpoint.path}" was not sent: uid "${uid}" signed out`);
+      }
       return await sendEndpointRequest(endpoint, input, { fetch, baseUrl, signal, idToken });
     } catch (error) {
       const isTokenRefused = hasErrorCode(error, 'unauthenticated');

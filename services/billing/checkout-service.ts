@@ -92,9 +92,9 @@ export class CheckoutService {
         await this.orderProduct(product);
       }
     } catch (error) {
-      if (hasErrorCode(error, 'email_unverified'))
+      if (hasErrorCode(error, 'email_unverified')) {
         this.updateCheckout(product.productId, { status: 'verificationRequired' });
-      else this.reportFailure(product.productId, getCheckoutErrorMessage(error));
+      } else this.reportFailure(product.productId, getCheckoutErrorMessage(error));
       if (hasErrorCode(error, 'already_owned')) this.core.account.refreshInBackground();
     }
   }
@@ -200,8 +200,9 @@ export class CheckoutService {
 
   private updateCheckout(productId: string, update: CheckoutStep | CheckoutOutcome): void {
     const { checkout } = this.store.getState();
-    if (checkout?.product.productId === productId)
+    if (checkout?.product.productId === productId) {
       this.store.setState({ checkout: { ...update, product: checkout.product } });
+    }
   }
 }
 

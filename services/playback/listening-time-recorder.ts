@@ -23,8 +23,9 @@ export class ListeningTimeRecorder {
       const isDue = interval.endMs - interval.startMs >= RECORD_INTERVAL_MS;
       if (isDue || !isContinuous || state.status !== 'playing') this.closeInterval();
     }
-    if (state.status === 'playing')
+    if (state.status === 'playing') {
       this.openInterval ??= { itemId: state.source.item.id, startMs: nowMs, endMs: nowMs };
+    }
   }
 
   /** Records the time so far and keeps counting. */

@@ -26,8 +26,9 @@ export function reconcileRows(
 
     const status = results[index]?.status;
     if (status === 'merged') changedRowByKey.set(getRecordKey(record), { record, isPending: false });
-    if (status === 'future_timestamp')
+    if (status === 'future_timestamp') {
       changedRowByKey.set(getRecordKey(record), correctTimestamp(row, clockOffsetMs, serverTime));
+    }
   }
 
   for (const change of changes) {

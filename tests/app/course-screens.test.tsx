@@ -19,23 +19,22 @@ beforeEach(() => {
   device = new TestDevice();
   device.server.account = { plan: 'strategist' };
   device.server.items = [course];
-  for (const fileKey of Object.keys(course.bytesByFileKey))
+  for (const fileKey of Object.keys(course.bytesByFileKey)) {
     device.fileStore.remoteFiles.set(fileKey, JSON.stringify(TRANSCRIPT));
+  }
 });
 
 function completeLessons(...lessonNumbers: number[]) {
-  device.server
-    .getSyncStore()
-    .saveRecords(
-      lessonNumbers.map((number) =>
-        buildProgress({
-          itemType: 'lesson',
-          itemId: `test-course-lesson-${number}`,
-          courseId: 'test-course',
-          completed: true,
-        }),
-      ),
-    );
+  device.server.getSyncStore().saveRecords(
+    lessonNumbers.map((number) =>
+      buildProgress({
+        itemType: 'lesson',
+        itemId: `test-course-lesson-${number}`,
+        courseId: 'test-course',
+        completed: true,
+      }),
+    ),
+  );
 }
 
 describe('Course', () => {

@@ -23,8 +23,9 @@ function readSampleEpub(titleId: string) {
 async function extractTracks(titleId: string) {
   const { archive, overlayChapters } = await readEpub(readSampleEpub(titleId));
   const tracks: EditorFiles = {};
-  for (const [index, { audioPath }] of overlayChapters.entries())
+  for (const [index, { audioPath }] of overlayChapters.entries()) {
     tracks[`Track ${index + 1}.m4a`] = await archive.readFile(audioPath);
+  }
   return tracks;
 }
 

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { DEV_ACCOUNT_SETTINGS } from '@/dev/account-settings';
 import { DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '@/dev/addresses';
 import { createFakeStoreVerifier } from '@/dev/fake-store/fake-store-verifier';
@@ -7,7 +9,6 @@ import { parseSettings } from '@/domain/validation';
 import { createCloudFunctions } from '@/functions/src/create-cloud-functions';
 import type { ServerAdapters } from '@/functions/src/dependencies';
 import { createSmtpMailer } from '@/functions/src/mail/smtp-mailer';
-import { z } from 'zod';
 
 /** Set by `startBackend`. */
 const devSettingsSchema = z.object({

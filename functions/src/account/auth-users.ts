@@ -1,5 +1,6 @@
-import { ApiError } from '@/domain/api-error';
 import { type Auth, FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
+
+import { ApiError } from '@/domain/api-error';
 
 import type { Member } from '../http/route';
 

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 
-import { ApiError } from '@/domain/api-error';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
+
+import { ApiError } from '@/domain/api-error';
 
 import type { ServerDependencies } from '../dependencies';
 

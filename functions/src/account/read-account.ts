@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { Account } from '@/domain/account';
 import { resolveEntitlements, storedGrantsSchema } from '@/domain/entitlements';
-import { z } from 'zod';
 
 import type { ServerDependencies } from '../dependencies';
 import { getUserDocument } from './user-document';

@@ -1,5 +1,6 @@
-import { type Entitlements, resolveEntitlements, storedGrantsSchema } from '@/domain/entitlements';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+import { type Entitlements, resolveEntitlements, storedGrantsSchema } from '@/domain/entitlements';
 
 import type { ServerDependencies } from '../dependencies';
 

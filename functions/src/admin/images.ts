@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto';
 
+import sharp from 'sharp';
+
 import { MAX_IMAGE_BYTES } from '@/domain/admin-inputs';
 import { ApiError } from '@/domain/api-error';
 import type { CatalogItem } from '@/domain/catalog';
 import { PUBLIC_KEY_PREFIX } from '@/domain/media';
-import sharp from 'sharp';
 
 import { readUpload } from './uploaded-files';
 import type { ObjectStore } from '../storage/object-store';

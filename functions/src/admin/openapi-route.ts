@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { getOpenApiDocumentEndpoint } from '@/domain/admin-endpoints';
 import { apiErrorBodySchema } from '@/domain/api-error';
 import type { Endpoint } from '@/domain/endpoint';
-import { z } from 'zod';
 
 import { createRoute, type Route } from '../http/route';
 

@@ -1,8 +1,9 @@
+import pMap from 'p-map';
+import type { z } from 'zod';
+
 import { ApiError } from '@/domain/api-error';
 import { buildFileKey } from '@/domain/media';
 import type { ContentFormat } from '@/domain/plans';
-import pMap from 'p-map';
-import type { z } from 'zod';
 
 import type { ObjectStore } from '../storage/object-store';
 

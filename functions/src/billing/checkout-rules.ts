@@ -33,8 +33,9 @@ async function assertPlanPurchasable(context: BillingContext, uid: string, { sto
 
 async function assertTitlePurchasable(context: BillingContext, uid: string, productId: string): Promise<void> {
   const title = await findProductTitle(context.catalog, productId);
-  if (!title || !isTitleOnSale(title))
+  if (!title || !isTitleOnSale(title)) {
     throw new ApiError(404, 'not_on_sale', `productId "${productId}" is not on sale`);
+  }
   if ((await readEntitlements(context, uid)).purchasedTitleIds.includes(title.id)) {
     throw new ApiError(409, 'already_owned', `uid "${uid}" already owns titleId "${title.id}"`);
   }

@@ -1,8 +1,9 @@
-import { systemClock } from '@/domain/clock';
-import { parseSettings } from '@/domain/validation';
 import { GoogleAuth } from 'google-auth-library';
 import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
+
+import { systemClock } from '@/domain/clock';
+import { parseSettings } from '@/domain/validation';
 
 import { createAppStoreVerifier } from './app-store/app-store-verifier';
 import { certificateSchema } from './app-store/signed-data';

@@ -1,7 +1,8 @@
+import type { z } from 'zod';
+
 import { ApiError } from '@/domain/api-error';
 import type { Receipt } from '@/domain/billing';
 import { formatValidationError } from '@/domain/validation';
-import type { z } from 'zod';
 
 import type { StoreEvent } from './store-event';
 

@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { transactionStatusSchema } from '@/domain/billing';
 import { timestampSchema } from '@/domain/primitives';
 import { priceSchema } from '@/domain/products';
-import { z } from 'zod';
 
 const renewalSchema = z.object({
   signedAt: timestampSchema,

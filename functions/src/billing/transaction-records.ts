@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { type Purchase, purchaseStatusSchema } from '@/domain/billing';
 import type { PlanGrant, StoredGrants } from '@/domain/entitlements';
 import { findPlanProduct, getProductTitleId } from '@/domain/products';
-import { z } from 'zod';
 
 import { storeEventSchema } from './store-event';
 import { getAccessEnd, getCurrentStatus, getNextProductId } from './transaction-state';

@@ -1,8 +1,9 @@
 import { hash, randomUUID } from 'node:crypto';
 
+import type { CollectionReference, Firestore, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
+
 import { ApiError } from '@/domain/api-error';
 import { type StoredGrants, storedGrantsSchema } from '@/domain/entitlements';
-import type { CollectionReference, Firestore, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { StoreEvent } from './store-event';
 import { getStoreAccounts, getTransactionOwners } from './store-lookups';

@@ -1,8 +1,9 @@
+import MiniSearch from 'minisearch';
+import { z } from 'zod';
+
 import { catalogItemSchema, formatAuthorNames } from '@/domain/catalog';
 import type { CatalogFilters, Facet } from '@/domain/catalog-endpoints';
 import { normalizeSearchText } from '@/domain/text';
-import MiniSearch from 'minisearch';
-import { z } from 'zod';
 
 export const catalogEntrySchema = catalogItemSchema.extend({ isListed: z.boolean(), contentVersion: z.string() });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
@@ -45,8 +46,9 @@ function matchesFilters(entry: CatalogEntry, { format, topic, authorId }: Catalo
 
 function countFacets(values: readonly Pick<Facet, 'id' | 'name'>[]): Facet[] {
   const facetById = new Map<string, Facet>();
-  for (const { id, name } of values)
+  for (const { id, name } of values) {
     facetById.set(id, { id, name, itemCount: (facetById.get(id)?.itemCount ?? 0) + 1 });
+  }
   return [...facetById.values()].sort(
     (left, right) => right.itemCount - left.itemCount || left.name.localeCompare(right.name),
   );

@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 
-import { ApiError } from '@/domain/api-error';
-import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
+
+import { ApiError } from '@/domain/api-error';
+import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
 
 import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-index';
 

@@ -1,6 +1,7 @@
+import { type Auth, type DecodedIdToken, FirebaseAuthError } from 'firebase-admin/auth';
+
 import { ApiError } from '@/domain/api-error';
 import type { EndpointAccess } from '@/domain/endpoint';
-import { type Auth, type DecodedIdToken, FirebaseAuthError } from 'firebase-admin/auth';
 
 import type { Member } from './route';
 

@@ -1,11 +1,12 @@
-import { ApiError } from '@/domain/api-error';
-import type { Endpoint } from '@/domain/endpoint';
-import { formatValidationError } from '@/domain/validation';
 import type { Auth } from 'firebase-admin/auth';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { Hono, type HonoRequest } from 'hono';
 import { cors } from 'hono/cors';
+
+import { ApiError } from '@/domain/api-error';
+import type { Endpoint } from '@/domain/endpoint';
+import { formatValidationError } from '@/domain/validation';
 
 import { authenticateRequest } from './authenticate';
 import type { Route } from './route';

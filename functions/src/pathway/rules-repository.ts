@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { PublishOutcome } from '@/domain/admin-endpoints';
 import { ApiError } from '@/domain/api-error';
 import { type PathwayRules, pathwayRulesSchema } from '@/domain/pathway-rules';
-import type { Firestore } from 'firebase-admin/firestore';
 
 const RULES_PATH = 'pathwayRules/current';
 

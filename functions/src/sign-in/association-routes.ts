@@ -1,5 +1,6 @@
-import { emptyObjectSchema } from '@/domain/primitives';
 import { z } from 'zod';
+
+import { emptyObjectSchema } from '@/domain/primitives';
 
 import type { AccountSettings } from '../account/account-settings';
 import type { Route } from '../http/route';

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 
-import { ApiError } from '@/domain/api-error';
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import { type DocumentReference, type Firestore, Timestamp } from 'firebase-admin/firestore';
+
+import { ApiError } from '@/domain/api-error';
 
 import type { ServerDependencies } from '../dependencies';
 

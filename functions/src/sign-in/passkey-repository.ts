@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 
-import { passkeySchema } from '@/domain/passkeys';
 import type { UserRecord } from 'firebase-admin/auth';
 import type { DocumentReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
+
+import { passkeySchema } from '@/domain/passkeys';
 
 import type { ServerDependencies } from '../dependencies';
 

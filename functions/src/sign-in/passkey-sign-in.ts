@@ -1,8 +1,9 @@
-import { ApiError } from '@/domain/api-error';
-import type { Assertion, AssertionOptions } from '@/domain/passkeys';
 import { generateAuthenticationOptions, verifyAuthenticationResponse } from '@simplewebauthn/server';
 import { isoBase64URL } from '@simplewebauthn/server/helpers';
 import type { UserRecord } from 'firebase-admin/auth';
+
+import { ApiError } from '@/domain/api-error';
+import type { Assertion, AssertionOptions } from '@/domain/passkeys';
 
 import { consumeChallenge, saveChallenge, throwInvalidPasskey } from './passkey-challenges';
 import { findPasskey, getPasskeyDocument, getPasskeyId, isPasskeyRevoked } from './passkey-repository';

@@ -1,10 +1,11 @@
 import { hash, randomInt, randomUUID, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
+import { type DocumentReference, type Firestore, Timestamp } from 'firebase-admin/firestore';
+
 import { SIGN_IN_CODE_LENGTH } from '@/domain/account-inputs';
 import { ApiError } from '@/domain/api-error';
 import { SIGN_IN_CODE_LIFETIME_MIN } from '@/domain/sign-in';
-import { type DocumentReference, type Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import type { ServerDependencies } from '../dependencies';
 

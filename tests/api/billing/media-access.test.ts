@@ -35,8 +35,9 @@ test.each`
     const buyer = await store.createBuyer();
     const { accountToken } = buyer;
     const { nowMs } = store.clock;
-    if (plan !== 'none')
+    if (plan !== 'none') {
       await store.sendWebhook(buildPlanEvent(nowMs, { accountToken, productId: `plan.${plan}.annual` }));
+    }
     if (purchase) await store.sendWebhook(buildTitleEvent(nowMs, { accountToken, status: purchase }));
 
     const statusEntries = await Promise.all(

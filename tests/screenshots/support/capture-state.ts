@@ -39,8 +39,9 @@ export async function captureState(page: Page, stateName: string) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(REFLOW_DURATION_MS);
       await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, deviceName, `${stateName}-${colorScheme}.png`) });
-      if (deviceName === 'phone')
+      if (deviceName === 'phone') {
         expect.soft(await findSeriousViolations(page), `${stateName}-${colorScheme}`).toEqual([]);
+      }
     }
   }
   await emulateDevice(page, 'phone');

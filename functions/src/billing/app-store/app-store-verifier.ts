@@ -1,7 +1,8 @@
 import type { X509Certificate } from 'node:crypto';
 
-import { timestampSchema } from '@/domain/primitives';
 import { z } from 'zod';
+
+import { timestampSchema } from '@/domain/primitives';
 
 import { parseStoreData, type ReceiptVerifier } from '../receipt-verifier';
 import type { Renewal, StoreEvent } from '../store-event';

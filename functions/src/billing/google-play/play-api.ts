@@ -1,6 +1,7 @@
+import type { z } from 'zod';
+
 import { ApiError } from '@/domain/api-error';
 import type { FetchFunction } from '@/domain/endpoint-request';
-import type { z } from 'zod';
 
 import { InvalidReceiptError } from '../receipt-verifier';
 

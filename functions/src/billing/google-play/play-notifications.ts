@@ -54,8 +54,9 @@ export async function readNotification(
   );
 
   if (notification.subscriptionNotification) return { ...notification.subscriptionNotification, isSubscription: true };
-  if (notification.oneTimeProductNotification)
+  if (notification.oneTimeProductNotification) {
     return { ...notification.oneTimeProductNotification, isSubscription: false };
+  }
   if (!notification.voidedPurchaseNotification) return null;
 
   const { purchaseToken, orderId, productType } = notification.voidedPurchaseNotification;

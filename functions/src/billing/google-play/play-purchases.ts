@@ -1,5 +1,6 @@
-import type { TransactionStatus } from '@/domain/billing';
 import { z } from 'zod';
+
+import type { TransactionStatus } from '@/domain/billing';
 
 import type { StoreEvent } from '../store-event';
 

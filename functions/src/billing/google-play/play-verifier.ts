@@ -43,8 +43,9 @@ export function createPlayVerifier(options: PlayOptions): ReceiptVerifier {
     // Taken before the request, so a slow response cannot override one that was requested after it.
     const signedAt = options.clock.getNowMs();
     const { fields, orderId, isTest, isAcknowledged } = await fetchPurchase(reference, signedAt);
-    if (isTest && !options.acceptsTestPurchases)
+    if (isTest && !options.acceptsTestPurchases) {
       throw new InvalidReceiptError(`orderId "${orderId}" is a test purchase`);
+    }
 
     const isCharged = orderId !== undefined && fields.status !== 'pending' && fields.status !== 'failed';
     const order = isCharged ? await api.readResource(orderSchema, 'orders', orderId) : null;
