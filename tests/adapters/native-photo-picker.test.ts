@@ -20,7 +20,7 @@ beforeEach(() => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 });
 
-test('returns the address and the bytes of the converted photo', async () => {
+test('returns the URI and the bytes of the converted photo', async () => {
   expect(await nativePhotoPicker.pickPhoto()).toEqual({
     uri: 'file:///cache/small.jpg',
     content: Uint8Array.of(0xff, 0xd8, 0xff),

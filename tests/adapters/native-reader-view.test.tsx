@@ -37,7 +37,7 @@ test('posts a message to the page', async () => {
   expect(mockPostMessage).toHaveBeenLastCalledWith('{"type":"clearSelection"}');
 });
 
-test('passes on a message from the page', async () => {
+test('forwards a message from the page', async () => {
   const { onMessage } = await renderView();
 
   await fireEvent(getNativeView(), 'message', { nativeEvent: { data: '{"type":"pageStarted"}' } });

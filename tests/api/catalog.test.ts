@@ -109,10 +109,16 @@ test('searches authors without regard to accents', async () => {
   expect(authors).toEqual([{ ...machiavelli, itemCount: 2 }]);
 });
 
-test('looks up unlisted items and omits unknown IDs', async () => {
-  const { items } = await server.sendRequest(lookUpItemsEndpoint, { body: { itemIds: ['unlisted', 'unknown'] } });
+test('looks up an unlisted item', async () => {
+  const { items } = await server.sendRequest(lookUpItemsEndpoint, { body: { itemIds: ['unlisted'] } });
 
   expect(items.map((item) => item.id)).toEqual(['unlisted']);
+});
+
+test('omits an unknown ID from a lookup', async () => {
+  const { items } = await server.sendRequest(lookUpItemsEndpoint, { body: { itemIds: ['prince', 'unknown'] } });
+
+  expect(items.map((item) => item.id)).toEqual(['prince']);
 });
 
 test('lists the newest items of the given authors', async () => {

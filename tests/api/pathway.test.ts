@@ -48,7 +48,7 @@ describe('scoring', () => {
     });
   });
 
-  test('leaves out finished items', async () => {
+  test('excludes finished items', async () => {
     const body = { answers: buildAnswers(), finishedItemIds: ['test-title'] };
 
     expect((await server.sendRequest(scoreAssessmentEndpoint, { body })).items).toMatchObject([

@@ -100,7 +100,7 @@ describe('Lesson', () => {
     expect(device.services.playback.store.getState()).toMatchObject({ status: 'playing', positionSec: 10 });
   });
 
-  test('scrolling by hand pauses the following', async () => {
+  test('a manual scroll pauses auto-scrolling', async () => {
     await renderApp(FIRST_LESSON_PATH, device);
 
     await fireEvent(await screen.findByLabelText('Transcript'), 'scrollBeginDrag');
@@ -108,7 +108,7 @@ describe('Lesson', () => {
     expect(screen.getByRole('button', { name: 'Follow narration' })).toBeOnTheScreen();
   });
 
-  test('Mark complete leads on to the next lesson', async () => {
+  test('Mark complete offers the next lesson', async () => {
     await renderApp(FIRST_LESSON_PATH, device);
 
     await pressControl('Mark complete');
@@ -117,7 +117,7 @@ describe('Lesson', () => {
     expect(await screen.findByRole('heading', { name: 'Lesson 2 of 4' })).toBeOnTheScreen();
   });
 
-  test('completing the last open lesson celebrates the course', async () => {
+  test('completing the last incomplete lesson shows the course as complete', async () => {
     completeLessons(2, 3, 4);
     await renderApp(FIRST_LESSON_PATH, device);
 

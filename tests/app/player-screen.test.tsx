@@ -6,6 +6,7 @@ import type { Progress } from '@/domain/records';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { MEMBER_UID } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
+import { startAudiobook } from '@/tests/support/playback';
 import { buildBookmark, buildProgress } from '@/tests/support/record-builders';
 import { pressControl, renderApp } from '@/tests/support/render-app';
 import { TestDevice } from '@/tests/support/test-device';
@@ -132,19 +133,35 @@ describe('transport', () => {
     expect(device.audioEngine.rate).toBe(2.75);
   });
 
-  test('counts the sleep timer down and extends it', async () => {
+  test('shows the stored speed after a relaunch', async () => {
+    await startAudiobook({ device, rate: 1.75 });
+
     await openPlayer();
-    await pressControl('Sleep timer');
-    await pressControl(/^15 minutes/, 'radio');
-    await advanceTime(3);
 
-    await pressControl('Sleep timer, 14:57');
-    await pressControl('Add 15 min');
-
-    expect(screen.getByLabelText('Sleep timer, 29:57')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Speed, 1.75×' })).toBeOnTheScreen();
   });
 
-  test('celebrates the end of the book', async () => {
+  describe('3 s into a 15-minute sleep timer', () => {
+    beforeEach(async () => {
+      await openPlayer();
+      await pressControl('Sleep timer');
+      await pressControl(/^15 minutes/, 'radio');
+      await advanceTime(3);
+    });
+
+    test('shows the remaining time', () => {
+      expect(screen.getByLabelText('Sleep timer, 14:57')).toBeOnTheScreen();
+    });
+
+    test('extends the timer by 15 minutes', async () => {
+      await pressControl('Sleep timer, 14:57');
+      await pressControl('Add 15 min');
+
+      expect(screen.getByLabelText('Sleep timer, 29:57')).toBeOnTheScreen();
+    });
+  });
+
+  test('shows the completion message at the end of the book', async () => {
     await openPlayer('?startSec=179');
 
     await advanceTime(1);

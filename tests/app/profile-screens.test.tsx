@@ -35,7 +35,7 @@ describe('Profile', () => {
     expect(device.auth.sendVerificationEmail).toHaveBeenCalledTimes(1);
   });
 
-  test('drops the banner when the member returns verified', async () => {
+  test('hides the banner when the member returns verified', async () => {
     await screen.findByText('Verify your email');
     await act(() => device.updateStatus({ isForeground: false }));
     device.server.account.emailVerified = true;
@@ -69,11 +69,16 @@ describe('Profile', () => {
     ]);
   });
 
-  test('opens both legal documents', async () => {
+  test('opens the Privacy Policy', async () => {
     await pressControl(/Privacy and terms/);
-    expect(screen.getByRole('heading', { name: 'Privacy Policy' })).toBeOnTheScreen();
 
+    expect(screen.getByRole('heading', { name: 'Privacy Policy' })).toBeOnTheScreen();
+  });
+
+  test('opens the Terms of Use', async () => {
+    await pressControl(/Privacy and terms/);
     await pressControl('Terms', 'radio');
+
     expect(screen.getByRole('heading', { name: 'Terms of Use' })).toBeOnTheScreen();
   });
 

@@ -107,7 +107,7 @@ describe('opening', () => {
     ]);
   });
 
-  test('the offer of a newer audio position leads to its sentence', async () => {
+  test('the offer of a newer audio position navigates to its sentence', async () => {
     await openReader();
     await act(async () =>
       device.services.records.saveProgress({ itemId: 'test-title', itemType: 'audio', position: '91', percent: 50 }),
@@ -156,7 +156,7 @@ describe('controls', () => {
     expect(new Set(families)).toEqual(new Set(['Atkinson']));
   });
 
-  test('a bookmark leads back to its page', async () => {
+  test('a bookmark navigates to its page', async () => {
     await openReader();
     await slideToPercent(40);
     await pressControl('Add bookmark');

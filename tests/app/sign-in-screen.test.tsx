@@ -40,7 +40,7 @@ test('returns to the screen that asked for a sign-in', async () => {
 describe('opened on its own', () => {
   beforeEach(() => renderApp('sign-in', device));
 
-  test('leads to Home', async () => {
+  test('navigates to Home', async () => {
     await signInWithPassword();
 
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();

@@ -43,7 +43,7 @@ test('Mark as finished completes the title and keeps its position', async () => 
   expect(device.services.records.getProgress('audio', 'test-title')).toMatchObject({ completed: true, position: '70' });
 });
 
-test('Share passes on a deep link', async () => {
+test('Share sends a deep link', async () => {
   const device = await renderApp(TITLE_PATH);
 
   await pressControl('Share');

@@ -161,8 +161,10 @@ for (const relativePath of listCorpusFiles('epub-conformance')) {
   if (checkPage === null) continue;
 
   test(`${relativePath} gives its expected result in the Reader`, async ({ page, openFile, consoleErrors }) => {
+    if (!checkPage) throw new Error(`CHECK_BY_FILE_NAME has no entry for relativePath "${relativePath}"`);
     await openFile(relativePath);
-    await checkPage?.(page, consoleErrors);
+
+    await checkPage(page, consoleErrors);
   });
 }
 

@@ -25,7 +25,7 @@ describe('scoring', () => {
     expect(QUESTIONS).toHaveLength(12);
   });
 
-  test('the chosen main goal leads although other answers point elsewhere', () => {
+  test('the chosen main goal ranks first although other answers score other goals', () => {
     const answers = buildAnswers({ 'main-goal': 1, 'focus-habit': 4, 'team-need': 3, 'feedback-habit': 0 });
 
     expect(scoreAssessment(answers).goals).toEqual(['focus', 'feedback', 'decisions']);

@@ -97,7 +97,10 @@ test('an edited name, photo and phone number appear in the export', async ({ pag
   });
 });
 
-test('deleting the account wipes this device and signs out the other', async ({ page, secondDevice }) => {
+test('deleting the account clears the storage of this device and signs out the other', async ({
+  page,
+  secondDevice,
+}) => {
   const member = await createMember();
   await Promise.all([launchAsMember(page, member, '/profile/delete'), launchAsMember(secondDevice, member)]);
 

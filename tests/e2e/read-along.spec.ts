@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { readPlaybackState } from './support/playback';
 import {
   expectVisibleText,
   getVisibleText,
@@ -11,11 +10,7 @@ import {
   tapWord,
 } from './support/reader';
 
-function getPlaybackState(page: Page) {
-  return page.evaluate(() => cairnwayDev.getServices()?.playback.store.getState());
-}
-
-test('switching format either way lands on the same sentence', async ({ page }) => {
+test('switching format in either direction keeps the same sentence', async ({ page }) => {
   // Audio that never arrives keeps the Player on the sentence at which it starts.
   await page.route('**/*.m4a*', () => {});
   await launchReader(page, 'your-first-team');
@@ -42,7 +37,7 @@ test('read-along plays from a tapped sentence, marks it and turns the page', asy
   await launchReader(page, 'your-first-team');
   await getButton(page, 'Read along').click();
   await expectVisibleText(page, 'sentence').not.toBe('');
-  await expect.poll(() => getPlaybackState(page)).toMatchObject({ status: 'playing' });
+  await expect.poll(() => readPlaybackState(page)).toMatchObject({ status: 'playing' });
 
   await tapWord(
     page,

@@ -166,7 +166,7 @@ test('taps and swipes turn one page at a time, across chapters', async ({ page, 
   await expect.poll(() => getStoredProgress(page, testBook.id)).toMatchObject({ percent: 0 });
 });
 
-test('scrolling carries on into the next and the previous chapter', async ({ page, testBook }) => {
+test('scrolling continues into the next and the previous chapter', async ({ page, testBook }) => {
   await launchReader(page, testBook.id);
   await changeReaderSettings(page, { mode: 'scroll' });
   await expect(getSectionFrame(page).locator('html')).toHaveCSS('column-width', 'auto');
@@ -230,10 +230,10 @@ test('turning past the main text finishes the book', async ({ page, testBook }) 
 });
 
 test('a book’s scripts do not run', async ({ page, consoleErrors }) => {
-  const attack = "document.querySelector('h1').textContent = 'Script ran'";
+  const scriptSource = "document.querySelector('h1').textContent = 'Script ran'";
   const { id } = await publishEpub(
     'reader-scripted-book',
-    buildTestBook(`<script>${attack}</script><img src="data:," onerror="${attack}"/>`),
+    buildTestBook(`<script>${scriptSource}</script><img src="data:," onerror="${scriptSource}"/>`),
   );
 
   await launchReader(page, id);

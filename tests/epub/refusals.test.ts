@@ -71,7 +71,7 @@ test('refuses DRM', async () => {
   await expect(readEpub(content)).rejects.toThrow('"EPUB/secret" is encrypted with DRM');
 });
 
-test('does not take font obfuscation for DRM', async () => {
+test('does not classify font obfuscation as DRM', async () => {
   const book = await readEpub(buildEncryptedEpub('http://www.idpf.org/2008/embedding'));
 
   expect(book.metadata.name).toBe('Handing Over');

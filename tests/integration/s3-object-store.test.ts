@@ -39,13 +39,16 @@ test('returns null for a missing object', async () => {
   expect([await store.readObject('missing'), await store.getObjectSize('missing')]).toEqual([null, null]);
 });
 
-test('deletes an object, also a second time', async () => {
+test('deletes an object', async () => {
   await store.writeObject('deleted', 'text', 'text/plain');
 
   await store.deleteObject('deleted');
-  await store.deleteObject('deleted');
 
   expect(await store.readObject('deleted')).toBeNull();
+});
+
+test('deleting a missing object succeeds', async () => {
+  await expect(store.deleteObject('missing')).resolves.toBeUndefined();
 });
 
 test('keeps a key that contains URL syntax', async () => {
@@ -95,7 +98,7 @@ test('a public key is served without a signature', async () => {
   expect(await (await fetch(store.getPublicUrl('public/cover.jpg'))).text()).toBe('cover');
 });
 
-test('wrong credentials fail and do not pass for a missing object', async () => {
+test('a read with wrong credentials throws instead of returning null', async () => {
   const settings = parseSettings(s3SettingsSchema, { ...seaweedFs.environment, S3_SECRET_ACCESS_KEY: 'wrong' });
 
   await expect(createS3ObjectStore(settings).readObject(PRIVATE_KEY)).rejects.toThrow('status 403');

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { TEST_PASSWORD } from '@/dev/test-logins';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
-import { fillField } from '@/tests/e2e/support/forms';
+import { fillField, submitSignIn } from '@/tests/e2e/support/forms';
 import { createMember, launchAsMember } from '@/tests/e2e/support/members';
 import { addVirtualAuthenticator } from '@/tests/e2e/support/virtual-authenticator';
 
@@ -66,9 +65,7 @@ test('Profile, before the account has loaded', async ({ page }) => {
   await page.route('**/v1/account', () => {});
   await page.goto('/profile');
   await getButton(page, 'Sign in').click();
-  await fillField(page, 'Email', email);
-  await fillField(page, 'Password', TEST_PASSWORD);
-  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, email);
   await getHeading(page, 'Profile').waitFor();
   await captureState(page, 'profile-loading');
 

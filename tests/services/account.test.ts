@@ -57,6 +57,7 @@ describe('deleteAccount', () => {
 
   test('keeps local data through a refusal and a later sign-out', async () => {
     const expectedData = listMemberData();
+    expect(expectedData).not.toEqual([]);
     device.server.setHandler(deleteAccountEndpoint, () => Promise.reject(STALE_SIGN_IN_ERROR));
     await expect(deleteAccount(device.services)).rejects.toMatchObject({ code: 'recent_sign_in_required' });
 

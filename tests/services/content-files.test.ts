@@ -36,7 +36,7 @@ test('a cached file needs the server once the plan has lapsed', async () => {
   await expect(device.services.contentFiles.getLocalPath(EPUB_KEY)).rejects.toThrow(NetworkError);
 });
 
-test('the cache drops its oldest files past the limit', async () => {
+test('the cache evicts its oldest files past the limit', async () => {
   for (const name of ['first', 'second', 'third']) {
     device.server.clock.advanceTime(1);
     await device.fileStore.writeFile(`cache/content/${name}`, '12345', 'utf8');

@@ -33,7 +33,7 @@ describe.each(endpoints)('$method $path', ({ method, path }) => {
   });
 });
 
-test('granting the role opens the admin API', async () => {
+test('granting the role allows access to the admin API', async () => {
   const member = await server.createMember();
 
   await setEditorRole(auth, member.email, true);
@@ -41,7 +41,7 @@ test('granting the role opens the admin API', async () => {
   expect(await listItemsAfterSignIn(member)).toEqual({ items: [] });
 });
 
-test('revoking the role closes the admin API', async () => {
+test('revoking the role denies access to the admin API', async () => {
   const editor = await server.createMember({ isEditor: true });
 
   await setEditorRole(auth, editor.email, false);

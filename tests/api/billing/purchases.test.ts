@@ -68,7 +68,7 @@ test('a refund survives Restore and a replay of the paid webhook', async () => {
   expect(await store.getMediaStatus(buyer, 'ebook')).toBe(200);
 });
 
-test('a refund leaves a second purchase of the same title in force', async () => {
+test('a refund does not revoke a second purchase of the same title', async () => {
   await store.sendWebhook(payment);
   await store.sendWebhook({ ...payment, transactionId: 'second-transaction' });
 
@@ -185,9 +185,9 @@ describe('after the account is deleted', () => {
   });
 
   test('a receipt kept from before a refund grants a new account nothing', async () => {
-    const keptReceipt = signReceiptNextDay();
+    const staleReceipt = signReceiptNextDay();
     store.clock.advanceTime(DAY_MS);
 
-    expect(await store.submitReceipt(await store.createMember(), keptReceipt)).toBe('pending');
+    expect(await store.submitReceipt(await store.createMember(), staleReceipt)).toBe('pending');
   });
 });

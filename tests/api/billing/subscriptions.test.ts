@@ -68,7 +68,7 @@ test('an upgrade applies at once', async () => {
   expect(await getPlanOnDay(1)).toBe('visionary');
 });
 
-test('an upgrade under a new transaction ID retires the previous one for good', async () => {
+test('an upgrade under a new transaction ID permanently replaces the previous one', async () => {
   const upgrade = await startPeriod({
     productId: 'plan.visionary.monthly',
     transactionId: 'upgrade-transaction',
@@ -81,7 +81,7 @@ test('an upgrade under a new transaction ID retires the previous one for good', 
   expect(await getPlanOnDay(1)).toBe('none');
 });
 
-test('a downgrade is scheduled and leaves the paid period alone', async () => {
+test('a downgrade is scheduled for the end of the paid period', async () => {
   await store.sendWebhook(buildLaterEvent(firstPeriod, { renewal: { nextProductId: 'plan.explorer.monthly' } }));
 
   expect(await store.submitReceipt(buyer, firstPeriod, 'plan.explorer.monthly')).toBe('scheduled');

@@ -83,7 +83,7 @@ describe('applyEvent', () => {
   });
 });
 
-test.each(['pending', 'failed'] as const)('a %s upgrade does not retire the current subscription', (status) => {
+test.each(['pending', 'failed'] as const)('a %s upgrade does not replace the current subscription', (status) => {
   expect(createReplacementEvent({ ...secondPeriod, replacedTransactionId: 'previous', status })).toBeNull();
 });
 

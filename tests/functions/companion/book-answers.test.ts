@@ -40,7 +40,7 @@ test('matches an American spelling to a British one', async () => {
   expect((await askBook('honor')).citations[0]?.snippet).toMatch(/^Honour the quiet colleague/);
 });
 
-test('leads in with the author', async () => {
+test('names the author in the reply text', async () => {
   expect((await askBook('anger')).text).toBe('Ada Stone speaks to this here.');
 });
 

@@ -42,7 +42,7 @@ beforeAll(async () => {
   ]);
 });
 
-test('sets different authors side by side', async () => {
+test('names each cited author in the reply text', async () => {
   expect((await askLibrary('trust')).text).toBe('Ada Stone and Ben Okafor each speak to this.');
 });
 
@@ -112,7 +112,7 @@ describe('access', () => {
     expect(reply).toMatchObject({ citations: [{ titleId: 'at-sea' }], lockedTitleIds: ['open-doors', 'handing-over'] });
   });
 
-  test('leaves out an unlisted title', async () => {
+  test('excludes an unlisted title', async () => {
     expect((await askLibrary('bees')).kind).toBe('not-found');
   });
 

@@ -1,26 +1,18 @@
 import { getFinishedTitleIds } from '@/domain/learning-statistics';
 import { syncEndpoint } from '@/domain/sync';
+import { createStrategistDevice, requestDownload } from '@/tests/support/download-helpers';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { startAudiobook } from '@/tests/support/playback';
 import { buildProgress } from '@/tests/support/record-builders';
 import { TestDevice } from '@/tests/support/test-device';
+
+import { delaySyncResponses } from '../sync/delay-sync-responses';
 
 function saveRemotePosition({ server }: TestDevice, positionSec: number) {
   server.clock.advanceTime(100);
   server
     .getSyncStore()
     .saveRecords([buildProgress({ position: String(positionSec), updatedAt: server.clock.getNowMs() })]);
-}
-
-/** Returns the function that lets the server answer. */
-function blockSyncResponses({ server }: TestDevice) {
-  let releaseResponses = () => {};
-  const barrier = new Promise<void>((resolve) => (releaseResponses = resolve));
-  server.setHandler(syncEndpoint, async ({ body }) => {
-    await barrier;
-    return server.getSyncStore().handleSync(body, server.clock.getNowMs());
-  });
-  return releaseResponses;
 }
 
 describe('saving', () => {
@@ -79,12 +71,20 @@ describe('saving', () => {
 
     expect(getLocalProgress()).toBeUndefined();
   });
+});
 
-  test('keeps offline progress when the server holds an older position', async () => {
-    const device = new TestDevice();
+describe('a download played offline from the server’s 600 s to 2,400 s, then a kill and an online relaunch', () => {
+  let device: TestDevice;
+  let playedUri: string | undefined;
+
+  beforeEach(async () => {
+    device = createStrategistDevice();
     saveRemotePosition(device, 600);
-    const { engine, playback, getServerProgress } = await startAudiobook({ device, chapterDurationSec: 3000, rate: 3 });
+    await requestDownload(await device.launchApp());
     await device.updateStatus({ isOnline: false });
+
+    const { engine, playback } = await startAudiobook({ device, chapterDurationSec: 3000, rate: 3 });
+    playedUri = engine.track?.uri;
     await engine.advanceTime(600);
     playback.pausePlayback();
     await flushPromises();
@@ -92,10 +92,20 @@ describe('saving', () => {
     device.killApp();
     await device.updateStatus({ isOnline: true });
     await device.launchApp();
+  });
+
+  test('was played from the local file', () => {
+    expect(playedUri).toMatch(/^file:/);
+  });
+
+  test('has position 2,400 s on the phone and on the server', () => {
+    expect(device.services.records.getProgress('audio', 'test-title')?.position).toBe('2400');
+    expect(device.server.getSyncStore().getRecords('progress')).toMatchObject([{ position: '2400' }]);
+  });
+
+  test('leaves the queue empty', async () => {
     await device.services.sync.syncRecords();
 
-    expect(device.services.records.getProgress('audio', 'test-title')?.position).toBe('2400');
-    expect(getServerProgress()?.position).toBe('2400');
     expect(device.server.getRequests(syncEndpoint).at(-1)?.body.records).toEqual([]);
   });
 });
@@ -109,6 +119,15 @@ describe('completion', () => {
 
     expect(getState().status).toBe('finished');
     expect(getServerProgress()).toMatchObject({ completed: true, percent: 100 });
+  });
+
+  test('counts one finished title when the last file ends 4 s early', async () => {
+    const { device, engine } = await startAudiobook({ chapterDurationSec: 600, startSec: 1790 });
+    engine.fileDurationSec = 596;
+
+    await engine.advanceTime(6);
+
+    expect(getFinishedTitleIds(device.server.getSyncStore().getRecords('progress')).size).toBe(1);
   });
 
   test('counts a book once when it is finished twice', async () => {
@@ -137,12 +156,11 @@ describe('another device', () => {
     const { device, engine, playback, source, getState, getServerProgress } = await startAudiobook();
     playback.pausePlayback();
     saveRemotePosition(device, 140);
-    const releaseResponses = blockSyncResponses(device);
+    const releaseResponses = delaySyncResponses(device.server);
     playback.playSource(source);
     await engine.advanceTime(8);
 
-    releaseResponses();
-    await flushPromises();
+    await releaseResponses();
 
     expect(getState()).toMatchObject({ status: 'playing', positionSec: 140 });
     expect(getServerProgress()).toMatchObject({ position: '140', deviceId: 'device-a' });

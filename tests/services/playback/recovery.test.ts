@@ -46,6 +46,7 @@ describe('an expired URL', () => {
     expect(device.server.getRequests(createMediaUrlEndpoint)).toHaveLength(2);
     expect(engine.track?.uri).toContain(`expiresAt=${Date.parse('2027-03-01T14:15:00Z')}`);
     expect(getState()).toMatchObject({ status: 'playing', positionSec: 400 });
+    expect(device.services.uid).toBe('member-1');
   });
 
   test('is not requested again after a short pause', async () => {

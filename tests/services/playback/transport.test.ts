@@ -30,7 +30,8 @@ describe('chapters', () => {
   });
 
   test('names the new chapter on the lock screen, with the same title and cover', async () => {
-    const { engine } = await startAudiobook({ chapterDurationSec: 300, startSec: 295 });
+    const { device, engine } = await startAudiobook({ chapterDurationSec: 300, startSec: 295 });
+    await device.updateStatus({ isForeground: false });
 
     await engine.advanceTime(10);
 

@@ -5,6 +5,7 @@ import { flushPromises } from '@/tests/support/flush-promises';
 import { TestDevice } from '@/tests/support/test-device';
 
 import { openReader } from './open-reader';
+import { delaySyncResponses } from '../sync/delay-sync-responses';
 
 let server: FakeServer;
 let device: TestDevice;
@@ -29,34 +30,23 @@ function countSentRecords() {
   return server.getRequests(syncEndpoint).flatMap(({ body }) => body.records).length;
 }
 
-/** Returns the function that lets the server answer. */
-function delaySyncResponses() {
-  let resolveDelay = () => {};
-  const delay = new Promise<void>((resolve) => (resolveDelay = resolve));
-  server.setHandler(syncEndpoint, ({ body }) =>
-    delay.then(() => server.getSyncStore().handleSync(body, server.clock.getNowMs())),
-  );
-  return async () => {
-    resolveDelay();
-    await flushPromises();
-  };
-}
-
 describe('opening', () => {
   test('opening and closing a book while the sync is delayed sends no progress', async () => {
     await saveProgress(otherDevice, 40);
-    const releaseResponses = delaySyncResponses();
+    const releaseResponses = delaySyncResponses(server);
 
     await (await openReader(device)).closeReader();
+    server.clock.advanceTime(5000);
     await releaseResponses();
 
     expect(countSentRecords()).toBe(1);
+    expect(server.getSyncStore().getRecords('progress')).toMatchObject([{ percent: 40 }]);
     expect(getProgress(device)?.percent).toBe(40);
   });
 
   test('goes to a position that arrives before the member has moved', async () => {
     await saveProgress(otherDevice, 40);
-    const releaseResponses = delaySyncResponses();
+    const releaseResponses = delaySyncResponses(server);
     await openReader(device);
 
     await releaseResponses();
@@ -68,7 +58,7 @@ describe('opening', () => {
   test('offers a position that arrives after the member has moved', async () => {
     await saveProgress(otherDevice, 40);
     server.clock.advanceTime(60_000);
-    const releaseResponses = delaySyncResponses();
+    const releaseResponses = delaySyncResponses(server);
     const { position } = await openReader(device);
 
     device.readerPage.turnPage();
@@ -119,7 +109,7 @@ describe('moving', () => {
   });
 
   test('a page turn during the opening sync is stored when the app leaves the foreground', async () => {
-    const releaseResponses = delaySyncResponses();
+    const releaseResponses = delaySyncResponses(server);
     await openReader(device);
     device.readerPage.turnPage();
 
@@ -129,7 +119,7 @@ describe('moving', () => {
     await releaseResponses();
   });
 
-  test('visiting a citation leaves the progress as it was', async () => {
+  test('visiting a citation does not change the progress', async () => {
     await saveProgress(device, 10);
 
     await openReader(device, { visitedTarget: { cfi: buildCfi(2500) } });
