@@ -8,6 +8,7 @@ export const SIZES = {
   touchTarget: 44,
   control: 52,
   maxContentWidth: 640,
+  maxFormHeight: 860,
   maxDialogWidth: 360,
   /** Windows narrower than this use tighter layouts. */
   narrowWindowWidth: 360,

@@ -13,6 +13,8 @@ export interface Palette {
   cardShadow: string;
   /** Inputs, sheets and dialogs. */
   surfaceFill: string;
+  /** Stronger than `cardBorder`, because an input on a sheet has the sheet's own fill. */
+  inputBorder: string;
   /** Chips, tracks and secondary buttons. Use only `primaryText` and `secondaryText` on it. */
   controlFill: string;
   /** The mini player, toasts and floating menus. */
@@ -56,6 +58,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     cardHighlightBorder: 'rgba(88, 204, 137, 0.18)',
     cardShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
     surfaceFill: '#1D2C22',
+    inputBorder: 'rgba(220, 255, 235, 0.22)',
     controlFill: 'rgba(220, 255, 235, 0.11)',
     elevatedFill: '#26392E',
     elevatedShadow: '0 8px 24px rgba(0, 0, 0, 0.45)',
@@ -83,6 +86,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     cardHighlightBorder: 'rgba(255, 255, 255, 0.9)',
     cardShadow: '0 3px 10px rgba(70, 52, 20, 0.09)',
     surfaceFill: '#FFFDF8',
+    inputBorder: 'rgba(40, 37, 32, 0.26)',
     controlFill: 'rgba(70, 52, 20, 0.1)',
     elevatedFill: '#FFFFFF',
     elevatedShadow: '0 8px 24px rgba(70, 52, 20, 0.2)',

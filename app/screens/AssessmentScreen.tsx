@@ -58,7 +58,7 @@ function AssessmentForm({ navigation }: StackScreenProps<'Assessment'>): ReactEl
   useAndroidBack(useIsFocused(), goBack);
 
   return (
-    <Screen>
+    <Screen isForm>
       <ScreenHeader
         onBack={goBack}
         actions={

@@ -16,6 +16,7 @@ import { sendContactMessageEndpoint } from '@/domain/account-endpoints';
 import { contactInputSchema } from '@/domain/account-inputs';
 import { useAccount } from '@/hooks/account/use-account';
 import { useAccountForm } from '@/hooks/account/use-account-form';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { DiscardGuard } from '../navigation/DiscardGuard';
 import type { StackScreenProps } from '../navigation/routes';
@@ -23,6 +24,7 @@ import type { StackScreenProps } from '../navigation/routes';
 function ContactForm({ onSent, onEditProfile }: { onSent(): void; onEditProfile(): void }): ReactElement {
   const { api } = useServices();
   const account = useAccount();
+  const isNarrowWindow = useIsNarrowWindow();
   const form = useAccountForm(contactInputSchema, { message: '' }, (body) =>
     api.sendRequest(sendContactMessageEndpoint, { body }).then(onSent),
   );
@@ -45,7 +47,7 @@ function ContactForm({ onSent, onEditProfile }: { onSent(): void; onEditProfile(
       {account && (
         <RowGroup>
           <ListRow
-            icon="mail-outline"
+            icon={isNarrowWindow ? undefined : 'mail-outline'}
             label="We’ll reply to"
             description={[account.email, account.phoneNumber].filter(Boolean).join('\n')}
             onPress={onEditProfile}

@@ -36,7 +36,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
 
   if (checkout && isFullScreenStep(checkout)) {
     return (
-      <Screen>
+      <Screen isForm>
         <ScreenHeader backButton="close" onBack={closePlans} />
         <CheckoutProgress checkout={checkout} onClose={closePlans} />
       </Screen>
@@ -44,7 +44,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
   }
 
   return (
-    <Screen>
+    <Screen isForm>
       <ScreenHeader
         backButton="close"
         onBack={closePlans}

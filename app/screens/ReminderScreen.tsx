@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { RowGroup } from '@/components/account/RowGroup';
 import { ReminderTimeCard } from '@/components/reminder/ReminderTimeCard';
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Screen } from '@/components/ui/Screen';
@@ -42,7 +42,7 @@ export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): Re
             action={{ label: 'Settings', onPress: () => void push.openSystemSettings() }}
           />
         )}
-        <Card>
+        <RowGroup>
           <SwitchRow
             icon="notifications-outline"
             label="Daily reminder"
@@ -51,7 +51,7 @@ export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): Re
             disabled={permission === 'denied'}
             onChange={handleSwitch}
           />
-        </Card>
+        </RowGroup>
         {isActive && (
           <ReminderTimeCard
             minuteOfDay={minuteOfDay}

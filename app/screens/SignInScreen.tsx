@@ -29,7 +29,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
   }, [isSignedIn, isContinuation, navigation]);
 
   return (
-    <Screen>
+    <Screen isForm>
       <ScreenHeader backButton="close" onBack={navigation.goBack} />
       <ScrollContent key={step.name}>
         {step.name === 'password' && <PasswordStep {...stepProps} />}

@@ -21,6 +21,7 @@ import type { TitleChapter } from '@/domain/title-chapters';
 import { useTitlePriceLabel } from '@/hooks/billing/use-products';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsSaved } from '@/hooks/records/use-saved-state';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';
@@ -37,6 +38,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   const priceLabel = useTitlePriceLabel(title.id);
   const downloadActions = useDownloadActions();
   const openContent = useOpenContent();
+  const isNarrowWindow = useIsNarrowWindow();
 
   function openChapter(chapter: TitleChapter): void {
     if ('cfi' in chapter) openContent(title, { format: 'ebook', params: { cfi: chapter.cfi } });
@@ -61,7 +63,14 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
       )}
       <FormatButtons title={title} onOpenFormat={(format) => openContent(title, { format })} />
       <ActionBar>
-        {title.hasEbook && <ActionBarItem icon="sparkles-outline" label="Ask this book" onPress={openCompanion} />}
+        {title.hasEbook && (
+          <ActionBarItem
+            icon="sparkles-outline"
+            label={isNarrowWindow ? 'Ask' : 'Ask this book'}
+            aria-label="Ask this book"
+            onPress={openCompanion}
+          />
+        )}
         <ActionBarItem
           icon={isSaved ? 'heart' : 'heart-outline'}
           label={isSaved ? 'Saved' : 'Save'}
@@ -90,6 +99,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
 export function TitleDetailScreen({ navigation, route }: Props): ReactElement {
   const { shareSheet } = useServices();
   const { item: title, error, refetch } = useItemOfKind('title', route.params.titleId);
+  const openCatalog = (): void => navigation.popTo('Tabs', { screen: 'Catalog' });
 
   function shareTitle({ id, name, authors }: Title): void {
     void shareSheet.shareText(
@@ -105,7 +115,13 @@ export function TitleDetailScreen({ navigation, route }: Props): ReactElement {
       />
       <ScrollContent>
         {title && <TitleContent title={title} navigation={navigation} />}
-        {error && <ErrorState error={error} onRetry={refetch} />}
+        {error && (
+          <ErrorState
+            error={error}
+            onRetry={refetch}
+            secondaryAction={{ label: 'Browse the catalog', onPress: openCatalog }}
+          />
+        )}
         {!title && !error && <TitleSkeleton />}
       </ScrollContent>
     </Screen>

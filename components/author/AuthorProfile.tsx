@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AUTHOR_PHOTO_SIZE } from '@/constants/author';
+import { SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { summarizeAuthorItems } from '@/domain/author-summary';
 import type { Author, CatalogItem } from '@/domain/catalog';
@@ -56,9 +57,11 @@ export function AuthorProfile({
         <Button fill={isSideBySide} icon="sparkles" label="Ask" onPress={onAsk} />
       </ButtonGroup>
       {author.bio !== '' && <Text color="secondaryText">{author.bio}</Text>}
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant="heading" style={styles.listHeading}>
         Titles
       </Text>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ listHeading: { marginTop: SPACING.sm, marginBottom: SPACING.xs } });

@@ -37,7 +37,7 @@ function describeRenewal({ entitlements, subscription }: CurrentPlan): string {
 
 function BenefitRow({ label, isIncluded }: { label: string; isIncluded: boolean }): ReactElement {
   return (
-    <Row accessible role="listitem" aria-label={isIncluded ? label : `${label}, not included`} gap="md">
+    <Row accessible role="listitem" aria-label={isIncluded ? label : `${label}, not included`} gap="sm">
       <Icon
         name={isIncluded ? 'checkmark-circle' : 'lock-closed-outline'}
         color={isIncluded ? 'accent' : 'tertiaryText'}
@@ -50,7 +50,7 @@ function BenefitRow({ label, isIncluded }: { label: string; isIncluded: boolean 
 export function CurrentPlanCard(props: CurrentPlan): ReactElement {
   const { plan } = props.entitlements;
   return (
-    <Card padding="xl" gap="lg" outline={plan === 'none' ? undefined : 'gold'}>
+    <Card gap="lg" outline={plan === 'none' ? undefined : 'gold'}>
       <Column gap="xs">
         <Row gap="md">
           <Column fill gap="xs">
@@ -66,10 +66,10 @@ export function CurrentPlanCard(props: CurrentPlan): ReactElement {
         <Text color="secondaryText">{describeRenewal(props)}</Text>
       </Column>
       <Column role="list" gap="sm">
+        <BenefitRow isIncluded label={`${getDailyQuestionLimit(plan)} daily Companion questions`} />
         {BENEFITS.map(({ label, minTier }) => (
           <BenefitRow key={label} label={label} isIncluded={isPlanAtLeast(plan, minTier)} />
         ))}
-        <BenefitRow isIncluded label={`${getDailyQuestionLimit(plan)} companion questions a day`} />
       </Column>
     </Card>
   );

@@ -4,6 +4,7 @@ import { describeCharge, type Offer } from '@/domain/offers';
 import type { Product } from '@/domain/products';
 import type { OfferSelection } from '@/hooks/billing/use-offers';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { Checkout } from '@/services/billing/checkout-service';
 
 import { Button } from '../ui/Button';
@@ -35,6 +36,7 @@ function Notice({ message, color = 'goldText' }: { message: string; color?: 'gol
 /** The main button of Plans, below how the last attempt to buy the selected offer ended. */
 export function PurchaseButton({ selection, checkout, onPurchase, onClose }: PurchaseButtonProps): ReactElement {
   const { selectedOffer: offer, subscription } = selection;
+  const isNarrowWindow = useIsNarrowWindow();
   const product = offer?.product;
   if (!product) return <Button variant="secondary" label="Keep browsing" onPress={onClose} />;
 
@@ -48,6 +50,7 @@ export function PurchaseButton({ selection, checkout, onPurchase, onClose }: Pur
       <Button
         variant={disabledLabel ? 'secondary' : 'gold'}
         label={disabledLabel ?? describeCharge(offer, product, subscription).actionLabel}
+        isSmall={isNarrowWindow}
         disabled={disabledLabel !== undefined}
         isLoading={checkout?.status === 'paying'}
         onPress={() => onPurchase(product)}

@@ -5,9 +5,9 @@ import type { CurrentPlan } from '@/hooks/billing/use-current-plan';
 import { useRestorePurchases } from '@/hooks/billing/use-restore-purchases';
 
 import { CurrentPlanCard } from './CurrentPlanCard';
+import { RowGroup } from '../account/RowGroup';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
@@ -36,7 +36,7 @@ export function SubscriptionDetails({
       )}
       <CurrentPlanCard entitlements={entitlements} subscription={subscription} />
       <Button variant="gold" label={entitlements.plan === 'none' ? 'See plans' : 'Change plan'} onPress={onOpenPlans} />
-      <Card>
+      <RowGroup>
         {managementUrl && (
           <ListRow
             role="link"
@@ -55,7 +55,7 @@ export function SubscriptionDetails({
           disabled={restore.isPending}
           onPress={restore.mutate}
         />
-      </Card>
+      </RowGroup>
     </>
   );
 }

@@ -65,7 +65,7 @@ export function CitationCard({ citation, number, title, showsAuthor, actions }: 
 }
 
 const styles = StyleSheet.create({
-  source: { minHeight: SIZES.touchTarget, marginBottom: -SPACING.md },
+  source: { minHeight: SIZES.touchTarget, marginBottom: -SPACING.sm },
   besideListenButton: { marginRight: SIZES.touchTarget - SPACING.md },
-  listenButton: { position: 'absolute', right: SPACING.xxxl, bottom: SPACING.xs },
+  listenButton: { position: 'absolute', right: SPACING.xxxl, bottom: SPACING.sm },
 });

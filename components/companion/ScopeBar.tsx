@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
 import type { Scope, ScopeSelection, Usage } from '@/domain/companion';
 import { useScopeSubject } from '@/hooks/companion/use-scope-subject';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Cover } from '../catalog/Cover';
 import { Avatar } from '../ui/Avatar';
@@ -43,8 +44,9 @@ function SubjectButton({ selection, onPress }: { selection: ScopeSelection; onPr
 }
 
 export function ScopeBar({ selection, usage, onScopeChange, onChooseSubject }: ScopeBarProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <SegmentedControl label="Scope" options={SCOPE_OPTIONS} value={selection.scope} onChange={onScopeChange} />
       <Row gap="md" justify="space-between" style={styles.row}>
         {selection.scope === 'general' ? (
@@ -56,7 +58,7 @@ export function ScopeBar({ selection, usage, onScopeChange, onChooseSubject }: S
         )}
         {usage && (
           <Text isCompact variant="caption" color="secondaryText" style={styles.usage}>
-            {usage.remainingCount} of {usage.limit} left today
+            {isNarrowWindow ? usage.remainingCount : `${usage.remainingCount} of ${usage.limit}`} left today
           </Text>
         )}
       </Row>

@@ -10,6 +10,7 @@ import { getMinTier } from '@/domain/entitlements';
 import { getFileExtension } from '@/domain/file-names';
 import { PLAN_NAMES } from '@/domain/plans';
 import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { Badge } from '../ui/Badge';
@@ -28,6 +29,7 @@ interface AttachmentRowProps {
 export function AttachmentRow({ course, attachment: { name, fileKey }, onLocked }: AttachmentRowProps): ReactElement {
   const { contentFiles } = useServices();
   const { accent } = usePalette();
+  const isNarrowWindow = useIsNarrowWindow();
   const isFormatLocked = useIsFormatLocked();
   const isLocked = isFormatLocked(course, 'worksheet');
 
@@ -46,7 +48,7 @@ export function AttachmentRow({ course, attachment: { name, fileKey }, onLocked 
   return (
     <>
       <ListRow
-        leading={<IconCircle icon="document-text-outline" />}
+        leading={!isNarrowWindow && <IconCircle icon="document-text-outline" />}
         label={name}
         description={getFileExtension(fileKey).toUpperCase()}
         accessory={

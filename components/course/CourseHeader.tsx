@@ -4,6 +4,7 @@ import { COVER_WIDTHS } from '@/constants/layout';
 import type { Course } from '@/domain/catalog';
 import type { CourseProgress } from '@/domain/course-progress';
 import { formatCount, formatDuration } from '@/domain/format';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Cover } from '../catalog/Cover';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -11,12 +12,14 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function CourseHeader({ course, progress }: { course: Course; progress: CourseProgress }): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
+  const lengthText = `${formatCount(course.modules.length, 'module')} · ${formatDuration(course.durationSec)}`;
   return (
     <Row gap="lg">
       <Cover item={course} width={COVER_WIDTHS.lg} />
       <Column fill gap="xs">
         <Text variant="label" color="accent">
-          Course · {formatCount(course.modules.length, 'module')} · {formatDuration(course.durationSec)}
+          {isNarrowWindow ? lengthText : `Course · ${lengthText}`}
         </Text>
         <Text role="heading" variant="title">
           {course.name}

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
 import type { TitleOrCourse } from '@/domain/catalog';
 import { useItem } from '@/hooks/catalog/use-item';
+import { useIsWideWindow } from '@/hooks/theme/use-is-wide-window';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { ContinueCard } from './ContinueCard';
@@ -49,8 +50,9 @@ function ContinueItem({ itemId, width, onResume }: ContinueItemProps): ReactElem
 
 export function ContinueLearning({ itemIds, onResume }: ContinueLearningProps): ReactElement {
   const contentWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth) - 2 * SIZES.screenMargin;
+  const maxCardWidth = useIsWideWindow() ? (contentWidth - SPACING.md) / 2 : MAX_CARD_WIDTH;
   // With several cards, the edge of the next one shows that the row scrolls.
-  const cardWidth = itemIds.length === 1 ? contentWidth : Math.min(contentWidth - SPACING.xxl, MAX_CARD_WIDTH);
+  const cardWidth = itemIds.length === 1 ? contentWidth : Math.min(contentWidth - SPACING.xxl, maxCardWidth);
 
   return (
     <Section title="Continue learning">

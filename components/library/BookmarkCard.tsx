@@ -38,7 +38,7 @@ export function BookmarkCard({ bookmark, item, onOpen, onOpenOptions }: Bookmark
     >
       <Column gap="md">
         <ItemSummary item={item}>
-          <Row gap="sm">
+          <Row wrap gap="sm">
             <Badge icon={ICON_BY_ITEM_TYPE[itemType]} label={positionLabel} />
             <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {chapterName}

@@ -32,11 +32,7 @@ function PastSeasonSteps({ pathway, onOpenItem }: PastSeasonProps): ReactElement
 export function PastSeasonCard({ isNewest, ...props }: PastSeasonProps & { isNewest: boolean }): ReactElement {
   const { seasonName, createdAt } = props.pathway;
   return (
-    <ExpandableCard
-      label={`Began ${format(createdAt, 'd MMM yyyy')}`}
-      title={seasonName}
-      isInitiallyExpanded={isNewest}
-    >
+    <ExpandableCard label={`Began ${format(createdAt, 'PP')}`} title={seasonName} isInitiallyExpanded={isNewest}>
       <PastSeasonSteps {...props} />
     </ExpandableCard>
   );

@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { COVER_WIDTHS, SPACING } from '@/constants/layout';
+import { COVER_WIDTHS } from '@/constants/layout';
 import type { PathwayStep } from '@/domain/pathway';
 
 import { Cover } from '../catalog/Cover';
@@ -11,13 +10,13 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function formatStepCaption({ completedAt, done, reason }: PathwayStep): string {
-  if (completedAt !== null) return `Finished ${format(completedAt, 'd MMM')}`;
+  if (completedAt !== null) return `Finished ${format(completedAt, 'MMM d')}`;
   return done ? 'Skipped' : reason;
 }
 
 export function PathwayStepRow({ step, onPress }: { step: PathwayStep; onPress(): void }): ReactElement {
   return (
-    <Touchable style={styles.row} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <Row gap="md">
         <Cover item={step.item} width={COVER_WIDTHS.sm} />
         <Column fill>
@@ -32,5 +31,3 @@ export function PathwayStepRow({ step, onPress }: { step: PathwayStep; onPress()
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingLeft: SPACING.md } });

@@ -36,7 +36,7 @@ export function PathwayTimeline({
             />
             <View style={[styles.connector, index < steps.length - 1 && styles.visibleConnector]} />
           </Column>
-          <Column fill style={styles.content}>
+          <Column fill style={[styles.content, index !== currentIndex && styles.indentedContent]}>
             {index === currentIndex ? (
               <CurrentStepCard step={step} onStart={onStartItem} />
             ) : (
@@ -54,4 +54,6 @@ const useStyles = createStylesHook((palette) => ({
   connector: { flex: 1, width: 2 },
   visibleConnector: { backgroundColor: palette.controlFill },
   content: { paddingVertical: SPACING.sm },
+  // Aligns a row's cover with the cover inside `CurrentStepCard`.
+  indentedContent: { paddingLeft: SPACING.md },
 }));

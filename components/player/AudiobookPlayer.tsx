@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import { PLAYER_SIZES } from '@/constants/player';
 import type { Title } from '@/domain/catalog';
 import { createAudiobookSource } from '@/domain/playback-source';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
+import { useIsPlayerCompact } from '@/hooks/theme/use-is-player-compact';
 
 import { BookmarkButton } from './BookmarkButton';
 import { ChapterSkipButton } from './ChapterSkipButton';
@@ -30,8 +30,7 @@ interface AudiobookPlayerProps {
 export function AudiobookPlayer({ title, hasStartPosition, onMinimize, onRead }: AudiobookPlayerProps): ReactElement {
   const source = createAudiobookSource(title);
   const { data: syncMap } = useSyncMap(title);
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < PLAYER_SIZES.compactWindowHeight;
+  const isCompact = useIsPlayerCompact();
   const isCoverBesideNames = isCompact && title.hasEbook;
 
   return (

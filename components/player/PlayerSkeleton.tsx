@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/layout';
+import { COVER_ASPECT_RATIO, SIZES, SPACING } from '@/constants/layout';
 import { PLAYER_SIZES } from '@/constants/player';
+import { useIsPlayerCompact } from '@/hooks/theme/use-is-player-compact';
 
 import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 
 const BUTTON_SIZES = [PLAYER_SIZES.skipIcon, PLAYER_SIZES.playButton, PLAYER_SIZES.skipIcon];
+/** The share of the window height that the cover takes. */
+const COVER_HEIGHT_RATIO = 0.3;
 
 export function SentenceBlocks(): ReactElement {
   return (
@@ -18,14 +22,34 @@ export function SentenceBlocks(): ReactElement {
   );
 }
 
+function NowPlayingBlocks(): ReactElement {
+  const isCompact = useIsPlayerCompact();
+  const coverHeight = useWindowDimensions().height * COVER_HEIGHT_RATIO;
+  const nameBlocks = (
+    <>
+      <SkeletonBlock width="55%" height={SPACING.xxl} />
+      <SkeletonBlock width="70%" />
+    </>
+  );
+
+  return isCompact ? (
+    <Row gap="lg" style={styles.nowPlaying}>
+      <CoverSkeleton size="lg" />
+      <Column fill gap="sm">
+        {nameBlocks}
+      </Column>
+    </Row>
+  ) : (
+    <Column gap="lg" align="center" justify="center" style={styles.nowPlaying}>
+      <SkeletonBlock width={coverHeight * COVER_ASPECT_RATIO} height={coverHeight} />
+      {nameBlocks}
+    </Column>
+  );
+}
+
 export function PlayerSkeleton(): ReactElement {
   return (
-    <Skeleton gap="xxxl">
-      <Column gap="lg" align="center">
-        <CoverSkeleton size="hero" />
-        <SkeletonBlock width="55%" height={SPACING.xxl} />
-        <SkeletonBlock width="70%" />
-      </Column>
+    <Skeleton fill gap="xl">
       <SentenceBlocks />
       <SkeletonBlock height={SPACING.xs} />
       <Row gap="xxxl" justify="center">
@@ -40,3 +64,5 @@ export function PlayerSkeleton(): ReactElement {
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({ nowPlaying: { flexGrow: 1 } });

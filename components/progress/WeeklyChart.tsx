@@ -21,7 +21,7 @@ import { Text } from '../ui/Text';
 const MIN_SCALE_SEC = 20 * 60;
 
 function getWeekName(mondayDate: LocalDate, weekOffset: number): string {
-  return ['This week', 'Last week'][weekOffset] ?? `Week of ${format(parseISO(mondayDate), 'd MMM yyyy')}`;
+  return ['This week', 'Last week'][weekOffset] ?? `Week of ${format(parseISO(mondayDate), 'PP')}`;
 }
 
 export function WeeklyChart({

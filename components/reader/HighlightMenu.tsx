@@ -13,6 +13,7 @@ import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 const MENU_HEIGHT = 64;
+const MENU_BORDER_WIDTH = 1;
 /** Room for the selection handles below the text, and for iOS's Look Up menu above it. */
 const CLEARANCES = { below: SPACING.xxl, above: SIZES.control + SPACING.sm };
 
@@ -80,7 +81,9 @@ const useStyles = createStylesHook((palette) => ({
     width: '100%',
     maxWidth: SIZES.maxDialogWidth - SPACING.xl,
     height: MENU_HEIGHT,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xs - MENU_BORDER_WIDTH,
+    borderWidth: MENU_BORDER_WIDTH,
+    borderColor: palette.cardBorder,
     borderRadius: RADII.card,
     backgroundColor: palette.elevatedFill,
     boxShadow: palette.elevatedShadow,

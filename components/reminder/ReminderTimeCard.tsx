@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { formatMinuteOfDay } from '@/domain/reminders';
 
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { Slider } from '../ui/Slider';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -55,17 +55,12 @@ export function ReminderTimeCard({ minuteOfDay, onChange }: ReminderTimeCardProp
         onValueChange={setDraggedMinute}
         onSlidingComplete={handleSlidingComplete}
       />
-      <Row wrap role="radiogroup" gap="sm" justify="center">
-        {PRESETS.map((preset) => (
-          <Chip
-            key={preset.label}
-            role="radio"
-            label={preset.label}
-            isSelected={preset.minuteOfDay === minuteOfDay}
-            onPress={() => onChange(preset.minuteOfDay)}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label="Time of day"
+        options={PRESETS.map((preset) => ({ label: preset.label, value: String(preset.minuteOfDay) }))}
+        value={String(minuteOfDay)}
+        onChange={(value) => onChange(Number(value))}
+      />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { RADII, SPACING } from '@/constants/layout';
 import { type Tone, TONE_COLORS } from '@/constants/palettes';
 import { usePalette } from '@/contexts/PaletteContext';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -20,9 +21,10 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, tone = 'gold', action }: BannerProps): ReactElement {
   const { background, foreground } = TONE_COLORS[tone];
+  const isIconHidden = useIsNarrowWindow() && action !== undefined;
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: usePalette()[background] }]}>
-      <Icon name={icon} color={foreground} />
+      {!isIconHidden && <Icon name={icon} color={foreground} />}
       <Column fill>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="secondaryText">

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/palettes';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Button, type ButtonProps } from './Button';
 import { CenteredMessage } from './CenteredMessage';
@@ -22,9 +23,15 @@ export interface EmptyStateProps {
 
 /** Says why there is nothing to show and what to do next. Put it in a scrolling parent, where it centres itself. */
 export function EmptyState({ icon, tone, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
+  const isIconLarge = !isNarrowWindow || secondaryAction === undefined;
   return (
-    <Entrance style={styles.container}>
-      <CenteredMessage illustration={<IconCircle isLarge icon={icon} tone={tone} />} title={title} message={message} />
+    <Entrance style={[styles.container, isNarrowWindow && styles.narrowContainer]}>
+      <CenteredMessage
+        illustration={<IconCircle isLarge={isIconLarge} icon={icon} tone={tone} />}
+        title={title}
+        message={message}
+      />
       <Column gap="sm" style={styles.actions}>
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
@@ -44,5 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  narrowContainer: { paddingHorizontal: SPACING.none, paddingVertical: SPACING.md },
   actions: { paddingHorizontal: SPACING.xl },
 });

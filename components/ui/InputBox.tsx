@@ -58,7 +58,7 @@ const useStyles = createStylesHook((palette) => ({
   box: {
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: palette.cardBorder,
+    borderColor: palette.inputBorder,
     backgroundColor: palette.surfaceFill,
     paddingRight: SPACING.xs,
   },

@@ -28,15 +28,22 @@ export function SkeletonBlock({
   return <View style={{ width, height, borderRadius: RADII[radius], backgroundColor: usePalette().controlFill }} />;
 }
 
+interface SkeletonProps {
+  gap?: SpacingName;
+  /** Takes the remaining height of the parent. */
+  fill?: boolean;
+  children: ReactNode;
+}
+
 /** A pulsing placeholder, made of `SkeletonBlock`s in the shape of the content that is loading. */
-export function Skeleton({ gap = 'lg', children }: { gap?: SpacingName; children: ReactNode }): ReactElement {
+export function Skeleton({ gap = 'lg', fill, children }: SkeletonProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[{ gap: SPACING[gap] }, !isMotionReduced && PULSE_ANIMATION]}
+      style={[{ gap: SPACING[gap] }, fill && { flexGrow: 1 }, !isMotionReduced && PULSE_ANIMATION]}
     >
       {children}
     </Animated.View>

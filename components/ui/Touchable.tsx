@@ -18,6 +18,8 @@ export function Touchable({ style, onPress, disabled, role = 'button', ...props 
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   const enabledOpacity = isPressed ? PRESSED_OPACITY : 1;
+  // A busy control is disabled too, but its label and spinner must stay legible.
+  const isDimmed = disabled && !props['aria-busy'];
 
   function handlePress(): void {
     playPressHaptic();
@@ -34,7 +36,7 @@ export function Touchable({ style, onPress, disabled, role = 'button', ...props 
       style={[
         style,
         {
-          opacity: disabled ? DISABLED_OPACITY : enabledOpacity,
+          opacity: isDimmed ? DISABLED_OPACITY : enabledOpacity,
           transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
           transitionProperty: 'transform',
           transitionDuration: DURATIONS_MS.fast,
