@@ -31,14 +31,14 @@ function summarizeReading(ebook: EbookStructure, { percent }: Progress): Progres
   };
 }
 
-function summarizeListening(title: Title, { percent, position }: Progress): ProgressSummary {
+function summarizeListening(title: Title, { percent, position }: Progress, playbackRate: number): ProgressSummary {
   const { chapterIndex } = convertToChapterPosition(title.audioChapters, Number(position));
   return {
     itemType: 'audio',
     percent: Math.floor(percent),
     isFinished: false,
     sectionName: title.audioChapters[chapterIndex]?.name ?? '',
-    statusText: `${formatDuration(title.durationSec - Number(position))} left`,
+    statusText: `${formatDuration((title.durationSec - Number(position)) / playbackRate)} left`,
   };
 }
 
@@ -70,12 +70,13 @@ export function findNewestTitleProgress(
 export function summarizeProgress(
   item: TitleOrCourse,
   progressById: ReadonlyMap<string, Progress>,
+  playbackRate = 1,
 ): ProgressSummary | null {
   if (item.kind === 'course') return summarizeCourse(item, progressById);
 
   const progress = findNewestTitleProgress(item.id, progressById);
   if (!progress) return null;
   if (progress.completed && progress.percent === 100) return { ...FINISHED_SUMMARY, itemType: progress.itemType };
-  if (progress.itemType === 'audio') return summarizeListening(item, progress);
+  if (progress.itemType === 'audio') return summarizeListening(item, progress, playbackRate);
   return item.ebook && summarizeReading(item.ebook, progress);
 }

@@ -33,7 +33,7 @@ function getWording(trigger: PlansTrigger): { title: string; message: string } {
   }
   if (!format) {
     return item
-      ? { title: `Get ${item.name}`, message: 'Buy it once, or open the library with a plan.' }
+      ? { title: `Unlock ${item.name}`, message: 'Buy it once, or open the library with a plan.' }
       : { title: 'Choose your plan', message: 'Read, listen and learn. Cancel any time.' };
   }
 

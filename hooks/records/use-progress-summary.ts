@@ -7,8 +7,10 @@ import { type ProgressSummary, summarizeProgress } from '@/domain/progress-summa
 
 /** Null for an item that the member has not started. It changes only when what it shows changes. */
 export function useProgressSummary(item: TitleOrCourse): ProgressSummary | null {
+  const { records, playback } = useServices();
+  const playbackRate = useStore(playback.rates.store, (rates) => rates.get(item.id));
   return useStore(
-    useServices().records.store,
-    useShallow((state) => summarizeProgress(item, state.progress)),
+    records.store,
+    useShallow((state) => summarizeProgress(item, state.progress, playbackRate)),
   );
 }

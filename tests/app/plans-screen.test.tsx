@@ -33,7 +33,7 @@ test.each([
     'Get Visionary for $159.99 a year',
   ],
   ['plans?reason=companionLimit', 'Ask more questions', 'Get Visionary for $159.99 a year'],
-  [BUY_ONCE_PATH, 'Get Handing Over', 'Buy for $6.99'],
+  [BUY_ONCE_PATH, 'Unlock Handing Over', 'Buy for $6.99'],
   ['plans?itemId=missing&format=vinyl', 'Choose your plan', 'Get Strategist for $95.99 a year'],
 ])('%s has the headline "%s" and preselects "%s"', async (path, headline, actionLabel) => {
   await renderApp(path, device);

@@ -36,6 +36,12 @@ describe('a title', () => {
     });
   });
 
+  test('gives the time left at the chosen playback rate', () => {
+    expect(summarizeProgress(buildTitle(), indexById(buildProgress({ position: '60' })), 2)?.statusText).toBe(
+      '1 min left',
+    );
+  });
+
   test('shows as finished at its end', () => {
     expect(
       summarizeProgress(buildTitle(), indexById(buildProgress({ percent: 100, completed: true })))?.statusText,
