@@ -11,7 +11,10 @@ declare module 'foliate-js/epubcfi.js' {
 
   export function parse(cfi: string): ParsedCfi;
   /** Returns the start of a range CFI, or its end when `toEnd` is true. */
-  export function collapse(cfi: string, toEnd?: boolean): string;
+  export function collapse<Cfi extends string | ParsedCfi>(
+    cfi: Cfi,
+    toEnd?: boolean,
+  ): Cfi extends string ? string : ParsedCfi;
   export function compare(left: string | ParsedCfi, right: string | ParsedCfi): number;
   export function joinIndir(...cfis: string[]): string;
   export function fromRange(range: AbstractRange): string;

@@ -14,6 +14,7 @@ import { Renderer } from './foliate-adapter';
 import { createLocation, findAnchor, getPositionAtOffset, getStartPosition, type SectionPosition } from './location';
 import { MarkLayer } from './mark-layer';
 import { Section, type SpineEntry } from './section';
+import { SectionHighlights } from './section-highlights';
 
 export interface DisplayedSection {
   section: Section;
@@ -30,6 +31,7 @@ export class BookView {
   private visibleRange: Range | null = null;
   private fontFaces: readonly FontFace[] = [];
   private highlights: readonly PageHighlight[] = [];
+  private sectionHighlights: SectionHighlights | null = null;
   /** The renderer drops a navigation that starts during another, so each waits for the previous one. */
   private lastNavigation = Promise.resolve();
   private activeCause: LocationCause | null = null;
@@ -56,8 +58,9 @@ export class BookView {
 
   setHighlights(highlights: readonly PageHighlight[]): void {
     this.highlights = highlights;
-    const sectionHighlights = highlights.filter(({ cfiRange }) => this.isInDisplayedSection(cfiRange));
-    this.displayed?.marks.setMarks('highlight', sectionHighlights);
+    const highlightsInSection = highlights.filter(({ cfiRange }) => this.isInDisplayedSection(cfiRange));
+    this.sectionHighlights = this.displayed && new SectionHighlights(this.displayed.section, highlightsInSection);
+    this.drawNearbyHighlights();
   }
 
   markSpokenSentence(cfiRange: string | null): void {
@@ -102,6 +105,11 @@ export class BookView {
         await this.showOffset(section.entry.startOffset + spokenOffset, 'narration');
       }
     });
+  }
+
+  private drawNearbyHighlights(): void {
+    if (!this.sectionHighlights || !this.visibleRange) return;
+    this.displayed?.marks.setMarks('highlight', this.sectionHighlights.selectNearRange(this.visibleRange));
   }
 
   private enqueueNavigation(navigate: () => Promise<void>): Promise<void> {
@@ -184,5 +192,6 @@ export class BookView {
     if (!displayed || !position || !visibleRange || !cause) return;
     const location = createLocation(displayed.section, position, visibleRange, this.renderer.isAtSectionEdge(true));
     postEvent({ type: 'locationChanged', location, cause });
+    this.drawNearbyHighlights();
   }
 }
