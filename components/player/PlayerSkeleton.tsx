@@ -50,6 +50,7 @@ function NowPlayingBlocks(): ReactElement {
 export function PlayerSkeleton(): ReactElement {
   return (
     <Skeleton fill gap="xl">
+      <NowPlayingBlocks />
       <SentenceBlocks />
       <SkeletonBlock height={SPACING.xs} />
       <Row gap="xxxl" justify="center">

@@ -1,3 +1,6 @@
+import { Mutex } from 'async-mutex';
+import { LRUCache } from 'lru-cache';
+
 import { ApiError } from '@/domain/api-error';
 import type { Message } from '@/domain/companion';
 import {
@@ -10,8 +13,6 @@ import {
   reportAnswerEndpoint,
 } from '@/domain/companion-endpoints';
 import type { EndpointResponse } from '@/domain/endpoint';
-import { Mutex } from 'async-mutex';
-import { LRUCache } from 'lru-cache';
 
 import { composeReply } from './replies/compose-reply';
 import { createReplyContext, type ReplySources } from './replies/reply-context';

@@ -1,7 +1,8 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import type { Title, TitleOrCourse } from '@/domain/catalog';
 import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
 import type { Book } from '@/epub/read-epub';
-import { FieldValue } from 'firebase-admin/firestore';
 
 import { buildIndex } from './build-index';
 import { getIndexKey, getSketchCollection } from './index-storage';

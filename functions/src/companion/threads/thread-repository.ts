@@ -1,3 +1,5 @@
+import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
+
 import { ApiError } from '@/domain/api-error';
 import {
   type Message,
@@ -12,7 +14,6 @@ import {
   threadSummarySchema,
 } from '@/domain/companion';
 import type { Plan } from '@/domain/plans';
-import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 
 import { assertQuestionAllowed, getUsageDocument, parseQuestionCounter, type QuestionCounter } from './usage';
 import { getUserDocument } from '../../account/user-document';
