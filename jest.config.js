@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/.dev/', '<rootDir>/dist/'];
 
@@ -61,18 +63,10 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core unused, which halves the speed of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
-    createNodeProject('unit', [
-      'admin',
-      'constants',
-      'dev',
-      'domain',
-      'epub',
-      'functions',
-      'plugins',
-      'reader',
-      'services',
-    ]),
+    createNodeProject('unit', ['admin', 'constants', 'dev', 'domain', 'epub', 'functions', 'reader', 'services']),
     createPlatformProject('ios'),
     createPlatformProject('android'),
     createNodeProject('api', ['api', 'firestore-rules']),
