@@ -3,6 +3,7 @@ import type { Course, EbookStructure, Title, TitleOrCourse } from './catalog';
 import { calculateCourseProgress } from './course-progress';
 import { convertPercentToOffset, estimateReadingSec, findEbookChapter } from './ebook-position';
 import { formatDuration } from './format';
+import { DEFAULT_RATE } from './playback-settings';
 import { buildProgressId, type ItemType, type Progress } from './records';
 
 /** How far a member is in a title or a course, as a card shows it. */
@@ -70,7 +71,7 @@ export function findNewestTitleProgress(
 export function summarizeProgress(
   item: TitleOrCourse,
   progressById: ReadonlyMap<string, Progress>,
-  playbackRate = 1,
+  playbackRate = DEFAULT_RATE,
 ): ProgressSummary | null {
   if (item.kind === 'course') return summarizeCourse(item, progressById);
 
