@@ -1,5 +1,4 @@
 import type { PageStyle } from '@/domain/reader-protocol';
-import type { ReaderFontName, ReaderThemeName } from '@/domain/reader-settings';
 
 import { SIZES, SPACING } from './layout';
 import { type Palette, PALETTES } from './palettes';
@@ -15,7 +14,7 @@ export interface ReaderTheme {
 
 const LIGHT_PAGE_COLORS = { link: PALETTES.light.accent, mark: 'rgba(27, 99, 64, 0.18)', image: 'transparent' };
 
-export const READER_THEMES: Record<ReaderThemeName, ReaderTheme> = {
+export const READER_THEMES = {
   light: {
     label: 'Light',
     colors: { ...LIGHT_PAGE_COLORS, page: '#FFFDF8', text: '#1C1B1A' },
@@ -41,14 +40,14 @@ export const READER_THEMES: Record<ReaderThemeName, ReaderTheme> = {
     highlightAlpha: '57',
     palette: PALETTES.dark,
   },
-};
+} satisfies Record<string, ReaderTheme>;
 
-export const READER_FONT_FAMILIES: Record<ReaderFontName, PageStyle['fontFamilies']> = {
+export const READER_FONT_FAMILIES = {
   Literata: { body: 'Literata, Georgia, serif', heading: 'Fraunces, Georgia, serif' },
   Inter: { body: 'Inter, sans-serif', heading: 'Inter, sans-serif' },
   Atkinson: { body: 'Atkinson, sans-serif', heading: 'Atkinson, sans-serif' },
   Original: null,
-};
+} satisfies Record<string, PageStyle['fontFamilies']>;
 
 /** The bars keep their height while their controls are hidden, so the text is never covered and never reflows. */
 export const READER_BAR_HEIGHTS = { header: SIZES.control, footer: 2 * SIZES.touchTarget + SPACING.sm } as const;

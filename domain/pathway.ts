@@ -1,10 +1,7 @@
 import { z } from 'zod';
 
 import { answerSchema, leaderProfileSchema } from './assessment';
-import type { CatalogItem } from './catalog';
-import { getCompletedAt } from './learning-statistics';
 import { idSchema, timestampSchema } from './primitives';
-import type { Progress } from './records';
 
 export const MAX_PATHWAY_ITEM_COUNT = 12;
 /** How many seasons a list shows, and how many a device keeps while it cannot send them. */
@@ -41,44 +38,6 @@ export const pathwaySchema = pathwayDraftSchema.extend({
   updatedAt: timestampSchema,
 });
 export type Pathway = z.infer<typeof pathwaySchema>;
-
-export interface PathwayStep extends PathwayItem {
-  item: CatalogItem;
-  /** Finished or skipped. */
-  done: boolean;
-  completedAt: number | null;
-}
-
-export interface PathwayStatus {
-  steps: PathwayStep[];
-  /** -1 once the season is over. */
-  currentIndex: number;
-  doneCount: number;
-}
-
-/** Derives each step's state from progress records, so finishing an item on any device advances the pathway. */
-export function calculatePathwayStatus(
-  pathway: Pathway,
-  itemById: ReadonlyMap<string, CatalogItem>,
-  progressRecords: readonly Progress[],
-): PathwayStatus {
-  const steps = pathway.items.flatMap((pathwayItem) => {
-    const item = itemById.get(pathwayItem.itemId);
-    if (!item) return [];
-    const completedAt = getCompletedAt(item, progressRecords);
-    return {
-      ...pathwayItem,
-      item,
-      completedAt,
-      done: completedAt !== null || pathway.skippedItemIds.includes(item.id),
-    };
-  });
-  return {
-    steps,
-    currentIndex: steps.findIndex((step) => !step.done),
-    doneCount: steps.filter((step) => step.done).length,
-  };
-}
 
 /** Keeps the latest version of each pathway, newest season first. */
 export function mergePathways(pathways: readonly Pathway[]): Pathway[] {

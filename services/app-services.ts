@@ -7,7 +7,7 @@ import type { Adapters } from './adapters';
 import { createQueryClient } from './api/query-client';
 import { type Appearance, loadAppearance } from './device/appearance';
 import { ToastService } from './feedback/toast-service';
-import { loadReaderSettings, type ReaderSettingsStore } from './reader/reader-settings';
+import { loadReaderSettings, type ReaderSettingsStore } from './reader/reader-settings-store';
 import { StorageNamespace } from './storage/storage-namespace';
 import { loadServerClock, type ServerClock } from './sync/server-clock';
 

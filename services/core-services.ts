@@ -1,10 +1,9 @@
-import { selectContinueLearningIds } from '@/domain/continue-learning';
-
 import { type AccountService, loadAccountService } from './account/account-service';
 import { ApiClient } from './api/api-client';
 import type { AppServices } from './app-services';
 import { type ItemCache, loadItemCache } from './catalog/item-cache';
 import { LearningTimeService } from './learning/learning-time-service';
+import { selectContinueLearningIds } from './progress/continue-learning';
 import type { StorageNamespace } from './storage/storage-namespace';
 import { RecordService } from './sync/record-service';
 import { RecordTable } from './sync/record-table';

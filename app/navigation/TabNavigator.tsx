@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { TabBar, type TabBarItem } from '@/components/ui/TabBar';
 import { useServices } from '@/contexts/ServicesContext';
-import type { PlaybackSource } from '@/domain/playback-source';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import type { StackScreenProps, TabParamList } from './routes';
 import { CatalogScreen } from '../tabs/CatalogScreen';

@@ -2,7 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
 import { catalogFiltersSchema } from '@/domain/catalog-endpoints';
-import { librarySectionSchema } from '@/domain/library-sections';
+import { librarySectionSchema } from '@/services/library/library-sections';
 
 import type { StackParamList } from './routes';
 

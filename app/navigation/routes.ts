@@ -3,8 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CatalogFilters } from '@/domain/catalog-endpoints';
-import type { LibrarySection } from '@/domain/library-sections';
 import type { ContentFormat } from '@/domain/plans';
+import type { LibrarySection } from '@/services/library/library-sections';
 
 export type TabParamList = {
   Home: undefined;

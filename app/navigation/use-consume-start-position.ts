@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import type { PlaybackSource } from '@/domain/playback-source';
 import { usePlaybackStatus } from '@/hooks/playback/use-playback';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import type { StackScreenProps } from './routes';
 

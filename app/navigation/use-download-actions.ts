@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog';
-import { listItemFormats } from '@/domain/downloads';
 import type { ContentFormat } from '@/domain/plans';
 import type { DownloadActions } from '@/hooks/downloads/use-status-action';
 import { getErrorMessage } from '@/services/api/error-messages';
+import { listItemFormats } from '@/services/downloads/downloads';
 
 import type { StackNavigation } from './routes';
 import { useMemberAction } from './use-member-action';

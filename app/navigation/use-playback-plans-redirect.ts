@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { PlaybackSource } from '@/domain/playback-source';
 import { usePlaybackError } from '@/hooks/playback/use-playback';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { usePlansRedirect } from './use-plans-redirect';
 

@@ -1,7 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog';
-import { calculateCourseProgress } from '@/domain/course-progress';
-import { summarizeProgress } from '@/domain/progress-summary';
+import { calculateCourseProgress } from '@/services/course/course-progress';
+import { summarizeProgress } from '@/services/progress/progress-summary';
 
 import { useItemActions } from './use-item-actions';
 import { useOpenContent } from './use-open-content';

@@ -16,9 +16,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useServices } from '@/contexts/ServicesContext';
 import { ApiError } from '@/domain/api-error';
 import type { Course, Lesson } from '@/domain/catalog';
-import { createLessonSource } from '@/domain/playback-source';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useLessonFiles } from '@/hooks/course/use-lesson-files';
+import { createLessonSource } from '@/services/playback/playback-source';
 
 import type { StackScreenProps } from '../navigation/routes';
 import { useConsumeStartPosition } from '../navigation/use-consume-start-position';

@@ -10,9 +10,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Title } from '@/domain/catalog';
-import { createAudiobookSource } from '@/domain/playback-source';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsPlaybackFinished } from '@/hooks/playback/use-playback';
+import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import type { StackScreenProps } from '../navigation/routes';
 import { useConsumeStartPosition } from '../navigation/use-consume-start-position';

@@ -7,9 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Row } from '@/components/ui/Stack';
-import { formatHours } from '@/domain/learning-statistics';
 import { useFinishedIds } from '@/hooks/progress/use-finished-ids';
 import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
+import { formatHours } from '@/services/progress/learning-statistics';
 
 import type { StackScreenProps } from '../navigation/routes';
 

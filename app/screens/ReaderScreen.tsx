@@ -18,7 +18,6 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog';
-import { convertLocationToAudioSec, type EbookTitle, isEbookTitle } from '@/domain/reading-position';
 import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
@@ -27,6 +26,7 @@ import { useNarration } from '@/hooks/reader/use-narration';
 import { useIsBookOpen, useReaderSession } from '@/hooks/reader/use-reader-session';
 import { useReadingActivity } from '@/hooks/reader/use-reading-activity';
 import { useRequestedTarget } from '@/hooks/reader/use-requested-target';
+import { convertLocationToAudioSec, type EbookTitle, isEbookTitle } from '@/services/reader/reading-position';
 
 import type { StackScreenProps } from '../navigation/routes';
 import { useItemActions } from '../navigation/use-item-actions';

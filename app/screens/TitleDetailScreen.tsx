@@ -17,11 +17,11 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatAuthorNames, type Title } from '@/domain/catalog';
-import type { TitleChapter } from '@/domain/title-chapters';
 import { useTitlePriceLabel } from '@/hooks/billing/use-products';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsSaved } from '@/hooks/records/use-saved-state';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
+import type { TitleChapter } from '@/services/catalog/title-chapters';
 
 import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';

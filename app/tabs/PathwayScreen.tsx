@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog';
-import { findNewestTitleProgress } from '@/domain/progress-summary';
 import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway';
+import { findNewestTitleProgress } from '@/services/progress/progress-summary';
 
 import type { TabScreenProps } from '../navigation/routes';
 import { useItemActions } from '../navigation/use-item-actions';

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AUTHOR_PHOTO_SIZE } from '@/constants/author';
 import { SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
-import { summarizeAuthorItems } from '@/domain/author-summary';
 import type { Author, CatalogItem } from '@/domain/catalog';
 import { useRecord } from '@/hooks/records/use-records';
+import { summarizeAuthorItems } from '@/services/catalog/author-summary';
 
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';

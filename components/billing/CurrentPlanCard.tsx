@@ -2,10 +2,10 @@ import { formatDate } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { getDailyQuestionLimit } from '@/domain/companion';
-import { PERIOD_NOUNS } from '@/domain/offers';
 import { DEFAULT_MIN_TIERS, isPlanAtLeast, PLAN_NAMES } from '@/domain/plans';
 import { findPlanProduct } from '@/domain/products';
 import type { CurrentPlan } from '@/hooks/billing/use-current-plan';
+import { PERIOD_NOUNS } from '@/services/billing/offers';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -2,10 +2,10 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { calculateMonthlyPrice, formatCharge, type Offer, type OfferId } from '@/domain/offers';
 import type { PlanPeriod } from '@/domain/plans';
 import { formatPrice, type Price } from '@/domain/products';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
+import { calculateMonthlyPrice, formatCharge, type Offer, type OfferId } from '@/services/billing/offers';
 
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import type { PlansTrigger } from '@/domain/offers';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
+import type { PlansTrigger } from '@/services/billing/offers';
 
 import { OfferList } from './OfferList';
 import { PlansHeadline } from './PlansHeadline';

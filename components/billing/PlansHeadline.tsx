@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { getDailyQuestionLimit } from '@/domain/companion';
-import { getRequiredPlan, type PlansTrigger } from '@/domain/offers';
 import { type ContentFormat, DEFAULT_MIN_TIERS, type Plan } from '@/domain/plans';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
+import { getRequiredPlan, type PlansTrigger } from '@/services/billing/offers';
 
 import { Cover } from '../catalog/Cover';
 import { CenteredMessage } from '../ui/CenteredMessage';

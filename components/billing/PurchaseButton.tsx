@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { describeCharge, type Offer } from '@/domain/offers';
 import type { Product } from '@/domain/products';
 import type { OfferSelection } from '@/hooks/billing/use-offers';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { Checkout } from '@/services/billing/checkout-service';
+import { describeCharge, type Offer } from '@/services/billing/offers';
 
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { describeCharge } from '@/domain/offers';
 import type { OfferSelection } from '@/hooks/billing/use-offers';
+import { describeCharge } from '@/services/billing/offers';
 
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -7,11 +7,11 @@ import { useServices } from '@/contexts/ServicesContext';
 import { hasErrorCode } from '@/domain/api-error';
 import type { Attachment, Course } from '@/domain/catalog';
 import { getMinTier } from '@/domain/entitlements';
-import { getFileExtension } from '@/domain/file-names';
 import { PLAN_NAMES } from '@/domain/plans';
 import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { getErrorMessage } from '@/services/api/error-messages';
+import { getFileExtension } from '@/services/files/file-names';
 
 import { Badge } from '../ui/Badge';
 import { ErrorText } from '../ui/ErrorText';

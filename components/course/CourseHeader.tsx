@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { COVER_WIDTHS } from '@/constants/layout';
 import type { Course } from '@/domain/catalog';
-import type { CourseProgress } from '@/domain/course-progress';
 import { formatCount, formatDuration } from '@/domain/format';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
+import type { CourseProgress } from '@/services/course/course-progress';
 
 import { Cover } from '../catalog/Cover';
 import { ProgressBar } from '../ui/ProgressBar';

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { Course, Lesson } from '@/domain/catalog';
-import { convertToLocation, createLessonSource } from '@/domain/playback-source';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 import { playSuccessHaptic } from '@/services/feedback/haptics';
+import { convertToLocation, createLessonSource } from '@/services/playback/playback-source';
 
 import { Button } from '../ui/Button';
 import { Celebration } from '../ui/Celebration';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Course, CourseModule, Lesson } from '@/domain/catalog';
-import type { CourseProgress } from '@/domain/course-progress';
 import { formatDuration } from '@/domain/format';
+import type { CourseProgress } from '@/services/course/course-progress';
 
 import { ExpandableCard } from '../ui/ExpandableCard';
 import { ListRow } from '../ui/ListRow';

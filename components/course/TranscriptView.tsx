@@ -4,10 +4,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import type { PlaybackSource } from '@/domain/playback-source';
 import type { Transcript } from '@/domain/timed-text';
 import { useCurrentSentenceIndex } from '@/hooks/playback/use-playback';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Stack';

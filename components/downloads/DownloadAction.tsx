@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { DownloadStatus } from '@/domain/download-status';
+import type { DownloadStatus } from '@/services/downloads/download-status';
 
 import { DownloadControl, type DownloadControlProps } from './DownloadControl';
 import { DownloadStatusIcon } from './DownloadStatusIcon';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import type { TitleOrCourse } from '@/domain/catalog';
-import type { DownloadStatus } from '@/domain/download-status';
 import { useDownloadStatus } from '@/hooks/downloads/use-download-status';
 import type { DownloadActions } from '@/hooks/downloads/use-status-action';
+import type { DownloadStatus } from '@/services/downloads/download-status';
 
 import { DownloadSheet } from './DownloadSheet';
 import { STATUS_APPEARANCES } from './status-appearance';

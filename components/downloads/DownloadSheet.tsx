@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog';
-import { isInProgress } from '@/domain/download-status';
 import { useDownloadStatus } from '@/hooks/downloads/use-download-status';
 import { type DownloadActions, useStatusAction } from '@/hooks/downloads/use-status-action';
+import { isInProgress } from '@/services/downloads/download-status';
 
 import { DownloadStatusLine } from './DownloadStatusLine';
 import { STATUS_APPEARANCES } from './status-appearance';

@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { ICON_SIZES } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
-import type { DownloadStatus } from '@/domain/download-status';
+import type { DownloadStatus } from '@/services/downloads/download-status';
 
 import { STATUS_APPEARANCES } from './status-appearance';
 import { Icon } from '../ui/Icon';

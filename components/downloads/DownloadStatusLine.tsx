@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { DownloadStatus } from '@/domain/download-status';
+import type { DownloadStatus } from '@/services/downloads/download-status';
 
 import { STATUS_APPEARANCES } from './status-appearance';
 import { Icon } from '../ui/Icon';

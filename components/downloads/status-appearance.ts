@@ -1,5 +1,5 @@
 import type { ForegroundColor } from '@/constants/palettes';
-import type { DownloadStatus } from '@/domain/download-status';
+import type { DownloadStatus } from '@/services/downloads/download-status';
 
 import type { IconName } from '../ui/Icon';
 

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog';
-import { isInProgress } from '@/domain/download-status';
 import { useDownloadStatus } from '@/hooks/downloads/use-download-status';
 import { type DownloadActions, useStatusAction } from '@/hooks/downloads/use-status-action';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
+import { isInProgress } from '@/services/downloads/download-status';
 
 import { LibraryCard } from './LibraryCard';
 import { OptionsButton } from './OptionsButton';

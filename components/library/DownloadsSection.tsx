@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog';
-import { formatBytes } from '@/domain/download-status';
-import { calculateContentBytes, getCompleteContent } from '@/domain/downloads';
 import { calculateSum } from '@/domain/math';
+import { formatBytes } from '@/services/downloads/download-status';
+import { calculateContentBytes, getCompleteContent } from '@/services/downloads/downloads';
 
 import { DownloadCard } from './DownloadCard';
 import type { LibraryActions } from './library-actions';

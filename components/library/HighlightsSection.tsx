@@ -1,11 +1,11 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { formatCount } from '@/domain/format';
-import { searchHighlights } from '@/domain/highlight-search';
 import type { Highlight } from '@/domain/records';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
 import { useMarkdownExport } from '@/hooks/library/use-highlight-sharing';
 import { useNewestRecords } from '@/hooks/library/use-newest-records';
+import { searchHighlights } from '@/services/library/highlight-search';
 
 import { HighlightCard } from './HighlightCard';
 import type { LibraryActions } from './library-actions';

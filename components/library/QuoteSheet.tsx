@@ -7,11 +7,11 @@ import { MAX_QUOTE_LENGTH, QUOTE_CARD } from '@/constants/quote-card';
 import { PaletteContext } from '@/contexts/PaletteContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog';
-import { formatAttributedQuotation } from '@/domain/highlight-export';
 import type { Highlight } from '@/domain/records';
 import { truncateText } from '@/domain/text';
 import { useQuoteImageSharing } from '@/hooks/library/use-highlight-sharing';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { formatAttributedQuotation } from '@/services/library/highlight-export';
 
 import { QuoteCard } from './QuoteCard';
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import { type ComponentRef, type ReactElement, useEffect, useRef, useState } fro
 import type { LayoutRectangle, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { type LibrarySection, librarySectionSchema } from '@/domain/library-sections';
+import { type LibrarySection, librarySectionSchema } from '@/services/library/library-sections';
 
 import { Chip } from '../ui/Chip';
 import { HorizontalScroll } from '../ui/HorizontalScroll';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog';
-import type { PathwayStep } from '@/domain/pathway';
 import { getCatalogItemId } from '@/domain/records';
 import { useRecords } from '@/hooks/records/use-records';
+import type { PathwayStep } from '@/services/pathway/pathway-status';
 
 import { StepSummary } from './StepSummary';
 import { Button } from '../ui/Button';

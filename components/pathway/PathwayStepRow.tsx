@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { COVER_WIDTHS } from '@/constants/layout';
-import type { PathwayStep } from '@/domain/pathway';
+import type { PathwayStep } from '@/services/pathway/pathway-status';
 
 import { Cover } from '../catalog/Cover';
 import { Column, Row } from '../ui/Stack';

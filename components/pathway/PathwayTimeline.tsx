@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog';
-import type { PathwayStatus } from '@/domain/pathway';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import type { PathwayStatus } from '@/services/pathway/pathway-status';
 
 import { CurrentStepCard } from './CurrentStepCard';
 import { PathwayStepRow } from './PathwayStepRow';

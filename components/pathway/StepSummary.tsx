@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ForegroundColor } from '@/constants/palettes';
-import type { PathwayStep } from '@/domain/pathway';
+import type { PathwayStep } from '@/services/pathway/pathway-status';
 
 import { Cover } from '../catalog/Cover';
 import { Column, Row } from '../ui/Stack';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { formatTimecode } from '@/domain/format';
-import { getTrackAtPosition, parsePosition, type PlaybackSource } from '@/domain/playback-source';
 import type { Bookmark } from '@/domain/records';
 import { useAudioBookmarks } from '@/hooks/playback/use-audio-bookmarks';
+import { getTrackAtPosition, parsePosition, type PlaybackSource } from '@/services/playback/playback-source';
 
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { formatTimecode } from '@/domain/format';
-import { getTrack, type PlaybackSource, type Track } from '@/domain/playback-source';
 import { useCurrentTrack } from '@/hooks/playback/use-playback';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { getTrack, type PlaybackSource, type Track } from '@/services/playback/playback-source';
 
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/layout';
 import type { Title } from '@/domain/catalog';
-import { createAudiobookSource } from '@/domain/playback-source';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
 import { useIsPlayerCompact } from '@/hooks/theme/use-is-player-compact';
+import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import { BookmarkButton } from './BookmarkButton';
 import { ChapterSkipButton } from './ChapterSkipButton';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { PlaybackSource } from '@/domain/playback-source';
 import type { TimedSentence } from '@/domain/timed-text';
 import { useAddBookmark } from '@/hooks/playback/use-audio-bookmarks';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { IconButton } from '../ui/IconButton';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { getTrack, type PlaybackSource } from '@/domain/playback-source';
 import { useCurrentTrack } from '@/hooks/playback/use-playback';
+import { getTrack, type PlaybackSource } from '@/services/playback/playback-source';
 
 import { IconButton } from '../ui/IconButton';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { PlaybackSource } from '@/domain/playback-source';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { AudioBookmarkList } from './AudioBookmarkList';
 import { AudioChapterList } from './AudioChapterList';

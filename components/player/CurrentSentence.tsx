@@ -3,11 +3,11 @@ import { Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import type { Title } from '@/domain/catalog';
-import { createAudiobookSource } from '@/domain/playback-source';
 import { useCurrentSentenceIndex } from '@/hooks/playback/use-playback';
 import { useIsSentenceHighlighted } from '@/hooks/playback/use-sentence-highlight';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import { SentenceBlocks } from './PlayerSkeleton';
 import { Skeleton } from '../ui/Skeleton';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { COVER_WIDTHS, RADII, SIZES, SPACING } from '@/constants/layout';
 import { PLAYER_SIZES } from '@/constants/player';
 import { useServices } from '@/contexts/ServicesContext';
-import type { PlaybackSource } from '@/domain/playback-source';
 import { useLoadedSource, usePlaybackPosition } from '@/hooks/playback/use-playback';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { MiniPlayerStatus } from './MiniPlayerStatus';
 import { PlayPauseButton } from './PlayPauseButton';

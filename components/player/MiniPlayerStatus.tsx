@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PlaybackSource } from '@/domain/playback-source';
 import { useCurrentTrack, useIsPlaybackFinished, useRemainingTimeText } from '@/hooks/playback/use-playback';
 import { usePlaybackNotice } from '@/hooks/playback/use-playback-notice';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -6,9 +6,9 @@ import { ICON_SIZES, RADII, SIZES } from '@/constants/layout';
 import { PLAYER_SIZES } from '@/constants/player';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useServices } from '@/contexts/ServicesContext';
-import type { PlaybackSource } from '@/domain/playback-source';
 import { useIsStalled } from '@/hooks/playback/use-is-stalled';
 import { usePlaybackStatus } from '@/hooks/playback/use-playback';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 import { isPlaybackActive } from '@/services/playback/playback-state';
 
 import { Touchable } from '../ui/Touchable';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { PlaybackSource } from '@/domain/playback-source';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { usePlaybackNotice } from '@/hooks/playback/use-playback-notice';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { Banner } from '../ui/Banner';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Title } from '@/domain/catalog';
-import { formatRate } from '@/domain/playback-settings';
-import { createAudiobookSource } from '@/domain/playback-source';
 import { usePlaybackRate } from '@/hooks/playback/use-playback';
 import { useHighlightSentence } from '@/hooks/playback/use-sentence-highlight';
 import { useSleepCountdown, useSleepTimerSetting } from '@/hooks/playback/use-sleep-timer';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
+import { formatRate } from '@/services/playback/playback-settings';
+import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import { ChaptersSheet } from './ChaptersSheet';
 import { SleepTimerSheet } from './SleepTimerSheet';

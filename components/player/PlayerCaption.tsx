@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { Title } from '@/domain/catalog';
-import { createAudiobookSource } from '@/domain/playback-source';
 import { usePlaybackNotice } from '@/hooks/playback/use-playback-notice';
 import { usePositionOffer } from '@/hooks/playback/use-position-offer';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
+import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import { CurrentSentence } from './CurrentSentence';
 import { PlaybackErrorBanner } from './PlaybackErrorBanner';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatPlaybackPosition, type PlaybackSource } from '@/domain/playback-source';
 import type { PositionOffer } from '@/hooks/playback/use-position-offer';
+import { formatPlaybackPosition, type PlaybackSource } from '@/services/playback/playback-source';
 
 import { NoticeBar } from '../ui/NoticeBar';
 

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatDuration, formatTimecode } from '@/domain/format';
-import type { PlaybackSource } from '@/domain/playback-source';
 import { useCurrentTrack, usePlaybackPosition, usePlaybackRate } from '@/hooks/playback/use-playback';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { Slider } from '../ui/Slider';
 import { Column, Row } from '../ui/Stack';

@@ -6,8 +6,8 @@ import { SIZES } from '@/constants/layout';
 import { PLAYER_SIZES } from '@/constants/player';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { SKIP_SEC } from '@/domain/playback-settings';
-import type { PlaybackSource } from '@/domain/playback-source';
+import { SKIP_SEC } from '@/services/playback/playback-settings';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { RADII, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import { SLEEP_TIMER_EXTENSION_MINUTES, SLEEP_TIMER_MINUTES } from '@/domain/playback-settings';
-import type { PlaybackSource } from '@/domain/playback-source';
 import { useCurrentTrack, useRemainingTimeText } from '@/hooks/playback/use-playback';
 import { useSleepCountdown, useSleepTimerSetting } from '@/hooks/playback/use-sleep-timer';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { SLEEP_TIMER_EXTENSION_MINUTES, SLEEP_TIMER_MINUTES } from '@/services/playback/playback-settings';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { Button } from '../ui/Button';
 import { OptionRow } from '../ui/OptionRow';

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { RADII, SIZES } from '@/constants/layout';
 import { PLAYER_SIZES } from '@/constants/player';
-import { formatRate } from '@/domain/playback-settings';
-import type { PlaybackSource } from '@/domain/playback-source';
 import { usePlaybackRate } from '@/hooks/playback/use-playback';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { formatRate } from '@/services/playback/playback-settings';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { SpeedSheet } from './SpeedSheet';
 import { Text } from '../ui/Text';

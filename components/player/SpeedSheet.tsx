@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatRate, RATE_RANGE } from '@/domain/playback-settings';
-import type { PlaybackSource } from '@/domain/playback-source';
 import { usePlaybackRate, useRemainingTimeText } from '@/hooks/playback/use-playback';
+import { formatRate, RATE_RANGE } from '@/services/playback/playback-settings';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';

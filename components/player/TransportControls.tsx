@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PLAYER_SIZES } from '@/constants/player';
-import type { PlaybackSource } from '@/domain/playback-source';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { PlayPauseButton } from './PlayPauseButton';
 import { SkipButton } from './SkipButton';

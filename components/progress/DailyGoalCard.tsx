@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { formatCount } from '@/domain/format';
-import { calculateLongestStreak, STREAK_MINIMUM_SEC } from '@/domain/streaks';
 import type { LearningStatistics } from '@/hooks/progress/use-learning-statistics';
+import { calculateLongestStreak, STREAK_MINIMUM_SEC } from '@/services/progress/streaks';
 
 import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/IconCircle';

@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { RADII } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
 import { formatCount } from '@/domain/format';
-import type { DayTotal } from '@/domain/learning-statistics';
+import type { DayTotal } from '@/services/progress/learning-statistics';
 
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';

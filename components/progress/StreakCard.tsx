@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '@/domain/format';
-import { type DayTotal, formatHours, getWeekTotals } from '@/domain/learning-statistics';
-import { STREAK_MINIMUM_SEC } from '@/domain/streaks';
 import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
+import { type DayTotal, formatHours, getWeekTotals } from '@/services/progress/learning-statistics';
+import { STREAK_MINIMUM_SEC } from '@/services/progress/streaks';
 
 import { Figure } from './Figure';
 import { Card } from '../ui/Card';

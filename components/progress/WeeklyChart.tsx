@@ -5,10 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
-import { formatHours, getWeekTotals } from '@/domain/learning-statistics';
-import { getMondayDate, shiftDate } from '@/domain/local-date';
 import type { LocalDate } from '@/domain/primitives';
 import type { LearningStatistics } from '@/hooks/progress/use-learning-statistics';
+import { formatHours, getWeekTotals } from '@/services/progress/learning-statistics';
+import { getMondayDate, shiftDate } from '@/services/progress/local-date';
 
 import { DayBar, MAX_BAR_HEIGHT } from './DayBar';
 import { Figure } from './Figure';

@@ -3,16 +3,16 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
 import { sortInReadingOrder } from '@/domain/cfi';
 import type { ReaderTarget } from '@/domain/reader-protocol';
+import { useEbookBookmarks } from '@/hooks/reader/use-ebook-bookmarks';
+import { useTitleHighlights } from '@/hooks/reader/use-page-highlights';
+import { useReaderLocation } from '@/hooks/reader/use-reader-session';
+import type { ReaderSession } from '@/services/reader/reader-session';
 import {
   convertHighlightToTarget,
   convertRecordToTarget,
   type EbookTitle,
   formatPosition,
-} from '@/domain/reading-position';
-import { useEbookBookmarks } from '@/hooks/reader/use-ebook-bookmarks';
-import { useTitleHighlights } from '@/hooks/reader/use-page-highlights';
-import { useReaderLocation } from '@/hooks/reader/use-reader-session';
-import type { ReaderSession } from '@/services/reader/reader-session';
+} from '@/services/reader/reading-position';
 
 import { ChapterList } from './ChapterList';
 import { PassageRow } from './PassageRow';

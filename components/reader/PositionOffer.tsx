@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { convertAudioToTarget, convertRecordToTarget, isTargetVisible } from '@/domain/reading-position';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
 import type { ReaderSession } from '@/services/reader/reader-session';
+import { convertAudioToTarget, convertRecordToTarget, isTargetVisible } from '@/services/reader/reading-position';
 
 import { NoticeBar } from '../ui/NoticeBar';
 

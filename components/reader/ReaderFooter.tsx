@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import { convertOffsetToPercent, convertPercentToOffset } from '@/domain/ebook-position';
 import { formatDuration } from '@/domain/format';
-import { estimateChapterRemainingSec, getChapterName, getLocationPercent } from '@/domain/reading-position';
 import type { ControlsVisibility } from '@/hooks/reader/use-controls-visibility';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
+import { convertOffsetToPercent, convertPercentToOffset } from '@/services/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
+import { estimateChapterRemainingSec, getChapterName, getLocationPercent } from '@/services/reader/reading-position';
 
 import { CollapsedBar, FooterBar } from './ReaderBar';
 import { Icon } from '../ui/Icon';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { getChapterName } from '@/domain/reading-position';
 import { useBookSearch } from '@/hooks/reader/use-book-search';
 import type { ControlsVisibility } from '@/hooks/reader/use-controls-visibility';
 import { usePageBookmark } from '@/hooks/reader/use-ebook-bookmarks';
 import { useIsBookOpen } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
+import { getChapterName } from '@/services/reader/reading-position';
 
 import { ContentsSheet } from './ContentsSheet';
 import { CollapsedBar, HeaderBar } from './ReaderBar';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { convertOffsetToPercent } from '@/domain/ebook-position';
 import { formatCount } from '@/domain/format';
 import { MAX_SEARCH_MATCH_COUNT, type SearchMatch } from '@/domain/reader-protocol';
-import { formatPosition, getChapterName } from '@/domain/reading-position';
 import type { BookSearch } from '@/hooks/reader/use-book-search';
 import { useReaderTheme } from '@/hooks/reader/use-reader-theme';
+import { convertOffsetToPercent } from '@/services/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
+import { formatPosition, getChapterName } from '@/services/reader/reading-position';
 
 import { PassageRow } from './PassageRow';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';

@@ -4,15 +4,15 @@ import { useStore } from 'zustand';
 import { RADII, SIZES } from '@/constants/layout';
 import { READER_THEMES } from '@/constants/reader';
 import { useServices } from '@/contexts/ServicesContext';
+import { useReaderTheme } from '@/hooks/reader/use-reader-theme';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 import {
   FONT_SIZE_RANGE,
   LINE_SPACING_RANGE,
   READER_FONT_NAMES,
   READER_THEME_NAMES,
   type ReaderThemeName,
-} from '@/domain/reader-settings';
-import { useReaderTheme } from '@/hooks/reader/use-reader-theme';
-import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+} from '@/services/reader/reader-settings';
 
 import { SettingSlider } from './SettingSlider';
 import { SegmentedControl } from '../ui/SegmentedControl';

@@ -1,7 +1,7 @@
 import { minutesInDay } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
 
-import { formatMinuteOfDay } from '@/domain/reminders';
+import { formatMinuteOfDay } from '@/services/reminder/reminders';
 
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { Title } from '@/domain/catalog';
 import { formatDuration } from '@/domain/format';
-import { listTitleChapters, type TitleChapter } from '@/domain/title-chapters';
+import { listTitleChapters, type TitleChapter } from '@/services/catalog/title-chapters';
 
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

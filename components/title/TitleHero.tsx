@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { COVER_WIDTHS, SPACING } from '@/constants/layout';
 import type { Title } from '@/domain/catalog';
-import { estimateReadingSec } from '@/domain/ebook-position';
 import { formatCount, formatDuration } from '@/domain/format';
-import { listTitleChapters } from '@/domain/title-chapters';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
+import { listTitleChapters } from '@/services/catalog/title-chapters';
+import { estimateReadingSec } from '@/services/reader/ebook-position';
 
 import { Cover } from '../catalog/Cover';
 import { Column, Row } from '../ui/Stack';

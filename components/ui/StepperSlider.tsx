@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type SettingRange, snapToRange } from '@/domain/reader-settings';
+import { type SettingRange, snapToRange } from '@/services/reader/reader-settings';
 
 import { IconButton } from './IconButton';
 import { Slider } from './Slider';

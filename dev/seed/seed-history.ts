@@ -1,23 +1,23 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { QUESTIONS } from '@/domain/assessment-questions';
-import { convertToChapterPosition } from '@/domain/audio-position';
 import { courseSchema, type Title, titleSchema } from '@/domain/catalog';
 import { getItemEndpoint } from '@/domain/catalog-endpoints';
 import { type RequestOptions, sendEndpointRequest } from '@/domain/endpoint-request';
-import { getLocalDate, shiftDate } from '@/domain/local-date';
 import { createMediaUrlEndpoint } from '@/domain/media';
 import type { Pathway } from '@/domain/pathway';
 import { scoreAssessmentEndpoint, syncPathwaysEndpoint } from '@/domain/pathway-endpoints';
+import { buildProgressId, type MemberRecord, type Progress } from '@/domain/records';
+import { syncEndpoint } from '@/domain/sync';
+import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
+import { convertToChapterPosition } from '@/services/playback/audio-position';
 import {
   convertToLocation,
   createAudiobookSource,
   createLessonSource,
   type PlaybackSource,
-} from '@/domain/playback-source';
-import { buildProgressId, type MemberRecord, type Progress } from '@/domain/records';
-import { syncEndpoint } from '@/domain/sync';
-import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
+} from '@/services/playback/playback-source';
+import { getLocalDate, shiftDate } from '@/services/progress/local-date';
 
 import { DAILY_MINUTES, HIGHLIGHTS, SAVED_ITEM_IDS, SEASONS } from './sample-history';
 import { getDevUrls } from '../addresses';

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { getDownloadAccess } from '@/domain/download-access';
 import { canAccessFormat, type GatedItem } from '@/domain/entitlements';
 import type { ContentFormat } from '@/domain/plans';
+import { getDownloadAccess } from '@/services/downloads/download-access';
 
 import { useAccount } from './use-account';
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Subscription } from '@/domain/billing';
 import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+import type { PlanPeriod } from '@/domain/plans';
 import {
   calculateAnnualSavingPercent,
   getDefaultOfferId,
@@ -12,8 +13,7 @@ import {
   type OfferContext,
   type OfferId,
   type PlansTrigger,
-} from '@/domain/offers';
-import type { PlanPeriod } from '@/domain/plans';
+} from '@/services/billing/offers';
 
 import { useCurrentPlan } from './use-current-plan';
 import { useProducts } from './use-products';

@@ -1,6 +1,6 @@
 import type { TitleOrCourse } from '@/domain/catalog';
-import type { PlansTrigger } from '@/domain/offers';
 import { contentFormatSchema } from '@/domain/plans';
+import type { PlansTrigger } from '@/services/billing/offers';
 
 import { useLatestItem } from '../catalog/use-item';
 

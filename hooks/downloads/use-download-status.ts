@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { type DownloadStatus, getDownloadStatus } from '@/domain/download-status';
 import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+import { type DownloadStatus, getDownloadStatus } from '@/services/downloads/download-status';
 
 import { useAccount } from '../account/use-account';
 import { useLatestItem } from '../catalog/use-item';

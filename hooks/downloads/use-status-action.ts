@@ -1,6 +1,6 @@
 import type { TitleOrCourse } from '@/domain/catalog';
-import type { DownloadStatus } from '@/domain/download-status';
 import type { ContentFormat } from '@/domain/plans';
+import type { DownloadStatus } from '@/services/downloads/download-status';
 
 import { useConfirmPlan } from '../account/use-confirm-plan';
 

@@ -5,8 +5,8 @@ import { captureRef } from 'react-native-view-shot';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog';
-import { formatHighlightsAsMarkdown } from '@/domain/highlight-export';
 import type { Highlight } from '@/domain/records';
+import { formatHighlightsAsMarkdown } from '@/services/library/highlight-export';
 
 export function useMarkdownExport(
   itemById: ReadonlyMap<string, CatalogItem>,

@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { calculatePathwayStatus, type Pathway, type PathwayStatus } from '@/domain/pathway';
+import type { Pathway } from '@/domain/pathway';
+import { calculatePathwayStatus, type PathwayStatus } from '@/services/pathway/pathway-status';
 
 import { useItemSummaries } from '../catalog/use-item-summaries';
 import { useRecords } from '../records/use-records';

@@ -1,4 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
+import { type Bookmark, MAX_LABEL_LENGTH } from '@/domain/records';
+import { truncateText } from '@/domain/text';
+import { findSentenceIndex, type TimedSentence } from '@/domain/timed-text';
 import {
   convertToLocation,
   formatPlaybackPosition,
@@ -6,10 +9,7 @@ import {
   isSameSource,
   parsePosition,
   type PlaybackSource,
-} from '@/domain/playback-source';
-import { type Bookmark, MAX_LABEL_LENGTH } from '@/domain/records';
-import { truncateText } from '@/domain/text';
-import { findSentenceIndex, type TimedSentence } from '@/domain/timed-text';
+} from '@/services/playback/playback-source';
 
 import { useAddRecord } from '../records/use-add-record';
 import { useRecords } from '../records/use-records';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { BUFFERING_INDICATOR_DELAY_MS } from '@/constants/player';
-import type { PlaybackSource } from '@/domain/playback-source';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { usePlaybackStatus } from './use-playback';
 

@@ -2,8 +2,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { NetworkError } from '@/domain/api-error';
-import type { PlaybackSource } from '@/domain/playback-source';
 import { getErrorMessage } from '@/services/api/error-messages';
+import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { useIsStalled } from './use-is-stalled';
 import { usePlaybackError } from './use-playback';

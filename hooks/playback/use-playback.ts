@@ -2,8 +2,13 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { formatDuration } from '@/domain/format';
-import { getTrack, getTrackAtPosition, type LocatedTrack, type PlaybackSource } from '@/domain/playback-source';
 import { findSentenceIndex, type TimedSentence } from '@/domain/timed-text';
+import {
+  getTrack,
+  getTrackAtPosition,
+  type LocatedTrack,
+  type PlaybackSource,
+} from '@/services/playback/playback-source';
 import { type PlaybackStatus, selectSourceState } from '@/services/playback/playback-state';
 
 export function useLoadedSource(): PlaybackSource | null {

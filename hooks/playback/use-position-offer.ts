@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { isLongJump } from '@/domain/playback-settings';
-import { getResumePosition, isSameSource, type PlaybackSource } from '@/domain/playback-source';
 import { buildProgressId, type Progress } from '@/domain/records';
-import { findMarkerAtCfi } from '@/domain/sync-map';
 import type { SyncMap } from '@/domain/timed-text';
+import { isLongJump } from '@/services/playback/playback-settings';
+import { getResumePosition, isSameSource, type PlaybackSource } from '@/services/playback/playback-source';
+import { findMarkerAtCfi } from '@/services/reader/sync-map';
 
 import { useRecord } from '../records/use-records';
 

@@ -1,10 +1,10 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { Title } from '@/domain/catalog';
-import { createAudiobookSource } from '@/domain/playback-source';
 import { MAX_HIGHLIGHT_TEXT_LENGTH, MAX_LABEL_LENGTH } from '@/domain/records';
-import { findMarkerChapter } from '@/domain/sync-map';
 import { truncateText } from '@/domain/text';
 import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/timed-text';
+import { createAudiobookSource } from '@/services/playback/playback-source';
+import { findMarkerChapter } from '@/services/reader/sync-map';
 
 import { useAddRecord } from '../records/use-add-record';
 import { useRecords } from '../records/use-records';

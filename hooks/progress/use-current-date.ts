@@ -1,9 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { getLocalDate } from '@/domain/local-date';
 import type { LocalDate } from '@/domain/primitives';
 import { subscribeToResume } from '@/services/device/device-status';
+import { getLocalDate } from '@/services/progress/local-date';
 
 const CHECK_INTERVAL_MS = 30_000;
 

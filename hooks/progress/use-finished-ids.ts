@@ -1,4 +1,4 @@
-import { getCompletedAt, getFinishedTitleIds } from '@/domain/learning-statistics';
+import { getCompletedAt, getFinishedTitleIds } from '@/services/progress/learning-statistics';
 
 import { useItemSummaries } from '../catalog/use-item-summaries';
 import { useRecords } from '../records/use-records';

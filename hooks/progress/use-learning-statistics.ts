@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { LocalDate } from '@/domain/primitives';
-import { calculateStreak, type DurationSecByDate, sumSessionsByDate } from '@/domain/streaks';
+import { calculateStreak, type DurationSecByDate, sumSessionsByDate } from '@/services/progress/streaks';
 
 import { useCurrentDate } from './use-current-date';
 import { useRecords } from '../records/use-records';

@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { isCfiVisible } from '@/domain/cfi';
-import { convertOffsetToPercent } from '@/domain/ebook-position';
-import { getChapterName } from '@/domain/reading-position';
 import type { Bookmark } from '@/domain/records';
+import { convertOffsetToPercent } from '@/services/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
+import { getChapterName } from '@/services/reader/reading-position';
 
 import { useRecords } from '../records/use-records';
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatCount } from '@/domain/format';
 import type { TextSelection, VerticalBounds } from '@/domain/reader-protocol';
-import { getChapterName } from '@/domain/reading-position';
 import { type Highlight, MAX_HIGHLIGHT_TEXT_LENGTH } from '@/domain/records';
 import type { ReaderSession } from '@/services/reader/reader-session';
+import { getChapterName } from '@/services/reader/reading-position';
 
 import { usePageEvents } from './use-reader-session';
 import { useDeleteWithUndo } from '../records/use-delete-with-undo';

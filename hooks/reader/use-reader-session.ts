@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { ReaderEvent, ReaderLocation } from '@/domain/reader-protocol';
-import type { EbookTitle } from '@/domain/reading-position';
 import { createReaderSession, type ReaderSession } from '@/services/reader/reader-session';
+import type { EbookTitle } from '@/services/reader/reading-position';
 
 /** The session keeps the first `title`. Give the calling component a new key to open another content version. */
 export function useReaderSession(title: EbookTitle): ReaderSession {

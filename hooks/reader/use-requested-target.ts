@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { ReaderTarget } from '@/domain/reader-protocol';
-import { convertAudioToTarget, convertHighlightToTarget } from '@/domain/reading-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
+import { convertAudioToTarget, convertHighlightToTarget } from '@/services/reader/reading-position';
 
 import { useTitleHighlights } from './use-page-highlights';
 import { useSyncMap } from '../playback/use-sync-map';

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { selectContinueLearningIds } from '@/domain/continue-learning';
+import { selectContinueLearningIds } from '@/services/progress/continue-learning';
 
 export function useContinueLearningIds(): string[] {
   return useStore(

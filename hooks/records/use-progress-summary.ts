@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog';
-import { type ProgressSummary, summarizeProgress } from '@/domain/progress-summary';
+import { type ProgressSummary, summarizeProgress } from '@/services/progress/progress-summary';
 
 /** Null for an item that the member has not started. It changes only when what it shows changes. */
 export function useProgressSummary(item: TitleOrCourse): ProgressSummary | null {

@@ -1,7 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { Title } from '@/domain/catalog';
-import { findNewestTitleProgress } from '@/domain/progress-summary';
 import { buildProgressId } from '@/domain/records';
+import { findNewestTitleProgress } from '@/services/progress/progress-summary';
 
 import { useRecord } from './use-records';
 

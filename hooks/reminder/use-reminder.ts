@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatMinuteOfDay } from '@/domain/reminders';
 import type { PushPermission } from '@/services/push/push-service';
+import { formatMinuteOfDay } from '@/services/reminder/reminders';
 
 interface Reminder {
   /** The member wants reminders and the system allows them. */

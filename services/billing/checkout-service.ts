@@ -9,7 +9,6 @@ import {
   type ReceiptStatus,
   submitReceiptEndpoint,
 } from '@/domain/billing';
-import { listItemFormats } from '@/domain/downloads';
 import { canAccessFormat } from '@/domain/entitlements';
 import { getProductTitleId, isTitleOnSale, type Product } from '@/domain/products';
 
@@ -23,6 +22,7 @@ import {
 import { isReceiptRefusal, ReceiptQueue, receiptQueueStateSchema, type ReceiptQueueStore } from './receipt-queue';
 import type { CoreServices } from '../core-services';
 import { subscribeToResume } from '../device/device-status';
+import { listItemFormats } from '../downloads/downloads';
 import { loadPersistedStore } from '../storage/persisted-store';
 
 type CheckoutOutcome = { status: 'succeeded' | 'failed'; message: string };

@@ -1,7 +1,7 @@
 import type { CatalogItem } from '@/domain/catalog';
-import { calculateContentBytes, type ContentFile, type DownloadContent, listContentFiles } from '@/domain/downloads';
 import { calculateSum } from '@/domain/math';
 
+import { calculateContentBytes, type ContentFile, type DownloadContent, listContentFiles } from './downloads';
 import type { FilePath, TransferOptions } from '../files/file-store';
 import { InsufficientStorageError } from '../files/insufficient-storage-error';
 import { getMemberDirectories } from '../files/member-directories';

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError, NetworkError } from '@/domain/api-error';
-import type { DownloadProgress } from '@/domain/download-status';
-import { calculateContentBytes, type Download, type DownloadFailure } from '@/domain/downloads';
 
+import type { DownloadProgress } from './download-status';
+import { calculateContentBytes, type Download, type DownloadFailure } from './downloads';
 import { logBackgroundError } from '../api/log-background-error';
 import type { CoreServices } from '../core-services';
 import type { DownloadFiles } from './download-files';

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CatalogItem } from '@/domain/catalog';
-import { type Download, getCompleteContent } from '@/domain/downloads';
 
 import type { DownloadFiles } from './download-files';
+import { type Download, getCompleteContent } from './downloads';
 import { logBackgroundError } from '../api/log-background-error';
 import type { FilePath, FileStore } from '../files/file-store';
 import type { PersistedCollection } from '../storage/persisted-collection';

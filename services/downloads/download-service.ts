@@ -2,10 +2,10 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { TitleOrCourse } from '@/domain/catalog';
-import { applyEntitlements, getDownloadAccess } from '@/domain/download-access';
-import { downloadSchema, getCompleteContent, selectEntitledContent } from '@/domain/downloads';
 import { parseFileKey } from '@/domain/media';
 
+import { applyEntitlements, getDownloadAccess } from './download-access';
+import { downloadSchema, getCompleteContent, selectEntitledContent } from './downloads';
 import { logBackgroundError } from '../api/log-background-error';
 import type { CoreServices } from '../core-services';
 import { DownloadFiles } from './download-files';

@@ -1,7 +1,7 @@
 import type { Clock } from '@/domain/clock';
-import { getLocalDate, splitAtLocalMidnight, type TimeInterval } from '@/domain/local-date';
 import type { LearningSession } from '@/domain/records';
 
+import { getLocalDate, splitAtLocalMidnight, type TimeInterval } from '../progress/local-date';
 import type { RecordService } from '../sync/record-service';
 
 /** After a shorter pause the previous session continues, which keeps the number of records low. */

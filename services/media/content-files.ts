@@ -1,10 +1,9 @@
 import type { z } from 'zod';
 
-import { buildFileName, getFileExtension } from '@/domain/file-names';
-
 import type { MediaStore } from './media-store';
 import { trimCache } from './trim-cache';
 import { logBackgroundError } from '../api/log-background-error';
+import { buildFileName, getFileExtension } from '../files/file-names';
 import type { FileEncoding, FilePath, FileStore, TransferOptions } from '../files/file-store';
 import { getMemberDirectories } from '../files/member-directories';
 import type { ShareSheet } from '../share/share-sheet';

@@ -1,10 +1,10 @@
-import { getOfflineEntitlements } from '@/domain/download-access';
 import { canAccessFormat } from '@/domain/entitlements';
 import { parseFileKey } from '@/domain/media';
 
 import { logBackgroundError } from '../api/log-background-error';
 import type { CoreServices } from '../core-services';
 import { ContentFiles } from './content-files';
+import { getOfflineEntitlements } from '../downloads/download-access';
 import { type DownloadService, loadDownloadService } from '../downloads/download-service';
 import { getMemberDirectories } from '../files/member-directories';
 

@@ -1,8 +1,7 @@
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { DEFAULT_RATE, SKIP_SEC } from '@/domain/playback-settings';
-
 import type { AudioEngine, EngineStatus, LockScreenMetadata, TrackRequest } from './audio-engine';
+import { DEFAULT_RATE, SKIP_SEC } from './playback-settings';
 
 /** Often enough for a smooth fade and for read-along to keep up with the voice. */
 const STATUS_INTERVAL_MS = 250;

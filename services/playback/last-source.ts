@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { TitleOrCourse } from '@/domain/catalog';
-import { createAudiobookSource, createLessonSource, type PlaybackSource } from '@/domain/playback-source';
 
 import type { PlaybackService } from './playback-service';
+import { createAudiobookSource, createLessonSource, type PlaybackSource } from './playback-source';
 import type { CoreServices } from '../core-services';
 import type { MediaServices } from '../media/media-services';
 import { loadPersistedStore } from '../storage/persisted-store';

@@ -1,7 +1,6 @@
-import type { TimeInterval } from '@/domain/local-date';
-
 import type { PlaybackState } from './playback-state';
 import type { CoreServices } from '../core-services';
+import type { TimeInterval } from '../progress/local-date';
 
 const RECORD_INTERVAL_MS = 10_000;
 /** Statuses arrive every second or faster, so a longer gap is a changed clock or a suspended app. */

@@ -1,16 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
 import { clampNumber } from '@/domain/math';
-import { DEFAULT_RATE, isLongJump } from '@/domain/playback-settings';
+
+import { ListeningTimeRecorder } from './listening-time-recorder';
+import { DEFAULT_RATE, isLongJump } from './playback-settings';
 import {
   formatPlaybackPosition,
   getResumePosition,
   getTrackAtPosition,
   getTrackRemainingSec,
   type PlaybackSource,
-} from '@/domain/playback-source';
-
-import { ListeningTimeRecorder } from './listening-time-recorder';
+} from './playback-source';
 import { isPlaybackActive, type PlaybackState, selectSourceState, type SourcePosition } from './playback-state';
 import { ProgressRecorder } from './progress-recorder';
 import { SleepTimer } from './sleep-timer';

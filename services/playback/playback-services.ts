@@ -1,8 +1,7 @@
-import { rateSchema } from '@/domain/playback-settings';
-
 import { resumeOnReconnection, retryOnAccountChange } from './failure-recovery';
 import { persistLastSource } from './last-source';
 import { PlaybackService } from './playback-service';
+import { rateSchema } from './playback-settings';
 import { followRemoteProgress, type RemotePositionStore } from './remote-progress';
 import type { CoreServices } from '../core-services';
 import type { MediaServices } from '../media/media-services';

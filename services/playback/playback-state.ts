@@ -1,4 +1,4 @@
-import { isSameSource, type PlaybackSource } from '@/domain/playback-source';
+import { isSameSource, type PlaybackSource } from './playback-source';
 
 export interface SourcePosition {
   source: PlaybackSource;

@@ -1,5 +1,4 @@
-import { convertToLocation } from '@/domain/playback-source';
-
+import { convertToLocation } from './playback-source';
 import type { SourcePosition } from './playback-state';
 import type { CoreServices } from '../core-services';
 

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isLongJump } from '@/domain/playback-settings';
-import { getResumePosition } from '@/domain/playback-source';
 import { buildProgressId } from '@/domain/records';
 
 import type { PlaybackService } from './playback-service';
+import { isLongJump } from './playback-settings';
+import { getResumePosition } from './playback-source';
 import { selectSourceState, type SourcePosition } from './playback-state';
 import type { CoreServices } from '../core-services';
 

@@ -1,7 +1,7 @@
 import { clampNumber } from '@/domain/math';
-import { formatSourceCredit, getTrackAtPosition, isSameSource, type LocatedTrack } from '@/domain/playback-source';
 
 import type { AudioEngine, EngineStatus, TrackRequest } from './audio-engine';
+import { formatSourceCredit, getTrackAtPosition, isSameSource, type LocatedTrack } from './playback-source';
 import type { SourcePosition } from './playback-state';
 import type { TrackUris } from './track-uris';
 import type { ContentUri } from '../media/content-files';

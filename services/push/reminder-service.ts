@@ -4,13 +4,12 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { listReminderTimes } from '@/domain/reminders';
-import { sumSessionsByDate } from '@/domain/streaks';
-
 import { logBackgroundError } from '../api/log-background-error';
 import type { CoreServices } from '../core-services';
 import type { PushPermission } from './push-service';
 import { subscribeToResume } from '../device/device-status';
+import { sumSessionsByDate } from '../progress/streaks';
+import { listReminderTimes } from '../reminder/reminders';
 import { loadPersistedStore } from '../storage/persisted-store';
 
 const settingsSchema = z.object({ isEnabled: z.boolean(), minuteOfDay: z.int().min(0).lt(minutesInDay) });

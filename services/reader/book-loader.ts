@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 
 import { NetworkError } from '@/domain/api-error';
 import { BLOCK_BYTES, type ReaderEvent, type ReaderTarget } from '@/domain/reader-protocol';
-import type { EbookTitle } from '@/domain/reading-position';
 
 import type { PageConnection } from './page-connection';
+import type { EbookTitle } from './reading-position';
 import type { FilePath, FileStore, TransferProgress } from '../files/file-store';
 import type { ContentFiles } from '../media/content-files';
 

@@ -1,19 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 
-import { convertOffsetToPercent } from '@/domain/ebook-position';
-import { findNewestTitleProgress } from '@/domain/progress-summary';
 import type { LocationCause, ReaderEvent, ReaderLocation, ReaderTarget } from '@/domain/reader-protocol';
+import { buildProgressId, type Progress } from '@/domain/records';
+
+import { convertOffsetToPercent } from './ebook-position';
+import type { PageConnection } from './page-connection';
+import type { ProgressWriter } from './progress-writer';
 import {
   convertRecordToTarget,
   type EbookTitle,
   getLocationPercent,
   isLastMainTextPage,
   isLongJump,
-} from '@/domain/reading-position';
-import { buildProgressId, type Progress } from '@/domain/records';
-
-import type { PageConnection } from './page-connection';
-import type { ProgressWriter } from './progress-writer';
+} from './reading-position';
+import { findNewestTitleProgress } from '../progress/progress-summary';
 import type { RecordService } from '../sync/record-service';
 import type { RecordsByKind } from '../sync/record-table';
 

@@ -2,15 +2,15 @@ import { createStore } from 'zustand/vanilla';
 
 import { isCfiVisible } from '@/domain/cfi';
 import { clampNumber } from '@/domain/math';
-import { createAudiobookSource, type PlaybackSource } from '@/domain/playback-source';
 import type { ReaderEvent } from '@/domain/reader-protocol';
-import { convertLocationToAudioSec, type EbookTitle } from '@/domain/reading-position';
-import { findMarkerAtCfi } from '@/domain/sync-map';
 import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/timed-text';
 
 import type { PageConnection } from './page-connection';
 import type { PositionTracker } from './position-tracker';
+import { convertLocationToAudioSec, type EbookTitle } from './reading-position';
+import { findMarkerAtCfi } from './sync-map';
 import type { PlaybackService } from '../playback/playback-service';
+import { createAudiobookSource, type PlaybackSource } from '../playback/playback-source';
 import { selectSourceState } from '../playback/playback-state';
 
 interface ReadAlongDependencies {

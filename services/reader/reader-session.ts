@@ -1,10 +1,9 @@
-import type { EbookTitle } from '@/domain/reading-position';
-
 import { BookLoader } from './book-loader';
 import { PageConnection } from './page-connection';
 import { PositionTracker } from './position-tracker';
 import { ProgressWriter } from './progress-writer';
 import { ReadAlong } from './read-along';
+import type { EbookTitle } from './reading-position';
 import type { Services } from '../services';
 
 /** The parts that work together while one title is open in the Reader. */

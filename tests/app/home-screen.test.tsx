@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { shiftDate } from '@/domain/local-date';
+import { shiftDate } from '@/services/progress/local-date';
 import { FakeServer } from '@/tests/support/fake-server';
 import { buildProgress, buildSession } from '@/tests/support/record-builders';
 import { pressControl, renderApp } from '@/tests/support/render-app';

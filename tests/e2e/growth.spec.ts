@@ -1,4 +1,4 @@
-import { shiftDate } from '@/domain/local-date';
+import { shiftDate } from '@/services/progress/local-date';
 import { buildSession } from '@/tests/support/record-builders';
 
 import { answerQuestions } from './support/assessment';

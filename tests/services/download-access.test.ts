@@ -1,7 +1,7 @@
 import { NetworkError } from '@/domain/api-error';
 import type { Title } from '@/domain/catalog';
-import { createAudiobookSource } from '@/domain/playback-source';
 import { deleteMemberFiles } from '@/services/files/member-directories';
+import { createAudiobookSource } from '@/services/playback/playback-source';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import {
   advanceDays,

@@ -1,5 +1,5 @@
 /** @jest-environment ./tests/support/time-zone-environment.js */
-import { calculateStreak, sumSessionsByDate } from '@/domain/streaks';
+import { calculateStreak, sumSessionsByDate } from '@/services/progress/streaks';
 import { buildSession } from '@/tests/support/record-builders';
 import { TestDevice } from '@/tests/support/test-device';
 

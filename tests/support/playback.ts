@@ -1,5 +1,5 @@
 import type { Title } from '@/domain/catalog';
-import { createAudiobookSource } from '@/domain/playback-source';
+import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import { buildTitle } from './catalog-builders';
 import { flushPromises } from './flush-promises';

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { ReaderSettings } from '@/domain/reader-settings';
+import type { ReaderSettings } from '@/services/reader/reader-settings';
 
 import { getButton } from './controls';
 import { createMember, launchAsMember } from './members';

@@ -1,5 +1,5 @@
-import { getFinishedTitleIds } from '@/domain/learning-statistics';
 import { syncEndpoint } from '@/domain/sync';
+import { getFinishedTitleIds } from '@/services/progress/learning-statistics';
 import { createStrategistDevice, requestDownload } from '@/tests/support/download-helpers';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { startAudiobook } from '@/tests/support/playback';

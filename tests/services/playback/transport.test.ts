@@ -1,5 +1,5 @@
 import { createMediaUrlEndpoint } from '@/domain/media';
-import { createLessonSource } from '@/domain/playback-source';
+import { createLessonSource } from '@/services/playback/playback-source';
 import { buildCourse } from '@/tests/support/catalog-builders';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { startAudiobook } from '@/tests/support/playback';

@@ -1,6 +1,6 @@
 import type { ReaderTarget } from '@/domain/reader-protocol';
-import type { EbookTitle } from '@/domain/reading-position';
 import { createReaderSession } from '@/services/reader/reader-session';
+import type { EbookTitle } from '@/services/reader/reading-position';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { flushPromises } from '@/tests/support/flush-promises';
 import type { TestDevice } from '@/tests/support/test-device';

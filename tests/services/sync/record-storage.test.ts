@@ -1,4 +1,4 @@
-import { shiftDate } from '@/domain/local-date';
+import { shiftDate } from '@/services/progress/local-date';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { buildHighlight, buildSession } from '@/tests/support/record-builders';
 import { TestDevice } from '@/tests/support/test-device';

@@ -1,0 +1,26 @@
+import type { EbookStructure, Title } from '@/domain/catalog';
+
+import { convertToBookPosition } from '../playback/audio-position';
+import { estimateReadingSec } from '../reader/ebook-position';
+
+export type TitleChapter = { name: string; durationSec: number } & ({ cfi: string } | { startSec: number });
+
+function listEbookChapters(ebook: EbookStructure): TitleChapter[] {
+  const chapters = ebook.chapters.filter((chapter) => chapter.isMainText);
+  return chapters.flatMap(({ name, cfi, depth, startOffset }, index) => {
+    const nextChapter = chapters[index + 1];
+    const durationSec = estimateReadingSec(ebook, (nextChapter?.startOffset ?? ebook.mainTextEndOffset) - startOffset);
+    const isPartHeading = nextChapter !== undefined && nextChapter.depth > depth && durationSec < 60;
+    return isPartHeading ? [] : { name, cfi, durationSec };
+  });
+}
+
+/** Lists the chapters of the ebook's main text, or of the audiobook when there is no ebook. */
+export function listTitleChapters({ ebook, audioChapters }: Title): TitleChapter[] {
+  if (ebook) return listEbookChapters(ebook);
+  return audioChapters.map(({ name, durationSec }, chapterIndex) => ({
+    name,
+    durationSec,
+    startSec: convertToBookPosition(audioChapters, { chapterIndex, offsetSec: 0 }),
+  }));
+}

@@ -1,0 +1,93 @@
+import {
+  type AudioChapter,
+  calculateTotalDurationSec,
+  type Course,
+  formatAuthorNames,
+  type Lesson,
+  type Title,
+  type TitleOrCourse,
+} from '@/domain/catalog';
+import { formatTimecode } from '@/domain/format';
+import { clampNumber } from '@/domain/math';
+import type { Progress } from '@/domain/records';
+
+import { convertToBookPosition, convertToChapterPosition } from './audio-position';
+
+/** One audio file: a chapter of an audiobook, or a lesson's narration. */
+export type Track = Pick<AudioChapter, 'name' | 'audioKey' | 'durationSec'>;
+
+/** An audiobook or a lesson. Its positions are seconds from the start of the first track. */
+export interface PlaybackSource extends Pick<Progress, 'itemId' | 'courseId'> {
+  itemType: 'audio' | 'lesson';
+  /** The title, or the lesson's course. */
+  item: TitleOrCourse;
+  tracks: readonly Track[];
+  durationSec: number;
+}
+
+export interface LocatedTrack extends Track {
+  index: number;
+  startSec: number;
+}
+
+export function createAudiobookSource(title: Title): PlaybackSource {
+  const tracks = title.audioChapters;
+  const durationSec = calculateTotalDurationSec(tracks);
+  return { itemType: 'audio', itemId: title.id, courseId: null, item: title, tracks, durationSec };
+}
+
+export function createLessonSource(course: Course, { id, name, narrationKey, durationSec }: Lesson): PlaybackSource {
+  const tracks = [{ name, audioKey: narrationKey, durationSec }];
+  return { itemType: 'lesson', itemId: id, courseId: course.id, item: course, tracks, durationSec };
+}
+
+export function isSameSource(left: PlaybackSource, right: Pick<Progress, 'itemType' | 'itemId'>): boolean {
+  return left.itemType === right.itemType && left.itemId === right.itemId;
+}
+
+export function getTrack({ tracks, itemId }: PlaybackSource, index: number): LocatedTrack {
+  const track = tracks[index];
+  if (!track) throw new RangeError(`itemId "${itemId}" has no track at index ${index}`);
+  return { ...track, index, startSec: convertToBookPosition(tracks, { chapterIndex: index, offsetSec: 0 }) };
+}
+
+export function getTrackAtPosition(source: PlaybackSource, positionSec: number): LocatedTrack {
+  return getTrack(source, convertToChapterPosition(source.tracks, positionSec).chapterIndex);
+}
+
+export function getTrackRemainingSec(source: PlaybackSource, positionSec: number): number {
+  const { startSec, durationSec } = getTrackAtPosition(source, positionSec);
+  return startSec + durationSec - positionSec;
+}
+
+/** Returns the fields that locate a progress record or a bookmark. */
+export function convertToLocation(
+  { itemId, itemType, courseId, durationSec }: PlaybackSource,
+  positionSec: number,
+): Pick<Progress, 'itemId' | 'itemType' | 'courseId' | 'position' | 'percent'> {
+  const percent = clampNumber((positionSec / durationSec) * 100, 0, 100);
+  return { itemId, itemType, courseId, position: String(positionSec), percent };
+}
+
+/** The inverse of `convertToLocation`. A new content version can be shorter than a stored position. */
+export function parsePosition(source: PlaybackSource, { position }: Pick<Progress, 'position'>): number {
+  return clampNumber(Number(position) || 0, 0, source.durationSec);
+}
+
+/** A source that was played to its end starts again. */
+export function getResumePosition(source: PlaybackSource, progress: Progress | undefined): number {
+  const positionSec = progress ? parsePosition(source, progress) : 0;
+  return positionSec < source.durationSec ? positionSec : 0;
+}
+
+/** The line under a track's name. */
+export function formatSourceCredit({ item }: PlaybackSource): string {
+  return [item.name, formatAuthorNames(item)].filter(Boolean).join(' · ');
+}
+
+/** Formats a position as a time within its chapter: "4:10 in The First Week". */
+export function formatPlaybackPosition(source: PlaybackSource, positionSec: number): string {
+  const { name, startSec } = getTrackAtPosition(source, positionSec);
+  const timecode = formatTimecode(positionSec - startSec);
+  return source.tracks.length > 1 ? `${timecode} in ${name}` : timecode;
+}

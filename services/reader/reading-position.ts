@@ -1,0 +1,86 @@
+import type { EbookStructure, Title } from '@/domain/catalog';
+import { isCfiVisible } from '@/domain/cfi';
+import { calculateSum } from '@/domain/math';
+import type { ReaderLocation, ReaderTarget } from '@/domain/reader-protocol';
+import { type Highlight, MAX_LABEL_LENGTH, type Progress } from '@/domain/records';
+import { truncateText } from '@/domain/text';
+import { findSentenceIndex, type SyncMap } from '@/domain/timed-text';
+
+import { convertOffsetToPercent, convertPercentToOffset, estimateReadingSec, findEbookChapter } from './ebook-position';
+import { findMarkerAtCfi } from './sync-map';
+
+const LONG_JUMP_CHARACTER_COUNT = 500;
+
+export type EbookTitle = Title & { epubKey: string; ebook: EbookStructure };
+
+type VisibleOffsets = Pick<ReaderLocation, 'offset' | 'startOffset' | 'endOffset'>;
+
+export function isEbookTitle(title: Title): title is EbookTitle {
+  return title.epubKey !== null && title.ebook !== null;
+}
+
+export function isLastMainTextPage({ mainTextEndOffset }: EbookStructure, location: VisibleOffsets): boolean {
+  return location.startOffset < mainTextEndOffset && mainTextEndOffset <= location.endOffset;
+}
+
+/** Whether more text lies between two pages than a heading or a short unnarrated page. */
+export function isLongJump(from: VisibleOffsets, to: VisibleOffsets): boolean {
+  return Math.max(to.startOffset - from.endOffset, from.startOffset - to.endOffset) > LONG_JUMP_CHARACTER_COUNT;
+}
+
+export function getLocationPercent(ebook: EbookStructure, location: VisibleOffsets): number {
+  return isLastMainTextPage(ebook, location) ? 100 : convertOffsetToPercent(ebook, location.offset);
+}
+
+/** The name fits a highlight or a bookmark record. It is empty before the first chapter. */
+export function getChapterName(ebook: EbookStructure, offset: number): string {
+  return truncateText(findEbookChapter(ebook, offset)?.name ?? '', MAX_LABEL_LENGTH);
+}
+
+export function estimateChapterRemainingSec(ebook: EbookStructure, offset: number): number {
+  const nextChapter = ebook.chapters.find((chapter) => chapter.startOffset > offset);
+  return estimateReadingSec(ebook, (nextChapter?.startOffset ?? calculateSum(ebook.sectionCharacterCounts)) - offset);
+}
+
+/** Returns the target of an ebook progress record or bookmark. */
+export function convertRecordToTarget(
+  ebook: EbookStructure,
+  { position, percent }: Pick<Progress, 'position' | 'percent'>,
+): Pick<ReaderLocation, 'cfi' | 'offset'> {
+  return { cfi: position, offset: convertPercentToOffset(ebook, percent) };
+}
+
+/** Returns the sentence that is narrated at `positionSec`, or the same percent of the text without a sync map. */
+export function convertAudioToTarget(title: EbookTitle, syncMap: SyncMap, positionSec: number): ReaderTarget {
+  const offset = convertPercentToOffset(
+    title.ebook,
+    Math.min(100, (positionSec / Math.max(1, title.durationSec)) * 100),
+  );
+  const marker = syncMap[Math.max(0, findSentenceIndex(syncMap, positionSec))];
+  return marker ? { cfi: marker.cfiRange, offset, isMarked: true } : { offset };
+}
+
+/** The inverse of `convertAudioToTarget`. */
+export function convertLocationToAudioSec(
+  title: EbookTitle,
+  syncMap: SyncMap,
+  { cfi, offset }: Pick<ReaderLocation, 'cfi' | 'offset'>,
+): number {
+  return (
+    findMarkerAtCfi(syncMap, cfi)?.startSec ?? (convertOffsetToPercent(title.ebook, offset) / 100) * title.durationSec
+  );
+}
+
+/** A highlight made in another content version is found by its text. */
+export function convertHighlightToTarget(title: Title, { cfiRange, text, contentVersion }: Highlight): ReaderTarget {
+  return contentVersion === title.contentVersion ? { cfi: cfiRange } : { cfi: cfiRange, text };
+}
+
+/** "40% · Book V". */
+export function formatPosition(percent: number, chapterName: string): string {
+  return [`${Math.floor(percent)}%`, chapterName].filter(Boolean).join(' · ');
+}
+
+export function isTargetVisible({ cfi, offset = 0 }: ReaderTarget, location: ReaderLocation): boolean {
+  return cfi ? isCfiVisible(cfi, location) : offset >= location.startOffset && offset < location.endOffset;
+}

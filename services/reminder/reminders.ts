@@ -1,0 +1,28 @@
+import { addDays } from 'date-fns/addDays';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { set } from 'date-fns/set';
+
+import { getLocalDate } from '../progress/local-date';
+import { type DurationSecByDate, isStreakDate } from '../progress/streaks';
+
+/** A member who stays away for this long gets no further reminders. */
+const SCHEDULED_DAY_COUNT = 14;
+
+/** Returns `minuteOfDay` on the wall clock of the local date that contains `timeMs`. */
+function getTimeOnDate(timeMs: number | Date, minuteOfDay: number): Date {
+  return set(timeMs, { hours: Math.floor(minuteOfDay / 60), minutes: minuteOfDay % 60, seconds: 0, milliseconds: 0 });
+}
+
+/** Returns the coming reminder times, leaving out any day that already counts toward the streak. */
+export function listReminderTimes(minuteOfDay: number, durationSecByDate: DurationSecByDate, nowMs: number): number[] {
+  return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayIndex) =>
+    getTimeOnDate(addDays(nowMs, dayIndex), minuteOfDay).getTime(),
+  ).filter((timeMs) => timeMs > nowMs && !isStreakDate(durationSecByDate, getLocalDate(timeMs)));
+}
+
+/** Formats a time of day as the phone's locale does: "7:30 PM" or "19:30". */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  // In UTC, because Hermes's `Date` and the platform's `Intl` need not agree on a time zone's past offsets.
+  const options = { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' } as const;
+  return new Date(minuteOfDay * millisecondsInMinute).toLocaleTimeString(undefined, options);
+}
