@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { startApp } from '@/app/start-app';
 import { NativeReaderView } from '@/components/reader/NativeReaderView';
-import { parseSettings } from '@/domain/validation';
+import { parseSettings } from '@/domain/common/validation';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { createUnavailableBillingService } from '@/services/billing/unavailable-billing-service';

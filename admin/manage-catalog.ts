@@ -1,6 +1,6 @@
-import { listAdminItemsEndpoint, updateCourseEndpoint, updateTitleEndpoint } from '@/domain/admin-endpoints';
-import { formatAuthorNames } from '@/domain/catalog';
-import { listReportsEndpoint } from '@/domain/companion-endpoints';
+import { listAdminItemsEndpoint, updateCourseEndpoint, updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
+import { formatAuthorNames } from '@/domain/catalog/catalog';
+import { listReportsEndpoint } from '@/domain/companion/companion-endpoints';
 
 import { AdminClient } from './command/admin-client';
 import { runCommand } from './command/run-command';

@@ -3,9 +3,9 @@ import type { Auth } from 'firebase-admin/auth';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import type { PlanGrant } from '@/domain/entitlements';
-import { PAID_PLANS } from '@/domain/plans';
-import { formatValidationError } from '@/domain/validation';
+import type { PlanGrant } from '@/domain/billing/entitlements';
+import { PAID_PLANS } from '@/domain/billing/plans';
+import { formatValidationError } from '@/domain/common/validation';
 
 import { assertEmailVerified, getAccountByEmail } from './command/accounts';
 

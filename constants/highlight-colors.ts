@@ -1,4 +1,4 @@
-import type { HighlightColor } from '@/domain/records';
+import type { HighlightColor } from '@/domain/sync/records';
 
 export const HIGHLIGHT_COLORS: Record<HighlightColor, string> = {
   yellow: '#F5D76E',

@@ -1,4 +1,4 @@
-import type { Goal, Stage } from '@/domain/assessment-questions';
+import type { Goal, Stage } from '@/domain/pathway/assessment-questions';
 
 export const GOAL_LABELS: Record<Goal, string> = {
   feedback: 'Feedback',

@@ -1,4 +1,4 @@
-import type { PageStyle } from '@/domain/reader-protocol';
+import type { PageStyle } from '@/domain/reader/reader-protocol';
 
 import { SIZES, SPACING } from './layout';
 import { type Palette, PALETTES } from './palettes';

@@ -1,8 +1,8 @@
-import type { Receipt } from '@/domain/billing';
-import type { Title } from '@/domain/catalog';
-import { type RequestOptions, sendEndpointRequest } from '@/domain/endpoint-request';
-import type { PaidPlan, PlanPeriod } from '@/domain/plans';
-import { getTitleProductId, PLAN_PRODUCTS, type Product } from '@/domain/products';
+import { type RequestOptions, sendEndpointRequest } from '@/domain/api/endpoint-request';
+import type { Receipt } from '@/domain/billing/billing';
+import type { PaidPlan, PlanPeriod } from '@/domain/billing/plans';
+import { getTitleProductId, PLAN_PRODUCTS, type Product } from '@/domain/billing/products';
+import type { Title } from '@/domain/catalog/catalog';
 import type { BillingService, BillingSession, PurchaseResult } from '@/services/billing/billing-service';
 
 import {

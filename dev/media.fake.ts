@@ -1,4 +1,4 @@
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 import { createMediaStore, type MediaStoreFactory } from '@/services/media/media-store';
 
 export interface FakeMediaSettings {

@@ -1,4 +1,4 @@
-import type { Plan } from '@/domain/plans';
+import type { Plan } from '@/domain/billing/plans';
 
 export const TEST_PASSWORD = 'cairnway-dev';
 

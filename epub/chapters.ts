@@ -1,5 +1,5 @@
-import { MAX_NAME_LENGTH } from '@/domain/admin-inputs';
-import { truncateText } from '@/domain/text';
+import { MAX_NAME_LENGTH } from '@/domain/admin/admin-inputs';
+import { truncateText } from '@/domain/common/text';
 
 import type { TocEntry } from './navigation';
 import { type BookLocation, type LinkResolver, locateElement, type Section } from './sections';

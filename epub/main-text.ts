@@ -1,6 +1,6 @@
 import { Element, type Node } from '@xmldom/xmldom';
 
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import type { ChapterLocation } from './chapters';
 import { type BookLocation, locateElement, type Section } from './sections';

@@ -1,6 +1,6 @@
 import type { Element } from '@xmldom/xmldom';
 
-import type { EbookChapter } from '@/domain/catalog';
+import type { EbookChapter } from '@/domain/catalog/catalog';
 
 import type { EpubArchive } from './archive';
 import { EpubError } from './epub-error';

@@ -1,7 +1,7 @@
 import type { Element, Node } from '@xmldom/xmldom';
 
-import { MAX_AUTHOR_COUNT, MAX_NAME_LENGTH, MAX_SYNOPSIS_LENGTH } from '@/domain/admin-inputs';
-import { truncateText } from '@/domain/text';
+import { MAX_AUTHOR_COUNT, MAX_NAME_LENGTH, MAX_SYNOPSIS_LENGTH } from '@/domain/admin/admin-inputs';
+import { truncateText } from '@/domain/common/text';
 
 import { parseHtml } from './html-repair';
 import { findGuideTarget, type ManifestItem, type PackageDocument } from './package-document';

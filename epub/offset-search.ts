@@ -1,4 +1,4 @@
-import { searchLastIndex } from '@/domain/binary-search';
+import { searchLastIndex } from '@/domain/common/binary-search';
 
 /** Returns the index of the last item that starts at or before `offset`, or 0 if none does. `items` must be sorted. */
 export function findIndexAtOffset(items: readonly { startOffset: number }[], offset: number): number {

@@ -1,4 +1,4 @@
-import type { EbookChapter } from '@/domain/catalog';
+import type { EbookChapter } from '@/domain/catalog/catalog';
 
 import { findIndexAtOffset } from './offset-search';
 import type { Section } from './sections';

@@ -1,5 +1,5 @@
-import type { EbookChapter, EbookStructure } from '@/domain/catalog';
-import { calculateSum } from '@/domain/math';
+import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
+import { calculateSum } from '@/domain/common/math';
 
 import { EpubArchive } from './archive';
 import { type ChapterLocation, locateChapters } from './chapters';

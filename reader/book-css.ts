@@ -1,4 +1,4 @@
-import type { PageStyle } from '@/domain/reader-protocol';
+import type { PageStyle } from '@/domain/reader/reader-protocol';
 
 import { NOTE_REFERENCE_SELECTOR } from './links';
 

@@ -1,4 +1,4 @@
-import { BLOCK_BYTES } from '@/domain/reader-protocol';
+import { BLOCK_BYTES } from '@/domain/reader/reader-protocol';
 
 import { decodeBase64, postEvent } from './bridge';
 import type { ByteSource } from './zip-archive';

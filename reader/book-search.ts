@@ -1,4 +1,4 @@
-import { MAX_SEARCH_MATCH_COUNT, type Passage, type SearchMatch } from '@/domain/reader-protocol';
+import { MAX_SEARCH_MATCH_COUNT, type Passage, type SearchMatch } from '@/domain/reader/reader-protocol';
 import type { OffsetRange } from '@/epub/text-index';
 
 import type { Book } from './book';

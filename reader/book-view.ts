@@ -1,11 +1,11 @@
-import { clampNumber } from '@/domain/math';
+import { clampNumber } from '@/domain/common/math';
 import type {
   LocationCause,
   NarrationPosition,
   PageHighlight,
   PageStyle,
   ReaderTarget,
-} from '@/domain/reader-protocol';
+} from '@/domain/reader/reader-protocol';
 
 import type { Book } from './book';
 import { buildBookCss } from './book-css';

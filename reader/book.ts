@@ -1,4 +1,4 @@
-import { getSectionIndex } from '@/domain/cfi';
+import { getSectionIndex } from '@/domain/reader/cfi';
 import { findIndexAtOffset } from '@/epub/offset-search';
 
 import type { Publication } from './foliate-adapter';

@@ -1,4 +1,4 @@
-import { type ReaderCommand, readerCommandSchema, type ReaderEvent } from '@/domain/reader-protocol';
+import { type ReaderCommand, readerCommandSchema, type ReaderEvent } from '@/domain/reader/reader-protocol';
 
 declare global {
   interface Window {

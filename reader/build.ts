@@ -5,7 +5,7 @@ import path from 'node:path';
 import unicodeRangeBySubset from '@fontsource/literata/unicode.json';
 import { buildSync } from 'esbuild';
 
-import type { FontFile } from '@/domain/reader-protocol';
+import type { FontFile } from '@/domain/reader/reader-protocol';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, 'generated');
 

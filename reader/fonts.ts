@@ -1,4 +1,4 @@
-import type { FontFile } from '@/domain/reader-protocol';
+import type { FontFile } from '@/domain/reader/reader-protocol';
 
 import { decodeBase64 } from './bridge';
 

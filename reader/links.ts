@@ -1,4 +1,4 @@
-import type { ReaderEvent } from '@/domain/reader-protocol';
+import type { ReaderEvent } from '@/domain/reader/reader-protocol';
 
 import type { Book } from './book';
 import { joinParagraphs } from './plain-text';

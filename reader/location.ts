@@ -1,4 +1,4 @@
-import type { ReaderLocation } from '@/domain/reader-protocol';
+import type { ReaderLocation } from '@/domain/reader/reader-protocol';
 import { isElementNode } from '@/epub/dom-node';
 
 import type { Anchor } from './foliate-adapter';

@@ -1,4 +1,4 @@
-import type { PageHighlight } from '@/domain/reader-protocol';
+import type { PageHighlight } from '@/domain/reader/reader-protocol';
 
 import type { Section } from './section';
 

@@ -1,4 +1,4 @@
-import type { LocationCause, PageStyle, Passage, ReaderCommand, ReaderTarget } from '@/domain/reader-protocol';
+import type { LocationCause, PageStyle, Passage, ReaderCommand, ReaderTarget } from '@/domain/reader/reader-protocol';
 
 import { Book } from './book';
 import { BookFile } from './book-file';

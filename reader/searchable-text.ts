@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/domain/text';
+import { normalizeSearchText } from '@/domain/common/text';
 import type { OffsetRange } from '@/epub/text-index';
 
 /** A corrected passage is still recognized by this many characters at each of its ends. */

@@ -1,6 +1,6 @@
 import { collapse, compare, parse, type ParsedCfi } from 'foliate-js/epubcfi.js';
 
-import type { PageHighlight } from '@/domain/reader-protocol';
+import type { PageHighlight } from '@/domain/reader/reader-protocol';
 
 import type { Section } from './section';
 

@@ -1,4 +1,4 @@
-import type { TextSelection, VerticalBounds } from '@/domain/reader-protocol';
+import type { TextSelection, VerticalBounds } from '@/domain/reader/reader-protocol';
 
 import { postEvent } from './bridge';
 import { joinParagraphs } from './plain-text';

@@ -1,5 +1,5 @@
-import type { Clock } from '@/domain/clock';
-import type { FetchFunction } from '@/domain/endpoint-request';
+import type { FetchFunction } from '@/domain/api/endpoint-request';
+import type { Clock } from '@/domain/common/clock';
 
 import type { PhotoPicker } from './account/photo-picker';
 import type { AuthService } from './auth/auth-service';

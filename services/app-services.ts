@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { idSchema } from '@/domain/primitives';
+import { idSchema } from '@/domain/common/primitives';
 
 import type { Adapters } from './adapters';
 import { createQueryClient } from './api/query-client';

@@ -1,4 +1,4 @@
-import type { Transcript } from '@/domain/timed-text';
+import type { Transcript } from '@/domain/media/timed-text';
 
 import { alignChapters } from './align-chapters';
 import { type NarrationFile, readNarration } from './read-narration';

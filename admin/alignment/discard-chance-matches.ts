@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import { countCharacters, type LocatedSentence, selectNarrated } from './located-sentence';
 import { FRAME_RATE_HZ } from './mel-spectrum';

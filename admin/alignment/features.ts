@@ -1,4 +1,4 @@
-import { calculateSum, clampNumber } from '@/domain/math';
+import { calculateSum, clampNumber } from '@/domain/common/math';
 
 import { listIndexes } from './index-range';
 import { BAND_COUNT, calculateMelSpectra } from './mel-spectrum';

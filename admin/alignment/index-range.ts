@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 /** The indexes from `start` up to, but not including, `end`. */
 export interface IndexRange {

@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import { findRuns, type IndexRange } from './index-range';
 import type { NarrationStep } from './trace-path';

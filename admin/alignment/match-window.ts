@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import type { AcousticModel } from './acoustic-model';
 import { scoreLikelyEndStates } from './coarse-search';

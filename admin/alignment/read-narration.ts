@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import { createFeatures, extractFeatures, type Features, VECTOR_SIZE } from './features';
 import type { IndexRange } from './index-range';

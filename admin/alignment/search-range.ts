@@ -1,4 +1,4 @@
-import { searchLastIndex } from '@/domain/binary-search';
+import { searchLastIndex } from '@/domain/common/binary-search';
 
 import type { IndexRange } from './index-range';
 import type { Anchor } from './match-window';

@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 /** A number with its separators and ordinal suffix, or a word with its apostrophes. Lengths are bounded for Flite. */
 const WORD_PATTERN = /\$?\d{1,12}(?:[.,]\d{1,6}){0,4}(?:st|nd|rd|th)?|[a-z]{1,30}(?:'[a-z]{1,10})?|[%&]/g;

@@ -1,5 +1,5 @@
-import { MAX_NAME_LENGTH } from '@/domain/admin-inputs';
-import { truncateText } from '@/domain/text';
+import { MAX_NAME_LENGTH } from '@/domain/admin/admin-inputs';
+import { truncateText } from '@/domain/common/text';
 import { collapseWhitespace } from '@/epub/xml';
 
 const FILE_NUMBER_PATTERN = /^\d{1,3}([\s.)–-]+|$)/;

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import pMap from 'p-map';
 
-import { findExceededAudioLimit } from '@/domain/admin-inputs';
+import { findExceededAudioLimit } from '@/domain/admin/admin-inputs';
 
 import { type AudioSegment, readAudioFile } from './audio-file';
 import { runFfmpeg } from './ffmpeg';

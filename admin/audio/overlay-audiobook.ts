@@ -1,8 +1,8 @@
 import { mkdtemp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { formatCount } from '@/domain/format';
-import type { SyncMap } from '@/domain/timed-text';
+import { formatCount } from '@/domain/common/format';
+import type { SyncMap } from '@/domain/media/timed-text';
 import type { Book } from '@/epub/read-epub';
 import { type TimedRange, timeSentences } from '@/epub/sentence-timing';
 

@@ -1,4 +1,4 @@
-import type { SyncMap } from '@/domain/timed-text';
+import type { SyncMap } from '@/domain/media/timed-text';
 import type { BookSentence } from '@/epub/paragraphs';
 import type { Book } from '@/epub/read-epub';
 

@@ -2,10 +2,10 @@ import { setTimeout } from 'node:timers/promises';
 
 import pMap from 'p-map';
 
-import { createUploadUrlsEndpoint } from '@/domain/admin-endpoints';
-import { NetworkError } from '@/domain/api-error';
-import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/endpoint';
-import { type FetchFunction, sendEndpointRequest } from '@/domain/endpoint-request';
+import { createUploadUrlsEndpoint } from '@/domain/admin/admin-endpoints';
+import { NetworkError } from '@/domain/api/api-error';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
+import { type FetchFunction, sendEndpointRequest } from '@/domain/api/endpoint-request';
 
 const UPLOAD_CONCURRENCY = 4;
 /** S3 answers some valid requests with status 500 or 503, and expects the client to repeat them. */

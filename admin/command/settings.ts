@@ -4,7 +4,7 @@ import { parseEnv } from 'node:util';
 
 import type { z } from 'zod';
 
-import { parseSettings } from '@/domain/validation';
+import { parseSettings } from '@/domain/common/validation';
 
 type Environment = Record<string, string | undefined>;
 

@@ -1,6 +1,6 @@
-import { calculateTotalDurationSec } from '@/domain/catalog';
-import { formatCount, formatDuration } from '@/domain/format';
-import { truncateText } from '@/domain/text';
+import { calculateTotalDurationSec } from '@/domain/catalog/catalog';
+import { formatCount, formatDuration } from '@/domain/common/format';
+import { truncateText } from '@/domain/common/text';
 
 const MAX_NAME_LIST_LENGTH = 200;
 

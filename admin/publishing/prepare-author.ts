@@ -1,5 +1,5 @@
-import { publishAuthorEndpoint } from '@/domain/admin-endpoints';
-import { createSlug } from '@/domain/admin-ids';
+import { publishAuthorEndpoint } from '@/domain/admin/admin-endpoints';
+import { createSlug } from '@/domain/admin/admin-ids';
 
 import { prepareRequest, type Publication } from './publication';
 import type { Workspace } from './workspace';

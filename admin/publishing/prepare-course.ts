@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { publishCourseEndpoint } from '@/domain/admin-endpoints';
-import type { CourseInput, LessonInput } from '@/domain/admin-inputs';
-import type { Attachment } from '@/domain/catalog';
+import { publishCourseEndpoint } from '@/domain/admin/admin-endpoints';
+import type { CourseInput, LessonInput } from '@/domain/admin/admin-inputs';
+import type { Attachment } from '@/domain/catalog/catalog';
 import { getPathKey } from '@/epub/archive';
 
 import { describeAlignment, describeNarration } from './details';

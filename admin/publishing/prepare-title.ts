@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { publishTitleEndpoint } from '@/domain/admin-endpoints';
-import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin-inputs';
-import { formatCount } from '@/domain/format';
+import { publishTitleEndpoint } from '@/domain/admin/admin-endpoints';
+import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin/admin-inputs';
+import { formatCount } from '@/domain/common/format';
 import { MAX_EPUB_BYTES } from '@/epub/archive';
 import { type Book, readEpub } from '@/epub/read-epub';
 

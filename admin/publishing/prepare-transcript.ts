@@ -1,4 +1,4 @@
-import type { Transcript } from '@/domain/timed-text';
+import type { Transcript } from '@/domain/media/timed-text';
 
 import { getExtension } from './workspace';
 import { alignLesson } from '../alignment/align-lesson';

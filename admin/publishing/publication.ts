@@ -1,7 +1,7 @@
-import type { ItemResult, PublishOutcome } from '@/domain/admin-endpoints';
-import { createSlug } from '@/domain/admin-ids';
-import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/endpoint';
-import { formatValidationError } from '@/domain/validation';
+import type { ItemResult, PublishOutcome } from '@/domain/admin/admin-endpoints';
+import { createSlug } from '@/domain/admin/admin-ids';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
+import { formatValidationError } from '@/domain/common/validation';
 
 import type { AdminClient } from '../command/admin-client';
 

@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { findPublicationEndpoint, type PublishOutcome } from '@/domain/admin-endpoints';
+import { findPublicationEndpoint, type PublishOutcome } from '@/domain/admin/admin-endpoints';
 
 import { prepareAuthor } from './prepare-author';
 import { prepareCourse } from './prepare-course';

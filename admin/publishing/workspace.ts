@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import { getMimeType } from 'hono/utils/mime';
 
-import { SOURCE_KEY_PREFIX } from '@/domain/admin-inputs';
-import { buildFileKey, type FileKeyParts } from '@/domain/media';
+import { SOURCE_KEY_PREFIX } from '@/domain/admin/admin-inputs';
+import { buildFileKey, type FileKeyParts } from '@/domain/media/media';
 
 import { readImage } from '../sources/read-image';
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { slugSchema } from '@/domain/admin-ids';
+import { slugSchema } from '@/domain/admin/admin-ids';
 import {
   authorInputSchema,
   courseFieldsSchema,
   lessonSlugSchema,
   nameSchema,
   titleFieldsSchema,
-} from '@/domain/admin-inputs';
+} from '@/domain/admin/admin-inputs';
 
 /** One name may stand in for a list. It is not split at commas, which names such as "King, Jr." contain. */
 const authorsSchema = z.preprocess(

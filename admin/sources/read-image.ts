@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { MAX_IMAGE_BYTES } from '@/domain/admin-inputs';
+import { MAX_IMAGE_BYTES } from '@/domain/admin/admin-inputs';
 
 import { readBoundedFile, runWithFileContext } from './read-file';
 import { getErrorMessage } from '../command/run-command';

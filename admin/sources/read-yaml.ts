@@ -1,7 +1,7 @@
 import { parse, parseDocument, type SchemaOptions, visit } from 'yaml';
 import type { z } from 'zod';
 
-import { formatValidationError } from '@/domain/validation';
+import { formatValidationError } from '@/domain/common/validation';
 
 import { readTextFile, runWithFileContext } from './read-file';
 

@@ -1,6 +1,6 @@
 import { WebVTTParser } from 'webvtt-parser';
 
-import type { Transcript } from '@/domain/timed-text';
+import type { Transcript } from '@/domain/media/timed-text';
 import { parseHtml } from '@/epub/html-repair';
 import { type TimedRange, timeSentences } from '@/epub/sentence-timing';
 import { findSentenceRanges } from '@/epub/sentences';

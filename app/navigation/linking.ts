@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
-import { catalogFiltersSchema } from '@/domain/catalog-endpoints';
+import { catalogFiltersSchema } from '@/domain/catalog/catalog-endpoints';
 import { librarySectionSchema } from '@/services/library/library-sections';
 
 import type { StackParamList } from './routes';

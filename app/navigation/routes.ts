@@ -2,8 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CatalogFilters } from '@/domain/catalog-endpoints';
-import type { ContentFormat } from '@/domain/plans';
+import type { ContentFormat } from '@/domain/billing/plans';
+import type { CatalogFilters } from '@/domain/catalog/catalog-endpoints';
 import type { LibrarySection } from '@/services/library/library-sections';
 
 export type TabParamList = {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { TitleOrCourse } from '@/domain/catalog';
-import type { ContentFormat } from '@/domain/plans';
+import type { ContentFormat } from '@/domain/billing/plans';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { DownloadActions } from '@/hooks/downloads/use-status-action';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { listItemFormats } from '@/services/downloads/downloads';

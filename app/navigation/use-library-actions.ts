@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { LibraryActions } from '@/components/library/library-actions';
-import type { Bookmark } from '@/domain/records';
+import type { Bookmark } from '@/domain/sync/records';
 
 import type { TabScreenProps } from './routes';
 import { useDownloadActions } from './use-download-actions';

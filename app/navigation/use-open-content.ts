@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { GatedItem } from '@/domain/entitlements';
+import type { GatedItem } from '@/domain/billing/entitlements';
 import { useConfirmPlan } from '@/hooks/account/use-confirm-plan';
 import { useLockReason } from '@/hooks/account/use-is-format-locked';
 

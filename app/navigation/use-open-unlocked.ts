@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { TitleOrCourse } from '@/domain/catalog';
-import { canAccessFormat } from '@/domain/entitlements';
+import { canAccessFormat } from '@/domain/billing/entitlements';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { StackNavigation, StackParamList } from './routes';
 import { useDownloadActions } from './use-download-actions';

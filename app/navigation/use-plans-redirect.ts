@@ -2,9 +2,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { hasErrorCode } from '@/domain/api-error';
-import type { GatedItem } from '@/domain/entitlements';
-import type { ContentFormat } from '@/domain/plans';
+import { hasErrorCode } from '@/domain/api/api-error';
+import type { GatedItem } from '@/domain/billing/entitlements';
+import type { ContentFormat } from '@/domain/billing/plans';
 import { useConfirmPlan } from '@/hooks/account/use-confirm-plan';
 import { useLockReason } from '@/hooks/account/use-is-format-locked';
 

@@ -1,5 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { calculateCourseProgress } from '@/services/course/course-progress';
 import { summarizeProgress } from '@/services/progress/progress-summary';
 

@@ -16,7 +16,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import { QUESTIONS } from '@/domain/assessment-questions';
+import { QUESTIONS } from '@/domain/pathway/assessment-questions';
 import { useAndroidBack } from '@/hooks/device/use-android-back';
 import { useAssessmentSteps, useAssessmentSubmission } from '@/hooks/pathway/use-assessment';
 import { useCurrentPathway } from '@/hooks/pathway/use-pathway';

@@ -16,7 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
-import type { Course, Lesson } from '@/domain/catalog';
+import type { Course, Lesson } from '@/domain/catalog/catalog';
 import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';

@@ -10,7 +10,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import { useAccount } from '@/hooks/account/use-account';
 import { useProfileEditor } from '@/hooks/account/use-profile-editor';
 import { getAccountErrorMessage } from '@/services/account/account-error-messages';

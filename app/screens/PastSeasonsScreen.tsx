@@ -9,8 +9,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
-import { mergePathways } from '@/domain/pathway';
-import { listPathwaysEndpoint } from '@/domain/pathway-endpoints';
+import { mergePathways } from '@/domain/pathway/pathway';
+import { listPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 
 import type { StackScreenProps } from '../navigation/routes';

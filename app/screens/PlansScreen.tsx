@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/contexts/ServicesContext';
-import type { Product } from '@/domain/products';
+import type { Product } from '@/domain/billing/products';
 import { useCheckout } from '@/hooks/billing/use-checkout';
 import { useOffers } from '@/hooks/billing/use-offers';
 import { usePlansTrigger } from '@/hooks/billing/use-plans-trigger';

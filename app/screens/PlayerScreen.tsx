@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsPlaybackFinished } from '@/hooks/playback/use-playback';
 import { createAudiobookSource } from '@/services/playback/playback-source';

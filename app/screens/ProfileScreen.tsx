@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { PLAN_NAMES } from '@/domain/plans';
+import { PLAN_NAMES } from '@/domain/billing/plans';
 import { useAccount } from '@/hooks/account/use-account';
 import { usePasskeys } from '@/hooks/account/use-passkeys';
 import { useReminder } from '@/hooks/reminder/use-reminder';

@@ -16,7 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
-import { formatAuthorNames, type Title } from '@/domain/catalog';
+import { formatAuthorNames, type Title } from '@/domain/catalog/catalog';
 import { useTitlePriceLabel } from '@/hooks/billing/use-products';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsSaved } from '@/hooks/records/use-saved-state';

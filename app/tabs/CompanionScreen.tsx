@@ -17,7 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useServices } from '@/contexts/ServicesContext';
-import { isSelectionComplete } from '@/domain/companion';
+import { isSelectionComplete } from '@/domain/companion/companion';
 import { useCompanionInput } from '@/hooks/companion/use-companion-input';
 import { useRefreshOnAccessChange } from '@/hooks/companion/use-refresh-on-access-change';
 import { useThread } from '@/hooks/companion/use-thread';

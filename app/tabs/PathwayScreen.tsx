@@ -12,7 +12,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/contexts/ServicesContext';
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway';
 import { findNewestTitleProgress } from '@/services/progress/progress-summary';
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { getAccountEndpoint } from '@/domain/account';
+import { getAccountEndpoint } from '@/domain/account/account';
 import { getEndpointQueryKey } from '@/hooks/api/use-endpoint-query';
 
 import { PROFILE_AVATAR_SIZE } from './ProfileSummary';

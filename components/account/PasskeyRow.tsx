@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 
-import type { Passkey } from '@/domain/passkeys';
+import type { Passkey } from '@/domain/auth/passkeys';
 import { useRemovePasskey } from '@/hooks/account/use-passkeys';
 
 import { Card } from '../ui/Card';

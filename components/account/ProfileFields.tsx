@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ProfileInput } from '@/domain/account-inputs';
+import type { ProfileInput } from '@/domain/account/account-inputs';
 import type { AccountForm } from '@/hooks/account/use-account-form';
 
 import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, NEXT_KEY_PROPS } from '../sign-in/input-props';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Avatar } from '../ui/Avatar';

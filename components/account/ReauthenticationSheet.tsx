@@ -2,8 +2,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { passwordSignInSchema } from '@/domain/account-inputs';
-import { hasErrorCode } from '@/domain/api-error';
+import { passwordSignInSchema } from '@/domain/account/account-inputs';
+import { hasErrorCode } from '@/domain/api/api-error';
 import { useAccount } from '@/hooks/account/use-account';
 import { useAccountForm } from '@/hooks/account/use-account-form';
 import { useCodeRequest } from '@/hooks/account/use-code-request';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Question } from '@/domain/assessment-questions';
+import type { Question } from '@/domain/pathway/assessment-questions';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 

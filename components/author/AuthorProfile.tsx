@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AUTHOR_PHOTO_SIZE } from '@/constants/author';
 import { SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
-import type { Author, CatalogItem } from '@/domain/catalog';
+import type { Author, CatalogItem } from '@/domain/catalog/catalog';
 import { useRecord } from '@/hooks/records/use-records';
 import { summarizeAuthorItems } from '@/services/catalog/author-summary';
 

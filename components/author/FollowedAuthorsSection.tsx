@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
-import { listNewestByAuthorsEndpoint, MAX_LOOKUP_ID_COUNT } from '@/domain/catalog-endpoints';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { listNewestByAuthorsEndpoint, MAX_LOOKUP_ID_COUNT } from '@/domain/catalog/catalog-endpoints';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 import { useNewestRecords } from '@/hooks/library/use-newest-records';
 

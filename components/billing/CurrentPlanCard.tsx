@@ -1,9 +1,9 @@
 import { formatDate } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-import { getDailyQuestionLimit } from '@/domain/companion';
-import { DEFAULT_MIN_TIERS, isPlanAtLeast, PLAN_NAMES } from '@/domain/plans';
-import { findPlanProduct } from '@/domain/products';
+import { DEFAULT_MIN_TIERS, isPlanAtLeast, PLAN_NAMES } from '@/domain/billing/plans';
+import { findPlanProduct } from '@/domain/billing/products';
+import { getDailyQuestionLimit } from '@/domain/companion/companion';
 import type { CurrentPlan } from '@/hooks/billing/use-current-plan';
 import { PERIOD_NOUNS } from '@/services/billing/offers';
 

@@ -2,8 +2,8 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import type { PlanPeriod } from '@/domain/plans';
-import { formatPrice, type Price } from '@/domain/products';
+import type { PlanPeriod } from '@/domain/billing/plans';
+import { formatPrice, type Price } from '@/domain/billing/products';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { calculateMonthlyPrice, formatCharge, type Offer, type OfferId } from '@/services/billing/offers';
 

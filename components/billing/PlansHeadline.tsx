@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { getDailyQuestionLimit } from '@/domain/companion';
-import { type ContentFormat, DEFAULT_MIN_TIERS, type Plan } from '@/domain/plans';
+import { type ContentFormat, DEFAULT_MIN_TIERS, type Plan } from '@/domain/billing/plans';
+import { getDailyQuestionLimit } from '@/domain/companion/companion';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { getRequiredPlan, type PlansTrigger } from '@/services/billing/offers';
 

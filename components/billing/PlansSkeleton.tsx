@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SIZES } from '@/constants/layout';
-import { PAID_PLANS } from '@/domain/plans';
+import { PAID_PLANS } from '@/domain/billing/plans';
 
 import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';

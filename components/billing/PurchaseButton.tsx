@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Product } from '@/domain/products';
+import type { Product } from '@/domain/billing/products';
 import type { OfferSelection } from '@/hooks/billing/use-offers';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';

@@ -2,9 +2,9 @@ import { formatDate } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import type { ForegroundColor } from '@/constants/palettes';
-import type { Purchase, PurchaseStatus } from '@/domain/billing';
-import type { CatalogItem } from '@/domain/catalog';
-import { formatPrice } from '@/domain/products';
+import type { Purchase, PurchaseStatus } from '@/domain/billing/billing';
+import { formatPrice } from '@/domain/billing/products';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import { ItemSummary } from '../catalog/ItemSummary';
 import { LibraryCard } from '../library/LibraryCard';

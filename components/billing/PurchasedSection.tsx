@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { listPurchasesEndpoint } from '@/domain/billing';
-import type { CatalogItem } from '@/domain/catalog';
+import { listPurchasesEndpoint } from '@/domain/billing/billing';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 import { useRestorePurchases } from '@/hooks/billing/use-restore-purchases';
 import { useItemRows } from '@/hooks/library/use-item-rows';

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Account } from '@/domain/account';
-import type { Product } from '@/domain/products';
+import type { Account } from '@/domain/account/account';
+import type { Product } from '@/domain/billing/products';
 import { useAccount } from '@/hooks/account/use-account';
 import { useResendVerification } from '@/hooks/account/use-resend-verification';
 import { getErrorMessage } from '@/services/api/error-messages';

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { searchAuthorsEndpoint } from '@/domain/catalog-endpoints';
+import { searchAuthorsEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { useDebouncedText } from '@/hooks/api/use-debounced-text';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { type CatalogFilters, getAuthorEndpoint } from '@/domain/catalog-endpoints';
+import { type CatalogFilters, getAuthorEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 
 import { AuthorPickerSheet } from './AuthorPickerSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { CatalogSearch } from '@/hooks/catalog/use-catalog-search';
 
 import { ItemRowsSkeleton } from './ItemRowsSkeleton';

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
 import { COVER_COLORS } from '@/constants/palettes';
 import { useServices } from '@/contexts/ServicesContext';
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import { Text } from '../ui/Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SPACING } from '@/constants/layout';
-import type { Facet } from '@/domain/catalog-endpoints';
+import type { Facet } from '@/domain/catalog/catalog-endpoints';
 
 import { ErrorState } from '../ui/ErrorState';
 import { OptionRow } from '../ui/OptionRow';

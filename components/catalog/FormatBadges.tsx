@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
-import { getMinTier } from '@/domain/entitlements';
-import { formatCount, formatDuration } from '@/domain/format';
+import { getMinTier } from '@/domain/billing/entitlements';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { formatCount, formatDuration } from '@/domain/common/format';
 import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
 
 import { Badge } from '../ui/Badge';

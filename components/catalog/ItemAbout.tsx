@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 import { Chip } from '../ui/Chip';
 import { Section } from '../ui/Section';

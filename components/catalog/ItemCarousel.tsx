@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COVER_WIDTHS, SPACING } from '@/constants/layout';
-import { type CatalogItem, formatByline } from '@/domain/catalog';
+import { type CatalogItem, formatByline } from '@/domain/catalog/catalog';
 
 import { Cover } from './Cover';
 import { HorizontalScroll } from '../ui/HorizontalScroll';

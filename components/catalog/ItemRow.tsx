@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { type CatalogItem, formatByline } from '@/domain/catalog';
+import { type CatalogItem, formatByline } from '@/domain/catalog/catalog';
 import { useIsSaved } from '@/hooks/records/use-saved-state';
 
 import { Cover } from './Cover';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { COVER_WIDTHS } from '@/constants/layout';
-import { type CatalogItem, formatByline } from '@/domain/catalog';
+import { type CatalogItem, formatByline } from '@/domain/catalog/catalog';
 
 import { Cover } from './Cover';
 import { Column, Row } from '../ui/Stack';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { listTopicsEndpoint } from '@/domain/catalog-endpoints';
+import { listTopicsEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 
 import { FacetOptions, type FacetSelection } from './FacetOptions';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useCurrentPathway } from '@/hooks/pathway/use-pathway';
 
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { type CatalogItem } from '@/domain/catalog';
+import { type CatalogItem } from '@/domain/catalog/catalog';
 import { useDebouncedText } from '@/hooks/api/use-debounced-text';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
 

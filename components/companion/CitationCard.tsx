@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import { type CatalogItem, formatAuthorNames } from '@/domain/catalog';
-import { type Citation, formatQuotation } from '@/domain/companion';
+import { type CatalogItem, formatAuthorNames } from '@/domain/catalog/catalog';
+import { type Citation, formatQuotation } from '@/domain/companion/companion';
 
 import type { ReplyActions } from './reply-actions';
 import { Badge } from '../ui/Badge';

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import { NetworkError } from '@/domain/api-error';
+import { NetworkError } from '@/domain/api/api-error';
 import {
   LEARNING_PATH_QUESTION,
   MAX_QUESTION_LENGTH,
   questionTextSchema,
   type Scope,
   TAKEAWAYS_QUESTION,
-} from '@/domain/companion';
+} from '@/domain/companion/companion';
 import type { Thread } from '@/hooks/companion/use-thread';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { getErrorMessage } from '@/services/api/error-messages';

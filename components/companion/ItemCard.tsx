@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { COVER_WIDTHS } from '@/constants/layout';
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import { Cover } from '../catalog/Cover';
 import { Card } from '../ui/Card';

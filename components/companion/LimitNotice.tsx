@@ -1,7 +1,7 @@
 import { formatDate } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-import { getDailyQuestionLimit, type Usage } from '@/domain/companion';
+import { getDailyQuestionLimit, type Usage } from '@/domain/companion/companion';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

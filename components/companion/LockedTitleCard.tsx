@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
-import { getMinTier } from '@/domain/entitlements';
-import { PLAN_NAMES } from '@/domain/plans';
+import { getMinTier } from '@/domain/billing/entitlements';
+import { PLAN_NAMES } from '@/domain/billing/plans';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
 
 import { ItemCard } from './ItemCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
-import type { AssistantMessage, Scope } from '@/domain/companion';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { AssistantMessage, Scope } from '@/domain/companion/companion';
 
 import { AdoptPathButton } from './AdoptPathButton';
 import { CitationCard } from './CitationCard';

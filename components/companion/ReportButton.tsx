@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { type AssistantMessage, type ReportReason, reportReasonSchema } from '@/domain/companion';
-import { reportAnswerEndpoint } from '@/domain/companion-endpoints';
+import { type AssistantMessage, type ReportReason, reportReasonSchema } from '@/domain/companion/companion';
+import { reportAnswerEndpoint } from '@/domain/companion/companion-endpoints';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
-import type { Scope, ScopeSelection, Usage } from '@/domain/companion';
+import type { Scope, ScopeSelection, Usage } from '@/domain/companion/companion';
 import { useScopeSubject } from '@/hooks/companion/use-scope-subject';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 

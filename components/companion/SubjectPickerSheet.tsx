@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ScopeSelection } from '@/domain/companion';
+import type { ScopeSelection } from '@/domain/companion/companion';
 
 import { BookPickerSheet } from './BookPickerSheet';
 import { AuthorPickerSheet } from '../catalog/AuthorPickerSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Scope } from '@/domain/companion';
+import type { Scope } from '@/domain/companion/companion';
 
 import { EmptyState } from '../ui/EmptyState';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ScopeSelection, ThreadSummary } from '@/domain/companion';
+import type { ScopeSelection, ThreadSummary } from '@/domain/companion/companion';
 import type { Thread } from '@/hooks/companion/use-thread';
 
 import { ThreadHistorySheet } from './ThreadHistorySheet';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { SIZES } from '@/constants/layout';
-import type { ThreadSummary } from '@/domain/companion';
-import { listThreadsEndpoint } from '@/domain/companion-endpoints';
+import type { ThreadSummary } from '@/domain/companion/companion';
+import { listThreadsEndpoint } from '@/domain/companion/companion-endpoints';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 
 import { ThreadRow } from './ThreadRow';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
-import type { Scope, ScopeSelection } from '@/domain/companion';
-import { listSuggestionsEndpoint } from '@/domain/companion-endpoints';
+import type { Scope, ScopeSelection } from '@/domain/companion/companion';
+import { listSuggestionsEndpoint } from '@/domain/companion/companion-endpoints';
 import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 import { useScopeSubject } from '@/hooks/companion/use-scope-subject';

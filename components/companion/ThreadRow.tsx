@@ -3,9 +3,9 @@ import { formatDate } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { ThreadSummary } from '@/domain/companion';
-import { deleteThreadEndpoint } from '@/domain/companion-endpoints';
-import { truncateText } from '@/domain/text';
+import { truncateText } from '@/domain/common/text';
+import type { ThreadSummary } from '@/domain/companion/companion';
+import { deleteThreadEndpoint } from '@/domain/companion/companion-endpoints';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { Button } from '../ui/Button';

@@ -3,7 +3,7 @@ import { Keyboard, type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import type { Scope } from '@/domain/companion';
+import type { Scope } from '@/domain/companion/companion';
 import type { Thread } from '@/hooks/companion/use-thread';
 
 import { QuestionBubble } from './QuestionBubble';

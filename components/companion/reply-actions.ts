@@ -1,4 +1,4 @@
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 export interface ReplyActions {
   onRead(title: CatalogItem, cfiRange: string): void;

@@ -4,10 +4,10 @@ import { ActivityIndicator } from 'react-native';
 
 import { usePalette } from '@/contexts/PaletteContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { hasErrorCode } from '@/domain/api-error';
-import type { Attachment, Course } from '@/domain/catalog';
-import { getMinTier } from '@/domain/entitlements';
-import { PLAN_NAMES } from '@/domain/plans';
+import { hasErrorCode } from '@/domain/api/api-error';
+import { getMinTier } from '@/domain/billing/entitlements';
+import { PLAN_NAMES } from '@/domain/billing/plans';
+import type { Attachment, Course } from '@/domain/catalog/catalog';
 import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { getErrorMessage } from '@/services/api/error-messages';

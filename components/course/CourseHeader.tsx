@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { COVER_WIDTHS } from '@/constants/layout';
-import type { Course } from '@/domain/catalog';
-import { formatCount, formatDuration } from '@/domain/format';
+import type { Course } from '@/domain/catalog/catalog';
+import { formatCount, formatDuration } from '@/domain/common/format';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { CourseProgress } from '@/services/course/course-progress';
 

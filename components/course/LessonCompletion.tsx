@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Course, Lesson } from '@/domain/catalog';
+import type { Course, Lesson } from '@/domain/catalog/catalog';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 import { playSuccessHaptic } from '@/services/feedback/haptics';
 import { convertToLocation, createLessonSource } from '@/services/playback/playback-source';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Course, CourseModule, Lesson } from '@/domain/catalog';
-import { formatDuration } from '@/domain/format';
+import type { Course, CourseModule, Lesson } from '@/domain/catalog/catalog';
+import { formatDuration } from '@/domain/common/format';
 import type { CourseProgress } from '@/services/course/course-progress';
 
 import { ExpandableCard } from '../ui/ExpandableCard';

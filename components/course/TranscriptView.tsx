@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import type { Transcript } from '@/domain/timed-text';
+import type { Transcript } from '@/domain/media/timed-text';
 import { useCurrentSentenceIndex } from '@/hooks/playback/use-playback';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 import type { PlaybackSource } from '@/services/playback/playback-source';

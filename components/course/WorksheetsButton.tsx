@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Course, Lesson } from '@/domain/catalog';
+import type { Course, Lesson } from '@/domain/catalog/catalog';
 
 import { AttachmentRow } from './AttachmentRow';
 import { IconButton } from '../ui/IconButton';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { useDownloadStatus } from '@/hooks/downloads/use-download-status';
 import type { DownloadActions } from '@/hooks/downloads/use-status-action';
 import type { DownloadStatus } from '@/services/downloads/download-status';

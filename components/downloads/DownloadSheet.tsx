@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { useDownloadStatus } from '@/hooks/downloads/use-download-status';
 import { type DownloadActions, useStatusAction } from '@/hooks/downloads/use-status-action';
 import { isInProgress } from '@/services/downloads/download-status';

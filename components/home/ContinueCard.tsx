@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { useProgressSummary } from '@/hooks/records/use-progress-summary';
 
 import { Cover } from '../catalog/Cover';

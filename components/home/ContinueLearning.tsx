@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { useItem } from '@/hooks/catalog/use-item';
 import { useIsWideWindow } from '@/hooks/theme/use-is-wide-window';
 import { getErrorMessage } from '@/services/api/error-messages';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
 
 import { CoverSkeleton } from '../catalog/CoverSkeleton';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import type { CatalogItem } from '@/domain/catalog';
-import { formatTimecode } from '@/domain/format';
-import type { Bookmark, ItemType } from '@/domain/records';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { formatTimecode } from '@/domain/common/format';
+import type { Bookmark, ItemType } from '@/domain/sync/records';
 
 import { LibraryCard } from './LibraryCard';
 import { OptionsButton } from './OptionsButton';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { getCatalogItemId } from '@/domain/records';
+import { getCatalogItemId } from '@/domain/sync/records';
 import { useItemRows } from '@/hooks/library/use-item-rows';
 import { useNewestRecords } from '@/hooks/library/use-newest-records';
 

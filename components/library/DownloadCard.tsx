@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { useDownloadStatus } from '@/hooks/downloads/use-download-status';
 import { type DownloadActions, useStatusAction } from '@/hooks/downloads/use-status-action';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { TitleOrCourse } from '@/domain/catalog';
-import { calculateSum } from '@/domain/math';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { calculateSum } from '@/domain/common/math';
 import { formatBytes } from '@/services/downloads/download-status';
 import { calculateContentBytes, getCompleteContent } from '@/services/downloads/downloads';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { SIZES } from '@/constants/layout';
-import { getAuthorEndpoint } from '@/domain/catalog-endpoints';
-import type { Follow } from '@/domain/records';
+import { getAuthorEndpoint } from '@/domain/catalog/catalog-endpoints';
+import type { Follow } from '@/domain/sync/records';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 import { useDeleteWithUndo } from '@/hooks/records/use-delete-with-undo';
 

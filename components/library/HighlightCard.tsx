@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
-import type { Highlight } from '@/domain/records';
+import type { Highlight } from '@/domain/sync/records';
 import { useDeleteWithUndo } from '@/hooks/records/use-delete-with-undo';
 
 import { Card } from '../ui/Card';

@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
-import { formatCount } from '@/domain/format';
-import type { Highlight } from '@/domain/records';
+import { formatCount } from '@/domain/common/format';
+import type { Highlight } from '@/domain/sync/records';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
 import { useMarkdownExport } from '@/hooks/library/use-highlight-sharing';
 import { useNewestRecords } from '@/hooks/library/use-newest-records';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
-import type { Bookmark, SavedTitle } from '@/domain/records';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { Bookmark, SavedTitle } from '@/domain/sync/records';
 import { useFormatOptions } from '@/hooks/library/use-format-options';
 import { useDeleteWithUndo } from '@/hooks/records/use-delete-with-undo';
 

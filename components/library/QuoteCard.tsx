@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { COVER_WIDTHS, ICON_SIZES, RADII, SPACING } from '@/constants/layout';
 import { MIN_QUOTE_FONT_SIZE, QUOTE_CARD, QUOTE_FONT_SIZES } from '@/constants/quote-card';
-import { type CatalogItem, formatAuthorNames } from '@/domain/catalog';
+import { type CatalogItem, formatAuthorNames } from '@/domain/catalog/catalog';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
 import { Cover } from '../catalog/Cover';

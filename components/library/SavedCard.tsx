@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
-import { formatCount } from '@/domain/format';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { formatCount } from '@/domain/common/format';
 import { useFormatOptions } from '@/hooks/library/use-format-options';
 
 import type { LibraryActions } from './library-actions';

@@ -1,6 +1,6 @@
-import type { CatalogItem, TitleOrCourse } from '@/domain/catalog';
-import type { GatedItem } from '@/domain/entitlements';
-import type { Bookmark, Highlight } from '@/domain/records';
+import type { GatedItem } from '@/domain/billing/entitlements';
+import type { CatalogItem, TitleOrCourse } from '@/domain/catalog/catalog';
+import type { Bookmark, Highlight } from '@/domain/sync/records';
 import type { DownloadActions } from '@/hooks/downloads/use-status-action';
 
 /** Where the Library's rows lead. A locked format leads to Plans. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { CatalogItem } from '@/domain/catalog';
-import { getCatalogItemId } from '@/domain/records';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { getCatalogItemId } from '@/domain/sync/records';
 import { useRecords } from '@/hooks/records/use-records';
 import type { PathwayStep } from '@/services/pathway/pathway-status';
 

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog';
-import type { Pathway } from '@/domain/pathway';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { Pathway } from '@/domain/pathway/pathway';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
 
 import { PathwayStepRow } from './PathwayStepRow';

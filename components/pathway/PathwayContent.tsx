@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { GOAL_LABELS, STAGE_LABELS } from '@/constants/pathway-labels';
-import type { Pathway } from '@/domain/pathway';
+import type { Pathway } from '@/domain/pathway/pathway';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
 
 import { type PathwayActions, PathwayTimeline } from './PathwayTimeline';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 import type { PathwayStatus } from '@/services/pathway/pathway-status';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { COVER_WIDTHS } from '@/constants/layout';
-import type { CatalogItem } from '@/domain/catalog';
-import type { Pathway } from '@/domain/pathway';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { Pathway } from '@/domain/pathway/pathway';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
 
 import { StepSummary } from './StepSummary';

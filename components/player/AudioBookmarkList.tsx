@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatTimecode } from '@/domain/format';
-import type { Bookmark } from '@/domain/records';
+import { formatTimecode } from '@/domain/common/format';
+import type { Bookmark } from '@/domain/sync/records';
 import { useAudioBookmarks } from '@/hooks/playback/use-audio-bookmarks';
 import { getTrackAtPosition, parsePosition, type PlaybackSource } from '@/services/playback/playback-source';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
-import { formatTimecode } from '@/domain/format';
+import { formatTimecode } from '@/domain/common/format';
 import { useCurrentTrack } from '@/hooks/playback/use-playback';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 import { getTrack, type PlaybackSource, type Track } from '@/services/playback/playback-source';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
 import { useIsPlayerCompact } from '@/hooks/theme/use-is-player-compact';
 import { createAudiobookSource } from '@/services/playback/playback-source';

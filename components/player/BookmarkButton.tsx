@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { TimedSentence } from '@/domain/timed-text';
+import type { TimedSentence } from '@/domain/media/timed-text';
 import { useAddBookmark } from '@/hooks/playback/use-audio-bookmarks';
 import type { PlaybackSource } from '@/services/playback/playback-source';
 

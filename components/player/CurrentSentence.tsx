@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { useCurrentSentenceIndex } from '@/hooks/playback/use-playback';
 import { useIsSentenceHighlighted } from '@/hooks/playback/use-sentence-highlight';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';

@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
 import { PLAYER_SIZES } from '@/constants/player';
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useCurrentTrack } from '@/hooks/playback/use-playback';
 import { formatSourceCredit, type PlaybackSource } from '@/services/playback/playback-source';
 

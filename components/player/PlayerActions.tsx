@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { usePlaybackRate } from '@/hooks/playback/use-playback';
 import { useHighlightSentence } from '@/hooks/playback/use-sentence-highlight';
 import { useSleepCountdown, useSleepTimerSetting } from '@/hooks/playback/use-sleep-timer';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { usePlaybackNotice } from '@/hooks/playback/use-playback-notice';
 import { usePositionOffer } from '@/hooks/playback/use-position-offer';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';

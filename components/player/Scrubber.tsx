@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import { formatDuration, formatTimecode } from '@/domain/format';
+import { formatDuration, formatTimecode } from '@/domain/common/format';
 import { useCurrentTrack, usePlaybackPosition, usePlaybackRate } from '@/hooks/playback/use-playback';
 import type { PlaybackSource } from '@/services/playback/playback-source';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { formatCount } from '@/domain/format';
+import { formatCount } from '@/domain/common/format';
 import type { LearningStatistics } from '@/hooks/progress/use-learning-statistics';
 import { calculateLongestStreak, STREAK_MINIMUM_SEC } from '@/services/progress/streaks';
 

@@ -3,7 +3,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { RADII } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
-import { formatCount } from '@/domain/format';
+import { formatCount } from '@/domain/common/format';
 import type { DayTotal } from '@/services/progress/learning-statistics';
 
 import { Column } from '../ui/Stack';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@/domain/format';
+import { formatCount } from '@/domain/common/format';
 import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
 import { type DayTotal, formatHours, getWeekTotals } from '@/services/progress/learning-statistics';
 import { STREAK_MINIMUM_SEC } from '@/services/progress/streaks';

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
-import type { LocalDate } from '@/domain/primitives';
+import type { LocalDate } from '@/domain/common/primitives';
 import type { LearningStatistics } from '@/hooks/progress/use-learning-statistics';
 import { formatHours, getWeekTotals } from '@/services/progress/learning-statistics';
 import { getMondayDate, shiftDate } from '@/services/progress/local-date';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SPACING } from '@/constants/layout';
-import type { EbookChapter, EbookStructure } from '@/domain/catalog';
+import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
 import { convertOffsetToPercent, findEbookChapter } from '@/services/reader/ebook-position';
 
 import { ListRow } from '../ui/ListRow';

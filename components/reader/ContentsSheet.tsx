@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
-import { sortInReadingOrder } from '@/domain/cfi';
-import type { ReaderTarget } from '@/domain/reader-protocol';
+import { sortInReadingOrder } from '@/domain/reader/cfi';
+import type { ReaderTarget } from '@/domain/reader/reader-protocol';
 import { useEbookBookmarks } from '@/hooks/reader/use-ebook-bookmarks';
 import { useTitleHighlights } from '@/hooks/reader/use-page-highlights';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';

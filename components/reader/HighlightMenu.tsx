@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
-import type { VerticalBounds } from '@/domain/reader-protocol';
-import { type HighlightColor, highlightColorSchema } from '@/domain/records';
+import type { VerticalBounds } from '@/domain/reader/reader-protocol';
+import { type HighlightColor, highlightColorSchema } from '@/domain/sync/records';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
 import { ActionBarItem } from '../ui/ActionBar';

@@ -2,8 +2,8 @@ import { openURL } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Footnote } from '@/domain/reader-protocol';
-import { truncateText } from '@/domain/text';
+import { truncateText } from '@/domain/common/text';
+import type { Footnote } from '@/domain/reader/reader-protocol';
 import { usePageEvents } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
 

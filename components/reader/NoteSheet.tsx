@@ -2,8 +2,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
-import { formatCount } from '@/domain/format';
-import { MAX_NOTE_LENGTH } from '@/domain/records';
+import { formatCount } from '@/domain/common/format';
+import { MAX_NOTE_LENGTH } from '@/domain/sync/records';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 
 import { Button } from '../ui/Button';

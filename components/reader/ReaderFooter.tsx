@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import { formatDuration } from '@/domain/format';
+import { formatDuration } from '@/domain/common/format';
 import type { ControlsVisibility } from '@/hooks/reader/use-controls-visibility';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
 import { convertOffsetToPercent, convertPercentToOffset } from '@/services/reader/ebook-position';

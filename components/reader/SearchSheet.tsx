@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@/domain/format';
-import { MAX_SEARCH_MATCH_COUNT, type SearchMatch } from '@/domain/reader-protocol';
+import { formatCount } from '@/domain/common/format';
+import { MAX_SEARCH_MATCH_COUNT, type SearchMatch } from '@/domain/reader/reader-protocol';
 import type { BookSearch } from '@/hooks/reader/use-book-search';
 import { useReaderTheme } from '@/hooks/reader/use-reader-theme';
 import { convertOffsetToPercent } from '@/services/reader/ebook-position';

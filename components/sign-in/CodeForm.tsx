@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
-import { codeSignInSchema, SIGN_IN_CODE_LIFETIME_MIN } from '@/domain/sign-in';
+import { codeSignInSchema, SIGN_IN_CODE_LIFETIME_MIN } from '@/domain/auth/sign-in';
 import { useAccountForm } from '@/hooks/account/use-account-form';
 import { useCodeRequest } from '@/hooks/account/use-code-request';
 import { getAccountErrorMessage } from '@/services/account/account-error-messages';

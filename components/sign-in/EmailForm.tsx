@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { emailInputSchema } from '@/domain/account-inputs';
+import { emailInputSchema } from '@/domain/account/account-inputs';
 import { useAccountForm } from '@/hooks/account/use-account-form';
 
 import { EMAIL_INPUT_PROPS } from './input-props';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { passwordSignInSchema } from '@/domain/account-inputs';
+import { passwordSignInSchema } from '@/domain/account/account-inputs';
 import { useAccountForm } from '@/hooks/account/use-account-form';
 
 import { USERNAME_INPUT_PROPS } from './input-props';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/domain/account-inputs';
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/domain/account/account-inputs';
 import { useAccountForm } from '@/hooks/account/use-account-form';
 
 import { NAME_INPUT_PROPS, NEXT_KEY_PROPS, USERNAME_INPUT_PROPS } from './input-props';

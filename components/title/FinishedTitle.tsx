@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatAuthorNames, type Title } from '@/domain/catalog';
+import { formatAuthorNames, type Title } from '@/domain/catalog/catalog';
 import { useNextItem } from '@/hooks/catalog/use-next-item';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 

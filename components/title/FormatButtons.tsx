@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { useFormatOptions } from '@/hooks/library/use-format-options';
 import { useProgressSummary } from '@/hooks/records/use-progress-summary';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { useTitleCompletion } from '@/hooks/records/use-title-completion';
 
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Title } from '@/domain/catalog';
-import { formatDuration } from '@/domain/format';
+import type { Title } from '@/domain/catalog/catalog';
+import { formatDuration } from '@/domain/common/format';
 import { listTitleChapters, type TitleChapter } from '@/services/catalog/title-chapters';
 
 import { ListRow } from '../ui/ListRow';

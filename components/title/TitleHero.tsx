@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COVER_WIDTHS, SPACING } from '@/constants/layout';
-import type { Title } from '@/domain/catalog';
-import { formatCount, formatDuration } from '@/domain/format';
+import type { Title } from '@/domain/catalog/catalog';
+import { formatCount, formatDuration } from '@/domain/common/format';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { listTitleChapters } from '@/services/catalog/title-chapters';
 import { estimateReadingSec } from '@/services/reader/ebook-position';

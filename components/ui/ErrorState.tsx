@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { hasErrorCode, NetworkError } from '@/domain/api-error';
+import { hasErrorCode, NetworkError } from '@/domain/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/layout';
-import { clampNumber } from '@/domain/math';
+import { clampNumber } from '@/domain/common/math';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
 interface ProgressBarProps {

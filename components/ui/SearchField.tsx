@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/catalog-endpoints';
+import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/catalog/catalog-endpoints';
 
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';

@@ -4,7 +4,7 @@ import { type AccessibilityActionEvent, type StyleProp, StyleSheet, View, type V
 
 import { SIZES, SPACING } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
-import { clampNumber } from '@/domain/math';
+import { clampNumber } from '@/domain/common/math';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** The number of screen reader increments across a slider that has no `step`. */

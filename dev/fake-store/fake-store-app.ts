@@ -4,9 +4,9 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { html } from 'hono/html';
 
-import { receiveStoreWebhookEndpoint } from '@/domain/billing';
-import { systemClock } from '@/domain/clock';
-import { sendEndpointRequest } from '@/domain/endpoint-request';
+import { sendEndpointRequest } from '@/domain/api/endpoint-request';
+import { receiveStoreWebhookEndpoint } from '@/domain/billing/billing';
+import { systemClock } from '@/domain/common/clock';
 
 import { FakeStore } from './fake-store';
 import { FAKE_STORE_NAME, fakeOrderSchema } from './fake-store-endpoints';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { receiptSchema } from '@/domain/billing';
-import type { Endpoint } from '@/domain/endpoint';
-import { productSchema } from '@/domain/products';
+import type { Endpoint } from '@/domain/api/endpoint';
+import { receiptSchema } from '@/domain/billing/billing';
+import { productSchema } from '@/domain/billing/products';
 
 export const FAKE_STORE_NAME = 'fake-store';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
-import type { Receipt } from '@/domain/billing';
-import type { Clock } from '@/domain/clock';
-import { findPlanProduct, isPlanUpgrade } from '@/domain/products';
+import type { Receipt } from '@/domain/billing/billing';
+import { findPlanProduct, isPlanUpgrade } from '@/domain/billing/products';
+import type { Clock } from '@/domain/common/clock';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
 
 import { FAKE_STORE_NAME, type FakeOrder } from './fake-store-endpoints';

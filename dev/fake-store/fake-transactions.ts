@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { monthsInYear } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { findPlanProduct } from '@/domain/products';
+import { findPlanProduct } from '@/domain/billing/products';
 import { type StoreEvent, storeEventSchema } from '@/functions/src/billing/store-event';
 
 export const fakeTransactionSchema = storeEventSchema.extend({ customerId: z.string() });

@@ -3,7 +3,7 @@ import { existsSync, statSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Clock } from '@/domain/clock';
+import type { Clock } from '@/domain/common/clock';
 import type { ObjectStore } from '@/functions/src/storage/object-store';
 
 import { calculateSignature, type MediaServerSettings } from './url-signature';

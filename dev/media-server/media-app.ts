@@ -2,8 +2,8 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type HonoRequest } from 'hono';
 import { cors } from 'hono/cors';
 
-import type { Clock } from '@/domain/clock';
-import { PUBLIC_KEY_PREFIX } from '@/domain/media';
+import type { Clock } from '@/domain/common/clock';
+import { PUBLIC_KEY_PREFIX } from '@/domain/media/media';
 
 import { createDirectoryObjectStore } from './directory-object-store';
 import { calculateSignature, type MediaServerSettings } from './url-signature';

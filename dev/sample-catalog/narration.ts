@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
-import { transcriptSchema, type TimedSentence } from '@/domain/timed-text';
+import { transcriptSchema, type TimedSentence } from '@/domain/media/timed-text';
 
 import { extractSentences, type Chapter } from './manuscript';
 

@@ -3,7 +3,7 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
-import type { PlanGrant } from '@/domain/entitlements';
+import type { PlanGrant } from '@/domain/billing/entitlements';
 import { getUserDocument } from '@/functions/src/account/user-document';
 
 import { DEV_API_KEY, getDevUrls } from '../addresses';

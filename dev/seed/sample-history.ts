@@ -1,4 +1,4 @@
-import type { HighlightColor } from '@/domain/records';
+import type { HighlightColor } from '@/domain/sync/records';
 
 /** Minutes of learning per day, from today backwards. */
 export const DAILY_MINUTES = [

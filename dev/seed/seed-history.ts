@@ -1,15 +1,15 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-import { QUESTIONS } from '@/domain/assessment-questions';
-import { courseSchema, type Title, titleSchema } from '@/domain/catalog';
-import { getItemEndpoint } from '@/domain/catalog-endpoints';
-import { type RequestOptions, sendEndpointRequest } from '@/domain/endpoint-request';
-import { createMediaUrlEndpoint } from '@/domain/media';
-import type { Pathway } from '@/domain/pathway';
-import { scoreAssessmentEndpoint, syncPathwaysEndpoint } from '@/domain/pathway-endpoints';
-import { buildProgressId, type MemberRecord, type Progress } from '@/domain/records';
-import { syncEndpoint } from '@/domain/sync';
-import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
+import { type RequestOptions, sendEndpointRequest } from '@/domain/api/endpoint-request';
+import { courseSchema, type Title, titleSchema } from '@/domain/catalog/catalog';
+import { getItemEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
+import { type SyncMap, syncMapSchema } from '@/domain/media/timed-text';
+import { QUESTIONS } from '@/domain/pathway/assessment-questions';
+import type { Pathway } from '@/domain/pathway/pathway';
+import { scoreAssessmentEndpoint, syncPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
+import { buildProgressId, type MemberRecord, type Progress } from '@/domain/sync/records';
+import { syncEndpoint } from '@/domain/sync/sync';
 import { convertToChapterPosition } from '@/services/playback/audio-position';
 import {
   convertToLocation,

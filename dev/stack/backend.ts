@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import { build, context } from 'esbuild';
 
-import { searchCatalogEndpoint } from '@/domain/catalog-endpoints';
-import { systemClock } from '@/domain/clock';
-import { sendEndpointRequest } from '@/domain/endpoint-request';
+import { sendEndpointRequest } from '@/domain/api/endpoint-request';
+import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { systemClock } from '@/domain/common/clock';
 import { getFunctionsBuildOptions } from '@/functions/build-options';
 
 import { serveApp } from './serve-app';

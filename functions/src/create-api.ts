@@ -1,6 +1,6 @@
 import type { Hono } from 'hono';
 
-import { MAX_MEMBER_BODY_BYTES } from '@/domain/endpoint';
+import { MAX_MEMBER_BODY_BYTES } from '@/domain/api/endpoint';
 
 import { createAccountRoutes } from './account/account-routes';
 import { guardAgainstDeletion } from './account/delete-account';

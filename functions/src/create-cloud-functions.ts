@@ -6,7 +6,7 @@ import { onInit } from 'firebase-functions/v2/core';
 import { type HttpsFunction, type HttpsOptions, onRequest } from 'firebase-functions/v2/https';
 import type { Hono } from 'hono';
 
-import { systemClock } from '@/domain/clock';
+import { systemClock } from '@/domain/common/clock';
 
 import { createAdminApi } from './create-admin-api';
 import { createApi } from './create-api';

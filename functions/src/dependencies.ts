@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Clock } from '@/domain/clock';
+import type { Clock } from '@/domain/common/clock';
 
 import type { AccountSettings } from './account/account-settings';
 import type { ReceiptVerifier } from './billing/receipt-verifier';

@@ -1,4 +1,4 @@
-import { parseSettings } from '@/domain/validation';
+import { parseSettings } from '@/domain/common/validation';
 
 import { accountSettingsSchema } from './account/account-settings';
 import { createProductionVerifiers } from './billing/production-verifiers';

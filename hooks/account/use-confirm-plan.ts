@@ -1,5 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
-import { NetworkError } from '@/domain/api-error';
+import { NetworkError } from '@/domain/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 const OFFLINE_MESSAGE = 'Go online to unlock this download. We need a moment to confirm your plan.';

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { canAccessFormat, type GatedItem } from '@/domain/entitlements';
-import type { ContentFormat } from '@/domain/plans';
+import { canAccessFormat, type GatedItem } from '@/domain/billing/entitlements';
+import type { ContentFormat } from '@/domain/billing/plans';
 import { getDownloadAccess } from '@/services/downloads/download-access';
 
 import { useAccount } from './use-account';

@@ -7,7 +7,7 @@ import {
   deletePasskeyEndpoint,
   listPasskeysEndpoint,
   type Passkey,
-} from '@/domain/passkeys';
+} from '@/domain/auth/passkeys';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { getEndpointQueryKey, useEndpointQuery } from '../api/use-endpoint-query';

@@ -2,8 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Account } from '@/domain/account';
-import { type ProfileInput, profileInputSchema } from '@/domain/account-inputs';
+import type { Account } from '@/domain/account/account';
+import { type ProfileInput, profileInputSchema } from '@/domain/account/account-inputs';
 import type { PickedPhoto } from '@/services/account/photo-picker';
 import { type ProfileChanges, saveProfile } from '@/services/account/save-profile';
 

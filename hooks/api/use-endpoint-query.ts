@@ -1,7 +1,7 @@
 import { type QueryKey, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/endpoint';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
 
 /** The prefix of every query on `endpoint`. A member's keys start with the uid, and are removed at sign-out. */
 export function getEndpointQueryKey(endpoint: Endpoint, uid: string | null): QueryKey {

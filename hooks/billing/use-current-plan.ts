@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { getSubscriptionEndpoint, type Subscription } from '@/domain/billing';
-import type { Entitlements } from '@/domain/entitlements';
+import { getSubscriptionEndpoint, type Subscription } from '@/domain/billing/billing';
+import type { Entitlements } from '@/domain/billing/entitlements';
 
 import { getEndpointQueryKey } from '../api/use-endpoint-query';
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Subscription } from '@/domain/billing';
-import { NO_ENTITLEMENTS } from '@/domain/entitlements';
-import type { PlanPeriod } from '@/domain/plans';
+import type { Subscription } from '@/domain/billing/billing';
+import { NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
+import type { PlanPeriod } from '@/domain/billing/plans';
 import {
   calculateAnnualSavingPercent,
   getDefaultOfferId,

@@ -1,5 +1,5 @@
-import type { TitleOrCourse } from '@/domain/catalog';
-import { contentFormatSchema } from '@/domain/plans';
+import { contentFormatSchema } from '@/domain/billing/plans';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { PlansTrigger } from '@/services/billing/offers';
 
 import { useLatestItem } from '../catalog/use-item';

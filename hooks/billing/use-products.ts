@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatPrice, getTitleProductId, type Product } from '@/domain/products';
+import { formatPrice, getTitleProductId, type Product } from '@/domain/billing/products';
 
 import { useAccount } from '../account/use-account';
 

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatCount } from '@/domain/format';
+import { formatCount } from '@/domain/common/format';
 import { getCheckoutErrorMessage } from '@/services/billing/checkout-messages';
 import type { RestoreResult } from '@/services/billing/checkout-service';
 import type { Toast } from '@/services/feedback/toast-service';

@@ -2,8 +2,8 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { CatalogItem } from '@/domain/catalog';
-import { type CatalogFilters, searchCatalogEndpoint } from '@/domain/catalog-endpoints';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { type CatalogFilters, searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 
 import { getEndpointQueryKey } from '../api/use-endpoint-query';
 

@@ -2,8 +2,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { ApiError } from '@/domain/api-error';
-import type { TitleOrCourse } from '@/domain/catalog';
+import { ApiError } from '@/domain/api/api-error';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 interface ItemResult<Item> {
   /** Undefined while loading and after an error. */

@@ -1,4 +1,4 @@
-import type { CatalogItem, Title } from '@/domain/catalog';
+import type { CatalogItem, Title } from '@/domain/catalog/catalog';
 
 import { useCatalogSearch } from './use-catalog-search';
 import { useCurrentPathway, usePathwayStatus } from '../pathway/use-pathway';

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 
-import { formatPassageQuestion, type Scope, type ScopeSelection, scopeSelectionSchema } from '@/domain/companion';
+import {
+  formatPassageQuestion,
+  type Scope,
+  type ScopeSelection,
+  scopeSelectionSchema,
+} from '@/domain/companion/companion';
 
 /** `passage` is text selected in the Reader. It is the draft until the member edits or sends it. */
 type CompanionParams = Partial<ScopeSelection> & { passage?: string };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { getThreadEndpoint, getUsageEndpoint, listSuggestionsEndpoint } from '@/domain/companion-endpoints';
+import { getThreadEndpoint, getUsageEndpoint, listSuggestionsEndpoint } from '@/domain/companion/companion-endpoints';
 
 import { getEndpointQueryKey } from '../api/use-endpoint-query';
 

@@ -1,6 +1,6 @@
-import type { Author, CatalogItem } from '@/domain/catalog';
-import { getAuthorEndpoint } from '@/domain/catalog-endpoints';
-import type { ScopeSelection } from '@/domain/companion';
+import type { Author, CatalogItem } from '@/domain/catalog/catalog';
+import { getAuthorEndpoint } from '@/domain/catalog/catalog-endpoints';
+import type { ScopeSelection } from '@/domain/companion/companion';
 
 import { useEndpointQuery } from '../api/use-endpoint-query';
 import { useItemSummaries } from '../catalog/use-item-summaries';

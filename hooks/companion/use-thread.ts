@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { hasErrorCode } from '@/domain/api-error';
-import type { Conversation, ScopeSelection } from '@/domain/companion';
-import { askQuestionEndpoint, getThreadEndpoint, getUsageEndpoint } from '@/domain/companion-endpoints';
-import type { EndpointInput } from '@/domain/endpoint';
+import { hasErrorCode } from '@/domain/api/api-error';
+import type { EndpointInput } from '@/domain/api/endpoint';
+import type { Conversation, ScopeSelection } from '@/domain/companion/companion';
+import { askQuestionEndpoint, getThreadEndpoint, getUsageEndpoint } from '@/domain/companion/companion-endpoints';
 
 import { getEndpointQueryKey, useEndpointQuery } from '../api/use-endpoint-query';
 import { useAnnouncement } from '../feedback/use-announcement';

@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Usage } from '@/domain/companion';
-import { getUsageEndpoint } from '@/domain/companion-endpoints';
+import type { Usage } from '@/domain/companion/companion';
+import { getUsageEndpoint } from '@/domain/companion/companion-endpoints';
 
 import { useEndpointQuery } from '../api/use-endpoint-query';
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Course } from '@/domain/catalog';
+import type { Course } from '@/domain/catalog/catalog';
 import { calculateCourseProgress, type CourseProgress } from '@/services/course/course-progress';
 
 export function useCourseProgress(course: Course): CourseProgress {

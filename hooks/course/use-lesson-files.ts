@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Lesson } from '@/domain/catalog';
-import { type Transcript, transcriptSchema } from '@/domain/timed-text';
+import type { Lesson } from '@/domain/catalog/catalog';
+import { type Transcript, transcriptSchema } from '@/domain/media/timed-text';
 
 interface LessonFiles {
   slideUri: string;

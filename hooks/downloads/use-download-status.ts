@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+import { NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
 import { type DownloadStatus, getDownloadStatus } from '@/services/downloads/download-status';
 
 import { useAccount } from '../account/use-account';

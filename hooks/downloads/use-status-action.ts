@@ -1,5 +1,5 @@
-import type { TitleOrCourse } from '@/domain/catalog';
-import type { ContentFormat } from '@/domain/plans';
+import type { ContentFormat } from '@/domain/billing/plans';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { DownloadStatus } from '@/services/downloads/download-status';
 
 import { useConfirmPlan } from '../account/use-confirm-plan';

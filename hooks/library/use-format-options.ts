@@ -1,6 +1,6 @@
-import type { CatalogItem } from '@/domain/catalog';
-import { getMinTier } from '@/domain/entitlements';
-import { PLAN_NAMES } from '@/domain/plans';
+import { getMinTier } from '@/domain/billing/entitlements';
+import { PLAN_NAMES } from '@/domain/billing/plans';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import { useLockReason } from '../account/use-is-format-locked';
 

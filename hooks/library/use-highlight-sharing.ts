@@ -4,8 +4,8 @@ import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { CatalogItem } from '@/domain/catalog';
-import type { Highlight } from '@/domain/records';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { Highlight } from '@/domain/sync/records';
 import { formatHighlightsAsMarkdown } from '@/services/library/highlight-export';
 
 export function useMarkdownExport(

@@ -1,4 +1,4 @@
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import { useItemSummaries } from '../catalog/use-item-summaries';
 

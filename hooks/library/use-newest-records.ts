@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { DeletableRecord, RecordOfKind } from '@/domain/records';
+import type { DeletableRecord, RecordOfKind } from '@/domain/sync/records';
 
 import { useRecords } from '../records/use-records';
 

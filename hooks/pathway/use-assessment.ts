@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { type Question, QUESTIONS } from '@/domain/assessment-questions';
-import { scoreAssessmentEndpoint } from '@/domain/pathway-endpoints';
+import { type Question, QUESTIONS } from '@/domain/pathway/assessment-questions';
+import { scoreAssessmentEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { playSuccessHaptic } from '@/services/feedback/haptics';
 
 import { useFinishedIds } from '../progress/use-finished-ids';

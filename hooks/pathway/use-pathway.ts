@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Pathway } from '@/domain/pathway';
+import type { Pathway } from '@/domain/pathway/pathway';
 import { calculatePathwayStatus, type PathwayStatus } from '@/services/pathway/pathway-status';
 
 import { useItemSummaries } from '../catalog/use-item-summaries';

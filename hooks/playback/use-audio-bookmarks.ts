@@ -1,7 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
-import { type Bookmark, MAX_LABEL_LENGTH } from '@/domain/records';
-import { truncateText } from '@/domain/text';
-import { findSentenceIndex, type TimedSentence } from '@/domain/timed-text';
+import { truncateText } from '@/domain/common/text';
+import { findSentenceIndex, type TimedSentence } from '@/domain/media/timed-text';
+import { type Bookmark, MAX_LABEL_LENGTH } from '@/domain/sync/records';
 import {
   convertToLocation,
   formatPlaybackPosition,

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { NetworkError } from '@/domain/api-error';
+import { NetworkError } from '@/domain/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { PlaybackSource } from '@/services/playback/playback-source';
 

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatDuration } from '@/domain/format';
-import { findSentenceIndex, type TimedSentence } from '@/domain/timed-text';
+import { formatDuration } from '@/domain/common/format';
+import { findSentenceIndex, type TimedSentence } from '@/domain/media/timed-text';
 import {
   getTrack,
   getTrackAtPosition,

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { buildProgressId, type Progress } from '@/domain/records';
-import type { SyncMap } from '@/domain/timed-text';
+import type { SyncMap } from '@/domain/media/timed-text';
+import { buildProgressId, type Progress } from '@/domain/sync/records';
 import { isLongJump } from '@/services/playback/playback-settings';
 import { getResumePosition, isSameSource, type PlaybackSource } from '@/services/playback/playback-source';
 import { findMarkerAtCfi } from '@/services/reader/sync-map';

@@ -1,8 +1,8 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { Title } from '@/domain/catalog';
-import { MAX_HIGHLIGHT_TEXT_LENGTH, MAX_LABEL_LENGTH } from '@/domain/records';
-import { truncateText } from '@/domain/text';
-import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/timed-text';
+import type { Title } from '@/domain/catalog/catalog';
+import { truncateText } from '@/domain/common/text';
+import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/media/timed-text';
+import { MAX_HIGHLIGHT_TEXT_LENGTH, MAX_LABEL_LENGTH } from '@/domain/sync/records';
 import { createAudiobookSource } from '@/services/playback/playback-source';
 import { findMarkerChapter } from '@/services/reader/sync-map';
 

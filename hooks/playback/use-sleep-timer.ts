@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatTimecode } from '@/domain/format';
+import { formatTimecode } from '@/domain/common/format';
 
 /** Returns the minutes of a countdown, or else the timer's mode. */
 export function useSleepTimerSetting(): number | 'endOfChapter' | 'off' {

@@ -1,8 +1,8 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { Title } from '@/domain/catalog';
-import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
+import type { Title } from '@/domain/catalog/catalog';
+import { type SyncMap, syncMapSchema } from '@/domain/media/timed-text';
 
 import { useIsFormatLocked } from '../account/use-is-format-locked';
 

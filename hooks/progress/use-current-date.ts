@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { LocalDate } from '@/domain/primitives';
+import type { LocalDate } from '@/domain/common/primitives';
 import { subscribeToResume } from '@/services/device/device-status';
 import { getLocalDate } from '@/services/progress/local-date';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { LocalDate } from '@/domain/primitives';
+import type { LocalDate } from '@/domain/common/primitives';
 import { calculateStreak, type DurationSecByDate, sumSessionsByDate } from '@/services/progress/streaks';
 
 import { useCurrentDate } from './use-current-date';

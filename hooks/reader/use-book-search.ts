@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { SearchMatch } from '@/domain/reader-protocol';
+import type { SearchMatch } from '@/domain/reader/reader-protocol';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { usePageEvents } from './use-reader-session';

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { isCfiVisible } from '@/domain/cfi';
-import type { Bookmark } from '@/domain/records';
+import { isCfiVisible } from '@/domain/reader/cfi';
+import type { Bookmark } from '@/domain/sync/records';
 import { convertOffsetToPercent } from '@/services/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { getChapterName } from '@/services/reader/reading-position';

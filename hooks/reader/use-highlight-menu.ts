@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { formatCount } from '@/domain/format';
-import type { TextSelection, VerticalBounds } from '@/domain/reader-protocol';
-import { type Highlight, MAX_HIGHLIGHT_TEXT_LENGTH } from '@/domain/records';
+import { formatCount } from '@/domain/common/format';
+import type { TextSelection, VerticalBounds } from '@/domain/reader/reader-protocol';
+import { type Highlight, MAX_HIGHLIGHT_TEXT_LENGTH } from '@/domain/sync/records';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { getChapterName } from '@/services/reader/reading-position';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { SyncMap } from '@/domain/timed-text';
+import type { SyncMap } from '@/domain/media/timed-text';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { isPlaybackActive } from '@/services/playback/playback-state';
 import type { ReaderSession } from '@/services/reader/reader-session';

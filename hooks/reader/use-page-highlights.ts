@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
-import { getSectionIndex } from '@/domain/cfi';
-import type { Passage } from '@/domain/reader-protocol';
-import type { Highlight } from '@/domain/records';
+import { getSectionIndex } from '@/domain/reader/cfi';
+import type { Passage } from '@/domain/reader/reader-protocol';
+import type { Highlight } from '@/domain/sync/records';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { useIsBookOpen, usePageEvents } from './use-reader-session';

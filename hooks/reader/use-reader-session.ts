@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { ReaderEvent, ReaderLocation } from '@/domain/reader-protocol';
+import type { ReaderEvent, ReaderLocation } from '@/domain/reader/reader-protocol';
 import { createReaderSession, type ReaderSession } from '@/services/reader/reader-session';
 import type { EbookTitle } from '@/services/reader/reading-position';
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { ReaderTarget } from '@/domain/reader-protocol';
+import type { ReaderTarget } from '@/domain/reader/reader-protocol';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { convertAudioToTarget, convertHighlightToTarget } from '@/services/reader/reading-position';
 

@@ -1,5 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { DeletableRecord } from '@/domain/records';
+import type { DeletableRecord } from '@/domain/sync/records';
 
 const MESSAGE_BY_KIND: Record<DeletableRecord['kind'], string> = {
   highlight: 'Highlight deleted',

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { type ProgressSummary, summarizeProgress } from '@/services/progress/progress-summary';
 
 /** Null for an item that the member has not started. It changes only when what it shows changes. */

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { RecordKind, RecordOfKind } from '@/domain/records';
+import type { RecordKind, RecordOfKind } from '@/domain/sync/records';
 
 /** Every record of one kind, in no particular order. */
 export function useRecords<Kind extends RecordKind>(kind: Kind): readonly RecordOfKind<Kind>[] {

@@ -1,5 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import { useDeleteWithUndo } from './use-delete-with-undo';
 import { useRecord } from './use-records';

@@ -1,5 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { Author } from '@/domain/catalog';
+import type { Author } from '@/domain/catalog/catalog';
 
 import { useDeleteWithUndo } from './use-delete-with-undo';
 

@@ -1,6 +1,6 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { Title } from '@/domain/catalog';
-import { buildProgressId } from '@/domain/records';
+import type { Title } from '@/domain/catalog/catalog';
+import { buildProgressId } from '@/domain/sync/records';
 import { findNewestTitleProgress } from '@/services/progress/progress-summary';
 
 import { useRecord } from './use-records';

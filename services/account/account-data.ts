@@ -1,4 +1,4 @@
-import { deleteAccountEndpoint, exportAccountEndpoint } from '@/domain/account-endpoints';
+import { deleteAccountEndpoint, exportAccountEndpoint } from '@/domain/account/account-endpoints';
 
 import { logBackgroundError } from '../api/log-background-error';
 import { deleteMemberFiles } from '../files/member-directories';

@@ -1,5 +1,5 @@
-import { hasErrorCode } from '@/domain/api-error';
-import { MAX_PASSKEY_COUNT } from '@/domain/passkeys';
+import { hasErrorCode } from '@/domain/api/api-error';
+import { MAX_PASSKEY_COUNT } from '@/domain/auth/passkeys';
 
 import { getErrorMessage } from '../api/error-messages';
 import { PasskeyError, type PasskeyFailureReason } from '../auth/passkey-client';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { type Account, accountSchema, getAccountEndpoint } from '@/domain/account';
+import { type Account, accountSchema, getAccountEndpoint } from '@/domain/account/account';
 
 import type { ApiClient } from '../api/api-client';
 import { logBackgroundError } from '../api/log-background-error';

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { z } from 'zod';
 
-import { AVATAR_SIZE_PX } from '@/domain/account-endpoints';
+import { AVATAR_SIZE_PX } from '@/domain/account/account-endpoints';
 
 import type { PhotoPicker } from './photo-picker';
 

@@ -1,12 +1,12 @@
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import {
   createAvatarUploadEndpoint,
   deleteUnusedAvatarsEndpoint,
   publishAvatarEndpoint,
   setPhoneNumberEndpoint,
-} from '@/domain/account-endpoints';
-import type { ProfileInput } from '@/domain/account-inputs';
-import { ApiError, NetworkError } from '@/domain/api-error';
+} from '@/domain/account/account-endpoints';
+import type { ProfileInput } from '@/domain/account/account-inputs';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 
 import type { PickedPhoto } from './photo-picker';
 import type { CoreServices } from '../core-services';

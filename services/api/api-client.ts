@@ -1,6 +1,6 @@
-import { ApiError, hasErrorCode, NetworkError } from '@/domain/api-error';
-import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/endpoint';
-import { sendEndpointRequest } from '@/domain/endpoint-request';
+import { ApiError, hasErrorCode, NetworkError } from '@/domain/api/api-error';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
+import { sendEndpointRequest } from '@/domain/api/endpoint-request';
 
 import type { Adapters } from '../adapters';
 import { rejectOnAbort, REQUEST_TIMEOUT_MS } from './request-timeout';

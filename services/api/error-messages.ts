@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '@/domain/api-error';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 
 import { InsufficientStorageError } from '../files/insufficient-storage-error';
 

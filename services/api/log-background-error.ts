@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '@/domain/api-error';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 
 /** For work that retries by itself and shows no error. Being offline or signed out is not logged. */
 export function logBackgroundError(operationName: string, error: unknown): void {

@@ -1,4 +1,4 @@
-import { NetworkError } from '@/domain/api-error';
+import { NetworkError } from '@/domain/api/api-error';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 

@@ -1,4 +1,4 @@
-import type { SignUpInput } from '@/domain/account-inputs';
+import type { SignUpInput } from '@/domain/account/account-inputs';
 
 /** Methods throw `ApiError` for a refusal by the sign-in service, and `NetworkError` when it does not respond. */
 export interface AuthService {

@@ -14,8 +14,8 @@ import {
   verifyBeforeUpdateEmail,
 } from 'firebase/auth';
 
-import type { SignUpInput } from '@/domain/account-inputs';
-import { ApiError, hasErrorCode, NetworkError } from '@/domain/api-error';
+import type { SignUpInput } from '@/domain/account/account-inputs';
+import { ApiError, hasErrorCode, NetworkError } from '@/domain/api/api-error';
 
 import type { AuthService } from './auth-service';
 import { logBackgroundError } from '../api/log-background-error';

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { create as createCredential, get as getCredential } from 'react-native-passkeys';
 
-import { assertionSchema, registrationSchema } from '@/domain/passkeys';
+import { assertionSchema, registrationSchema } from '@/domain/auth/passkeys';
 
 import { type PasskeyClient, PasskeyError, type PasskeyFailureReason } from './passkey-client';
 

@@ -1,4 +1,4 @@
-import type { Assertion, AssertionOptions, Registration, RegistrationOptions } from '@/domain/passkeys';
+import type { Assertion, AssertionOptions, Registration, RegistrationOptions } from '@/domain/auth/passkeys';
 
 export type PasskeyFailureReason = 'cancelled' | 'alreadyRegistered' | 'noCredential' | 'unsupported';
 

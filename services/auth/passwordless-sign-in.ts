@@ -1,6 +1,6 @@
-import { ApiError } from '@/domain/api-error';
-import { createAssertionOptionsEndpoint, signInWithPasskeyEndpoint } from '@/domain/passkeys';
-import { type CodeSignInInput, signInWithCodeEndpoint } from '@/domain/sign-in';
+import { ApiError } from '@/domain/api/api-error';
+import { createAssertionOptionsEndpoint, signInWithPasskeyEndpoint } from '@/domain/auth/passkeys';
+import { type CodeSignInInput, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
 
 import type { CoreServices } from '../core-services';
 

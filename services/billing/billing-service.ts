@@ -1,6 +1,6 @@
-import type { Receipt } from '@/domain/billing';
-import type { Title } from '@/domain/catalog';
-import type { Product } from '@/domain/products';
+import type { Receipt } from '@/domain/billing/billing';
+import type { Product } from '@/domain/billing/products';
+import type { Title } from '@/domain/catalog/catalog';
 
 export type PurchaseResult =
   /** The store accepted the order. Its payment may still be pending. */

@@ -1,5 +1,5 @@
-import { PLAN_NAMES } from '@/domain/plans';
-import { findPlanProduct } from '@/domain/products';
+import { PLAN_NAMES } from '@/domain/billing/plans';
+import { findPlanProduct } from '@/domain/billing/products';
 
 import { StoreUnavailableError } from './billing-service';
 import { getErrorMessage } from '../api/error-messages';

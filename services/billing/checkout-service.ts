@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { hasErrorCode } from '@/domain/api-error';
+import { hasErrorCode } from '@/domain/api/api-error';
 import {
   createCheckoutEndpoint,
   getSubscriptionEndpoint,
@@ -8,9 +8,9 @@ import {
   type Receipt,
   type ReceiptStatus,
   submitReceiptEndpoint,
-} from '@/domain/billing';
-import { canAccessFormat } from '@/domain/entitlements';
-import { getProductTitleId, isTitleOnSale, type Product } from '@/domain/products';
+} from '@/domain/billing/billing';
+import { canAccessFormat } from '@/domain/billing/entitlements';
+import { getProductTitleId, isTitleOnSale, type Product } from '@/domain/billing/products';
 
 import type { BillingService, BillingServiceFactory } from './billing-service';
 import {

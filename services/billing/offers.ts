@@ -1,10 +1,8 @@
 import { monthsInYear } from 'date-fns/constants';
 import { formatDate } from 'date-fns/format';
 
-import type { Subscription } from '@/domain/billing';
-import type { CatalogItem } from '@/domain/catalog';
-import { getDailyQuestionLimit } from '@/domain/companion';
-import { type Entitlements, getMinTier } from '@/domain/entitlements';
+import type { Subscription } from '@/domain/billing/billing';
+import { type Entitlements, getMinTier } from '@/domain/billing/entitlements';
 import {
   type ContentFormat,
   DEFAULT_MIN_TIERS,
@@ -14,7 +12,7 @@ import {
   type Plan,
   PLAN_NAMES,
   type PlanPeriod,
-} from '@/domain/plans';
+} from '@/domain/billing/plans';
 import {
   formatPrice,
   getPlanProductId,
@@ -22,7 +20,9 @@ import {
   isPlanUpgrade,
   type Price,
   type Product,
-} from '@/domain/products';
+} from '@/domain/billing/products';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { getDailyQuestionLimit } from '@/domain/companion/companion';
 
 export const PERIOD_NOUNS: Record<PlanPeriod, string> = { monthly: 'month', annual: 'year' };
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { hasErrorCode } from '@/domain/api-error';
-import { type Receipt, receiptSchema, type ReceiptStatus, submitReceiptEndpoint } from '@/domain/billing';
+import { hasErrorCode } from '@/domain/api/api-error';
+import { type Receipt, receiptSchema, type ReceiptStatus, submitReceiptEndpoint } from '@/domain/billing/billing';
 
 import type { ApiClient } from '../api/api-client';
 import { logBackgroundError } from '../api/log-background-error';

@@ -1,5 +1,5 @@
-import type { CatalogItem } from '@/domain/catalog';
-import { formatCount } from '@/domain/format';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { formatCount } from '@/domain/common/format';
 
 const TOPIC_COUNT = 3;
 

@@ -1,5 +1,5 @@
-import { type CatalogItem, catalogItemSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
-import { getItemEndpoint, lookUpItemsEndpoint, MAX_LOOKUP_ID_COUNT } from '@/domain/catalog-endpoints';
+import { type CatalogItem, catalogItemSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog/catalog';
+import { getItemEndpoint, lookUpItemsEndpoint, MAX_LOOKUP_ID_COUNT } from '@/domain/catalog/catalog-endpoints';
 
 import type { ApiClient } from '../api/api-client';
 import { loadPersistedCollection, type PersistedCollection } from '../storage/persisted-collection';

@@ -1,4 +1,4 @@
-import type { EbookStructure, Title } from '@/domain/catalog';
+import type { EbookStructure, Title } from '@/domain/catalog/catalog';
 
 import { convertToBookPosition } from '../playback/audio-position';
 import { estimateReadingSec } from '../reader/ebook-position';

@@ -1,5 +1,5 @@
-import type { Course, Lesson } from '@/domain/catalog';
-import { buildProgressId, type Progress } from '@/domain/records';
+import type { Course, Lesson } from '@/domain/catalog/catalog';
+import { buildProgressId, type Progress } from '@/domain/sync/records';
 
 export interface CourseProgress {
   completedLessonIds: ReadonlySet<string>;

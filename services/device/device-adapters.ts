@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { systemClock } from '@/domain/clock';
+import { systemClock } from '@/domain/common/clock';
 
 import { nativePhotoPicker } from '../account/native-photo-picker';
 import type { DeviceAdapters } from '../adapters';

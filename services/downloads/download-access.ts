@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { canAccessFormat, type Entitlements } from '@/domain/entitlements';
-import type { ContentFormat } from '@/domain/plans';
+import { canAccessFormat, type Entitlements } from '@/domain/billing/entitlements';
+import type { ContentFormat } from '@/domain/billing/plans';
 
 import { type Download, getCompleteContent } from './downloads';
 

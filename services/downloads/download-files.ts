@@ -1,5 +1,5 @@
-import type { CatalogItem } from '@/domain/catalog';
-import { calculateSum } from '@/domain/math';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { calculateSum } from '@/domain/common/math';
 
 import { calculateContentBytes, type ContentFile, type DownloadContent, listContentFiles } from './downloads';
 import type { FilePath, TransferOptions } from '../files/file-store';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError, NetworkError } from '@/domain/api-error';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 
 import type { DownloadProgress } from './download-status';
 import { calculateContentBytes, type Download, type DownloadFailure } from './downloads';

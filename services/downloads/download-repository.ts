@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import type { DownloadFiles } from './download-files';
 import { type Download, getCompleteContent } from './downloads';

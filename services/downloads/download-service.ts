@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { TitleOrCourse } from '@/domain/catalog';
-import { parseFileKey } from '@/domain/media';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { parseFileKey } from '@/domain/media/media';
 
 import { applyEntitlements, getDownloadAccess } from './download-access';
 import { downloadSchema, getCompleteContent, selectEntitledContent } from './downloads';

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { TitleOrCourse } from '@/domain/catalog';
-import type { Entitlements } from '@/domain/entitlements';
-import { formatCount } from '@/domain/format';
-import type { ContentFormat } from '@/domain/plans';
+import type { Entitlements } from '@/domain/billing/entitlements';
+import type { ContentFormat } from '@/domain/billing/plans';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { formatCount } from '@/domain/common/format';
 
 import { getDownloadAccess } from './download-access';
 import {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
-import { canAccessFormat, type Entitlements } from '@/domain/entitlements';
-import { calculateSum } from '@/domain/math';
-import { parseFileKey } from '@/domain/media';
-import { type ContentFormat, contentFormatSchema } from '@/domain/plans';
-import { timestampSchema } from '@/domain/primitives';
+import { canAccessFormat, type Entitlements } from '@/domain/billing/entitlements';
+import { type ContentFormat, contentFormatSchema } from '@/domain/billing/plans';
+import { type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog/catalog';
+import { calculateSum } from '@/domain/common/math';
+import { timestampSchema } from '@/domain/common/primitives';
+import { parseFileKey } from '@/domain/media/media';
 
 /** One version of a title or course, in some of its formats. */
 const downloadContentSchema = z.object({ item: titleOrCourseSchema, formats: z.array(contentFormatSchema) });

@@ -1,4 +1,4 @@
-import { truncateText } from '@/domain/text';
+import { truncateText } from '@/domain/common/text';
 
 /** At three UTF-8 bytes a character, this stays under the 255-byte limit of a file name. */
 const MAX_BASE_NAME_LENGTH = 80;

@@ -1,4 +1,4 @@
-import { NetworkError } from '@/domain/api-error';
+import { NetworkError } from '@/domain/api/api-error';
 
 import type { CoreServices } from '../core-services';
 import type { FilePath, TransferOptions } from './file-store';

@@ -1,5 +1,5 @@
-import type { Clock } from '@/domain/clock';
-import type { LearningSession } from '@/domain/records';
+import type { Clock } from '@/domain/common/clock';
+import type { LearningSession } from '@/domain/sync/records';
 
 import { getLocalDate, splitAtLocalMidnight, type TimeInterval } from '../progress/local-date';
 import type { RecordService } from '../sync/record-service';

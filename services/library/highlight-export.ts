@@ -1,7 +1,7 @@
 import { compare } from 'foliate-js/epubcfi.js';
 
-import { type CatalogItem, formatAuthorNames } from '@/domain/catalog';
-import type { Highlight } from '@/domain/records';
+import { type CatalogItem, formatAuthorNames } from '@/domain/catalog/catalog';
+import type { Highlight } from '@/domain/sync/records';
 
 /** Escapes one line so that CommonMark, and the dialects of note-taking apps, show it as typed. */
 function escapeMarkdown(line: string): string {

@@ -1,6 +1,6 @@
-import { type CatalogItem, formatAuthorNames } from '@/domain/catalog';
-import type { Highlight } from '@/domain/records';
-import { normalizeSearchText } from '@/domain/text';
+import { type CatalogItem, formatAuthorNames } from '@/domain/catalog/catalog';
+import { normalizeSearchText } from '@/domain/common/text';
+import type { Highlight } from '@/domain/sync/records';
 
 /** Records are immutable, so each is normalized once however often the member types. */
 const searchTextByHighlight = new WeakMap<Highlight, string>();

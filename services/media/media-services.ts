@@ -1,5 +1,5 @@
-import { canAccessFormat } from '@/domain/entitlements';
-import { parseFileKey } from '@/domain/media';
+import { canAccessFormat } from '@/domain/billing/entitlements';
+import { parseFileKey } from '@/domain/media/media';
 
 import { logBackgroundError } from '../api/log-background-error';
 import type { CoreServices } from '../core-services';

@@ -1,4 +1,4 @@
-import { createMediaUrlEndpoint, type SignedUrl } from '@/domain/media';
+import { createMediaUrlEndpoint, type SignedUrl } from '@/domain/media/media';
 
 import type { ApiClient } from '../api/api-client';
 import type { FilePath, TransferOptions } from '../files/file-store';

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { mergePathways, type Pathway, type PathwayDraft, pathwaySchema } from '@/domain/pathway';
-import { syncPathwaysEndpoint } from '@/domain/pathway-endpoints';
+import { mergePathways, type Pathway, type PathwayDraft, pathwaySchema } from '@/domain/pathway/pathway';
+import { syncPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
 
 import { logBackgroundError } from '../api/log-background-error';
 import type { CoreServices } from '../core-services';

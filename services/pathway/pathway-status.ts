@@ -1,6 +1,6 @@
-import type { CatalogItem } from '@/domain/catalog';
-import type { Pathway, PathwayItem } from '@/domain/pathway';
-import type { Progress } from '@/domain/records';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { Pathway, PathwayItem } from '@/domain/pathway/pathway';
+import type { Progress } from '@/domain/sync/records';
 
 import { getCompletedAt } from '../progress/learning-statistics';
 

@@ -1,5 +1,5 @@
-import { calculateTotalDurationSec } from '@/domain/catalog';
-import { clampNumber } from '@/domain/math';
+import { calculateTotalDurationSec } from '@/domain/catalog/catalog';
+import { clampNumber } from '@/domain/common/math';
 
 interface Track {
   durationSec: number;

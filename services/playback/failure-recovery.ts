@@ -1,4 +1,4 @@
-import { hasErrorCode, NetworkError } from '@/domain/api-error';
+import { hasErrorCode, NetworkError } from '@/domain/api/api-error';
 
 import type { PlaybackService } from './playback-service';
 import { isPlaybackActive } from './playback-state';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { PlaybackService } from './playback-service';
 import { createAudiobookSource, createLessonSource, type PlaybackSource } from './playback-source';

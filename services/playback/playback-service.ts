@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { clampNumber } from '@/domain/math';
+import { clampNumber } from '@/domain/common/math';
 
 import { ListeningTimeRecorder } from './listening-time-recorder';
 import { DEFAULT_RATE, isLongJump } from './playback-settings';

@@ -6,10 +6,10 @@ import {
   type Lesson,
   type Title,
   type TitleOrCourse,
-} from '@/domain/catalog';
-import { formatTimecode } from '@/domain/format';
-import { clampNumber } from '@/domain/math';
-import type { Progress } from '@/domain/records';
+} from '@/domain/catalog/catalog';
+import { formatTimecode } from '@/domain/common/format';
+import { clampNumber } from '@/domain/common/math';
+import type { Progress } from '@/domain/sync/records';
 
 import { convertToBookPosition, convertToChapterPosition } from './audio-position';
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { buildProgressId } from '@/domain/records';
+import { buildProgressId } from '@/domain/sync/records';
 
 import type { PlaybackService } from './playback-service';
 import { isLongJump } from './playback-settings';

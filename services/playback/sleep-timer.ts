@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '@/domain/clock';
-import { clampNumber } from '@/domain/math';
+import type { Clock } from '@/domain/common/clock';
+import { clampNumber } from '@/domain/common/math';
 
 import type { AudioEngine } from './audio-engine';
 

@@ -1,4 +1,4 @@
-import { clampNumber } from '@/domain/math';
+import { clampNumber } from '@/domain/common/math';
 
 import type { AudioEngine, EngineStatus, TrackRequest } from './audio-engine';
 import { formatSourceCredit, getTrackAtPosition, isSameSource, type LocatedTrack } from './playback-source';

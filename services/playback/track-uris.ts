@@ -1,4 +1,4 @@
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import { logBackgroundError } from '../api/log-background-error';
 import type { CoreServices } from '../core-services';

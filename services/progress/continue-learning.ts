@@ -1,4 +1,4 @@
-import { getCatalogItemId, type Progress } from '@/domain/records';
+import { getCatalogItemId, type Progress } from '@/domain/sync/records';
 
 const CONTINUE_LEARNING_COUNT = 5;
 

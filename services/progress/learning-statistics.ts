@@ -1,7 +1,7 @@
-import type { CatalogItem } from '@/domain/catalog';
-import { calculateSum } from '@/domain/math';
-import type { LocalDate } from '@/domain/primitives';
-import { getCatalogItemId, type Progress } from '@/domain/records';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { calculateSum } from '@/domain/common/math';
+import type { LocalDate } from '@/domain/common/primitives';
+import { getCatalogItemId, type Progress } from '@/domain/sync/records';
 
 import { getMondayDate, shiftDate } from './local-date';
 import type { DurationSecByDate } from './streaks';

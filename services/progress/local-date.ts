@@ -3,7 +3,7 @@ import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { LocalDate } from '@/domain/primitives';
+import type { LocalDate } from '@/domain/common/primitives';
 
 export interface TimeInterval {
   startMs: number;

@@ -1,6 +1,6 @@
-import type { Course, EbookStructure, Title, TitleOrCourse } from '@/domain/catalog';
-import { formatDuration } from '@/domain/format';
-import { buildProgressId, type ItemType, type Progress } from '@/domain/records';
+import type { Course, EbookStructure, Title, TitleOrCourse } from '@/domain/catalog/catalog';
+import { formatDuration } from '@/domain/common/format';
+import { buildProgressId, type ItemType, type Progress } from '@/domain/sync/records';
 
 import { calculateCourseProgress } from '../course/course-progress';
 import { convertToChapterPosition } from '../playback/audio-position';

@@ -1,5 +1,5 @@
-import type { LocalDate } from '@/domain/primitives';
-import type { LearningSession } from '@/domain/records';
+import type { LocalDate } from '@/domain/common/primitives';
+import type { LearningSession } from '@/domain/sync/records';
 
 import { shiftDate } from './local-date';
 

@@ -1,8 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 
-import { NetworkError } from '@/domain/api-error';
-import { BLOCK_BYTES, type ReaderEvent, type ReaderTarget } from '@/domain/reader-protocol';
+import { NetworkError } from '@/domain/api/api-error';
+import { BLOCK_BYTES, type ReaderEvent, type ReaderTarget } from '@/domain/reader/reader-protocol';
 
 import type { PageConnection } from './page-connection';
 import type { EbookTitle } from './reading-position';

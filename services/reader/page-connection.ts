@@ -1,4 +1,4 @@
-import { type ReaderCommand, type ReaderEvent, readerEventSchema } from '@/domain/reader-protocol';
+import { type ReaderCommand, type ReaderEvent, readerEventSchema } from '@/domain/reader/reader-protocol';
 
 import type { ReaderViewHandle } from './reader-view';
 

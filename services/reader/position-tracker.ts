@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { LocationCause, ReaderEvent, ReaderLocation, ReaderTarget } from '@/domain/reader-protocol';
-import { buildProgressId, type Progress } from '@/domain/records';
+import type { LocationCause, ReaderEvent, ReaderLocation, ReaderTarget } from '@/domain/reader/reader-protocol';
+import { buildProgressId, type Progress } from '@/domain/sync/records';
 
 import { convertOffsetToPercent } from './ebook-position';
 import type { PageConnection } from './page-connection';

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isCfiVisible } from '@/domain/cfi';
-import { clampNumber } from '@/domain/math';
-import type { ReaderEvent } from '@/domain/reader-protocol';
-import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/timed-text';
+import { clampNumber } from '@/domain/common/math';
+import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/media/timed-text';
+import { isCfiVisible } from '@/domain/reader/cfi';
+import type { ReaderEvent } from '@/domain/reader/reader-protocol';
 
 import type { PageConnection } from './page-connection';
 import type { PositionTracker } from './position-tracker';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { clampNumber } from '@/domain/math';
+import { clampNumber } from '@/domain/common/math';
 
 export interface SettingRange {
   minimum: number;

@@ -1,10 +1,10 @@
-import type { EbookStructure, Title } from '@/domain/catalog';
-import { isCfiVisible } from '@/domain/cfi';
-import { calculateSum } from '@/domain/math';
-import type { ReaderLocation, ReaderTarget } from '@/domain/reader-protocol';
-import { type Highlight, MAX_LABEL_LENGTH, type Progress } from '@/domain/records';
-import { truncateText } from '@/domain/text';
-import { findSentenceIndex, type SyncMap } from '@/domain/timed-text';
+import type { EbookStructure, Title } from '@/domain/catalog/catalog';
+import { calculateSum } from '@/domain/common/math';
+import { truncateText } from '@/domain/common/text';
+import { findSentenceIndex, type SyncMap } from '@/domain/media/timed-text';
+import { isCfiVisible } from '@/domain/reader/cfi';
+import type { ReaderLocation, ReaderTarget } from '@/domain/reader/reader-protocol';
+import { type Highlight, MAX_LABEL_LENGTH, type Progress } from '@/domain/sync/records';
 
 import { convertOffsetToPercent, convertPercentToOffset, estimateReadingSec, findEbookChapter } from './ebook-position';
 import { findMarkerAtCfi } from './sync-map';

@@ -1,8 +1,8 @@
 import { collapse, compare } from 'foliate-js/epubcfi.js';
 
-import { searchLastIndex } from '@/domain/binary-search';
-import type { EbookChapter, EbookStructure } from '@/domain/catalog';
-import type { SyncMap, SyncMarker } from '@/domain/timed-text';
+import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
+import { searchLastIndex } from '@/domain/common/binary-search';
+import type { SyncMap, SyncMarker } from '@/domain/media/timed-text';
 
 /** Returns the narrated sentence that contains `cfi`, else the next one, else the last. A range counts as its start. */
 export function findMarkerAtCfi(syncMap: SyncMap, cfi: string): SyncMarker | undefined {

@@ -1,6 +1,6 @@
-import { areRecordsEqual, mergeRecords } from '@/domain/merge-records';
-import { getRecordKey, type MemberRecord } from '@/domain/records';
-import type { SyncResponse } from '@/domain/sync';
+import { areRecordsEqual, mergeRecords } from '@/domain/sync/merge-records';
+import { getRecordKey, type MemberRecord } from '@/domain/sync/records';
+import type { SyncResponse } from '@/domain/sync/sync';
 
 import type { RecordRow, RecordTable } from './record-table';
 

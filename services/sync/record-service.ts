@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { mergeRecords } from '@/domain/merge-records';
+import { mergeRecords } from '@/domain/sync/merge-records';
 import {
   buildProgressId,
   type DeletableRecord,
@@ -8,7 +8,7 @@ import {
   type MemberRecord,
   memberRecordSchema,
   type Progress,
-} from '@/domain/records';
+} from '@/domain/sync/records';
 
 import type { RecordsByKind, RecordTable } from './record-table';
 import type { ServerClock } from './server-clock';

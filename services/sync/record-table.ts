@@ -8,7 +8,7 @@ import {
   memberRecordSchema,
   type RecordKind,
   type RecordOfKind,
-} from '@/domain/records';
+} from '@/domain/sync/records';
 
 import type { StorageNamespace } from '../storage/storage-namespace';
 

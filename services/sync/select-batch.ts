@@ -1,6 +1,6 @@
-import { MAX_MEMBER_BODY_BYTES } from '@/domain/endpoint';
-import type { MemberRecord } from '@/domain/records';
-import { MAX_SYNC_RECORD_COUNT } from '@/domain/sync';
+import { MAX_MEMBER_BODY_BYTES } from '@/domain/api/endpoint';
+import type { MemberRecord } from '@/domain/sync/records';
+import { MAX_SYNC_RECORD_COUNT } from '@/domain/sync/sync';
 
 /** Well below the body limit, so that a batch also uploads within the timeout on a slow connection. */
 const MAX_BATCH_BYTES = MAX_MEMBER_BODY_BYTES / 4;

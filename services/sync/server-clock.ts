@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '@/domain/clock';
+import type { Clock } from '@/domain/common/clock';
 
 import { loadPersistedStore } from '../storage/persisted-store';
 import type { StorageNamespace } from '../storage/storage-namespace';

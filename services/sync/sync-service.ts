@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '@/domain/clock';
-import { getRecordKey, type MemberRecord } from '@/domain/records';
-import { syncEndpoint } from '@/domain/sync';
+import type { Clock } from '@/domain/common/clock';
+import { getRecordKey, type MemberRecord } from '@/domain/sync/records';
+import { syncEndpoint } from '@/domain/sync/sync';
 
 import { reconcileRows } from './reconcile-rows';
 import type { RecordTable } from './record-table';

@@ -7,7 +7,7 @@ import {
   lookUpItemsEndpoint,
   searchAuthorsEndpoint,
   searchCatalogEndpoint,
-} from '@/domain/catalog-endpoints';
+} from '@/domain/catalog/catalog-endpoints';
 import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
 
 import { createTestServer } from './support/test-server';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ScopeSelection } from '@/domain/companion';
+import type { ScopeSelection } from '@/domain/companion/companion';
 import {
   askQuestionEndpoint,
   deleteReportEndpoint,
@@ -10,8 +10,8 @@ import {
   listReportsEndpoint,
   listThreadsEndpoint,
   reportAnswerEndpoint,
-} from '@/domain/companion-endpoints';
-import { createMediaUrlEndpoint } from '@/domain/media';
+} from '@/domain/companion/companion-endpoints';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { buildChapter, MANAGING_CHAPTERS } from '@/tests/support/companion-books';
 import { buildEpub, type TestChapter } from '@/tests/support/epub-builder';
 

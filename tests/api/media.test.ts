@@ -1,4 +1,4 @@
-import { createMediaUrlEndpoint } from '@/domain/media';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { getUserDocument } from '@/functions/src/account/user-document';
 import { buildTitle } from '@/tests/support/catalog-builders';
 

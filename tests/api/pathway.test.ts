@@ -1,12 +1,12 @@
-import { goalSchema } from '@/domain/assessment-questions';
-import type { Pathway } from '@/domain/pathway';
+import { goalSchema } from '@/domain/pathway/assessment-questions';
+import type { Pathway } from '@/domain/pathway/pathway';
 import {
   listPathwaysEndpoint,
   publishPathwayRulesEndpoint,
   scoreAssessmentEndpoint,
   syncPathwaysEndpoint,
-} from '@/domain/pathway-endpoints';
-import { pathwayRulesSchema } from '@/domain/pathway-rules';
+} from '@/domain/pathway/pathway-endpoints';
+import { pathwayRulesSchema } from '@/domain/pathway/pathway-rules';
 import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
 import { buildAnswers, buildPathway } from '@/tests/support/pathway-builders';
 

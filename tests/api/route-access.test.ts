@@ -1,4 +1,4 @@
-import type { Endpoint } from '@/domain/endpoint';
+import type { Endpoint } from '@/domain/api/endpoint';
 import { createAdminRoutes } from '@/functions/src/create-admin-api';
 import { createApiRoutes } from '@/functions/src/create-api';
 

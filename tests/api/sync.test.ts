@@ -1,4 +1,4 @@
-import { syncEndpoint } from '@/domain/sync';
+import { syncEndpoint } from '@/domain/sync/sync';
 import {
   buildBookmark,
   buildFollow,

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { deleteAccountEndpoint } from '@/domain/account-endpoints';
+import { deleteAccountEndpoint } from '@/domain/account/account-endpoints';
 import {
   addPasskeyEndpoint,
   createRegistrationOptionsEndpoint,
   deletePasskeyEndpoint,
   listPasskeysEndpoint,
   type Passkey,
-} from '@/domain/passkeys';
+} from '@/domain/auth/passkeys';
 import { PasskeyError } from '@/services/auth/passkey-client';
 import { MEMBER_UID } from '@/tests/support/fake-server';
 import { fillFields } from '@/tests/support/fill-fields';

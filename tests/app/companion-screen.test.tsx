@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { ApiError } from '@/domain/api-error';
-import type { Citation, Conversation, Reply } from '@/domain/companion';
+import { ApiError } from '@/domain/api/api-error';
+import type { Citation, Conversation, Reply } from '@/domain/companion/companion';
 import {
   askQuestionEndpoint,
   deleteThreadEndpoint,
@@ -10,7 +10,7 @@ import {
   listSuggestionsEndpoint,
   listThreadsEndpoint,
   reportAnswerEndpoint,
-} from '@/domain/companion-endpoints';
+} from '@/domain/companion/companion-endpoints';
 import { createLockedReply, createReply } from '@/functions/src/companion/replies/standard-replies';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { pressControl, renderApp } from '@/tests/support/render-app';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import type { MemberRecord } from '@/domain/records';
+import type { MemberRecord } from '@/domain/sync/records';
 import { buildBookmark, buildFollow, buildHighlight, buildSavedTitle } from '@/tests/support/record-builders';
 import { pressControl, renderApp } from '@/tests/support/render-app';
 import { TestDevice } from '@/tests/support/test-device';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { QUESTIONS } from '@/domain/assessment-questions';
-import { scoreAssessmentEndpoint } from '@/domain/pathway-endpoints';
+import { QUESTIONS } from '@/domain/pathway/assessment-questions';
+import { scoreAssessmentEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { pressAndroidBack, testOnAndroid } from '@/tests/support/android-back';
 import { addPathwayRoutes } from '@/tests/support/fake-pathway-routes';
 import { buildPathway } from '@/tests/support/pathway-builders';

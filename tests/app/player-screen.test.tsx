@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { ApiError } from '@/domain/api-error';
-import { createMediaUrlEndpoint } from '@/domain/media';
-import type { Progress } from '@/domain/records';
+import { ApiError } from '@/domain/api/api-error';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
+import type { Progress } from '@/domain/sync/records';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { MEMBER_UID } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';

@@ -5,8 +5,8 @@ import {
   exportAccountEndpoint,
   sendContactMessageEndpoint,
   setPhoneNumberEndpoint,
-} from '@/domain/account-endpoints';
-import { NetworkError } from '@/domain/api-error';
+} from '@/domain/account/account-endpoints';
+import { NetworkError } from '@/domain/api/api-error';
 import { buildAccount } from '@/tests/support/catalog-builders';
 import { fillFields } from '@/tests/support/fill-fields';
 import { pressControl, renderApp } from '@/tests/support/render-app';

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { ApiError } from '@/domain/api-error';
-import { createMediaUrlEndpoint } from '@/domain/media';
-import type { ReaderEvent } from '@/domain/reader-protocol';
+import { ApiError } from '@/domain/api/api-error';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
+import type { ReaderEvent } from '@/domain/reader/reader-protocol';
 import { pressAndroidBack, testOnAndroid } from '@/tests/support/android-back';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { buildCfiRange, buildSyncMap } from '@/tests/support/fake-reader-page';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getAccountEndpoint } from '@/domain/account';
-import { ApiError } from '@/domain/api-error';
+import { getAccountEndpoint } from '@/domain/account/account';
+import { ApiError } from '@/domain/api/api-error';
 import { MEMBER_UID } from '@/tests/support/fake-server';
 import { pressControl, renderApp } from '@/tests/support/render-app';
 import { TestDevice } from '@/tests/support/test-device';

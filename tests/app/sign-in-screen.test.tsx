@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ApiError, NetworkError } from '@/domain/api-error';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 import { PasskeyError } from '@/services/auth/passkey-client';
 import { pressAndroidBack, testOnAndroid } from '@/tests/support/android-back';
 import { fillFields } from '@/tests/support/fill-fields';

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 
 test('offers no Retry for something that does not exist', async () => {
   await render(

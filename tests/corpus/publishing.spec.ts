@@ -6,10 +6,10 @@ import { strFromU8, unzipSync } from 'fflate';
 import { getDevUrls } from '@/dev/addresses';
 import { requestIdToken } from '@/dev/seed/create-login';
 import { TEST_LOGINS } from '@/dev/test-logins';
-import { formatAuthorNames, type Title } from '@/domain/catalog';
-import { sendEndpointRequest } from '@/domain/endpoint-request';
-import { createMediaUrlEndpoint } from '@/domain/media';
-import { syncMapSchema } from '@/domain/timed-text';
+import { sendEndpointRequest } from '@/domain/api/endpoint-request';
+import { formatAuthorNames, type Title } from '@/domain/catalog/catalog';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
+import { syncMapSchema } from '@/domain/media/timed-text';
 import { readEpub } from '@/epub/read-epub';
 import { setTitleListing } from '@/tests/e2e/support/publish-epub';
 

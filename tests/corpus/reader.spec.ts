@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { test as appTest, expect } from '@/tests/e2e/support/fixtures';
 import { setTitleListing } from '@/tests/e2e/support/publish-epub';

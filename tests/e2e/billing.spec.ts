@@ -1,4 +1,4 @@
-import { listPurchasesEndpoint } from '@/domain/billing';
+import { listPurchasesEndpoint } from '@/domain/billing/billing';
 
 import { openActionLink } from './support/action-links';
 import { applyStoreAction, setPurchaseOutcome } from './support/billing';

@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 
-import { parseSettings } from '@/domain/validation';
+import { parseSettings } from '@/domain/common/validation';
 import type { ObjectStore } from '@/functions/src/storage/object-store';
 import { createS3ObjectStore, s3SettingsSchema } from '@/functions/src/storage/s3-object-store';
 

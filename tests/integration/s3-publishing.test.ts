@@ -1,5 +1,5 @@
 import type { SourceResult } from '@/admin/publishing/publish-sources';
-import { parseSettings } from '@/domain/validation';
+import { parseSettings } from '@/domain/common/validation';
 import { readEpub } from '@/epub/read-epub';
 import { createS3ObjectStore, s3SettingsSchema } from '@/functions/src/storage/s3-object-store';
 import { createTestEditor, type TestEditor } from '@/tests/api/support/test-editor';

@@ -6,7 +6,7 @@ import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 import { LOOPBACK_HOST } from '@/dev/addresses';
-import { parseSettings } from '@/domain/validation';
+import { parseSettings } from '@/domain/common/validation';
 import { createSmtpMailer, smtpSettingsSchema } from '@/functions/src/mail/smtp-mailer';
 
 import { createLoopbackCertificate } from './support/loopback-certificate';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { purchaseStatusSchema } from '@/domain/billing';
+import { purchaseStatusSchema } from '@/domain/billing/billing';
 import { openActionLink } from '@/tests/e2e/support/action-links';
 import { setPurchaseOutcome } from '@/tests/e2e/support/billing';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import { getButton } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember } from '@/tests/e2e/support/members';

@@ -1,4 +1,4 @@
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember, saveServerRecords } from '@/tests/e2e/support/members';

@@ -1,5 +1,5 @@
-import { deleteAccountEndpoint } from '@/domain/account-endpoints';
-import { NetworkError } from '@/domain/api-error';
+import { deleteAccountEndpoint } from '@/domain/account/account-endpoints';
+import { NetworkError } from '@/domain/api/api-error';
 import { deleteAccount } from '@/services/account/account-data';
 import { getMemberDirectories } from '@/services/files/member-directories';
 import { MEMBER_UID } from '@/tests/support/fake-server';

@@ -1,7 +1,7 @@
 import { ZodError } from 'zod';
 
-import { NetworkError } from '@/domain/api-error';
-import { transcriptSchema } from '@/domain/timed-text';
+import { NetworkError } from '@/domain/api/api-error';
+import { transcriptSchema } from '@/domain/media/timed-text';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { trimCache } from '@/services/media/trim-cache';
 import { AUDIO_KEY, createStrategistDevice, EPUB_KEY, listFileNames } from '@/tests/support/download-helpers';

@@ -1,5 +1,5 @@
-import { NetworkError } from '@/domain/api-error';
-import type { Title } from '@/domain/catalog';
+import { NetworkError } from '@/domain/api/api-error';
+import type { Title } from '@/domain/catalog/catalog';
 import { deleteMemberFiles } from '@/services/files/member-directories';
 import { createAudiobookSource } from '@/services/playback/playback-source';
 import { buildTitle } from '@/tests/support/catalog-builders';

@@ -1,5 +1,5 @@
-import { ApiError, NetworkError } from '@/domain/api-error';
-import { createMediaUrlEndpoint } from '@/domain/media';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { buildCourse } from '@/tests/support/catalog-builders';
 import {
   AUDIO_KEY,

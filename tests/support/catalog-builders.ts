@@ -1,6 +1,6 @@
-import type { Account } from '@/domain/account';
-import type { Course, Lesson, Title } from '@/domain/catalog';
-import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+import type { Account } from '@/domain/account/account';
+import { NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
+import type { Course, Lesson, Title } from '@/domain/catalog/catalog';
 
 const ITEM_DEFAULTS = {
   authorIds: ['ada-stone'],

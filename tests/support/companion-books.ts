@@ -1,5 +1,5 @@
-import type { Title } from '@/domain/catalog';
-import type { Message, ScopeSelection } from '@/domain/companion';
+import type { Title } from '@/domain/catalog/catalog';
+import type { Message, ScopeSelection } from '@/domain/companion/companion';
 import { readEpub } from '@/epub/read-epub';
 import { extractTitleText } from '@/functions/src/companion/indexing/title-text';
 import { composeReply } from '@/functions/src/companion/replies/compose-reply';

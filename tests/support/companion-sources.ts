@@ -1,5 +1,5 @@
-import type { TitleOrCourse } from '@/domain/catalog';
-import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+import { NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { buildIndex } from '@/functions/src/companion/indexing/build-index';
 import { createTitleSketch } from '@/functions/src/companion/indexing/term-sketch';

@@ -1,4 +1,4 @@
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 import { buildTitle } from './catalog-builders';
 import { flushPromises } from './flush-promises';

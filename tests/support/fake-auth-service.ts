@@ -1,4 +1,4 @@
-import type { SignUpInput } from '@/domain/account-inputs';
+import type { SignUpInput } from '@/domain/account/account-inputs';
 import type { AuthService } from '@/services/auth/auth-service';
 
 /** The uid of an account is the part of its email before the "@". Its ID token and its custom token are its uid. */

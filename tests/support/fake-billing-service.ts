@@ -1,5 +1,5 @@
 import { listFakeProducts } from '@/dev/billing.fake';
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 import {
   createCheckoutEndpoint,
   getSubscriptionEndpoint,
@@ -9,7 +9,7 @@ import {
   type ReceiptStatus,
   submitReceiptEndpoint,
   type Subscription,
-} from '@/domain/billing';
+} from '@/domain/billing/billing';
 import type { BillingService, BillingSession, PurchaseResult } from '@/services/billing/billing-service';
 
 import type { FakeServer } from './fake-server';

@@ -1,5 +1,9 @@
-import { mergePathways, type Pathway } from '@/domain/pathway';
-import { listPathwaysEndpoint, scoreAssessmentEndpoint, syncPathwaysEndpoint } from '@/domain/pathway-endpoints';
+import { mergePathways, type Pathway } from '@/domain/pathway/pathway';
+import {
+  listPathwaysEndpoint,
+  scoreAssessmentEndpoint,
+  syncPathwaysEndpoint,
+} from '@/domain/pathway/pathway-endpoints';
 
 import { buildCourse, buildTitle } from './catalog-builders';
 import { type FakeServer, MEMBER_UID } from './fake-server';

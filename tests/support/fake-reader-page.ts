@@ -1,13 +1,13 @@
 import { useEffect, useImperativeHandle } from 'react';
 
-import { getSectionIndex } from '@/domain/cfi';
+import { getSectionIndex } from '@/domain/reader/cfi';
 import {
   type LocationCause,
   type ReaderCommand,
   readerCommandSchema,
   type ReaderEvent,
   type ReaderTarget,
-} from '@/domain/reader-protocol';
+} from '@/domain/reader/reader-protocol';
 import type { ReaderViewProps } from '@/services/reader/reader-view';
 
 const SECTION_LENGTH = 1000;

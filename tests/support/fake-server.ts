@@ -1,9 +1,9 @@
-import { type Account, getAccountEndpoint } from '@/domain/account';
-import { ApiError } from '@/domain/api-error';
-import type { Author, TitleOrCourse } from '@/domain/catalog';
-import type { Endpoint, EndpointRequest, EndpointResponse } from '@/domain/endpoint';
-import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC } from '@/domain/media';
-import { syncEndpoint } from '@/domain/sync';
+import { type Account, getAccountEndpoint } from '@/domain/account/account';
+import { ApiError } from '@/domain/api/api-error';
+import type { Endpoint, EndpointRequest, EndpointResponse } from '@/domain/api/endpoint';
+import type { Author, TitleOrCourse } from '@/domain/catalog/catalog';
+import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC } from '@/domain/media/media';
+import { syncEndpoint } from '@/domain/sync/sync';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { createCatalogRoutes } from '@/functions/src/catalog/catalog-routes';
 

@@ -1,6 +1,6 @@
-import { areRecordsEqual, mergeRecords } from '@/domain/merge-records';
-import { getRecordKey, type MemberRecord, type RecordKind, type RecordOfKind } from '@/domain/records';
-import type { SyncResponse } from '@/domain/sync';
+import { areRecordsEqual, mergeRecords } from '@/domain/sync/merge-records';
+import { getRecordKey, type MemberRecord, type RecordKind, type RecordOfKind } from '@/domain/sync/records';
+import type { SyncResponse } from '@/domain/sync/sync';
 import { validateRecords } from '@/functions/src/sync/validate-records';
 
 /** One member's records on the fake server. tests/api/sync.test.ts checks the same behaviour on Firestore. */

@@ -1,5 +1,5 @@
-import { QUESTIONS } from '@/domain/assessment-questions';
-import type { Pathway } from '@/domain/pathway';
+import { QUESTIONS } from '@/domain/pathway/assessment-questions';
+import type { Pathway } from '@/domain/pathway/pathway';
 
 /** Answers every question with its first option, except those in `valueById`. */
 export function buildAnswers(valueById: Record<string, number> = {}) {

@@ -1,4 +1,4 @@
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import { buildTitle } from './catalog-builders';

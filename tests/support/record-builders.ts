@@ -6,7 +6,7 @@ import {
   type LearningSession,
   type Progress,
   type SavedTitle,
-} from '@/domain/records';
+} from '@/domain/sync/records';
 
 const VERSION_DEFAULTS = { updatedAt: 1000, deviceId: 'device-a' };
 const DELETABLE_DEFAULTS = { ...VERSION_DEFAULTS, createdAt: 1000, deletedAt: null };

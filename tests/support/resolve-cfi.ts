@@ -1,7 +1,7 @@
 import type { Node, Text } from '@xmldom/xmldom';
 import { parse, toRange } from 'foliate-js/epubcfi.js';
 
-import { getSectionIndex } from '@/domain/cfi';
+import { getSectionIndex } from '@/domain/reader/cfi';
 import type { Book } from '@/epub/read-epub';
 import { TextIndex } from '@/epub/text-index';
 import { readXhtml } from '@/epub/xhtml';

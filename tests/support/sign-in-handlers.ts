@@ -1,6 +1,10 @@
-import { ApiError } from '@/domain/api-error';
-import { createAssertionOptionsEndpoint, type RegistrationOptions, signInWithPasskeyEndpoint } from '@/domain/passkeys';
-import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/sign-in';
+import { ApiError } from '@/domain/api/api-error';
+import {
+  createAssertionOptionsEndpoint,
+  type RegistrationOptions,
+  signInWithPasskeyEndpoint,
+} from '@/domain/auth/passkeys';
+import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
 
 import type { FakeServer } from './fake-server';
 

@@ -1,4 +1,4 @@
-import type { TimedSentence } from '@/domain/timed-text';
+import type { TimedSentence } from '@/domain/media/timed-text';
 
 import { escapeHtml, getSentenceId, type Chapter } from '../manuscript';
 import type { SampleMetadata } from '../source-files';

@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import { escapeHtml } from '../manuscript';
 import type { ChapterNarration } from '../narration';

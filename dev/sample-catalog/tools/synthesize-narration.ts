@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import type { TimedSentence } from '@/domain/timed-text';
+import type { TimedSentence } from '@/domain/media/timed-text';
 
 /** The voice produces 16-bit mono PCM at this rate. */
 const SAMPLE_RATE_HZ = 32_000;

@@ -1,4 +1,4 @@
-import { getAccountEndpoint } from '@/domain/account';
+import { getAccountEndpoint } from '@/domain/account/account';
 import {
   createAvatarUploadEndpoint,
   deleteAccountEndpoint,
@@ -7,7 +7,7 @@ import {
   publishAvatarEndpoint,
   sendContactMessageEndpoint,
   setPhoneNumberEndpoint,
-} from '@/domain/account-endpoints';
+} from '@/domain/account/account-endpoints';
 
 import { assertRecentSignIn } from './auth-users';
 import { createAvatarUploadUrl, deleteUnusedAvatars, publishAvatar } from './avatars';

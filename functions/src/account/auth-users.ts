@@ -1,6 +1,6 @@
 import { type Auth, FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 
 import type { Member } from '../http/route';
 

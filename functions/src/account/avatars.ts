@@ -2,9 +2,9 @@ import { hash, randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
-import { AVATAR_SIZE_PX, MAX_AVATAR_BYTES } from '@/domain/account-endpoints';
-import { ApiError } from '@/domain/api-error';
-import { PUBLIC_KEY_PREFIX } from '@/domain/media';
+import { AVATAR_SIZE_PX, MAX_AVATAR_BYTES } from '@/domain/account/account-endpoints';
+import { ApiError } from '@/domain/api/api-error';
+import { PUBLIC_KEY_PREFIX } from '@/domain/media/media';
 
 import type { ServerDependencies } from '../dependencies';
 import type { ObjectStore } from '../storage/object-store';

@@ -1,5 +1,5 @@
-import type { Account } from '@/domain/account';
-import { PLAN_NAMES } from '@/domain/plans';
+import type { Account } from '@/domain/account/account';
+import { PLAN_NAMES } from '@/domain/billing/plans';
 
 import type { MailMessage } from '../mail/mailer';
 

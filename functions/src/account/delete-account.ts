@@ -1,4 +1,4 @@
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 
 import { findUser } from './auth-users';
 import { deleteAllAvatars } from './avatars';

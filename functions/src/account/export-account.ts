@@ -1,7 +1,7 @@
 import type { CollectionReference, DocumentData, DocumentReference } from 'firebase-admin/firestore';
 
-import type { exportAccountEndpoint } from '@/domain/account-endpoints';
-import type { EndpointResponse } from '@/domain/endpoint';
+import type { exportAccountEndpoint } from '@/domain/account/account-endpoints';
+import type { EndpointResponse } from '@/domain/api/endpoint';
 
 import { readAccount } from './read-account';
 import { getUserDocument } from './user-document';

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 
 import type { ServerDependencies } from '../dependencies';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Account } from '@/domain/account';
-import { resolveEntitlements, storedGrantsSchema } from '@/domain/entitlements';
+import type { Account } from '@/domain/account/account';
+import { resolveEntitlements, storedGrantsSchema } from '@/domain/billing/entitlements';
 
 import type { ServerDependencies } from '../dependencies';
 import { getUserDocument } from './user-document';

@@ -1,6 +1,6 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
-import { type Entitlements, resolveEntitlements, storedGrantsSchema } from '@/domain/entitlements';
+import { type Entitlements, resolveEntitlements, storedGrantsSchema } from '@/domain/billing/entitlements';
 
 import type { ServerDependencies } from '../dependencies';
 

@@ -1,5 +1,5 @@
-import { listAdminAuthorsEndpoint, publishAuthorEndpoint, unlistAuthorEndpoint } from '@/domain/admin-endpoints';
-import { ApiError } from '@/domain/api-error';
+import { listAdminAuthorsEndpoint, publishAuthorEndpoint, unlistAuthorEndpoint } from '@/domain/admin/admin-endpoints';
+import { ApiError } from '@/domain/api/api-error';
 
 import type { AdminContext } from './admin-context';
 import { listAuthorItems, listAuthors, publishAuthor } from './authors';

@@ -1,7 +1,7 @@
-import type { AuthorResult } from '@/domain/admin-endpoints';
-import { createSlug } from '@/domain/admin-ids';
-import type { AuthorInput } from '@/domain/admin-inputs';
-import { type Author, authorSchema, type TitleOrCourse } from '@/domain/catalog';
+import type { AuthorResult } from '@/domain/admin/admin-endpoints';
+import { createSlug } from '@/domain/admin/admin-ids';
+import type { AuthorInput } from '@/domain/admin/admin-inputs';
+import { type Author, authorSchema, type TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
 import { storeAuthorPhoto } from './images';

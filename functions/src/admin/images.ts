@@ -2,10 +2,10 @@ import { hash } from 'node:crypto';
 
 import sharp from 'sharp';
 
-import { MAX_IMAGE_BYTES } from '@/domain/admin-inputs';
-import { ApiError } from '@/domain/api-error';
-import type { CatalogItem } from '@/domain/catalog';
-import { PUBLIC_KEY_PREFIX } from '@/domain/media';
+import { MAX_IMAGE_BYTES } from '@/domain/admin/admin-inputs';
+import { ApiError } from '@/domain/api/api-error';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { PUBLIC_KEY_PREFIX } from '@/domain/media/media';
 
 import { readUpload } from './uploaded-files';
 import type { ObjectStore } from '../storage/object-store';

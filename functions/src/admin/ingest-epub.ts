@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 
-import { MAX_IMAGE_BYTES } from '@/domain/admin-inputs';
-import { ApiError } from '@/domain/api-error';
-import { buildFileKey } from '@/domain/media';
+import { MAX_IMAGE_BYTES } from '@/domain/admin/admin-inputs';
+import { ApiError } from '@/domain/api/api-error';
+import { buildFileKey } from '@/domain/media/media';
 import { MAX_EPUB_BYTES } from '@/epub/archive';
 import { EpubError } from '@/epub/epub-error';
 import { type Book, readEpub } from '@/epub/read-epub';

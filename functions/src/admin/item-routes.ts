@@ -7,10 +7,10 @@ import {
   publishTitleEndpoint,
   updateCourseEndpoint,
   updateTitleEndpoint,
-} from '@/domain/admin-endpoints';
-import type { CourseFields, TitleFields } from '@/domain/admin-inputs';
-import { ApiError } from '@/domain/api-error';
-import type { TitleOrCourse } from '@/domain/catalog';
+} from '@/domain/admin/admin-endpoints';
+import type { CourseFields, TitleFields } from '@/domain/admin/admin-inputs';
+import { ApiError } from '@/domain/api/api-error';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';

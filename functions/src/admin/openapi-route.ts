@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { getOpenApiDocumentEndpoint } from '@/domain/admin-endpoints';
-import { apiErrorBodySchema } from '@/domain/api-error';
-import type { Endpoint } from '@/domain/endpoint';
+import { getOpenApiDocumentEndpoint } from '@/domain/admin/admin-endpoints';
+import { apiErrorBodySchema } from '@/domain/api/api-error';
+import type { Endpoint } from '@/domain/api/endpoint';
 
 import { createRoute, type Route } from '../http/route';
 

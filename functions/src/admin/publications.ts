@@ -1,5 +1,5 @@
-import type { ItemResult } from '@/domain/admin-endpoints';
-import type { TitleOrCourse } from '@/domain/catalog';
+import type { ItemResult } from '@/domain/admin/admin-endpoints';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
 import { saveItem } from './save-item';

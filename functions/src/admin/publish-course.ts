@@ -1,8 +1,8 @@
-import type { ItemResult } from '@/domain/admin-endpoints';
-import { createSlug } from '@/domain/admin-ids';
-import { type CourseInput, MAX_IMAGE_BYTES, MAX_LESSON_SLUG_LENGTH } from '@/domain/admin-inputs';
-import { calculateTotalDurationSec, type Course, type Lesson } from '@/domain/catalog';
-import { transcriptSchema } from '@/domain/timed-text';
+import type { ItemResult } from '@/domain/admin/admin-endpoints';
+import { createSlug } from '@/domain/admin/admin-ids';
+import { type CourseInput, MAX_IMAGE_BYTES, MAX_LESSON_SLUG_LENGTH } from '@/domain/admin/admin-inputs';
+import { calculateTotalDurationSec, type Course, type Lesson } from '@/domain/catalog/catalog';
+import { transcriptSchema } from '@/domain/media/timed-text';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';

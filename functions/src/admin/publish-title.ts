@@ -1,8 +1,8 @@
-import type { ItemResult } from '@/domain/admin-endpoints';
-import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin-inputs';
-import { ApiError } from '@/domain/api-error';
-import { calculateTotalDurationSec, type Title } from '@/domain/catalog';
-import { syncMapSchema } from '@/domain/timed-text';
+import type { ItemResult } from '@/domain/admin/admin-endpoints';
+import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin/admin-inputs';
+import { ApiError } from '@/domain/api/api-error';
+import { calculateTotalDurationSec, type Title } from '@/domain/catalog/catalog';
+import { syncMapSchema } from '@/domain/media/timed-text';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import type { ItemResult, PublishOutcome } from '@/domain/admin-endpoints';
-import { ApiError } from '@/domain/api-error';
-import { type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
+import type { ItemResult, PublishOutcome } from '@/domain/admin/admin-endpoints';
+import { ApiError } from '@/domain/api/api-error';
+import { type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
 

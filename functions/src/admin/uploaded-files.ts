@@ -1,9 +1,9 @@
 import pMap from 'p-map';
 import type { z } from 'zod';
 
-import { ApiError } from '@/domain/api-error';
-import { buildFileKey } from '@/domain/media';
-import type { ContentFormat } from '@/domain/plans';
+import { ApiError } from '@/domain/api/api-error';
+import type { ContentFormat } from '@/domain/billing/plans';
+import { buildFileKey } from '@/domain/media/media';
 
 import type { ObjectStore } from '../storage/object-store';
 

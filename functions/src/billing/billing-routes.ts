@@ -1,4 +1,4 @@
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 import {
   createCheckoutEndpoint,
   getSubscriptionEndpoint,
@@ -6,7 +6,7 @@ import {
   receiveStoreWebhookEndpoint,
   submitReceiptEndpoint,
   type Subscription,
-} from '@/domain/billing';
+} from '@/domain/billing/billing';
 
 import { assertPurchasable } from './checkout-rules';
 import { sendOutcomeMail } from './outcome-mail';

@@ -1,5 +1,5 @@
-import { ApiError } from '@/domain/api-error';
-import { findPlanProduct, isTitleOnSale, type Product } from '@/domain/products';
+import { ApiError } from '@/domain/api/api-error';
+import { findPlanProduct, isTitleOnSale, type Product } from '@/domain/billing/products';
 
 import type { BillingContext } from './billing-context';
 import { findProductTitle } from './product-title';

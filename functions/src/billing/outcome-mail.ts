@@ -1,6 +1,6 @@
-import type { TransactionStatus } from '@/domain/billing';
-import { PLAN_NAMES } from '@/domain/plans';
-import { findPlanProduct, formatPrice } from '@/domain/products';
+import type { TransactionStatus } from '@/domain/billing/billing';
+import { PLAN_NAMES } from '@/domain/billing/plans';
+import { findPlanProduct, formatPrice } from '@/domain/billing/products';
 
 import type { BillingContext } from './billing-context';
 import { findProductTitle } from './product-title';

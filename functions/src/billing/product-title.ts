@@ -1,5 +1,5 @@
-import type { Title } from '@/domain/catalog';
-import { getProductTitleId } from '@/domain/products';
+import { getProductTitleId } from '@/domain/billing/products';
+import type { Title } from '@/domain/catalog/catalog';
 
 import type { CatalogRepository } from '../catalog/catalog-repository';
 

@@ -2,8 +2,8 @@ import { GoogleAuth } from 'google-auth-library';
 import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
 
-import { systemClock } from '@/domain/clock';
-import { parseSettings } from '@/domain/validation';
+import { systemClock } from '@/domain/common/clock';
+import { parseSettings } from '@/domain/common/validation';
 
 import { createAppStoreVerifier } from './app-store/app-store-verifier';
 import { certificateSchema } from './app-store/signed-data';

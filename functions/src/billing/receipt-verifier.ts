@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
-import { ApiError } from '@/domain/api-error';
-import type { Receipt } from '@/domain/billing';
-import { formatValidationError } from '@/domain/validation';
+import { ApiError } from '@/domain/api/api-error';
+import type { Receipt } from '@/domain/billing/billing';
+import { formatValidationError } from '@/domain/common/validation';
 
 import type { StoreEvent } from './store-event';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { transactionStatusSchema } from '@/domain/billing';
-import { timestampSchema } from '@/domain/primitives';
-import { priceSchema } from '@/domain/products';
+import { transactionStatusSchema } from '@/domain/billing/billing';
+import { priceSchema } from '@/domain/billing/products';
+import { timestampSchema } from '@/domain/common/primitives';
 
 const renewalSchema = z.object({
   signedAt: timestampSchema,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { type Purchase, purchaseStatusSchema } from '@/domain/billing';
-import type { PlanGrant, StoredGrants } from '@/domain/entitlements';
-import { findPlanProduct, getProductTitleId } from '@/domain/products';
+import { type Purchase, purchaseStatusSchema } from '@/domain/billing/billing';
+import type { PlanGrant, StoredGrants } from '@/domain/billing/entitlements';
+import { findPlanProduct, getProductTitleId } from '@/domain/billing/products';
 
 import { storeEventSchema } from './store-event';
 import { getAccessEnd, getCurrentStatus, getNextProductId } from './transaction-state';

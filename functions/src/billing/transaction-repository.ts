@@ -2,8 +2,8 @@ import { hash, randomUUID } from 'node:crypto';
 
 import type { CollectionReference, Firestore, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { ApiError } from '@/domain/api-error';
-import { type StoredGrants, storedGrantsSchema } from '@/domain/entitlements';
+import { ApiError } from '@/domain/api/api-error';
+import { type StoredGrants, storedGrantsSchema } from '@/domain/billing/entitlements';
 
 import type { StoreEvent } from './store-event';
 import { getStoreAccounts, getTransactionOwners } from './store-lookups';

@@ -1,4 +1,4 @@
-import type { ReceiptStatus, TransactionStatus } from '@/domain/billing';
+import type { ReceiptStatus, TransactionStatus } from '@/domain/billing/billing';
 
 import type { Renewal, StoreEvent } from './store-event';
 

@@ -1,9 +1,9 @@
 import MiniSearch from 'minisearch';
 import { z } from 'zod';
 
-import { catalogItemSchema, formatAuthorNames } from '@/domain/catalog';
-import type { CatalogFilters, Facet } from '@/domain/catalog-endpoints';
-import { normalizeSearchText } from '@/domain/text';
+import { catalogItemSchema, formatAuthorNames } from '@/domain/catalog/catalog';
+import type { CatalogFilters, Facet } from '@/domain/catalog/catalog-endpoints';
+import { normalizeSearchText } from '@/domain/common/text';
 
 export const catalogEntrySchema = catalogItemSchema.extend({ isListed: z.boolean(), contentVersion: z.string() });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;

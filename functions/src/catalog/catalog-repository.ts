@@ -3,8 +3,8 @@ import { hash } from 'node:crypto';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { ApiError } from '@/domain/api-error';
-import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog';
+import { ApiError } from '@/domain/api/api-error';
+import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog/catalog';
 
 import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-index';
 

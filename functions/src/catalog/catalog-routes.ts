@@ -1,4 +1,4 @@
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 import {
   CATALOG_PAGE_SIZE,
   getAuthorEndpoint,
@@ -8,7 +8,7 @@ import {
   lookUpItemsEndpoint,
   searchAuthorsEndpoint,
   searchCatalogEndpoint,
-} from '@/domain/catalog-endpoints';
+} from '@/domain/catalog/catalog-endpoints';
 
 import type { CatalogRepository } from './catalog-repository';
 import { createRoute, type Route } from '../http/route';

@@ -1,8 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { LRUCache } from 'lru-cache';
 
-import { ApiError } from '@/domain/api-error';
-import type { Message } from '@/domain/companion';
+import { ApiError } from '@/domain/api/api-error';
+import type { EndpointResponse } from '@/domain/api/endpoint';
+import type { Message } from '@/domain/companion/companion';
 import {
   askQuestionEndpoint,
   deleteThreadEndpoint,
@@ -11,8 +12,7 @@ import {
   listSuggestionsEndpoint,
   listThreadsEndpoint,
   reportAnswerEndpoint,
-} from '@/domain/companion-endpoints';
-import type { EndpointResponse } from '@/domain/endpoint';
+} from '@/domain/companion/companion-endpoints';
 
 import { composeReply } from './replies/compose-reply';
 import { createReplyContext, type ReplySources } from './replies/reply-context';

@@ -1,7 +1,7 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
-import { reportSchema } from '@/domain/companion';
-import { deleteReportEndpoint, listReportsEndpoint } from '@/domain/companion-endpoints';
+import { reportSchema } from '@/domain/companion/companion';
+import { deleteReportEndpoint, listReportsEndpoint } from '@/domain/companion/companion-endpoints';
 
 import type { ServerDependencies } from '../dependencies';
 import { createRoute, type Route } from '../http/route';

@@ -1,7 +1,7 @@
 import { type Auth, type DecodedIdToken, FirebaseAuthError } from 'firebase-admin/auth';
 
-import { ApiError } from '@/domain/api-error';
-import type { EndpointAccess } from '@/domain/endpoint';
+import { ApiError } from '@/domain/api/api-error';
+import type { EndpointAccess } from '@/domain/api/endpoint';
 
 import type { Member } from './route';
 

@@ -4,9 +4,9 @@ import * as logger from 'firebase-functions/logger';
 import { Hono, type HonoRequest } from 'hono';
 import { cors } from 'hono/cors';
 
-import { ApiError } from '@/domain/api-error';
-import type { Endpoint } from '@/domain/endpoint';
-import { formatValidationError } from '@/domain/validation';
+import { ApiError } from '@/domain/api/api-error';
+import type { Endpoint } from '@/domain/api/endpoint';
+import { formatValidationError } from '@/domain/common/validation';
 
 import { authenticateRequest } from './authenticate';
 import type { Route } from './route';

@@ -1,4 +1,4 @@
-import type { Endpoint, EndpointRequest, EndpointResponse } from '@/domain/endpoint';
+import type { Endpoint, EndpointRequest, EndpointResponse } from '@/domain/api/endpoint';
 
 /** The caller, as stated by a verified ID token. */
 export interface Member {

@@ -1,8 +1,8 @@
-import { ApiError } from '@/domain/api-error';
-import type { TitleOrCourse } from '@/domain/catalog';
-import { canAccessFormat, type Entitlements } from '@/domain/entitlements';
-import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC, parseFileKey } from '@/domain/media';
-import type { ContentFormat } from '@/domain/plans';
+import { ApiError } from '@/domain/api/api-error';
+import { canAccessFormat, type Entitlements } from '@/domain/billing/entitlements';
+import type { ContentFormat } from '@/domain/billing/plans';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC, parseFileKey } from '@/domain/media/media';
 
 import { readEntitlements } from '../account/user-document';
 import type { CatalogRepository } from '../catalog/catalog-repository';

@@ -1,10 +1,14 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 
-import { ApiError } from '@/domain/api-error';
-import { scoreAssessment } from '@/domain/assessment';
-import { MAX_PATHWAY_COUNT, type Pathway, pathwaySchema } from '@/domain/pathway';
-import { listPathwaysEndpoint, scoreAssessmentEndpoint, syncPathwaysEndpoint } from '@/domain/pathway-endpoints';
-import { selectPathwayItems } from '@/domain/pathway-rules';
+import { ApiError } from '@/domain/api/api-error';
+import { scoreAssessment } from '@/domain/pathway/assessment';
+import { MAX_PATHWAY_COUNT, type Pathway, pathwaySchema } from '@/domain/pathway/pathway';
+import {
+  listPathwaysEndpoint,
+  scoreAssessmentEndpoint,
+  syncPathwaysEndpoint,
+} from '@/domain/pathway/pathway-endpoints';
+import { selectPathwayItems } from '@/domain/pathway/pathway-rules';
 
 import { readPathwayRules } from './rules-repository';
 import { getUserDocument } from '../account/user-document';

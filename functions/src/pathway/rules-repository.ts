@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { PublishOutcome } from '@/domain/admin-endpoints';
-import { ApiError } from '@/domain/api-error';
-import { type PathwayRules, pathwayRulesSchema } from '@/domain/pathway-rules';
+import type { PublishOutcome } from '@/domain/admin/admin-endpoints';
+import { ApiError } from '@/domain/api/api-error';
+import { type PathwayRules, pathwayRulesSchema } from '@/domain/pathway/pathway-rules';
 
 const RULES_PATH = 'pathwayRules/current';
 

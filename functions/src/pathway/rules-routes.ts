@@ -1,6 +1,6 @@
-import { ApiError } from '@/domain/api-error';
-import { getPathwayRulesEndpoint, publishPathwayRulesEndpoint } from '@/domain/pathway-endpoints';
-import type { PathwayRules } from '@/domain/pathway-rules';
+import { ApiError } from '@/domain/api/api-error';
+import { getPathwayRulesEndpoint, publishPathwayRulesEndpoint } from '@/domain/pathway/pathway-endpoints';
+import type { PathwayRules } from '@/domain/pathway/pathway-rules';
 
 import { readPathwayRules, savePathwayRules } from './rules-repository';
 import type { AdminContext } from '../admin/admin-context';

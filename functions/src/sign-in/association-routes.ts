@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emptyObjectSchema } from '@/domain/primitives';
+import { emptyObjectSchema } from '@/domain/common/primitives';
 
 import type { AccountSettings } from '../account/account-settings';
 import type { Route } from '../http/route';

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LIFETIME_MIN } from '@/domain/sign-in';
+import { SIGN_IN_CODE_LIFETIME_MIN } from '@/domain/auth/sign-in';
 
 import type { MailMessage } from '../mail/mailer';
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
-import { ApiError } from '@/domain/api-error';
-import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/sign-in';
+import { ApiError } from '@/domain/api/api-error';
+import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
 
 import { buildCodeMail, buildNoAccountMail } from './code-mail';
 import { deleteAllPasskeys } from './passkey-repository';

@@ -5,8 +5,8 @@ import {
 } from '@simplewebauthn/server';
 import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
 
-import { ApiError } from '@/domain/api-error';
-import { MAX_PASSKEY_COUNT, type Passkey, type Registration, type RegistrationOptions } from '@/domain/passkeys';
+import { ApiError } from '@/domain/api/api-error';
+import { MAX_PASSKEY_COUNT, type Passkey, type Registration, type RegistrationOptions } from '@/domain/auth/passkeys';
 
 import { consumeChallenge, type Expectations, saveChallenge, throwInvalidPasskey } from './passkey-challenges';
 import { findPasskey, getPasskeyDocument, getPasskeyId, listPasskeys, type StoredPasskey } from './passkey-repository';

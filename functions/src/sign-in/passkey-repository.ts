@@ -4,7 +4,7 @@ import type { UserRecord } from 'firebase-admin/auth';
 import type { DocumentReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { passkeySchema } from '@/domain/passkeys';
+import { passkeySchema } from '@/domain/auth/passkeys';
 
 import type { ServerDependencies } from '../dependencies';
 

@@ -1,4 +1,4 @@
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 import {
   addPasskeyEndpoint,
   createAssertionOptionsEndpoint,
@@ -6,7 +6,7 @@ import {
   deletePasskeyEndpoint,
   listPasskeysEndpoint,
   signInWithPasskeyEndpoint,
-} from '@/domain/passkeys';
+} from '@/domain/auth/passkeys';
 
 import { createRegistrationOptions, registerPasskey } from './passkey-registration';
 import { findPasskey, getPasskeyDocument, listPasskeys } from './passkey-repository';

@@ -2,8 +2,8 @@ import { generateAuthenticationOptions, verifyAuthenticationResponse } from '@si
 import { isoBase64URL } from '@simplewebauthn/server/helpers';
 import type { UserRecord } from 'firebase-admin/auth';
 
-import { ApiError } from '@/domain/api-error';
-import type { Assertion, AssertionOptions } from '@/domain/passkeys';
+import { ApiError } from '@/domain/api/api-error';
+import type { Assertion, AssertionOptions } from '@/domain/auth/passkeys';
 
 import { consumeChallenge, saveChallenge, throwInvalidPasskey } from './passkey-challenges';
 import { findPasskey, getPasskeyDocument, getPasskeyId, isPasskeyRevoked } from './passkey-repository';

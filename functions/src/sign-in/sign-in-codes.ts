@@ -3,9 +3,9 @@ import { promisify } from 'node:util';
 
 import { type DocumentReference, type Firestore, Timestamp } from 'firebase-admin/firestore';
 
-import { SIGN_IN_CODE_LENGTH } from '@/domain/account-inputs';
-import { ApiError } from '@/domain/api-error';
-import { SIGN_IN_CODE_LIFETIME_MIN } from '@/domain/sign-in';
+import { SIGN_IN_CODE_LENGTH } from '@/domain/account/account-inputs';
+import { ApiError } from '@/domain/api/api-error';
+import { SIGN_IN_CODE_LIFETIME_MIN } from '@/domain/auth/sign-in';
 
 import type { ServerDependencies } from '../dependencies';
 

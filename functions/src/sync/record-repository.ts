@@ -1,7 +1,7 @@
 import type { CollectionReference, DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
-import { areRecordsEqual, mergeRecords } from '@/domain/merge-records';
-import { getRecordKey, type MemberRecord, memberRecordSchema } from '@/domain/records';
+import { areRecordsEqual, mergeRecords } from '@/domain/sync/merge-records';
+import { getRecordKey, type MemberRecord, memberRecordSchema } from '@/domain/sync/records';
 
 import { getUserDocument } from '../account/user-document';
 

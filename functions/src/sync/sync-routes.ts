@@ -1,4 +1,4 @@
-import { syncEndpoint } from '@/domain/sync';
+import { syncEndpoint } from '@/domain/sync/sync';
 
 import type { ServerDependencies } from '../dependencies';
 import { syncRecords } from './record-repository';

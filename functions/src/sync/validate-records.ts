@@ -1,6 +1,6 @@
-import { type MemberRecord, memberRecordSchema } from '@/domain/records';
-import type { RecordResult } from '@/domain/sync';
-import { formatValidationError } from '@/domain/validation';
+import { formatValidationError } from '@/domain/common/validation';
+import { type MemberRecord, memberRecordSchema } from '@/domain/sync/records';
+import type { RecordResult } from '@/domain/sync/sync';
 
 interface ValidatedRecords {
   results: RecordResult[];

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { deleteUnusedAvatarsEndpoint, publishAvatarEndpoint } from '@/domain/account-endpoints';
+import { deleteUnusedAvatarsEndpoint, publishAvatarEndpoint } from '@/domain/account/account-endpoints';
 
 import { createTestImage, uploadAvatar } from '../support/account-helpers';
 import { createTestServer, type TestMember, type TestServer } from '../support/test-server';

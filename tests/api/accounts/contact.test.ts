@@ -1,5 +1,5 @@
-import { getAccountEndpoint } from '@/domain/account';
-import { sendContactMessageEndpoint, setPhoneNumberEndpoint } from '@/domain/account-endpoints';
+import { getAccountEndpoint } from '@/domain/account/account';
+import { sendContactMessageEndpoint, setPhoneNumberEndpoint } from '@/domain/account/account-endpoints';
 
 import { createTestServer, type TestMember } from '../support/test-server';
 

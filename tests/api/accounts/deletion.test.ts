@@ -1,9 +1,9 @@
-import { createAvatarUploadEndpoint, deleteAccountEndpoint } from '@/domain/account-endpoints';
-import { ApiError } from '@/domain/api-error';
-import { reportAnswerEndpoint } from '@/domain/companion-endpoints';
-import { createRegistrationOptionsEndpoint } from '@/domain/passkeys';
-import { requestSignInCodeEndpoint } from '@/domain/sign-in';
-import { syncEndpoint } from '@/domain/sync';
+import { createAvatarUploadEndpoint, deleteAccountEndpoint } from '@/domain/account/account-endpoints';
+import { ApiError } from '@/domain/api/api-error';
+import { createRegistrationOptionsEndpoint } from '@/domain/auth/passkeys';
+import { requestSignInCodeEndpoint } from '@/domain/auth/sign-in';
+import { reportAnswerEndpoint } from '@/domain/companion/companion-endpoints';
+import { syncEndpoint } from '@/domain/sync/sync';
 import { buildHighlight } from '@/tests/support/record-builders';
 
 import { dumpDocuments, MINUTE_MS } from '../support/account-helpers';

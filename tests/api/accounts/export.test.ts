@@ -1,5 +1,5 @@
-import { exportAccountEndpoint } from '@/domain/account-endpoints';
-import { syncEndpoint } from '@/domain/sync';
+import { exportAccountEndpoint } from '@/domain/account/account-endpoints';
+import { syncEndpoint } from '@/domain/sync/sync';
 import { buildHighlight } from '@/tests/support/record-builders';
 
 import { addPasskey } from '../support/test-authenticator';

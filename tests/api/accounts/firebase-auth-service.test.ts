@@ -6,8 +6,8 @@ import { decodeJwt } from 'jose';
 
 import { DEV_API_KEY, DEV_PROJECT_ID, getDevUrls } from '@/dev/addresses';
 import { TEST_PASSWORD } from '@/dev/test-logins';
-import { getAccountEndpoint } from '@/domain/account';
-import { NetworkError } from '@/domain/api-error';
+import { getAccountEndpoint } from '@/domain/account/account';
+import { NetworkError } from '@/domain/api/api-error';
 import type { AuthService } from '@/services/auth/auth-service';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { openActionLink } from '@/tests/e2e/support/action-links';

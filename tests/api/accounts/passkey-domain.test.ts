@@ -1,4 +1,4 @@
-import { parseSettings } from '@/domain/validation';
+import { parseSettings } from '@/domain/common/validation';
 import { accountSettingsSchema } from '@/functions/src/account/account-settings';
 
 import { addPasskey, signInWithPasskey, TestAuthenticator } from '../support/test-authenticator';

@@ -7,7 +7,7 @@ import {
   deletePasskeyEndpoint,
   listPasskeysEndpoint,
   signInWithPasskeyEndpoint,
-} from '@/domain/passkeys';
+} from '@/domain/auth/passkeys';
 import { openActionLink } from '@/tests/e2e/support/action-links';
 
 import { MINUTE_MS, waitForNextSecond } from '../support/account-helpers';

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { decodeJwt } from 'jose';
 
 import { requestIdToken } from '@/dev/seed/create-login';
-import { getAccountEndpoint } from '@/domain/account';
-import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/sign-in';
+import { getAccountEndpoint } from '@/domain/account/account';
+import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
 
 import { dumpDocuments, MINUTE_MS, waitForNextSecond } from '../support/account-helpers';
 import { addPasskey, signInWithPasskey, TestAuthenticator } from '../support/test-authenticator';

@@ -1,4 +1,4 @@
-import { updateCourseEndpoint } from '@/domain/admin-endpoints';
+import { updateCourseEndpoint } from '@/domain/admin/admin-endpoints';
 import { buildCourseFiles } from '@/tests/support/editor-files';
 import { buildEpub } from '@/tests/support/epub-builder';
 

@@ -1,7 +1,7 @@
 import { setEditorRole } from '@/admin/editor-role';
 import { DEV_API_KEY, getDevUrls } from '@/dev/addresses';
 import { requestIdToken } from '@/dev/seed/create-login';
-import { listAdminItemsEndpoint } from '@/domain/admin-endpoints';
+import { listAdminItemsEndpoint } from '@/domain/admin/admin-endpoints';
 import { createAdminRoutes } from '@/functions/src/create-admin-api';
 
 import { createTestServer, type TestMember } from '../support/test-server';

@@ -3,9 +3,9 @@ import {
   listAdminItemsEndpoint,
   unlistAuthorEndpoint,
   updateTitleEndpoint,
-} from '@/domain/admin-endpoints';
-import { getAuthorEndpoint } from '@/domain/catalog-endpoints';
-import type { EndpointInput } from '@/domain/endpoint';
+} from '@/domain/admin/admin-endpoints';
+import type { EndpointInput } from '@/domain/api/endpoint';
+import { getAuthorEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { getUserDocument } from '@/functions/src/account/user-document';
 import { buildCourseFiles, buildPng } from '@/tests/support/editor-files';
 import { buildEpub } from '@/tests/support/epub-builder';

@@ -5,8 +5,8 @@ import {
   getOpenApiDocumentEndpoint,
   publishCourseEndpoint,
   publishTitleEndpoint,
-} from '@/domain/admin-endpoints';
-import type { EndpointInput } from '@/domain/endpoint';
+} from '@/domain/admin/admin-endpoints';
+import type { EndpointInput } from '@/domain/api/endpoint';
 import { buildEpub } from '@/tests/support/epub-builder';
 
 import { createTestEditor, type TestEditor } from '../support/test-editor';

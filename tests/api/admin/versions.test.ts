@@ -1,4 +1,4 @@
-import { updateTitleEndpoint } from '@/domain/admin-endpoints';
+import { updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
 import { publishFiles, SILENT_M4A } from '@/tests/support/editor-files';
 import { buildEpub } from '@/tests/support/epub-builder';
 

@@ -1,5 +1,5 @@
 import { createFakeStoreVerifier } from '@/dev/fake-store/fake-store-verifier';
-import { submitReceiptEndpoint } from '@/domain/billing';
+import { submitReceiptEndpoint } from '@/domain/billing/billing';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { buildPlanEvent, buildTitleEvent, TITLE_PRODUCT_ID } from '@/tests/support/store-event-builders';
 

@@ -1,5 +1,5 @@
-import type { PurchaseStatus } from '@/domain/billing';
-import { contentFormatSchema, type Plan } from '@/domain/plans';
+import type { PurchaseStatus } from '@/domain/billing/billing';
+import { contentFormatSchema, type Plan } from '@/domain/billing/plans';
 import { buildPlanEvent, buildTitleEvent } from '@/tests/support/store-event-builders';
 
 import { createTestStore } from '../support/test-store';

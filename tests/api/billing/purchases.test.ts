@@ -1,6 +1,6 @@
-import { deleteAccountEndpoint } from '@/domain/account-endpoints';
-import { ApiError } from '@/domain/api-error';
-import { syncEndpoint } from '@/domain/sync';
+import { deleteAccountEndpoint } from '@/domain/account/account-endpoints';
+import { ApiError } from '@/domain/api/api-error';
+import { syncEndpoint } from '@/domain/sync/sync';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
 import { buildHighlight } from '@/tests/support/record-builders';
 import { buildLaterEvent, buildTitleEvent, DAY_MS } from '@/tests/support/store-event-builders';

@@ -1,5 +1,5 @@
 import { signFakeEvent } from '@/dev/fake-store/fake-store-verifier';
-import { submitReceiptEndpoint } from '@/domain/billing';
+import { submitReceiptEndpoint } from '@/domain/billing/billing';
 import { type AppStoreSigner, createAppStoreSigner } from '@/tests/support/app-store-signer';
 import { createPlayPush, MockPlayApi, PURCHASE_TOKEN } from '@/tests/support/mock-play-api';
 import { buildTitleEvent, TITLE_PRODUCT_ID } from '@/tests/support/store-event-builders';

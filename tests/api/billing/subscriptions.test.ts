@@ -1,4 +1,4 @@
-import { getSubscriptionEndpoint } from '@/domain/billing';
+import { getSubscriptionEndpoint } from '@/domain/billing/billing';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
 import { buildLaterEvent, buildPlanEvent, buildTitleEvent, DAY_MS } from '@/tests/support/store-event-builders';
 

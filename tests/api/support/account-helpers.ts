@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
-import { createAvatarUploadEndpoint, publishAvatarEndpoint } from '@/domain/account-endpoints';
+import { createAvatarUploadEndpoint, publishAvatarEndpoint } from '@/domain/account/account-endpoints';
 
 import type { TestMember, TestServer } from './test-server';
 

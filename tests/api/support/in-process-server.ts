@@ -10,8 +10,8 @@ import { createDirectoryObjectStore } from '@/dev/media-server/directory-object-
 import { createMediaApp } from '@/dev/media-server/media-app';
 import { connectToEmulators, createLogin, requestIdToken } from '@/dev/seed/create-login';
 import type { TestLogin } from '@/dev/test-logins';
-import type { Endpoint, EndpointInput } from '@/domain/endpoint';
-import { type FetchFunction, sendEndpointRequest } from '@/domain/endpoint-request';
+import type { Endpoint, EndpointInput } from '@/domain/api/endpoint';
+import { type FetchFunction, sendEndpointRequest } from '@/domain/api/endpoint-request';
 import { CatalogRepository } from '@/functions/src/catalog/catalog-repository';
 import { createAdminApi } from '@/functions/src/create-admin-api';
 import { createApi } from '@/functions/src/create-api';

@@ -1,7 +1,7 @@
-import { setPhoneNumberEndpoint } from '@/domain/account-endpoints';
-import { askQuestionEndpoint } from '@/domain/companion-endpoints';
-import { syncPathwaysEndpoint } from '@/domain/pathway-endpoints';
-import { syncEndpoint } from '@/domain/sync';
+import { setPhoneNumberEndpoint } from '@/domain/account/account-endpoints';
+import { askQuestionEndpoint } from '@/domain/companion/companion-endpoints';
+import { syncPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
+import { syncEndpoint } from '@/domain/sync/sync';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { buildPathway } from '@/tests/support/pathway-builders';
 import { buildHighlight } from '@/tests/support/record-builders';

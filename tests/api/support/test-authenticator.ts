@@ -10,7 +10,7 @@ import {
   createRegistrationOptionsEndpoint,
   type RegistrationOptions,
   signInWithPasskeyEndpoint,
-} from '@/domain/passkeys';
+} from '@/domain/auth/passkeys';
 
 import type { TestMember, TestServer } from './test-server';
 

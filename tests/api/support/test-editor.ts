@@ -1,8 +1,8 @@
 import { AdminClient } from '@/admin/command/admin-client';
-import { courseSchema, titleSchema } from '@/domain/catalog';
-import { getItemEndpoint, searchCatalogEndpoint } from '@/domain/catalog-endpoints';
-import type { FetchFunction } from '@/domain/endpoint-request';
-import { createMediaUrlEndpoint } from '@/domain/media';
+import type { FetchFunction } from '@/domain/api/endpoint-request';
+import { courseSchema, titleSchema } from '@/domain/catalog/catalog';
+import { getItemEndpoint, searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { type EditorFiles, publishFiles } from '@/tests/support/editor-files';
 
 import { createTestServer, type TestMember } from './test-server';

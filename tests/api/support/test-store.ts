@@ -1,15 +1,15 @@
 import { FAKE_STORE_NAME } from '@/dev/fake-store/fake-store-endpoints';
 import { createFakeStoreVerifier, signFakeEvent } from '@/dev/fake-store/fake-store-verifier';
 import type { TestLogin } from '@/dev/test-logins';
-import { getAccountEndpoint } from '@/domain/account';
-import type { ApiError } from '@/domain/api-error';
+import { getAccountEndpoint } from '@/domain/account/account';
+import type { ApiError } from '@/domain/api/api-error';
 import {
   createCheckoutEndpoint,
   listPurchasesEndpoint,
   receiveStoreWebhookEndpoint,
   submitReceiptEndpoint,
-} from '@/domain/billing';
-import { createMediaUrlEndpoint } from '@/domain/media';
+} from '@/domain/billing/billing';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
 import type { ReceiptVerifier } from '@/functions/src/billing/receipt-verifier';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
 import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';

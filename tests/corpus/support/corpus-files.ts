@@ -4,8 +4,8 @@ import path from 'node:path';
 import { test } from '@playwright/test';
 import { z } from 'zod';
 
-import { createSlug } from '@/domain/admin-ids';
-import { parseSettings } from '@/domain/validation';
+import { createSlug } from '@/domain/admin/admin-ids';
+import { parseSettings } from '@/domain/common/validation';
 import { publishEpub } from '@/tests/e2e/support/publish-epub';
 
 const { CORPUS_DIRECTORY } = parseSettings(z.object({ CORPUS_DIRECTORY: z.string() }), process.env);

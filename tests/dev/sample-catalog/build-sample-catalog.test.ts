@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { buildSampleCatalog } from '@/dev/sample-catalog/build-sample-catalog';
 import { SOURCE_DIRECTORY } from '@/dev/sample-catalog/source-files';
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 import { readEpub } from '@/epub/read-epub';
 
 const DUAL_FORMAT_TITLE_IDS = ['hand-it-over', 'say-the-hard-thing', 'the-quiet-hour', 'your-first-team'];

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { QUESTIONS } from '@/domain/assessment-questions';
+import { QUESTIONS } from '@/domain/pathway/assessment-questions';
 
 import { getButton, getHeading } from './controls';
 

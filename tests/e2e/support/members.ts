@@ -5,10 +5,10 @@ import type { Page } from '@playwright/test';
 import { getDevUrls } from '@/dev/addresses';
 import { connectToEmulators, createLogin, requestIdToken } from '@/dev/seed/create-login';
 import { TEST_PASSWORD, type TestLogin } from '@/dev/test-logins';
-import type { Endpoint, EndpointInput } from '@/domain/endpoint';
-import { sendEndpointRequest } from '@/domain/endpoint-request';
-import type { MemberRecord, RecordKind, RecordOfKind } from '@/domain/records';
-import { syncEndpoint } from '@/domain/sync';
+import type { Endpoint, EndpointInput } from '@/domain/api/endpoint';
+import { sendEndpointRequest } from '@/domain/api/endpoint-request';
+import type { MemberRecord, RecordKind, RecordOfKind } from '@/domain/sync/records';
+import { syncEndpoint } from '@/domain/sync/sync';
 
 export type Member = Awaited<ReturnType<typeof createMember>>;
 

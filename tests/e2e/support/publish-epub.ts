@@ -5,9 +5,9 @@ import path from 'node:path';
 import { publishSources } from '@/admin/publishing/publish-sources';
 import { findSources } from '@/admin/sources/find-sources';
 import { connectTestEditor } from '@/dev/seed/publish-sample-catalog';
-import { updateTitleEndpoint } from '@/domain/admin-endpoints';
-import { titleSchema } from '@/domain/catalog';
-import { getItemEndpoint } from '@/domain/catalog-endpoints';
+import { updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
+import { titleSchema } from '@/domain/catalog/catalog';
+import { getItemEndpoint } from '@/domain/catalog/catalog-endpoints';
 
 import { sendApiRequest } from './members';
 

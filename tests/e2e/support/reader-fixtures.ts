@@ -1,4 +1,4 @@
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 import { buildEpub } from '@/tests/support/epub-builder';
 
 import { test as appTest } from './fixtures';

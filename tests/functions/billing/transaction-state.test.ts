@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { transactionStatusSchema } from '@/domain/billing';
-import { PLAN_PRODUCTS } from '@/domain/products';
+import { transactionStatusSchema } from '@/domain/billing/billing';
+import { PLAN_PRODUCTS } from '@/domain/billing/products';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
 import {
   applyEvent,

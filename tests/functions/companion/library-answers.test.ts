@@ -1,5 +1,5 @@
-import type { Reply } from '@/domain/companion';
-import { NO_ENTITLEMENTS } from '@/domain/entitlements';
+import { NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
+import type { Reply } from '@/domain/companion/companion';
 import { createReplyContext, type ReplySources } from '@/functions/src/companion/replies/reply-context';
 import { suggestQuestions } from '@/functions/src/companion/replies/suggestions';
 import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';

@@ -1,5 +1,5 @@
-import { getAccountEndpoint } from '@/domain/account';
-import { ApiError, NetworkError } from '@/domain/api-error';
+import { getAccountEndpoint } from '@/domain/account/account';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 import { buildAccount } from '@/tests/support/catalog-builders';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { TestDevice } from '@/tests/support/test-device';

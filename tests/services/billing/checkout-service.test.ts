@@ -1,5 +1,5 @@
-import { ApiError } from '@/domain/api-error';
-import { submitReceiptEndpoint } from '@/domain/billing';
+import { ApiError } from '@/domain/api/api-error';
+import { submitReceiptEndpoint } from '@/domain/billing/billing';
 import { ACCOUNT_TOKEN, buildReceipt } from '@/tests/support/fake-billing-service';
 import { MEMBER_UID } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';

@@ -1,4 +1,4 @@
-import { syncEndpoint } from '@/domain/sync';
+import { syncEndpoint } from '@/domain/sync/sync';
 import { getFinishedTitleIds } from '@/services/progress/learning-statistics';
 import { createStrategistDevice, requestDownload } from '@/tests/support/download-helpers';
 import { flushPromises } from '@/tests/support/flush-promises';

@@ -1,5 +1,5 @@
-import { ApiError, NetworkError } from '@/domain/api-error';
-import { createMediaUrlEndpoint } from '@/domain/media';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { startAudiobook } from '@/tests/support/playback';
 

@@ -1,4 +1,4 @@
-import { createMediaUrlEndpoint } from '@/domain/media';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { createLessonSource } from '@/services/playback/playback-source';
 import { buildCourse } from '@/tests/support/catalog-builders';
 import { flushPromises } from '@/tests/support/flush-promises';

@@ -1,4 +1,4 @@
-import type { Progress } from '@/domain/records';
+import type { Progress } from '@/domain/sync/records';
 import { selectContinueLearningIds } from '@/services/progress/continue-learning';
 import { summarizeProgress } from '@/services/progress/progress-summary';
 

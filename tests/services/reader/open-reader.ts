@@ -1,4 +1,4 @@
-import type { ReaderTarget } from '@/domain/reader-protocol';
+import type { ReaderTarget } from '@/domain/reader/reader-protocol';
 import { createReaderSession } from '@/services/reader/reader-session';
 import type { EbookTitle } from '@/services/reader/reading-position';
 import { buildTitle } from '@/tests/support/catalog-builders';

@@ -1,4 +1,4 @@
-import { syncEndpoint } from '@/domain/sync';
+import { syncEndpoint } from '@/domain/sync/sync';
 import { buildCfi } from '@/tests/support/fake-reader-page';
 import { FakeServer } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';

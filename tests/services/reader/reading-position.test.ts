@@ -1,4 +1,4 @@
-import { getSectionIndex, isCfiVisible } from '@/domain/cfi';
+import { getSectionIndex, isCfiVisible } from '@/domain/reader/cfi';
 import { LINE_SPACING_RANGE, snapToRange } from '@/services/reader/reader-settings';
 import {
   convertAudioToTarget,

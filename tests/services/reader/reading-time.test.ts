@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 import { startCountingReadingTime } from '@/services/reader/reading-time';
 import { TestDevice } from '@/tests/support/test-device';
 

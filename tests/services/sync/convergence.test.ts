@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getRecordKey, type MemberRecord, type Progress } from '@/domain/records';
+import { getRecordKey, type MemberRecord, type Progress } from '@/domain/sync/records';
 import { FakeServer } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 import {

@@ -1,4 +1,4 @@
-import { syncEndpoint } from '@/domain/sync';
+import { syncEndpoint } from '@/domain/sync/sync';
 import type { FakeServer } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 

@@ -1,4 +1,4 @@
-import { syncEndpoint } from '@/domain/sync';
+import { syncEndpoint } from '@/domain/sync/sync';
 import { FakeServer } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { buildHighlight, buildProgress } from '@/tests/support/record-builders';

@@ -1,6 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
-import type { TimedSentence } from '@/domain/timed-text';
+import type { TimedSentence } from '@/domain/media/timed-text';
 
 import { escapeHtml, extractSentences } from '../../manuscript';
 import { synthesizeNarration } from '../synthesize-narration';

@@ -2,7 +2,7 @@ import type { X509Certificate } from 'node:crypto';
 
 import { z } from 'zod';
 
-import { timestampSchema } from '@/domain/primitives';
+import { timestampSchema } from '@/domain/common/primitives';
 
 import { parseStoreData, type ReceiptVerifier } from '../receipt-verifier';
 import type { Renewal, StoreEvent } from '../store-event';

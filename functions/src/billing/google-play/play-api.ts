@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import { ApiError } from '@/domain/api-error';
-import type { FetchFunction } from '@/domain/endpoint-request';
+import { ApiError } from '@/domain/api/api-error';
+import type { FetchFunction } from '@/domain/api/endpoint-request';
 
 import { InvalidReceiptError } from '../receipt-verifier';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { TransactionStatus } from '@/domain/billing';
+import type { TransactionStatus } from '@/domain/billing/billing';
 
 import type { StoreEvent } from '../store-event';
 

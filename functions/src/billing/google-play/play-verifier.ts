@@ -1,5 +1,5 @@
-import type { Clock } from '@/domain/clock';
-import { findPlanProduct } from '@/domain/products';
+import { findPlanProduct } from '@/domain/billing/products';
+import type { Clock } from '@/domain/common/clock';
 
 import { InvalidReceiptError, type ReceiptVerifier, type Verification } from '../receipt-verifier';
 import { PlayApi, type PlayApiOptions } from './play-api';

@@ -1,6 +1,6 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
-import type { Title } from '@/domain/catalog';
+import type { Title } from '@/domain/catalog/catalog';
 
 /** Increment it when `StoredIndex`, the terms or the sketch change. Publishing then rebuilds each title's index. */
 const INDEX_FORMAT_VERSION = 2;

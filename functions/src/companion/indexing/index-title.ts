@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import type { Title, TitleOrCourse } from '@/domain/catalog';
-import { type SyncMap, syncMapSchema } from '@/domain/timed-text';
+import type { Title, TitleOrCourse } from '@/domain/catalog/catalog';
+import { type SyncMap, syncMapSchema } from '@/domain/media/timed-text';
 import type { Book } from '@/epub/read-epub';
 
 import { buildIndex } from './build-index';

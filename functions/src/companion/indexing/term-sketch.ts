@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import type { StoredIndex } from './build-index';
 

@@ -1,6 +1,6 @@
-import type { EbookChapter } from '@/domain/catalog';
-import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion';
-import type { SyncMap } from '@/domain/timed-text';
+import type { EbookChapter } from '@/domain/catalog/catalog';
+import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion/companion';
+import type { SyncMap } from '@/domain/media/timed-text';
 import type { BookParagraph } from '@/epub/paragraphs';
 import type { Book } from '@/epub/read-epub';
 import { findSentenceRanges } from '@/epub/sentences';

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { stem } from 'porter2';
 
-import { normalizeSearchText } from '@/domain/text';
+import { normalizeSearchText } from '@/domain/common/text';
 
 import irregularForms from './irregular-forms.json';
 import wordClasses from './word-classes.json';

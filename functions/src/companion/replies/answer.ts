@@ -1,4 +1,4 @@
-import type { Citation, Reply } from '@/domain/companion';
+import type { Citation, Reply } from '@/domain/companion/companion';
 
 import type { CompanionRequest } from './parse-request';
 import { listEbooks, type ReplyContext } from './reply-context';

@@ -1,6 +1,6 @@
 import { collapse } from 'foliate-js/epubcfi.js';
 
-import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion';
+import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion/companion';
 
 import { formatChapterName } from './chapters';
 import { dependsOnContext, hasBalancedQuotes } from './sentence-style';

@@ -1,4 +1,4 @@
-import type { Message, Reply } from '@/domain/companion';
+import type { Message, Reply } from '@/domain/companion/companion';
 
 import { composeAnswer } from './answer';
 import { narrowScope, removeAuthorNames, removeTitleName } from './mentions';

@@ -1,4 +1,4 @@
-import { calculateSum, clampNumber } from '@/domain/math';
+import { calculateSum, clampNumber } from '@/domain/common/math';
 
 import { rateGenerality } from './generality';
 import { selectGreedily } from './select-greedily';

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/domain/text';
+import { normalizeSearchText } from '@/domain/common/text';
 
 import { createReplyContext, type ReplyContext } from './reply-context';
 import { isEnglishWord } from '../language/dictionary';

@@ -1,4 +1,4 @@
-import type { Message } from '@/domain/companion';
+import type { Message } from '@/domain/companion/companion';
 
 import { type ChapterReference, parseChapterReference } from './chapters';
 import { splitWords } from '../language/terms';

@@ -1,6 +1,6 @@
-import { formatAuthorNames } from '@/domain/catalog';
-import type { Reply } from '@/domain/companion';
-import { formatCount } from '@/domain/format';
+import { formatAuthorNames } from '@/domain/catalog/catalog';
+import { formatCount } from '@/domain/common/format';
+import type { Reply } from '@/domain/companion/companion';
 
 import type { CompanionRequest } from './parse-request';
 import { addItemsWithSharedTopics, findItemsOnTopic, type RelatedItem, sampleTopics } from './related-items';

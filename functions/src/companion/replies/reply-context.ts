@@ -1,6 +1,6 @@
-import { ApiError } from '@/domain/api-error';
-import type { Scope, ScopeSelection } from '@/domain/companion';
-import { canAccessFormat, type Entitlements } from '@/domain/entitlements';
+import { ApiError } from '@/domain/api/api-error';
+import { canAccessFormat, type Entitlements } from '@/domain/billing/entitlements';
+import type { Scope, ScopeSelection } from '@/domain/companion/companion';
 
 import type { CatalogEntry, CatalogIndex } from '../../catalog/catalog-index';
 import type { Library } from '../retrieval/library';

@@ -1,5 +1,5 @@
-import type { Citation } from '@/domain/companion';
-import { clampNumber } from '@/domain/math';
+import { clampNumber } from '@/domain/common/math';
+import type { Citation } from '@/domain/companion/companion';
 
 import { createChapterFilter, findChapterByNumber } from './chapters';
 import { createCitation, expandPassage } from './citations';

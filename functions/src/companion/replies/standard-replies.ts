@@ -1,4 +1,4 @@
-import { NOT_FOUND_TEXT, type Reply } from '@/domain/companion';
+import { NOT_FOUND_TEXT, type Reply } from '@/domain/companion/companion';
 
 export function createReply(kind: Reply['kind'], text: string, content: Partial<Reply> = {}): Reply {
   return { kind, text, citations: [], recommendations: [], lockedTitleIds: [], ...content };

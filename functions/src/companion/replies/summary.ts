@@ -1,5 +1,5 @@
-import { type EbookChapter, formatAuthorNames } from '@/domain/catalog';
-import type { Citation, Reply } from '@/domain/companion';
+import { type EbookChapter, formatAuthorNames } from '@/domain/catalog/catalog';
+import type { Citation, Reply } from '@/domain/companion/companion';
 
 import { composeAnswer } from './answer';
 import { createChapterFilter, findChapterByName, findChapterByNumber } from './chapters';

@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import { getSpecificity } from '../language/dictionary';
 import { correctSpelling } from '../language/spelling';

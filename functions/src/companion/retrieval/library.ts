@@ -3,7 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
 
 import { rankTitles, type RankedTitle } from './rank-titles';
 import { TitleIndex } from './title-index';

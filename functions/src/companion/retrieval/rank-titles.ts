@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import { calculateLabelCoverage, type Concept, extractConcepts } from './concepts';
 import type { CatalogEntry } from '../../catalog/catalog-index';

@@ -1,4 +1,4 @@
-import { calculateSum } from '@/domain/math';
+import { calculateSum } from '@/domain/common/math';
 
 import { extractConcepts } from './concepts';
 import { type ConceptMatch, matchConcept } from './match-concept';

@@ -1,4 +1,4 @@
-import type { EbookChapter } from '@/domain/catalog';
+import type { EbookChapter } from '@/domain/catalog/catalog';
 
 import type { StoredIndex } from '../indexing/build-index';
 import type { Sentence } from '../indexing/title-text';

@@ -1,4 +1,4 @@
-import type { AssistantMessage, Conversation, Message } from '@/domain/companion';
+import type { AssistantMessage, Conversation, Message } from '@/domain/companion/companion';
 
 import { canQuoteTitle, type ReplySources } from '../replies/reply-context';
 import { createLockedReply } from '../replies/standard-replies';

@@ -1,6 +1,7 @@
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 
-import { ApiError } from '@/domain/api-error';
+import { ApiError } from '@/domain/api/api-error';
+import type { Plan } from '@/domain/billing/plans';
 import {
   type Message,
   messageSchema,
@@ -12,8 +13,7 @@ import {
   scopeSelectionSchema,
   type ThreadSummary,
   threadSummarySchema,
-} from '@/domain/companion';
-import type { Plan } from '@/domain/plans';
+} from '@/domain/companion/companion';
 
 import { assertQuestionAllowed, getUsageDocument, parseQuestionCounter, type QuestionCounter } from './usage';
 import { getUserDocument } from '../../account/user-document';

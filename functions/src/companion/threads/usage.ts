@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
-import { ApiError } from '@/domain/api-error';
-import { getDailyQuestionLimit, type Usage } from '@/domain/companion';
-import type { Plan } from '@/domain/plans';
+import { ApiError } from '@/domain/api/api-error';
+import type { Plan } from '@/domain/billing/plans';
+import { getDailyQuestionLimit, type Usage } from '@/domain/companion/companion';
 
 import { getUserDocument } from '../../account/user-document';
 

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import type { Endpoint } from '../api/endpoint';
+import { entitlementsSchema } from '../billing/entitlements';
+import { emptyObjectSchema, timestampSchema } from '../common/primitives';
+
+export const accountSchema = entitlementsSchema.extend({
+  id: z.string(),
+  email: z.string(),
+  emailVerified: z.boolean(),
+  displayName: z.string(),
+  avatarUrl: z.string().nullable(),
+  phoneNumber: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const getAccountEndpoint = {
+  method: 'get',
+  path: '/v1/account',
+  access: 'member',
+  summary: 'Get the account and its current entitlements',
+  request: emptyObjectSchema,
+  response: accountSchema,
+} satisfies Endpoint;

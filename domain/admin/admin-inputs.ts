@@ -1,0 +1,141 @@
+import { z } from 'zod';
+
+import { slugSchema } from './admin-ids';
+import { type ContentFormat, DEFAULT_MIN_TIERS, isPlanAtLeast, type Plan, planSchema } from '../billing/plans';
+import { calculateTotalDurationSec } from '../catalog/catalog';
+import { parseFileKey } from '../media/media';
+
+export const MAX_NAME_LENGTH = 200;
+export const MAX_SYNOPSIS_LENGTH = 5000;
+export const MAX_AUTHOR_COUNT = 20;
+export const MAX_IMAGE_BYTES = 30_000_000;
+export const MAX_LESSON_SLUG_LENGTH = 40;
+const MAX_AUDIO_CHAPTER_COUNT = 500;
+const MAX_AUDIOBOOK_HOURS = 60;
+const MAX_LESSON_COUNT = 200;
+
+/** Files that the server converts before members get them: EPUBs, covers and author photos. */
+export const SOURCE_KEY_PREFIX = 'sources/';
+
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
+const hashedKeySchema = z.string().regex(/\/[0-9a-f]{64}\.\w{1,10}$/, 'must end in "/<SHA-256>.<extension>"');
+
+export const sourceKeySchema = hashedKeySchema
+  .regex(new RegExp(`^${SOURCE_KEY_PREFIX}[^/]+$`))
+  .describe('sources/<SHA-256>.<extension>');
+
+export const contentKeySchema = hashedKeySchema
+  .refine((fileKey) => parseFileKey(fileKey) !== null, 'must start with "content/<itemId>/<format>/"')
+  .describe('content/<itemId>/<audio, course or worksheet>/<SHA-256>.<extension>');
+
+export const nameSchema = z.string().trim().normalize().min(1).max(MAX_NAME_LENGTH);
+const descriptionSchema = z.string().trim().max(MAX_SYNOPSIS_LENGTH);
+
+function createMinTierSchema(format: ContentFormat): z.ZodOptional<z.ZodType<Plan, string>> {
+  const highestTier = DEFAULT_MIN_TIERS[format];
+  const tierSchema = planSchema.refine(
+    (plan) => isPlanAtLeast(highestTier, plan),
+    `must not be above "${highestTier}"`,
+  );
+  return z.string().toLowerCase().pipe(tierSchema).describe(`A plan from "none" up to "${highestTier}"`).optional();
+}
+
+const itemFieldsSchema = z.strictObject({
+  name: nameSchema,
+  authors: z.array(nameSchema).min(1).max(MAX_AUTHOR_COUNT).describe('Names. An unknown name creates an author.'),
+  synopsis: descriptionSchema,
+  topics: z.array(nameSchema.max(40)).max(12),
+});
+
+export const titleFieldsSchema = itemFieldsSchema
+  .extend({
+    narrator: nameSchema,
+    price: z.number().min(0).max(1_000_000),
+    currency: z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/, 'must be a three-letter code such as "USD"'),
+    minTier: z.strictObject({ ebook: createMinTierSchema('ebook'), audio: createMinTierSchema('audio') }),
+  })
+  .partial();
+export type TitleFields = z.infer<typeof titleFieldsSchema>;
+
+export const courseFieldsSchema = itemFieldsSchema
+  .extend({
+    minTier: z.strictObject({ course: createMinTierSchema('course'), worksheet: createMinTierSchema('worksheet') }),
+  })
+  .partial();
+export type CourseFields = z.infer<typeof courseFieldsSchema>;
+
+/** Returns a message naming the limit that the chapters exceed, or null. */
+export function findExceededAudioLimit(chapters: readonly { durationSec: number }[]): string | null {
+  const hourCount = calculateTotalDurationSec(chapters) / 3600;
+  if (chapters.length > MAX_AUDIO_CHAPTER_COUNT) {
+    return `audiobook has ${chapters.length} chapters; the limit is ${MAX_AUDIO_CHAPTER_COUNT}`;
+  }
+  if (hourCount > MAX_AUDIOBOOK_HOURS) {
+    return `audiobook lasts ${hourCount.toFixed(1)} hours; the limit is ${MAX_AUDIOBOOK_HOURS}`;
+  }
+  return null;
+}
+
+const audioChaptersSchema = z
+  .array(z.strictObject({ name: nameSchema, audioKey: contentKeySchema, durationSec: z.number().positive() }))
+  .superRefine((chapters, context) => {
+    const message = findExceededAudioLimit(chapters);
+    if (message) context.addIssue(message);
+  });
+
+const publicationShape = {
+  coverKey: sourceKeySchema.optional(),
+  sourceHash: sha256Schema.optional().describe("A digest of the editor's files, for skipping them when unchanged."),
+};
+
+export const titleInputSchema = titleFieldsSchema
+  .extend({
+    ...publicationShape,
+    epubKey: sourceKeySchema.optional(),
+    audioChapters: audioChaptersSchema.default([]),
+    syncMapKey: contentKeySchema.optional(),
+  })
+  .refine(({ epubKey, audioChapters }) => epubKey || audioChapters.length > 0, 'epubKey or audioChapters is required');
+export type TitleInput = z.infer<typeof titleInputSchema>;
+
+const attachmentsSchema = z
+  .array(z.strictObject({ name: nameSchema, fileKey: contentKeySchema }))
+  .max(10)
+  .default([]);
+
+export const lessonSlugSchema = slugSchema.max(MAX_LESSON_SLUG_LENGTH);
+
+const lessonInputSchema = z.strictObject({
+  id: lessonSlugSchema.optional().describe("Defaults to the slug of the name. Members' progress follows it."),
+  name: nameSchema,
+  slideKey: contentKeySchema,
+  narrationKey: contentKeySchema,
+  transcriptKey: contentKeySchema,
+  durationSec: z.number().positive(),
+  attachments: attachmentsSchema,
+});
+export type LessonInput = z.infer<typeof lessonInputSchema>;
+
+export const courseInputSchema = courseFieldsSchema.required({ name: true, authors: true }).extend({
+  ...publicationShape,
+  attachments: attachmentsSchema,
+  modules: z
+    .array(z.strictObject({ name: nameSchema, lessons: z.array(lessonInputSchema).min(1) }))
+    .min(1)
+    .refine(
+      (modules) => modules.flatMap((module) => module.lessons).length <= MAX_LESSON_COUNT,
+      `a course has at most ${MAX_LESSON_COUNT} lessons`,
+    ),
+});
+export type CourseInput = z.infer<typeof courseInputSchema>;
+
+export const authorInputSchema = z.strictObject({
+  name: nameSchema,
+  bio: descriptionSchema.default(''),
+  photoKey: sourceKeySchema.optional(),
+});
+export type AuthorInput = z.infer<typeof authorInputSchema>;

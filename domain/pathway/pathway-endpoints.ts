@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { answersSchema } from './assessment';
+import { MAX_PATHWAY_COUNT, pathwayDraftSchema, pathwaySchema } from './pathway';
+import { pathwayRulesSchema } from './pathway-rules';
+import { publishOutcomeSchema } from '../admin/admin-endpoints';
+import type { Endpoint } from '../api/endpoint';
+import { emptyObjectSchema, idSchema } from '../common/primitives';
+
+export const scoreAssessmentEndpoint = {
+  method: 'post',
+  path: '/v1/assessment-scores',
+  access: 'public',
+  summary: 'Score an assessment and build its pathway, storing nothing',
+  request: z.object({
+    body: z.strictObject({ answers: answersSchema, finishedItemIds: z.array(idSchema).default([]) }),
+  }),
+  response: pathwayDraftSchema,
+} satisfies Endpoint;
+
+export const syncPathwaysEndpoint = {
+  method: 'post',
+  path: '/v1/pathways',
+  access: 'member',
+  summary: 'Store new and changed pathways, and return the current one',
+  request: z.object({ body: z.strictObject({ pathways: z.array(pathwaySchema).max(MAX_PATHWAY_COUNT) }) }),
+  response: z.object({ currentPathway: pathwaySchema.nullable() }),
+} satisfies Endpoint;
+
+export const listPathwaysEndpoint = {
+  method: 'get',
+  path: '/v1/pathways',
+  access: 'member',
+  summary: 'List the current and the archived pathways, newest first',
+  request: emptyObjectSchema,
+  response: z.object({ pathways: z.array(pathwaySchema) }),
+} satisfies Endpoint;
+
+export const publishPathwayRulesEndpoint = {
+  method: 'put',
+  path: '/v1/pathway-rules',
+  access: 'editor',
+  summary: 'Replace the pathway rules',
+  request: z.object({ body: pathwayRulesSchema }),
+  response: z.object({ outcome: publishOutcomeSchema }),
+} satisfies Endpoint;
+
+export const getPathwayRulesEndpoint = {
+  method: 'get',
+  path: '/v1/pathway-rules',
+  access: 'editor',
+  summary: 'Get the published pathway rules',
+  request: emptyObjectSchema,
+  response: pathwayRulesSchema,
+} satisfies Endpoint;
