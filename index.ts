@@ -11,7 +11,7 @@ import { createDeviceAdapters } from '@/services/device/device-adapters';
 import { setNativeTheme } from '@/services/device/native-theme';
 import { nativeFileStore } from '@/services/files/native-file-store';
 import { createMediaStore } from '@/services/media/media-store';
-import { nativePushService } from '@/services/push/native-push-service';
+import { nativePushService } from '@/services/reminder/native-push-service';
 import { nativeShareSheet } from '@/services/share/native-share-sheet';
 
 const settingsSchema = z.object({

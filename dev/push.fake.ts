@@ -1,4 +1,4 @@
-import type { PushPermission, PushService } from '@/services/push/push-service';
+import type { PushPermission, PushService } from '@/services/reminder/push-service';
 
 /** Records what the app asks for, and shows no notification. */
 export class FakePushService implements PushService {

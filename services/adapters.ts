@@ -10,8 +10,8 @@ import type { DeviceStatusStore } from './device/device-status';
 import type { FileStore } from './files/file-store';
 import type { MediaStoreFactory } from './media/media-store';
 import type { AudioEngine } from './playback/audio-engine';
-import type { PushService } from './push/push-service';
 import type { ReaderView } from './reader/reader-view';
+import type { PushService } from './reminder/push-service';
 import type { ShareSheet } from './share/share-sheet';
 import type { KeyValueStorage } from './storage/key-value-storage';
 

@@ -2,8 +2,8 @@ import { type AccountService, loadAccountService } from './account/account-servi
 import { ApiClient } from './api/api-client';
 import type { AppServices } from './app-services';
 import { type ItemCache, loadItemCache } from './catalog/item-cache';
-import { LearningTimeService } from './learning/learning-time-service';
 import { selectContinueLearningIds } from './progress/continue-learning';
+import { LearningTimeService } from './progress/learning-time-service';
 import type { StorageNamespace } from './storage/storage-namespace';
 import { RecordService } from './sync/record-service';
 import { RecordTable } from './sync/record-table';

@@ -4,7 +4,7 @@ import { type CoreServices, loadCoreServices, type Session } from './core-servic
 import { loadMediaServices, type MediaServices } from './media/media-services';
 import { loadPathwayService, type PathwayService } from './pathway/pathway-service';
 import { loadPlaybackServices, type PlaybackServices } from './playback/playback-services';
-import { loadReminderService, type ReminderService } from './push/reminder-service';
+import { loadReminderService, type ReminderService } from './reminder/reminder-service';
 
 /** Everything that hooks and screens can use. Each session has its own, so no state passes between accounts. */
 export interface Services extends CoreServices, MediaServices, PlaybackServices {

@@ -1,7 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 
-import { MiniPlayer } from '@/components/player/MiniPlayer';
+import { MiniPlayer } from '@/components/playback/MiniPlayer';
 import { TabBar, type TabBarItem } from '@/components/ui/TabBar';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PlaybackSource } from '@/services/playback/playback-source';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { ItemActions } from '@/components/catalog/ItemRow';
-import { useSetSaved } from '@/hooks/records/use-saved-state';
+import { useSetSaved } from '@/hooks/library/use-saved-state';
 
 import type { StackNavigation } from './routes';
 import { useMemberAction } from './use-member-action';

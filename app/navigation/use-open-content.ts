@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { GatedItem } from '@/domain/billing/entitlements';
-import { useConfirmPlan } from '@/hooks/account/use-confirm-plan';
-import { useLockReason } from '@/hooks/account/use-is-format-locked';
+import { useConfirmPlan } from '@/hooks/billing/use-confirm-plan';
+import { useLockReason } from '@/hooks/billing/use-is-format-locked';
 
 import type { StackNavigation, StackParamList } from './routes';
 import { useMemberAction } from './use-member-action';

@@ -5,8 +5,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { hasErrorCode } from '@/domain/api/api-error';
 import type { GatedItem } from '@/domain/billing/entitlements';
 import type { ContentFormat } from '@/domain/billing/plans';
-import { useConfirmPlan } from '@/hooks/account/use-confirm-plan';
-import { useLockReason } from '@/hooks/account/use-is-format-locked';
+import { useConfirmPlan } from '@/hooks/billing/use-confirm-plan';
+import { useLockReason } from '@/hooks/billing/use-is-format-locked';
 
 import type { StackNavigation } from './routes';
 

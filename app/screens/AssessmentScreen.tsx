@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { QuestionView } from '@/components/assessment/QuestionView';
+import { QuestionView } from '@/components/pathway/QuestionView';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Entrance } from '@/components/ui/Entrance';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AuthorProfile } from '@/components/author/AuthorProfile';
-import { AuthorSkeleton } from '@/components/author/AuthorSkeleton';
+import { AuthorProfile } from '@/components/catalog/AuthorProfile';
+import { AuthorSkeleton } from '@/components/catalog/AuthorSkeleton';
 import { CatalogResults } from '@/components/catalog/CatalogResults';
 import { ItemRow } from '@/components/catalog/ItemRow';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -15,7 +15,7 @@ import type { Author } from '@/domain/catalog/catalog';
 import { getAuthorEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
-import { useSetFollowing } from '@/hooks/records/use-set-following';
+import { useSetFollowing } from '@/hooks/library/use-set-following';
 
 import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';

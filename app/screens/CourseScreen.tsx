@@ -17,7 +17,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import type { Course, Lesson } from '@/domain/catalog/catalog';
-import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { DeletionSummary } from '@/components/account/DeletionSummary';
 import { ExportDataRow } from '@/components/account/ExportDataRow';
-import { ReauthenticationSheet } from '@/components/account/ReauthenticationSheet';
 import { RowGroup } from '@/components/account/RowGroup';
+import { ReauthenticationSheet } from '@/components/auth/ReauthenticationSheet';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorText } from '@/components/ui/ErrorText';

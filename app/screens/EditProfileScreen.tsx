@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccountLoader } from '@/components/account/AccountLoader';
 import { AvatarPicker } from '@/components/account/AvatarPicker';
 import { ProfileFields } from '@/components/account/ProfileFields';
-import { ReauthenticationSheet } from '@/components/account/ReauthenticationSheet';
+import { ReauthenticationSheet } from '@/components/auth/ReauthenticationSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorText } from '@/components/ui/ErrorText';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { PasskeyList } from '@/components/account/PasskeyList';
-import { ReauthenticationSheet } from '@/components/account/ReauthenticationSheet';
+import { PasskeyList } from '@/components/auth/PasskeyList';
+import { ReauthenticationSheet } from '@/components/auth/ReauthenticationSheet';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { FixedContent } from '@/components/ui/FixedContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useAddPasskey, usePasskeys } from '@/hooks/account/use-passkeys';
+import { useAddPasskey, usePasskeys } from '@/hooks/auth/use-passkeys';
 import { getAccountErrorMessage } from '@/services/account/account-error-messages';
 
 import type { StackScreenProps } from '../navigation/routes';

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffectEvent, useLayoutEffect, useState } from 'react';
 
-import { AudiobookPlayer } from '@/components/player/AudiobookPlayer';
-import { PlayerSkeleton } from '@/components/player/PlayerSkeleton';
-import { FinishedTitle } from '@/components/title/FinishedTitle';
+import { FinishedTitle } from '@/components/catalog/FinishedTitle';
+import { AudiobookPlayer } from '@/components/playback/AudiobookPlayer';
+import { PlayerSkeleton } from '@/components/playback/PlayerSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';

@@ -5,15 +5,15 @@ import { AppearanceRow } from '@/components/account/AppearanceRow';
 import { ExportDataRow } from '@/components/account/ExportDataRow';
 import { ProfileSummary } from '@/components/account/ProfileSummary';
 import { RowGroup } from '@/components/account/RowGroup';
-import { SignOutRow } from '@/components/account/SignOutRow';
 import { VerifyEmailBanner } from '@/components/account/VerifyEmailBanner';
+import { SignOutRow } from '@/components/auth/SignOutRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { PLAN_NAMES } from '@/domain/billing/plans';
 import { useAccount } from '@/hooks/account/use-account';
-import { usePasskeys } from '@/hooks/account/use-passkeys';
+import { usePasskeys } from '@/hooks/auth/use-passkeys';
 import { useReminder } from '@/hooks/reminder/use-reminder';
 
 import type { StackScreenProps } from '../navigation/routes';

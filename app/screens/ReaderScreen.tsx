@@ -18,7 +18,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
 import { useControlsVisibility } from '@/hooks/reader/use-controls-visibility';

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { CodeStep } from '@/components/sign-in/CodeStep';
-import { PasswordResetStep } from '@/components/sign-in/PasswordResetStep';
-import { PasswordStep } from '@/components/sign-in/PasswordStep';
-import type { SignInStep } from '@/components/sign-in/sign-in-step';
-import { SignUpStep } from '@/components/sign-in/SignUpStep';
+import { CodeStep } from '@/components/auth/CodeStep';
+import { PasswordResetStep } from '@/components/auth/PasswordResetStep';
+import { PasswordStep } from '@/components/auth/PasswordStep';
+import type { SignInStep } from '@/components/auth/sign-in-step';
+import { SignUpStep } from '@/components/auth/SignUpStep';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';

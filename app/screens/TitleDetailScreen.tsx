@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { FormatButtons } from '@/components/catalog/FormatButtons';
 import { ItemAbout } from '@/components/catalog/ItemAbout';
+import { MarkFinishedButton } from '@/components/catalog/MarkFinishedButton';
+import { TitleChapters } from '@/components/catalog/TitleChapters';
+import { TitleHero } from '@/components/catalog/TitleHero';
+import { TitleSkeleton } from '@/components/catalog/TitleSkeleton';
 import { DownloadAction } from '@/components/downloads/DownloadAction';
-import { FormatButtons } from '@/components/title/FormatButtons';
-import { MarkFinishedButton } from '@/components/title/MarkFinishedButton';
-import { TitleChapters } from '@/components/title/TitleChapters';
-import { TitleHero } from '@/components/title/TitleHero';
-import { TitleSkeleton } from '@/components/title/TitleSkeleton';
 import { ActionBar, ActionBarItem } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { Entrance } from '@/components/ui/Entrance';
@@ -19,7 +19,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { formatAuthorNames, type Title } from '@/domain/catalog/catalog';
 import { useTitlePriceLabel } from '@/hooks/billing/use-products';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
-import { useIsSaved } from '@/hooks/records/use-saved-state';
+import { useIsSaved } from '@/hooks/library/use-saved-state';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { TitleChapter } from '@/services/catalog/title-chapters';
 

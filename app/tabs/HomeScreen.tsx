@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { VerifyEmailBanner } from '@/components/account/VerifyEmailBanner';
-import { FollowedAuthorsSection } from '@/components/author/FollowedAuthorsSection';
+import { FollowedAuthorsSection } from '@/components/catalog/FollowedAuthorsSection';
 import { ItemRowsSkeleton } from '@/components/catalog/ItemRowsSkeleton';
 import { AssessmentPrompt } from '@/components/home/AssessmentPrompt';
 import { ContinueLearning } from '@/components/home/ContinueLearning';
@@ -18,7 +18,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCurrentPathway } from '@/hooks/pathway/use-pathway';
-import { useContinueLearningIds } from '@/hooks/records/use-continue-learning-ids';
+import { useContinueLearningIds } from '@/hooks/progress/use-continue-learning-ids';
 
 import type { TabScreenProps } from '../navigation/routes';
 import { useItemActions } from '../navigation/use-item-actions';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ProfileInput } from '@/domain/account/account-inputs';
 import type { AccountForm } from '@/hooks/account/use-account-form';
 
-import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, NEXT_KEY_PROPS } from '../sign-in/input-props';
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, NEXT_KEY_PROPS } from '../auth/input-props';
 import { FormField } from '../ui/FormField';
 
 export function ProfileFields({ form: { control, setFocus } }: { form: AccountForm<ProfileInput> }): ReactElement {

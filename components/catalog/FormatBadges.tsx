@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getMinTier } from '@/domain/billing/entitlements';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { formatCount, formatDuration } from '@/domain/common/format';
-import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Stack';

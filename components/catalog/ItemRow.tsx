@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { type CatalogItem, formatByline } from '@/domain/catalog/catalog';
-import { useIsSaved } from '@/hooks/records/use-saved-state';
+import { useIsSaved } from '@/hooks/library/use-saved-state';
 
 import { Cover } from './Cover';
 import { FormatBadges } from './FormatBadges';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getMinTier } from '@/domain/billing/entitlements';
 import { PLAN_NAMES } from '@/domain/billing/plans';
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 
 import { ItemCard } from './ItemCard';
 import type { ReplyActions } from './reply-actions';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SIZES } from '@/constants/layout';
 import type { Scope, ScopeSelection } from '@/domain/companion/companion';
 import { listSuggestionsEndpoint } from '@/domain/companion/companion-endpoints';
-import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
+import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 import { useScopeSubject } from '@/hooks/companion/use-scope-subject';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 

@@ -8,7 +8,7 @@ import { hasErrorCode } from '@/domain/api/api-error';
 import { getMinTier } from '@/domain/billing/entitlements';
 import { PLAN_NAMES } from '@/domain/billing/plans';
 import type { Attachment, Course } from '@/domain/catalog/catalog';
-import { useIsFormatLocked } from '@/hooks/account/use-is-format-locked';
+import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { getFileExtension } from '@/services/files/file-names';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
-import { useProgressSummary } from '@/hooks/records/use-progress-summary';
+import { useProgressSummary } from '@/hooks/progress/use-progress-summary';
 
 import { Cover } from '../catalog/Cover';
 import { Card } from '../ui/Card';

@@ -4,7 +4,7 @@ import { SIZES } from '@/constants/layout';
 import { getAuthorEndpoint } from '@/domain/catalog/catalog-endpoints';
 import type { Follow } from '@/domain/sync/records';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
-import { useDeleteWithUndo } from '@/hooks/records/use-delete-with-undo';
+import { useDeleteWithUndo } from '@/hooks/sync/use-delete-with-undo';
 
 import { LibraryCard } from './LibraryCard';
 import { Avatar } from '../ui/Avatar';

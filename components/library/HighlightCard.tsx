@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import type { Highlight } from '@/domain/sync/records';
-import { useDeleteWithUndo } from '@/hooks/records/use-delete-with-undo';
+import { useDeleteWithUndo } from '@/hooks/sync/use-delete-with-undo';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { Bookmark, SavedTitle } from '@/domain/sync/records';
 import { useFormatOptions } from '@/hooks/library/use-format-options';
-import { useDeleteWithUndo } from '@/hooks/records/use-delete-with-undo';
+import { useDeleteWithUndo } from '@/hooks/sync/use-delete-with-undo';
 
 import type { LibraryActions } from './library-actions';
 import { ItemSummary } from '../catalog/ItemSummary';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { getCatalogItemId } from '@/domain/sync/records';
-import { useRecords } from '@/hooks/records/use-records';
+import { useRecords } from '@/hooks/sync/use-records';
 import type { PathwayStep } from '@/services/pathway/pathway-status';
 
 import { StepSummary } from './StepSummary';

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import type { ReaderSession } from '@/services/reader/reader-session';
 
+import { FinishedTitle } from '../catalog/FinishedTitle';
 import type { ItemActions } from '../catalog/ItemRow';
-import { FinishedTitle } from '../title/FinishedTitle';
 import { Sheet } from '../ui/Sheet';
 
 interface EndOfBookProps extends ItemActions {

@@ -4,6 +4,9 @@ import { MAX_MEMBER_BODY_BYTES } from '@/domain/api/endpoint';
 
 import { createAccountRoutes } from './account/account-routes';
 import { guardAgainstDeletion } from './account/delete-account';
+import { createAssociationRoutes } from './auth/association-routes';
+import { createCodeRoutes } from './auth/code-routes';
+import { createPasskeyRoutes } from './auth/passkey-routes';
 import { createBillingRoutes } from './billing/billing-routes';
 import { CatalogRepository } from './catalog/catalog-repository';
 import { createCatalogRoutes } from './catalog/catalog-routes';
@@ -13,9 +16,6 @@ import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createMediaRoutes } from './media/media-routes';
 import { createPathwayRoutes } from './pathway/pathway-routes';
-import { createAssociationRoutes } from './sign-in/association-routes';
-import { createCodeRoutes } from './sign-in/code-routes';
-import { createPasskeyRoutes } from './sign-in/passkey-routes';
 import { createSyncRoutes } from './sync/sync-routes';
 
 export function createApiRoutes(dependencies: ServerDependencies): Route[] {

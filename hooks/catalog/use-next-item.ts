@@ -2,7 +2,7 @@ import type { CatalogItem, Title } from '@/domain/catalog/catalog';
 
 import { useCatalogSearch } from './use-catalog-search';
 import { useCurrentPathway, usePathwayStatus } from '../pathway/use-pathway';
-import { useRecords } from '../records/use-records';
+import { useRecords } from '../sync/use-records';
 
 /** Suggests the pathway's current item, or else an unfinished one on the same topic. Null when there is neither. */
 export function useNextItem(title: Title): { item: CatalogItem; reason: string } | null {

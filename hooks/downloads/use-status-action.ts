@@ -2,7 +2,7 @@ import type { ContentFormat } from '@/domain/billing/plans';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { DownloadStatus } from '@/services/downloads/download-status';
 
-import { useConfirmPlan } from '../account/use-confirm-plan';
+import { useConfirmPlan } from '../billing/use-confirm-plan';
 
 export interface DownloadActions {
   onDownload(item: TitleOrCourse): void;

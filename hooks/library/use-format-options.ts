@@ -2,7 +2,7 @@ import { getMinTier } from '@/domain/billing/entitlements';
 import { PLAN_NAMES } from '@/domain/billing/plans';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 
-import { useLockReason } from '../account/use-is-format-locked';
+import { useLockReason } from '../billing/use-is-format-locked';
 
 const TITLE_FORMATS = [
   { format: 'ebook', label: 'Read', icon: 'book' },

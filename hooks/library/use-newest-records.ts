@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import type { DeletableRecord, RecordOfKind } from '@/domain/sync/records';
 
-import { useRecords } from '../records/use-records';
+import { useRecords } from '../sync/use-records';
 
 interface NewestRecords<Kind extends DeletableRecord['kind']> {
   /** Newest first. */

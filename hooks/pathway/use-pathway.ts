@@ -5,7 +5,7 @@ import type { Pathway } from '@/domain/pathway/pathway';
 import { calculatePathwayStatus, type PathwayStatus } from '@/services/pathway/pathway-status';
 
 import { useItemSummaries } from '../catalog/use-item-summaries';
-import { useRecords } from '../records/use-records';
+import { useRecords } from '../sync/use-records';
 
 interface PathwayStatusResult {
   /** Null without a pathway, and until the device holds its titles and courses. */

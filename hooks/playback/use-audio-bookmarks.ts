@@ -11,8 +11,8 @@ import {
   type PlaybackSource,
 } from '@/services/playback/playback-source';
 
-import { useAddRecord } from '../records/use-add-record';
-import { useRecords } from '../records/use-records';
+import { useAddRecord } from '../sync/use-add-record';
+import { useRecords } from '../sync/use-records';
 
 /** A second press within this distance is a double tap, not a second bookmark. */
 const MIN_BOOKMARK_DISTANCE_SEC = 3;

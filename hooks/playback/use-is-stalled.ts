@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { BUFFERING_INDICATOR_DELAY_MS } from '@/constants/player';
+import { BUFFERING_INDICATOR_DELAY_MS } from '@/constants/playback';
 import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import { usePlaybackStatus } from './use-playback';

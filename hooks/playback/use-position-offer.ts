@@ -8,7 +8,7 @@ import { isLongJump } from '@/services/playback/playback-settings';
 import { getResumePosition, isSameSource, type PlaybackSource } from '@/services/playback/playback-source';
 import { findMarkerAtCfi } from '@/services/reader/sync-map';
 
-import { useRecord } from '../records/use-records';
+import { useRecord } from '../sync/use-records';
 
 export interface PositionOffer {
   origin: 'ebook' | 'device';

@@ -6,8 +6,8 @@ import { MAX_HIGHLIGHT_TEXT_LENGTH, MAX_LABEL_LENGTH } from '@/domain/sync/recor
 import { createAudiobookSource } from '@/services/playback/playback-source';
 import { findMarkerChapter } from '@/services/reader/sync-map';
 
-import { useAddRecord } from '../records/use-add-record';
-import { useRecords } from '../records/use-records';
+import { useAddRecord } from '../sync/use-add-record';
+import { useRecords } from '../sync/use-records';
 
 /** A press this soon after a sentence has begun is meant for the sentence before it. */
 const REACTION_TIME_SEC = 0.8;

@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Title } from '@/domain/catalog/catalog';
 import { type SyncMap, syncMapSchema } from '@/domain/media/timed-text';
 
-import { useIsFormatLocked } from '../account/use-is-format-locked';
+import { useIsFormatLocked } from '../billing/use-is-format-locked';
 
 /** The query stays idle for a title that has no sync map, and while its audio is locked. */
 export function useSyncMap(title: Title): UseQueryResult<SyncMap> {

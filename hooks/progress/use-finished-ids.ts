@@ -1,7 +1,7 @@
 import { getCompletedAt, getFinishedTitleIds } from '@/services/progress/learning-statistics';
 
 import { useItemSummaries } from '../catalog/use-item-summaries';
-import { useRecords } from '../records/use-records';
+import { useRecords } from '../sync/use-records';
 
 interface FinishedIds {
   titleIds: string[];

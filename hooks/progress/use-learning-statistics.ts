@@ -4,7 +4,7 @@ import type { LocalDate } from '@/domain/common/primitives';
 import { calculateStreak, type DurationSecByDate, sumSessionsByDate } from '@/services/progress/streaks';
 
 import { useCurrentDate } from './use-current-date';
-import { useRecords } from '../records/use-records';
+import { useRecords } from '../sync/use-records';
 
 export interface LearningStatistics {
   currentDate: LocalDate;

@@ -8,7 +8,7 @@ import { convertOffsetToPercent } from '@/services/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { getChapterName } from '@/services/reader/reading-position';
 
-import { useRecords } from '../records/use-records';
+import { useRecords } from '../sync/use-records';
 
 export function useEbookBookmarks(titleId: string): Bookmark[] {
   const bookmarks = useRecords('bookmark');

@@ -8,7 +8,7 @@ import type { ReaderSession } from '@/services/reader/reader-session';
 import { getChapterName } from '@/services/reader/reading-position';
 
 import { usePageEvents } from './use-reader-session';
-import { useDeleteWithUndo } from '../records/use-delete-with-undo';
+import { useDeleteWithUndo } from '../sync/use-delete-with-undo';
 
 type HighlightFields = Omit<Highlight, 'id' | 'updatedAt' | 'deviceId' | 'createdAt' | 'deletedAt'>;
 

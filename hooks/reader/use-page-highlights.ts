@@ -9,7 +9,7 @@ import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { useIsBookOpen, usePageEvents } from './use-reader-session';
 import { useReaderTheme } from './use-reader-theme';
-import { useRecords } from '../records/use-records';
+import { useRecords } from '../sync/use-records';
 
 function getPassageKey({ cfiRange, text }: Passage): string {
   return cfiRange + text;

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { PushPermission } from '@/services/push/push-service';
+import type { PushPermission } from '@/services/reminder/push-service';
 import { formatMinuteOfDay } from '@/services/reminder/reminders';
 
 interface Reminder {

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { PLAYER_SIZES } from '@/constants/player';
+import { PLAYER_SIZES } from '@/constants/playback';
 
 /** True on a short phone, and on any phone whose large text leaves as little height. */
 export function useIsPlayerCompact(): boolean {

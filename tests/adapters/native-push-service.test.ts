@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { nativePushService } from '@/services/push/native-push-service';
+import { nativePushService } from '@/services/reminder/native-push-service';
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),

@@ -3,11 +3,11 @@ import { ApiError } from '@/domain/api/api-error';
 import { findUser } from './auth-users';
 import { deleteAllAvatars } from './avatars';
 import { getUserDocument } from './user-document';
+import { deleteAllPasskeys } from '../auth/passkey-repository';
+import { deleteSignInCode } from '../auth/sign-in-codes';
 import { deleteBillingData } from '../billing/store-lookups';
 import type { ServerDependencies } from '../dependencies';
 import type { Member, Route } from '../http/route';
-import { deleteAllPasskeys } from '../sign-in/passkey-repository';
-import { deleteSignInCode } from '../sign-in/sign-in-codes';
 
 async function deleteMemberData({ firestore, objectStore }: ServerDependencies, uid: string): Promise<void> {
   // First, so that a store webhook finds no owner and writes nothing.

@@ -5,8 +5,8 @@ import type { EndpointResponse } from '@/domain/api/endpoint';
 
 import { readAccount } from './read-account';
 import { getUserDocument } from './user-document';
+import { listPasskeys } from '../auth/passkey-repository';
 import type { ServerDependencies } from '../dependencies';
-import { listPasskeys } from '../sign-in/passkey-repository';
 
 /** Looking for subcollections costs one request per document. These collections are large and have none. */
 const LEAF_COLLECTION_IDS = ['records', 'messages'];

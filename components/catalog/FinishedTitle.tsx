@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatAuthorNames, type Title } from '@/domain/catalog/catalog';
+import { useNextItem } from '@/hooks/catalog/use-next-item';
+import { useAnnouncement } from '@/hooks/feedback/use-announcement';
+
+import { type ItemActions, ItemRow } from './ItemRow';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Celebration } from '../ui/Celebration';
+import { FixedContent } from '../ui/FixedContent';
+import { ScrollContent } from '../ui/ScrollContent';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface FinishedTitleProps extends ItemActions {
+  title: Title;
+  /** Leads back into the title. */
+  returnAction: { label: string; onPress(): void };
+  onDone(): void;
+}
+
+/** Celebrates the end of an ebook or audiobook, and suggests what is next. */
+export function FinishedTitle({ title, returnAction, onDone, ...itemActions }: FinishedTitleProps): ReactElement {
+  const suggestion = useNextItem(title);
+  useAnnouncement(`You finished ${title.name}`);
+
+  return (
+    <>
+      <ScrollContent gap="xxl" contentContainerStyle={styles.content}>
+        <Column gap="sm">
+          <Celebration />
+          <Text variant="label" color="goldText" align="center">
+            You finished
+          </Text>
+          <Text role="heading" variant="largeTitle" align="center" numberOfLines={3}>
+            {title.name}
+          </Text>
+          <Text color="secondaryText" align="center">
+            {formatAuthorNames(title)}
+          </Text>
+        </Column>
+        {suggestion && (
+          <Card gap="xs">
+            <Text variant="label" color="accent">
+              {suggestion.reason}
+            </Text>
+            <ItemRow item={suggestion.item} {...itemActions} />
+          </Card>
+        )}
+      </ScrollContent>
+      <FixedContent>
+        <Row gap="sm">
+          <Button fill variant="secondary" {...returnAction} />
+          <Button fill label="Done" onPress={onDone} />
+        </Row>
+      </FixedContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

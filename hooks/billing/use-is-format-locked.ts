@@ -1,0 +1,36 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { canAccessFormat, type GatedItem } from '@/domain/billing/entitlements';
+import type { ContentFormat } from '@/domain/billing/plans';
+import { getDownloadAccess } from '@/services/downloads/download-access';
+
+import { useAccount } from '../account/use-account';
+
+/** `planUnconfirmed`: the last known plan includes the download, but the device has been offline past its renewal. */
+type LockReason = 'notInPlan' | 'planUnconfirmed';
+
+/**
+ * Returns a function that gives the reason why a format is locked, or null. A downloaded format follows the offline
+ * rules; for any other, the server checks again on every request.
+ */
+export function useLockReason(): (item: GatedItem, format: ContentFormat) => LockReason | null {
+  const { downloads } = useServices();
+  const account = useAccount();
+  const downloadByItemId = useStore(downloads.repository.store);
+  const { checkedAtMs } = useStore(downloads.lastCheck);
+
+  return (item, format) => {
+    if (account === null) return null;
+    const download = downloadByItemId.get(item.id);
+    const access = download && getDownloadAccess(download, format, account, checkedAtMs);
+    if (access === 'usable') return null;
+    if (!canAccessFormat(account, item, format)) return 'notInPlan';
+    return access === 'locked' ? 'planUnconfirmed' : null;
+  };
+}
+
+export function useIsFormatLocked(): (item: GatedItem, format: ContentFormat) => boolean {
+  const getLockReason = useLockReason();
+  return (item, format) => getLockReason(item, format) !== null;
+}

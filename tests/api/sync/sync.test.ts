@@ -1,0 +1,132 @@
+import { syncEndpoint } from '@/domain/sync/sync';
+
+import {
+  buildBookmark,
+  buildFollow,
+  buildHighlight,
+  buildProgress,
+  buildSavedTitle,
+  buildSession,
+} from '../../support/record-builders';
+import { createTestServer, type TestMember } from '../support/test-server';
+
+const server = createTestServer();
+let member: TestMember;
+
+beforeEach(async () => {
+  member = await server.createMember();
+});
+
+function sendSync(records: unknown[], cursor = 0, sender = member) {
+  return server.sendRequest(syncEndpoint, { body: { records, cursor } }, sender);
+}
+
+function buildHighlights(count: number, idPrefix = 'highlight') {
+  return Array.from({ length: count }, (_, index) => buildHighlight({ id: `${idPrefix}-${index}` }));
+}
+
+test('returns all six kinds of record to another device', async () => {
+  const records = [
+    buildProgress(),
+    buildSession(),
+    buildHighlight(),
+    buildBookmark(),
+    buildSavedTitle(),
+    buildFollow(),
+  ];
+  await sendSync(records);
+
+  expect((await sendSync([])).changes).toEqual(records);
+});
+
+test('returns only the changes after the cursor', async () => {
+  const { cursor } = await sendSync([buildProgress()]);
+  await sendSync([buildHighlight()]);
+
+  expect((await sendSync([], cursor)).changes).toEqual([buildHighlight()]);
+});
+
+test('the latest write wins over the furthest position', async () => {
+  await sendSync([buildProgress({ percent: 80, updatedAt: 1000 })]);
+  await sendSync([buildProgress({ percent: 20, updatedAt: 2000 })]);
+
+  expect((await sendSync([])).changes).toMatchObject([{ percent: 20 }]);
+});
+
+test('returns the stored record to an up-to-date device whose write lost', async () => {
+  const { cursor } = await sendSync([buildProgress({ percent: 20, updatedAt: 2000 })]);
+
+  const { changes } = await sendSync([buildProgress({ percent: 80, updatedAt: 1000 })], cursor);
+
+  expect(changes).toMatchObject([{ percent: 20 }]);
+});
+
+test('a repeated request does not advance the cursor', async () => {
+  await sendSync([buildProgress()]);
+
+  expect((await sendSync([buildProgress()])).cursor).toBe(1);
+});
+
+test('refuses a record dated after the server time', async () => {
+  const response = await sendSync([buildProgress({ updatedAt: server.clock.getNowMs() + 1 })]);
+
+  expect(response).toMatchObject({ results: [{ status: 'future_timestamp' }], changes: [] });
+});
+
+test('an invalid record does not block the others', async () => {
+  const { results } = await sendSync([buildHighlight({ note: 'a'.repeat(5001) }), buildProgress()]);
+
+  expect(results).toEqual([{ status: 'invalid', message: expect.stringContaining('note') }, { status: 'merged' }]);
+});
+
+test('pages more than 500 changes', async () => {
+  for (const idPrefix of ['a', 'b', 'c']) await sendSync(buildHighlights(170, idPrefix));
+
+  const firstPage = await sendSync([]);
+  const secondPage = await sendSync([], firstPage.cursor);
+
+  expect([firstPage, secondPage].map((page) => [page.changes.length, page.hasMore])).toEqual([
+    [500, true],
+    [10, false],
+  ]);
+});
+
+test('restarts from the beginning for a cursor beyond the revision', async () => {
+  await sendSync([buildProgress()]);
+
+  expect(await sendSync([], 99)).toMatchObject({ changes: [buildProgress()], cursor: 1 });
+});
+
+test('refuses more than 200 records', async () => {
+  await expect(sendSync(buildHighlights(201))).rejects.toMatchObject({
+    status: 400,
+    message: expect.stringContaining('200'),
+  });
+});
+
+test('refuses a body over 1 MB', async () => {
+  await expect(sendSync(['a'.repeat(1_000_000)])).rejects.toMatchObject({ status: 413, code: 'body_too_large' });
+});
+
+describe('ownership', () => {
+  test('another member does not receive the records', async () => {
+    await sendSync([buildHighlight()]);
+
+    expect((await sendSync([], 0, await server.createMember())).changes).toEqual([]);
+  });
+
+  test('another member who sends the same record ID and userId does not change the record', async () => {
+    await sendSync([buildHighlight()]);
+
+    const deletion = { ...buildHighlight({ deletedAt: 2000, updatedAt: 2000 }), userId: member.uid };
+    await sendSync([deletion], 0, await server.createMember());
+
+    expect((await sendSync([])).changes).toEqual([buildHighlight()]);
+  });
+
+  test.each(['plan', 'editor', 'uid'])('refuses a body that carries "%s"', async (fieldName) => {
+    const body = { records: [], cursor: 0, [fieldName]: 'visionary' };
+
+    await expect(server.sendRequest(syncEndpoint, { body }, member)).rejects.toMatchObject({ status: 400 });
+  });
+});

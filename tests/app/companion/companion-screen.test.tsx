@@ -1,0 +1,249 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { ApiError } from '@/domain/api/api-error';
+import type { Citation, Conversation, Reply } from '@/domain/companion/companion';
+import {
+  askQuestionEndpoint,
+  deleteThreadEndpoint,
+  getThreadEndpoint,
+  getUsageEndpoint,
+  listSuggestionsEndpoint,
+  listThreadsEndpoint,
+  reportAnswerEndpoint,
+} from '@/domain/companion/companion-endpoints';
+import { createLockedReply, createReply } from '@/functions/src/companion/replies/standard-replies';
+
+import { buildTitle } from '../../support/catalog-builders';
+import { pressControl, renderApp } from '../../support/render-app';
+import { TestDevice } from '../../support/test-device';
+
+const BOOK_PATH = 'companion?scope=book&scopeId=test-title';
+const USAGE = { limit: 20, remainingCount: 17, resetsAt: 0 };
+const CITATION: Citation = {
+  titleId: 'test-title',
+  chapter: 1,
+  chapterName: 'Chapter 2',
+  snippet: 'Name the outcome.',
+  cfiRange: 'epubcfi(/6/4!/4/2,/1:0,/1:17)',
+  startSec: 70,
+  isStartCut: false,
+  isEndCut: false,
+};
+const PATH_REPLY = createReply('learning-path', 'Here is a path.', {
+  recommendations: [{ itemId: 'test-title', reason: 'On delegation.' }],
+});
+
+let device: TestDevice;
+let reply: Reply;
+
+function buildConversation(text: string): Conversation {
+  return {
+    items: [buildTitle()],
+    messages: [
+      { id: 'question', role: 'user', text },
+      { ...reply, id: 'reply', role: 'assistant', isReported: false },
+    ],
+  };
+}
+
+async function sendQuestion(text = 'How do I delegate?') {
+  await fireEvent.changeText(await screen.findByLabelText('Your question'), text);
+  await pressControl('Send');
+}
+
+const getAskRequests = () => device.server.getRequests(askQuestionEndpoint);
+
+beforeEach(() => {
+  reply = createReply('answer', 'Ada Stone speaks to this here.', { citations: [CITATION] });
+  device = new TestDevice();
+  device.server.account = { plan: 'explorer' };
+  device.server.setHandler(getUsageEndpoint, () => USAGE);
+  device.server.setHandler(listSuggestionsEndpoint, () => ({ questions: ['How do I build trust?'] }));
+  device.server.setHandler(askQuestionEndpoint, ({ body }) => ({
+    ...buildConversation(body.text),
+    usage: { ...USAGE, remainingCount: 16 },
+  }));
+});
+
+test('asks a guest to sign in', async () => {
+  await renderApp('companion', new TestDevice(device.server, null));
+
+  expect(await screen.findByRole('button', { name: 'Sign in to ask' })).toBeOnTheScreen();
+});
+
+test('answers a suggested question with a quotation', async () => {
+  await renderApp('companion', device);
+
+  await pressControl(/How do I build trust/);
+
+  expect(await screen.findByText('“Name the outcome.”')).toBeOnTheScreen();
+});
+
+test('counts down the questions left', async () => {
+  await renderApp(BOOK_PATH, device);
+
+  await sendQuestion();
+
+  expect(await screen.findByText('16 of 20 left today')).toBeOnTheScreen();
+});
+
+test('asks in the scope of the chosen author', async () => {
+  await renderApp('companion', device);
+  await pressControl('Author', 'radio');
+  await pressControl('Browse authors');
+  await pressControl(/Ada Stone/, 'radio');
+
+  await sendQuestion();
+
+  expect(getAskRequests()).toMatchObject([{ body: { scope: 'author', scopeId: 'ada-stone' } }]);
+});
+
+test('sends a follow-up to the same thread', async () => {
+  await renderApp(BOOK_PATH, device);
+  await sendQuestion();
+  await screen.findByText('“Name the outcome.”');
+
+  await sendQuestion('Tell me more');
+
+  const [first, second] = getAskRequests();
+  expect(second!.params).toEqual(first!.params);
+});
+
+test('drafts a question from a passage of the Reader', async () => {
+  await renderApp(`${BOOK_PATH}&passage=Name%20the%20outcome`, device);
+
+  expect(await screen.findByLabelText('Your question')).toHaveDisplayValue('Tell me more about “Name the outcome”');
+});
+
+test('names the limit of a question that is too long', async () => {
+  await renderApp(BOOK_PATH, device);
+
+  await fireEvent.changeText(await screen.findByLabelText('Your question'), 'a'.repeat(501));
+
+  expect(screen.getByText('A question can have up to 500 characters.')).toBeOnTheScreen();
+});
+
+test('keeps the draft when offline', async () => {
+  await renderApp(BOOK_PATH, device);
+  await screen.findByText('How do I build trust?');
+  await act(() => device.updateStatus({ isOnline: false }));
+
+  await sendQuestion();
+
+  await screen.findByText('You’re offline');
+  expect(screen.getByLabelText('Your question')).toHaveDisplayValue('How do I delegate?');
+});
+
+test('retries with the same IDs, so that the question counts once', async () => {
+  device.server.setHandler(askQuestionEndpoint, () => Promise.reject(new ApiError(503, 'unavailable', '')));
+  await renderApp(BOOK_PATH, device);
+  await sendQuestion();
+
+  await pressControl('Retry');
+
+  const [first, second] = getAskRequests();
+  expect(second).toEqual(first);
+});
+
+test('offers Visionary after a 429', async () => {
+  await renderApp(BOOK_PATH, device);
+  await screen.findByText('17 of 20 left today');
+  device.server.setHandler(askQuestionEndpoint, () => Promise.reject(new ApiError(429, 'daily_limit_reached', '')));
+  device.server.setHandler(getUsageEndpoint, () => ({ ...USAGE, remainingCount: 0 }));
+
+  await sendQuestion();
+
+  expect(await screen.findByRole('button', { name: 'Get 200 a day with Visionary' })).toBeOnTheScreen();
+});
+
+test('shows the new limit after an upgrade', async () => {
+  await renderApp(BOOK_PATH, device);
+  await screen.findByText('17 of 20 left today');
+  device.server.account = { plan: 'visionary' };
+  device.server.setHandler(getUsageEndpoint, () => ({ ...USAGE, limit: 200, remainingCount: 197 }));
+
+  await act(async () => device.services.account.refreshInBackground());
+
+  expect(await screen.findByText('197 of 200 left today')).toBeOnTheScreen();
+});
+
+test('opens Plans from a locked title', async () => {
+  device.server.account = { plan: 'none' };
+  reply = createLockedReply(['test-title']);
+  await renderApp('companion', device);
+  await sendQuestion();
+
+  await pressControl(/With Explorer/);
+
+  expect(await screen.findByRole('heading', { name: 'Read Handing Over' })).toBeOnTheScreen();
+});
+
+test('reports an answer with the chosen reason', async () => {
+  device.server.setHandler(reportAnswerEndpoint, () => ({}));
+  await renderApp(BOOK_PATH, device);
+  await sendQuestion();
+
+  await pressControl('Report answer');
+  await pressControl(/offensive/, 'radio');
+  await pressControl('Send report');
+
+  await screen.findByText('Reported. Thank you.');
+  expect(device.server.getRequests(reportAnswerEndpoint)).toMatchObject([{ body: { reason: 'offensive' } }]);
+});
+
+describe('learning path', () => {
+  const getPathway = () => device.services.pathways.store.getState().currentPathway;
+
+  beforeEach(async () => {
+    reply = PATH_REPLY;
+    await renderApp(BOOK_PATH, device);
+    await pressControl('Build learning path');
+  });
+
+  test('becomes the pathway', async () => {
+    await pressControl('Make this my pathway');
+
+    expect(getPathway()?.items).toEqual([
+      { itemId: 'test-title', itemType: 'title', order: 0, reason: 'On delegation.' },
+    ]);
+  });
+
+  test('asks before it replaces a pathway', async () => {
+    const items = [{ itemId: 'test-title', itemType: 'title' as const, order: 0, reason: 'First.' }];
+    await act(async () => device.services.pathways.adoptPathway({ seasonName: 'Footing', items, assessment: null }));
+
+    await pressControl('Make this my pathway');
+    await pressControl('Cancel');
+
+    expect(getPathway()?.seasonName).toBe('Footing');
+  });
+});
+
+describe('history', () => {
+  beforeEach(async () => {
+    let threads = [
+      { id: 'thread-1', scope: 'general' as const, scopeName: null, firstQuestion: 'Why delegate?', updatedAt: 0 },
+    ];
+    device.server.setHandler(listThreadsEndpoint, () => ({ threads }));
+    device.server.setHandler(getThreadEndpoint, () => buildConversation('Why delegate?'));
+    device.server.setHandler(deleteThreadEndpoint, () => {
+      threads = [];
+      return {};
+    });
+    await renderApp(BOOK_PATH, device);
+    await pressControl('Past conversations');
+  });
+
+  test('reopens a thread of another scope', async () => {
+    await pressControl(/Why delegate\?.*General/);
+
+    expect(await screen.findByText('“Name the outcome.”')).toBeOnTheScreen();
+  });
+
+  test('deletes a thread after confirmation', async () => {
+    await pressControl('Delete “Why delegate?”');
+    await pressControl('Delete');
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,128 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCourse } from '../../support/catalog-builders';
+import { buildProgress } from '../../support/record-builders';
+import { pressControl, renderApp } from '../../support/render-app';
+import { TestDevice } from '../../support/test-device';
+
+const COURSE_PATH = 'courses/test-course';
+const FIRST_LESSON_PATH = `${COURSE_PATH}/lessons/test-course-lesson-1`;
+const TRANSCRIPT = [
+  { text: 'Name the moment.', startSec: 0, endSec: 10 },
+  { text: 'Then describe the effect.', startSec: 10, endSec: 60 },
+];
+
+let device: TestDevice;
+
+beforeEach(() => {
+  const course = buildCourse();
+  device = new TestDevice();
+  device.server.account = { plan: 'strategist' };
+  device.server.items = [course];
+  for (const fileKey of Object.keys(course.bytesByFileKey)) {
+    device.fileStore.remoteFiles.set(fileKey, JSON.stringify(TRANSCRIPT));
+  }
+});
+
+function completeLessons(...lessonNumbers: number[]) {
+  device.server.getSyncStore().saveRecords(
+    lessonNumbers.map((number) =>
+      buildProgress({
+        itemType: 'lesson',
+        itemId: `test-course-lesson-${number}`,
+        courseId: 'test-course',
+        completed: true,
+      }),
+    ),
+  );
+}
+
+describe('Course', () => {
+  test('shows progress by module', async () => {
+    completeLessons(1, 2, 3);
+
+    await renderApp(COURSE_PATH, device);
+
+    expect(await screen.findAllByText(/^Module (1 · Complete|2 · 1 of 2)$/)).toHaveLength(2);
+  });
+
+  test('Continue opens the first incomplete lesson', async () => {
+    completeLessons(1, 2);
+    await renderApp(COURSE_PATH, device);
+
+    await pressControl('Continue lesson 3');
+
+    expect(await screen.findByRole('heading', { name: 'Lesson 3 of 4' })).toBeOnTheScreen();
+  });
+
+  test('a plan without courses opens Plans', async () => {
+    device.server.account = { plan: 'explorer' };
+    await renderApp(COURSE_PATH, device);
+
+    await pressControl('Start course');
+
+    expect(await screen.findByText('Take Giving Feedback')).toBeOnTheScreen();
+  });
+
+  test('a study guide opens in the share sheet for a Visionary', async () => {
+    device.server.account = { plan: 'visionary' };
+    await renderApp(COURSE_PATH, device);
+
+    await pressControl(/Study guide/);
+
+    expect(device.shareSheet.sharedFiles).toMatchObject([{ fileName: 'Study guide.pdf' }]);
+  });
+
+  test('a study guide opens Plans below Visionary', async () => {
+    await renderApp(COURSE_PATH, device);
+
+    await pressControl(/Study guide/);
+
+    expect(await screen.findByText('Get the worksheets for Giving Feedback')).toBeOnTheScreen();
+  });
+});
+
+describe('Lesson', () => {
+  test('the transcript marks the spoken sentence', async () => {
+    await renderApp(FIRST_LESSON_PATH, device);
+    await pressControl('Play');
+
+    await act(() => device.audioEngine.advanceTime(12));
+
+    expect(screen.getByHintText('Current sentence')).toHaveTextContent('Then describe the effect.');
+  });
+
+  test('tapping a sentence plays from it', async () => {
+    await renderApp(FIRST_LESSON_PATH, device);
+
+    await pressControl('Then describe the effect.');
+
+    expect(device.services.playback.store.getState()).toMatchObject({ status: 'playing', positionSec: 10 });
+  });
+
+  test('a manual scroll pauses auto-scrolling', async () => {
+    await renderApp(FIRST_LESSON_PATH, device);
+
+    await fireEvent(await screen.findByLabelText('Transcript'), 'scrollBeginDrag');
+
+    expect(screen.getByRole('button', { name: 'Follow narration' })).toBeOnTheScreen();
+  });
+
+  test('Mark complete offers the next lesson', async () => {
+    await renderApp(FIRST_LESSON_PATH, device);
+
+    await pressControl('Mark complete');
+    await pressControl('Next lesson');
+
+    expect(await screen.findByRole('heading', { name: 'Lesson 2 of 4' })).toBeOnTheScreen();
+  });
+
+  test('completing the last incomplete lesson shows the course as complete', async () => {
+    completeLessons(2, 3, 4);
+    await renderApp(FIRST_LESSON_PATH, device);
+
+    await pressControl('Mark complete');
+
+    expect(screen.getByText('Course complete')).toBeOnTheScreen();
+  });
+});
