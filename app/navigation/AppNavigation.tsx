@@ -7,7 +7,7 @@ import { useToastTimeout } from '@/hooks/feedback/use-toast-timeout';
 import { LINKING_OPTIONS } from './linking';
 import type { StackParamList } from './routes';
 import { StackNavigator } from './StackNavigator';
-import { useExpiryNavigation } from './use-expiry-navigation';
+import { useExpiryNavigation } from '../hooks/use-expiry-navigation';
 
 export function AppNavigation({ isAfterExpiry }: { isAfterExpiry: boolean }): ReactElement {
   const palette = usePalette();

@@ -17,10 +17,10 @@ import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
 import { useSetFollowing } from '@/hooks/library/use-set-following';
 
+import { useItemActions } from '../hooks/use-item-actions';
+import { useMemberAction } from '../hooks/use-member-action';
 import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';
-import { useItemActions } from '../navigation/use-item-actions';
-import { useMemberAction } from '../navigation/use-member-action';
 
 export function AuthorScreen({ navigation, route }: StackScreenProps<'Author'>): ReactElement {
   const { authorId } = route.params;

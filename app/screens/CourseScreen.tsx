@@ -21,9 +21,9 @@ import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 
+import { useDownloadActions } from '../hooks/use-download-actions';
+import { useOpenContent } from '../hooks/use-open-content';
 import type { StackScreenProps } from '../navigation/routes';
-import { useDownloadActions } from '../navigation/use-download-actions';
-import { useOpenContent } from '../navigation/use-open-content';
 
 type Props = StackScreenProps<'Course'>;
 

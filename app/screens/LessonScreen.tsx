@@ -20,9 +20,9 @@ import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useLessonFiles } from '@/hooks/course/use-lesson-files';
 import { createLessonSource } from '@/services/playback/playback-source';
 
+import { useConsumeStartPosition } from '../hooks/use-consume-start-position';
+import { usePlaybackPlansRedirect } from '../hooks/use-playback-plans-redirect';
 import type { StackScreenProps } from '../navigation/routes';
-import { useConsumeStartPosition } from '../navigation/use-consume-start-position';
-import { usePlaybackPlansRedirect } from '../navigation/use-playback-plans-redirect';
 
 type Props = StackScreenProps<'Lesson'>;
 

@@ -13,8 +13,8 @@ import { mergePathways } from '@/domain/pathway/pathway';
 import { listPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 
+import { useItemActions } from '../hooks/use-item-actions';
 import type { StackScreenProps } from '../navigation/routes';
-import { useItemActions } from '../navigation/use-item-actions';
 
 export function PastSeasonsScreen({ navigation }: StackScreenProps<'PastSeasons'>): ReactElement {
   const { currentPathway, pendingPathways } = useStore(useServices().pathways.store);

@@ -13,9 +13,9 @@ import { usePlansTrigger } from '@/hooks/billing/use-plans-trigger';
 import { useRestorePurchases } from '@/hooks/billing/use-restore-purchases';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
+import { useMemberAction } from '../hooks/use-member-action';
+import { useOpenUnlocked } from '../hooks/use-open-unlocked';
 import type { StackScreenProps } from '../navigation/routes';
-import { useMemberAction } from '../navigation/use-member-action';
-import { useOpenUnlocked } from '../navigation/use-open-unlocked';
 
 export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): ReactElement {
   const services = useServices();

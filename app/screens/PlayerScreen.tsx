@@ -14,10 +14,10 @@ import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsPlaybackFinished } from '@/hooks/playback/use-playback';
 import { createAudiobookSource } from '@/services/playback/playback-source';
 
+import { useConsumeStartPosition } from '../hooks/use-consume-start-position';
+import { useItemActions } from '../hooks/use-item-actions';
+import { usePlaybackPlansRedirect } from '../hooks/use-playback-plans-redirect';
 import type { StackScreenProps } from '../navigation/routes';
-import { useConsumeStartPosition } from '../navigation/use-consume-start-position';
-import { useItemActions } from '../navigation/use-item-actions';
-import { usePlaybackPlansRedirect } from '../navigation/use-playback-plans-redirect';
 
 function LoadedPlayer({
   title,

@@ -28,10 +28,10 @@ import { useReadingActivity } from '@/hooks/reader/use-reading-activity';
 import { useRequestedTarget } from '@/hooks/reader/use-requested-target';
 import { convertLocationToAudioSec, type EbookTitle, isEbookTitle } from '@/services/reader/reading-position';
 
+import { useItemActions } from '../hooks/use-item-actions';
+import { useOpenContent } from '../hooks/use-open-content';
+import { usePlansRedirect } from '../hooks/use-plans-redirect';
 import type { StackScreenProps } from '../navigation/routes';
-import { useItemActions } from '../navigation/use-item-actions';
-import { useOpenContent } from '../navigation/use-open-content';
-import { usePlansRedirect } from '../navigation/use-plans-redirect';
 
 type ReaderScreenProps = StackScreenProps<'Reader'>;
 

@@ -23,11 +23,11 @@ import { useIsSaved } from '@/hooks/library/use-saved-state';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { TitleChapter } from '@/services/catalog/title-chapters';
 
+import { useDownloadActions } from '../hooks/use-download-actions';
+import { useItemActions } from '../hooks/use-item-actions';
+import { useOpenContent } from '../hooks/use-open-content';
 import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';
-import { useDownloadActions } from '../navigation/use-download-actions';
-import { useItemActions } from '../navigation/use-item-actions';
-import { useOpenContent } from '../navigation/use-open-content';
 
 type Props = StackScreenProps<'TitleDetail'>;
 

@@ -11,8 +11,8 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useDebouncedText } from '@/hooks/api/use-debounced-text';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
 
+import { useItemActions } from '../hooks/use-item-actions';
 import type { TabScreenProps } from '../navigation/routes';
-import { useItemActions } from '../navigation/use-item-actions';
 
 export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>): ReactElement {
   const filters = route.params ?? NO_FILTERS;

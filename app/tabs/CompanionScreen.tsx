@@ -24,9 +24,9 @@ import { useThread } from '@/hooks/companion/use-thread';
 import { useUsage } from '@/hooks/companion/use-usage';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
+import { useItemActions } from '../hooks/use-item-actions';
+import { useOpenContent } from '../hooks/use-open-content';
 import type { TabScreenProps } from '../navigation/routes';
-import { useItemActions } from '../navigation/use-item-actions';
-import { useOpenContent } from '../navigation/use-open-content';
 
 type CompanionScreenProps = TabScreenProps<'Companion'>;
 

@@ -20,9 +20,9 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useCurrentPathway } from '@/hooks/pathway/use-pathway';
 import { useContinueLearningIds } from '@/hooks/progress/use-continue-learning-ids';
 
+import { useItemActions } from '../hooks/use-item-actions';
+import { useResumeItem } from '../hooks/use-resume-item';
 import type { TabScreenProps } from '../navigation/routes';
-import { useItemActions } from '../navigation/use-item-actions';
-import { useResumeItem } from '../navigation/use-resume-item';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { uid, sync } = useServices();

@@ -14,8 +14,8 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useServices } from '@/contexts/ServicesContext';
 
+import { useLibraryActions } from '../hooks/use-library-actions';
 import type { TabScreenProps } from '../navigation/routes';
-import { useLibraryActions } from '../navigation/use-library-actions';
 
 export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>): ReactElement {
   const section = route.params?.section ?? 'saved';

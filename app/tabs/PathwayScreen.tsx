@@ -16,9 +16,9 @@ import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway';
 import { findNewestTitleProgress } from '@/services/progress/progress-summary';
 
+import { useItemActions } from '../hooks/use-item-actions';
+import { useOpenContent } from '../hooks/use-open-content';
 import type { TabScreenProps } from '../navigation/routes';
-import { useItemActions } from '../navigation/use-item-actions';
-import { useOpenContent } from '../navigation/use-open-content';
 
 export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactElement {
   const { uid, records } = useServices();

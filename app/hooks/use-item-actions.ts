@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ItemActions } from '@/components/catalog/ItemRow';
 import { useSetSaved } from '@/hooks/library/use-saved-state';
 
-import type { StackNavigation } from './routes';
 import { useMemberAction } from './use-member-action';
+import type { StackNavigation } from '../navigation/routes';
 
 export function useItemActions(): ItemActions {
   const navigation = useNavigation<StackNavigation>();

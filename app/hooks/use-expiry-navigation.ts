@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 
-import type { StackParamList } from './routes';
+import type { StackParamList } from '../navigation/routes';
 
 /** Opens Sign-in when a session expires. The same member returns to their screens, and any other starts on Home. */
 export function useExpiryNavigation(navigation: NavigationContainerRef<StackParamList>, isAfterExpiry: boolean): void {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 
-import type { StackNavigation } from './routes';
+import type { StackNavigation } from '../navigation/routes';
 
 /**
  * Wraps an action that needs an account. For a guest it opens Sign-in, and runs the action afterwards with the new

@@ -8,7 +8,7 @@ import type { ContentFormat } from '@/domain/billing/plans';
 import { useConfirmPlan } from '@/hooks/billing/use-confirm-plan';
 import { useLockReason } from '@/hooks/billing/use-is-format-locked';
 
-import type { StackNavigation } from './routes';
+import type { StackNavigation } from '../navigation/routes';
 
 /**
  * Leaves a content screen when its format is known to be locked, as after a deep link, or when `error` is the server's

@@ -4,8 +4,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { canAccessFormat } from '@/domain/billing/entitlements';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
-import type { StackNavigation, StackParamList } from './routes';
 import { useDownloadActions } from './use-download-actions';
+import type { StackNavigation, StackParamList } from '../navigation/routes';
 
 /** Returns a function that leaves Plans for what the member had asked for, or returns false if that is not unlocked. */
 export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackParamList['Plans'] = {}): () => boolean {

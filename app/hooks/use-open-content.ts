@@ -4,8 +4,8 @@ import type { GatedItem } from '@/domain/billing/entitlements';
 import { useConfirmPlan } from '@/hooks/billing/use-confirm-plan';
 import { useLockReason } from '@/hooks/billing/use-is-format-locked';
 
-import type { StackNavigation, StackParamList } from './routes';
 import { useMemberAction } from './use-member-action';
+import type { StackNavigation, StackParamList } from '../navigation/routes';
 
 export type ContentTarget =
   | { format: 'ebook'; params?: Omit<StackParamList['Reader'], 'titleId'> }

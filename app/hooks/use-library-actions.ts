@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { LibraryActions } from '@/components/library/library-actions';
 import type { Bookmark } from '@/domain/sync/records';
 
-import type { TabScreenProps } from './routes';
 import { useDownloadActions } from './use-download-actions';
 import { useItemActions } from './use-item-actions';
 import { type ContentTarget, useOpenContent } from './use-open-content';
 import { useResumeItem } from './use-resume-item';
+import type { TabScreenProps } from '../navigation/routes';
 
 function getBookmarkTarget({ itemType, itemId, position }: Bookmark): ContentTarget {
   switch (itemType) {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { usePlaybackStatus } from '@/hooks/playback/use-playback';
 import type { PlaybackSource } from '@/services/playback/playback-source';
 
-import type { StackScreenProps } from './routes';
+import type { StackScreenProps } from '../navigation/routes';
 
 type ScreenProps = StackScreenProps<'Player' | 'Lesson'>;
 

@@ -7,8 +7,8 @@ import type { DownloadActions } from '@/hooks/downloads/use-status-action';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { listItemFormats } from '@/services/downloads/downloads';
 
-import type { StackNavigation } from './routes';
 import { useMemberAction } from './use-member-action';
+import type { StackNavigation } from '../navigation/routes';
 
 /** The callbacks of a download control. A guest signs in first, and a member with no format of the item sees Plans. */
 export function useDownloadActions(): DownloadActions {
