@@ -46,6 +46,8 @@ export async function loadCoreServices(app: AppServices, session: Session): Prom
   const learningTime = new LearningTimeService(records, app.clock, app.createId);
   itemCache.deleteDetailsExcept(selectContinueLearningIds(table.store.getState().progress.values()));
 
+  // Android suspends timers in the background, where the status events of playback continue.
+  registerCleanup(app.audioEngine.subscribeToStatus(() => api.abortExpiredRequests()));
   if (uid !== null) {
     registerCleanup(() => app.queryClient.removeQueries({ queryKey: [uid] }));
     registerCleanup(account.startRefreshing(app.deviceStatus));

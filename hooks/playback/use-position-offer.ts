@@ -1,14 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { SyncMap } from '@/domain/media/timed-text';
-import { buildProgressId, type Progress } from '@/domain/sync/records';
+import type { Progress } from '@/domain/sync/records';
 import { isLongJump } from '@/services/playback/playback-settings';
 import { getResumePosition, isSameSource, type PlaybackSource } from '@/services/playback/playback-source';
+import { subscribeToNewerProgress } from '@/services/progress/newer-progress';
 import { findMarkerAtCfi } from '@/services/reader/sync-map';
-
-import { useRecord } from '../sync/use-records';
 
 export interface PositionOffer {
   origin: 'ebook' | 'device';
@@ -16,38 +15,45 @@ export interface PositionOffer {
   dismissOffer(): void;
 }
 
-/** The audio progress without what this device has saved since mounting, which would always be the newest. */
-function usePriorAudioProgress(titleId: string): Progress | undefined {
-  const { deviceId, records } = useServices();
-  const [priorProgress, setPriorProgress] = useState(() => records.getProgress('audio', titleId));
-  const remoteProgress = useStore(records.store, () => {
-    const progress = records.getProgress('audio', titleId);
-    return progress?.deviceId === deviceId ? undefined : progress;
-  });
-  if (remoteProgress && remoteProgress !== priorProgress) setPriorProgress(remoteProgress);
-  return priorProgress;
+interface NewerEbookProgress {
+  ebookProgress: Progress;
+  /** The audio progress that `ebookProgress` superseded. Playback replaces the stored record within seconds. */
+  audioProgress: Progress | undefined;
+}
+
+function useNewerEbookProgress(itemId: string): NewerEbookProgress | null {
+  const { records } = useServices();
+  const [newerProgress, setNewerProgress] = useState<NewerEbookProgress | null>(null);
+  useEffect(
+    () =>
+      subscribeToNewerProgress(records, { itemId, itemType: 'audio' }, (progress) => {
+        const audioProgress = records.getProgress('audio', itemId);
+        setNewerProgress(progress.itemType === 'ebook' ? { ebookProgress: progress, audioProgress } : null);
+      }),
+    [records, itemId],
+  );
+  return newerProgress;
 }
 
 function useEbookOffer(source: PlaybackSource, syncMap: SyncMap = []): PositionOffer | null {
-  const ebookProgress = useRecord('progress', buildProgressId('ebook', source.itemId));
-  const audioProgress = usePriorAudioProgress(source.itemId);
+  const newerProgress = useNewerEbookProgress(source.itemId);
   const [isDismissed, setIsDismissed] = useState(false);
-  if (isDismissed || !ebookProgress) return null;
+  if (isDismissed || !newerProgress) return null;
 
-  const isNewerAndUnfinished = ebookProgress.updatedAt > (audioProgress?.updatedAt ?? 0) && ebookProgress.percent < 100;
-  const marker = isNewerAndUnfinished ? findMarkerAtCfi(syncMap, ebookProgress.position) : undefined;
+  const { ebookProgress, audioProgress } = newerProgress;
+  const marker = ebookProgress.percent < 100 ? findMarkerAtCfi(syncMap, ebookProgress.position) : undefined;
   if (!marker || !isLongJump(getResumePosition(source, audioProgress), marker.startSec)) return null;
   return { origin: 'ebook', positionSec: marker.startSec, dismissOffer: () => setIsDismissed(true) };
 }
 
 function useDeviceOffer(source: PlaybackSource): PositionOffer | null {
   const { remoteAudioPosition } = useServices();
-  const { offer } = useStore(remoteAudioPosition);
+  const { offer } = useStore(remoteAudioPosition.store);
   if (!offer || !isSameSource(offer.source, source)) return null;
   return {
     origin: 'device',
     positionSec: offer.positionSec,
-    dismissOffer: () => remoteAudioPosition.setState({ offer: null }),
+    dismissOffer: () => remoteAudioPosition.dismissOffer(),
   };
 }
 

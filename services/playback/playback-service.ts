@@ -19,6 +19,7 @@ import { TrackUris } from './track-uris';
 import type { CoreServices } from '../core-services';
 import { subscribeToBackground } from '../device/device-status';
 import type { MediaServices } from '../media/media-services';
+import { ProgressWriter } from '../progress/progress-writer';
 import type { PersistedCollection } from '../storage/persisted-collection';
 
 /** Plays one audiobook or lesson at a time. It runs on the engine's status events and uses no timers. */
@@ -27,6 +28,7 @@ export class PlaybackService {
   readonly sleepTimer: SleepTimer;
 
   private readonly trackPlayer: TrackPlayer;
+  private readonly progressWriter: ProgressWriter;
   private readonly progress: ProgressRecorder;
   private readonly listeningTime: ListeningTimeRecorder;
 
@@ -35,18 +37,14 @@ export class PlaybackService {
     /** The chosen rate of each title and course. */
     readonly rates: PersistedCollection<number>,
   ) {
-    const { audioEngine, api, clock, deviceStatus, registerCleanup } = core;
+    const { audioEngine, clock, deviceStatus, registerCleanup } = core;
     this.trackPlayer = new TrackPlayer(audioEngine, new TrackUris(core), (event) => this.handleTrackEvent(event));
     this.sleepTimer = new SleepTimer(audioEngine, clock, () => this.pausePlayback());
-    this.progress = new ProgressRecorder(core);
+    this.progressWriter = new ProgressWriter(core);
+    this.progress = new ProgressRecorder({ progressWriter: this.progressWriter, sync: core.sync });
     this.listeningTime = new ListeningTimeRecorder(core);
 
-    registerCleanup(
-      audioEngine.subscribeToStatus((status) => {
-        api.abortExpiredRequests();
-        this.trackPlayer.handleStatus(status);
-      }),
-    );
+    registerCleanup(audioEngine.subscribeToStatus((status) => this.trackPlayer.handleStatus(status)));
     registerCleanup(subscribeToBackground(deviceStatus, () => this.flushRecords()));
     registerCleanup(() => this.stopPlayback());
   }
@@ -61,10 +59,8 @@ export class PlaybackService {
     const requestedSec = startSec ?? previousSec;
     const positionSec = requestedSec < source.durationSec ? requestedSec : 0;
     if (!state) this.releaseSource();
-    if (!isActive) void this.progress.fetchRemoteProgress();
-    this.progress.setBaseline(positionSec);
-    // A position that the member chose must not give way to one from another device.
-    this.progress.hasMoved = startSec !== undefined;
+    if (!isActive) void this.progressWriter.pullProgress();
+    this.progress.setBaseline(positionSec, { isExplicit: startSec !== undefined });
     this.core.audioEngine.setRate(this.getRate(source));
     this.moveToPosition({ source, positionSec }, true);
     if (startSec !== undefined && previousSec > 0) this.offerUndo(source, previousSec);
@@ -108,7 +104,7 @@ export class PlaybackService {
 
   /** Moves to another device's position and writes nothing. Returns false if the member has moved since Play. */
   adoptPosition({ source, positionSec }: SourcePosition): boolean {
-    if (this.progress.hasMoved) return false;
+    if (!this.progress.canAdoptRemoteProgress()) return false;
     const previousSec = this.getPosition(source);
     this.progress.setBaseline(positionSec);
     this.moveToPosition({ source, positionSec }, isPlaybackActive(this.store.getState().status));

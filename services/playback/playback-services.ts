@@ -2,14 +2,14 @@ import { resumeOnReconnection, retryOnAccountChange } from './failure-recovery';
 import { persistLastSource } from './last-source';
 import { PlaybackService } from './playback-service';
 import { rateSchema } from './playback-settings';
-import { followRemoteProgress, type RemotePositionStore } from './remote-progress';
 import type { CoreServices } from '../core-services';
+import { RemotePosition } from './remote-position';
 import type { MediaServices } from '../media/media-services';
 import { loadPersistedCollection } from '../storage/persisted-collection';
 
 export interface PlaybackServices {
   playback: PlaybackService;
-  remoteAudioPosition: RemotePositionStore;
+  remoteAudioPosition: RemotePosition;
 }
 
 export async function loadPlaybackServices(core: CoreServices & MediaServices): Promise<PlaybackServices> {
@@ -17,5 +17,7 @@ export async function loadPlaybackServices(core: CoreServices & MediaServices): 
   await persistLastSource(core, playback);
   resumeOnReconnection(core, playback);
   retryOnAccountChange(core, playback);
-  return { playback, remoteAudioPosition: followRemoteProgress(core, playback) };
+  const remoteAudioPosition = new RemotePosition({ playback, records: core.records });
+  core.registerCleanup(remoteAudioPosition.startFollowing());
+  return { playback, remoteAudioPosition };
 }

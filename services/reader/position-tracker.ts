@@ -1,11 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { LocationCause, ReaderEvent, ReaderLocation, ReaderTarget } from '@/domain/reader/reader-protocol';
-import { buildProgressId, type Progress } from '@/domain/sync/records';
+import type { Progress } from '@/domain/sync/records';
 
 import { convertOffsetToPercent } from './ebook-position';
 import type { PageConnection } from './page-connection';
-import type { ProgressWriter } from './progress-writer';
 import {
   convertRecordToTarget,
   type EbookTitle,
@@ -13,9 +12,9 @@ import {
   isLastMainTextPage,
   isLongJump,
 } from './reading-position';
-import { findNewestTitleProgress } from '../progress/progress-summary';
+import { subscribeToNewerProgress } from '../progress/newer-progress';
+import type { ProgressWriter } from '../progress/progress-writer';
 import type { RecordService } from '../sync/record-service';
-import type { RecordsByKind } from '../sync/record-table';
 
 /** After this many page turns the member has settled, and the way back from a jump is no longer offered. */
 const MAX_UNDO_TURN_COUNT = 10;
@@ -27,7 +26,6 @@ interface PositionTrackerDependencies {
   page: PageConnection;
   records: RecordService;
   progressWriter: ProgressWriter;
-  deviceId: string;
 }
 
 interface PositionState {
@@ -59,12 +57,14 @@ export class PositionTracker {
   /** Starts at the stored position. Returns the function that stops tracking. */
   startTracking(): () => void {
     const { page, records, title } = this.dependencies;
-    const newestProgress = findNewestTitleProgress(title.id, records.store.getState().progress);
-    if (newestProgress?.itemType === 'audio') this.store.setState({ offeredProgress: newestProgress });
     this.target = this.getStoredTarget() ?? { offset: title.ebook.mainTextStartOffset };
 
     const unsubscribeFromPage = page.subscribeToEvents((event) => this.handleEvent(event));
-    const unsubscribeFromRecords = records.store.subscribe((state, previous) => this.handleRecords(state, previous));
+    const unsubscribeFromRecords = subscribeToNewerProgress(
+      records,
+      { itemId: title.id, itemType: 'ebook' },
+      (progress) => this.handleNewerProgress(progress),
+    );
     return () => {
       unsubscribeFromPage();
       unsubscribeFromRecords();
@@ -118,17 +118,9 @@ export class PositionTracker {
     this.dependencies.page.sendCommand({ type: 'goToTarget', target, cause });
   }
 
-  private handleRecords({ progress }: RecordsByKind, { progress: previousProgress }: RecordsByKind): void {
-    const { title, deviceId } = this.dependencies;
-    const isUpdated = (record: Progress): boolean => record.updatedAt !== previousProgress.get(record.id)?.updatedAt;
+  private handleNewerProgress(progress: Progress): void {
+    if (progress.itemType === 'audio') return this.store.setState({ offeredProgress: progress });
 
-    const reading = progress.get(buildProgressId('ebook', title.id));
-    if (reading && isUpdated(reading) && reading.deviceId !== deviceId) this.handleRemoteProgress(reading);
-    const newest = findNewestTitleProgress(title.id, progress);
-    if (newest?.itemType === 'audio' && isUpdated(newest)) this.store.setState({ offeredProgress: newest });
-  }
-
-  private handleRemoteProgress(progress: Progress): void {
     const target = convertRecordToTarget(this.dependencies.title.ebook, progress);
     if (this.phase === 'resumed') this.sendTarget(target, 'visit');
     if (this.phase === 'visiting') this.store.setState({ returnTarget: target });
@@ -185,6 +177,12 @@ export class PositionTracker {
     this.phase = 'moved';
     if (this.store.getState().offeredProgress?.itemType === 'audio') this.dismissOffer();
     const percent = getLocationPercent(title.ebook, location);
-    progressWriter.saveProgress({ itemId: title.id, itemType: 'ebook', position: location.cfi, percent, completed });
+    progressWriter.saveProgressAfterPull({
+      itemId: title.id,
+      itemType: 'ebook',
+      position: location.cfi,
+      percent,
+      completed,
+    });
   }
 }

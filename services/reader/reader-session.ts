@@ -1,9 +1,10 @@
 import { BookLoader } from './book-loader';
 import { PageConnection } from './page-connection';
 import { PositionTracker } from './position-tracker';
-import { ProgressWriter } from './progress-writer';
 import { ReadAlong } from './read-along';
 import type { EbookTitle } from './reading-position';
+import { subscribeToBackground } from '../device/device-status';
+import { ProgressWriter } from '../progress/progress-writer';
 import type { Services } from '../services';
 
 /** The parts that work together while one title is open in the Reader. */
@@ -25,8 +26,16 @@ export function createReaderSession(services: Services, title: EbookTitle): Read
   const readAlong = new ReadAlong({ ...services, title, page, position });
 
   function startSession(): () => void {
-    const stopFunctions = [position.startTracking(), loader.startLoading(), progressWriter.startSyncing()];
-    return () => stopFunctions.forEach((stop) => stop());
+    const stopFunctions = [
+      position.startTracking(),
+      loader.startLoading(),
+      subscribeToBackground(services.deviceStatus, () => progressWriter.flushProgress()),
+    ];
+    void progressWriter.pullProgress();
+    return () => {
+      for (const stop of stopFunctions) stop();
+      progressWriter.flushProgress();
+    };
   }
 
   return { title, page, loader, position, readAlong, startSession };

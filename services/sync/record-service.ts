@@ -42,6 +42,10 @@ export class RecordService {
     return this.store.getState().progress.get(buildProgressId(itemType, itemId));
   }
 
+  isRemoteRecord(record: MemberRecord): boolean {
+    return record.deviceId !== this.dependencies.deviceId;
+  }
+
   /** Once an item is completed it stays completed, whatever later updates say. */
   saveProgress({ courseId = null, completed = false, ...location }: ProgressUpdate): void {
     const id = buildProgressId(location.itemType, location.itemId);

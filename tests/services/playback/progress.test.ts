@@ -187,7 +187,7 @@ describe('another device', () => {
     await device.services.sync.syncRecords();
 
     expect(getState()).toMatchObject({ positionSec: 12 });
-    expect(device.services.remoteAudioPosition.getState().offer?.positionSec).toBe(140);
+    expect(device.services.remoteAudioPosition.store.getState().offer?.positionSec).toBe(140);
   });
 });
 
