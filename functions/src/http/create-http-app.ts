@@ -1,8 +1,8 @@
 import type { Auth } from 'firebase-admin/auth';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
-import { Hono, type HonoRequest } from 'hono';
+import { type Context, Hono, type HonoRequest } from 'hono';
 import { cors } from 'hono/cors';
+import { routePath } from 'hono/route';
 
 import { ApiError } from '@/domain/api/api-error';
 import type { Endpoint } from '@/domain/api/endpoint';
@@ -10,6 +10,7 @@ import { formatValidationError } from '@/domain/common/validation';
 
 import { authenticateRequest } from './authenticate';
 import type { Route } from './route';
+import { logError } from '../log-error';
 
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 
@@ -38,12 +39,13 @@ async function parseRequest(endpoint: Endpoint, request: HonoRequest, maxBodyByt
   return result.data;
 }
 
-function convertToApiError(error: Error): ApiError {
+function convertToApiError(error: Error, context: Context): ApiError {
   if (error instanceof ApiError) return error;
   if ('code' in error && error.code === GrpcStatus.ABORTED) {
     return new ApiError(503, 'unavailable', 'Firestore transaction was aborted by contention; retry the request');
   }
-  logger.error(error);
+  // `routePath` is the route's pattern, without the values of its parameters or the query string.
+  logError(`${context.req.method} ${routePath(context)} failed`, error);
   return new ApiError(500, 'internal', 'internal server error');
 }
 
@@ -70,6 +72,6 @@ export function createHttpApp({ auth, routes, maxBodyBytes }: HttpAppOptions): H
   app.notFound(({ req: request }) =>
     createErrorResponse(new ApiError(404, 'not_found', `no route for ${request.method} ${request.path}`)),
   );
-  app.onError((error) => createErrorResponse(convertToApiError(error)));
+  app.onError((error, context) => createErrorResponse(convertToApiError(error, context)));
   return app;
 }

@@ -33,8 +33,10 @@ function encodeKey(key: string): string {
 }
 
 function assertSuccess(response: Response): Response {
-  if (!response.ok) throw new Error(`S3 request to "${response.url}" failed with status ${response.status}`);
-  return response;
+  if (response.ok) return response;
+  const { url, status } = response;
+  // `status` is also a property, because `logError` omits the message.
+  throw Object.assign(new Error(`S3 request to "${url}" failed with status ${status}`), { status });
 }
 
 export function createS3ObjectStore(settings: z.output<typeof s3SettingsSchema>): ObjectStore {

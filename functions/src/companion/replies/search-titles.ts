@@ -1,7 +1,6 @@
-import * as logger from 'firebase-functions/logger';
-
 import type { ReplySources } from './reply-context';
 import type { CatalogEntry } from '../../catalog/catalog-index';
+import { logError } from '../../log-error';
 import { searchTitle, type SentenceMatch } from '../retrieval/search-title';
 import type { TitleIndex } from '../retrieval/title-index';
 
@@ -41,6 +40,6 @@ export async function searchTitles(
   // An unreadable index must not withhold the other titles' answers, nor be reported as "not found".
   const failure = results.find((result) => result.status === 'rejected');
   if (failure && matches.length === 0) throw failure.reason;
-  if (failure) logger.error(failure.reason);
+  if (failure) logError('the search of a title index failed', failure.reason);
   return matches.sort((left, right) => right.score - left.score);
 }
