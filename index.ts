@@ -7,11 +7,12 @@ import { parseSettings } from '@/domain/common/validation';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { createUnavailableBillingService } from '@/services/billing/unavailable-billing-service';
-import { createDeviceAdapters } from '@/services/device/device-adapters';
 import { setNativeTheme } from '@/services/device/native-theme';
 import { nativeFileStore } from '@/services/files/native-file-store';
+import { consoleLogger } from '@/services/logging/console-logger';
 import { createMediaStore } from '@/services/media/media-store';
 import { nativePushService } from '@/services/reminder/native-push-service';
+import { createDeviceAdapters } from '@/services/session/device-adapters';
 import { nativeShareSheet } from '@/services/share/native-share-sheet';
 
 const settingsSchema = z.object({
@@ -35,10 +36,11 @@ const firebaseApp = initializeApp({
 startApp({
   ...createDeviceAdapters(),
   apiUrl: settings.EXPO_PUBLIC_API_URL,
-  auth: createFirebaseAuthService(initializeNativeAuth(firebaseApp)),
+  auth: createFirebaseAuthService(initializeNativeAuth(firebaseApp), consoleLogger),
   createBillingService: createUnavailableBillingService,
   createMediaStore,
   fileStore: nativeFileStore,
+  logger: consoleLogger,
   push: nativePushService,
   ReaderView: NativeReaderView,
   setNativeTheme,

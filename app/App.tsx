@@ -14,8 +14,8 @@ import { ServicesContext } from '@/contexts/ServicesContext';
 import { useAppFonts } from '@/hooks/theme/use-app-fonts';
 import { usePreferredPalette } from '@/hooks/theme/use-preferred-palette';
 import type { ThemePreference } from '@/services/device/appearance';
-import type { Services } from '@/services/services';
-import type { SessionManager } from '@/services/session-manager';
+import type { Services } from '@/services/session/services';
+import type { SessionManager } from '@/services/session/session-manager';
 
 import { AppNavigation } from './navigation/AppNavigation';
 
@@ -40,7 +40,7 @@ function ThemedRoot({ themePreference, children }: ThemedRootProps): ReactElemen
 }
 
 function LoadedApp({ services, isAfterExpiry }: { services: Services; isAfterExpiry: boolean }): ReactElement {
-  const { themePreference } = useStore(services.appearance);
+  const { themePreference } = useStore(services.appearance.store);
 
   return (
     <ServicesContext value={services}>

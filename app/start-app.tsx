@@ -1,14 +1,14 @@
 import { registerRootComponent } from 'expo';
 
-import type { Adapters } from '@/services/adapters';
-import { SessionManager } from '@/services/session-manager';
+import type { Adapters } from '@/services/session/adapters';
+import { SessionManager } from '@/services/session/session-manager';
 
 import { App } from './App';
 
 /** Starts the app on the adapters that an entry point hands in. */
 export function startApp(adapters: Adapters): SessionManager {
-  const sessionManager = new SessionManager();
-  void sessionManager.startFirstSession(adapters);
+  const sessionManager = new SessionManager(adapters);
+  void sessionManager.startFirstSession();
   registerRootComponent(() => <App sessionManager={sessionManager} />);
   return sessionManager;
 }

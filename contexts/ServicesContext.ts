@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { Services } from '@/services/services';
+import type { Services } from '@/services/session/services';
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,4 +1,7 @@
-import type { Services } from '@/services/services';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { DeviceStatus } from '@/services/device/device-status';
+import type { Services } from '@/services/session/services';
 
 import { FAKE_PURCHASE_OUTCOMES, type FakeBilling } from './billing.fake';
 import type { FakeMediaSettings } from './media.fake';
@@ -9,6 +12,7 @@ export interface DevControls {
   /** Null until the app has loaded. */
   getServices(): Services | null;
   billing: FakeBilling;
+  deviceStatus: StoreApi<DeviceStatus>;
   media: FakeMediaSettings;
   push: FakePushService;
 }

@@ -7,9 +7,10 @@ import { startApp } from '@/app/start-app';
 import { NativeReaderView } from '@/components/reader/NativeReaderView';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
-import { createDeviceAdapters } from '@/services/device/device-adapters';
 import { setNativeTheme } from '@/services/device/native-theme';
 import { nativeFileStore } from '@/services/files/native-file-store';
+import { consoleLogger } from '@/services/logging/console-logger';
+import { createDeviceAdapters } from '@/services/session/device-adapters';
 import { nativeShareSheet } from '@/services/share/native-share-sheet';
 
 import { DEV_API_KEY, DEV_PROJECT_ID, getDevUrls } from './addresses';
@@ -30,16 +31,18 @@ const firebaseAuth = isBrowser
   : initializeNativeAuth(firebaseApp);
 connectAuthEmulator(firebaseAuth, urls.auth, { disableWarnings: true });
 
+const deviceAdapters = createDeviceAdapters();
 const billing = new FakeBilling(urls.store);
 const push = new FakePushService();
 
 const sessionManager = startApp({
-  ...createDeviceAdapters(),
+  ...deviceAdapters,
   apiUrl: urls.api,
-  auth: createFirebaseAuthService(firebaseAuth),
+  auth: createFirebaseAuthService(firebaseAuth, consoleLogger),
   createBillingService: billing.createBillingService,
   createMediaStore: createFakeMediaStore,
   fileStore: isBrowser ? browserFileStore : nativeFileStore,
+  logger: consoleLogger,
   push,
   ReaderView: isBrowser ? BrowserReaderView : NativeReaderView,
   setNativeTheme: isBrowser ? () => {} : setNativeTheme,
@@ -49,6 +52,7 @@ const sessionManager = startApp({
 globalThis.cairnwayDev = {
   getServices: () => sessionManager.store.getState().services,
   billing,
+  deviceStatus: deviceAdapters.deviceStatus,
   media: fakeMediaSettings,
   push,
 };

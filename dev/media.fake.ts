@@ -17,8 +17,8 @@ async function simulateFaults(fileKey: string): Promise<void> {
 }
 
 /** Serves the sample catalog through the real request, so entitlements stay real, after any switched-on fault. */
-export const createFakeMediaStore: MediaStoreFactory = (session) => {
-  const mediaStore = createMediaStore(session);
+export const createFakeMediaStore: MediaStoreFactory = (dependencies) => {
+  const mediaStore = createMediaStore(dependencies);
   return {
     async getSignedUrl(fileKey) {
       await simulateFaults(fileKey);

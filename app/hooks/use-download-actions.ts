@@ -23,7 +23,7 @@ export function useDownloadActions(): DownloadActions {
     try {
       const isQueued = await downloads.requestDownload(item);
       if (!isQueued) openPlans(item, listItemFormats(item)[0]);
-      else if (downloads.queue.isWaitingForWifi()) toasts.showToast({ message: 'This will download on Wi-Fi' });
+      else if (downloads.isWaitingForWifi()) toasts.showToast({ message: 'This will download on Wi-Fi' });
     } catch (error) {
       toasts.showError(getErrorMessage(error));
     }

@@ -11,23 +11,17 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { SIZES } from '@/constants/layout';
-import { useServices } from '@/contexts/ServicesContext';
-import { sendContactMessageEndpoint } from '@/domain/account/account-endpoints';
-import { contactInputSchema } from '@/domain/account/account-inputs';
 import { useAccount } from '@/hooks/account/use-account';
-import { useAccountForm } from '@/hooks/account/use-account-form';
+import { useContactForm } from '@/hooks/account/use-contact-form';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { DiscardGuard } from '../navigation/DiscardGuard';
 import type { StackScreenProps } from '../navigation/routes';
 
 function ContactForm({ onSent, onEditProfile }: { onSent(): void; onEditProfile(): void }): ReactElement {
-  const { api } = useServices();
   const account = useAccount();
   const isNarrowWindow = useIsNarrowWindow();
-  const form = useAccountForm(contactInputSchema, { message: '' }, (body) =>
-    api.sendRequest(sendContactMessageEndpoint, { body }).then(onSent),
-  );
+  const form = useContactForm(onSent);
 
   return (
     <>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { DeletionSummary } from '@/components/account/DeletionSummary';
@@ -12,22 +11,14 @@ import { FixedContent } from '@/components/ui/FixedContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useServices } from '@/contexts/ServicesContext';
-import { deleteAccount } from '@/services/account/account-data';
+import { useDeleteAccount } from '@/hooks/account/use-account-data';
 import { getAccountErrorMessage } from '@/services/account/account-error-messages';
 
 import type { StackScreenProps } from '../navigation/routes';
 
 export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAccount'>): ReactElement {
-  const services = useServices();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => deleteAccount(services),
-    onSuccess() {
-      navigation.reset({ routes: [{ name: 'Tabs' }] });
-      services.toasts.showToast({ message: 'Your account has been deleted.' });
-    },
-  });
+  const deletion = useDeleteAccount(() => navigation.reset({ routes: [{ name: 'Tabs' }] }));
 
   function confirmDeletion(): void {
     setIsDialogOpen(false);

@@ -25,7 +25,7 @@ export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): Re
   }
 
   function handleSwitch(isOn: boolean): void {
-    if (!isOn) reminders.settingsStore.setState({ isEnabled: false });
+    if (!isOn) reminders.disableReminders();
     else if (permission === 'undetermined') setIsRationaleOpen(true);
     else enableReminders();
   }
@@ -53,10 +53,7 @@ export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): Re
           />
         </RowGroup>
         {isActive && (
-          <ReminderTimeCard
-            minuteOfDay={minuteOfDay}
-            onChange={(minute) => reminders.settingsStore.setState({ minuteOfDay: minute })}
-          />
+          <ReminderTimeCard minuteOfDay={minuteOfDay} onChange={(minute) => reminders.setReminderTime(minute)} />
         )}
       </ScrollContent>
 

@@ -1,9 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
-import { getAccountEndpoint } from '@/domain/account/account';
-import { getEndpointQueryKey } from '@/hooks/api/use-endpoint-query';
+import { useAccountQuery } from '@/hooks/account/use-account';
 
 import { PROFILE_AVATAR_SIZE } from './ProfileSummary';
 import { ErrorBanner } from '../ui/ErrorBanner';
@@ -12,11 +9,7 @@ import { Column, Row } from '../ui/Stack';
 
 /** Fetches the account on a device that has never stored it, with a loading and an error state. */
 export function AccountLoader(): ReactElement {
-  const { account, uid } = useServices();
-  const { error, isFetching, refetch } = useQuery({
-    queryKey: getEndpointQueryKey(getAccountEndpoint, uid),
-    queryFn: () => account.refreshAccount(),
-  });
+  const { error, isFetching, refetch } = useAccountQuery();
 
   if (error && !isFetching) return <ErrorBanner title="Your details didn’t load" error={error} onRetry={refetch} />;
   return (

@@ -20,7 +20,7 @@ const THEME_OPTIONS = [
 
 export function AppearanceRow(): ReactElement {
   const { appearance } = useServices();
-  const { themePreference } = useStore(appearance);
+  const { themePreference } = useStore(appearance.store);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOption = THEME_OPTIONS.find(({ preference }) => preference === themePreference);
 
@@ -33,7 +33,7 @@ export function AppearanceRow(): ReactElement {
             <OptionRow
               key={preference}
               isSelected={preference === themePreference}
-              onPress={() => appearance.setState({ themePreference: preference })}
+              onPress={() => appearance.setThemePreference(preference)}
               {...rowProps}
             />
           ))}

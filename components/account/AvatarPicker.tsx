@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
+import { usePhotoPicker } from '@/hooks/account/use-photo-picker';
 import type { PickedPhoto } from '@/services/account/photo-picker';
 
 import { Avatar } from '../ui/Avatar';
@@ -19,11 +18,7 @@ interface AvatarPickerProps {
 }
 
 export function AvatarPicker({ name, imageUrl, onChange }: AvatarPickerProps): ReactElement {
-  const { photoPicker } = useServices();
-  const { mutate: pickPhoto, isError } = useMutation({
-    mutationFn: () => photoPicker.pickPhoto(),
-    onSuccess: (photo) => photo && onChange(photo),
-  });
+  const { mutate: pickPhoto, isError } = usePhotoPicker(onChange);
 
   return (
     <Column align="center">

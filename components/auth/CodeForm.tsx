@@ -8,7 +8,6 @@ import { codeSignInSchema, SIGN_IN_CODE_LIFETIME_MIN } from '@/domain/auth/sign-
 import { useAccountForm } from '@/hooks/account/use-account-form';
 import { useCodeRequest } from '@/hooks/auth/use-code-request';
 import { getAccountErrorMessage } from '@/services/account/account-error-messages';
-import { signInWithCode } from '@/services/auth/passwordless-sign-in';
 
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
@@ -22,10 +21,10 @@ interface CodeFormProps {
 }
 
 export function CodeForm({ email, onSignedIn }: CodeFormProps): ReactElement {
-  const services = useServices();
+  const { signIn } = useServices();
   const codeRequest = useCodeRequest();
   const form = useAccountForm(codeSignInSchema, { email, code: '' }, (values) =>
-    signInWithCode(services, values).then(onSignedIn),
+    signIn.signInWithCode(values).then(onSignedIn),
   );
   const lifetimeHint = `It works once, for ${SIGN_IN_CODE_LIFETIME_MIN} minutes.`;
 

@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
+import { usePasswordReset } from '@/hooks/auth/use-password-reset';
 
 import { EmailForm } from './EmailForm';
 import type { SignInStepProps } from './sign-in-step';
@@ -9,8 +8,7 @@ import { StepLayout } from './StepLayout';
 import { Button } from '../ui/Button';
 
 export function PasswordResetStep({ email, onStepChange }: SignInStepProps): ReactElement {
-  const { auth } = useServices();
-  const request = useMutation({ mutationFn: (recipient: string) => auth.sendPasswordResetEmail(recipient) });
+  const request = usePasswordReset();
   const backAction = {
     label: 'Back to sign in',
     onPress: () => onStepChange({ name: 'password', email: request.variables ?? email }),

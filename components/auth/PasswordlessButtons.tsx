@@ -1,11 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '@/contexts/ServicesContext';
+import { usePasskeySignIn } from '@/hooks/auth/use-passkeys';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 import { getAccountErrorMessage } from '@/services/account/account-error-messages';
-import { signInWithPasskey } from '@/services/auth/passwordless-sign-in';
 
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
@@ -25,8 +23,7 @@ export function PasswordlessButtons({
   onSignedIn,
 }: PasswordlessButtonsProps): ReactElement {
   const styles = useStyles();
-  const services = useServices();
-  const passkeySignIn = useMutation({ mutationFn: () => signInWithPasskey(services) });
+  const passkeySignIn = usePasskeySignIn();
 
   return (
     <Column gap="md">

@@ -1,23 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
+import { useSignOut } from '@/hooks/auth/use-sign-out';
 
 import { Dialog } from '../ui/Dialog';
 import { ListRow } from '../ui/ListRow';
 
 export function SignOutRow({ onSignedOut }: { onSignedOut(): void }): ReactElement {
-  const { auth, playback, sync } = useServices();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { mutate: signOut, isPending } = useMutation({
-    async mutationFn() {
-      // Stopping saves the position, so that it is sent while the token is still valid.
-      playback.stopPlayback();
-      await sync.flushPendingRecords();
-      setIsDialogOpen(false);
-      await auth.signOut();
-    },
-    onSuccess: () => onSignedOut(),
+  const { mutate: signOut, isPending } = useSignOut(() => {
+    setIsDialogOpen(false);
+    onSignedOut();
   });
 
   function cancelSignOut(): void {

@@ -1,28 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { Account } from '@/domain/account/account';
 import type { Product } from '@/domain/billing/products';
-import { useAccount } from '@/hooks/account/use-account';
+import { useAccount, useRefreshAccount } from '@/hooks/account/use-account';
 import { useResendVerification } from '@/hooks/account/use-resend-verification';
-import { getErrorMessage } from '@/services/api/error-messages';
 
 import { EmptyState } from '../ui/EmptyState';
 
 /** Asks the member to verify their email address, and then resumes the purchase of `product`. */
 export function VerificationPrompt({ product }: { product: Product }): ReactElement {
-  const services = useServices();
+  const { checkout, toasts } = useServices();
   const account = useAccount();
   const resend = useResendVerification();
-  const recheck = useMutation({
-    mutationFn: () => services.account.refreshAccount(),
-    onError: (error) => services.toasts.showError(getErrorMessage(error)),
-  });
+  const recheck = useRefreshAccount();
 
   function resumeCheckout({ emailVerified }: Account): void {
-    if (emailVerified) void services.checkout.startCheckout(product);
-    else services.toasts.showError('Your email isn’t verified yet. Open the link we sent you.');
+    if (emailVerified) void checkout.startCheckout(product);
+    else toasts.showError('Your email isn’t verified yet. Open the link we sent you.');
   }
 
   if (account?.emailVerified) {

@@ -39,7 +39,7 @@ function NameLabel({ name, coverWidth }: { name: string; coverWidth: number }): 
 
 /** A 2:3 cover. When it has no image, or the image fails to load, it shows the item's name. */
 export function Cover({ item, width = COVER_WIDTHS.md }: CoverProps): ReactElement {
-  const localUri = useStore(useServices().downloads.repository.coverUris, (uriByItemId) => uriByItemId[item.id]);
+  const localUri = useStore(useServices().downloads.coverUriStore, (uriByItemId) => uriByItemId[item.id]);
   const imageUri = localUri ?? item.coverUrl;
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const shape = {

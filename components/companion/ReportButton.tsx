@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
 import { type AssistantMessage, type ReportReason, reportReasonSchema } from '@/domain/companion/companion';
-import { reportAnswerEndpoint } from '@/domain/companion/companion-endpoints';
+import { useReportAnswer } from '@/hooks/companion/use-report-answer';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { Button } from '../ui/Button';
@@ -21,18 +19,9 @@ const REASON_LABELS: Record<ReportReason, string> = {
 };
 
 export function ReportButton({ threadId, message }: { threadId: string; message: AssistantMessage }): ReactElement {
-  const { api } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [reason, setReason] = useState<ReportReason>('irrelevant');
-  const {
-    mutate: sendReport,
-    isPending,
-    isSuccess,
-    error,
-  } = useMutation({
-    mutationFn: () =>
-      api.sendRequest(reportAnswerEndpoint, { params: { threadId, messageId: message.id }, body: { reason } }),
-  });
+  const { mutate: sendReport, isPending, isSuccess, error } = useReportAnswer(threadId, message.id);
 
   if (message.isReported || isSuccess) {
     return (
@@ -58,7 +47,7 @@ export function ReportButton({ threadId, message }: { threadId: string; message:
             ))}
           </Column>
           <ErrorText message={error && getErrorMessage(error)} />
-          <Button label="Send report" isLoading={isPending} onPress={sendReport} />
+          <Button label="Send report" isLoading={isPending} onPress={() => sendReport(reason)} />
         </Sheet>
       )}
     </Row>

@@ -1,11 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { formatDate } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
 import { truncateText } from '@/domain/common/text';
 import type { ThreadSummary } from '@/domain/companion/companion';
-import { deleteThreadEndpoint } from '@/domain/companion/companion-endpoints';
+import { useDeleteThread } from '@/hooks/companion/use-delete-thread';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { Button } from '../ui/Button';
@@ -26,12 +24,8 @@ interface ThreadRowProps {
 }
 
 export function ThreadRow({ thread, onOpen, onDeleted }: ThreadRowProps): ReactElement {
-  const { api } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => api.sendRequest(deleteThreadEndpoint, { params: { threadId: thread.id } }),
-    onSuccess: onDeleted,
-  });
+  const deletion = useDeleteThread(thread.id, onDeleted);
   const label = truncateText(thread.firstQuestion, MAX_LABEL_LENGTH);
   const description = `${thread.scopeName ?? 'General'} · ${formatDate(thread.updatedAt, 'MMM d')}`;
 

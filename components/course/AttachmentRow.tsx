@@ -1,14 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { usePalette } from '@/contexts/PaletteContext';
-import { useServices } from '@/contexts/ServicesContext';
-import { hasErrorCode } from '@/domain/api/api-error';
 import { getMinTier } from '@/domain/billing/entitlements';
 import { PLAN_NAMES } from '@/domain/billing/plans';
 import type { Attachment, Course } from '@/domain/catalog/catalog';
 import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
+import { useShareAttachment } from '@/hooks/course/use-share-attachment';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { getFileExtension } from '@/services/files/file-names';
@@ -26,19 +24,13 @@ interface AttachmentRowProps {
 }
 
 /** A worksheet or study guide, which opens in the share sheet. */
-export function AttachmentRow({ course, attachment: { name, fileKey }, onLocked }: AttachmentRowProps): ReactElement {
-  const { contentFiles } = useServices();
+export function AttachmentRow({ course, attachment, onLocked }: AttachmentRowProps): ReactElement {
   const { accent } = usePalette();
   const isNarrowWindow = useIsNarrowWindow();
   const isFormatLocked = useIsFormatLocked();
   const isLocked = isFormatLocked(course, 'worksheet');
 
-  const sharing = useMutation({
-    mutationFn: () => contentFiles.shareContentFile(fileKey, name),
-    onError: (error) => {
-      if (hasErrorCode(error, 'entitlement_required')) onLocked();
-    },
-  });
+  const sharing = useShareAttachment(attachment, onLocked);
   const sharingIndicator = sharing.isPending ? (
     <ActivityIndicator aria-hidden color={accent} />
   ) : (
@@ -49,8 +41,8 @@ export function AttachmentRow({ course, attachment: { name, fileKey }, onLocked 
     <>
       <ListRow
         leading={!isNarrowWindow && <IconCircle icon="document-text-outline" />}
-        label={name}
-        description={getFileExtension(fileKey).toUpperCase()}
+        label={attachment.name}
+        description={getFileExtension(attachment.fileKey).toUpperCase()}
         accessory={
           isLocked ? (
             <Badge tone="gold" icon="lock-closed" label={PLAN_NAMES[getMinTier(course, 'worksheet')]} />

@@ -34,7 +34,7 @@ export function DownloadSheet({ item, onClose, ...actions }: DownloadSheetProps)
 
   const removal = isInProgress(status)
     ? { label: 'Cancel download', onPress: () => downloads.cancelDownload(item.id) }
-    : { label: 'Remove download', onPress: () => downloads.repository.deleteDownload(item.id) };
+    : { label: 'Remove download', onPress: () => downloads.deleteDownload(item.id) };
 
   return (
     <Sheet isTitleHidden title={`Download of ${item.name}`} gap="md" onClose={onClose}>

@@ -6,13 +6,13 @@ import { useServices } from '@/contexts/ServicesContext';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function WifiOnlySwitch(): ReactElement {
-  const { settings } = useServices().downloads;
+  const { downloads } = useServices();
   return (
     <SwitchRow
       icon="wifi-outline"
       label="Download on Wi-Fi only"
-      isOn={useStore(settings).isWifiOnly}
-      onChange={(isWifiOnly) => settings.setState({ isWifiOnly })}
+      isOn={useStore(downloads.settingsStore).isWifiOnly}
+      onChange={(isWifiOnly) => downloads.setWifiOnly(isWifiOnly)}
     />
   );
 }

@@ -14,7 +14,7 @@ import { DownloadSheet } from '../downloads/DownloadSheet';
 import { WifiOnlySwitch } from '../downloads/WifiOnlySwitch';
 
 export function DownloadsSection({ actions }: { actions: LibraryActions }): ReactElement {
-  const downloadByItemId = useStore(useServices().downloads.repository.store);
+  const downloadByItemId = useStore(useServices().downloads.store);
   const [selectedItem, setSelectedItem] = useState<TitleOrCourse | null>(null);
   const downloads = [...downloadByItemId.values()].sort((left, right) => right.requestedAt - left.requestedAt);
   const completeContents = downloads.flatMap((download) => getCompleteContent(download) ?? []);

@@ -25,13 +25,7 @@ export function GuestPathwayOffer(): ReactElement | null {
       </Text>
       <Row gap="sm" align="stretch">
         <Button isSmall fill label="Switch" onPress={() => pathways.adoptPathway(guestPathway)} />
-        <Button
-          isSmall
-          fill
-          variant="secondary"
-          label="Keep current"
-          onPress={() => pathways.store.setState({ guestPathway: null })}
-        />
+        <Button isSmall fill variant="secondary" label="Keep current" onPress={() => pathways.declineGuestPathway()} />
       </Row>
     </Card>
   );

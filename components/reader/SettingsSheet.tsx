@@ -47,40 +47,40 @@ function ThemeOption({ name, onPress }: { name: ReaderThemeName; onPress(): void
 
 export function SettingsSheet({ onClose }: { onClose(): void }): ReactElement {
   const { readerSettings } = useServices();
-  const settings = useStore(readerSettings);
+  const settings = useStore(readerSettings.store);
 
   return (
     <Sheet isTitleHidden isDimmed={false} title="Reader settings" gap="md" onClose={onClose}>
       <Row role="radiogroup" aria-label="Theme" gap="md">
         {READER_THEME_NAMES.map((themeName) => (
-          <ThemeOption key={themeName} name={themeName} onPress={() => readerSettings.setState({ themeName })} />
+          <ThemeOption key={themeName} name={themeName} onPress={() => readerSettings.updateSettings({ themeName })} />
         ))}
       </Row>
       <SegmentedControl
         label="Font"
         options={FONT_OPTIONS}
         value={settings.fontName}
-        onChange={(fontName) => readerSettings.setState({ fontName })}
+        onChange={(fontName) => readerSettings.updateSettings({ fontName })}
       />
       <SettingSlider
         label="Size"
         range={FONT_SIZE_RANGE}
         value={settings.fontSizePt}
         valueText={`${settings.fontSizePt} pt`}
-        onChange={(fontSizePt) => readerSettings.setState({ fontSizePt })}
+        onChange={(fontSizePt) => readerSettings.updateSettings({ fontSizePt })}
       />
       <SettingSlider
         label="Line spacing"
         range={LINE_SPACING_RANGE}
         value={settings.lineSpacing}
         valueText={settings.lineSpacing.toFixed(1)}
-        onChange={(lineSpacing) => readerSettings.setState({ lineSpacing })}
+        onChange={(lineSpacing) => readerSettings.updateSettings({ lineSpacing })}
       />
       <SegmentedControl
         label="Mode"
         options={MODE_OPTIONS}
         value={settings.mode}
-        onChange={(mode) => readerSettings.setState({ mode })}
+        onChange={(mode) => readerSettings.updateSettings({ mode })}
       />
     </Sheet>
   );

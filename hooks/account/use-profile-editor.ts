@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Account } from '@/domain/account/account';
 import { type ProfileInput, profileInputSchema } from '@/domain/account/account-inputs';
 import type { PickedPhoto } from '@/services/account/photo-picker';
-import { type ProfileChanges, saveProfile } from '@/services/account/save-profile';
+import type { ProfileChanges } from '@/services/account/profile-service';
 
 import { type AccountForm, useAccountForm } from './use-account-form';
 
@@ -19,10 +19,10 @@ interface ProfileEditor {
 }
 
 export function useProfileEditor(account: Account): ProfileEditor {
-  const services = useServices();
+  const { profile } = useServices();
   const [photo, setPhoto] = useState<ProfileChanges['photo']>();
   const saveMutation = useMutation({
-    mutationFn: (changes: ProfileChanges) => saveProfile(services, account, changes),
+    mutationFn: (changes: ProfileChanges) => profile.saveProfile(account, changes),
   });
   const form = useAccountForm(
     profileInputSchema,

@@ -10,15 +10,15 @@ import {
 } from '@/domain/auth/passkeys';
 import { getErrorMessage } from '@/services/api/error-messages';
 
-import { getEndpointQueryKey, useEndpointQuery } from '../api/use-endpoint-query';
+import { useEndpointQuery } from '../api/use-endpoint-query';
 
 export function usePasskeys(): UseQueryResult<{ passkeys: Passkey[] }> {
   return useEndpointQuery(listPasskeysEndpoint, {});
 }
 
 function useRefetchPasskeys(): () => Promise<void> {
-  const { queryClient, uid } = useServices();
-  return () => queryClient.invalidateQueries({ queryKey: getEndpointQueryKey(listPasskeysEndpoint, uid) });
+  const { queryClient, queryKeys } = useServices();
+  return () => queryClient.invalidateQueries({ queryKey: queryKeys.getEndpointKey(listPasskeysEndpoint) });
 }
 
 export function useAddPasskey(): UseMutationResult<void, Error, void> {
@@ -42,4 +42,9 @@ export function useRemovePasskey(): UseMutationResult<unknown, Error, string> {
     onError: (error) => toasts.showError(getErrorMessage(error, { not_found: 'That passkey was already removed.' })),
     onSettled: useRefetchPasskeys(),
   });
+}
+
+export function usePasskeySignIn(): UseMutationResult<void, Error, void> {
+  const { signIn } = useServices();
+  return useMutation({ mutationFn: () => signIn.signInWithPasskey() });
 }

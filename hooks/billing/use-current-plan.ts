@@ -4,8 +4,6 @@ import { useServices } from '@/contexts/ServicesContext';
 import { getSubscriptionEndpoint, type Subscription } from '@/domain/billing/billing';
 import type { Entitlements } from '@/domain/billing/entitlements';
 
-import { getEndpointQueryKey } from '../api/use-endpoint-query';
-
 export interface CurrentPlan {
   entitlements: Entitlements;
   subscription: Subscription | null;
@@ -13,9 +11,9 @@ export interface CurrentPlan {
 
 /** Fetches the plan and its subscription together, and again on each return from the store's own page. */
 export function useCurrentPlan(): { currentPlan: CurrentPlan | undefined; error: Error | null; refetch(): void } {
-  const { account, api, uid } = useServices();
+  const { account, api, queryKeys, uid } = useServices();
   const { data, error, refetch } = useQuery({
-    queryKey: getEndpointQueryKey(getSubscriptionEndpoint, uid),
+    queryKey: queryKeys.getEndpointKey(getSubscriptionEndpoint),
     queryFn: async () => {
       const [entitlements, { subscription }] = await Promise.all([
         account.refreshAccount(),

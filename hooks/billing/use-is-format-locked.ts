@@ -17,8 +17,8 @@ type LockReason = 'notInPlan' | 'planUnconfirmed';
 export function useLockReason(): (item: GatedItem, format: ContentFormat) => LockReason | null {
   const { downloads } = useServices();
   const account = useAccount();
-  const downloadByItemId = useStore(downloads.repository.store);
-  const { checkedAtMs } = useStore(downloads.lastCheck);
+  const downloadByItemId = useStore(downloads.store);
+  const { checkedAtMs } = useStore(downloads.lastCheckStore);
 
   return (item, format) => {
     if (account === null) return null;

@@ -32,7 +32,7 @@ export interface OfferSelection {
 }
 
 export function useOffers(trigger: PlansTrigger): OfferSelection {
-  const { receipts } = useStore(useServices().checkout.receiptQueue.store);
+  const { receipts } = useStore(useServices().checkout.receiptStore);
   const entitlements = useAccount() ?? NO_ENTITLEMENTS;
   const subscription = useCurrentPlan().currentPlan?.subscription ?? null;
   const { data: products = [], isPending, refetch } = useProducts(trigger.item?.id);

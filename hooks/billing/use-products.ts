@@ -8,11 +8,11 @@ import { useAccount } from '../account/use-account';
 
 /** The store's plans, and the title `itemId` once the device has fetched it. */
 export function useProducts(itemId = ''): UseQueryResult<Product[]> {
-  const { checkout, itemCache, uid } = useServices();
-  const isItemFetched = useStore(itemCache.details.store, (details) => details.has(itemId));
+  const { checkout, itemCache, queryKeys } = useServices();
+  const isItemFetched = useStore(itemCache.detailStore, (details) => details.has(itemId));
   return useQuery({
-    queryKey: [uid, 'products', isItemFetched && itemId],
-    queryFn: () => checkout.billing.listProducts(),
+    queryKey: queryKeys.getProductsKey(isItemFetched ? itemId : null),
+    queryFn: () => checkout.listProducts(),
   });
 }
 

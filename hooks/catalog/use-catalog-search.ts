@@ -5,8 +5,6 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { type CatalogFilters, searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 
-import { getEndpointQueryKey } from '../api/use-endpoint-query';
-
 export interface CatalogSearch {
   /** Undefined until the first page has loaded. */
   items: CatalogItem[] | undefined;
@@ -19,9 +17,9 @@ export interface CatalogSearch {
 }
 
 export function useCatalogSearch(filters: CatalogFilters): CatalogSearch {
-  const { api, uid } = useServices();
+  const { api, queryKeys } = useServices();
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: [...getEndpointQueryKey(searchCatalogEndpoint, uid), filters],
+    queryKey: queryKeys.getEndpointKey(searchCatalogEndpoint, filters),
     queryFn: ({ pageParam }) => api.sendRequest(searchCatalogEndpoint, { query: { ...filters, offset: pageParam } }),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,

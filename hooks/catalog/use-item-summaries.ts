@@ -16,11 +16,11 @@ interface ItemSummaries {
 
 /** Returns the device's list entries for `itemIds` at once, and refreshes them from the server. */
 export function useItemSummaries(itemIds: readonly string[]): ItemSummaries {
-  const { itemCache, uid } = useServices();
-  const itemById = useStore(itemCache.summaries.store);
+  const { itemCache, queryKeys } = useServices();
+  const itemById = useStore(itemCache.summaryStore);
   const uniqueIds = [...new Set(itemIds)].sort();
   const query = useQuery({
-    queryKey: [uid, 'itemSummaries', uniqueIds],
+    queryKey: queryKeys.getItemSummariesKey(uniqueIds),
     queryFn: () => itemCache.fetchSummaries(uniqueIds),
   });
 

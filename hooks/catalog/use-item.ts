@@ -15,10 +15,10 @@ interface ItemResult<Item> {
 
 /** Returns the last fetched version of a title or course at once, and refreshes it from the server. */
 export function useLatestItem(itemId: string | undefined): ItemResult<TitleOrCourse> {
-  const { itemCache, uid } = useServices();
-  const item = useStore(itemCache.details.store, (details) => (itemId ? details.get(itemId) : undefined));
+  const { itemCache, queryKeys } = useServices();
+  const item = useStore(itemCache.detailStore, (details) => (itemId ? details.get(itemId) : undefined));
   const query = useQuery({
-    queryKey: [uid, 'item', itemId],
+    queryKey: queryKeys.getItemKey(itemId),
     queryFn: itemId ? () => itemCache.fetchDetail(itemId) : skipToken,
     // Signing in changes the key. Keeping the item keeps the screen mounted, with the guest's pending action.
     placeholderData: (previousItem) => (previousItem?.id === itemId ? previousItem : undefined),
@@ -29,7 +29,7 @@ export function useLatestItem(itemId: string | undefined): ItemResult<TitleOrCou
 /** Returns the version of a title or course to open: the latest, unless the device has downloaded another one. */
 export function useItem(itemId: string): ItemResult<TitleOrCourse> {
   const { downloads } = useServices();
-  const downloadedItem = useStore(downloads.repository.store, () => downloads.getDownloadedItem(itemId));
+  const downloadedItem = useStore(downloads.store, () => downloads.getDownloadedItem(itemId));
   const result = useLatestItem(itemId);
   if (!downloadedItem || downloadedItem.contentVersion === result.item?.contentVersion) return result;
   return { ...result, item: downloadedItem, error: null };

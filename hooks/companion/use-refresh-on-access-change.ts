@@ -3,20 +3,18 @@ import { useEffect } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { getThreadEndpoint, getUsageEndpoint, listSuggestionsEndpoint } from '@/domain/companion/companion-endpoints';
 
-import { getEndpointQueryKey } from '../api/use-endpoint-query';
-
 /** The limit, the suggestions and the quotations all depend on the member's plan and purchases. */
 export function useRefreshOnAccessChange(): void {
-  const { account, queryClient, uid } = useServices();
+  const { account, queryClient, queryKeys } = useServices();
   useEffect(
     () =>
       account.store.subscribe(({ account: current }, { account: previous }) => {
         const hasSamePurchases = current?.purchasedTitleIds.length === previous?.purchasedTitleIds.length;
         if (!previous || (current?.plan === previous.plan && hasSamePurchases)) return;
         for (const endpoint of [getUsageEndpoint, listSuggestionsEndpoint, getThreadEndpoint]) {
-          void queryClient.invalidateQueries({ queryKey: getEndpointQueryKey(endpoint, uid) });
+          void queryClient.invalidateQueries({ queryKey: queryKeys.getEndpointKey(endpoint) });
         }
       }),
-    [account, queryClient, uid],
+    [account, queryClient, queryKeys],
   );
 }

@@ -7,7 +7,7 @@ import type { EndpointInput } from '@/domain/api/endpoint';
 import type { Conversation, ScopeSelection } from '@/domain/companion/companion';
 import { askQuestionEndpoint, getThreadEndpoint, getUsageEndpoint } from '@/domain/companion/companion-endpoints';
 
-import { getEndpointQueryKey, useEndpointQuery } from '../api/use-endpoint-query';
+import { useEndpointQuery } from '../api/use-endpoint-query';
 import { useAnnouncement } from '../feedback/use-announcement';
 
 const EMPTY_CONVERSATION: Conversation = { messages: [], items: [] };
@@ -38,11 +38,11 @@ function getSelectionKey({ scope, scopeId }: ScopeSelection): string {
 
 /** The thread of `selection`. Each scope keeps its own while the member switches between them. */
 export function useThread(selection: ScopeSelection, onSendFailed: (text: string) => void): Thread {
-  const { api, createId, queryClient, uid } = useServices();
+  const { api, createId, queryClient, queryKeys } = useServices();
   const [threadIdByKey, setThreadIdByKey] = useState<Record<string, string | undefined>>({});
   const id = threadIdByKey[getSelectionKey(selection)];
   const query = useEndpointQuery(getThreadEndpoint, { params: { threadId: id ?? '' } }, { enabled: id !== undefined });
-  const usageQueryKey = [...getEndpointQueryKey(getUsageEndpoint, uid), {}];
+  const usageQueryKey = queryKeys.getEndpointKey(getUsageEndpoint, {});
 
   function setThreadId(threadSelection: ScopeSelection, threadId?: string): void {
     setThreadIdByKey((previous) => ({ ...previous, [getSelectionKey(threadSelection)]: threadId }));
@@ -51,7 +51,7 @@ export function useThread(selection: ScopeSelection, onSendFailed: (text: string
   const mutation = useMutation({
     mutationFn: (input: EndpointInput<typeof askQuestionEndpoint>) => api.sendRequest(askQuestionEndpoint, input),
     onSuccess({ usage, ...conversation }, { params, body }) {
-      queryClient.setQueryData([...getEndpointQueryKey(getThreadEndpoint, uid), { params }], conversation);
+      queryClient.setQueryData(queryKeys.getEndpointKey(getThreadEndpoint, { params }), conversation);
       queryClient.setQueryData(usageQueryKey, usage);
       setThreadId(body, params.threadId);
     },

@@ -10,9 +10,9 @@ interface LessonFiles {
 }
 
 export function useLessonFiles({ slideKey, transcriptKey }: Lesson): UseQueryResult<LessonFiles> {
-  const { contentFiles, fileStore, uid } = useServices();
+  const { contentFiles, fileStore, queryKeys } = useServices();
   return useQuery({
-    queryKey: [uid, 'lessonFiles', slideKey, transcriptKey],
+    queryKey: queryKeys.getFilesKey([slideKey, transcriptKey]),
     queryFn: async () => {
       const [slidePath, transcript] = await Promise.all([
         contentFiles.getLocalPath(slideKey),

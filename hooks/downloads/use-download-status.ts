@@ -10,11 +10,11 @@ import { useLatestItem } from '../catalog/use-item';
 /** Null when the item has no download. */
 export function useDownloadStatus(itemId: string): DownloadStatus | null {
   const { deviceStatus, downloads } = useServices();
-  const download = useStore(downloads.repository.store, (downloadByItemId) => downloadByItemId.get(itemId));
-  const progress = useStore(downloads.queue.progress, (state) => (download?.state === 'downloading' ? state : null));
+  const download = useStore(downloads.store, (downloadByItemId) => downloadByItemId.get(itemId));
+  const progress = useStore(downloads.progressStore, (state) => (download?.state === 'downloading' ? state : null));
   const isCellular = useStore(deviceStatus, (status) => status.isCellular);
-  const { isWifiOnly } = useStore(downloads.settings);
-  const { checkedAtMs } = useStore(downloads.lastCheck);
+  const { isWifiOnly } = useStore(downloads.settingsStore);
+  const { checkedAtMs } = useStore(downloads.lastCheckStore);
   const account = useAccount();
   const latestItem = useLatestItem(itemId).item;
   if (!download) return null;

@@ -30,12 +30,12 @@ export function useMarkdownExport(
 export function useQuoteImageSharing(
   cardRef: RefObject<ComponentRef<typeof View> | null>,
 ): UseMutationResult<void, Error, void> {
-  const { contentFiles } = useServices();
+  const { contentFiles, logger } = useServices();
   return useMutation({
     async mutationFn() {
       const content = await captureRef(cardRef, { format: 'png', result: 'base64' });
       await contentFiles.shareGeneratedFile({ name: 'Cairnway quote', extension: 'png', content, encoding: 'base64' });
     },
-    onError: (error) => console.warn('quote image sharing failed', error),
+    onError: (error) => logger.logWarning('quote image sharing failed', error),
   });
 }

@@ -20,8 +20,8 @@ interface AssessmentSteps {
 
 /** Steps through the questions. Every answer is stored, and a draft resumes at its first unanswered question. */
 export function useAssessmentSteps(): AssessmentSteps {
-  const { store } = useServices().pathways;
-  const draftValues = useStore(store, (state) => state.draftValues);
+  const { pathways } = useServices();
+  const draftValues = useStore(pathways.store, (state) => state.draftValues);
   const [questionIndex, setQuestionIndex] = useState(Math.min(draftValues.length, QUESTIONS.length - 1));
   const question = QUESTIONS[questionIndex];
   if (!question) throw new RangeError(`questionIndex ${questionIndex} is out of range`);
@@ -29,7 +29,7 @@ export function useAssessmentSteps(): AssessmentSteps {
   function setValue(value: number): void {
     const nextValues = [...draftValues];
     nextValues[questionIndex] = value;
-    store.setState({ draftValues: nextValues });
+    pathways.saveDraftValues(nextValues);
   }
 
   const defaultValue = question.kind === 'slider' ? Math.floor(question.options.length / 2) : undefined;
@@ -52,7 +52,7 @@ export function useAssessmentSubmission(onSuccess: () => void): AssessmentSubmis
       const answers = draftValues.map((value, index) => ({ questionId: QUESTIONS[index]?.id ?? '', value }));
       const body = { answers, finishedItemIds: [...titleIds, ...courseIds] };
       pathways.adoptPathway(await api.sendRequest(scoreAssessmentEndpoint, { body }));
-      pathways.store.setState({ draftValues: [] });
+      pathways.saveDraftValues([]);
       playSuccessHaptic();
     },
   });

@@ -52,7 +52,7 @@ export function useCurrentSentenceIndex(source: PlaybackSource, sentences: reado
 
 export function usePlaybackRate(source: PlaybackSource): number {
   const { playback } = useServices();
-  return useStore(playback.rates.store, () => playback.getRate(source));
+  return useStore(playback.rateStore, () => playback.getRate(source));
 }
 
 export function useIsPlaybackFinished(source: PlaybackSource): boolean {

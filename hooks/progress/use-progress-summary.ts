@@ -8,7 +8,7 @@ import { type ProgressSummary, summarizeProgress } from '@/services/progress/pro
 /** Null for an item that the member has not started. It changes only when what it shows changes. */
 export function useProgressSummary(item: TitleOrCourse): ProgressSummary | null {
   const { records, playback } = useServices();
-  const playbackRate = useStore(playback.rates.store, (rates) => rates.get(item.id));
+  const playbackRate = useStore(playback.rateStore, (rates) => rates.get(item.id));
   return useStore(
     records.store,
     useShallow((state) => summarizeProgress(item, state.progress, playbackRate)),

@@ -10,7 +10,7 @@ import { useReaderTheme } from './use-reader-theme';
 
 /** Applies the member's settings to the page, and sends it the files of the chosen font only. */
 export function usePageStyle({ page }: ReaderSession): void {
-  const { fontName, fontSizePt, lineSpacing, mode } = useStore(useServices().readerSettings);
+  const { fontName, fontSizePt, lineSpacing, mode } = useStore(useServices().readerSettings.store);
   const { colors } = useReaderTheme();
   const fontFamilies = READER_FONT_FAMILIES[fontName];
 

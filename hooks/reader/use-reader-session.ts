@@ -3,13 +3,13 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { ReaderEvent, ReaderLocation } from '@/domain/reader/reader-protocol';
-import { createReaderSession, type ReaderSession } from '@/services/reader/reader-session';
+import type { ReaderSession } from '@/services/reader/reader-session';
 import type { EbookTitle } from '@/services/reader/reading-position';
 
 /** The session keeps the first `title`. Give the calling component a new key to open another content version. */
 export function useReaderSession(title: EbookTitle): ReaderSession {
-  const services = useServices();
-  const [session] = useState(() => createReaderSession(services, title));
+  const { createReaderSession } = useServices();
+  const [session] = useState(() => createReaderSession(title));
   useEffect(() => session.startSession(), [session]);
   return session;
 }

@@ -5,7 +5,7 @@ import { usePalette } from '@/contexts/PaletteContext';
 import { useServices } from '@/contexts/ServicesContext';
 
 export function useReaderTheme(): ReaderTheme {
-  const themeName = useStore(useServices().readerSettings, (settings) => settings.themeName);
+  const themeName = useStore(useServices().readerSettings.store, (settings) => settings.themeName);
   const palette = usePalette();
   return READER_THEMES[themeName ?? palette.name];
 }

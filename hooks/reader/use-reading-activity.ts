@@ -2,24 +2,23 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { logBackgroundError } from '@/services/api/log-background-error';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { startCountingReadingTime } from '@/services/reader/reading-time';
 
 /** While `isReading`, counts learning time and keeps the screen awake. */
 export function useReadingActivity({ page, title }: ReaderSession, isReading: boolean): void {
-  const services = useServices();
+  const { clock, learningTime, logger } = useServices();
   const wakeLockTag = useId();
 
   useEffect(
-    () => (isReading ? startCountingReadingTime(services, page, title.id) : undefined),
-    [isReading, services, page, title],
+    () => (isReading ? startCountingReadingTime({ clock, learningTime }, page, title.id) : undefined),
+    [isReading, clock, learningTime, page, title],
   );
 
   useEffect(() => {
     if (!isReading) return undefined;
-    const logError = (error: unknown): void => logBackgroundError('keeping the screen awake', error);
+    const logError = (error: unknown): void => logger.logBackgroundError('keeping the screen awake', error);
     const activation = activateKeepAwakeAsync(wakeLockTag).catch(logError);
     return () => void activation.then(() => deactivateKeepAwake(wakeLockTag)).catch(logError);
-  }, [isReading, wakeLockTag]);
+  }, [isReading, logger, wakeLockTag]);
 }

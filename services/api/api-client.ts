@@ -1,11 +1,16 @@
 import { ApiError, hasErrorCode, NetworkError } from '@/domain/api/api-error';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
-import { sendEndpointRequest } from '@/domain/api/endpoint-request';
+import { type FetchFunction, sendEndpointRequest } from '@/domain/api/endpoint-request';
+import type { Clock } from '@/domain/common/clock';
 
-import type { Adapters } from '../adapters';
 import { rejectOnAbort, REQUEST_TIMEOUT_MS } from './request-timeout';
+import type { AuthService } from '../auth/auth-service';
 
-interface ApiClientDependencies extends Pick<Adapters, 'apiUrl' | 'auth' | 'clock' | 'fetch'> {
+interface ApiClientDependencies {
+  apiUrl: string;
+  auth: AuthService;
+  clock: Clock;
+  fetch: FetchFunction;
   /** Null for a guest. A client only ever sends this member's token. */
   uid: string | null;
   /** Called when the server refuses a freshly refreshed token. */
@@ -38,7 +43,7 @@ export class ApiClient {
     }
   }
 
-  /** Android suspends JavaScript timers in the background, so playback status events call this to apply timeouts. */
+  /** Applies timeouts while Android has suspended JavaScript timers in the background. */
   abortExpiredRequests(): void {
     for (const [controller, deadlineMs] of this.deadlineMsByController) {
       if (this.dependencies.clock.getNowMs() >= deadlineMs) controller.abort();

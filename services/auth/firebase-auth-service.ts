@@ -18,8 +18,8 @@ import type { SignUpInput } from '@/domain/account/account-inputs';
 import { ApiError, hasErrorCode, NetworkError } from '@/domain/api/api-error';
 
 import type { AuthService } from './auth-service';
-import { logBackgroundError } from '../api/log-background-error';
 import { rejectOnAbort, REQUEST_TIMEOUT_MS } from '../api/request-timeout';
+import type { Logger } from '../logging/logger';
 
 const ERROR_CODE_BY_FIREBASE_CODE: Record<string, string> = {
   [AuthErrorCodes.CREDENTIAL_TOO_OLD_LOGIN_AGAIN]: 'recent_sign_in_required',
@@ -65,7 +65,7 @@ function throwRefreshError(error: unknown): never {
   throwConvertedError(error);
 }
 
-export function createFirebaseAuthService(auth: Auth): AuthService {
+export function createFirebaseAuthService(auth: Auth, logger: Logger): AuthService {
   // Firebase reports a new user before it has a name. Holding back the report lets the first account request read it.
   const signUpMutex = new Mutex();
 
@@ -78,8 +78,10 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
   async function createAccount({ displayName, email, password }: SignUpInput): Promise<void> {
     const { user } = await createUserWithEmailAndPassword(auth, email, password);
     // The account now exists, so neither failure below fails the sign-up. Profile offers both steps again.
-    await updateProfile(user, { displayName }).catch((error: unknown) => logBackgroundError('name update', error));
-    sendEmailVerification(user).catch((error: unknown) => logBackgroundError('verification email', error));
+    await updateProfile(user, { displayName }).catch((error: unknown) =>
+      logger.logBackgroundError('name update', error),
+    );
+    sendEmailVerification(user).catch((error: unknown) => logger.logBackgroundError('verification email', error));
   }
 
   return {

@@ -1,4 +1,5 @@
-import { createStore } from 'zustand/vanilla';
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasErrorCode } from '@/domain/api/api-error';
 import {
@@ -19,11 +20,18 @@ import {
   PAYMENT_FAILED_MESSAGE,
   PURCHASE_ENDED_MESSAGE,
 } from './checkout-messages';
-import { isReceiptRefusal, ReceiptQueue, receiptQueueStateSchema, type ReceiptQueueStore } from './receipt-queue';
-import type { CoreServices } from '../core-services';
-import { subscribeToResume } from '../device/device-status';
+import { isReceiptRefusal, ReceiptQueue, type ReceiptQueueState, receiptQueueStateSchema } from './receipt-queue';
+import type { AccountService } from '../account/account-service';
+import type { ApiClient } from '../api/api-client';
+import type { QueryKeys } from '../api/query-keys';
+import type { ItemCache } from '../catalog/item-cache';
+import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 import { listItemFormats } from '../downloads/downloads';
+import type { ToastService } from '../feedback/toast-service';
+import type { Logger } from '../logging/logger';
 import { loadPersistedStore } from '../storage/persisted-store';
+import type { ReadonlyStore } from '../storage/readonly-store';
+import type { StorageNamespace } from '../storage/storage-namespace';
 
 type CheckoutOutcome = { status: 'succeeded' | 'failed'; message: string };
 type CheckoutStep = { status: 'verificationRequired' | 'paying' | 'confirming' | 'processing' | 'cancelled' };
@@ -35,30 +43,46 @@ export interface RestoreResult {
   refusals: unknown[];
 }
 
+interface CheckoutDependencies {
+  account: AccountService;
+  api: ApiClient;
+  createBillingService: BillingServiceFactory;
+  deviceStatus: DeviceStatusStore;
+  itemCache: ItemCache;
+  logger: Logger;
+  queryClient: QueryClient;
+  storage: StorageNamespace;
+  toasts: ToastService;
+  uid: string | null;
+  queryKeys: QueryKeys;
+}
+
 /** Takes a product from the store's payment sheet to the server's confirmation, across relaunches if need be. */
 export class CheckoutService {
   /** The checkout on screen. The outcome of any other purchase is shown as a toast. */
-  readonly store = createStore<{ checkout: Checkout | null }>(() => ({ checkout: null }));
-  readonly billing: BillingService;
-  readonly receiptQueue: ReceiptQueue;
+  private readonly state = createStore<{ checkout: Checkout | null }>(() => ({ checkout: null }));
+  readonly store: ReadonlyStore<{ checkout: Checkout | null }> = this.state;
+  /** The receipts whose outcome the server has not reported. */
+  readonly receiptStore: ReadonlyStore<ReceiptQueueState>;
 
+  private readonly billing: BillingService;
+  private readonly receiptQueue: ReceiptQueue;
   private accountToken: string | null = null;
   private isStopped = false;
 
   constructor(
-    private readonly core: CoreServices,
-    createBillingService: BillingServiceFactory,
-    receiptStore: ReceiptQueueStore,
+    private readonly dependencies: CheckoutDependencies,
+    receiptStore: StoreApi<ReceiptQueueState>,
   ) {
+    const { api, createBillingService, itemCache, logger, uid } = dependencies;
+    this.receiptStore = receiptStore;
     this.billing = createBillingService({
-      uid: core.uid,
+      uid,
       getAccountToken: () => this.accountToken,
       getTitlesOnSale: () =>
-        [...core.itemCache.details.store.getState().values()]
-          .filter((item) => item.kind === 'title')
-          .filter(isTitleOnSale),
+        [...itemCache.detailStore.getState().values()].filter((item) => item.kind === 'title').filter(isTitleOnSale),
     });
-    this.receiptQueue = new ReceiptQueue(receiptStore, core.api, {
+    this.receiptQueue = new ReceiptQueue(receiptStore, api, logger, {
       onSettled: (productId, status) => this.handleSettlement(productId, status),
       onRefused: (productId, error) => this.reportFailure(productId, getCheckoutErrorMessage(error)),
       onTimeout: () => this.handleTimeout(),
@@ -68,7 +92,9 @@ export class CheckoutService {
   /** Confirms stored receipts now and whenever the app or the connection returns. Returns the function that stops it. */
   startConfirming(): () => void {
     const unsubscribeFromStore = this.billing.onEntitlementChange((receipt) => this.confirmReceipt(receipt));
-    const unsubscribeFromResume = subscribeToResume(this.core.deviceStatus, () => this.receiptQueue.startPolling());
+    const unsubscribeFromResume = subscribeToResume(this.dependencies.deviceStatus, () =>
+      this.receiptQueue.startPolling(),
+    );
     this.receiptQueue.startPolling();
     return () => {
       this.isStopped = true;
@@ -78,16 +104,20 @@ export class CheckoutService {
     };
   }
 
+  listProducts(): Promise<Product[]> {
+    return this.billing.listProducts();
+  }
+
   /** A guest chooses without seeing the account's plan, so with `isGuestChoice` nothing that it covers is ordered. */
   async startCheckout(product: Product, { isGuestChoice = false } = {}): Promise<void> {
     const currentStatus = this.store.getState().checkout?.status;
     if (currentStatus === 'paying' || currentStatus === 'confirming') return;
 
-    this.store.setState({ checkout: { status: 'paying', product } });
+    this.state.setState({ checkout: { status: 'paying', product } });
     try {
       if (isGuestChoice && (await this.isCoveredByPlan(product))) {
         this.dismissCheckout();
-        this.core.toasts.showToast({ message: 'This account already has a plan, so nothing was ordered.' });
+        this.dependencies.toasts.showToast({ message: 'This account already has a plan, so nothing was ordered.' });
       } else {
         await this.orderProduct(product);
       }
@@ -95,20 +125,20 @@ export class CheckoutService {
       if (hasErrorCode(error, 'email_unverified')) {
         this.updateCheckout(product.productId, { status: 'verificationRequired' });
       } else this.reportFailure(product.productId, getCheckoutErrorMessage(error));
-      if (hasErrorCode(error, 'already_owned')) this.core.account.refreshInBackground();
+      if (hasErrorCode(error, 'already_owned')) this.dependencies.account.refreshInBackground();
     }
   }
 
   /** Takes the checkout off the screen. A payment that was made is still confirmed. */
   dismissCheckout(): void {
-    this.store.setState({ checkout: null });
+    this.state.setState({ checkout: null });
   }
 
   async restorePurchases(): Promise<RestoreResult> {
     const result: RestoreResult = { statuses: [], refusals: [] };
     for (const receipt of await this.billing.restore()) {
       try {
-        const { status } = await this.core.api.sendRequest(submitReceiptEndpoint, { body: receipt });
+        const { status } = await this.dependencies.api.sendRequest(submitReceiptEndpoint, { body: receipt });
         if (status === 'pending') this.confirmReceipt(receipt);
         result.statuses.push(status);
       } catch (error) {
@@ -121,16 +151,18 @@ export class CheckoutService {
   }
 
   private async isCoveredByPlan({ productId }: Product): Promise<boolean> {
-    const account = await this.core.account.refreshAccount();
+    const account = await this.dependencies.account.refreshAccount();
     if (account.plan === 'none') return false;
     const titleId = getProductTitleId(productId);
     if (!titleId) return true;
-    const title = await this.core.itemCache.fetchDetail(titleId);
+    const title = await this.dependencies.itemCache.fetchDetail(titleId);
     return listItemFormats(title).every((format) => canAccessFormat(account, title, format));
   }
 
   private async orderProduct({ store, productId }: Product): Promise<void> {
-    const { accountToken } = await this.core.api.sendRequest(createCheckoutEndpoint, { body: { store, productId } });
+    const { accountToken } = await this.dependencies.api.sendRequest(createCheckoutEndpoint, {
+      body: { store, productId },
+    });
     this.accountToken = accountToken;
     if (!this.isOnScreen(productId)) return;
 
@@ -157,7 +189,7 @@ export class CheckoutService {
   private async handleSettlement(productId: string, status: ReceiptStatus): Promise<void> {
     await this.refreshEntitlements();
     if (status === 'paid' || status === 'scheduled') {
-      const title = this.core.itemCache.summaries.store.getState().get(getProductTitleId(productId) ?? '');
+      const title = this.dependencies.itemCache.summaryStore.getState().get(getProductTitleId(productId) ?? '');
       const message = getConfirmationMessage(productId, status, title?.name);
       this.reportOutcome(productId, { status: 'succeeded', message });
     } else if (status === 'failed') {
@@ -174,13 +206,14 @@ export class CheckoutService {
   }
 
   private async refreshEntitlements(): Promise<void> {
-    await this.core.account.refreshAccount();
+    await this.dependencies.account.refreshAccount();
     this.invalidateQueries();
   }
 
   private invalidateQueries(): void {
-    for (const { path } of [listPurchasesEndpoint, getSubscriptionEndpoint]) {
-      void this.core.queryClient.invalidateQueries({ queryKey: [this.core.uid, path] });
+    const { queryClient, queryKeys } = this.dependencies;
+    for (const endpoint of [listPurchasesEndpoint, getSubscriptionEndpoint]) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.getEndpointKey(endpoint) });
     }
   }
 
@@ -191,7 +224,7 @@ export class CheckoutService {
   private reportOutcome(productId: string, outcome: CheckoutOutcome): void {
     if (this.isStopped) return;
     if (this.isOnScreen(productId)) this.updateCheckout(productId, outcome);
-    else this.core.toasts.showToast({ message: outcome.message, isError: outcome.status === 'failed' });
+    else this.dependencies.toasts.showToast({ message: outcome.message, isError: outcome.status === 'failed' });
   }
 
   private isOnScreen(productId: string): boolean {
@@ -201,19 +234,14 @@ export class CheckoutService {
   private updateCheckout(productId: string, update: CheckoutStep | CheckoutOutcome): void {
     const { checkout } = this.store.getState();
     if (checkout?.product.productId === productId) {
-      this.store.setState({ checkout: { ...update, product: checkout.product } });
+      this.state.setState({ checkout: { ...update, product: checkout.product } });
     }
   }
 }
 
-export async function loadCheckoutService(
-  core: CoreServices,
-  createBillingService: BillingServiceFactory,
-): Promise<CheckoutService> {
-  const receiptStore = await loadPersistedStore(core.storage, 'pendingReceipts', receiptQueueStateSchema, {
+export async function loadCheckoutService(dependencies: CheckoutDependencies): Promise<CheckoutService> {
+  const receiptStore = await loadPersistedStore(dependencies.storage, 'pendingReceipts', receiptQueueStateSchema, {
     receipts: [],
   });
-  const service = new CheckoutService(core, createBillingService, receiptStore);
-  if (core.uid !== null) core.registerCleanup(service.startConfirming());
-  return service;
+  return new CheckoutService(dependencies, receiptStore);
 }

@@ -5,7 +5,7 @@ import { hasErrorCode } from '@/domain/api/api-error';
 import { type Receipt, receiptSchema, type ReceiptStatus, submitReceiptEndpoint } from '@/domain/billing/billing';
 
 import type { ApiClient } from '../api/api-client';
-import { logBackgroundError } from '../api/log-background-error';
+import type { Logger } from '../logging/logger';
 
 const POLL_INTERVAL_MS = 3000;
 const POLL_TIMEOUT_MS = 60_000;
@@ -14,7 +14,7 @@ const POLL_TIMEOUT_MS = 60_000;
 const FINAL_ERROR_CODES = ['invalid_receipt', 'receipt_claimed'];
 
 export const receiptQueueStateSchema = z.object({ receipts: z.array(receiptSchema) });
-export type ReceiptQueueStore = StoreApi<z.infer<typeof receiptQueueStateSchema>>;
+export type ReceiptQueueState = z.infer<typeof receiptQueueStateSchema>;
 
 interface ReceiptListeners {
   /** A rejection keeps the receipt in the queue. */
@@ -34,8 +34,9 @@ export class ReceiptQueue {
   private isSubmitting = false;
 
   constructor(
-    readonly store: ReceiptQueueStore,
+    private readonly store: StoreApi<ReceiptQueueState>,
     private readonly api: ApiClient,
+    private readonly logger: Logger,
     private readonly listeners: ReceiptListeners,
   ) {}
 
@@ -77,7 +78,7 @@ export class ReceiptQueue {
       if (status === 'pending') return;
       await this.listeners.onSettled(receipt.productId, status);
     } catch (error) {
-      if (!isReceiptRefusal(error)) return logBackgroundError('receipt submission', error);
+      if (!isReceiptRefusal(error)) return this.logger.logBackgroundError('receipt submission', error);
       this.listeners.onRefused(receipt.productId, error);
     }
     this.store.setState(({ receipts }) => ({ receipts: receipts.filter((queued) => queued !== receipt) }));

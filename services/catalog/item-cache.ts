@@ -3,15 +3,22 @@ import { getItemEndpoint, lookUpItemsEndpoint, MAX_LOOKUP_ID_COUNT } from '@/dom
 
 import type { ApiClient } from '../api/api-client';
 import { loadPersistedCollection, type PersistedCollection } from '../storage/persisted-collection';
+import type { ReadonlyStore } from '../storage/readonly-store';
 import type { StorageNamespace } from '../storage/storage-namespace';
 
 /** Keeps fetched titles and courses on the device, so that Home, Library and Pathway show at once and offline. */
 export class ItemCache {
+  readonly summaryStore: ReadonlyStore<ReadonlyMap<string, CatalogItem>>;
+  readonly detailStore: ReadonlyStore<ReadonlyMap<string, TitleOrCourse>>;
+
   constructor(
-    readonly summaries: PersistedCollection<CatalogItem>,
-    readonly details: PersistedCollection<TitleOrCourse>,
+    private readonly summaries: PersistedCollection<CatalogItem>,
+    private readonly details: PersistedCollection<TitleOrCourse>,
     private readonly api: ApiClient,
-  ) {}
+  ) {
+    this.summaryStore = summaries.store;
+    this.detailStore = details.store;
+  }
 
   async fetchDetail(itemId: string): Promise<TitleOrCourse> {
     const item = await this.api.sendRequest(getItemEndpoint, { params: { itemId } });

@@ -1,19 +1,24 @@
 import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
 
 import { loadPersistedStore } from '../storage/persisted-store';
+import type { ReadonlyStore } from '../storage/readonly-store';
 import type { StorageNamespace } from '../storage/storage-namespace';
 
 const appearanceSchema = z.object({ themePreference: z.enum(['system', 'light', 'dark']) });
-export type Appearance = z.infer<typeof appearanceSchema>;
+type Appearance = z.infer<typeof appearanceSchema>;
 export type ThemePreference = Appearance['themePreference'];
 
-export async function loadAppearance(
+export interface AppearanceService {
+  store: ReadonlyStore<Appearance>;
+  setThemePreference(themePreference: ThemePreference): void;
+}
+
+export async function loadAppearanceService(
   deviceStorage: StorageNamespace,
   setNativeTheme: (themePreference: ThemePreference) => void,
-): Promise<StoreApi<Appearance>> {
+): Promise<AppearanceService> {
   const store = await loadPersistedStore(deviceStorage, 'appearance', appearanceSchema, { themePreference: 'system' });
   setNativeTheme(store.getState().themePreference);
   store.subscribe(({ themePreference }) => setNativeTheme(themePreference));
-  return store;
+  return { store, setThemePreference: (themePreference) => store.setState({ themePreference }) };
 }

@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 export interface DeviceStatus {
   isOnline: boolean;
@@ -6,7 +6,7 @@ export interface DeviceStatus {
   isForeground: boolean;
 }
 
-export type DeviceStatusStore = StoreApi<DeviceStatus>;
+export type DeviceStatusStore = ReadonlyStore<DeviceStatus>;
 
 /** Calls `listener` when the connection returns or the app returns to the foreground. */
 export function subscribeToResume(deviceStatus: DeviceStatusStore, listener: () => void): () => void {

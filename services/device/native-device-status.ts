@@ -1,10 +1,10 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState, NetworkStateType } from 'expo-network';
 import { AppState } from 'react-native';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DeviceStatus, DeviceStatusStore } from './device-status';
+import type { DeviceStatus } from './device-status';
 
-export function createNativeDeviceStatus(): DeviceStatusStore {
+export function createNativeDeviceStatus(): StoreApi<DeviceStatus> {
   // The connection counts as cellular until it is known, so a Wi-Fi-only download cannot start early.
   const store = createStore<DeviceStatus>(() => ({ isOnline: true, isCellular: true, isForeground: true }));
 

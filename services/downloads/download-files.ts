@@ -2,10 +2,10 @@ import type { CatalogItem } from '@/domain/catalog/catalog';
 import { calculateSum } from '@/domain/common/math';
 
 import { calculateContentBytes, type ContentFile, type DownloadContent, listContentFiles } from './downloads';
-import type { FilePath, TransferOptions } from '../files/file-store';
+import type { FilePath, FileStore, TransferOptions } from '../files/file-store';
 import { InsufficientStorageError } from '../files/insufficient-storage-error';
 import { getMemberDirectories } from '../files/member-directories';
-import { type TransferDependencies, transferFile } from '../files/transfer-file';
+import type { FileTransfer } from '../files/transfer-file';
 import type { MediaStore } from '../media/media-store';
 
 /** Left free so that a download cannot stop the phone from saving progress and notes. */
@@ -13,11 +13,18 @@ const RESERVED_BYTES = 100_000_000;
 
 type BytesByPath = ReadonlyMap<FilePath, number>;
 
+interface DownloadFilesDependencies {
+  fileStore: FileStore;
+  mediaStore: MediaStore;
+  uid: string | null;
+  transferFile: FileTransfer;
+}
+
 /** The files of one member's downloads. A file is at its path only once it is complete. */
 export class DownloadFiles {
   private readonly directory: FilePath;
 
-  constructor(private readonly dependencies: TransferDependencies & { mediaStore: MediaStore }) {
+  constructor(private readonly dependencies: DownloadFilesDependencies) {
     this.directory = getMemberDirectories(dependencies.uid).downloads;
   }
 
@@ -89,7 +96,7 @@ export class DownloadFiles {
   private async fetchCover(item: CatalogItem, signal: AbortSignal): Promise<void> {
     const coverPath = this.getCoverPath(item);
     if (!item.coverUrl || !coverPath) return;
-    const temporaryPath = await transferFile(this.dependencies, item.coverUrl, { signal, continuesInBackground: true });
+    const temporaryPath = await this.dependencies.transferFile(item.coverUrl, { signal, continuesInBackground: true });
     await this.dependencies.fileStore.moveFile(temporaryPath, coverPath);
   }
 }

@@ -1,24 +1,28 @@
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import { ApiError, NetworkError } from '@/domain/api/api-error';
 
-import type { DownloadProgress } from './download-status';
-import { calculateContentBytes, type Download, type DownloadFailure } from './downloads';
-import { logBackgroundError } from '../api/log-background-error';
-import type { CoreServices } from '../core-services';
 import type { DownloadFiles } from './download-files';
 import type { DownloadRepository } from './download-repository';
-import { subscribeToResume } from '../device/device-status';
+import type { DownloadProgress } from './download-status';
+import { calculateContentBytes, type Download, type DownloadFailure } from './downloads';
+import type { AccountService } from '../account/account-service';
+import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 import { InsufficientStorageError } from '../files/insufficient-storage-error';
+import type { Logger } from '../logging/logger';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 export const downloadSettingsSchema = z.object({ isWifiOnly: z.boolean() });
 export type DownloadSettings = z.infer<typeof downloadSettingsSchema>;
 
-interface DownloadQueueDependencies extends Pick<CoreServices, 'account' | 'deviceStatus' | 'registerCleanup'> {
+interface DownloadQueueDependencies {
+  account: AccountService;
+  deviceStatus: DeviceStatusStore;
+  logger: Logger;
   files: DownloadFiles;
   repository: DownloadRepository;
-  settings: StoreApi<DownloadSettings>;
+  settings: ReadonlyStore<DownloadSettings>;
 }
 
 function classifyFailure(error: unknown): DownloadFailure {
@@ -30,29 +34,30 @@ function classifyFailure(error: unknown): DownloadFailure {
 /** Transfers queued downloads one at a time. Changing or deleting the active download's record aborts its transfer. */
 export class DownloadQueue {
   /** The progress of the one download whose state is `downloading`. */
-  readonly progress = createStore<DownloadProgress>(() => ({ receivedBytes: 0, totalBytes: 0 }));
+  private readonly progressState = createStore<DownloadProgress>(() => ({ receivedBytes: 0, totalBytes: 0 }));
+  readonly progress: ReadonlyStore<DownloadProgress> = this.progressState;
 
   private activeTransfer: { itemId: string; controller: AbortController } | null = null;
   private isStopped = false;
 
   constructor(private readonly dependencies: DownloadQueueDependencies) {}
 
-  startProcessing(): void {
-    const { deviceStatus, registerCleanup, repository, settings } = this.dependencies;
+  /** Returns the function that stops it. */
+  startProcessing(): () => void {
+    const { deviceStatus, repository, settings } = this.dependencies;
     // A download is still in this state when the app was killed during its transfer.
     this.requeueDownloads(({ state }) => state === 'downloading');
 
-    for (const store of [repository.store, settings, deviceStatus]) {
-      registerCleanup(store.subscribe(() => this.advanceQueue()));
-    }
-    registerCleanup(
+    const unsubscribeFunctions = [
+      ...[repository.store, settings, deviceStatus].map((store) => store.subscribe(() => this.advanceQueue())),
       subscribeToResume(deviceStatus, () => this.requeueDownloads(({ failure }) => failure === 'network')),
-    );
-    registerCleanup(() => {
+    ];
+    this.advanceQueue();
+    return () => {
       this.isStopped = true;
       this.activeTransfer?.controller.abort();
-    });
-    this.advanceQueue();
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+    };
   }
 
   isWaitingForWifi(): boolean {
@@ -85,12 +90,12 @@ export class DownloadQueue {
     const { files, repository } = this.dependencies;
     const controller = new AbortController();
     this.activeTransfer = { itemId: download.item.id, controller };
-    this.progress.setState({ receivedBytes: 0, totalBytes: calculateContentBytes(download) });
+    this.progressState.setState({ receivedBytes: 0, totalBytes: calculateContentBytes(download) });
     repository.saveDownload({ ...download, state: 'downloading' });
 
     try {
       await files.fetchContent(download, controller.signal, (receivedBytes) =>
-        this.progress.setState({ receivedBytes }),
+        this.progressState.setState({ receivedBytes }),
       );
       controller.signal.throwIfAborted();
       this.updateDownload(download.item.id, { state: 'done', previousContent: null });
@@ -105,7 +110,7 @@ export class DownloadQueue {
   private recordFailure(itemId: string, error: unknown): void {
     const failure = classifyFailure(error);
     if (failure === 'refused') this.dependencies.account.refreshInBackground();
-    if (failure === 'unknown') logBackgroundError(`download of itemId "${itemId}"`, error);
+    if (failure === 'unknown') this.dependencies.logger.logBackgroundError(`download of itemId "${itemId}"`, error);
     this.updateDownload(itemId, { state: 'failed', failure });
   }
 

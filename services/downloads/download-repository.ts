@@ -1,23 +1,28 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import type { DownloadFiles } from './download-files';
 import { type Download, getCompleteContent } from './downloads';
-import { logBackgroundError } from '../api/log-background-error';
 import type { FilePath, FileStore } from '../files/file-store';
+import type { Logger } from '../logging/logger';
 import type { PersistedCollection } from '../storage/persisted-collection';
+import type { ReadonlyStore } from '../storage/readonly-store';
+
+export type CoverUris = Partial<Record<string, string>>;
 
 /** Keeps the download records and the files on the device in agreement. */
 export class DownloadRepository {
-  readonly store: StoreApi<ReadonlyMap<string, Download>>;
+  readonly store: ReadonlyStore<ReadonlyMap<string, Download>>;
   /** Local cover URIs by item ID. They are absolute, so they are resolved at each launch and never stored. */
-  readonly coverUris = createStore<Partial<Record<string, string>>>(() => ({}));
+  private readonly coverUriState = createStore<CoverUris>(() => ({}));
+  readonly coverUris: ReadonlyStore<CoverUris> = this.coverUriState;
 
   constructor(
     private readonly collection: PersistedCollection<Download>,
     private readonly files: DownloadFiles,
     private readonly fileStore: FileStore,
+    private readonly logger: Logger,
   ) {
     this.store = collection.store;
   }
@@ -51,7 +56,7 @@ export class DownloadRepository {
   }
 
   deleteDownload(itemId: string): void {
-    this.coverUris.setState({ [itemId]: undefined });
+    this.coverUriState.setState({ [itemId]: undefined });
     void this.collection.deleteValue(itemId);
     void this.deleteUnusedFiles();
   }
@@ -59,7 +64,7 @@ export class DownloadRepository {
   async resolveCoverUri(item: CatalogItem): Promise<void> {
     const path = this.files.getCoverPath(item);
     const hasCover = path !== null && (await this.fileStore.getFileBytes(path)) !== null;
-    this.coverUris.setState({ [item.id]: hasCover ? await this.fileStore.getUri(path) : undefined });
+    this.coverUriState.setState({ [item.id]: hasCover ? await this.fileStore.getUri(path) : undefined });
   }
 
   /** Marks a download as failed when a file is truncated, or gone as after restoring a backup without the files. */
@@ -80,7 +85,7 @@ export class DownloadRepository {
       const unusedPaths = [...bytesByPath.keys()].filter((path) => !usedPaths.has(path));
       await Promise.all(unusedPaths.map((path) => this.fileStore.deleteFile(path)));
     } catch (error) {
-      logBackgroundError('deletion of unused download files', error);
+      this.logger.logBackgroundError('deletion of unused download files', error);
     }
   }
 

@@ -5,38 +5,87 @@ import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { parseFileKey } from '@/domain/media/media';
 
 import { applyEntitlements, getDownloadAccess } from './download-access';
-import { downloadSchema, getCompleteContent, selectEntitledContent } from './downloads';
-import { logBackgroundError } from '../api/log-background-error';
-import type { CoreServices } from '../core-services';
 import { DownloadFiles } from './download-files';
 import { DownloadQueue, type DownloadSettings, downloadSettingsSchema } from './download-queue';
-import { DownloadRepository } from './download-repository';
-import { subscribeToResume } from '../device/device-status';
-import type { FilePath } from '../files/file-store';
+import { type CoverUris, DownloadRepository } from './download-repository';
+import type { DownloadProgress } from './download-status';
+import { type Download, downloadSchema, getCompleteContent, selectEntitledContent } from './downloads';
+import type { AccountService } from '../account/account-service';
+import type { ItemCache } from '../catalog/item-cache';
+import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
+import type { FilePath, FileStore } from '../files/file-store';
+import type { FileTransfer } from '../files/transfer-file';
+import type { Logger } from '../logging/logger';
 import type { MediaStore } from '../media/media-store';
 import { loadPersistedCollection } from '../storage/persisted-collection';
 import { loadPersistedStore } from '../storage/persisted-store';
+import type { ReadonlyStore } from '../storage/readonly-store';
+import type { StorageNamespace } from '../storage/storage-namespace';
+import type { ServerClock } from '../sync/server-clock';
+
+interface DownloadDependencies {
+  account: AccountService;
+  deviceStatus: DeviceStatusStore;
+  deviceStorage: StorageNamespace;
+  fileStore: FileStore;
+  itemCache: ItemCache;
+  logger: Logger;
+  mediaStore: MediaStore;
+  serverClock: ServerClock;
+  storage: StorageNamespace;
+  uid: string | null;
+  transferFile: FileTransfer;
+}
 
 /** Decides what a member may download and open offline. */
 export class DownloadService {
-  readonly queue: DownloadQueue;
+  readonly store: ReadonlyStore<ReadonlyMap<string, Download>>;
+  readonly coverUriStore: ReadonlyStore<CoverUris>;
+  /** The progress of the one download whose state is `downloading`. */
+  readonly progressStore: ReadonlyStore<DownloadProgress>;
+  readonly settingsStore: ReadonlyStore<DownloadSettings>;
   /** When entitlements were last applied. Screens use it as the current time, so countdowns and locks re-render. */
-  readonly lastCheck = createStore(() => ({ checkedAtMs: 0 }));
+  readonly lastCheckStore: ReadonlyStore<{ checkedAtMs: number }>;
+
+  private readonly lastCheck = createStore(() => ({ checkedAtMs: 0 }));
+  private readonly queue: DownloadQueue;
 
   constructor(
-    private readonly core: CoreServices,
+    private readonly dependencies: DownloadDependencies,
     private readonly files: DownloadFiles,
-    readonly repository: DownloadRepository,
-    readonly settings: StoreApi<DownloadSettings>,
+    private readonly repository: DownloadRepository,
+    private readonly settings: StoreApi<DownloadSettings>,
   ) {
-    this.queue = new DownloadQueue({ ...core, files, repository, settings });
+    const { account, deviceStatus, logger } = dependencies;
+    this.queue = new DownloadQueue({ account, deviceStatus, files, logger, repository, settings });
+    this.store = repository.store;
+    this.coverUriStore = repository.coverUris;
+    this.progressStore = this.queue.progress;
+    this.settingsStore = settings;
+    this.lastCheckStore = this.lastCheck;
+  }
+
+  /** Applies entitlements and processes the queue. Returns the function that stops both. */
+  startDownloading(): () => void {
+    const { account, deviceStatus } = this.dependencies;
+    const timer = setInterval(() => this.checkEntitlements(), millisecondsInHour);
+    const unsubscribeFromAccount = account.store.subscribe(() => this.checkEntitlements());
+    const unsubscribeFromResume = subscribeToResume(deviceStatus, () => this.checkEntitlements());
+    this.checkEntitlements();
+    const stopProcessing = this.queue.startProcessing();
+    return () => {
+      stopProcessing();
+      unsubscribeFromResume();
+      unsubscribeFromAccount();
+      clearInterval(timer);
+    };
   }
 
   /** Queues every entitled format of `item`, also to retry or update. Resolves to false when there is none. */
   async requestDownload(item: TitleOrCourse): Promise<boolean> {
-    const { account, itemCache, serverClock } = this.core;
+    const { account, itemCache, serverClock } = this.dependencies;
     const entitlements = account.store.getState().account ?? (await account.refreshAccount());
-    const content = selectEntitledContent(itemCache.details.store.getState().get(item.id) ?? item, entitlements);
+    const content = selectEntitledContent(itemCache.detailStore.getState().get(item.id) ?? item, entitlements);
     if (content.formats.length === 0) return false;
 
     const existingDownload = this.repository.getDownload(item.id);
@@ -59,6 +108,18 @@ export class DownloadService {
     this.repository.replaceDownload({ ...download, ...content, state: 'done', failure: null, previousContent: null });
   }
 
+  deleteDownload(itemId: string): void {
+    this.repository.deleteDownload(itemId);
+  }
+
+  setWifiOnly(isWifiOnly: boolean): void {
+    this.settings.setState({ isWifiOnly });
+  }
+
+  isWaitingForWifi(): boolean {
+    return this.queue.isWaitingForWifi();
+  }
+
   /** Returns the version of an item whose files are on the device. */
   getDownloadedItem(itemId: string): TitleOrCourse | undefined {
     const download = this.repository.getDownload(itemId);
@@ -67,29 +128,20 @@ export class DownloadService {
 
   /** Returns where a download that the member may open would keep `fileKey`, or null when there is none. */
   findUsablePath(fileKey: string): FilePath | null {
-    const { account } = this.core.account.store.getState();
+    const { account } = this.dependencies.account.store.getState();
     const keyParts = parseFileKey(fileKey);
     const download = keyParts && this.repository.getDownload(keyParts.itemId);
     if (!download || !account) return null;
 
-    const access = getDownloadAccess(download, keyParts.format, account, this.core.serverClock.getNowMs());
+    const access = getDownloadAccess(download, keyParts.format, account, this.dependencies.serverClock.getNowMs());
     return access === 'usable' ? this.files.getFilePath(fileKey) : null;
   }
 
-  startCheckingEntitlements(): void {
-    const { account, deviceStatus, registerCleanup } = this.core;
-    const timer = setInterval(() => this.checkEntitlements(), millisecondsInHour);
-    registerCleanup(() => clearInterval(timer));
-    registerCleanup(account.store.subscribe(() => this.checkEntitlements()));
-    registerCleanup(subscribeToResume(deviceStatus, () => this.checkEntitlements()));
-    this.checkEntitlements();
-  }
-
   private checkEntitlements(): void {
-    const { account } = this.core.account.store.getState();
+    const { account } = this.dependencies.account.store.getState();
     if (!account) return;
 
-    const checkedAtMs = this.core.serverClock.getNowMs();
+    const checkedAtMs = this.dependencies.serverClock.getNowMs();
     for (const download of this.repository.listDownloads()) {
       const updatedDownload = applyEntitlements(download, account, checkedAtMs);
       if (updatedDownload !== download) this.repository.replaceDownload(updatedDownload);
@@ -98,17 +150,14 @@ export class DownloadService {
   }
 }
 
-export async function loadDownloadService(core: CoreServices, mediaStore: MediaStore): Promise<DownloadService> {
+export async function loadDownloadService(dependencies: DownloadDependencies): Promise<DownloadService> {
+  const { deviceStorage, fileStore, logger, mediaStore, storage, transferFile, uid } = dependencies;
   const [collection, settings] = await Promise.all([
-    loadPersistedCollection(core.storage, 'downloads', downloadSchema),
-    loadPersistedStore(core.deviceStorage, 'downloadSettings', downloadSettingsSchema, { isWifiOnly: true }),
+    loadPersistedCollection(storage, 'downloads', downloadSchema),
+    loadPersistedStore(deviceStorage, 'downloadSettings', downloadSettingsSchema, { isWifiOnly: true }),
   ]);
-  const files = new DownloadFiles({ ...core, mediaStore });
-  const repository = new DownloadRepository(collection, files, core.fileStore);
-  await repository.loadFiles().catch((error: unknown) => logBackgroundError('check of download files', error));
-
-  const service = new DownloadService(core, files, repository, settings);
-  service.startCheckingEntitlements();
-  service.queue.startProcessing();
-  return service;
+  const files = new DownloadFiles({ fileStore, mediaStore, transferFile, uid });
+  const repository = new DownloadRepository(collection, files, fileStore, logger);
+  await repository.loadFiles().catch((error: unknown) => logger.logBackgroundError('check of download files', error));
+  return new DownloadService(dependencies, files, repository, settings);
 }

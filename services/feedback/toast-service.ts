@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { ReadonlyStore } from '../storage/readonly-store';
+
 export interface Toast {
   message: string;
   isError?: boolean;
@@ -8,10 +10,11 @@ export interface Toast {
 
 /** Holds the one visible toast. A new toast replaces it. */
 export class ToastService {
-  readonly store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  private readonly state = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  readonly store: ReadonlyStore<{ toast: Toast | null }> = this.state;
 
   showToast(toast: Toast): void {
-    this.store.setState({ toast });
+    this.state.setState({ toast });
   }
 
   showError(message: string): void {
@@ -19,6 +22,6 @@ export class ToastService {
   }
 
   dismissToast(): void {
-    this.store.setState({ toast: null });
+    this.state.setState({ toast: null });
   }
 }

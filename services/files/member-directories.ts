@@ -23,3 +23,8 @@ export function getMemberDirectories(uid: string | null): MemberDirectories {
 export async function deleteMemberFiles(fileStore: FileStore, uid: string): Promise<void> {
   await Promise.all(Object.values(getMemberDirectories(uid)).map((directory) => fileStore.deleteDirectory(directory)));
 }
+
+export async function deleteTemporaryFiles(fileStore: FileStore, uid: string | null): Promise<void> {
+  const { partialFiles, sharedFiles } = getMemberDirectories(uid);
+  await Promise.all([fileStore.deleteDirectory(partialFiles), fileStore.deleteDirectory(sharedFiles)]);
+}

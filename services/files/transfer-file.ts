@@ -1,23 +1,29 @@
 import { NetworkError } from '@/domain/api/api-error';
 
-import type { CoreServices } from '../core-services';
-import type { FilePath, TransferOptions } from './file-store';
+import type { FilePath, FileStore, TransferOptions } from './file-store';
 import { InsufficientStorageError } from './insufficient-storage-error';
 import { getMemberDirectories } from './member-directories';
-import { subscribeToResume } from '../device/device-status';
+import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 
 const STALL_TIMEOUT_MS = 30_000;
 /** Native transfer errors have no code for a full disk, so a failure with less free space than this counts as one. */
 const MIN_FREE_BYTES = 10_000_000;
 
-export type TransferDependencies = Pick<CoreServices, 'createId' | 'deviceStatus' | 'fileStore' | 'uid'>;
+interface TransferDependencies {
+  createId(): string;
+  deviceStatus: DeviceStatusStore;
+  fileStore: FileStore;
+  uid: string | null;
+}
 
 /**
  * Fetches `url` into a temporary file, which the caller moves to its destination.
  * A transfer that fails, stalls or is aborted leaves no file. It throws `InsufficientStorageError` when the disk is
  * full, and otherwise `NetworkError`.
  */
-export async function transferFile(
+export type FileTransfer = (url: string, options: TransferOptions) => Promise<FilePath>;
+
+async function transferFile(
   { createId, deviceStatus, fileStore, uid }: TransferDependencies,
   url: string,
   options: TransferOptions,
@@ -63,4 +69,8 @@ export async function transferFile(
     unsubscribeFromResume();
     clearTimeout(stallTimer);
   }
+}
+
+export function createFileTransfer(dependencies: TransferDependencies): FileTransfer {
+  return (url, options) => transferFile(dependencies, url, options);
 }

@@ -1,12 +1,20 @@
 import type { z } from 'zod';
 
+import { canAccessFormat } from '@/domain/billing/entitlements';
+import { parseFileKey } from '@/domain/media/media';
+
 import type { MediaStore } from './media-store';
 import { trimCache } from './trim-cache';
-import { logBackgroundError } from '../api/log-background-error';
+import type { AccountService } from '../account/account-service';
+import type { ItemCache } from '../catalog/item-cache';
+import { getOfflineEntitlements } from '../downloads/download-access';
+import type { DownloadService } from '../downloads/download-service';
 import { buildFileName, getFileExtension } from '../files/file-names';
 import type { FileEncoding, FilePath, FileStore, TransferOptions } from '../files/file-store';
 import { getMemberDirectories } from '../files/member-directories';
+import type { Logger } from '../logging/logger';
 import type { ShareSheet } from '../share/share-sheet';
+import type { ServerClock } from '../sync/server-clock';
 
 const MAX_CACHE_BYTES = 200_000_000;
 
@@ -30,14 +38,15 @@ interface GeneratedFile {
 }
 
 interface ContentFilesDependencies {
-  uid: string | null;
+  account: AccountService;
+  downloads: DownloadService;
   fileStore: FileStore;
+  itemCache: ItemCache;
+  logger: Logger;
   mediaStore: MediaStore;
+  serverClock: ServerClock;
+  uid: string | null;
   shareSheet: ShareSheet;
-  /** Returns null unless the file belongs to a complete download that the member may open. */
-  findDownloadedPath(fileKey: string): FilePath | null;
-  /** Whether the stored entitlements cover the file, so that a cached copy may be opened without the server. */
-  isEntitled(fileKey: string): boolean;
 }
 
 /** Gives screens a catalog file from the nearest source: a download, the cache, or the server. */
@@ -46,16 +55,18 @@ export class ContentFiles {
 
   /** Resolves to the path of the complete file, for `FileStore.readBytes`. */
   async getLocalPath(fileKey: string, { ignoresCache, ...options }: LocalFileOptions = {}): Promise<FilePath> {
-    const { uid, fileStore, mediaStore, isEntitled } = this.dependencies;
+    const { uid, fileStore, logger, mediaStore } = this.dependencies;
     const downloadedPath = await this.findDownloadedFile(fileKey);
     if (downloadedPath) return downloadedPath;
 
     const { contentCache } = getMemberDirectories(uid);
     const cachedPath: FilePath = `${contentCache}/${fileKey}`;
-    if (!ignoresCache && isEntitled(fileKey) && (await this.hasFile(cachedPath))) return cachedPath;
+    if (!ignoresCache && this.isEntitledOffline(fileKey) && (await this.hasFile(cachedPath))) return cachedPath;
 
     await fileStore.moveFile(await mediaStore.download(fileKey, options), cachedPath);
-    trimCache(fileStore, contentCache, MAX_CACHE_BYTES).catch((error) => logBackgroundError('cache trim', error));
+    trimCache(fileStore, contentCache, MAX_CACHE_BYTES).catch((error) =>
+      logger.logBackgroundError('cache trim', error),
+    );
     return cachedPath;
   }
 
@@ -103,8 +114,20 @@ export class ContentFiles {
   }
 
   private async findDownloadedFile(fileKey: string): Promise<FilePath | null> {
-    const path = this.dependencies.findDownloadedPath(fileKey);
+    const path = this.dependencies.downloads.findUsablePath(fileKey);
     return path && (await this.hasFile(path)) ? path : null;
+  }
+
+  /** Whether the stored entitlements cover `fileKey`, so that a cached copy may be opened without the server. */
+  private isEntitledOffline(fileKey: string): boolean {
+    const { itemCache, serverClock } = this.dependencies;
+    const { account } = this.dependencies.account.store.getState();
+    const keyParts = parseFileKey(fileKey);
+    if (!account || !keyParts) return false;
+
+    const { itemId, format } = keyParts;
+    const item = itemCache.summaryStore.getState().get(itemId) ?? { id: itemId, minTier: {} };
+    return canAccessFormat(getOfflineEntitlements(account, serverClock.getNowMs()), item, format);
   }
 
   private async hasFile(path: FilePath): Promise<boolean> {

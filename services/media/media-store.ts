@@ -2,7 +2,7 @@ import { createMediaUrlEndpoint, type SignedUrl } from '@/domain/media/media';
 
 import type { ApiClient } from '../api/api-client';
 import type { FilePath, TransferOptions } from '../files/file-store';
-import { type TransferDependencies, transferFile } from '../files/transfer-file';
+import type { FileTransfer } from '../files/transfer-file';
 
 /** The catalog's private files. Both methods throw `ApiError` for a refusal and `NetworkError` when offline. */
 export interface MediaStore {
@@ -11,15 +11,15 @@ export interface MediaStore {
   download(fileKey: string, options?: TransferOptions): Promise<FilePath>;
 }
 
-export type MediaStoreFactory = (session: TransferDependencies & { api: ApiClient }) => MediaStore;
+export type MediaStoreFactory = (dependencies: { api: ApiClient; transferFile: FileTransfer }) => MediaStore;
 
-export const createMediaStore: MediaStoreFactory = (session) => {
+export const createMediaStore: MediaStoreFactory = ({ api, transferFile }) => {
   function getSignedUrl(fileKey: string): Promise<SignedUrl> {
-    return session.api.sendRequest(createMediaUrlEndpoint, { body: { fileKey } });
+    return api.sendRequest(createMediaUrlEndpoint, { body: { fileKey } });
   }
 
   return {
     getSignedUrl,
-    download: async (fileKey, options = {}) => transferFile(session, (await getSignedUrl(fileKey)).url, options),
+    download: async (fileKey, options = {}) => transferFile((await getSignedUrl(fileKey)).url, options),
   };
 };

@@ -5,11 +5,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import { mergePathways, type Pathway, type PathwayDraft, pathwaySchema } from '@/domain/pathway/pathway';
 import { syncPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
 
-import { logBackgroundError } from '../api/log-background-error';
-import type { CoreServices } from '../core-services';
-import { subscribeToResume } from '../device/device-status';
+import type { ApiClient } from '../api/api-client';
+import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
+import type { Logger } from '../logging/logger';
 import { loadPersistedStore } from '../storage/persisted-store';
+import type { ReadonlyStore } from '../storage/readonly-store';
 import type { StorageNamespace } from '../storage/storage-namespace';
+import type { ServerClock } from '../sync/server-clock';
 
 const stateSchema = z.object({
   currentPathway: pathwaySchema.nullable(),
@@ -24,20 +26,55 @@ type PathwayState = z.infer<typeof stateSchema>;
 
 const INITIAL_STATE: PathwayState = { currentPathway: null, pendingPathways: [], guestPathway: null, draftValues: [] };
 
+interface PathwayDependencies {
+  api: ApiClient;
+  createId(): string;
+  deviceStatus: DeviceStatusStore;
+  guestStorage: StorageNamespace;
+  logger: Logger;
+  serverClock: ServerClock;
+  storage: StorageNamespace;
+  uid: string | null;
+}
+
 /** Holds the pathway on the device, for guests too, and syncs a member's with the server. */
 export class PathwayService {
+  readonly store: ReadonlyStore<PathwayState>;
+
   private readonly syncMutex = new Mutex();
 
   constructor(
-    readonly store: StoreApi<PathwayState>,
-    private readonly core: Pick<CoreServices, 'api' | 'uid' | 'createId' | 'serverClock'>,
-  ) {}
+    private readonly dependencies: PathwayDependencies,
+    private readonly state: StoreApi<PathwayState>,
+  ) {
+    this.store = state;
+  }
+
+  /** Syncs now and whenever the app or the connection returns. Returns the function that stops it. */
+  startSyncing(): () => void {
+    this.syncInBackground();
+    return subscribeToResume(this.dependencies.deviceStatus, () => this.syncInBackground());
+  }
+
+  saveDraftValues(draftValues: number[]): void {
+    this.state.setState({ draftValues });
+  }
+
+  declineGuestPathway(): void {
+    this.state.setState({ guestPathway: null });
+  }
 
   /** Makes `draft` the current pathway, which archives the previous one. */
   adoptPathway(draft: PathwayDraft): void {
     const nowMs = this.getNextTimestamp();
-    this.store.setState({ guestPathway: null });
-    this.savePathway({ skippedItemIds: [], ...draft, id: this.core.createId(), createdAt: nowMs, updatedAt: nowMs });
+    this.state.setState({ guestPathway: null });
+    this.savePathway({
+      skippedItemIds: [],
+      ...draft,
+      id: this.dependencies.createId(),
+      createdAt: nowMs,
+      updatedAt: nowMs,
+    });
   }
 
   setItemSkipped(itemId: string, isSkipped: boolean): void {
@@ -53,16 +90,18 @@ export class PathwayService {
 
   /** Sends pending versions and receives the current pathway. Rejects when the request fails. */
   async syncPathways(): Promise<void> {
-    if (this.core.uid === null) return;
+    if (this.dependencies.uid === null) return;
     await this.syncMutex.runExclusive(async () => {
       const sentPathways = this.store.getState().pendingPathways;
-      const response = await this.core.api.sendRequest(syncPathwaysEndpoint, { body: { pathways: sentPathways } });
+      const response = await this.dependencies.api.sendRequest(syncPathwaysEndpoint, {
+        body: { pathways: sentPathways },
+      });
 
       const pendingPathways = this.store
         .getState()
         .pendingPathways.filter((pathway) => !sentPathways.includes(pathway));
       const [currentPathway = null] = mergePathways([response.currentPathway ?? [], pendingPathways].flat());
-      this.store.setState({ currentPathway, pendingPathways });
+      this.state.setState({ currentPathway, pendingPathways });
 
       const { guestPathway } = this.store.getState();
       if (guestPathway && !currentPathway) this.adoptPathway(guestPathway);
@@ -70,17 +109,20 @@ export class PathwayService {
   }
 
   syncInBackground(): void {
-    this.syncPathways().catch((error: unknown) => logBackgroundError('pathway sync', error));
+    this.syncPathways().catch((error: unknown) => this.dependencies.logger.logBackgroundError('pathway sync', error));
   }
 
   /** A change must be later than the version that it replaces, also within one millisecond. */
   private getNextTimestamp(): number {
-    return Math.max(this.core.serverClock.getNowMs(), (this.store.getState().currentPathway?.updatedAt ?? 0) + 1);
+    return Math.max(
+      this.dependencies.serverClock.getNowMs(),
+      (this.store.getState().currentPathway?.updatedAt ?? 0) + 1,
+    );
   }
 
   private savePathway(pathway: Pathway): void {
     const currentPathway = pathwaySchema.parse(pathway);
-    this.store.setState((state) => ({
+    this.state.setState((state) => ({
       currentPathway,
       pendingPathways: mergePathways([...state.pendingPathways, currentPathway]),
     }));
@@ -100,12 +142,9 @@ function transferGuestState(guestStore: StoreApi<PathwayState>, memberStore: Sto
   guestStore.setState(INITIAL_STATE);
 }
 
-export async function loadPathwayService(core: CoreServices): Promise<PathwayService> {
-  const service = new PathwayService(await loadStore(core.storage), core);
-  if (core.uid === null) return service;
-
-  transferGuestState(await loadStore(core.getAccountStorage(null)), service.store);
-  core.registerCleanup(subscribeToResume(core.deviceStatus, () => service.syncInBackground()));
-  service.syncInBackground();
-  return service;
+export async function loadPathwayService(dependencies: PathwayDependencies): Promise<PathwayService> {
+  const { guestStorage, storage, uid } = dependencies;
+  const state = await loadStore(storage);
+  if (uid !== null) transferGuestState(await loadStore(guestStorage), state);
+  return new PathwayService(dependencies, state);
 }

@@ -1,19 +1,26 @@
+import type { Clock } from '@/domain/common/clock';
+
 import type { PlaybackState } from './playback-state';
-import type { CoreServices } from '../core-services';
+import type { LearningTimeService } from '../progress/learning-time-service';
 import type { TimeInterval } from '../progress/local-date';
 
 const RECORD_INTERVAL_MS = 10_000;
 /** Statuses arrive every second or faster, so a longer gap is a changed clock or a suspended app. */
 const MAX_STATUS_GAP_MS = 60_000;
 
+interface ListeningTimeDependencies {
+  clock: Clock;
+  learningTime: LearningTimeService;
+}
+
 /** Records the real time that audio plays as learning time. */
 export class ListeningTimeRecorder {
   private openInterval: (TimeInterval & { itemId: string }) | null = null;
 
-  constructor(private readonly core: Pick<CoreServices, 'clock' | 'learningTime'>) {}
+  constructor(private readonly dependencies: ListeningTimeDependencies) {}
 
   handleState(state: PlaybackState): void {
-    const nowMs = this.core.clock.getNowMs();
+    const nowMs = this.dependencies.clock.getNowMs();
     const interval = this.openInterval;
     if (interval) {
       const gapMs = nowMs - interval.endMs;
@@ -31,7 +38,7 @@ export class ListeningTimeRecorder {
   flushInterval(): void {
     if (!this.openInterval) return;
     const { itemId, startMs, endMs } = this.openInterval;
-    this.core.learningTime.recordInterval(itemId, { startMs, endMs });
+    this.dependencies.learningTime.recordInterval(itemId, { startMs, endMs });
     this.openInterval.startMs = endMs;
   }
 

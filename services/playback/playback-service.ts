@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Clock } from '@/domain/common/clock';
 import { clampNumber } from '@/domain/common/math';
 
+import type { AudioEngine } from './audio-engine';
 import { ListeningTimeRecorder } from './listening-time-recorder';
-import { DEFAULT_RATE, isLongJump } from './playback-settings';
+import { DEFAULT_RATE, isLongJump, rateSchema } from './playback-settings';
 import {
   formatPlaybackPosition,
   getResumePosition,
@@ -15,16 +17,35 @@ import { isPlaybackActive, type PlaybackState, selectSourceState, type SourcePos
 import { ProgressRecorder } from './progress-recorder';
 import { SleepTimer } from './sleep-timer';
 import { type TrackEvent, TrackPlayer } from './track-player';
-import { TrackUris } from './track-uris';
-import type { CoreServices } from '../core-services';
-import { subscribeToBackground } from '../device/device-status';
-import type { MediaServices } from '../media/media-services';
+import type { TrackUris } from './track-uris';
+import { type DeviceStatusStore, subscribeToBackground } from '../device/device-status';
+import type { ToastService } from '../feedback/toast-service';
+import type { LearningTimeService } from '../progress/learning-time-service';
 import { ProgressWriter } from '../progress/progress-writer';
-import type { PersistedCollection } from '../storage/persisted-collection';
+import { loadPersistedCollection, type PersistedCollection } from '../storage/persisted-collection';
+import type { ReadonlyStore } from '../storage/readonly-store';
+import type { StorageNamespace } from '../storage/storage-namespace';
+import type { RecordService } from '../sync/record-service';
+import type { SyncService } from '../sync/sync-service';
+
+interface PlaybackDependencies {
+  audioEngine: AudioEngine;
+  clock: Clock;
+  deviceStatus: DeviceStatusStore;
+  learningTime: LearningTimeService;
+  records: RecordService;
+  storage: StorageNamespace;
+  sync: SyncService;
+  toasts: ToastService;
+  trackUris: TrackUris;
+}
 
 /** Plays one audiobook or lesson at a time. It runs on the engine's status events and uses no timers. */
 export class PlaybackService {
-  readonly store = createStore<PlaybackState>(() => ({ status: 'idle' }));
+  private readonly state = createStore<PlaybackState>(() => ({ status: 'idle' }));
+  readonly store: ReadonlyStore<PlaybackState> = this.state;
+  /** The chosen rate of each title and course. */
+  readonly rateStore: ReadonlyStore<ReadonlyMap<string, number>>;
   readonly sleepTimer: SleepTimer;
 
   private readonly trackPlayer: TrackPlayer;
@@ -33,20 +54,28 @@ export class PlaybackService {
   private readonly listeningTime: ListeningTimeRecorder;
 
   constructor(
-    private readonly core: CoreServices & MediaServices,
-    /** The chosen rate of each title and course. */
-    readonly rates: PersistedCollection<number>,
+    private readonly dependencies: PlaybackDependencies,
+    private readonly rates: PersistedCollection<number>,
   ) {
-    const { audioEngine, clock, deviceStatus, registerCleanup } = core;
-    this.trackPlayer = new TrackPlayer(audioEngine, new TrackUris(core), (event) => this.handleTrackEvent(event));
+    const { audioEngine, clock, learningTime, records, sync, trackUris } = dependencies;
+    this.rateStore = rates.store;
+    this.trackPlayer = new TrackPlayer(audioEngine, trackUris, (event) => this.handleTrackEvent(event));
     this.sleepTimer = new SleepTimer(audioEngine, clock, () => this.pausePlayback());
-    this.progressWriter = new ProgressWriter(core);
-    this.progress = new ProgressRecorder({ progressWriter: this.progressWriter, sync: core.sync });
-    this.listeningTime = new ListeningTimeRecorder(core);
+    this.progressWriter = new ProgressWriter({ records, sync });
+    this.progress = new ProgressRecorder({ progressWriter: this.progressWriter, sync });
+    this.listeningTime = new ListeningTimeRecorder({ clock, learningTime });
+  }
 
-    registerCleanup(audioEngine.subscribeToStatus((status) => this.trackPlayer.handleStatus(status)));
-    registerCleanup(subscribeToBackground(deviceStatus, () => this.flushRecords()));
-    registerCleanup(() => this.stopPlayback());
+  /** Returns the function that stops playback and unsubscribes. */
+  subscribeToEvents(): () => void {
+    const { audioEngine, deviceStatus } = this.dependencies;
+    const unsubscribeFromEngine = audioEngine.subscribeToStatus((status) => this.trackPlayer.handleStatus(status));
+    const unsubscribeFromBackground = subscribeToBackground(deviceStatus, () => this.flushRecords());
+    return () => {
+      this.stopPlayback();
+      unsubscribeFromBackground();
+      unsubscribeFromEngine();
+    };
   }
 
   /** Plays `source` from `startSec`, or resumes it. Any other source is paused and saved first. */
@@ -61,7 +90,7 @@ export class PlaybackService {
     if (!state) this.releaseSource();
     if (!isActive) void this.progressWriter.pullProgress();
     this.progress.setBaseline(positionSec, { isExplicit: startSec !== undefined });
-    this.core.audioEngine.setRate(this.getRate(source));
+    this.dependencies.audioEngine.setRate(this.getRate(source));
     this.moveToPosition({ source, positionSec }, true);
     if (startSec !== undefined && previousSec > 0) this.offerUndo(source, previousSec);
   }
@@ -70,7 +99,7 @@ export class PlaybackService {
   restoreSource(source: PlaybackSource): void {
     const positionSec = this.getPosition(source);
     this.progress.setBaseline(positionSec);
-    this.core.audioEngine.setRate(this.getRate(source));
+    this.dependencies.audioEngine.setRate(this.getRate(source));
     this.setState({ source, positionSec, status: 'paused' });
   }
 
@@ -127,7 +156,7 @@ export class PlaybackService {
   getPosition(source: PlaybackSource): number {
     const state = selectSourceState(this.store.getState(), source);
     if (state) return state.positionSec;
-    return getResumePosition(source, this.core.records.getProgress(source.itemType, source.itemId));
+    return getResumePosition(source, this.dependencies.records.getProgress(source.itemType, source.itemId));
   }
 
   getRate({ item }: PlaybackSource): number {
@@ -137,11 +166,11 @@ export class PlaybackService {
   setRate({ item }: PlaybackSource, rate: number): void {
     void this.rates.setValues({ [item.id]: rate });
     const state = this.store.getState();
-    if (state.status !== 'idle' && state.source.item.id === item.id) this.core.audioEngine.setRate(rate);
+    if (state.status !== 'idle' && state.source.item.id === item.id) this.dependencies.audioEngine.setRate(rate);
   }
 
   private setState(state: PlaybackState): void {
-    this.store.setState(state, true);
+    this.state.setState(state, true);
     this.listeningTime.handleState(state);
     if (state.status === 'idle') return;
     const chapterRemainingSec = getTrackRemainingSec(state.source, state.positionSec) / this.getRate(state.source);
@@ -170,7 +199,7 @@ export class PlaybackService {
   private offerUndo(source: PlaybackSource, previousSec: number, message?: string): void {
     const positionSec = this.getPosition(source);
     if (!isLongJump(previousSec, positionSec)) return;
-    this.core.toasts.showToast({
+    this.dependencies.toasts.showToast({
       message: message ?? `Moved to ${formatPlaybackPosition(source, positionSec)}`,
       action: { label: 'Undo', onPress: () => this.applySeek({ source, positionSec: previousSec }) },
     });
@@ -215,4 +244,11 @@ export class PlaybackService {
     this.listeningTime.flushInterval();
     this.progress.flushPosition(state);
   }
+}
+
+export async function loadPlaybackService(dependencies: PlaybackDependencies): Promise<PlaybackService> {
+  return new PlaybackService(
+    dependencies,
+    await loadPersistedCollection(dependencies.storage, 'playbackRates', rateSchema),
+  );
 }

@@ -7,6 +7,7 @@ import { isLongJump } from './playback-settings';
 import { getResumePosition, type PlaybackSource } from './playback-source';
 import { type PlaybackState, selectSourceState, type SourcePosition } from './playback-state';
 import { subscribeToNewerProgress } from '../progress/newer-progress';
+import type { ReadonlyStore } from '../storage/readonly-store';
 import type { RecordService } from '../sync/record-service';
 
 interface RemotePositionDependencies {
@@ -16,7 +17,8 @@ interface RemotePositionDependencies {
 
 /** Moves the loaded source to a newer position from another device, or offers it once the member has moved. */
 export class RemotePosition {
-  readonly store = createStore<{ offer: SourcePosition | null }>(() => ({ offer: null }));
+  private readonly state = createStore<{ offer: SourcePosition | null }>(() => ({ offer: null }));
+  readonly store: ReadonlyStore<{ offer: SourcePosition | null }> = this.state;
 
   private subscription: { source: PlaybackSource; unsubscribe(): void } | null = null;
 
@@ -34,7 +36,7 @@ export class RemotePosition {
   }
 
   dismissOffer(): void {
-    this.store.setState({ offer: null });
+    this.state.setState({ offer: null });
   }
 
   private followSource(state: PlaybackState): void {
@@ -58,6 +60,6 @@ export class RemotePosition {
 
     const position = { source: state.source, positionSec: getResumePosition(state.source, progress) };
     const isAdopted = playback.adoptPosition(position);
-    this.store.setState({ offer: !isAdopted && isLongJump(state.positionSec, position.positionSec) ? position : null });
+    this.state.setState({ offer: !isAdopted && isLongJump(state.positionSec, position.positionSec) ? position : null });
   }
 }

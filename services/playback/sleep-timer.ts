@@ -4,6 +4,7 @@ import type { Clock } from '@/domain/common/clock';
 import { clampNumber } from '@/domain/common/math';
 
 import type { AudioEngine } from './audio-engine';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 const FADE_SEC = 5;
 const FULL_VOLUME = 1;
@@ -13,7 +14,8 @@ type SleepTimerState =
 
 /** Counts real playing time on status events, because Android suspends JavaScript timers in the background. */
 export class SleepTimer {
-  readonly store = createStore<SleepTimerState>(() => ({ mode: 'off' }));
+  private readonly state = createStore<SleepTimerState>(() => ({ mode: 'off' }));
+  readonly store: ReadonlyStore<SleepTimerState> = this.state;
 
   /** Null while nothing plays. */
   private countedUntilMs: number | null = null;
@@ -56,19 +58,19 @@ export class SleepTimer {
 
     const remainingSec = timer.remainingSec - playedSec;
     if (remainingSec <= 0) return this.expireTimer();
-    this.store.setState({ ...timer, remainingSec });
+    this.state.setState({ ...timer, remainingSec });
     this.applyFade(remainingSec);
   }
 
   /** The volume returns only after the pause, so that nothing is heard at full volume. */
   private expireTimer(): void {
-    this.store.setState({ mode: 'off' }, true);
+    this.state.setState({ mode: 'off' }, true);
     this.onExpiry();
     this.setVolume(FULL_VOLUME);
   }
 
   private replaceTimer(timer: SleepTimerState): void {
-    this.store.setState(timer, true);
+    this.state.setState(timer, true);
     this.setVolume(FULL_VOLUME);
   }
 

@@ -8,6 +8,7 @@ import type { PageConnection } from './page-connection';
 import type { EbookTitle } from './reading-position';
 import type { FilePath, FileStore, TransferProgress } from '../files/file-store';
 import type { ContentFiles } from '../media/content-files';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 interface BookLoaderDependencies {
   title: EbookTitle;
@@ -27,12 +28,13 @@ interface LoadingState {
 
 /** Fetches the EPUB while the page starts, opens it whenever the page has started, and serves the page its blocks. */
 export class BookLoader {
-  readonly store = createStore<LoadingState>(() => ({
+  private readonly state = createStore<LoadingState>(() => ({
     status: 'loading',
     error: null,
     downloadedPercent: 0,
     attemptIndex: 0,
   }));
+  readonly store: ReadonlyStore<LoadingState> = this.state;
 
   private abortController = new AbortController();
   private localPath: Promise<FilePath> | null = null;
@@ -58,7 +60,7 @@ export class BookLoader {
     // Any failure but a network error can come from a corrupt cached file.
     this.ignoresCache = !(this.store.getState().error instanceof NetworkError);
     this.localPath = null;
-    this.store.setState(({ attemptIndex }) => ({ ...this.store.getInitialState(), attemptIndex: attemptIndex + 1 }));
+    this.state.setState(({ attemptIndex }) => ({ ...this.store.getInitialState(), attemptIndex: attemptIndex + 1 }));
   }
 
   private getLocalPath(): Promise<FilePath> {
@@ -72,7 +74,7 @@ export class BookLoader {
   }
 
   private updateDownloadedPercent({ receivedBytes, totalBytes }: TransferProgress): void {
-    if (totalBytes) this.store.setState({ downloadedPercent: Math.floor((receivedBytes / totalBytes) * 100) });
+    if (totalBytes) this.state.setState({ downloadedPercent: Math.floor((receivedBytes / totalBytes) * 100) });
   }
 
   private async handleEvent(event: ReaderEvent): Promise<void> {
@@ -80,14 +82,14 @@ export class BookLoader {
     if (event.type === 'blockRequested') await this.sendBlock(event.blockIndex);
     if (event.type === 'pageFailed') throw new Error(`the Reader page failed: ${event.message}`);
     if (event.type === 'locationChanged' && this.store.getState().status === 'loading') {
-      this.store.setState({ status: 'open' });
+      this.state.setState({ status: 'open' });
     }
   }
 
   private async openBook(): Promise<void> {
     const { page, title, getOpeningTarget } = this.dependencies;
     await this.getLocalPath();
-    this.store.setState({ status: 'loading' });
+    this.state.setState({ status: 'loading' });
     page.sendCommand({
       type: 'openBook',
       fileBytes: title.bytesByFileKey[title.epubKey] ?? 0,
@@ -105,7 +107,7 @@ export class BookLoader {
   private reportFailure(operation: Promise<unknown>): void {
     const { signal } = this.abortController;
     operation.catch((error: unknown) => {
-      if (!signal.aborted) this.store.setState({ status: 'failed', error });
+      if (!signal.aborted) this.state.setState({ status: 'failed', error });
     });
   }
 }

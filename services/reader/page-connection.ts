@@ -1,6 +1,7 @@
 import { type ReaderCommand, type ReaderEvent, readerEventSchema } from '@/domain/reader/reader-protocol';
 
 import type { ReaderViewHandle } from './reader-view';
+import type { Logger } from '../logging/logger';
 
 type EventListener = (event: ReaderEvent) => void;
 
@@ -11,12 +12,14 @@ export class PageConnection {
   private readonly listeners = new Set<EventListener>();
   private readonly retainedCommandByType = new Map<ReaderCommand['type'], ReaderCommand>();
 
+  constructor(private readonly logger: Logger) {}
+
   readonly attachView = (view: ReaderViewHandle | null): void => {
     this.view = view;
   };
 
   readonly receiveMessage = (message: string): void => {
-    const event = parseEvent(message);
+    const event = this.parseEvent(message);
     if (!event) return;
     if (event.type === 'pageStarted') {
       this.isPageStarted = true;
@@ -40,13 +43,13 @@ export class PageConnection {
     this.retainedCommandByType.set(command.type, command);
     this.sendCommand(command);
   }
-}
 
-function parseEvent(message: string): ReaderEvent | null {
-  try {
-    return readerEventSchema.parse(JSON.parse(message));
-  } catch (error) {
-    console.warn('ignored a message that is not a ReaderEvent', error);
-    return null;
+  private parseEvent(message: string): ReaderEvent | null {
+    try {
+      return readerEventSchema.parse(JSON.parse(message));
+    } catch (error) {
+      this.logger.logWarning('ignored a message that is not a ReaderEvent', error);
+      return null;
+    }
   }
 }

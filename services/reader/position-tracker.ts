@@ -14,6 +14,7 @@ import {
 } from './reading-position';
 import { subscribeToNewerProgress } from '../progress/newer-progress';
 import type { ProgressWriter } from '../progress/progress-writer';
+import type { ReadonlyStore } from '../storage/readonly-store';
 import type { RecordService } from '../sync/record-service';
 
 /** After this many page turns the member has settled, and the way back from a jump is no longer offered. */
@@ -40,12 +41,13 @@ interface PositionState {
 
 /** Decides where the Reader goes and which of its locations are the member's progress. */
 export class PositionTracker {
-  readonly store = createStore<PositionState>(() => ({
+  private readonly state = createStore<PositionState>(() => ({
     location: null,
     returnTarget: null,
     offeredProgress: null,
     isEndShown: false,
   }));
+  readonly store: ReadonlyStore<PositionState> = this.state;
 
   private target: ReaderTarget = {};
   /** `resumed`: showing the stored position. `visiting`: showing another one. Neither has changed the progress. */
@@ -90,16 +92,16 @@ export class PositionTracker {
   undoJump(): void {
     const { returnTarget } = this.store.getState();
     if (!returnTarget) return;
-    this.store.setState({ returnTarget: null });
+    this.state.setState({ returnTarget: null });
     this.sendTarget(returnTarget, this.phase === 'moved' ? 'jump' : 'visit');
   }
 
   dismissOffer(): void {
-    this.store.setState({ offeredProgress: null });
+    this.state.setState({ offeredProgress: null });
   }
 
   dismissEnd(): void {
-    this.store.setState({ isEndShown: false });
+    this.state.setState({ isEndShown: false });
   }
 
   private getStoredTarget(): PositionState['returnTarget'] {
@@ -109,7 +111,7 @@ export class PositionTracker {
   }
 
   private setReturnTarget(origin: PositionState['returnTarget']): void {
-    this.store.setState({ returnTarget: origin && { cfi: origin.cfi, offset: origin.offset } });
+    this.state.setState({ returnTarget: origin && { cfi: origin.cfi, offset: origin.offset } });
     this.turnCountSinceJump = 0;
   }
 
@@ -119,12 +121,12 @@ export class PositionTracker {
   }
 
   private handleNewerProgress(progress: Progress): void {
-    if (progress.itemType === 'audio') return this.store.setState({ offeredProgress: progress });
+    if (progress.itemType === 'audio') return this.state.setState({ offeredProgress: progress });
 
     const target = convertRecordToTarget(this.dependencies.title.ebook, progress);
     if (this.phase === 'resumed') this.sendTarget(target, 'visit');
-    if (this.phase === 'visiting') this.store.setState({ returnTarget: target });
-    this.store.setState({ offeredProgress: this.phase === 'moved' ? progress : null });
+    if (this.phase === 'visiting') this.state.setState({ returnTarget: target });
+    this.state.setState({ offeredProgress: this.phase === 'moved' ? progress : null });
   }
 
   private handleEvent(event: ReaderEvent): void {
@@ -135,7 +137,7 @@ export class PositionTracker {
   private handleLocation(location: ReaderLocation, cause: LocationCause): void {
     const previous = this.store.getState().location ?? location;
     this.target = { cfi: location.cfi, offset: location.offset };
-    this.store.setState({ location });
+    this.state.setState({ location });
 
     if (cause === 'visit' && this.phase === 'resumed') this.correctResumeDrift(location);
     if (cause === 'jump') this.saveLocation(location, false);
@@ -156,10 +158,10 @@ export class PositionTracker {
     const { mainTextEndOffset } = this.dependencies.title.ebook;
     const isFinished = previous.startOffset < mainTextEndOffset && mainTextEndOffset <= location.endOffset;
     this.saveLocation(location, isFinished);
-    if (isFinished && location.startOffset >= mainTextEndOffset) this.store.setState({ isEndShown: true });
+    if (isFinished && location.startOffset >= mainTextEndOffset) this.state.setState({ isEndShown: true });
 
     this.turnCountSinceJump += 1;
-    if (this.turnCountSinceJump === MAX_UNDO_TURN_COUNT) this.store.setState({ returnTarget: null });
+    if (this.turnCountSinceJump === MAX_UNDO_TURN_COUNT) this.state.setState({ returnTarget: null });
   }
 
   /** The last page of the notes, reached by a link, is not the end of the main text. */
@@ -169,7 +171,7 @@ export class PositionTracker {
     const isCompleted = records.getProgress('ebook', title.id)?.completed;
     if (!location || !(isCompleted || isLastMainTextPage(title.ebook, location))) return;
     this.saveLocation(location, true);
-    this.store.setState({ isEndShown: true });
+    this.state.setState({ isEndShown: true });
   }
 
   private saveLocation(location: ReaderLocation, completed: boolean): void {

@@ -12,6 +12,7 @@ import { findMarkerAtCfi } from './sync-map';
 import type { PlaybackService } from '../playback/playback-service';
 import { createAudiobookSource, type PlaybackSource } from '../playback/playback-source';
 import { selectSourceState } from '../playback/playback-state';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 interface ReadAlongDependencies {
   title: EbookTitle;
@@ -23,7 +24,8 @@ interface ReadAlongDependencies {
 /** Marks the narrated sentence, keeps it in view, and plays from a tapped sentence. */
 export class ReadAlong {
   /** `isFollowing` is false after the member has moved away from the narrated sentence. */
-  readonly store = createStore(() => ({ isFollowing: true }));
+  private readonly state = createStore(() => ({ isFollowing: true }));
+  readonly store: ReadonlyStore<{ isFollowing: boolean }> = this.state;
   readonly source: PlaybackSource;
 
   private markedSentence: SyncMarker | undefined;
@@ -45,7 +47,7 @@ export class ReadAlong {
   }
 
   setFollowing(isFollowing: boolean): void {
-    this.store.setState({ isFollowing });
+    this.state.setState({ isFollowing });
   }
 
   /** Returns the function that removes the mark and stops. */

@@ -3,9 +3,24 @@ import { PageConnection } from './page-connection';
 import { PositionTracker } from './position-tracker';
 import { ReadAlong } from './read-along';
 import type { EbookTitle } from './reading-position';
-import { subscribeToBackground } from '../device/device-status';
+import { type DeviceStatusStore, subscribeToBackground } from '../device/device-status';
+import type { FileStore } from '../files/file-store';
+import type { Logger } from '../logging/logger';
+import type { ContentFiles } from '../media/content-files';
+import type { PlaybackService } from '../playback/playback-service';
 import { ProgressWriter } from '../progress/progress-writer';
-import type { Services } from '../services';
+import type { RecordService } from '../sync/record-service';
+import type { SyncService } from '../sync/sync-service';
+
+interface ReaderSessionDependencies {
+  contentFiles: ContentFiles;
+  deviceStatus: DeviceStatusStore;
+  fileStore: FileStore;
+  logger: Logger;
+  playback: PlaybackService;
+  records: RecordService;
+  sync: SyncService;
+}
 
 /** The parts that work together while one title is open in the Reader. */
 export interface ReaderSession {
@@ -18,18 +33,25 @@ export interface ReaderSession {
   startSession(): () => void;
 }
 
-export function createReaderSession(services: Services, title: EbookTitle): ReaderSession {
-  const page = new PageConnection();
-  const progressWriter = new ProgressWriter(services);
-  const position = new PositionTracker({ ...services, title, page, progressWriter });
-  const loader = new BookLoader({ ...services, title, page, getOpeningTarget: () => position.getOpeningTarget() });
-  const readAlong = new ReadAlong({ ...services, title, page, position });
+export function createReaderSession(dependencies: ReaderSessionDependencies, title: EbookTitle): ReaderSession {
+  const { contentFiles, deviceStatus, fileStore, logger, playback, records, sync } = dependencies;
+  const page = new PageConnection(logger);
+  const progressWriter = new ProgressWriter({ records, sync });
+  const position = new PositionTracker({ title, page, progressWriter, records });
+  const loader = new BookLoader({
+    title,
+    page,
+    contentFiles,
+    fileStore,
+    getOpeningTarget: () => position.getOpeningTarget(),
+  });
+  const readAlong = new ReadAlong({ title, page, playback, position });
 
   function startSession(): () => void {
     const stopFunctions = [
       position.startTracking(),
       loader.startLoading(),
-      subscribeToBackground(services.deviceStatus, () => progressWriter.flushProgress()),
+      subscribeToBackground(deviceStatus, () => progressWriter.flushProgress()),
     ];
     void progressWriter.pullProgress();
     return () => {

@@ -1,12 +1,19 @@
+import type { Clock } from '@/domain/common/clock';
+
 import type { PageConnection } from './page-connection';
-import type { CoreServices } from '../core-services';
+import type { LearningTimeService } from '../progress/learning-time-service';
 
 const IDLE_TIMEOUT_MS = 3 * 60 * 1000;
 const RECORD_INTERVAL_MS = 15_000;
 
+interface ReadingTimeDependencies {
+  clock: Clock;
+  learningTime: LearningTimeService;
+}
+
 /** Counts learning time until `IDLE_TIMEOUT_MS` after the member's last action. Returns the function that stops it. */
 export function startCountingReadingTime(
-  { clock, learningTime }: Pick<CoreServices, 'clock' | 'learningTime'>,
+  { clock, learningTime }: ReadingTimeDependencies,
   page: PageConnection,
   titleId: string,
 ): () => void {

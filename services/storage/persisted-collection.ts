@@ -1,10 +1,11 @@
 import type { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
+import type { ReadonlyStore } from './readonly-store';
 import type { StorageNamespace } from './storage-namespace';
 
 export interface PersistedCollection<Value> {
-  store: StoreApi<ReadonlyMap<string, Value>>;
+  store: ReadonlyStore<ReadonlyMap<string, Value>>;
   /** Updates the store at once, and resolves to whether the values were written. */
   setValues(valueById: Record<string, Value>): Promise<boolean>;
   deleteValue(id: string): Promise<boolean>;

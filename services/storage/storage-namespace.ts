@@ -1,17 +1,15 @@
 import type { z } from 'zod';
 
 import type { KeyValueStorage } from './key-value-storage';
+import type { Logger } from '../logging/logger';
 
 /** Raise it only together with a tested migration of the stored keys. */
 const STORAGE_FORMAT_VERSION = 1;
 
-function parseStoredValue<T>(key: string, json: string, schema: z.ZodType<T>): T | undefined {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch (error) {
-    console.warn(`ignored the corrupt value of storage key "${key}"`, error);
-    return undefined;
-  }
+interface StorageDependencies {
+  keyValueStorage: KeyValueStorage;
+  logger: Logger;
+  onWriteError(): void;
 }
 
 /** Validated JSON values under one key prefix: the device's, the guest's or one member's. */
@@ -20,24 +18,23 @@ export class StorageNamespace {
   private isDestroyed = false;
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly dependencies: StorageDependencies,
     namespace: string,
-    private readonly onWriteError: (error: unknown) => void,
   ) {
     this.prefix = `v${STORAGE_FORMAT_VERSION}/${namespace}/`;
   }
 
   /** Returns undefined for a missing or corrupt value. */
   async readValue<T>(name: string, schema: z.ZodType<T>): Promise<T | undefined> {
-    const json = await this.storage.getItem(this.prefix + name);
-    return json === null ? undefined : parseStoredValue(this.prefix + name, json, schema);
+    const json = await this.dependencies.keyValueStorage.getItem(this.prefix + name);
+    return json === null ? undefined : this.parseValue(this.prefix + name, json, schema);
   }
 
   /** Reads every value whose name starts with `namePrefix`, keyed by the rest of the name. A corrupt one is undefined. */
   async readValues<T>(namePrefix: string, schema: z.ZodType<T>): Promise<Map<string, T | undefined>> {
-    const entries = await this.storage.multiGet(await this.listKeys(namePrefix));
+    const entries = await this.dependencies.keyValueStorage.multiGet(await this.listKeys(namePrefix));
     const prefixLength = this.prefix.length + namePrefix.length;
-    return new Map(entries.map(([key, json]) => [key.slice(prefixLength), parseStoredValue(key, json ?? '', schema)]));
+    return new Map(entries.map(([key, json]) => [key.slice(prefixLength), this.parseValue(key, json ?? '', schema)]));
   }
 
   /** Resolves to false, after reporting the error, when the write fails. */
@@ -47,22 +44,33 @@ export class StorageNamespace {
       this.prefix + name,
       JSON.stringify(value),
     ]);
-    return this.reportWrite(this.storage.multiSet(entries));
+    return this.reportWrite(this.dependencies.keyValueStorage.multiSet(entries));
   }
 
   deleteValue(name: string): Promise<boolean> {
-    return this.reportWrite(this.storage.multiRemove([this.prefix + name]));
+    return this.reportWrite(this.dependencies.keyValueStorage.multiRemove([this.prefix + name]));
   }
 
   /** Deletes every value and ignores later writes, such as those of a response that is still in flight. */
   async destroyNamespace(): Promise<void> {
     this.isDestroyed = true;
     const keys = await this.listKeys('');
-    if (keys.length > 0) await this.reportWrite(this.storage.multiRemove(keys));
+    if (keys.length > 0) await this.reportWrite(this.dependencies.keyValueStorage.multiRemove(keys));
+  }
+
+  private parseValue<T>(key: string, json: string, schema: z.ZodType<T>): T | undefined {
+    try {
+      return schema.parse(JSON.parse(json));
+    } catch (error) {
+      this.dependencies.logger.logWarning(`ignored the corrupt value of storage key "${key}"`, error);
+      return undefined;
+    }
   }
 
   private async listKeys(namePrefix: string): Promise<string[]> {
-    return (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix + namePrefix));
+    return (await this.dependencies.keyValueStorage.getAllKeys()).filter((key) =>
+      key.startsWith(this.prefix + namePrefix),
+    );
   }
 
   private async reportWrite(write: Promise<void>): Promise<boolean> {
@@ -70,7 +78,8 @@ export class StorageNamespace {
       await write;
       return true;
     } catch (error) {
-      this.onWriteError(error);
+      this.dependencies.logger.logWarning(`write to storage prefix "${this.prefix}" failed`, error);
+      this.dependencies.onWriteError();
       return false;
     }
   }

@@ -1,5 +1,3 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import { mergeRecords } from '@/domain/sync/merge-records';
 import {
   buildProgressId,
@@ -13,6 +11,7 @@ import {
 import type { RecordsByKind, RecordTable } from './record-table';
 import type { ServerClock } from './server-clock';
 import type { SyncService } from './sync-service';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown ? Omit<Union, Key> : never;
 
@@ -32,7 +31,7 @@ interface RecordServiceDependencies {
 
 /** Reads and changes the member's records. A change shows at once, is stored as pending, and syncs by itself. */
 export class RecordService {
-  readonly store: StoreApi<RecordsByKind>;
+  readonly store: ReadonlyStore<RecordsByKind>;
 
   constructor(private readonly dependencies: RecordServiceDependencies) {
     this.store = dependencies.table.store;

@@ -10,6 +10,7 @@ import {
   type RecordOfKind,
 } from '@/domain/sync/records';
 
+import type { ReadonlyStore } from '../storage/readonly-store';
 import type { StorageNamespace } from '../storage/storage-namespace';
 
 const SHARD_PREFIX = 'records/';
@@ -44,7 +45,7 @@ function getShardName(record: MemberRecord): string {
 
 /** One member's records and sync cursor, in memory and in storage. */
 export class RecordTable {
-  readonly store = createStore<RecordsByKind>(() => ({
+  private readonly state = createStore<RecordsByKind>(() => ({
     progress: new Map(),
     session: new Map(),
     highlight: new Map(),
@@ -52,6 +53,7 @@ export class RecordTable {
     savedTitle: new Map(),
     follow: new Map(),
   }));
+  readonly store: ReadonlyStore<RecordsByKind> = this.state;
 
   private cursor = 0;
   private readonly rowByKey = new Map<string, RecordRow>();
@@ -116,7 +118,7 @@ export class RecordTable {
       if (isTombstone(record)) recordById.delete(record.id);
       else recordById.set(record.id, record);
     }
-    if (Object.keys(changedMaps).length > 0) this.store.setState(changedMaps as Partial<RecordsByKind>);
+    if (Object.keys(changedMaps).length > 0) this.state.setState(changedMaps as Partial<RecordsByKind>);
   }
 
   /** A shard whose write fails stays dirty, so the next write retries it. */

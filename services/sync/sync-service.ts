@@ -9,8 +9,9 @@ import type { RecordTable } from './record-table';
 import { selectBatch } from './select-batch';
 import type { ServerClock } from './server-clock';
 import type { ApiClient } from '../api/api-client';
-import { logBackgroundError } from '../api/log-background-error';
 import { type DeviceStatusStore, subscribeToBackground, subscribeToResume } from '../device/device-status';
+import type { Logger } from '../logging/logger';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 const SYNC_INTERVAL_MS = 10_000;
 
@@ -20,12 +21,14 @@ interface SyncDependencies {
   clock: Clock;
   serverClock: ServerClock;
   deviceStatus: DeviceStatusStore;
+  logger: Logger;
 }
 
 /** Sends pending records and receives other devices' changes, one request at a time. */
 export class SyncService {
   /** `isFirstSync` is true while a device that holds no records yet is fetching them. */
-  readonly store = createStore(() => ({ isFirstSync: false }));
+  private readonly state = createStore(() => ({ isFirstSync: false }));
+  readonly store: ReadonlyStore<{ isFirstSync: boolean }> = this.state;
 
   private isStarted = false;
   private activeRun: Promise<void> | null = null;
@@ -45,7 +48,7 @@ export class SyncService {
     const retryTimer = setInterval(() => this.syncIfDue(), SYNC_INTERVAL_MS);
 
     this.isStarted = true;
-    this.store.setState({ isFirstSync: table.getCursor() === 0 });
+    this.state.setState({ isFirstSync: table.getCursor() === 0 });
     void this.syncRecords();
 
     return () => {
@@ -89,15 +92,15 @@ export class SyncService {
         this.isRunRequested ||= hasMoreWork;
       }
     } catch (error) {
-      logBackgroundError('sync', error);
+      this.dependencies.logger.logBackgroundError('sync', error);
     }
     this.activeRun = null;
-    this.store.setState({ isFirstSync: false });
+    this.state.setState({ isFirstSync: false });
   }
 
   /** Resolves to whether another request is needed. */
   private async exchangeBatch(): Promise<boolean> {
-    const { api, table, clock, serverClock } = this.dependencies;
+    const { api, table, clock, logger, serverClock } = this.dependencies;
     const sendableRecords = this.getSendableRecords();
     const records = selectBatch(sendableRecords);
 
@@ -110,7 +113,7 @@ export class SyncService {
       const result = response.results[index];
       if (result?.status !== 'invalid') continue;
       this.rejectedRecords.add(record);
-      console.warn(`server rejected record "${getRecordKey(record)}": ${result.message}`);
+      logger.logWarning(`server rejected record "${getRecordKey(record)}": ${result.message}`);
     }
 
     serverClock.updateOffset(response.serverTime, this.lastSentAt);

@@ -18,7 +18,7 @@ function readAppAccount(page: Page) {
 
 function returnToApp(page: Page) {
   return page.evaluate(() => {
-    for (const isForeground of [false, true]) cairnwayDev.getServices()?.deviceStatus.setState({ isForeground });
+    for (const isForeground of [false, true]) cairnwayDev.deviceStatus.setState({ isForeground });
   });
 }
 

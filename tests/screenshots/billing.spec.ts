@@ -48,7 +48,7 @@ test('Plans, without a store', async ({ page }) => {
   await launchAsMember(page, await createMember({ plan: 'explorer' }), LOCKED_AUDIO_PATH);
   await page.evaluate(() => {
     const { checkout, queryClient } = cairnwayDev.getServices()!;
-    checkout.billing.listProducts = () => Promise.reject(new Error('no store'));
+    checkout.listProducts = () => Promise.reject(new Error('no store'));
     return queryClient.resetQueries();
   });
   await captureWithText(page, 'The store isn’t available', 'plans-store-unavailable');

@@ -17,11 +17,12 @@ function requestDownload(page: Page, itemId: string) {
   }, itemId);
 }
 
-function overrideAccount(page: Page, overrides: Partial<Account>) {
-  return page.evaluate((fields) => {
-    const store = cairnwayDev.getServices()?.account.store;
-    store?.setState(({ account }) => ({ account: account && { ...account, ...fields } }));
-  }, overrides);
+async function overrideAccount(page: Page, overrides: Partial<Account>) {
+  await page.route('**/v1/account', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
+  });
+  await page.evaluate(() => cairnwayDev.getServices()?.account.refreshAccount());
 }
 
 /** Lets two audio files of the item through. Resolves when the third is requested, and leaves it unanswered. */
@@ -44,7 +45,7 @@ test('Downloads', async ({ page }) => {
   await requestDownload(page, 'feedback-that-lands');
   await captureState(page, 'downloads');
 
-  await page.evaluate(() => cairnwayDev.getServices()?.deviceStatus.setState({ isCellular: true }));
+  await page.evaluate(() => cairnwayDev.deviceStatus.setState({ isCellular: true }));
   await overrideAccount(page, { planRenewsAt: 0 });
   await getButton(page, 'Cancel download of Feedback That Lands').click();
   await captureState(page, 'downloads-locked');

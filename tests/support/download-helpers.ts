@@ -22,7 +22,7 @@ export async function requestDownload(device: TestDevice, item = device.server.i
 }
 
 export function getDownload(device: TestDevice, itemId = 'test-title') {
-  return device.services.downloads.repository.getDownload(itemId);
+  return device.services.downloads.store.getState().get(itemId);
 }
 
 export function listFileNames(device: TestDevice) {

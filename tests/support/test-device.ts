@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 
 import { FakePushService } from '@/dev/push.fake';
-import type { Adapters } from '@/services/adapters';
+import { consoleLogger } from '@/services/logging/console-logger';
 import { createMediaStore } from '@/services/media/media-store';
-import type { Services } from '@/services/services';
-import { SessionManager } from '@/services/session-manager';
+import type { Adapters } from '@/services/session/adapters';
+import type { Services } from '@/services/session/services';
+import { SessionManager } from '@/services/session/session-manager';
 
 import { createFakeAccountAdapters } from './fake-account-adapters';
 import { FakeAudioEngine } from './fake-audio-engine';
@@ -37,7 +38,7 @@ export class TestDevice {
   clockSkewMs = 0;
   /** Applied at the next launch. */
   adapterOverrides: Partial<Adapters> = {};
-  sessionManager = new SessionManager();
+  sessionManager!: SessionManager;
 
   constructor(
     readonly server = new FakeServer(),
@@ -58,8 +59,8 @@ export class TestDevice {
   async launchApp() {
     this.killApp();
     runningDevices.add(this);
-    this.sessionManager = new SessionManager();
-    await this.sessionManager.startFirstSession({ ...this.createAdapters(), ...this.adapterOverrides });
+    this.sessionManager = new SessionManager({ ...this.createAdapters(), ...this.adapterOverrides });
+    await this.sessionManager.startFirstSession();
     await flushPromises();
     return this;
   }
@@ -95,6 +96,7 @@ export class TestDevice {
       createBillingService: this.billing.createBillingService,
       createMediaStore,
       fileStore: this.fileStore,
+      logger: consoleLogger,
       push: this.push,
       ReaderView: this.readerPage.ReaderView,
       setNativeTheme: () => {},

@@ -10,6 +10,7 @@ import { getAccountEndpoint } from '@/domain/account/account';
 import { NetworkError } from '@/domain/api/api-error';
 import type { AuthService } from '@/services/auth/auth-service';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
+import { consoleLogger } from '@/services/logging/console-logger';
 
 import { openActionLink } from '../../e2e/support/action-links';
 import { createTestServer } from '../support/test-server';
@@ -23,7 +24,7 @@ beforeEach(() => {
   app = initializeApp({ apiKey: DEV_API_KEY, projectId: DEV_PROJECT_ID }, randomUUID());
   const firebaseAuth = initializeAuth(app);
   connectAuthEmulator(firebaseAuth, getDevUrls().auth, { disableWarnings: true });
-  auth = createFirebaseAuthService(firebaseAuth);
+  auth = createFirebaseAuthService(firebaseAuth, consoleLogger);
 });
 
 afterEach(() => deleteApp(app));

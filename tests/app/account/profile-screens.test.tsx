@@ -51,7 +51,7 @@ describe('Profile', () => {
 
     await pressControl(/Dark/, 'radio');
 
-    expect(device.services.appearance.getState()).toEqual({ themePreference: 'dark' });
+    expect(device.services.appearance.store.getState()).toEqual({ themePreference: 'dark' });
   });
 
   test('shares the export as a JSON file', async () => {

@@ -20,7 +20,7 @@ beforeEach(() => {
 describe('Assessment', () => {
   async function relaunchWithAnswers(answerCount: number) {
     await device.launchApp();
-    device.services.pathways.store.setState({ draftValues: Array(answerCount).fill(0) });
+    device.services.pathways.saveDraftValues(Array(answerCount).fill(0));
     await renderApp('assessment', device);
   }
 

@@ -96,7 +96,7 @@ describe('opening', () => {
 
   test('the stored settings reach the page before the book does', async () => {
     await device.launchApp();
-    device.services.readerSettings.setState({ fontSizePt: 32 });
+    device.services.readerSettings.updateSettings({ fontSizePt: 32 });
     await flushPromises();
 
     await openReader();

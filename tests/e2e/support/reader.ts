@@ -133,7 +133,7 @@ export async function openChapter(page: Page, chapterIndex: number) {
 }
 
 export async function changeReaderSettings(page: Page, settings: Partial<ReaderSettings>) {
-  await page.evaluate((changes) => cairnwayDev.getServices()?.readerSettings.setState(changes), settings);
+  await page.evaluate((changes) => cairnwayDev.getServices()?.readerSettings.updateSettings(changes), settings);
 }
 
 /** Opens a title in the Reader as a new member. */

@@ -7,7 +7,7 @@ beforeEach(async () => {
   device = new TestDevice();
   device.adapterOverrides = { setNativeTheme };
   await device.launchApp();
-  device.services.appearance.setState({ themePreference: 'dark' });
+  device.services.appearance.setThemePreference('dark');
 });
 
 test('a changed theme preference reaches native controls', () => {

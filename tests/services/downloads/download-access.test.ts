@@ -60,7 +60,7 @@ describe('a cold start while the token refresh and every request hang', () => {
   });
 
   test('has the cover', () => {
-    expect(device.services.downloads.repository.coverUris.getState()['test-title']).toMatch(/^file:.*cover\.jpg$/);
+    expect(device.services.downloads.coverUriStore.getState()['test-title']).toMatch(/^file:.*cover\.jpg$/);
   });
 
   test('has the chapters', () => {

@@ -59,7 +59,7 @@ describe('a transfer that stalls after 40% of a file', () => {
   });
 
   test('reports the bytes received across files', () => {
-    expect(device.services.downloads.queue.progress.getState()).toEqual({ receivedBytes: 2400, totalBytes: 4000 });
+    expect(device.services.downloads.progressStore.getState()).toEqual({ receivedBytes: 2400, totalBytes: 4000 });
   });
 
   test.each([
@@ -166,7 +166,7 @@ describe('on a cellular connection', () => {
   });
 
   test('starts when the Wi-Fi-only setting is turned off', async () => {
-    device.services.downloads.settings.setState({ isWifiOnly: false });
+    device.services.downloads.setWifiOnly(false);
     await flushPromises();
 
     expect(getDownload(device)?.state).toBe('done');

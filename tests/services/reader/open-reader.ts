@@ -1,5 +1,4 @@
 import type { ReaderTarget } from '@/domain/reader/reader-protocol';
-import { createReaderSession } from '@/services/reader/reader-session';
 import type { EbookTitle } from '@/services/reader/reading-position';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { flushPromises } from '@/tests/support/flush-promises';
@@ -14,7 +13,7 @@ export async function openReader(
   title.ebook.mainTextEndOffset = options.mainTextEndOffset ?? title.ebook.mainTextEndOffset;
   device.fileStore.remoteFiles.set(title.epubKey, 'EPUB');
 
-  const session = createReaderSession(device.services, title);
+  const session = device.services.createReaderSession(title);
   const endSession = session.startSession();
   if (options.visitedTarget) session.position.goToTarget(options.visitedTarget, 'visit');
   session.page.attachView(device.readerPage);

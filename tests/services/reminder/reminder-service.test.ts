@@ -21,7 +21,7 @@ test('schedules the first reminder for this evening', async () => {
 });
 
 test('a time that has passed today starts tomorrow', async () => {
-  device.services.reminders.settingsStore.setState({ minuteOfDay: 8 * 60 });
+  device.services.reminders.setReminderTime(8 * 60);
 
   expect(await getFirstReminder()).toEqual(new Date('2027-03-02T08:00'));
 });

@@ -1,6 +1,6 @@
-import { flushPromises } from '@/tests/support/flush-promises';
-import { buildHighlight } from '@/tests/support/record-builders';
-import { TestDevice } from '@/tests/support/test-device';
+import { flushPromises } from '../../support/flush-promises';
+import { buildHighlight } from '../../support/record-builders';
+import { TestDevice } from '../../support/test-device';
 
 let device: TestDevice;
 

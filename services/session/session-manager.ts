@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Adapters } from './adapters';
-import { type AppServices, loadAppServices } from './app-services';
-import { loadServices, type Services } from './services';
+import { type Launch, loadLaunch } from './load-launch';
+import { loadSession } from './load-session';
+import type { Services } from './services';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 interface SessionState {
   /** Null until the first session has loaded, and after a session has failed to load. */
@@ -17,19 +19,26 @@ interface SessionState {
 
 /** Replaces the services whenever the signed-in account changes. */
 export class SessionManager {
-  readonly store = createStore<SessionState>(() => ({ services: null, isAfterExpiry: false, retryLoading: null }));
+  private readonly state = createStore<SessionState>(() => ({
+    services: null,
+    isAfterExpiry: false,
+    retryLoading: null,
+  }));
+  readonly store: ReadonlyStore<SessionState> = this.state;
 
   private readonly mutex = new Mutex();
   private cleanupTasks: (() => void)[] = [];
   private isExpired = false;
 
+  constructor(private readonly adapters: Adapters) {}
+
   /** Starts from the stored uid, because Firebase Auth can wait on the network before it reports one. */
-  startFirstSession(adapters: Adapters): Promise<void> {
+  startFirstSession(): Promise<void> {
     return this.runLoadingTask(async () => {
-      const app = await loadAppServices(adapters);
-      const storedUid = await app.deviceStorage.readValue('uid', z.string().nullable());
-      await this.switchSession(app, storedUid ?? null);
-      app.auth.subscribeToUid((uid) => void this.runLoadingTask(() => this.switchSession(app, uid)));
+      const launch = await loadLaunch(this.adapters);
+      const storedUid = await launch.deviceStorage.readValue('uid', z.string().nullable());
+      await this.switchSession(launch, storedUid ?? null);
+      this.adapters.auth.subscribeToUid((uid) => void this.runLoadingTask(() => this.switchSession(launch, uid)));
     });
   }
 
@@ -40,36 +49,38 @@ export class SessionManager {
 
   private runLoadingTask(task: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      this.store.setState({ retryLoading: null });
+      this.state.setState({ retryLoading: null });
       try {
         await task();
       } catch (error) {
-        console.error('loading of the session failed', error);
+        this.adapters.logger.logError('loading of the session failed', error);
         this.endSession();
-        this.store.setState({ services: null, retryLoading: () => void this.runLoadingTask(task) });
+        this.state.setState({ services: null, retryLoading: () => void this.runLoadingTask(task) });
       }
     });
   }
 
-  private async switchSession(app: AppServices, uid: string | null): Promise<void> {
+  private async switchSession(launch: Launch, uid: string | null): Promise<void> {
     if (this.store.getState().services?.uid === uid) return;
 
+    const { toasts } = launch.services;
     this.endSession();
     // The action of a toast, such as Undo, belongs to the previous session.
-    if (app.toasts.store.getState().toast?.action) app.toasts.dismissToast();
-    await app.deviceStorage.writeValues({ uid });
+    if (toasts.store.getState().toast?.action) toasts.dismissToast();
+    await launch.deviceStorage.writeValues({ uid });
 
-    const services = await loadServices(app, {
+    const sessionServices = await loadSession(launch, {
       uid,
       registerCleanup: (task) => void this.cleanupTasks.unshift(task),
       onSessionExpired: () => {
         this.isExpired = true;
-        void app.auth.signOut();
+        void this.adapters.auth.signOut();
       },
     });
     const isAfterExpiry = this.isExpired && uid === null;
-    if (isAfterExpiry) app.toasts.showError('You were signed out. Sign in again to carry on.');
-    this.store.setState({ services, isAfterExpiry });
+    if (isAfterExpiry) toasts.showError('You were signed out. Sign in again to carry on.');
+    const services = { ...this.adapters, ...launch.services, ...sessionServices };
+    this.state.setState({ services, isAfterExpiry });
     this.isExpired = false;
   }
 }

@@ -3,10 +3,10 @@ import { randomUUID } from 'expo-crypto';
 
 import { systemClock } from '@/domain/common/clock';
 
+import type { DeviceAdapters } from './adapters';
 import { nativePhotoPicker } from '../account/native-photo-picker';
-import type { DeviceAdapters } from '../adapters';
-import { createNativeDeviceStatus } from './native-device-status';
 import { nativePasskeyClient } from '../auth/native-passkey-client';
+import { createNativeDeviceStatus } from '../device/native-device-status';
 import { ExpoAudioEngine } from '../playback/expo-audio-engine';
 
 export function createDeviceAdapters(): DeviceAdapters {

@@ -1,0 +1,3 @@
+import { Logger } from './logger';
+
+export const consoleLogger = new Logger(({ level, summary, error }) => console[level](summary, error ?? ''));

@@ -1,0 +1,63 @@
+import { idSchema } from '@/domain/common/primitives';
+
+import type { Adapters } from './adapters';
+import type { LaunchServices } from './services';
+import { createQueryClient } from '../api/query-client';
+import { loadAppearanceService } from '../device/appearance';
+import { ToastService } from '../feedback/toast-service';
+import { loadReaderSettingsService } from '../reader/reader-settings-service';
+import { StorageNamespace } from '../storage/storage-namespace';
+import { loadServerClock } from '../sync/server-clock';
+
+/** What every session of one launch shares. */
+export interface Launch {
+  adapters: Adapters;
+  deviceId: string;
+  /** Settings that belong to the phone and not to an account. */
+  deviceStorage: StorageNamespace;
+  /** Returns a member's storage, or the guest's when `uid` is null. */
+  createAccountStorage(uid: string | null): StorageNamespace;
+  services: LaunchServices;
+}
+
+async function loadDeviceId(deviceStorage: StorageNamespace, createId: () => string): Promise<string> {
+  const storedId = await deviceStorage.readValue('deviceId', idSchema);
+  if (storedId) return storedId;
+
+  const deviceId = createId();
+  await deviceStorage.writeValues({ deviceId });
+  return deviceId;
+}
+
+export async function loadLaunch(adapters: Adapters): Promise<Launch> {
+  const { clock, createId, deviceStatus, keyValueStorage, logger, setNativeTheme } = adapters;
+  const toasts = new ToastService();
+
+  function createStorage(namespace: string): StorageNamespace {
+    const onWriteError = (): void => toasts.showError('Couldn’t save on this phone. Free up some storage.');
+    return new StorageNamespace({ keyValueStorage, logger, onWriteError }, namespace);
+  }
+
+  const deviceStorage = createStorage('device');
+  const [deviceId, appearance, readerSettings, serverClock] = await Promise.all([
+    loadDeviceId(deviceStorage, createId),
+    loadAppearanceService(deviceStorage, setNativeTheme),
+    loadReaderSettingsService(deviceStorage),
+    loadServerClock(deviceStorage, clock),
+  ]);
+
+  return {
+    adapters,
+    deviceId,
+    deviceStorage,
+    createAccountStorage: (uid) => createStorage(uid === null ? 'guest' : `members/${uid}`),
+    services: {
+      appearance,
+      deviceStatus,
+      queryClient: createQueryClient(deviceStatus),
+      readerSettings,
+      serverClock,
+      toasts,
+    },
+  };
+}

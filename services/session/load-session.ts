@@ -1,0 +1,156 @@
+import type { Launch } from './load-launch';
+import type { SessionServices } from './services';
+import { AccountDataService } from '../account/account-data-service';
+import { loadAccountService } from '../account/account-service';
+import { ProfileService } from '../account/profile-service';
+import { ApiClient } from '../api/api-client';
+import { createQueryKeys } from '../api/query-keys';
+import { SignInService } from '../auth/sign-in-service';
+import { loadCheckoutService } from '../billing/checkout-service';
+import { loadItemCache } from '../catalog/item-cache';
+import { loadDownloadService } from '../downloads/download-service';
+import { deleteTemporaryFiles } from '../files/member-directories';
+import { createFileTransfer } from '../files/transfer-file';
+import { ContentFiles } from '../media/content-files';
+import { loadPathwayService } from '../pathway/pathway-service';
+import { resumeOnReconnection, retryOnAccountChange } from '../playback/failure-recovery';
+import { persistLastSource } from '../playback/last-source';
+import { loadPlaybackService } from '../playback/playback-service';
+import { RemotePosition } from '../playback/remote-position';
+import { TrackUris } from '../playback/track-uris';
+import { selectContinueLearningIds } from '../progress/continue-learning';
+import { LearningTimeService } from '../progress/learning-time-service';
+import { createReaderSession } from '../reader/reader-session';
+import { loadReminderService } from '../reminder/reminder-service';
+import { RecordService } from '../sync/record-service';
+import { RecordTable } from '../sync/record-table';
+import { SyncService } from '../sync/sync-service';
+
+/** The period during which one member, or the guest, uses the app. */
+interface Session {
+  /** Null for a guest. */
+  uid: string | null;
+  /** Registers work to do when the session ends. Tasks run in reverse order of registration. */
+  registerCleanup(task: () => void): void;
+  onSessionExpired(): void;
+}
+
+/** Creates and starts the services of a session, each after those that it depends on. */
+export async function loadSession(launch: Launch, session: Session): Promise<SessionServices> {
+  const { adapters, deviceId, deviceStorage, createAccountStorage } = launch;
+  const { apiUrl, audioEngine, auth, clock, createBillingService, createId, createMediaStore } = adapters;
+  const { deviceStatus, fetch, fileStore, logger, passkeyClient, push, shareSheet } = adapters;
+  const { queryClient, serverClock, toasts } = launch.services;
+  const { uid, registerCleanup, onSessionExpired } = session;
+  const sessionEnd = new Promise<void>((resolve) => registerCleanup(resolve));
+
+  // Requests and records
+  const storage = createAccountStorage(uid);
+  const api = new ApiClient({ apiUrl, auth, clock, fetch, onSessionExpired, uid });
+  const queryKeys = createQueryKeys(uid);
+  const table = new RecordTable(storage);
+  const [account, itemCache] = await Promise.all([
+    loadAccountService({ api, auth, deviceStatus, logger, storage }),
+    loadItemCache(storage, api),
+    table.loadRows(),
+  ]);
+  const sync = new SyncService({ api, clock, deviceStatus, logger, serverClock, table });
+  const records = new RecordService({ createId, deviceId, serverClock, sync, table });
+  const learningTime = new LearningTimeService(records, clock, createId);
+  itemCache.deleteDetailsExcept(selectContinueLearningIds(records.store.getState().progress.values()));
+  // Android suspends timers in the background, where the audio engine's status events continue.
+  registerCleanup(audioEngine.subscribeToStatus(() => api.abortExpiredRequests()));
+  if (uid !== null) {
+    registerCleanup(() => queryClient.removeQueries({ queryKey: queryKeys.getMemberKey() }));
+    registerCleanup(account.startRefreshing());
+    registerCleanup(sync.startSyncing());
+  }
+
+  // Files
+  await deleteTemporaryFiles(fileStore, uid).catch((error: unknown) =>
+    logger.logBackgroundError('deletion of temporary files', error),
+  );
+  const transferFile = createFileTransfer({ createId, deviceStatus, fileStore, uid });
+  const mediaStore = createMediaStore({ api, transferFile });
+  const downloads = await loadDownloadService({
+    account,
+    deviceStatus,
+    deviceStorage,
+    fileStore,
+    itemCache,
+    logger,
+    mediaStore,
+    serverClock,
+    storage,
+    transferFile,
+    uid,
+  });
+  const contentFiles = new ContentFiles({
+    account,
+    downloads,
+    fileStore,
+    itemCache,
+    logger,
+    mediaStore,
+    serverClock,
+    shareSheet,
+    uid,
+  });
+  registerCleanup(downloads.startDownloading());
+
+  // Playback, purchases, pathways and reminders
+  const trackUris = new TrackUris({ contentFiles, downloads, logger, serverClock });
+  const guestStorage = createAccountStorage(null);
+  const [playback, checkout, pathways, reminders] = await Promise.all([
+    loadPlaybackService({ audioEngine, clock, deviceStatus, learningTime, records, storage, sync, toasts, trackUris }),
+    loadCheckoutService({
+      account,
+      api,
+      createBillingService,
+      deviceStatus,
+      itemCache,
+      logger,
+      queryClient,
+      queryKeys,
+      storage,
+      toasts,
+      uid,
+    }),
+    loadPathwayService({ api, createId, deviceStatus, guestStorage, logger, serverClock, storage, uid }),
+    loadReminderService({ clock, deviceStatus, logger, push, records, storage }),
+  ]);
+  const remoteAudioPosition = new RemotePosition({ playback, records });
+  registerCleanup(playback.subscribeToEvents());
+  registerCleanup(await persistLastSource({ downloads, itemCache, playback, storage }));
+  registerCleanup(resumeOnReconnection({ clock, deviceStatus, playback }));
+  registerCleanup(retryOnAccountChange(account, playback));
+  registerCleanup(remoteAudioPosition.startFollowing());
+  registerCleanup(await reminders.startScheduling());
+  if (uid !== null) {
+    registerCleanup(checkout.startConfirming());
+    registerCleanup(pathways.startSyncing());
+  }
+
+  return {
+    uid,
+    account,
+    accountData: new AccountDataService({ api, auth, contentFiles, fileStore, logger, sessionEnd, storage, uid }),
+    api,
+    checkout,
+    contentFiles,
+    createReaderSession: (title) =>
+      createReaderSession({ contentFiles, deviceStatus, fileStore, logger, playback, records, sync }, title),
+    downloads,
+    itemCache,
+    learningTime,
+    pathways,
+    playback,
+    profile: new ProfileService({ account, api, auth, fetch }),
+    queryKeys,
+    records,
+    reminders,
+    remoteAudioPosition,
+    signIn: new SignInService({ api, auth, passkeyClient, playback, sync, toasts, uid }),
+    sync,
+  };
+}

@@ -1,0 +1,79 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Adapters } from './adapters';
+import type { AccountDataService } from '../account/account-data-service';
+import type { AccountService } from '../account/account-service';
+import type { ProfileService } from '../account/profile-service';
+import type { ApiClient } from '../api/api-client';
+import type { QueryKeys } from '../api/query-keys';
+import type { SignInService } from '../auth/sign-in-service';
+import type { CheckoutService } from '../billing/checkout-service';
+import type { ItemCache } from '../catalog/item-cache';
+import type { AppearanceService } from '../device/appearance';
+import type { DeviceStatusStore } from '../device/device-status';
+import type { DownloadService } from '../downloads/download-service';
+import type { ToastService } from '../feedback/toast-service';
+import type { ContentFiles } from '../media/content-files';
+import type { PathwayService } from '../pathway/pathway-service';
+import type { PlaybackService } from '../playback/playback-service';
+import type { RemotePosition } from '../playback/remote-position';
+import type { LearningTimeService } from '../progress/learning-time-service';
+import type { ReaderSession } from '../reader/reader-session';
+import type { ReaderSettingsService } from '../reader/reader-settings-service';
+import type { EbookTitle } from '../reader/reading-position';
+import type { ReminderService } from '../reminder/reminder-service';
+import type { RecordService } from '../sync/record-service';
+import type { ServerClock } from '../sync/server-clock';
+import type { SyncService } from '../sync/sync-service';
+
+/** The adapters that hooks and screens call themselves. */
+type PlatformServices = Pick<
+  Adapters,
+  | 'auth'
+  | 'clock'
+  | 'createId'
+  | 'fileStore'
+  | 'logger'
+  | 'passkeyClient'
+  | 'photoPicker'
+  | 'push'
+  | 'ReaderView'
+  | 'shareSheet'
+>;
+
+/** Services that last for the whole launch, whoever is signed in. */
+export interface LaunchServices {
+  appearance: AppearanceService;
+  deviceStatus: DeviceStatusStore;
+  queryClient: QueryClient;
+  readerSettings: ReaderSettingsService;
+  serverClock: ServerClock;
+  toasts: ToastService;
+}
+
+/** Services of one member or of the guest. They are replaced when the account changes, so no state passes on. */
+export interface SessionServices {
+  /** Null for a guest. */
+  uid: string | null;
+  account: AccountService;
+  accountData: AccountDataService;
+  api: ApiClient;
+  checkout: CheckoutService;
+  contentFiles: ContentFiles;
+  createReaderSession(title: EbookTitle): ReaderSession;
+  downloads: DownloadService;
+  itemCache: ItemCache;
+  learningTime: LearningTimeService;
+  pathways: PathwayService;
+  playback: PlaybackService;
+  profile: ProfileService;
+  queryKeys: QueryKeys;
+  records: RecordService;
+  reminders: ReminderService;
+  remoteAudioPosition: RemotePosition;
+  signIn: SignInService;
+  sync: SyncService;
+}
+
+/** What `useServices` returns. A service never depends on this type: it names its own dependencies. */
+export type Services = PlatformServices & LaunchServices & SessionServices;
