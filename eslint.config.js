@@ -27,13 +27,19 @@ const importZones = Object.entries(ALLOWED_IMPORTS).flatMap(([target, allowedDir
   })),
 );
 
+/** `services/session/` wires the services. A service names its own dependencies and never imports the wiring. */
+const wiringZone = { target: 'services/!(session)/**', from: 'services/session' };
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/lib', '**/.expo', '.dev', 'reader/generated', 'test-results']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
-      'import/no-restricted-paths': ['error', { zones: [...importZones, { target: 'index.ts', from: 'dev' }] }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...importZones, wiringZone, { target: 'index.ts', from: 'dev' }] },
+      ],
       'import/order': [
         'error',
         {
@@ -64,6 +70,23 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['index.ts', '{app,components,contexts,domain,epub,hooks,reader,services}/**', 'functions/src/**'],
+    ignores: ['services/logging/console-logger.ts'],
+    rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['{app,components}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(sendRequest|useMutation|useQuery)$/]',
+          message: 'Send a request through a named hook in hooks/.',
+        },
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
