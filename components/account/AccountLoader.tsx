@@ -9,9 +9,9 @@ import { Column, Row } from '../ui/Stack';
 
 /** Fetches the account on a device that has never stored it, with a loading and an error state. */
 export function AccountLoader(): ReactElement {
-  const { error, isFetching, refetch } = useAccountQuery();
+  const { error, refetch } = useAccountQuery();
 
-  if (error && !isFetching) return <ErrorBanner title="Your details didn’t load" error={error} onRetry={refetch} />;
+  if (error) return <ErrorBanner title="Your details didn’t load" error={error} onRetry={refetch} />;
   return (
     <Skeleton>
       <Row gap="lg">

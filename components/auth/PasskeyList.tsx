@@ -12,9 +12,9 @@ import { Text } from '../ui/Text';
 const EXPLANATION = 'A passkey signs you in with your face or fingerprint. There’s nothing to type or remember.';
 
 export function PasskeyList(): ReactElement {
-  const { data, error, isFetching, refetch } = usePasskeys();
+  const { data, error, refetch } = usePasskeys();
 
-  if (!data && error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
+  if (!data && error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) {
     return (
       <Skeleton gap="md">

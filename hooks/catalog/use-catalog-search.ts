@@ -9,7 +9,6 @@ export interface CatalogSearch {
   /** Undefined until the first page has loaded. */
   items: CatalogItem[] | undefined;
   totalCount: number;
-  /** Null while a request is in flight. */
   error: Error | null;
   hasNextPage: boolean;
   fetchNextPage(): void;
@@ -18,7 +17,7 @@ export interface CatalogSearch {
 
 export function useCatalogSearch(filters: CatalogFilters): CatalogSearch {
   const { api, queryKeys } = useServices();
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: queryKeys.getEndpointKey(searchCatalogEndpoint, filters),
     queryFn: ({ pageParam }) => api.sendRequest(searchCatalogEndpoint, { query: { ...filters, offset: pageParam } }),
     initialPageParam: 0,
@@ -35,7 +34,7 @@ export function useCatalogSearch(filters: CatalogFilters): CatalogSearch {
   return {
     items,
     totalCount: data?.pages[0]?.totalCount ?? 0,
-    error: isFetching ? null : error,
+    error,
     hasNextPage,
     fetchNextPage: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { retryFailedQueries } from './query-retry';
 import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 
 const STALE_TIME_MS = 60_000;
@@ -12,6 +13,7 @@ export function createQueryClient(deviceStatus: DeviceStatusStore): QueryClient 
       mutations: { networkMode: 'always' },
     },
   });
+  retryFailedQueries(queryClient.getQueryCache(), deviceStatus);
   subscribeToResume(deviceStatus, () => void queryClient.refetchQueries({ type: 'active', stale: true }));
   return queryClient;
 }
