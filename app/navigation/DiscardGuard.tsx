@@ -6,10 +6,11 @@ import { Dialog } from '@/components/ui/Dialog';
 interface DiscardGuardProps {
   hasUnsavedInput: boolean;
   title: string;
+  onDiscard?(): void;
 }
 
 /** Asks before Back, a swipe or Android's back button leaves a screen that has unsaved input. */
-export function DiscardGuard({ hasUnsavedInput, title }: DiscardGuardProps): ReactElement | null {
+export function DiscardGuard({ hasUnsavedInput, title, onDiscard }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
@@ -17,6 +18,7 @@ export function DiscardGuard({ hasUnsavedInput, title }: DiscardGuardProps): Rea
 
   function discardInput(action: NavigationAction): void {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(action);
   }
 

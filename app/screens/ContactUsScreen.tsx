@@ -21,7 +21,7 @@ import type { StackScreenProps } from '../navigation/routes';
 function ContactForm({ onSent, onEditProfile }: { onSent(): void; onEditProfile(): void }): ReactElement {
   const account = useAccount();
   const isNarrowWindow = useIsNarrowWindow();
-  const form = useContactForm(onSent);
+  const { form, hasDraft, discardDraft } = useContactForm(onSent);
 
   return (
     <>
@@ -48,7 +48,7 @@ function ContactForm({ onSent, onEditProfile }: { onSent(): void; onEditProfile(
           />
         </RowGroup>
       )}
-      <DiscardGuard title="Discard your message?" hasUnsavedInput={form.isDirty} />
+      <DiscardGuard title="Discard your message?" hasUnsavedInput={hasDraft} onDiscard={discardDraft} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { SignInService } from '../auth/sign-in-service';
 import { loadCheckoutService } from '../billing/checkout-service';
 import { loadItemCache } from '../catalog/item-cache';
 import { loadDownloadService } from '../downloads/download-service';
+import { loadDraftService } from '../drafts/draft-service';
 import { deleteTemporaryFiles } from '../files/member-directories';
 import { createFileTransfer } from '../files/transfer-file';
 import { ContentFiles } from '../media/content-files';
@@ -49,8 +50,9 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const api = new ApiClient({ apiUrl, auth, clock, fetch, onSessionExpired, uid });
   const queryKeys = createQueryKeys(uid);
   const table = new RecordTable(storage);
-  const [account, itemCache] = await Promise.all([
+  const [account, drafts, itemCache] = await Promise.all([
     loadAccountService({ api, auth, deviceStatus, logger, storage }),
+    loadDraftService(storage),
     loadItemCache(storage, api),
     table.loadRows(),
   ]);
@@ -141,6 +143,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     createReaderSession: (title) =>
       createReaderSession({ contentFiles, deviceStatus, fileStore, logger, playback, records, sync }, title),
     downloads,
+    drafts,
     itemCache,
     learningTime,
     pathways,

@@ -12,6 +12,7 @@ import type { ItemCache } from '../catalog/item-cache';
 import type { AppearanceService } from '../device/appearance';
 import type { DeviceStatusStore } from '../device/device-status';
 import type { DownloadService } from '../downloads/download-service';
+import type { DraftService } from '../drafts/draft-service';
 import type { ToastService } from '../feedback/toast-service';
 import type { ContentFiles } from '../media/content-files';
 import type { PathwayService } from '../pathway/pathway-service';
@@ -62,6 +63,7 @@ export interface SessionServices {
   contentFiles: ContentFiles;
   createReaderSession(title: EbookTitle): ReaderSession;
   downloads: DownloadService;
+  drafts: DraftService;
   itemCache: ItemCache;
   learningTime: LearningTimeService;
   pathways: PathwayService;

@@ -15,6 +15,13 @@ export async function renderApp(path = '', device = new TestDevice()) {
   return device;
 }
 
+/** Kills the rendered app and launches it again with the same storage. */
+export async function restartApp(path: string, device: TestDevice) {
+  await act(async () => device.killApp());
+  await screen.unmount();
+  await renderApp(path, device);
+}
+
 export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
   await act(flushPromises);

@@ -6,11 +6,11 @@ import {
   sendContactMessageEndpoint,
   setPhoneNumberEndpoint,
 } from '@/domain/account/account-endpoints';
-import { NetworkError } from '@/domain/api/api-error';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 
 import { buildAccount } from '../../support/catalog-builders';
 import { fillFields } from '../../support/fill-fields';
-import { pressControl, renderApp } from '../../support/render-app';
+import { pressControl, renderApp, restartApp } from '../../support/render-app';
 import { STALE_SIGN_IN_ERROR } from '../../support/sign-in-handlers';
 import { TestDevice } from '../../support/test-device';
 
@@ -213,5 +213,48 @@ describe('Contact us', () => {
     await pressControl('Back');
 
     expect(screen.getByText('Discard your message?')).toBeOnTheScreen();
+  });
+
+  test('restores the message after the sign-in has expired', async () => {
+    device.server.setHandler(sendContactMessageEndpoint, () => {
+      throw new ApiError(401, 'unauthenticated', 'ID token is revoked');
+    });
+    await pressControl('Send message');
+
+    await fillFields({ Email: 'member-1@cairnway.test', Password: 'three stones' });
+    await pressControl('Sign in');
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Chapter 3 is silent.');
+  });
+
+  test('restores the message after a restart', async () => {
+    await restartApp('profile/contact', device);
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Chapter 3 is silent.');
+  });
+
+  test('does not show the message to the next account', async () => {
+    await act(() => device.switchAccount('member-2'));
+
+    await restartApp('profile/contact', device);
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('does not restore a sent message', async () => {
+    await pressControl('Send message');
+
+    await restartApp('profile/contact', device);
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('does not restore a discarded message', async () => {
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    await restartApp('profile/contact', device);
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
   });
 });
