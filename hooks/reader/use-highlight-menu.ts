@@ -71,7 +71,7 @@ export function useHighlightMenu(session: ReaderSession): HighlightMenuState {
     saveHighlight({ highlightId, fields }, changes) {
       // If another device deleted the highlight while its note was being written, the note is kept on a new one.
       const highlight = findHighlight(highlightId);
-      if (highlight) records.saveRecord({ ...highlight, ...changes });
+      if (highlight) records.updateRecord(highlight, changes);
       else records.addRecord({ ...fields, ...changes });
     },
     deleteHighlight({ highlightId }) {

@@ -1,4 +1,4 @@
-import type { Progress } from '@/domain/sync/records';
+import { hasPosition, type Progress } from '@/domain/sync/records';
 
 import { findNewestTitleProgress } from './progress-summary';
 import type { RecordService } from '../sync/record-service';
@@ -15,7 +15,7 @@ export function subscribeToNewerProgress(
 ): () => void {
   function findOtherFormatProgress(): Progress | undefined {
     const newest = findNewestTitleProgress(itemId, records.store.getState().progress);
-    return newest?.itemType === itemType ? undefined : newest;
+    return newest && newest.itemType !== itemType && hasPosition(newest) ? newest : undefined;
   }
 
   const initialProgress = findOtherFormatProgress();
@@ -24,7 +24,9 @@ export function subscribeToNewerProgress(
   return records.store.subscribe((_state, previous) => {
     const ownFormatProgress = records.getProgress(itemType, itemId);
     const remoteProgress =
-      ownFormatProgress && records.isRemoteRecord(ownFormatProgress) ? ownFormatProgress : undefined;
+      ownFormatProgress && hasPosition(ownFormatProgress) && records.isRemoteRecord(ownFormatProgress)
+        ? ownFormatProgress
+        : undefined;
     for (const progress of [remoteProgress, findOtherFormatProgress()]) {
       if (progress && progress.updatedAt !== previous.progress.get(progress.id)?.updatedAt) listener(progress);
     }

@@ -1,4 +1,6 @@
-import { areRecordsEqual, mergeRecords } from '@/domain/sync/merge-records';
+import { areJsonValuesEqual } from '@/domain/common/json';
+import { correctRecordTimes } from '@/domain/sync/edit-record';
+import { mergeRecords } from '@/domain/sync/merge-records';
 import { getRecordKey, type MemberRecord } from '@/domain/sync/records';
 import type { SyncResponse } from '@/domain/sync/sync';
 
@@ -6,8 +8,10 @@ import type { RecordRow, RecordTable } from './record-table';
 
 /** Dates a refused record again, as if the current clock offset had been known when it was written. */
 function correctTimestamp(row: RecordRow, clockOffsetMs: number, serverTime: number): RecordRow {
-  const updatedAt = Math.min(row.record.updatedAt - (row.clockOffsetMs ?? 0) + clockOffsetMs, serverTime);
-  return { record: { ...row.record, updatedAt }, isPending: true, clockOffsetMs };
+  const shiftMs = clockOffsetMs - (row.clockOffsetMs ?? 0);
+  // A time up to `serverTime` may belong to a write that the server already holds.
+  const correctTime = (time: number): number => (time > serverTime ? Math.min(time + shiftMs, serverTime) : time);
+  return { record: correctRecordTimes(row.record, correctTime) as MemberRecord, isPending: true, clockOffsetMs };
 }
 
 /** Returns the rows that a sync response changes. */
@@ -35,7 +39,7 @@ export function reconcileRows(
     const key = getRecordKey(change);
     const row = changedRowByKey.get(key) ?? table.getRow(change);
     if (row?.isPending) changedRowByKey.set(key, { ...row, record: mergeRecords(change, row.record) });
-    else if (!areRecordsEqual(row?.record, change)) changedRowByKey.set(key, { record: change, isPending: false });
+    else if (!areJsonValuesEqual(row?.record, change)) changedRowByKey.set(key, { record: change, isPending: false });
   }
 
   return [...changedRowByKey.values()];

@@ -1,11 +1,17 @@
+import { writeElement, writeFields, writeRecord } from '@/domain/sync/edit-record';
+import { getLastWriteTime } from '@/domain/sync/field-versions';
 import { mergeRecords } from '@/domain/sync/merge-records';
+import type { RawRecord, Version } from '@/domain/sync/record-envelope';
 import {
   buildProgressId,
   type DeletableRecord,
   type ItemType,
+  listFieldNames,
   type MemberRecord,
   memberRecordSchema,
+  NO_POSITION_TIME,
   type Progress,
+  type RecordKind,
 } from '@/domain/sync/records';
 
 import type { RecordsByKind, RecordTable } from './record-table';
@@ -20,6 +26,23 @@ export type NewRecord = OmitFromEach<DeletableRecord, 'id' | 'updatedAt' | 'devi
 
 export type ProgressUpdate = Pick<Progress, 'itemId' | 'itemType' | 'position' | 'percent'> &
   Partial<Pick<Progress, 'courseId' | 'completed'>>;
+
+type CompletionTarget = Pick<Progress, 'itemId' | 'itemType'> & { courseId?: string | null; startPosition?: string };
+
+type SetFieldName<R> = { [Name in keyof R & string]: R[Name] extends string[] ? Name : never }[keyof R & string];
+
+const NO_COMPLETION = { completed: false, completedAt: null };
+
+/** Sets each known field of `kind` to undefined, so that a write which omits an optional field removes it. */
+function buildBlankFields(kind: RecordKind): Record<string, undefined> {
+  return Object.fromEntries(listFieldNames(kind).map((name) => [name, undefined]));
+}
+
+/** Completing a completed item keeps its `completedAt`. */
+function writeCompletion(record: RawRecord, completed: boolean, version: Version): RawRecord {
+  const completedAt = completed ? (record.completedAt ?? version.updatedAt) : null;
+  return writeFields(record, { completed, completedAt }, version);
+}
 
 interface RecordServiceDependencies {
   table: RecordTable;
@@ -45,11 +68,31 @@ export class RecordService {
     return record.deviceId !== this.dependencies.deviceId;
   }
 
-  /** Once an item is completed it stays completed, whatever later updates say. */
+  /** Saves the position. `completed: true` also completes the item, and only `setCompleted` clears a completion. */
   saveProgress({ courseId = null, completed = false, ...location }: ProgressUpdate): void {
-    const id = buildProgressId(location.itemType, location.itemId);
-    const completedAt = completed ? this.dependencies.serverClock.getNowMs() : null;
-    this.saveRecord({ ...location, kind: 'progress', id, courseId, completed, completedAt });
+    const identity = { kind: 'progress', id: buildProgressId(location.itemType, location.itemId) };
+    const { completed: _completed, completedAt: _completedAt, ...blankLocation } = buildBlankFields('progress');
+    this.editRecord(identity, (record, version) => {
+      const previous = record ?? { ...identity, ...version, ...NO_COMPLETION };
+      const moved = writeRecord(previous, { ...blankLocation, ...identity, ...location, courseId }, version);
+      return completed ? writeCompletion(moved, true, version) : moved;
+    });
+  }
+
+  /**
+   * Sets or clears the completion, and leaves the position and `updatedAt` alone. An item without progress is stored
+   * at `startPosition`, dated `NO_POSITION_TIME`.
+   */
+  setCompleted(
+    { itemId, itemType, courseId = null, startPosition = '0' }: CompletionTarget,
+    isCompleted: boolean,
+  ): void {
+    if (!isCompleted && !this.getProgress(itemType, itemId)) return;
+    const identity = { kind: 'progress', id: buildProgressId(itemType, itemId) };
+    const start = { ...identity, itemId, itemType, courseId, position: startPosition, percent: 0, ...NO_COMPLETION };
+    this.editRecord(identity, (record, version) =>
+      writeCompletion(record ?? { ...start, ...version, updatedAt: NO_POSITION_TIME }, isCompleted, version),
+    );
   }
 
   /** Adds a highlight, bookmark, saved title or follow, and returns its ID. */
@@ -68,17 +111,41 @@ export class RecordService {
     this.saveRecord({ ...record, id: this.createRecordId(record), deletedAt: null });
   }
 
-  /** Throws when `draft` breaks a limit of `memberRecordSchema`. */
+  /** Writes every field, over any edit from another device. Throws when `draft` breaks a limit of its schema. */
   saveRecord(draft: RecordDraft): void {
+    this.editRecord(draft, (record, version) =>
+      writeRecord(record ?? { ...draft, ...version }, { ...buildBlankFields(draft.kind), ...draft }, version),
+    );
+  }
+
+  /**
+   * Writes only the fields in `changes`, so that another device's edits of other fields survive. Fields that must
+   * stay consistent, such as a CFI and its content version, belong in one call.
+   */
+  updateRecord<R extends MemberRecord>(target: R, changes: Partial<NoInfer<R>>): void {
+    this.editRecord(target, (record, version) => writeFields(record ?? target, changes, version));
+  }
+
+  /** Adds an ID to the array in the field `name`, or removes it. Each ID merges separately. */
+  updateSet<R extends MemberRecord>(target: R, name: SetFieldName<R>, element: string, isIncluded: boolean): void {
+    this.editRecord(target, (record, version) =>
+      writeElement(record ?? target, { name, element, isIncluded }, version),
+    );
+  }
+
+  private editRecord(
+    identity: Pick<RawRecord, 'kind' | 'id'>,
+    applyEdit: (record: RawRecord | undefined, version: Version) => RawRecord,
+  ): void {
     const { table, sync, serverClock, deviceId } = this.dependencies;
-    const previous = table.getRow(draft)?.record;
+    const previous = table.getRow(identity)?.record;
     // An edit must win over the version that it was made from, also within one millisecond.
-    const updatedAt = Math.max(serverClock.getNowMs(), (previous?.updatedAt ?? 0) + 1);
-    const record = mergeRecords(previous, memberRecordSchema.parse({ ...draft, updatedAt, deviceId }));
+    const updatedAt = Math.max(serverClock.getNowMs(), (previous ? getLastWriteTime(previous) : 0) + 1);
+    const record = mergeRecords(previous, memberRecordSchema.parse(applyEdit(previous, { updatedAt, deviceId })));
     void table.saveRows([{ record, isPending: true, clockOffsetMs: serverClock.getOffsetMs() }]);
 
-    const isFrequentKind = record.kind === 'progress' || record.kind === 'session';
-    if (isFrequentKind) sync.syncIfDue();
+    const isFrequentWrite = record.updatedAt === updatedAt && (record.kind === 'progress' || record.kind === 'session');
+    if (isFrequentWrite) sync.syncIfDue();
     else void sync.syncRecords();
   }
 

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import type { RawRecord } from '@/domain/sync/record-envelope';
 import {
   getRecordKey,
   isTombstone,
   type MemberRecord,
   memberRecordSchema,
+  RECORD_KINDS,
   type RecordKind,
   type RecordOfKind,
 } from '@/domain/sync/records';
@@ -30,6 +32,10 @@ export type RecordRow = z.infer<typeof recordRowSchema>;
 /** The records that screens show, by ID, without tombstones. A map is replaced whenever its kind changes. */
 export type RecordsByKind = { readonly [Kind in RecordKind]: ReadonlyMap<string, RecordOfKind<Kind>> };
 
+function createEmptyMaps(): RecordsByKind {
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()])) as Record<RecordKind, Map<string, never>>;
+}
+
 /** Shards keep both the number of storage keys and the size of one write small, however long the history is. */
 function getShardName(record: MemberRecord): string {
   switch (record.kind) {
@@ -45,14 +51,7 @@ function getShardName(record: MemberRecord): string {
 
 /** One member's records and sync cursor, in memory and in storage. */
 export class RecordTable {
-  private readonly state = createStore<RecordsByKind>(() => ({
-    progress: new Map(),
-    session: new Map(),
-    highlight: new Map(),
-    bookmark: new Map(),
-    savedTitle: new Map(),
-    follow: new Map(),
-  }));
+  private readonly state = createStore(createEmptyMaps);
   readonly store: ReadonlyStore<RecordsByKind> = this.state;
 
   private cursor = 0;
@@ -75,7 +74,7 @@ export class RecordTable {
     }
   }
 
-  getRow(identity: Pick<MemberRecord, 'kind' | 'id'>): RecordRow | undefined {
+  getRow(identity: Pick<RawRecord, 'kind' | 'id'>): RecordRow | undefined {
     return this.rowByKey.get(getRecordKey(identity));
   }
 

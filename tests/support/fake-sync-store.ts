@@ -1,4 +1,5 @@
-import { areRecordsEqual, mergeRecords } from '@/domain/sync/merge-records';
+import { areJsonValuesEqual } from '@/domain/common/json';
+import { mergeRecords } from '@/domain/sync/merge-records';
 import { getRecordKey, type MemberRecord, type RecordKind, type RecordOfKind } from '@/domain/sync/records';
 import type { SyncResponse } from '@/domain/sync/sync';
 import { validateRecords } from '@/functions/src/sync/validate-records';
@@ -12,7 +13,7 @@ export class FakeSyncStore {
     for (const record of records) {
       const stored = this.rowByKey.get(getRecordKey(record))?.record;
       const merged = mergeRecords(stored, record);
-      if (areRecordsEqual(stored, merged)) continue;
+      if (areJsonValuesEqual(stored, merged)) continue;
       this.revision += 1;
       this.rowByKey.set(getRecordKey(record), { record: merged, revision: this.revision });
     }

@@ -1,6 +1,7 @@
 import type { CollectionReference, DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
-import { areRecordsEqual, mergeRecords } from '@/domain/sync/merge-records';
+import { areJsonValuesEqual } from '@/domain/common/json';
+import { mergeRecords } from '@/domain/sync/merge-records';
 import { getRecordKey, type MemberRecord, memberRecordSchema } from '@/domain/sync/records';
 
 import { getUserDocument } from '../account/user-document';
@@ -63,7 +64,7 @@ async function mergeIncomingRecords(
     const previousRevision = getRevision(stateSnapshot);
     let revision = previousRevision;
     for (const [key, record] of mergedByKey) {
-      if (areRecordsEqual(storedByKey.get(key), record)) continue;
+      if (areJsonValuesEqual(storedByKey.get(key), record)) continue;
       revision += 1;
       transaction.set(getRecordDocument(record), { ...record, revision });
     }

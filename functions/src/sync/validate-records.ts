@@ -1,4 +1,5 @@
 import { formatValidationError } from '@/domain/common/validation';
+import { getLastWriteTime } from '@/domain/sync/field-versions';
 import { type MemberRecord, memberRecordSchema } from '@/domain/sync/records';
 import type { RecordResult } from '@/domain/sync/sync';
 
@@ -15,7 +16,7 @@ export function validateRecords(candidates: readonly unknown[], serverTime: numb
     const { data: record, error } = memberRecordSchema.safeParse(candidate);
     if (error) {
       results.push({ status: 'invalid', message: formatValidationError(error) });
-    } else if (record.updatedAt > serverTime) {
+    } else if (getLastWriteTime(record) > serverTime) {
       results.push({ status: 'future_timestamp' });
     } else {
       results.push({ status: 'merged' });

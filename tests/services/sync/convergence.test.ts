@@ -60,7 +60,9 @@ function createUnreliableFetch(server: FakeServer, getNetworkMode: () => Network
 
 /** The content that a member sees, without the fields that only order the versions. */
 function getVisibleContent(records: MemberRecord[]) {
-  return Object.fromEntries(records.map((record) => [getRecordKey(record), { ...record, updatedAt: 0, deviceId: '' }]));
+  return Object.fromEntries(
+    records.map((record) => [getRecordKey(record), { ...record, updatedAt: 0, deviceId: '', fieldVersions: {} }]),
+  );
 }
 
 /** The product rules, applied to all writes in their true order and without `mergeRecords`. */
