@@ -1,9 +1,9 @@
 import { MAX_SEARCH_MATCH_COUNT, type Passage, type SearchMatch } from '@/domain/reader/reader-protocol';
+import { SearchableText } from '@/epub/searchable-text';
 import type { OffsetRange } from '@/epub/text-index';
 
 import type { Book } from './book';
 import { collapseWhiteSpace, getTextAfter, getTextBefore } from './plain-text';
-import { SearchableText } from './searchable-text';
 import type { Section, SpineEntry } from './section';
 
 const CONTEXT_LENGTHS = { before: 50, after: 90 };

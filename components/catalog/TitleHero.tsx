@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { COVER_WIDTHS, SPACING } from '@/constants/layout';
 import type { Title } from '@/domain/catalog/catalog';
 import { formatCount, formatDuration } from '@/domain/common/format';
+import { estimateReadingSec } from '@/domain/reader/ebook-position';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { listTitleChapters } from '@/services/catalog/title-chapters';
-import { estimateReadingSec } from '@/services/reader/ebook-position';
 
 import { Cover } from './Cover';
 import { Column, Row } from '../ui/Stack';

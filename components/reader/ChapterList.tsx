@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SPACING } from '@/constants/layout';
 import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
-import { convertOffsetToPercent, findEbookChapter } from '@/services/reader/ebook-position';
+import { convertOffsetToPercent, findEbookChapter } from '@/domain/reader/ebook-position';
 
 import { ListRow } from '../ui/ListRow';
 import { VirtualList } from '../ui/VirtualList';

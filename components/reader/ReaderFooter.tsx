@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { SIZES, SPACING } from '@/constants/layout';
 import { formatDuration } from '@/domain/common/format';
+import { convertOffsetToPercent, convertPercentToOffset } from '@/domain/reader/ebook-position';
 import type { ControlsVisibility } from '@/hooks/reader/use-controls-visibility';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
-import { convertOffsetToPercent, convertPercentToOffset } from '@/services/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { estimateChapterRemainingSec, getChapterName, getLocationPercent } from '@/services/reader/reading-position';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '@/domain/common/format';
+import { convertOffsetToPercent } from '@/domain/reader/ebook-position';
 import { MAX_SEARCH_MATCH_COUNT, type SearchMatch } from '@/domain/reader/reader-protocol';
 import type { BookSearch } from '@/hooks/reader/use-book-search';
 import { useReaderTheme } from '@/hooks/reader/use-reader-theme';
-import { convertOffsetToPercent } from '@/services/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { formatPosition, getChapterName } from '@/services/reader/reading-position';
 

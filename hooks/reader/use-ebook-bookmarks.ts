@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { isCfiVisible } from '@/domain/reader/cfi';
+import { convertOffsetToPercent } from '@/domain/reader/ebook-position';
 import type { Bookmark } from '@/domain/sync/records';
-import { convertOffsetToPercent } from '@/services/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { getChapterName } from '@/services/reader/reading-position';
 

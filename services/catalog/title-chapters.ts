@@ -1,7 +1,7 @@
 import type { EbookStructure, Title } from '@/domain/catalog/catalog';
+import { estimateReadingSec } from '@/domain/reader/ebook-position';
 
 import { convertToBookPosition } from '../playback/audio-position';
-import { estimateReadingSec } from '../reader/ebook-position';
 
 export type TitleChapter = { name: string; durationSec: number } & ({ cfi: string } | { startSec: number });
 

@@ -1,11 +1,11 @@
 import type { Course, EbookStructure, Title, TitleOrCourse } from '@/domain/catalog/catalog';
 import { formatDuration } from '@/domain/common/format';
+import { convertPercentToOffset, estimateReadingSec, findEbookChapter } from '@/domain/reader/ebook-position';
 import { buildProgressId, type ItemType, type Progress } from '@/domain/sync/records';
 
 import { calculateCourseProgress } from '../course/course-progress';
 import { convertToChapterPosition } from '../playback/audio-position';
 import { DEFAULT_RATE } from '../playback/playback-settings';
-import { convertPercentToOffset, estimateReadingSec, findEbookChapter } from '../reader/ebook-position';
 
 /** How far a member is in a title or a course, as a card shows it. */
 export interface ProgressSummary {

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import { convertOffsetToPercent } from '@/domain/reader/ebook-position';
 import type { LocationCause, ReaderEvent, ReaderLocation, ReaderTarget } from '@/domain/reader/reader-protocol';
 import type { Progress } from '@/domain/sync/records';
 
-import { convertOffsetToPercent } from './ebook-position';
 import type { PageConnection } from './page-connection';
 import {
   convertRecordToTarget,

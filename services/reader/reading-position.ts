@@ -3,10 +3,15 @@ import { calculateSum } from '@/domain/common/math';
 import { truncateText } from '@/domain/common/text';
 import { findSentenceIndex, type SyncMap } from '@/domain/media/timed-text';
 import { isCfiVisible } from '@/domain/reader/cfi';
+import {
+  convertOffsetToPercent,
+  convertPercentToOffset,
+  estimateReadingSec,
+  findEbookChapter,
+} from '@/domain/reader/ebook-position';
 import type { ReaderLocation, ReaderTarget } from '@/domain/reader/reader-protocol';
 import { type Highlight, MAX_LABEL_LENGTH, type Progress } from '@/domain/sync/records';
 
-import { convertOffsetToPercent, convertPercentToOffset, estimateReadingSec, findEbookChapter } from './ebook-position';
 import { findMarkerAtCfi } from './sync-map';
 
 const LONG_JUMP_CHARACTER_COUNT = 500;

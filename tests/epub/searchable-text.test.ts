@@ -1,4 +1,4 @@
-import { SearchableText } from '@/reader/searchable-text';
+import { SearchableText } from '@/epub/searchable-text';
 
 function findText(method: 'findMatches' | 'findPassages', text: string, query: string) {
   return new SearchableText(text)

@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '@/domain/common/text';
-import type { OffsetRange } from '@/epub/text-index';
+
+import type { OffsetRange } from './text-index';
 
 /** A corrected passage is still recognized by this many characters at each of its ends. */
 const PASSAGE_EDGE_LENGTH = 16;
