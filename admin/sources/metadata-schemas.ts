@@ -6,6 +6,7 @@ import {
   courseFieldsSchema,
   lessonSlugSchema,
   nameSchema,
+  removedLessonsSchema,
   titleFieldsSchema,
 } from '@/domain/admin/admin-inputs';
 
@@ -54,5 +55,6 @@ export const courseYamlSchema = courseFieldsSchema.extend({
   authors: authorsSchema,
   topics: topicsSchema.optional(),
   attachments: z.array(attachmentSchema).default([]),
+  removedLessons: removedLessonsSchema,
   modules: z.array(z.strictObject({ name: nameSchema, lessons: z.array(lessonSchema).min(1) })).min(1),
 });

@@ -19,7 +19,7 @@ const itemParamsSchema = z.object({ itemId: slugSchema });
 const authorParamsSchema = z.object({ authorId: slugSchema });
 const listingShape = { isListed: z.boolean().optional() };
 
-const adminItemSchema = catalogItemSchema.extend({ isListed: z.boolean(), contentVersion: z.string() });
+const adminItemSchema = catalogItemSchema.extend({ contentVersion: z.string() });
 
 export const publishOutcomeSchema = z.enum(['created', 'updated', 'unchanged']);
 export type PublishOutcome = z.infer<typeof publishOutcomeSchema>;

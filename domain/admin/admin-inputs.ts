@@ -107,10 +107,19 @@ const attachmentsSchema = z
   .max(10)
   .default([]);
 
-export const lessonSlugSchema = slugSchema.max(MAX_LESSON_SLUG_LENGTH);
+/** A generated slug can exceed `MAX_LESSON_SLUG_LENGTH` by a suffix such as "-200". */
+export const lessonSlugSchema = slugSchema.max(MAX_LESSON_SLUG_LENGTH + 4);
+
+export const removedLessonsSchema = z
+  .array(lessonSlugSchema)
+  .max(MAX_LESSON_COUNT)
+  .default([])
+  .describe('The IDs of published lessons that this version leaves out on purpose.');
 
 const lessonInputSchema = z.strictObject({
-  id: lessonSlugSchema.optional().describe("Defaults to the slug of the name. Members' progress follows it."),
+  id: lessonSlugSchema
+    .optional()
+    .describe("Members' progress follows it. Without it a lesson is recognized by its files and name."),
   name: nameSchema,
   slideKey: contentKeySchema,
   narrationKey: contentKeySchema,
@@ -123,6 +132,7 @@ export type LessonInput = z.infer<typeof lessonInputSchema>;
 export const courseInputSchema = courseFieldsSchema.required({ name: true, authors: true }).extend({
   ...publicationShape,
   attachments: attachmentsSchema,
+  removedLessons: removedLessonsSchema,
   modules: z
     .array(z.strictObject({ name: nameSchema, lessons: z.array(lessonInputSchema).min(1) }))
     .min(1)

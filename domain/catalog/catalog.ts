@@ -31,6 +31,8 @@ export const catalogItemSchema = z.object({
   lessonCount: z.int(),
   minTier: z.partialRecord(contentFormatSchema, planSchema),
   publishedAt: timestampSchema,
+  /** An unlisted item is absent from search and recommendations. Its buyers keep it. */
+  isListed: z.boolean().default(true),
 });
 export type CatalogItem = z.infer<typeof catalogItemSchema>;
 
@@ -39,8 +41,6 @@ const itemDetailSchema = catalogItemSchema.extend({
   synopsis: z.string(),
   /** Changes whenever any file of the item changes. */
   contentVersion: z.string(),
-  /** An unlisted item is absent from search and recommendations. Its buyers keep it. */
-  isListed: z.boolean(),
   /** The size of every private file of the item. */
   bytesByFileKey: z.record(z.string(), z.int()),
 });
@@ -107,6 +107,8 @@ const lessonSchema = z.object({
   transcriptKey: z.string(),
   durationSec: z.number(),
   attachments: z.array(attachmentSchema),
+  /** 0 for a lesson of the course's first version. */
+  addedAt: timestampSchema.default(0),
 });
 export type Lesson = z.infer<typeof lessonSchema>;
 
@@ -124,6 +126,10 @@ export const courseSchema = itemDetailSchema.extend({
   modules: z.array(courseModuleSchema),
   /** In course order. */
   lessons: z.array(lessonSchema),
+  /** The lessons of earlier versions, which decide whether a member completed one of those versions. */
+  removedLessons: z
+    .array(lessonSchema.pick({ id: true, addedAt: true }).extend({ removedAt: timestampSchema }))
+    .default([]),
   /** Study guides for the whole course. */
   attachments: z.array(attachmentSchema),
 });

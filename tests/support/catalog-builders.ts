@@ -74,6 +74,7 @@ export function buildCourse(overrides: Partial<Course> = {}): Course {
     transcriptKey: `content/${id}/course/transcript${number}.json`,
     durationSec: 60,
     attachments: [],
+    addedAt: 0,
   }));
   const attachments = [{ name: 'Study guide', fileKey: `content/${id}/worksheet/guide.pdf` }];
   const fileKeys = [
@@ -97,6 +98,7 @@ export function buildCourse(overrides: Partial<Course> = {}): Course {
       lessonIds: lessons.filter(({ moduleId }) => moduleId === `${id}-module-${number}`).map((lesson) => lesson.id),
     })),
     lessons,
+    removedLessons: [],
     attachments,
     bytesByFileKey: Object.fromEntries(fileKeys.map((key) => [key, 1000])),
     ...overrides,

@@ -5,7 +5,7 @@ import { catalogItemSchema, formatAuthorNames } from '@/domain/catalog/catalog';
 import type { CatalogFilters, Facet } from '@/domain/catalog/catalog-endpoints';
 import { normalizeSearchText } from '@/domain/common/text';
 
-export const catalogEntrySchema = catalogItemSchema.extend({ isListed: z.boolean(), contentVersion: z.string() });
+export const catalogEntrySchema = catalogItemSchema.extend({ contentVersion: z.string() });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 
 interface AuthorFacet extends Facet {

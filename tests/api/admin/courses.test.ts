@@ -45,9 +45,30 @@ test('lessons keep their IDs when one is added before them', async () => {
 });
 
 test('lessons of the same name have different IDs', async () => {
-  await editor.publishFiles(await buildCourseFiles(['Recap', 'Recap']));
+  await editor.publishFiles(await buildCourseFiles(['Ask First', 'Then Listen', 'Recap', 'Recap']));
 
-  expect(await listLessonIds()).toEqual(['coaching_recap', 'coaching_recap-2']);
+  expect((await listLessonIds()).slice(2)).toEqual(['coaching_recap', 'coaching_recap-2']);
+});
+
+test('a renamed lesson keeps its ID', async () => {
+  await editor.publishFiles(await buildCourseFiles(['Open With a Question', 'Then Listen']));
+
+  expect(await listLessonIds()).toEqual(['coaching_ask-first', 'coaching_then-listen']);
+});
+
+test('a version without a published lesson is refused and names the fix', async () => {
+  const [result] = await editor.publishFiles(await buildCourseFiles(['Ask First']));
+
+  expect(result).toMatchObject({ message: expect.stringContaining('add "then-listen" to removedLessons') });
+  expect(await listLessonIds()).toEqual(['coaching_ask-first', 'coaching_then-listen']);
+});
+
+test('removedLessons removes a lesson', async () => {
+  const files = await buildCourseFiles(['Ask First']);
+
+  await editor.publishFiles({ ...files, 'course.yaml': `${files['course.yaml']}\nremovedLessons: [then-listen]` });
+
+  expect(await listLessonIds()).toEqual(['coaching_ask-first']);
 });
 
 test('an unlisted course is absent from search', async () => {
