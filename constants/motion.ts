@@ -6,4 +6,5 @@ export const PRESSED_SCALE = 0.97;
 export const PRESSED_OPACITY = 0.8;
 
 export const TOAST_DURATIONS_MS = { message: 3500, withAction: 7000 } as const;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 export const SEARCH_DEBOUNCE_MS = 250;

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QuestionView } from '@/components/pathway/QuestionView';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Entrance } from '@/components/ui/Entrance';
@@ -30,7 +31,8 @@ const MESSAGE_BY_CODE = {
 };
 
 function AssessmentForm({ navigation }: StackScreenProps<'Assessment'>): ReactElement {
-  const { question, questionIndex, value, setValue, setQuestionIndex } = useAssessmentSteps();
+  const { question, questionIndex, value, isResumed, setValue, setQuestionIndex, restartAssessment } =
+    useAssessmentSteps();
   const { isSubmitting, error, submitAssessment } = useAssessmentSubmission(() =>
     navigation.popTo('Tabs', { screen: 'Pathway' }),
   );
@@ -72,7 +74,16 @@ function AssessmentForm({ navigation }: StackScreenProps<'Assessment'>): ReactEl
       >
         <ProgressBar label="Assessment progress" percent={((questionIndex + 1) / QUESTIONS.length) * 100} />
       </ScreenHeader>
-      <ScrollContent key={question.id}>
+      <ScrollContent key={question.id} gap="none">
+        {isResumed && (
+          <Banner
+            tone="accent"
+            icon="time-outline"
+            title="Welcome back"
+            message="Your earlier answers are kept."
+            action={{ label: 'Start over', isAdvancing: true, onPress: restartAssessment }}
+          />
+        )}
         <Entrance style={styles.question}>
           <QuestionView question={question} value={value} onChange={setValue} />
         </Entrance>
@@ -80,6 +91,7 @@ function AssessmentForm({ navigation }: StackScreenProps<'Assessment'>): ReactEl
       <FixedContent>
         <ErrorText message={error && getErrorMessage(error, MESSAGE_BY_CODE)} />
         <Button
+          isAdvancing
           label={isLastQuestion ? 'See my pathway' : 'Continue'}
           disabled={value === undefined}
           isLoading={isSubmitting}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { LessonCompletion } from '@/components/course/LessonCompletion';
@@ -19,6 +20,7 @@ import type { Course, Lesson } from '@/domain/catalog/catalog';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useLessonFiles } from '@/hooks/course/use-lesson-files';
 import { createLessonSource } from '@/services/playback/playback-source';
+import { isPlaybackActive, selectSourceState } from '@/services/playback/playback-state';
 
 import { useConsumeStartPosition } from '../hooks/use-consume-start-position';
 import { usePlaybackPlansRedirect } from '../hooks/use-playback-plans-redirect';
@@ -34,6 +36,7 @@ function LessonContent({
 }: Props & { course: Course; lesson: Lesson }): ReactElement | null {
   const { startSec } = route.params;
   const { playback } = useServices();
+  const isFocused = useIsFocused();
   const source = createLessonSource(course, lesson);
   const { data: files, error, refetch } = useLessonFiles(lesson);
   const isLocked = usePlaybackPlansRedirect(source, error);
@@ -43,6 +46,13 @@ function LessonContent({
   });
   useEffect(() => playRequestedPosition(), [startSec]);
   useConsumeStartPosition(source);
+
+  /** The narration continues, from `nextLesson`'s stored position, only for a member who is listening. */
+  function openLesson(nextLesson: Lesson): void {
+    const status = selectSourceState(playback.store.getState(), source)?.status ?? 'idle';
+    if (isPlaybackActive(status) || status === 'finished') playback.playSource(createLessonSource(course, nextLesson));
+    navigation.setParams({ lessonId: nextLesson.id, startSec: undefined });
+  }
 
   if (isLocked) return null;
   return (
@@ -63,7 +73,7 @@ function LessonContent({
           <FixedContent>
             <LessonSlide uri={files.slideUri} name={lesson.name} />
           </FixedContent>
-          <TranscriptView source={source} transcript={files.transcript} />
+          <TranscriptView source={source} transcript={files.transcript} isFocused={isFocused} />
           <FixedContent>
             <PlaybackErrorBanner source={source} />
             <Scrubber isInline source={source} />
@@ -76,7 +86,7 @@ function LessonContent({
             <LessonCompletion
               course={course}
               lesson={lesson}
-              onOpenLesson={({ id }) => navigation.setParams({ lessonId: id, startSec: 0 })}
+              onOpenLesson={openLesson}
               onOpenCourse={() => navigation.popTo('Course', { courseId: course.id })}
             />
           </FixedContent>

@@ -31,12 +31,20 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
   }
 
   if (!completedLessonIds.has(lesson.id)) {
-    return <Button variant="secondary" icon="checkmark-circle-outline" label="Mark complete" onPress={markComplete} />;
+    return (
+      <Button
+        isAdvancing
+        variant="secondary"
+        icon="checkmark-circle-outline"
+        label="Mark complete"
+        onPress={markComplete}
+      />
+    );
   }
   return (
     <>
       {nextLesson ? (
-        <Button icon="arrow-forward" label="Next lesson" onPress={() => onOpenLesson(nextLesson)} />
+        <Button isAdvancing icon="arrow-forward" label="Next lesson" onPress={() => onOpenLesson(nextLesson)} />
       ) : (
         <Button icon="checkmark-circle" label="Back to the course" onPress={onOpenCourse} />
       )}

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Transcript } from '@/domain/media/timed-text';
+import { useTranscriptReadingTime } from '@/hooks/course/use-transcript-reading-time';
 import { useCurrentSentenceIndex } from '@/hooks/playback/use-playback';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 import type { PlaybackSource } from '@/services/playback/playback-source';
@@ -16,15 +17,17 @@ import { Touchable } from '../ui/Touchable';
 
 /** The distance of the spoken sentence from the top of the viewport, as a fraction of its height. */
 const SCROLL_ANCHOR_RATIO = 0.2;
+const SCROLL_EVENT_THROTTLE_MS = 100;
 
-/** Follows the narration until the member scrolls by hand. Tapping a sentence plays from it and follows again. */
-export function TranscriptView({
-  source,
-  transcript,
-}: {
+interface TranscriptViewProps {
   source: PlaybackSource;
   transcript: Transcript;
-}): ReactElement {
+  /** False while another screen covers the lesson. */
+  isFocused: boolean;
+}
+
+/** Follows the narration until the member scrolls by hand. Tapping a sentence plays from it and follows again. */
+export function TranscriptView({ source, transcript, isFocused }: TranscriptViewProps): ReactElement {
   const styles = useStyles();
   const { playback } = useServices();
   const isMotionReduced = useReducedMotion();
@@ -33,6 +36,7 @@ export function TranscriptView({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [topByIndex, setTopByIndex] = useState<Record<number, number>>({});
   const currentIndex = useCurrentSentenceIndex(source, transcript);
+  const recordScroll = useTranscriptReadingTime(source, isFocused);
   const followedOffset = Math.max(0, (topByIndex[currentIndex] ?? 0) - viewportHeight * SCROLL_ANCHOR_RATIO);
 
   useEffect(() => {
@@ -51,6 +55,8 @@ export function TranscriptView({
         role="group"
         aria-label="Transcript"
         contentContainerStyle={styles.content}
+        scrollEventThrottle={SCROLL_EVENT_THROTTLE_MS}
+        onScroll={recordScroll}
         onScrollBeginDrag={() => setIsFollowing(false)}
       >
         {transcript.map(({ text, startSec }, index) => (

@@ -45,7 +45,7 @@ export function CurrentStepCard({
           label={isStarted ? 'Continue' : `Start ${getActivityName(item)}`}
           onPress={() => onStart(item)}
         />
-        <Button isSmall variant="secondary" label="Skip" onPress={skipStep} />
+        <Button isSmall isAdvancing variant="secondary" label="Skip" onPress={skipStep} />
       </Row>
     </Card>
   );

@@ -10,13 +10,14 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import type { TouchableProps } from './Touchable';
 
 interface BannerProps {
   icon: IconName;
   title: string;
   message: string;
   tone?: Tone;
-  action?: { label: string; onPress(): void; disabled?: boolean };
+  action?: Pick<TouchableProps, 'disabled' | 'isAdvancing' | 'onPress'> & { label: string };
 }
 
 export function Banner({ icon, title, message, tone = 'gold', action }: BannerProps): ReactElement {

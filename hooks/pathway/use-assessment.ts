@@ -14,15 +14,20 @@ interface AssessmentSteps {
   questionIndex: number;
   /** Undefined until a choice is made. A slider starts in the middle. */
   value: number | undefined;
+  /** True on the question at which a stored draft resumed. */
+  isResumed: boolean;
   setValue(value: number): void;
   setQuestionIndex(questionIndex: number): void;
+  /** Discards the draft, with Undo. */
+  restartAssessment(): void;
 }
 
 /** Steps through the questions. Every answer is stored, and a draft resumes at its first unanswered question. */
 export function useAssessmentSteps(): AssessmentSteps {
-  const { pathways } = useServices();
+  const { pathways, toasts } = useServices();
   const draftValues = useStore(pathways.store, (state) => state.draftValues);
-  const [questionIndex, setQuestionIndex] = useState(Math.min(draftValues.length, QUESTIONS.length - 1));
+  const [resumedIndex, setResumedIndex] = useState(Math.min(draftValues.length, QUESTIONS.length - 1));
+  const [questionIndex, setQuestionIndex] = useState(resumedIndex);
   const question = QUESTIONS[questionIndex];
   if (!question) throw new RangeError(`questionIndex ${questionIndex} is out of range`);
 
@@ -32,8 +37,30 @@ export function useAssessmentSteps(): AssessmentSteps {
     pathways.saveDraftValues(nextValues);
   }
 
+  function openDraft(values: number[], index: number): void {
+    pathways.saveDraftValues(values);
+    setResumedIndex(index);
+    setQuestionIndex(index);
+  }
+
+  function restartAssessment(): void {
+    openDraft([], 0);
+    toasts.showToast({
+      message: 'Answers cleared',
+      action: { label: 'Undo', onPress: () => openDraft(draftValues, questionIndex) },
+    });
+  }
+
   const defaultValue = question.kind === 'slider' ? Math.floor(question.options.length / 2) : undefined;
-  return { question, questionIndex, value: draftValues[questionIndex] ?? defaultValue, setValue, setQuestionIndex };
+  return {
+    question,
+    questionIndex,
+    value: draftValues[questionIndex] ?? defaultValue,
+    isResumed: resumedIndex > 0 && questionIndex === resumedIndex,
+    setValue,
+    setQuestionIndex,
+    restartAssessment,
+  };
 }
 
 interface AssessmentSubmission {

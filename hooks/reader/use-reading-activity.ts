@@ -2,18 +2,23 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { startCountingReadingTime } from '@/services/progress/reading-time';
 import type { ReaderSession } from '@/services/reader/reader-session';
-import { startCountingReadingTime } from '@/services/reader/reading-time';
 
 /** While `isReading`, counts learning time and keeps the screen awake. */
 export function useReadingActivity({ page, title }: ReaderSession, isReading: boolean): void {
   const { clock, learningTime, logger } = useServices();
   const wakeLockTag = useId();
 
-  useEffect(
-    () => (isReading ? startCountingReadingTime({ clock, learningTime }, page, title.id) : undefined),
-    [isReading, clock, learningTime, page, title],
-  );
+  useEffect(() => {
+    if (!isReading) return undefined;
+    const timer = startCountingReadingTime({ clock, learningTime }, title.id);
+    const unsubscribe = page.subscribeToEvents(timer.recordActivity);
+    return () => {
+      unsubscribe();
+      timer.stopCounting();
+    };
+  }, [isReading, clock, learningTime, page, title]);
 
   useEffect(() => {
     if (!isReading) return undefined;

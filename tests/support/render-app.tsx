@@ -22,7 +22,17 @@ export async function restartApp(path: string, device: TestDevice) {
   await renderApp(path, device);
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+let pressTimeMs = 0;
+
+/** `delayMs` is the time since the previous press. */
+export async function pressControl(name: string | RegExp, role = 'button', delayMs = 1000) {
+  pressTimeMs += delayMs;
+  await fireEvent.press(await screen.findByRole(role, { name }), { timeStamp: pressTimeMs });
   await act(flushPromises);
+}
+
+/** The second tap lands on the button `secondName`, which the first tap has put at the same point. */
+export async function doubleTapButton(firstName: string, secondName = firstName) {
+  await pressControl(firstName);
+  await pressControl(secondName, 'button', 150);
 }

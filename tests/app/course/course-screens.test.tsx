@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { calculateSum } from '@/domain/common/math';
+
 import { buildCourse } from '../../support/catalog-builders';
 import { buildProgress } from '../../support/record-builders';
-import { pressControl, renderApp } from '../../support/render-app';
+import { doubleTapButton, pressControl, renderApp } from '../../support/render-app';
 import { TestDevice } from '../../support/test-device';
 
 const COURSE_PATH = 'courses/test-course';
@@ -117,6 +119,40 @@ describe('Lesson', () => {
     expect(await screen.findByRole('heading', { name: 'Lesson 2 of 4' })).toBeOnTheScreen();
   });
 
+  test('a double tap on Next lesson does not complete the next lesson', async () => {
+    completeLessons(1);
+    await renderApp(FIRST_LESSON_PATH, device);
+
+    await doubleTapButton('Next lesson', 'Mark complete');
+
+    expect(device.services.records.getProgress('lesson', 'test-course-lesson-2')).toBeUndefined();
+  });
+
+  test('Next lesson stays silent for a member who is not listening', async () => {
+    completeLessons(1);
+    await renderApp(FIRST_LESSON_PATH, device);
+
+    await pressControl('Next lesson');
+
+    expect(device.services.playback.store.getState()).toEqual({ status: 'idle' });
+  });
+
+  test('Next lesson resumes the narration at its stored position for a listener', async () => {
+    const location = { itemType: 'lesson', itemId: 'test-course-lesson-2', courseId: 'test-course' } as const;
+    device.server.getSyncStore().saveRecords([buildProgress({ ...location, position: '25' })]);
+    await renderApp(FIRST_LESSON_PATH, device);
+    await pressControl('Play');
+    await act(() => device.audioEngine.advanceTime(61));
+
+    await pressControl('Next lesson');
+
+    expect(device.services.playback.store.getState()).toMatchObject({
+      source: { itemId: 'test-course-lesson-2' },
+      status: 'playing',
+      positionSec: 25,
+    });
+  });
+
   test('completing the last incomplete lesson shows the course as complete', async () => {
     completeLessons(2, 3, 4);
     await renderApp(FIRST_LESSON_PATH, device);
@@ -124,5 +160,53 @@ describe('Lesson', () => {
     await pressControl('Mark complete');
 
     expect(screen.getByText('Course complete')).toBeOnTheScreen();
+  });
+});
+
+describe('learning time in a lesson', () => {
+  async function scrollTranscript() {
+    await fireEvent.scroll(await screen.findByLabelText('Transcript'));
+  }
+
+  async function closeLessonAndSumSessions() {
+    await pressControl('Back');
+    return calculateSum([...device.services.records.store.getState().session.values()].map(({ seconds }) => seconds));
+  }
+
+  beforeEach(async () => {
+    await renderApp(FIRST_LESSON_PATH, device);
+    await screen.findByLabelText('Transcript');
+  });
+
+  test('includes reading the transcript', async () => {
+    device.server.clock.advanceTime(150_000);
+    await scrollTranscript();
+    device.server.clock.advanceTime(150_000);
+
+    expect(await closeLessonAndSumSessions()).toBe(300);
+  });
+
+  test('stops after three minutes without a scroll', async () => {
+    device.server.clock.advanceTime(600_000);
+
+    expect(await closeLessonAndSumSessions()).toBe(180);
+  });
+
+  test('excludes a pause of the narration', async () => {
+    await pressControl('Play');
+    await act(() => device.audioEngine.advanceTime(20));
+    await pressControl('Pause');
+    device.server.clock.advanceTime(100_000);
+
+    expect(await closeLessonAndSumSessions()).toBe(20);
+  });
+
+  test('includes reading on after a pause', async () => {
+    await pressControl('Play');
+    await pressControl('Pause');
+    await scrollTranscript();
+    device.server.clock.advanceTime(100_000);
+
+    expect(await closeLessonAndSumSessions()).toBe(100);
   });
 });

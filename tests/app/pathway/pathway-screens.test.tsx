@@ -7,7 +7,7 @@ import { pressAndroidBack, testOnAndroid } from '../../support/android-back';
 import { addPathwayRoutes } from '../../support/fake-pathway-routes';
 import { buildPathway } from '../../support/pathway-builders';
 import { buildProgress } from '../../support/record-builders';
-import { pressControl, renderApp } from '../../support/render-app';
+import { doubleTapButton, pressControl, renderApp } from '../../support/render-app';
 import { TestDevice } from '../../support/test-device';
 
 let device: TestDevice;
@@ -60,6 +60,32 @@ describe('Assessment', () => {
     await relaunchWithAnswers(3);
 
     expect(screen.getByText('4 of 12')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Continue advances one question', async () => {
+    await relaunchWithAnswers(5);
+
+    await doubleTapButton('Continue');
+
+    expect(screen.getByText('7 of 12')).toBeOnTheScreen();
+  });
+
+  test('Start over opens the first question without an answer', async () => {
+    await relaunchWithAnswers(12);
+
+    await pressControl('Start over');
+
+    expect(screen.getByText('1 of 12')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  });
+
+  test('Start over can be undone', async () => {
+    await relaunchWithAnswers(12);
+    await pressControl('Start over');
+
+    await pressControl('Undo');
+
+    expect(device.services.pathways.store.getState().draftValues).toHaveLength(12);
   });
 
   test('a slider names its value', async () => {

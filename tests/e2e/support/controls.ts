@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/motion';
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** Holds the press for long enough that it is not the second tap of a double tap on the previous button. */
+export function pressSlowly(page: Page, name: string | RegExp) {
+  return getButton(page, name).click({ delay: DOUBLE_TAP_INTERVAL_MS });
 }
 
 export function getHeading(page: Page, name: string | RegExp) {

@@ -1,19 +1,16 @@
 import { calculateSum } from '@/domain/common/math';
-import { startCountingReadingTime } from '@/services/reader/reading-time';
+import { startCountingReadingTime } from '@/services/progress/reading-time';
 import { TestDevice } from '@/tests/support/test-device';
-
-import { openReader } from './open-reader';
 
 /** Spends each of `pageDurationsSec` on one page, and resolves to the learning time that was recorded. */
 async function readPages(pageDurationsSec: number[]) {
   const device = await new TestDevice().launchApp();
-  const { page } = await openReader(device);
-  const stopCounting = startCountingReadingTime(device.services, page, 'test-title');
+  const timer = startCountingReadingTime(device.services, 'test-title');
   for (const durationSec of pageDurationsSec) {
     device.server.clock.advanceTime(durationSec * 1000);
-    device.readerPage.turnPage();
+    timer.recordActivity();
   }
-  stopCounting();
+  timer.stopCounting();
   return calculateSum([...device.services.records.store.getState().session.values()].map(({ seconds }) => seconds));
 }
 
