@@ -16,6 +16,9 @@ import { MarkLayer } from './mark-layer';
 import { Section, type SpineEntry } from './section';
 import { SectionHighlights } from './section-highlights';
 
+/** The length of the longest citation. A longer passage is shown by its first part. */
+const MAX_MEASURED_PASSAGE_LENGTH = 300;
+
 export interface DisplayedSection {
   section: Section;
   marks: MarkLayer;
@@ -74,11 +77,13 @@ export class BookView {
     this.displayed?.section.document.getSelection()?.removeAllRanges();
   }
 
-  goToTarget({ cfi = '', offset = 0, isMarked }: ReaderTarget, cause: LocationCause): Promise<void> {
+  goToTarget({ cfi = '', offset = 0, isMarked, pageCfi }: ReaderTarget, cause: LocationCause): Promise<void> {
     return this.enqueueNavigation(async () => {
-      const isCfiShown = await this.showCfi(cfi, cause);
+      const isCfiShown = await this.showCfi(pageCfi ?? cfi, cause);
       if (!isCfiShown) await this.showOffset(offset, cause);
-      this.displayed?.marks.setMarkedRange('passage', isCfiShown && isMarked ? cfi : null);
+      else if (!pageCfi) await this.showLargerPart(cfi, cause);
+      const needsMark = isCfiShown && isMarked && cfi !== this.spokenCfiRange;
+      this.displayed?.marks.setMarkedRange('passage', needsMark ? cfi : null);
     });
   }
 
@@ -101,7 +106,8 @@ export class BookView {
       const { startOffset, endOffset } = section.getOffsets(range);
       const spokenOffset = section.skipWhiteSpace(startOffset + Math.floor(fraction * (endOffset - startOffset - 1)));
       const visible = section.getOffsets(this.visibleRange);
-      if (spokenOffset < visible.startOffset || spokenOffset > visible.endOffset) {
+      // A sentence that began on the previous page does not turn the page back.
+      if (endOffset <= visible.startOffset || spokenOffset > visible.endOffset) {
         await this.showOffset(section.entry.startOffset + spokenOffset, 'narration');
       }
     });
@@ -133,6 +139,18 @@ export class BookView {
       return range ? getStartPosition(section, range) : getPositionAtOffset(section, 0);
     });
     return isResolved;
+  }
+
+  /** Turns to the next page if most of the range `cfi`, which starts on the visible page, lies beyond its end. */
+  private async showLargerPart(cfi: string, cause: LocationCause): Promise<void> {
+    const section = this.displayed?.section;
+    const range = section?.resolveCfi(cfi);
+    if (!section || !range || range.collapsed || !this.visibleRange || this.renderer.isScrolled) return;
+
+    const { startOffset, endOffset } = section.getOffsets(range);
+    const pageEndOffset = section.getOffsets(this.visibleRange).endOffset;
+    const middleOffset = startOffset + Math.min(endOffset - startOffset, MAX_MEASURED_PASSAGE_LENGTH) / 2;
+    if (middleOffset > pageEndOffset) await this.showOffset(section.entry.startOffset + pageEndOffset, cause);
   }
 
   private showOffset(bookOffset: number, cause: LocationCause): Promise<void> {

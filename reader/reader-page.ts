@@ -78,7 +78,7 @@ export class ReaderPage {
     this.view = createInteractiveView(book);
     this.view.setFontFaces(this.fontFaces);
     if (this.style) this.view.setStyle(this.style);
-    await this.goToTarget(command.target, 'visit');
+    await this.goToTarget(command.target, command.cause);
 
     listenForMarginTaps(this.view);
     listenForSwipes(this.view, document);

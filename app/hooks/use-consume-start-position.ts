@@ -18,3 +18,14 @@ export function useConsumeStartPosition(source: PlaybackSource): void {
     if (isPlaying && startSec !== undefined) navigation.setParams({ startSec: undefined });
   }, [isPlaying, startSec, navigation]);
 }
+
+/** Removes the route's `startCfi` and `audioSec` once the book is open, so that a remount does not jump back to them. */
+export function useConsumeReaderJump(isBookOpen: boolean): void {
+  const navigation = useNavigation<StackScreenProps<'Reader'>['navigation']>();
+  const { startCfi, audioSec } = useRoute<StackScreenProps<'Reader'>['route']>().params;
+  const hasJump = startCfi !== undefined || audioSec !== undefined;
+
+  useEffect(() => {
+    if (isBookOpen && hasJump) navigation.setParams({ startCfi: undefined, audioSec: undefined });
+  }, [isBookOpen, hasJump, navigation]);
+}

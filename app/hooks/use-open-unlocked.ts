@@ -12,7 +12,8 @@ export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackPa
   const navigation = useNavigation<StackNavigation>();
   const services = useServices();
   const { onDownload } = useDownloadActions();
-  const { format, isDownload, lessonId, startSec, cfi, markedCfiRange, audioSec } = params;
+  const { format, isDownload, lessonId, startSec, cfi, markedCfiRange, startCfi, audioSec } = params;
+  const readerTarget = { cfi, markedCfiRange, startCfi, audioSec };
 
   function startDownload(unlockedItem: TitleOrCourse): void {
     onDownload(unlockedItem);
@@ -24,7 +25,7 @@ export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackPa
     if (!account || !item || !format || !canAccessFormat(account, item, format)) return false;
 
     if (isDownload) startDownload(item);
-    else if (format === 'ebook') navigation.replace('Reader', { titleId: item.id, cfi, markedCfiRange, audioSec });
+    else if (format === 'ebook') navigation.replace('Reader', { titleId: item.id, ...readerTarget });
     else if (format === 'audio') navigation.replace('Player', { titleId: item.id, startSec });
     else if (format === 'course' && lessonId) navigation.replace('Lesson', { courseId: item.id, lessonId, startSec });
     else return false;

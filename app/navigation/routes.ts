@@ -22,6 +22,7 @@ interface LockedRequest {
   startSec?: number;
   cfi?: string;
   markedCfiRange?: string;
+  startCfi?: string;
   audioSec?: number;
 }
 
@@ -30,10 +31,10 @@ export type StackParamList = {
   TitleDetail: { titleId: string };
   Author: { authorId: string };
   /**
-   * Without a target it resumes. `cfi` opens at a position, `markedCfiRange` also marks that passage, and `audioSec`
-   * opens at the sentence narrated at those whole-book seconds.
+   * Without a target it resumes. `cfi` visits a position, and `markedCfiRange` also marks that passage. `startCfi`
+   * moves the reading position, and `audioSec` moves it to the sentence narrated at those whole-book seconds.
    */
-  Reader: { titleId: string; cfi?: string; markedCfiRange?: string; audioSec?: number };
+  Reader: { titleId: string; cfi?: string; markedCfiRange?: string; startCfi?: string; audioSec?: number };
   /** Plays from `startSec`, or resumes. `keepsPlaybackState` only shows the loaded title, playing or paused. */
   Player: { titleId: string; startSec?: number; keepsPlaybackState?: boolean };
   Course: { courseId: string };

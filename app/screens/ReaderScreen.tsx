@@ -26,8 +26,9 @@ import { useNarration } from '@/hooks/reader/use-narration';
 import { useIsBookOpen, useReaderSession } from '@/hooks/reader/use-reader-session';
 import { useReadingActivity } from '@/hooks/reader/use-reading-activity';
 import { useRequestedTarget } from '@/hooks/reader/use-requested-target';
-import { convertLocationToAudioSec, type EbookTitle, isEbookTitle } from '@/services/reader/reading-position';
+import { type EbookTitle, isEbookTitle } from '@/services/reader/reading-position';
 
+import { useConsumeReaderJump } from '../hooks/use-consume-start-position';
 import { useItemActions } from '../hooks/use-item-actions';
 import { useOpenContent } from '../hooks/use-open-content';
 import { usePlansRedirect } from '../hooks/use-plans-redirect';
@@ -40,6 +41,7 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
   useRequestedTarget(session, route.params);
 
   const isOpen = useIsBookOpen(session);
+  useConsumeReaderJump(isOpen);
   const isForeground = useStore(useServices().deviceStatus, (status) => status.isForeground);
   const isFocused = useIsFocused();
   const isReading = isFocused && isForeground && isOpen;
@@ -55,9 +57,8 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
 
   async function listenFromHere(): Promise<void> {
     const syncMap = await loadSyncMap();
-    const { location } = session.position.store.getState();
-    if (!location || !navigation.isFocused()) return;
-    openContent(title, { format: 'audio', params: { startSec: convertLocationToAudioSec(title, syncMap, location) } });
+    if (!navigation.isFocused()) return;
+    openContent(title, { format: 'audio', params: { startSec: session.readAlong.findStartSec(syncMap) } });
   }
 
   function askAboutPassage(passage: string): void {

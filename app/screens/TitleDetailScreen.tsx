@@ -41,7 +41,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   const isNarrowWindow = useIsNarrowWindow();
 
   function openChapter(chapter: TitleChapter): void {
-    if ('cfi' in chapter) openContent(title, { format: 'ebook', params: { cfi: chapter.cfi } });
+    if ('cfi' in chapter) openContent(title, { format: 'ebook', params: { startCfi: chapter.cfi } });
     else openContent(title, { format: 'audio', params: { startSec: chapter.startSec } });
   }
 

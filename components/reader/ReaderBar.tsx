@@ -23,7 +23,7 @@ export function FooterBar({ children }: { children?: ReactNode }): ReactElement 
 }
 
 interface CollapsedBarProps {
-  bar: keyof typeof READER_BAR_HEIGHTS;
+  bar: 'header' | 'footer' | 'footerRow';
   text: string;
   isBookmarked?: boolean;
   onPress(): void;
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: SIZES.screenMargin,
   },
+  footerRow: { flex: 1 },
   collapsed: {
     flexDirection: 'row',
     alignItems: 'center',

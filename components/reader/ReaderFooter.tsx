@@ -2,20 +2,19 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SIZES, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { formatDuration } from '@/domain/common/format';
-import { convertOffsetToPercent, convertPercentToOffset } from '@/domain/reader/ebook-position';
+import { convertPercentToOffset } from '@/domain/reader/ebook-position';
 import type { ControlsVisibility } from '@/hooks/reader/use-controls-visibility';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { estimateChapterRemainingSec, getChapterName, getLocationPercent } from '@/services/reader/reading-position';
 
 import { CollapsedBar, FooterBar } from './ReaderBar';
-import { Icon } from '../ui/Icon';
+import { ReturnControls, VisitButtons } from './ReturnControls';
 import { Slider } from '../ui/Slider';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 /** A screen reader takes over the taps and swipes that turn pages. */
 const PAGE_ACTIONS = [
@@ -29,40 +28,35 @@ interface ReaderFooterProps extends ControlsVisibility {
   children: ReactNode;
 }
 
-function UndoJumpButton({ session: { title, position } }: { session: ReaderSession }): ReactElement | null {
-  const returnTarget = useStore(position.store, (state) => state.returnTarget);
-  if (!returnTarget) return null;
-  const label = `${Math.floor(convertOffsetToPercent(title.ebook, returnTarget.offset))}%`;
-  return (
-    <Touchable aria-label={`Return to ${label}`} style={styles.undoButton} onPress={() => position.undoJump()}>
-      <Icon name="arrow-undo" size="sm" color="accent" />
-      <Text isCompact variant="captionStrong" color="accent">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 export function ReaderFooter({ session, areControlsShown, onShowControls, children }: ReaderFooterProps): ReactElement {
   const { title, page, position } = session;
   const { ebook } = title;
   const location = useReaderLocation(session);
+  const isVisiting = useStore(position.store, (state) => state.isVisiting);
   const [draggedPercent, setDraggedPercent] = useState<number | null>(null);
   if (!location) return <FooterBar />;
 
   const percent = Math.floor(getLocationPercent(ebook, location));
   const remainingText = `${formatDuration(estimateChapterRemainingSec(ebook, location.offset))} left in chapter`;
   if (!areControlsShown) {
-    return <CollapsedBar bar="footer" text={`${percent}% · ${remainingText}`} onPress={onShowControls} />;
+    const text = `${percent}% · ${remainingText}`;
+    if (!isVisiting) return <CollapsedBar bar="footer" text={text} onPress={onShowControls} />;
+    return (
+      <FooterBar>
+        <VisitButtons session={session} />
+        <CollapsedBar bar="footerRow" text={text} onPress={onShowControls} />
+      </FooterBar>
+    );
   }
 
+  const statusText = isVisiting ? 'Your place is kept' : remainingText;
   // 100 percent is the last page of the main text, not the first page after it.
   const getOffset = (value: number): number =>
     Math.min(convertPercentToOffset(ebook, value), ebook.mainTextEndOffset - 1);
 
   function handleSlidingComplete(value: number): void {
     setDraggedPercent(null);
-    if (value !== percent) position.goToTarget({ offset: getOffset(value) }, 'jump');
+    if (value !== percent) position.slideToOffset(getOffset(value));
   }
 
   return (
@@ -80,7 +74,7 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
           onValueChange={(value) => setDraggedPercent((current) => (current === null ? null : value))}
           onSlidingComplete={handleSlidingComplete}
         />
-        <UndoJumpButton session={session} />
+        <ReturnControls session={session} />
       </Row>
       <Row fill gap="sm" style={styles.status}>
         <Column
@@ -93,7 +87,7 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
         >
           <Text isCompact variant="captionStrong">{`${draggedPercent ?? percent}%`}</Text>
           <Text isCompact variant="footnote" color="secondaryText" numberOfLines={1}>
-            {draggedPercent === null ? remainingText : getChapterName(ebook, getOffset(draggedPercent))}
+            {draggedPercent === null ? statusText : getChapterName(ebook, getOffset(draggedPercent))}
           </Text>
         </Column>
         {children}
@@ -104,12 +98,5 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
 
 const styles = StyleSheet.create({
   slider: { flex: 1 },
-  undoButton: {
-    minWidth: SIZES.touchTarget,
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
   status: { marginBottom: SPACING.sm },
 });

@@ -32,12 +32,17 @@ const readerTargetSchema = z.object({
   offset: z.optional(z.number()),
   /** Marks the range of `cfi` until the next target. */
   isMarked: z.optional(z.boolean()),
+  /** A point on the page to show. Without it, a range that spans pages is shown on the page with most of it. */
+  pageCfi: z.optional(z.string()),
 });
 export type ReaderTarget = z.infer<typeof readerTargetSchema>;
 
-/** `visit` and `reflow` leave the member's progress as it is. The others are moves. */
-const locationCauseSchema = z.enum(['visit', 'reflow', 'jump', 'turn', 'narration']);
+/** `resume`, `visit` and `reflow` leave the member's progress as it is. The others are moves. */
+const locationCauseSchema = z.enum(['resume', 'visit', 'reflow', 'jump', 'turn', 'narration']);
 export type LocationCause = z.infer<typeof locationCauseSchema>;
+
+const pageNavigationSchema = z.object({ target: readerTargetSchema, cause: locationCauseSchema });
+export type PageNavigation = z.infer<typeof pageNavigationSchema>;
 
 /** Offsets count characters from the start of the book. */
 const readerLocationSchema = z.object({
@@ -94,10 +99,10 @@ export const readerCommandSchema = z.discriminatedUnion('type', [
     type: z.literal('openBook'),
     fileBytes: z.number(),
     sectionCharacterCounts: z.array(z.number()),
-    target: readerTargetSchema,
+    ...pageNavigationSchema.shape,
   }),
   z.object({ type: z.literal('receiveBlock'), blockIndex: z.number(), base64: z.string() }),
-  z.object({ type: z.literal('goToTarget'), target: readerTargetSchema, cause: locationCauseSchema }),
+  z.object({ type: z.literal('goToTarget'), ...pageNavigationSchema.shape }),
   z.object({ type: z.literal('turnPage'), isForward: z.boolean() }),
   z.object({ type: z.literal('setHighlights'), highlights: z.array(pageHighlightSchema) }),
   z.object({ type: z.literal('anchorPassages'), passages: z.array(passageSchema) }),

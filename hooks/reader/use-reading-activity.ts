@@ -5,8 +5,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { startCountingReadingTime } from '@/services/progress/reading-time';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
-/** While `isReading`, counts learning time and keeps the screen awake. */
-export function useReadingActivity({ page, title }: ReaderSession, isReading: boolean): void {
+/** While `isReading`, counts learning time and the duration of a visit, and keeps the screen awake. */
+export function useReadingActivity({ page, position, title }: ReaderSession, isReading: boolean): void {
   const { clock, learningTime, logger } = useServices();
   const wakeLockTag = useId();
 
@@ -19,6 +19,8 @@ export function useReadingActivity({ page, title }: ReaderSession, isReading: bo
       timer.stopCounting();
     };
   }, [isReading, clock, learningTime, page, title]);
+
+  useEffect(() => (isReading ? position.startTimingVisit() : undefined), [isReading, position]);
 
   useEffect(() => {
     if (!isReading) return undefined;

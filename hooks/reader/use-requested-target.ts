@@ -10,28 +10,36 @@ import { useSyncMap } from '../playback/use-sync-map';
 interface TargetRequest {
   cfi?: string;
   markedCfiRange?: string;
+  startCfi?: string;
   audioSec?: number;
 }
 
-/** Visits the position that the route asks for, each time the route is navigated to. */
+/** Goes to the position that the route asks for, each time the route is navigated to. */
 export function useRequestedTarget({ title, position, readAlong }: ReaderSession, request: TargetRequest): void {
   const { data: syncMap = [] } = useSyncMap(title);
   const highlights = useTitleHighlights(title.id);
 
-  function findTarget({ cfi, markedCfiRange, audioSec }: TargetRequest): ReaderTarget | null {
+  function findVisitTarget({ cfi, markedCfiRange }: TargetRequest): ReaderTarget | null {
     if (markedCfiRange) return { cfi: markedCfiRange, isMarked: true };
-    if (audioSec !== undefined) return convertAudioToTarget(title, syncMap, audioSec);
     if (!cfi) return null;
     const highlight = highlights.find(({ cfiRange }) => cfiRange === cfi);
     return highlight ? convertHighlightToTarget(title, highlight) : { cfi };
   }
 
-  const visitTarget = useEffectEvent(() => {
-    const target = findTarget(request);
-    if (!target) return;
-    readAlong.setFollowing(request.audioSec !== undefined);
-    position.goToTarget(target, 'visit');
+  const goToRequestedTarget = useEffectEvent(() => {
+    const { startCfi, audioSec } = request;
+    const visitTarget = findVisitTarget(request);
+    if (visitTarget) {
+      readAlong.setFollowing(false);
+      position.goToTarget(visitTarget, 'visit');
+    } else if (audioSec !== undefined) {
+      readAlong.setFollowing(true);
+      position.jumpToSentence(convertAudioToTarget(title, syncMap, audioSec));
+    } else if (startCfi) {
+      readAlong.setFollowing(false);
+      position.goToTarget({ cfi: startCfi }, 'jump');
+    }
   });
 
-  useEffect(() => visitTarget(), [request]);
+  useEffect(() => goToRequestedTarget(), [request]);
 }

@@ -103,8 +103,11 @@ export class PlaybackService {
     this.setState({ source, positionSec, status: 'paused' });
   }
 
+  /** Also ends a failure, so that a reconnection does not resume the source. */
   pausePlayback(): void {
     const state = this.store.getState();
+    if (state.status === 'failed')
+      this.setState({ source: state.source, positionSec: state.positionSec, status: 'paused' });
     if (state.status === 'idle' || !isPlaybackActive(state.status)) return;
     this.progress.recordPause(state);
     this.moveToPosition(state, false);

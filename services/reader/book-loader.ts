@@ -2,7 +2,7 @@ import { fromByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 
 import { NetworkError } from '@/domain/api/api-error';
-import { BLOCK_BYTES, type ReaderEvent, type ReaderTarget } from '@/domain/reader/reader-protocol';
+import { BLOCK_BYTES, type PageNavigation, type ReaderEvent } from '@/domain/reader/reader-protocol';
 
 import type { PageConnection } from './page-connection';
 import type { EbookTitle } from './reading-position';
@@ -15,7 +15,7 @@ interface BookLoaderDependencies {
   page: PageConnection;
   contentFiles: ContentFiles;
   fileStore: FileStore;
-  getOpeningTarget(): ReaderTarget;
+  getOpeningNavigation(): PageNavigation;
 }
 
 interface LoadingState {
@@ -87,14 +87,14 @@ export class BookLoader {
   }
 
   private async openBook(): Promise<void> {
-    const { page, title, getOpeningTarget } = this.dependencies;
+    const { page, title, getOpeningNavigation } = this.dependencies;
     await this.getLocalPath();
     this.state.setState({ status: 'loading' });
     page.sendCommand({
       type: 'openBook',
       fileBytes: title.bytesByFileKey[title.epubKey] ?? 0,
       sectionCharacterCounts: title.ebook.sectionCharacterCounts,
-      target: getOpeningTarget(),
+      ...getOpeningNavigation(),
     });
   }
 

@@ -1,26 +1,35 @@
 import { createStore } from 'zustand/vanilla';
 
-import { convertOffsetToPercent } from '@/domain/reader/ebook-position';
-import type { LocationCause, ReaderEvent, ReaderLocation, ReaderTarget } from '@/domain/reader/reader-protocol';
+import { isCfiVisible } from '@/domain/reader/cfi';
+import type {
+  LocationCause,
+  PageNavigation,
+  ReaderEvent,
+  ReaderLocation,
+  ReaderTarget,
+} from '@/domain/reader/reader-protocol';
 import type { Progress } from '@/domain/sync/records';
 
 import type { PageConnection } from './page-connection';
+import { ReaderVisit } from './reader-visit';
 import {
   convertRecordToTarget,
   type EbookTitle,
   getLocationPercent,
+  isAfterMainText,
   isLastMainTextPage,
   isLongJump,
+  isTargetVisible,
+  type ReadingPosition,
 } from './reading-position';
 import { subscribeToNewerProgress } from '../progress/newer-progress';
 import type { ProgressWriter } from '../progress/progress-writer';
 import type { ReadonlyStore } from '../storage/readonly-store';
 import type { RecordService } from '../sync/record-service';
 
-/** After this many page turns the member has settled, and the way back from a jump is no longer offered. */
+/** A jump can be undone until this many page turns have followed it. */
 const MAX_UNDO_TURN_COUNT = 10;
-/** A stored CFI that resolves further than this from its stored percent belongs to an earlier content version. */
-const MAX_RESUME_DRIFT_PERCENT = 3;
+const VISIT_TICK_SEC = 1;
 
 interface PositionTrackerDependencies {
   title: EbookTitle;
@@ -32,35 +41,46 @@ interface PositionTrackerDependencies {
 interface PositionState {
   /** Null until the first page is shown. */
   location: ReaderLocation | null;
-  /** Where `undoJump` leads. */
-  returnTarget: Pick<ReaderLocation, 'cfi' | 'offset'> | null;
+  /** True while `location` is a visit, which writes no progress. */
+  isVisiting: boolean;
+  /** The reading position during a visit, and the previous one after a jump. */
+  returnTarget: ReadingPosition | null;
   /** A newer position from the audiobook or from another device. */
   offeredProgress: Progress | null;
   isEndShown: boolean;
 }
 
-/** Decides where the Reader goes and which of its locations are the member's progress. */
+/** Decides where the Reader goes and which of its locations become the reading position. */
 export class PositionTracker {
   private readonly state = createStore<PositionState>(() => ({
     location: null,
+    isVisiting: false,
     returnTarget: null,
     offeredProgress: null,
     isEndShown: false,
   }));
   readonly store: ReadonlyStore<PositionState> = this.state;
 
-  private target: ReaderTarget = {};
-  /** `resumed`: showing the stored position. `visiting`: showing another one. Neither has changed the progress. */
-  private phase: 'resumed' | 'visiting' | 'moved' = 'resumed';
+  private readingPosition: ReadingPosition;
+  private navigation: PageNavigation;
+  private visit: ReaderVisit | null = null;
+  /** False until the first turn or jump. Until then remote progress replaces `readingPosition`. */
+  private hasLocalMove = false;
+  private isLastMoveBySlider = false;
   private turnCountSinceJump = 0;
 
-  constructor(private readonly dependencies: PositionTrackerDependencies) {}
+  constructor(private readonly dependencies: PositionTrackerDependencies) {
+    const { records, title } = dependencies;
+    const progress = records.getProgress('ebook', title.id);
+    this.readingPosition = progress
+      ? convertRecordToTarget(title.ebook, progress)
+      : { offset: title.ebook.mainTextStartOffset };
+    this.navigation = { target: this.readingPosition, cause: 'resume' };
+  }
 
-  /** Starts at the stored position. Returns the function that stops tracking. */
+  /** Returns the function that stops tracking. */
   startTracking(): () => void {
     const { page, records, title } = this.dependencies;
-    this.target = this.getStoredTarget() ?? { offset: title.ebook.mainTextStartOffset };
-
     const unsubscribeFromPage = page.subscribeToEvents((event) => this.handleEvent(event));
     const unsubscribeFromRecords = subscribeToNewerProgress(
       records,
@@ -73,27 +93,59 @@ export class PositionTracker {
     };
   }
 
-  /** Where a page that starts now, or restarts, should open. */
-  getOpeningTarget(): ReaderTarget {
-    return this.target;
+  /** Counts the duration of a visit while the page is on screen. Returns the function that stops counting. */
+  startTimingVisit(): () => void {
+    const timer = setInterval(() => {
+      this.visit?.recordDuration(VISIT_TICK_SEC);
+      if (this.visit?.isThresholdReached()) this.continueFromLocation();
+    }, VISIT_TICK_SEC * 1000);
+    return () => clearInterval(timer);
   }
 
-  /** A `visit` shows a citation, a highlight or a search result and writes no progress. Both causes can be undone. */
+  /** What a page that starts now, or restarts, should show. */
+  getOpeningNavigation(): PageNavigation {
+    return this.navigation;
+  }
+
+  /** Jumps to a narrated sentence, and keeps the current page if a part of the sentence is on it. */
+  jumpToSentence(target: ReaderTarget): void {
+    const { location } = this.store.getState();
+    const { cfi } = location ?? this.readingPosition;
+    const isOnPage = target.cfi && cfi && isCfiVisible(target.cfi, location ?? { startCfi: cfi, endCfi: cfi });
+    this.goToTarget(isOnPage ? { ...target, pageCfi: cfi } : target, 'jump');
+  }
+
+  /** A `visit` keeps the reading position. A `jump` moves it and can be undone. */
   goToTarget(target: ReaderTarget, cause: 'visit' | 'jump'): void {
-    const { location, returnTarget } = this.store.getState();
-    // Several jumps in a row, as with the slider, are undone together.
-    const isConsecutiveJump = returnTarget !== null && this.turnCountSinceJump === 0;
-    if (!isConsecutiveJump) this.setReturnTarget(location ?? this.getStoredTarget());
+    if (cause === 'jump') this.prepareJump(target);
+    this.isLastMoveBySlider = false;
     this.dismissOffer();
-    if (this.phase === 'resumed') this.phase = 'visiting';
-    this.sendTarget(target, cause);
+    this.sendNavigation({ target, cause });
   }
 
-  undoJump(): void {
-    const { returnTarget } = this.store.getState();
+  /** A jump by the slider. Successive ones are undone together. */
+  slideToOffset(offset: number): void {
+    const isSuccessive = this.isLastMoveBySlider && this.store.getState().returnTarget !== null;
+    if (isSuccessive) this.sendNavigation({ target: { offset }, cause: 'jump' });
+    else this.goToTarget({ offset }, 'jump');
+    this.isLastMoveBySlider = true;
+  }
+
+  /** Leaves a visit, or undoes a jump. */
+  goToReturnTarget(): void {
+    const { returnTarget, isVisiting } = this.store.getState();
     if (!returnTarget) return;
+    this.isLastMoveBySlider = false;
     this.state.setState({ returnTarget: null });
-    this.sendTarget(returnTarget, this.phase === 'moved' ? 'jump' : 'visit');
+    this.sendNavigation({ target: returnTarget, cause: isVisiting ? 'resume' : 'jump' });
+  }
+
+  /** Makes the visited location the reading position, which can be undone like a jump. */
+  continueFromLocation(): void {
+    const { location, isVisiting } = this.store.getState();
+    if (!location || !isVisiting) return;
+    this.setReturnTarget(this.readingPosition);
+    this.handleJump(location);
   }
 
   dismissOffer(): void {
@@ -104,29 +156,30 @@ export class PositionTracker {
     this.state.setState({ isEndShown: false });
   }
 
-  private getStoredTarget(): PositionState['returnTarget'] {
-    const { records, title } = this.dependencies;
-    const progress = records.getProgress('ebook', title.id);
-    return progress ? convertRecordToTarget(title.ebook, progress) : null;
+  private prepareJump(target: ReaderTarget): void {
+    const { location, isVisiting } = this.store.getState();
+    const isSamePage = location !== null && !isVisiting && isTargetVisible(target, location);
+    if (!isSamePage) this.setReturnTarget(this.readingPosition);
+    this.hasLocalMove = true;
   }
 
-  private setReturnTarget(origin: PositionState['returnTarget']): void {
-    this.state.setState({ returnTarget: origin && { cfi: origin.cfi, offset: origin.offset } });
+  private setReturnTarget(returnTarget: ReadingPosition): void {
+    this.state.setState({ returnTarget });
     this.turnCountSinceJump = 0;
   }
 
-  private sendTarget(target: ReaderTarget, cause: LocationCause): void {
-    this.target = target;
-    this.dependencies.page.sendCommand({ type: 'goToTarget', target, cause });
+  private sendNavigation(navigation: PageNavigation): void {
+    this.navigation = navigation;
+    this.dependencies.page.sendCommand({ type: 'goToTarget', ...navigation });
   }
 
   private handleNewerProgress(progress: Progress): void {
-    if (progress.itemType === 'audio') return this.state.setState({ offeredProgress: progress });
+    if (progress.itemType === 'audio' || this.hasLocalMove) return this.state.setState({ offeredProgress: progress });
 
-    const target = convertRecordToTarget(this.dependencies.title.ebook, progress);
-    if (this.phase === 'resumed') this.sendTarget(target, 'visit');
-    if (this.phase === 'visiting') this.state.setState({ returnTarget: target });
-    this.state.setState({ offeredProgress: this.phase === 'moved' ? progress : null });
+    this.dismissOffer();
+    this.readingPosition = convertRecordToTarget(this.dependencies.title.ebook, progress);
+    if (this.visit || this.navigation.cause === 'visit') this.setReturnTarget(this.readingPosition);
+    else this.sendNavigation({ target: this.readingPosition, cause: 'resume' });
   }
 
   private handleEvent(event: ReaderEvent): void {
@@ -136,47 +189,82 @@ export class PositionTracker {
 
   private handleLocation(location: ReaderLocation, cause: LocationCause): void {
     const previous = this.store.getState().location ?? location;
-    this.target = { cfi: location.cfi, offset: location.offset };
+    const position = { cfi: location.cfi, offset: location.offset };
+    // A restarted page shows the same location, which changes neither the reading position nor a visit.
+    this.navigation = { target: position, cause: 'reflow' };
     this.state.setState({ location });
 
-    if (cause === 'visit' && this.phase === 'resumed') this.correctResumeDrift(location);
-    if (cause === 'jump') this.saveLocation(location, false);
-    if (cause === 'turn' || cause === 'narration') this.handleTurn(previous, location);
-    if (cause === 'narration' && isLongJump(previous, location)) this.setReturnTarget(previous);
+    if (cause === 'resume') {
+      this.readingPosition = position;
+      this.endVisit();
+    } else if (cause === 'visit') {
+      if (isTargetVisible(this.readingPosition, location)) this.endVisit();
+      else this.startVisit();
+    } else if (cause === 'jump') {
+      this.handleJump(location);
+    } else if (cause === 'narration' && isLongJump(previous, location)) {
+      this.setReturnTarget(this.readingPosition);
+      this.handleJump(location);
+    } else if (cause !== 'reflow') {
+      this.isLastMoveBySlider = false;
+      if (this.visit) this.handleVisitTurn(this.visit, previous, location);
+      else this.handleTurn(previous, location);
+    }
   }
 
-  private correctResumeDrift(location: ReaderLocation): void {
-    const { ebook } = this.dependencies.title;
-    const { offset } = this.getStoredTarget() ?? location;
-    const storedPercent = convertOffsetToPercent(ebook, offset);
-    const driftPercent = Math.abs(convertOffsetToPercent(ebook, location.offset) - storedPercent);
-    // "Mark as finished" stores 100 percent with the position at which the member stopped.
-    if (storedPercent < 100 && driftPercent > MAX_RESUME_DRIFT_PERCENT) this.sendTarget({ offset }, 'visit');
+  private startVisit(): void {
+    this.visit = new ReaderVisit();
+    this.state.setState({ isVisiting: true, returnTarget: this.readingPosition });
+  }
+
+  private endVisit(returnTarget: ReadingPosition | null = null): void {
+    if (!this.visit) return;
+    this.visit = null;
+    this.state.setState({ isVisiting: false, returnTarget });
+  }
+
+  private handleJump(location: ReaderLocation): void {
+    if (isAfterMainText(this.dependencies.title.ebook, location)) return this.startVisit();
+    this.endVisit(this.readingPosition);
+    this.saveLocation(location, false);
+  }
+
+  private handleVisitTurn(visit: ReaderVisit, previous: ReaderLocation, location: ReaderLocation): void {
+    if (isTargetVisible(this.readingPosition, location)) return this.endVisit();
+    if (isAfterMainText(this.dependencies.title.ebook, location)) return this.startVisit();
+    visit.recordTurn(previous, location);
+    if (visit.isThresholdReached()) this.continueFromLocation();
   }
 
   private handleTurn(previous: ReaderLocation, location: ReaderLocation): void {
-    const { mainTextEndOffset } = this.dependencies.title.ebook;
-    const isFinished = previous.startOffset < mainTextEndOffset && mainTextEndOffset <= location.endOffset;
-    this.saveLocation(location, isFinished);
-    if (isFinished && location.startOffset >= mainTextEndOffset) this.state.setState({ isEndShown: true });
+    const { ebook } = this.dependencies.title;
+    const isFinished = previous.startOffset < ebook.mainTextEndOffset && ebook.mainTextEndOffset <= location.endOffset;
+    if (!isAfterMainText(ebook, location)) this.saveLocation(location, isFinished);
+    else if (isFinished) this.showEnd(previous);
 
     this.turnCountSinceJump += 1;
     if (this.turnCountSinceJump === MAX_UNDO_TURN_COUNT) this.state.setState({ returnTarget: null });
   }
 
-  /** The last page of the notes, reached by a link, is not the end of the main text. */
+  /** The last page of the notes is not the end of the main text. */
   private handleBookEnd(): void {
     const { title, records } = this.dependencies;
     const { location } = this.store.getState();
-    const isCompleted = records.getProgress('ebook', title.id)?.completed;
-    if (!location || !(isCompleted || isLastMainTextPage(title.ebook, location))) return;
-    this.saveLocation(location, true);
+    if (!location || this.visit) return;
+    if (isLastMainTextPage(title.ebook, location)) this.showEnd(location);
+    else if (records.getProgress('ebook', title.id)?.completed) this.state.setState({ isEndShown: true });
+  }
+
+  /** The reading position stays on `lastLocation`, in the main text. */
+  private showEnd(lastLocation: ReaderLocation): void {
+    this.saveLocation({ ...lastLocation, endOffset: this.dependencies.title.ebook.mainTextEndOffset }, true);
     this.state.setState({ isEndShown: true });
   }
 
   private saveLocation(location: ReaderLocation, completed: boolean): void {
     const { title, progressWriter } = this.dependencies;
-    this.phase = 'moved';
+    this.readingPosition = { cfi: location.cfi, offset: location.offset };
+    this.hasLocalMove = true;
     if (this.store.getState().offeredProgress?.itemType === 'audio') this.dismissOffer();
     const percent = getLocationPercent(title.ebook, location);
     progressWriter.saveProgressAfterPull({

@@ -11,7 +11,7 @@ import { convertLocationToAudioSec, type EbookTitle } from './reading-position';
 import { findMarkerAtCfi } from './sync-map';
 import type { PlaybackService } from '../playback/playback-service';
 import { createAudiobookSource, type PlaybackSource } from '../playback/playback-source';
-import { selectSourceState } from '../playback/playback-state';
+import { isPlaybackActive, selectSourceState } from '../playback/playback-state';
 import type { ReadonlyStore } from '../storage/readonly-store';
 
 interface ReadAlongDependencies {
@@ -29,38 +29,72 @@ export class ReadAlong {
   readonly source: PlaybackSource;
 
   private markedSentence: SyncMarker | undefined;
+  /** Set while `markedSentence` is left from a pause, to detect when the audio moves to another sentence. */
+  private pausedSyncMap: SyncMap | null = null;
 
   constructor(private readonly dependencies: ReadAlongDependencies) {
     this.source = createAudiobookSource(dependencies.title);
   }
 
-  /** Resumes if the narration paused on the visible page, and otherwise plays from the reading position. */
-  playFromPage(syncMap: SyncMap): void {
-    const { title, position, playback } = this.dependencies;
-    const { location } = position.store.getState();
-    if (!location) return;
+  /** Returns the function that unsubscribes. */
+  subscribeToEvents(): () => void {
+    const { page, playback } = this.dependencies;
+    const unsubscribeFromPage = page.subscribeToEvents((event) => this.cancelFailedPlayback(event));
+    const unsubscribeFromPlayback = playback.store.subscribe(() => this.removeOutdatedMark());
+    return () => {
+      unsubscribeFromPage();
+      unsubscribeFromPlayback();
+    };
+  }
 
+  /** Returns the audio position of the visible page, or undefined to resume a narration that is paused on it. */
+  findStartSec(syncMap: SyncMap): number | undefined {
+    const { title, position } = this.dependencies;
+    const { location } = position.store.getState();
     const spoken = this.findSpokenSentence(syncMap);
-    const isPausedOnPage = spoken && isCfiVisible(spoken.sentence.cfiRange, location);
-    this.setFollowing(true);
-    playback.playSource(this.source, isPausedOnPage ? undefined : convertLocationToAudioSec(title, syncMap, location));
+    if (!location || (spoken && isCfiVisible(spoken.sentence.cfiRange, location))) return undefined;
+    return convertLocationToAudioSec(title, syncMap, location);
+  }
+
+  playFromPage(syncMap: SyncMap): void {
+    this.playNarration(this.findStartSec(syncMap));
   }
 
   setFollowing(isFollowing: boolean): void {
     this.state.setState({ isFollowing });
   }
 
-  /** Returns the function that removes the mark and stops. */
+  /** Returns the function that stops marking. A paused sentence keeps its mark. */
   startMarking(syncMap: SyncMap): () => void {
     const { page, playback } = this.dependencies;
     const unsubscribeFromPage = page.subscribeToEvents((event) => this.handleEvent(event, syncMap));
     const unsubscribeFromPlayback = playback.store.subscribe(() => this.showSpokenSentence(syncMap));
+    this.pausedSyncMap = null;
     this.showSpokenSentence(syncMap);
     return () => {
       unsubscribeFromPage();
       unsubscribeFromPlayback();
-      this.markSentence(undefined);
+      if (isPlaybackActive(playback.store.getState().status)) this.markSentence(undefined);
+      else this.pausedSyncMap = syncMap;
     };
+  }
+
+  private playNarration(startSec: number | undefined): void {
+    this.setFollowing(true);
+    this.dependencies.playback.playSource(this.source, startSec);
+  }
+
+  /** After the member has read on in silence, a reconnection must not start the audio. */
+  private cancelFailedPlayback(event: ReaderEvent): void {
+    const { playback } = this.dependencies;
+    const isMove = event.type === 'locationChanged' && event.cause !== 'reflow' && event.cause !== 'narration';
+    if (isMove && playback.store.getState().status === 'failed') playback.pausePlayback();
+  }
+
+  private removeOutdatedMark(): void {
+    if (this.pausedSyncMap && this.findSpokenSentence(this.pausedSyncMap)?.sentence !== this.markedSentence) {
+      this.markSentence(undefined);
+    }
   }
 
   private findSpokenSentence(syncMap: SyncMap): { sentence: SyncMarker; fraction: number } | null {
@@ -97,12 +131,10 @@ export class ReadAlong {
   }
 
   private playSentenceAtCfi(cfi: string, syncMap: SyncMap): void {
-    const { position, playback } = this.dependencies;
-    const { location } = position.store.getState();
+    const { location } = this.dependencies.position.store.getState();
     const sentence = findMarkerAtCfi(syncMap, cfi);
     // On a page that is not narrated, the nearest sentence can be chapters away.
     if (!sentence || !location || !isCfiVisible(sentence.cfiRange, location)) return;
-    playback.playSource(this.source, sentence.startSec);
-    this.setFollowing(true);
+    this.playNarration(sentence.startSec);
   }
 }

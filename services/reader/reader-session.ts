@@ -43,7 +43,7 @@ export function createReaderSession(dependencies: ReaderSessionDependencies, tit
     page,
     contentFiles,
     fileStore,
-    getOpeningTarget: () => position.getOpeningTarget(),
+    getOpeningNavigation: () => position.getOpeningNavigation(),
   });
   const readAlong = new ReadAlong({ title, page, playback, position });
 
@@ -51,6 +51,7 @@ export function createReaderSession(dependencies: ReaderSessionDependencies, tit
     const stopFunctions = [
       position.startTracking(),
       loader.startLoading(),
+      readAlong.subscribeToEvents(),
       subscribeToBackground(deviceStatus, () => progressWriter.flushProgress()),
     ];
     void progressWriter.pullProgress();

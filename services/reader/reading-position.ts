@@ -18,6 +18,12 @@ const LONG_JUMP_CHARACTER_COUNT = 500;
 
 export type EbookTitle = Title & { epubKey: string; ebook: EbookStructure };
 
+/** `cfi` is absent at the start of an unread book. */
+export interface ReadingPosition {
+  cfi?: string;
+  offset: number;
+}
+
 type VisibleOffsets = Pick<ReaderLocation, 'offset' | 'startOffset' | 'endOffset'>;
 
 export function isEbookTitle(title: Title): title is EbookTitle {
@@ -26,6 +32,11 @@ export function isEbookTitle(title: Title): title is EbookTitle {
 
 export function isLastMainTextPage({ mainTextEndOffset }: EbookStructure, location: VisibleOffsets): boolean {
   return location.startOffset < mainTextEndOffset && mainTextEndOffset <= location.endOffset;
+}
+
+/** Notes, an index and other back matter never become the reading position. */
+export function isAfterMainText({ mainTextEndOffset }: EbookStructure, { offset }: VisibleOffsets): boolean {
+  return offset >= mainTextEndOffset;
 }
 
 /** Whether more text lies between two pages than a heading or a short unnarrated page. */

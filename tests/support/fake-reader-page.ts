@@ -59,8 +59,7 @@ export class FakeReaderPage {
     const command = readerCommandSchema.parse(JSON.parse(message));
     this.commands.push(command);
     queueMicrotask(() => {
-      if (command.type === 'openBook') this.showTarget(command.target, 'visit');
-      if (command.type === 'goToTarget') this.showTarget(command.target, command.cause);
+      if (command.type === 'openBook' || command.type === 'goToTarget') this.showTarget(command.target, command.cause);
       if (command.type === 'turnPage') this.turnPage(command.isForward);
     });
   }
@@ -75,7 +74,8 @@ export class FakeReaderPage {
     this.showOffset(this.offset - (this.offset % PAGE_LENGTH) + (isForward ? PAGE_LENGTH : -PAGE_LENGTH), 'turn');
   }
 
-  private showTarget({ cfi, offset = 0 }: ReaderTarget, cause: LocationCause) {
+  private showTarget({ offset = 0, ...target }: ReaderTarget, cause: LocationCause) {
+    const cfi = target.pageCfi ?? target.cfi;
     const sectionOffset = Number(cfi?.match(/:(\d+)/)?.[1] ?? 0);
     this.showOffset(cfi ? getSectionIndex(cfi) * SECTION_LENGTH + sectionOffset : offset, cause);
   }

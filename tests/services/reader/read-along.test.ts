@@ -6,7 +6,8 @@ import { openReader } from './open-reader';
 
 async function startReadAlong(syncMap = buildSyncMap()) {
   const device = await new TestDevice().launchApp();
-  const session = await openReader(device, { visitedTarget: { offset: 200 } });
+  const session = await openReader(device);
+  device.readerPage.showOffset(200, 'turn');
   session.readAlong.playFromPage(syncMap);
   const stopMarking = session.readAlong.startMarking(syncMap);
   await flushPromises();
@@ -34,6 +35,49 @@ test('removes the mark when it stops', async () => {
   stopMarking();
 
   expect(readerPage.getLastCommand('markSpokenSentence')?.cfiRange).toBeNull();
+});
+
+describe('after a pause 4 s into the page', () => {
+  async function pauseReadAlong() {
+    const session = await startReadAlong();
+    await session.device.audioEngine.advanceTime(4);
+    session.device.services.playback.pausePlayback();
+    session.stopMarking();
+    return session;
+  }
+
+  test('the sentence stays marked', async () => {
+    const { readerPage } = await pauseReadAlong();
+
+    expect(readerPage.getLastCommand('markSpokenSentence')?.cfiRange).toBe('epubcfi(/6/2!/4/2,/1:250,/1:299)');
+  });
+
+  test('the mark is removed when the audio moves to another sentence', async () => {
+    const { device, readAlong, readerPage } = await pauseReadAlong();
+
+    device.services.playback.seekToPosition(readAlong.source, 100);
+
+    expect(readerPage.getLastCommand('markSpokenSentence')?.cfiRange).toBeNull();
+  });
+
+  test('the next page plays from its first sentence', async () => {
+    const { readAlong, readerPage } = await pauseReadAlong();
+
+    readerPage.turnPage();
+
+    expect(readAlong.findStartSec(buildSyncMap())).toBe(18);
+  });
+});
+
+test('a reconnection does not start a failed stream after the member has read on', async () => {
+  const { device, readerPage } = await startReadAlong();
+  await device.updateStatus({ isOnline: false });
+  await device.audioEngine.failTrack();
+  readerPage.turnPage();
+
+  await device.updateStatus({ isOnline: true });
+
+  expect(device.audioEngine.isPlaying).toBe(false);
 });
 
 test('plays from the start of a tapped sentence', async () => {

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SIZES, SPACING } from '@/constants/layout';
+import { convertOffsetToPercent } from '@/domain/reader/ebook-position';
+import type { ReaderSession } from '@/services/reader/reader-session';
+import { isAfterMainText } from '@/services/reader/reading-position';
+
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import { Touchable } from '../ui/Touchable';
+
+interface SessionProps {
+  session: ReaderSession;
+}
+
+/** Returns "62%", or null when there is no position to return to. */
+function useReturnPercentText({ title, position }: ReaderSession): string | null {
+  const returnTarget = useStore(position.store, (state) => state.returnTarget);
+  return returnTarget && `${Math.floor(convertOffsetToPercent(title.ebook, returnTarget.offset))}%`;
+}
+
+function useCanContinue({ title, position }: ReaderSession): boolean {
+  return useStore(
+    position.store,
+    ({ isVisiting, location }) => isVisiting && location !== null && !isAfterMainText(title.ebook, location),
+  );
+}
+
+/** Beside the slider: the way back from a jump or a visit, and the way to continue from a visit. */
+export function ReturnControls({ session }: SessionProps): ReactElement | null {
+  const { position } = session;
+  const percentText = useReturnPercentText(session);
+  const canContinue = useCanContinue(session);
+  if (percentText === null) return null;
+
+  return (
+    <>
+      <Touchable
+        aria-label={`Return to ${percentText}`}
+        style={styles.returnButton}
+        onPress={() => position.goToReturnTarget()}
+      >
+        <Icon name="arrow-undo" size="sm" color="accent" />
+        <Text isCompact variant="captionStrong" color="accent">
+          {percentText}
+        </Text>
+      </Touchable>
+      {canContinue && <TextButton isSmall label="Continue here" onPress={() => position.continueFromLocation()} />}
+    </>
+  );
+}
+
+/** The same two actions in full, which stay on screen during a visit while the other controls are hidden. */
+export function VisitButtons({ session }: SessionProps): ReactElement {
+  const { position } = session;
+  const percentText = useReturnPercentText(session);
+  const canContinue = useCanContinue(session);
+
+  return (
+    <Row gap="sm" justify="center">
+      {percentText !== null && (
+        <Button
+          isSmall
+          variant="secondary"
+          icon="arrow-undo"
+          label={`Return to ${percentText}`}
+          onPress={() => position.goToReturnTarget()}
+        />
+      )}
+      {canContinue && (
+        <Button isSmall variant="secondary" label="Continue here" onPress={() => position.continueFromLocation()} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  returnButton: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+});
