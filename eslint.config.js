@@ -18,12 +18,18 @@ const ALLOWED_IMPORTS = {
 };
 const DIRECTORIES = [...Object.keys(ALLOWED_IMPORTS), 'dev', 'tests', 'benchmarks'];
 
+const EXCEPTIONS_BY_SOURCE = {
+  // The app loads the bundled reader page as a string.
+  reader: ['generated'],
+  // A dry run checks a study guide's situations without a server.
+  functions: ['src/companion/situations/taxonomy.ts'],
+};
+
 const importZones = Object.entries(ALLOWED_IMPORTS).flatMap(([target, allowedDirectories]) =>
   DIRECTORIES.filter((from) => from !== target && !allowedDirectories.includes(from)).map((from) => ({
     target,
     from,
-    // The app loads the bundled reader page as a string.
-    except: from === 'reader' ? ['generated'] : [],
+    except: EXCEPTIONS_BY_SOURCE[from] ?? [],
   })),
 );
 

@@ -1,12 +1,19 @@
-import { listAdminItemsEndpoint, updateCourseEndpoint, updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
+import {
+  listAdminItemsEndpoint,
+  removeGuideEndpoint,
+  updateCourseEndpoint,
+  updateTitleEndpoint,
+} from '@/domain/admin/admin-endpoints';
 import { formatAuthorNames } from '@/domain/catalog/catalog';
 import { listReportsEndpoint } from '@/domain/companion/companion-endpoints';
+import { SITUATIONS } from '@/functions/src/companion/situations/taxonomy';
 
 import { AdminClient } from './command/admin-client';
 import { runCommand } from './command/run-command';
 import { signInEditor } from './command/sign-in-editor';
 
-const USAGE = 'Usage: npm run manage:catalog -- list | unlist <id> | relist <id> | reports | token';
+const USAGE =
+  'Usage: npm run manage:catalog -- list | unlist <id> | relist <id> | remove-guide <id> | situations | reports | token';
 
 async function printItems(): Promise<void> {
   const { items } = await new AdminClient(await signInEditor()).sendRequest(listAdminItemsEndpoint, {});
@@ -27,6 +34,17 @@ async function setListing(itemId: string, isListed: boolean): Promise<void> {
   console.log(`${item.name} is ${isListed ? 'listed' : 'unlisted'}.`);
 }
 
+async function removeGuide(itemId: string): Promise<void> {
+  const client = new AdminClient(await signInEditor());
+  const { outcome, item } = await client.sendRequest(removeGuideEndpoint, { params: { itemId } });
+  console.log(`${item.name} ${outcome === 'unchanged' ? 'had no' : 'no longer has a'} study guide.`);
+}
+
+function printSituations(): void {
+  const idLength = Math.max(...SITUATIONS.map(({ id }) => id.length));
+  console.log(SITUATIONS.map(({ id, label }) => `${id.padEnd(idLength)}  ${label}`).join('\n'));
+}
+
 async function printReports(): Promise<void> {
   const { reports } = await new AdminClient(await signInEditor()).sendRequest(listReportsEndpoint, {});
   console.log(JSON.stringify(reports, null, 2));
@@ -40,8 +58,11 @@ async function printIdToken(): Promise<void> {
 runCommand(async () => {
   const [action, itemId, ...extraArguments] = process.argv.slice(2);
   if (action === 'list') return printItems();
+  if (action === 'situations') return printSituations();
   if (action === 'reports') return printReports();
   if (action === 'token') return printIdToken();
-  if (!itemId || extraArguments.length > 0 || (action !== 'unlist' && action !== 'relist')) throw new Error(USAGE);
+  if (!itemId || extraArguments.length > 0) throw new Error(USAGE);
+  if (action === 'remove-guide') return removeGuide(itemId);
+  if (action !== 'unlist' && action !== 'relist') throw new Error(USAGE);
   return setListing(itemId, action === 'relist');
 });

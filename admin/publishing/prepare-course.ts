@@ -3,9 +3,13 @@ import path from 'node:path';
 import { publishCourseEndpoint } from '@/domain/admin/admin-endpoints';
 import type { CourseInput, LessonInput } from '@/domain/admin/admin-inputs';
 import type { Attachment } from '@/domain/catalog/catalog';
+import { listLessonSections } from '@/domain/catalog/sections';
+import { createCourseText } from '@/domain/guide/quotable-text';
+import type { Transcript } from '@/domain/media/timed-text';
 import { getPathKey } from '@/epub/archive';
 
 import { describeAlignment, describeNarration } from './details';
+import { prepareItemGuide } from './prepare-guide';
 import { prepareTranscript } from './prepare-transcript';
 import { createItemId, prepareRequest, type Publication } from './publication';
 import { type Destination, getExtension, type Workspace } from './workspace';
@@ -26,6 +30,8 @@ interface CourseContext {
   workspace: Workspace;
   /** Collects lines for the summary. */
   details: string[];
+  /** Collects each lesson's transcript, in course order. */
+  transcripts: Transcript[];
 }
 
 function resolveCourseFile(source: Source, relativePath: string): string {
@@ -56,7 +62,8 @@ async function prepareLesson(context: CourseContext, lesson: LessonYaml): Promis
   const slide = await convertSlide(resolveCourseFile(source, lesson.slide));
   const audioFile = await readAudioFile(resolveCourseFile(source, lesson.narration));
   const narration = await encodeSegment(createSegment(audioFile), workspace);
-  const { transcript, alignment } = await prepareTranscript(resolveCourseFile(source, lesson.transcript), narration);
+  const { transcript, alignment } = await prepareTranscript(resolveCourseFile(source, lesson.transcript), [narration]);
+  context.transcripts.push(transcript);
   if (alignment) details.push(describeAlignment(lesson.name, alignment));
 
   const destination: Destination = { itemId, format: 'course' };
@@ -75,7 +82,7 @@ export async function prepareCourse(source: Source, workspace: Workspace, source
   const yamlPath = getSingleFile(source.filePaths, 'courseYaml');
   const { id: declaredId, ...fields } = await readYamlFile(yamlPath, courseYamlSchema, TEXT_SCALARS);
   const itemId = declaredId ?? createItemId(fields.name, fields.authors);
-  const context: CourseContext = { itemId, source, workspace, details: [] };
+  const context: CourseContext = { itemId, source, workspace, details: [], transcripts: [] };
 
   const coverPath = findSingleFile(source.filePaths, 'cover');
   const coverKey = coverPath && (await workspace.addSourceImage(coverPath));
@@ -88,11 +95,13 @@ export async function prepareCourse(source: Source, workspace: Workspace, source
   }
 
   const allLessons = modules.flatMap(({ lessons }) => lessons);
-  const body = { ...fields, coverKey, attachments, modules, sourceHash };
+  const sections = listLessonSections(allLessons.map((lesson) => ({ ...lesson, id: lesson.id ?? '' })));
+  const guide = await prepareItemGuide(itemId, source.filePaths, () => createCourseText(sections, context.transcripts));
+  const body = { ...fields, guideFile: guide.guideFile, coverKey, attachments, modules, sourceHash };
   return {
     id: itemId,
     name: fields.name,
-    details: [`course: ${describeNarration(allLessons, 'lesson')}`, ...context.details],
+    details: [`course: ${describeNarration(allLessons, 'lesson')}`, ...context.details, ...guide.details],
     submitRequest: prepareRequest(publishCourseEndpoint, { params: { itemId }, body }),
   };
 }

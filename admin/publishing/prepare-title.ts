@@ -2,11 +2,17 @@ import path from 'node:path';
 
 import { publishTitleEndpoint } from '@/domain/admin/admin-endpoints';
 import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin/admin-inputs';
+import { listAudioSections } from '@/domain/catalog/sections';
 import { formatCount } from '@/domain/common/format';
+import { createAudiobookText } from '@/domain/guide/quotable-text';
+import type { Transcript } from '@/domain/media/timed-text';
 import { MAX_EPUB_BYTES } from '@/epub/archive';
+import { createBookText } from '@/epub/book-text';
 import { type Book, readEpub } from '@/epub/read-epub';
 
-import { describeNames, describeNarration } from './details';
+import { describeAlignment, describeNames, describeNarration } from './details';
+import { prepareItemGuide } from './prepare-guide';
+import { prepareTranscript } from './prepare-transcript';
 import { createItemId, prepareRequest, type Publication } from './publication';
 import { classifyTitleFiles } from './title-files';
 import type { Destination, Workspace } from './workspace';
@@ -64,6 +70,19 @@ async function addAudioUploads(
   return { audioChapters, syncMapKey: syncMap.length > 0 ? await workspace.addJson(destination, syncMap) : undefined };
 }
 
+async function prepareTitleTranscript(
+  transcriptPath: string | undefined,
+  audioFiles: Audiobook['chapters'],
+  workspace: Workspace,
+): Promise<{ transcript: Transcript; transcriptKey?: string; details: string[] }> {
+  if (!transcriptPath) return { transcript: [], details: [] };
+  workspace.reportProgress('reading the transcript');
+  const { transcript, alignment } = await prepareTranscript(transcriptPath, audioFiles);
+  const details = [`transcript: ${formatCount(transcript.length, 'sentence')}`];
+  if (alignment) details.push(describeAlignment('transcript', alignment));
+  return { transcript, transcriptKey: await workspace.addJson('source', transcript), details };
+}
+
 async function addAudioCover(audioPath: string | undefined, workspace: Workspace): Promise<string | undefined> {
   const image = audioPath && (await readEmbeddedCover(audioPath));
   return image ? workspace.addBlob('source', image, 'image') : undefined;
@@ -94,7 +113,7 @@ export async function prepareTitle(
   workspace: Workspace,
   sourceHash: string,
 ): Promise<Publication> {
-  const { yamlPath, coverPath, epubPath, audioPaths, unusedPaths } = classifyTitleFiles(filePaths);
+  const { yamlPath, coverPath, epubPath, audioPaths, transcriptPath, unusedPaths } = classifyTitleFiles(filePaths);
   const { id: declaredId, ...fields } = yamlPath ? await readYamlFile(yamlPath, titleYamlSchema, TEXT_SCALARS) : {};
   let coverKey = coverPath && (await workspace.addSourceImage(coverPath));
   const { book, epubKey } = epubPath ? await prepareEbook(epubPath, coverPath !== undefined, workspace) : {};
@@ -109,11 +128,25 @@ export async function prepareTitle(
   const itemId = declaredId ?? createItemId(name, authors);
   const audiobook = await prepareAudiobook(plannedChapters, book, workspace);
   const audioFields = audiobook && (await addAudioUploads(itemId, audiobook, workspace));
-  const body = { ...fields, ...audioFields, name, authors, coverKey, epubKey, sourceHash };
+  const audioFiles = audiobook?.chapters ?? [];
+  const { transcript, transcriptKey, ...transcriptSummary } = await prepareTitleTranscript(
+    transcriptPath,
+    audioFiles,
+    workspace,
+  );
+  const { guideFile, ...guideSummary } = await prepareItemGuide(itemId, filePaths, () =>
+    book ? createBookText(book) : createAudiobookText(listAudioSections(audioFiles), transcript),
+  );
+  const body = { ...fields, ...audioFields, name, authors, coverKey, epubKey, transcriptKey, guideFile, sourceHash };
   return {
     id: itemId,
     name,
-    details: [...describeTitle(book, audiobook), ...describeFiles(plannedChapters, unusedPaths)],
+    details: [
+      ...describeTitle(book, audiobook),
+      ...transcriptSummary.details,
+      ...guideSummary.details,
+      ...describeFiles(plannedChapters, unusedPaths),
+    ],
     submitRequest: prepareRequest(publishTitleEndpoint, { params: { itemId }, body }),
   };
 }

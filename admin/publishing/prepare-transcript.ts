@@ -1,8 +1,10 @@
+import { calculateTotalDurationSec } from '@/domain/catalog/catalog';
 import type { Transcript } from '@/domain/media/timed-text';
 
 import { getExtension } from './workspace';
-import { alignLesson } from '../alignment/align-lesson';
+import { alignTranscript } from '../alignment/align-transcript';
 import type { NarrationFile } from '../alignment/read-narration';
+import { roundToMilliseconds } from '../audio/audio-file';
 import { assertFfmpegInstalled } from '../audio/ffmpeg';
 import { readTextFile, runWithFileContext } from '../sources/read-file';
 import { parseWebVtt, splitPlainTranscript } from '../sources/transcripts';
@@ -13,7 +15,8 @@ interface PreparedTranscript {
   alignment?: { confidence: number; isApproximate: boolean };
 }
 
-function convertTimedText(text: string, { durationSec }: NarrationFile): PreparedTranscript {
+function convertTimedText(text: string, narration: readonly NarrationFile[]): PreparedTranscript {
+  const durationSec = roundToMilliseconds(calculateTotalDurationSec(narration));
   const transcript = parseWebVtt(text);
   const lastSentence = transcript.at(-1);
   if (!lastSentence) throw new Error('transcript has no cues');
@@ -23,15 +26,16 @@ function convertTimedText(text: string, { durationSec }: NarrationFile): Prepare
   return { transcript };
 }
 
-async function alignPlainText(text: string, narration: NarrationFile): Promise<PreparedTranscript> {
+async function alignPlainText(text: string, narration: readonly NarrationFile[]): Promise<PreparedTranscript> {
   const sentences = splitPlainTranscript(text);
   if (sentences.length === 0) throw new Error('transcript has no text');
   await assertFfmpegInstalled();
-  const { transcript, ...alignment } = await alignLesson(sentences, narration);
+  const { transcript, ...alignment } = await alignTranscript(sentences, narration);
   return { transcript, alignment };
 }
 
-export function prepareTranscript(filePath: string, narration: NarrationFile): Promise<PreparedTranscript> {
+/** The times count from the start of the first file of `narration`. */
+export function prepareTranscript(filePath: string, narration: readonly NarrationFile[]): Promise<PreparedTranscript> {
   return runWithFileContext(filePath, async () => {
     const extension = getExtension(filePath);
     if (extension === 'vtt') return convertTimedText(await readTextFile(filePath), narration);

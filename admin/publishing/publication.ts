@@ -8,6 +8,7 @@ import type { AdminClient } from '../command/admin-client';
 export interface SubmitResult {
   outcome: PublishOutcome;
   item?: ItemResult['item'];
+  notices?: string[];
 }
 
 /** An item whose files are checked and converted, and whose uploads are in its workspace. */
@@ -16,6 +17,8 @@ export interface Publication {
   name: string;
   /** Lines for the summary. */
   details: string[];
+  /** Further lines for a dry run, on what only the server can check. */
+  dryRunDetails?: string[];
   /** Makes the item visible to members, once its files are uploaded. */
   submitRequest(client: AdminClient): Promise<SubmitResult>;
 }

@@ -7,6 +7,7 @@ import { findPublicationEndpoint, type PublishOutcome } from '@/domain/admin/adm
 
 import { prepareAuthor } from './prepare-author';
 import { prepareCourse } from './prepare-course';
+import { prepareGuide } from './prepare-guide';
 import { prepareRules } from './prepare-rules';
 import { prepareTitle } from './prepare-title';
 import type { Publication, SubmitResult } from './publication';
@@ -16,7 +17,13 @@ import { getErrorMessage } from '../command/run-command';
 import type { Source } from '../sources/find-sources';
 import { runWithFileContext } from '../sources/read-file';
 
-const PREPARE_BY_KIND = { author: prepareAuthor, title: prepareTitle, course: prepareCourse, rules: prepareRules };
+const PREPARE_BY_KIND = {
+  author: prepareAuthor,
+  title: prepareTitle,
+  course: prepareCourse,
+  guide: prepareGuide,
+  rules: prepareRules,
+};
 
 export interface PublishOptions {
   /** Null for a dry run. */
@@ -27,7 +34,7 @@ export interface PublishOptions {
   onResult?(sourceIndex: number, result: SourceResult): void;
 }
 
-interface SuccessResult extends Omit<Publication, 'submitRequest'> {
+interface SuccessResult extends Pick<Publication, 'id' | 'name' | 'details'> {
   outcome: PublishOutcome | 'valid';
 }
 
@@ -76,14 +83,15 @@ async function publishSource(run: PublishRun, source: Source, workspace: Workspa
     return unchangedResult;
   }
 
-  const { id, name, details, submitRequest } = await PREPARE_BY_KIND[source.kind](source, workspace, sourceHash);
+  const publication = await PREPARE_BY_KIND[source.kind](source, workspace, sourceHash);
+  const { id, name, details, dryRunDetails = [], submitRequest } = publication;
   reserveItemId(run, source, id);
-  if (!run.client) return { outcome: 'valid', id, name, details };
+  if (!run.client) return { outcome: 'valid', id, name, details: [...details, ...dryRunDetails] };
 
   await run.client.uploadFiles(workspace.blobByFileKey, workspace.reportProgress);
   workspace.reportProgress('publishing');
-  const { outcome, item } = await submitRequest(run.client);
-  return { outcome, id, name, details: [...details, ...describeListing(item)] };
+  const { outcome, item, notices = [] } = await submitRequest(run.client);
+  return { outcome, id, name: item?.name ?? name, details: [...details, ...notices, ...describeListing(item)] };
 }
 
 /** Publishes each source in turn. A failure becomes that source's result and does not stop the others. */

@@ -1,12 +1,25 @@
 import path from 'node:path';
 
-import { filterFiles, findSingleFile, hasFileType } from '../sources/file-names';
+import { type FileType, filterFiles, findSingleFile, hasFileType } from '../sources/file-names';
+
+const USED_FILE_TYPES: FileType[] = [
+  'epub',
+  'audio',
+  'cover',
+  'photo',
+  'titleYaml',
+  'authorYaml',
+  'guideYaml',
+  'rulesYaml',
+];
 
 interface TitleFiles {
   yamlPath: string | undefined;
   coverPath: string | undefined;
   epubPath: string | undefined;
   audioPaths: string[];
+  /** Undefined for a title with an EPUB, whose text is quoted instead. */
+  transcriptPath: string | undefined;
   /** Listed in the summary, where an editor notices a misnamed cover or metadata file. */
   unusedPaths: string[];
 }
@@ -23,13 +36,15 @@ export function classifyTitleFiles(filePaths: readonly string[]): TitleFiles {
   const epubPath = findSingleFile(filePaths, 'epub');
   const audioPaths = filterFiles(filePaths, 'audio');
   if (!epubPath && audioPaths.length === 0) throw new Error('directory has no EPUB and no audio file');
+  const transcriptPath = epubPath ? undefined : findSingleFile(filePaths, 'transcript');
   return {
     yamlPath: findSingleFile(filePaths, 'titleYaml'),
     coverPath: findSingleFile(filePaths, 'cover'),
     epubPath,
     audioPaths,
+    transcriptPath,
     unusedPaths: filePaths.filter(
-      (filePath) => !hasFileType(filePath, 'epub', 'audio', 'cover', 'photo', 'titleYaml', 'authorYaml', 'rulesYaml'),
+      (filePath) => filePath !== transcriptPath && !hasFileType(filePath, ...USED_FILE_TYPES),
     ),
   };
 }

@@ -13,6 +13,8 @@ const FILE_NAME_PATTERNS = {
   authorYaml: /^author\.ya?ml(\.txt)?$/i,
   titleYaml: /^title\.ya?ml(\.txt)?$/i,
   courseYaml: /^course\.ya?ml(\.txt)?$/i,
+  guideYaml: /^study[ _-]?guide(\.ya?ml)+(\.txt)?$/i,
+  transcript: /^transcript(\.(vtt|txt))+$/i,
   rulesYaml: /^pathway-rules\.ya?ml(\.txt)?$/i,
   yaml: /\.ya?ml(\.txt)?$/i,
 };

@@ -4,13 +4,13 @@ import path from 'node:path';
 import { type FileType, filterFiles, hasFileType } from './file-names';
 import { listDirectory, listFilesRecursively } from './list-directory';
 
-/** In publishing order: items name their authors, and rules name items. */
-const SOURCE_KINDS = ['author', 'title', 'course', 'rules'] as const;
+/** In publishing order: items name their authors, and guides and rules name items. */
+const SOURCE_KINDS = ['author', 'title', 'course', 'guide', 'rules'] as const;
 
 const AUDIO_DIRECTORY_PATTERN =
   /^((audio(book)?|mp3)([ _-]?files)?|chapters|mp3s|narration|tracks|(cd|dis[ck]|part)[ _-]*\d+\b.*)$/i;
 
-/** The files of one author, title, course or rule set. */
+/** The files of one author, title, course, study guide or rule set. */
 export interface Source {
   kind: (typeof SOURCE_KINDS)[number];
   /** Its directory, or its only file. */
@@ -20,6 +20,15 @@ export interface Source {
 
 function createFileSource(filePath: string): Source {
   return { kind: hasFileType(filePath, 'yaml') ? 'rules' : 'title', path: filePath, filePaths: [filePath] };
+}
+
+/** A title.yaml or course.yaml beside the guide can supply its item's ID. */
+function createGuideSource(guidePath: string, siblingPaths: readonly string[]): Source {
+  return {
+    kind: 'guide',
+    path: guidePath,
+    filePaths: [guidePath, ...filterFiles(siblingPaths, 'titleYaml', 'courseYaml')],
+  };
 }
 
 /** Lists the files of a directory such as "Audio" or "Disc 2", which belongs to the title above it. */
@@ -40,9 +49,13 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
   const sources = filterFiles(filePaths, 'rulesYaml').map(createFileSource);
   if (hasFile('authorYaml')) sources.push({ kind: 'author', path: directory, filePaths });
 
+  const guideSources = filterFiles(filePaths, 'guideYaml').map((guidePath) => createGuideSource(guidePath, filePaths));
   if (hasFile('courseYaml', 'titleYaml')) {
     const kind = hasFile('courseYaml') ? 'course' : 'title';
-    return [...sources, { kind, path: directory, filePaths: await listFilesRecursively(directory) }];
+    const itemFilePaths = await listFilesRecursively(directory);
+    const hasContent = filterFiles(itemFilePaths, 'epub', 'audio', 'drmAudio', 'partialDownload').length > 0;
+    if (!hasContent && guideSources.length > 0) return [...sources, ...guideSources];
+    return [...sources, { kind, path: directory, filePaths: itemFilePaths }];
   }
 
   const audioPathsByChild = await Promise.all(directoryPaths.map(listAudioDirectory));
@@ -52,7 +65,7 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
     filterFiles(titleFilePaths, 'audio', 'drmAudio').length > 0 || (epubPaths.length === 1 && hasFile('image', 'yaml'));
 
   if (isTitleDirectory) sources.push({ kind: 'title', path: directory, filePaths: titleFilePaths });
-  else sources.push(...epubPaths.map(createFileSource));
+  else sources.push(...epubPaths.map(createFileSource), ...guideSources);
 
   for (const [index, child] of directoryPaths.entries()) {
     if (audioPathsByChild[index]?.length === 0) sources.push(...(await findDirectorySources(child)));
@@ -67,6 +80,9 @@ async function findPathSources(inputPath: string): Promise<Source[]> {
   if (hasFileType(inputPath, 'authorYaml', 'titleYaml', 'courseYaml')) {
     return findDirectorySources(path.dirname(inputPath));
   }
+  if (hasFileType(inputPath, 'guideYaml')) {
+    return [createGuideSource(inputPath, (await listDirectory(path.dirname(inputPath))).filePaths)];
+  }
   return hasFileType(inputPath, 'epub', 'm4b', 'yaml') ? [createFileSource(inputPath)] : [];
 }
 
@@ -76,7 +92,9 @@ export async function findSources(inputPaths: readonly string[]): Promise<Source
   const sourceByKey = new Map<string, Source>();
   for (const inputPath of inputPaths) {
     const pathSources = await findPathSources(inputPath);
-    if (pathSources.length === 0) throw new Error(`"${inputPath}" holds no EPUB, audio, author, course or rules file`);
+    if (pathSources.length === 0) {
+      throw new Error(`"${inputPath}" holds no EPUB, audio, author, course, study guide or rules file`);
+    }
     for (const source of pathSources) sourceByKey.set(`${source.kind} ${source.path}`, source);
   }
   return [...sourceByKey.values()].sort(

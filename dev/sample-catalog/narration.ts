@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { transcriptSchema, type TimedSentence } from '@/domain/media/timed-text';
 
-import { extractSentences, type Chapter } from './manuscript';
+import { escapeHtml, extractSentences, type Chapter } from './manuscript';
 
 export interface ChapterNarration {
   audio: Uint8Array;
@@ -37,4 +37,31 @@ export function readNarrations(titleDirectory: string, chapters: Chapter[]): Pro
       return { sentences, audio: await readFile(getNarrationPath(titleDirectory, chapterIndex, 'm4a')) };
     }),
   );
+}
+
+/** Returns the sentences in whole-book seconds. A heading gains a period, which separates it from the next sentence. */
+export function joinNarrations(narrations: ChapterNarration[]): TimedSentence[] {
+  let bookEndSec = 0;
+  return narrations.flatMap(({ sentences }) => {
+    const chapterStartSec = bookEndSec;
+    bookEndSec += sentences.at(-1)?.endSec ?? 0;
+    return sentences.map(({ text, startSec, endSec }) => ({
+      text: text.replace(/(?<=\w)$/, '.'),
+      startSec: chapterStartSec + startSec,
+      endSec: chapterStartSec + endSec,
+    }));
+  });
+}
+
+export function formatWebVtt(sentences: TimedSentence[]): string {
+  const cues = sentences.map(
+    ({ text, startSec, endSec }) =>
+      `${formatTimestamp(startSec)} --> ${formatTimestamp(endSec)}\n${escapeHtml(text)}\n`,
+  );
+  return ['WEBVTT\n', ...cues].join('\n');
+}
+
+/** Returns `hh:mm:ss.mmm`. */
+function formatTimestamp(positionSec: number): string {
+  return new Date(Math.round(positionSec * 1000)).toISOString().slice(11, 23);
 }

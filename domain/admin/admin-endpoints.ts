@@ -6,6 +6,7 @@ import {
   contentKeySchema,
   courseFieldsSchema,
   courseInputSchema,
+  guideFileSchema,
   sha256Schema,
   sourceKeySchema,
   titleFieldsSchema,
@@ -24,7 +25,11 @@ const adminItemSchema = catalogItemSchema.extend({ contentVersion: z.string() })
 export const publishOutcomeSchema = z.enum(['created', 'updated', 'unchanged']);
 export type PublishOutcome = z.infer<typeof publishOutcomeSchema>;
 
-const itemResultSchema = z.object({ outcome: publishOutcomeSchema, item: adminItemSchema });
+const itemResultSchema = z.object({
+  outcome: publishOutcomeSchema,
+  item: adminItemSchema,
+  notices: z.array(z.string()).describe('What the editor should know about this version.'),
+});
 export type ItemResult = z.infer<typeof itemResultSchema>;
 
 const authorResultSchema = z.object({ outcome: publishOutcomeSchema, author: authorSchema });
@@ -92,6 +97,24 @@ export const updateCourseEndpoint = {
   access: 'editor',
   summary: "Change a course's metadata, or unlist or relist it",
   request: z.object({ params: itemParamsSchema, body: courseFieldsSchema.extend(listingShape) }),
+  response: itemResultSchema,
+} satisfies Endpoint;
+
+export const publishGuideEndpoint = {
+  method: 'put',
+  path: '/v1/items/{itemId}/study-guide',
+  access: 'editor',
+  summary: 'Add or replace the study guide of a published title or course',
+  request: z.object({ params: itemParamsSchema, body: z.strictObject({ guideFile: guideFileSchema }) }),
+  response: itemResultSchema,
+} satisfies Endpoint;
+
+export const removeGuideEndpoint = {
+  method: 'delete',
+  path: '/v1/items/{itemId}/study-guide',
+  access: 'editor',
+  summary: 'Remove the study guide of a title or course',
+  request: z.object({ params: itemParamsSchema }),
   response: itemResultSchema,
 } satisfies Endpoint;
 

@@ -13,8 +13,9 @@ export const MAX_LESSON_SLUG_LENGTH = 40;
 const MAX_AUDIO_CHAPTER_COUNT = 500;
 const MAX_AUDIOBOOK_HOURS = 60;
 const MAX_LESSON_COUNT = 200;
+const MAX_GUIDE_FILE_LENGTH = 500_000;
 
-/** Files that the server converts before members get them: EPUBs, covers and author photos. */
+/** Files that members never get as they are: EPUBs, covers, author photos and the transcripts of titles. */
 export const SOURCE_KEY_PREFIX = 'sources/';
 
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
@@ -87,7 +88,15 @@ const audioChaptersSchema = z
     if (message) context.addIssue(message);
   });
 
+export const guideFileSchema = z
+  .string()
+  .max(MAX_GUIDE_FILE_LENGTH, `is longer than ${MAX_GUIDE_FILE_LENGTH} characters`)
+  .describe('The content of a study-guide.yaml.');
+
 const publicationShape = {
+  guideFile: guideFileSchema
+    .optional()
+    .describe('The content of a study-guide.yaml. The published guide is the default.'),
   coverKey: sourceKeySchema.optional(),
   sourceHash: sha256Schema.optional().describe("A digest of the editor's files, for skipping them when unchanged."),
 };
@@ -98,8 +107,12 @@ export const titleInputSchema = titleFieldsSchema
     epubKey: sourceKeySchema.optional(),
     audioChapters: audioChaptersSchema.default([]),
     syncMapKey: contentKeySchema.optional(),
+    transcriptKey: sourceKeySchema
+      .optional()
+      .describe('Timed sentences in whole-book seconds, for a title without an EPUB.'),
   })
-  .refine(({ epubKey, audioChapters }) => epubKey || audioChapters.length > 0, 'epubKey or audioChapters is required');
+  .refine(({ epubKey, audioChapters }) => epubKey || audioChapters.length > 0, 'epubKey or audioChapters is required')
+  .refine(({ epubKey, transcriptKey }) => !epubKey || !transcriptKey, 'transcriptKey is for a title without epubKey');
 export type TitleInput = z.infer<typeof titleInputSchema>;
 
 const attachmentsSchema = z

@@ -41,6 +41,10 @@ const itemDetailSchema = catalogItemSchema.extend({
   synopsis: z.string(),
   /** Changes whenever any file of the item changes. */
   contentVersion: z.string(),
+  /** Names the companion's index. Where it is absent, `contentVersion` does. */
+  indexVersion: z.string().optional(),
+  /** Names the stored study guide, which only the server reads. */
+  guideHash: z.string().nullable().default(null),
   /** The size of every private file of the item. */
   bytesByFileKey: z.record(z.string(), z.int()),
 });
@@ -90,6 +94,8 @@ export const titleSchema = itemDetailSchema.extend({
   ebook: ebookStructureSchema.nullable(),
   audioChapters: z.array(audioChapterSchema),
   syncMapKey: z.string().nullable(),
+  /** The transcript of a title without an ebook, which only the server reads. */
+  transcriptKey: z.string().nullable().default(null),
 });
 export type Title = z.infer<typeof titleSchema>;
 
@@ -130,7 +136,7 @@ export const courseSchema = itemDetailSchema.extend({
   removedLessons: z
     .array(lessonSchema.pick({ id: true, addedAt: true }).extend({ removedAt: timestampSchema }))
     .default([]),
-  /** Study guides for the whole course. */
+  /** Handouts for the whole course. */
   attachments: z.array(attachmentSchema),
 });
 export type Course = z.infer<typeof courseSchema>;

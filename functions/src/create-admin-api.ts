@@ -2,9 +2,10 @@ import type { Hono } from 'hono';
 
 import type { AdminDependencies } from './admin/admin-context';
 import { createAuthorRoutes } from './admin/author-routes';
+import { createGuideRoutes } from './admin/guide-routes';
 import { createItemRoutes } from './admin/item-routes';
 import { createOpenApiRoute } from './admin/openapi-route';
-import { CatalogRepository } from './catalog/catalog-repository';
+import { createContentRepositories } from './catalog/content-repositories';
 import { createReportRoutes } from './companion/report-routes';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
@@ -13,9 +14,10 @@ import { createPathwayRulesRoutes } from './pathway/rules-routes';
 const MAX_ADMIN_BODY_BYTES = 5_000_000;
 
 export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
-  const context = { ...dependencies, catalog: new CatalogRepository(dependencies.firestore) };
+  const context = { ...dependencies, ...createContentRepositories(dependencies) };
   return [
     ...createItemRoutes(context),
+    ...createGuideRoutes(context),
     ...createAuthorRoutes(context),
     ...createPathwayRulesRoutes(context),
     ...createReportRoutes(context),

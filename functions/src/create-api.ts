@@ -8,8 +8,8 @@ import { createAssociationRoutes } from './auth/association-routes';
 import { createCodeRoutes } from './auth/code-routes';
 import { createPasskeyRoutes } from './auth/passkey-routes';
 import { createBillingRoutes } from './billing/billing-routes';
-import { CatalogRepository } from './catalog/catalog-repository';
 import { createCatalogRoutes } from './catalog/catalog-routes';
+import { createContentRepositories } from './catalog/content-repositories';
 import { createCompanionRoutes } from './companion/companion-routes';
 import type { ServerDependencies } from './dependencies';
 import { createHttpApp } from './http/create-http-app';
@@ -19,7 +19,8 @@ import { createPathwayRoutes } from './pathway/pathway-routes';
 import { createSyncRoutes } from './sync/sync-routes';
 
 export function createApiRoutes(dependencies: ServerDependencies): Route[] {
-  const catalog = new CatalogRepository(dependencies.firestore);
+  const repositories = createContentRepositories(dependencies);
+  const { catalog } = repositories;
   const readOnlyRoutes = [
     ...createAssociationRoutes(dependencies.accountSettings),
     ...createCatalogRoutes(catalog),
@@ -29,7 +30,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createAccountRoutes(dependencies),
     ...createBillingRoutes(dependencies, catalog),
     ...createCodeRoutes(dependencies),
-    ...createCompanionRoutes(dependencies, catalog),
+    ...createCompanionRoutes(dependencies, repositories),
     ...createPasskeyRoutes(dependencies),
     ...createPathwayRoutes(dependencies, catalog),
     ...createSyncRoutes(dependencies),

@@ -9,6 +9,7 @@ const DOCUMENT_PATHS = [
   'courses/course',
   'catalog/state',
   'catalogShards/0',
+  'catalogOutlines/0',
   'publications/item',
   'passkeys/credential',
   'passkeyChallenges/challenge',

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { alignBook } from '@/admin/alignment/align-book';
-import { alignLesson } from '@/admin/alignment/align-lesson';
+import { alignTranscript } from '@/admin/alignment/align-transcript';
 import { runFfmpeg } from '@/admin/audio/ffmpeg';
 import { writeEditorFiles } from '@/tests/support/editor-files';
 import {
@@ -57,14 +57,17 @@ test('times a lesson in a higher voice with reverberation', async () => {
   const { startSecBySentence } = await buildNarration(FIRST_CHAPTER);
   const file = await writeMp3(FIRST_CHAPTER, 'asetrate=10000,atempo=0.8,aecho=0.8:0.8:40|90:0.4|0.2');
 
-  const { transcript, isApproximate } = await alignLesson(FIRST_CHAPTER, file);
+  const { transcript, isApproximate } = await alignTranscript(FIRST_CHAPTER, [file]);
 
   expect(isApproximate).toBe(false);
   expect(findMistimedSentences(FIRST_CHAPTER, transcript, startSecBySentence)).toEqual([]);
 });
 
 test("keeps a lesson's unread sentence, with no duration", async () => {
-  const { transcript } = await alignLesson(['Lesson transcript', ...FIRST_CHAPTER], await writeMp3(FIRST_CHAPTER));
+  const { transcript } = await alignTranscript(
+    ['Lesson transcript', ...FIRST_CHAPTER],
+    [await writeMp3(FIRST_CHAPTER)],
+  );
 
   expect(transcript[0]).toEqual({ text: 'Lesson transcript', startSec: 0, endSec: 0 });
 });
@@ -72,7 +75,7 @@ test("keeps a lesson's unread sentence, with no duration", async () => {
 test('names a file that cannot be decoded', async () => {
   const filePath = path.join(writeEditorFiles({ 'damaged.mp3': 'not audio' }), 'damaged.mp3');
 
-  await expect(alignLesson(FIRST_CHAPTER, { path: filePath, durationSec: 10 })).rejects.toThrow(
+  await expect(alignTranscript(FIRST_CHAPTER, [{ path: filePath, durationSec: 10 }])).rejects.toThrow(
     `ffmpeg cannot decode "${filePath}"`,
   );
 });

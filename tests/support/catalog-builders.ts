@@ -12,6 +12,7 @@ const ITEM_DEFAULTS = {
   minTier: {},
   publishedAt: 1_700_000_000_000,
   contentVersion: 'v1',
+  guideHash: null,
   isListed: true,
 };
 
@@ -55,6 +56,7 @@ export function buildTitle(overrides: Partial<Title> = {}): Title {
     },
     audioChapters,
     syncMapKey: null,
+    transcriptKey: null,
     bytesByFileKey: Object.fromEntries(
       [epubKey, ...audioChapters.map(({ audioKey }) => audioKey)].map((key) => [key, 1000]),
     ),

@@ -1,7 +1,8 @@
 import type { Title } from '@/domain/catalog/catalog';
 import type { Message, ScopeSelection } from '@/domain/companion/companion';
+import { createBookText } from '@/epub/book-text';
 import { readEpub } from '@/epub/read-epub';
-import { extractTitleText } from '@/functions/src/companion/indexing/title-text';
+import { createItemText } from '@/functions/src/companion/indexing/item-text';
 import { composeReply } from '@/functions/src/companion/replies/compose-reply';
 import { createReplyContext, type ReplySources } from '@/functions/src/companion/replies/reply-context';
 
@@ -35,7 +36,7 @@ export const MANAGING_CHAPTERS = [
 
 export async function indexTestBook(chapters: TestChapter[], overrides: Partial<Title> = {}) {
   const book = await readEpub(buildEpub({ chapters }));
-  return { book, item: buildTitle(overrides), text: extractTitleText(book, []) };
+  return { book, item: buildTitle(overrides), text: createItemText(createBookText(book)) };
 }
 
 /** Asks the questions in one thread and returns the last reply. */

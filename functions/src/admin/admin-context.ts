@@ -1,8 +1,6 @@
-import type { CatalogRepository } from '../catalog/catalog-repository';
+import type { ContentRepositories } from '../catalog/content-repositories';
 import type { ServerDependencies } from '../dependencies';
 
 export type AdminDependencies = Pick<ServerDependencies, 'auth' | 'firestore' | 'objectStore' | 'clock'>;
 
-export interface AdminContext extends AdminDependencies {
-  catalog: CatalogRepository;
-}
+export type AdminContext = AdminDependencies & ContentRepositories;

@@ -7,6 +7,7 @@ import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
 import { buildCourseOutline } from './course-outline';
 import { storeCover } from './images';
+import { indexItem } from './index-item';
 import { savePublication } from './publications';
 import { calculateContentVersion, findStoredItem, getRetainedFields } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
@@ -61,5 +62,6 @@ export async function publishCourse(context: AdminContext, itemId: string, input
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
   };
-  return savePublication(context, storedCourse, course, input.sourceHash);
+  const indexResult = await indexItem(context, course, { guideFile: input.guideFile });
+  return savePublication(context, storedCourse, indexResult, input.sourceHash);
 }

@@ -2,16 +2,16 @@ import type { ItemResult } from '@/domain/admin/admin-endpoints';
 import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin/admin-inputs';
 import { ApiError } from '@/domain/api/api-error';
 import { calculateTotalDurationSec, type Title } from '@/domain/catalog/catalog';
-import { syncMapSchema } from '@/domain/media/timed-text';
+import { syncMapSchema, transcriptSchema } from '@/domain/media/timed-text';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
 import { storeCover } from './images';
+import { indexItem } from './index-item';
 import { ingestEpub } from './ingest-epub';
 import { savePublication } from './publications';
 import { calculateContentVersion, findStoredItem, getRetainedFields } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
-import { indexTitle } from '../companion/indexing/index-title';
 
 const DEFAULT_PRICE = 9.99;
 const DEFAULT_CURRENCY = 'USD';
@@ -28,12 +28,26 @@ function assertNoFormatRemoved(storedTitle: Title | null, { epubKey, audioChapte
 async function verifyAudioFiles(
   { objectStore }: AdminContext,
   itemId: string,
-  { audioChapters, syncMapKey }: TitleInput,
+  { audioChapters, syncMapKey, transcriptKey }: TitleInput,
 ): Promise<Title['bytesByFileKey']> {
   const fileKeys = audioChapters.map((chapter) => chapter.audioKey).concat(syncMapKey ?? []);
   const bytesByFileKey = await measureContentFiles(objectStore, { itemId, format: 'audio' }, fileKeys);
   if (syncMapKey) await assertTimedTextFile(objectStore, syncMapKey, syncMapSchema);
+  if (transcriptKey) await assertTimedTextFile(objectStore, transcriptKey, transcriptSchema);
   return bytesByFileKey;
+}
+
+/** A transcript's times hold only for the audio that it was published with. */
+function findRetainedTranscriptKey(storedTitle: Title | null, { epubKey, audioChapters }: TitleInput): string | null {
+  if (!storedTitle || epubKey) return null;
+  const joinKeys = (chapters: readonly { audioKey: string }[]): string =>
+    chapters.map(({ audioKey }) => audioKey).join();
+  return joinKeys(storedTitle.audioChapters) === joinKeys(audioChapters) ? storedTitle.transcriptKey : null;
+}
+
+function describeRemovedTranscript(storedTitle: Title | null, title: Title): string[] {
+  const isRemoved = storedTitle?.transcriptKey && !title.transcriptKey && !title.hasEbook;
+  return isRemoved ? ['transcript: removed, because the audio has changed; publish the title with a new one'] : [];
 }
 
 export async function publishTitle(context: AdminContext, itemId: string, input: TitleInput): Promise<ItemResult> {
@@ -71,10 +85,12 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
     audioChapters: input.audioChapters.map((chapter, index) => ({ ...chapter, index })),
     durationSec: calculateTotalDurationSec(input.audioChapters),
     syncMapKey: input.syncMapKey ?? null,
+    transcriptKey: input.transcriptKey ?? findRetainedTranscriptKey(storedTitle, input),
     lessonCount: 0,
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
   };
-  if (epub) await indexTitle(context, title, epub.book);
-  return savePublication(context, storedTitle, title, input.sourceHash);
+  const { item, notices } = await indexItem(context, title, { guideFile: input.guideFile, book: epub?.book });
+  notices.unshift(...describeRemovedTranscript(storedTitle, title));
+  return savePublication(context, storedTitle, { item, notices }, input.sourceHash);
 }

@@ -32,16 +32,17 @@ export async function findStoredItem<Kind extends TitleOrCourse['kind']>(
   return catalog.findItem(kind, itemId);
 }
 
-/** A new version keeps its publication date, its listing and every tier that the editor does not restate. */
+/** A new version keeps its publication date, its listing, its guide and every tier that the editor does not restate. */
 export function getRetainedFields(
   { clock }: AdminContext,
   storedItem: TitleOrCourse | null,
   minTier: TitleOrCourse['minTier'] = {},
-): Pick<TitleOrCourse, 'publishedAt' | 'isListed' | 'minTier'> {
+): Pick<TitleOrCourse, 'publishedAt' | 'isListed' | 'minTier' | 'guideHash'> {
   return {
     publishedAt: storedItem?.publishedAt ?? clock.getNowMs(),
     isListed: storedItem?.isListed ?? true,
     minTier: { ...storedItem?.minTier, ...minTier },
+    guideHash: storedItem?.guideHash ?? null,
   };
 }
 
@@ -54,12 +55,12 @@ function assertItemSize(item: TitleOrCourse): void {
 
 /** The only step of publishing that members can observe. Every file of `item` must be stored before it. */
 export async function saveItem(
-  { catalog }: AdminContext,
+  { catalog, outlines }: AdminContext,
   storedItem: TitleOrCourse | null,
   item: TitleOrCourse,
 ): Promise<ItemResult> {
   assertItemSize(item);
   const outcome = determineOutcome(storedItem, titleOrCourseSchema.parse(item));
-  if (outcome !== 'unchanged') await catalog.saveItems([item]);
-  return { outcome, item };
+  if (outcome !== 'unchanged') await catalog.saveItems([item], [await outlines.buildOutline(item)]);
+  return { outcome, item, notices: [] };
 }

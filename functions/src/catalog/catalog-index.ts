@@ -5,7 +5,10 @@ import { catalogItemSchema, formatAuthorNames } from '@/domain/catalog/catalog';
 import type { CatalogFilters, Facet } from '@/domain/catalog/catalog-endpoints';
 import { normalizeSearchText } from '@/domain/common/text';
 
-export const catalogEntrySchema = catalogItemSchema.extend({ contentVersion: z.string() });
+export const catalogEntrySchema = catalogItemSchema.extend({
+  contentVersion: z.string(),
+  indexVersion: z.string().optional(),
+});
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 
 interface AuthorFacet extends Facet {
@@ -80,13 +83,17 @@ export class CatalogIndex {
   private authors?: AuthorFacet[];
   private entriesByAuthorId?: Map<string, CatalogEntry[]>;
 
-  constructor(entries: readonly CatalogEntry[]) {
+  /** `revision` counts the changes that the stored catalog had when `entries` were read. */
+  constructor(
+    entries: readonly CatalogEntry[],
+    readonly revision = 0,
+  ) {
     this.entryById = new Map(entries.map((entry) => [entry.id, entry]));
     this.listedEntries = [...this.entryById.values()].filter((entry) => entry.isListed).sort(compareNewestFirst);
   }
 
-  mergeEntries(changedEntries: readonly CatalogEntry[]): CatalogIndex {
-    return new CatalogIndex([...this.entryById.values(), ...changedEntries]);
+  mergeEntries(changedEntries: readonly CatalogEntry[], revision: number): CatalogIndex {
+    return new CatalogIndex([...this.entryById.values(), ...changedEntries], revision);
   }
 
   /** Includes unlisted items and omits unknown IDs. */

@@ -7,6 +7,8 @@ import { ApiError } from '@/domain/api/api-error';
 import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog/catalog';
 
 import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-index';
+import type { ItemOutline } from './outline';
+import { writeOutlines } from './outline-storage';
 
 /** An entry is about 600 bytes and a document holds 1 MiB, so 64 shards hold about 100,000 items. */
 const SHARD_COUNT = 64;
@@ -29,24 +31,23 @@ function getShardId(itemId: string): string {
  */
 export class CatalogRepository {
   private index = new CatalogIndex([]);
-  private indexRevision = 0;
 
   constructor(private readonly firestore: Firestore) {}
 
   async loadIndex(): Promise<CatalogIndex> {
     const revision: number = (await this.firestore.doc(STATE_PATH).get()).get('revision') ?? 0;
-    if (revision <= this.indexRevision) return this.index;
+    if (revision <= this.index.revision) return this.index;
 
-    const snapshot = await this.firestore.collection('catalogShards').where('revision', '>', this.indexRevision).get();
+    const snapshot = await this.firestore.collection('catalogShards').where('revision', '>', this.index.revision).get();
     // A concurrent call may have applied newer shards while this query ran.
     const shards = snapshot.docs
       .map((document) => shardSchema.parse(document.data()))
-      .filter((shard) => shard.revision > this.indexRevision);
+      .filter((shard) => shard.revision > this.index.revision);
 
     if (shards.length > 0) {
       const entryJsons = shards.flatMap((shard) => Object.values(shard.entryJsonById));
-      this.index = this.index.mergeEntries(entryJsons.map((json): CatalogEntry => JSON.parse(json)));
-      this.indexRevision = Math.max(...shards.map((shard) => shard.revision));
+      const entries = entryJsons.map((json): CatalogEntry => JSON.parse(json));
+      this.index = this.index.mergeEntries(entries, Math.max(...shards.map((shard) => shard.revision)));
     }
     return this.index;
   }
@@ -69,18 +70,30 @@ export class CatalogRepository {
     return item;
   }
 
-  /** Writes the items and their list entries in one transaction, so members see all of a change or none of it. */
-  async saveItems(items: readonly TitleOrCourse[]): Promise<void> {
+  /**
+   * Writes the items and their list entries in one transaction, so members see all of a change or none of it. `outlines`
+   * must hold the outline of each item whose synopsis, sections or guide changed.
+   */
+  async saveItems(items: readonly TitleOrCourse[], outlines: readonly ItemOutline[] = []): Promise<void> {
     const stateDocument = this.firestore.doc(STATE_PATH);
     await this.firestore.runTransaction(async (transaction) => {
       const revision: number = ((await transaction.get(stateDocument)).get('revision') ?? 0) + 1;
       transaction.set(stateDocument, { revision });
+      writeOutlines(this.firestore, transaction, outlines, revision);
       for (const item of items) {
         const entryJsonById = { [item.id]: JSON.stringify(catalogEntrySchema.parse(item)) };
         const shardDocument = this.firestore.collection('catalogShards').doc(getShardId(item.id));
         transaction.set(shardDocument, { revision, entryJsonById }, { merge: true });
         transaction.set(this.getItemDocument(item.kind, item.id), item);
       }
+    });
+  }
+
+  /** Writes nothing when the catalog has changed since `revision`, because `outlines` may then be outdated. */
+  async saveRebuiltOutlines(outlines: readonly ItemOutline[], revision: number): Promise<void> {
+    await this.firestore.runTransaction(async (transaction) => {
+      const state = await transaction.get(this.firestore.doc(STATE_PATH));
+      if (state.get('revision') === revision) writeOutlines(this.firestore, transaction, outlines, revision);
     });
   }
 

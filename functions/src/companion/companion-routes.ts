@@ -22,24 +22,24 @@ import { createConversation } from './threads/conversation';
 import { ThreadRepository } from './threads/thread-repository';
 import { assertQuestionAllowed, calculateUsage, type QuestionCounter } from './threads/usage';
 import { readEntitlements } from '../account/user-document';
-import type { CatalogRepository } from '../catalog/catalog-repository';
+import type { ContentRepositories } from '../catalog/content-repositories';
 import type { ServerDependencies } from '../dependencies';
 import { createRoute, type Member, type Route, type RouteRequest } from '../http/route';
 
 type AskEndpoint = typeof askQuestionEndpoint;
 
-export function createCompanionRoutes(dependencies: ServerDependencies, catalogRepository: CatalogRepository): Route[] {
-  const library = new Library(dependencies);
+export function createCompanionRoutes(dependencies: ServerDependencies, repositories: ContentRepositories): Route[] {
+  const library = new Library(repositories.indexes);
   // Concurrent transactions on one counter time out on its lock, so each member's questions queue first.
   const mutexByUid = new LRUCache<string, Mutex>({ max: 1000, memoMethod: () => new Mutex() });
   const createThreadRepository = ({ uid }: Member): ThreadRepository => new ThreadRepository(dependencies, uid);
 
   async function loadSources({ uid }: Member): Promise<ReplySources> {
     const [catalog, entitlements] = await Promise.all([
-      catalogRepository.loadIndex(),
+      repositories.catalog.loadIndex(),
       readEntitlements(dependencies, uid),
-      library.refreshSketches(),
     ]);
+    await library.refreshSketches(catalog);
     return { library, catalog, entitlements };
   }
 

@@ -85,5 +85,7 @@ test('a path that does not exist is an error', async () => {
 });
 
 test('a directory with nothing to publish is an error', async () => {
-  await expect(describeSources(['book.pdf'])).rejects.toThrow('holds no EPUB, audio, author, course or rules file');
+  await expect(describeSources(['book.pdf'])).rejects.toThrow(
+    'holds no EPUB, audio, author, course, study guide or rules file',
+  );
 });

@@ -251,12 +251,10 @@ describe('index', () => {
     expect(messages.at(-1)).toMatchObject({ citations: [{ snippet: 'Prune the orchard in spring.' }] });
   });
 
-  test('is rebuilt by publishing an unchanged title when it is missing', async () => {
+  test('is rebuilt when it is missing', async () => {
     const chapters = [buildChapter('Hives', 'Bees swarm in May.')];
     await publishBook('hives', chapters);
     await server.dependencies.objectStore.deleteObject(await findIndexKey('hives'));
-
-    await publishBook('hives', chapters);
 
     expect((await askQuestion('bees')).messages[1]).toMatchObject({ citations: [{ snippet: 'Bees swarm in May.' }] });
   });

@@ -52,7 +52,7 @@ test('your-first-team has at least 35 minutes of narration', async () => {
   expect(calculateSum(clips.map((clip) => clip.endSec - clip.startSec))).toBeGreaterThanOrEqual(2100);
 });
 
-test('the audio-only title has named chapter files and no EPUB', () => {
+test('the audio-only title has named chapter files, a transcript and no EPUB', () => {
   expect(readdirSync(path.join(outputDirectory, 'titles/steady-under-load')).sort()).toEqual([
     '01 Know Your Own Signs.m4a',
     '02 The First Minute.m4a',
@@ -60,7 +60,9 @@ test('the audio-only title has named chapter files and no EPUB', () => {
     '04 Put the Day Away.m4a',
     '05 When the Weight Comes Off.m4a',
     'cover.png',
+    'study-guide.yaml',
     'title.yaml',
+    'transcript.vtt',
   ]);
 });
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { extractTitleText } from '@/functions/src/companion/indexing/title-text';
+import { createBookText } from '@/epub/book-text';
+import { createItemText } from '@/functions/src/companion/indexing/item-text';
 import {
   findChapterByNumber,
   formatChapterName,
@@ -18,7 +19,15 @@ async function citeParagraph(paragraph: string, question: string) {
 }
 
 function buildContents(...entries: [name: string, depth: number][]) {
-  return entries.map(([name, depth], index) => ({ index, name, depth, cfi: '', startOffset: 0, isMainText: true }));
+  return entries.map(([name, depth], index) => ({
+    index,
+    name,
+    depth,
+    number: null,
+    durationSec: 0,
+    target: { kind: 'audio', startSec: 0 } as const,
+    isMainText: true,
+  }));
 }
 
 test('includes the sentence that a pronoun refers to', async () => {
@@ -63,7 +72,11 @@ test('takes the start of the narration from the sync map', async () => {
   const { book } = await indexTestBook([buildChapter('Opening', 'Praise early. Say it twice.')]);
   const marker = { ...book.paragraphs[1]!.sentences[1]!, startSec: 12.5, endSec: 14 };
 
-  expect(extractTitleText(book, [marker]).sentences.map(({ startSec }) => startSec)).toEqual([null, null, 12.5]);
+  expect(createItemText(createBookText(book, [marker])).sentences.map(({ startSec }) => startSec)).toEqual([
+    null,
+    null,
+    12.5,
+  ]);
 });
 
 test('prefers a key sentence that stands alone', async () => {

@@ -6,7 +6,7 @@ synopsis: >-
   what is behind “fine”, and use the time to hand over real decisions and plan what each person learns next.
 topics: [Coaching, Delegation, New managers]
 attachments:
-  - { name: Study guide, file: study-guide.pdf }
+  - { name: Study guide, file: handout.pdf }
 modules:
   - name: Make the time
     lessons:

@@ -6,7 +6,7 @@ synopsis: >-
   say it in four lines, handle the reply and follow it through. Then you will ask for some feedback of your own.
 topics: [Feedback, Communication]
 attachments:
-  - { name: Study guide, file: study-guide.pdf }
+  - { name: Study guide, file: handout.pdf }
 modules:
   - name: Getting it straight
     lessons:

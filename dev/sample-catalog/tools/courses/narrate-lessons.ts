@@ -1,8 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
-import type { TimedSentence } from '@/domain/media/timed-text';
-
-import { escapeHtml, extractSentences } from '../../manuscript';
+import { extractSentences } from '../../manuscript';
+import { formatWebVtt } from '../../narration';
 import { synthesizeNarration } from '../synthesize-narration';
 import { getOutputPath } from './course-files';
 
@@ -13,19 +12,6 @@ async function narrateLessons(scriptPaths: string[]): Promise<void> {
     await writeFile(getOutputPath(scriptPath, '.vtt'), formatWebVtt(sentences));
     console.log(`Wrote ${audioPath}`);
   }
-}
-
-function formatWebVtt(sentences: TimedSentence[]): string {
-  const cues = sentences.map(
-    ({ text, startSec, endSec }) =>
-      `${formatTimestamp(startSec)} --> ${formatTimestamp(endSec)}\n${escapeHtml(text)}\n`,
-  );
-  return ['WEBVTT\n', ...cues].join('\n');
-}
-
-/** Returns `hh:mm:ss.mmm`. */
-function formatTimestamp(positionSec: number): string {
-  return new Date(Math.round(positionSec * 1000)).toISOString().slice(11, 23);
 }
 
 const commandArguments = process.argv.slice(2);

@@ -1,15 +1,15 @@
-import type { TitleText } from './title-text';
+import type { ItemText } from './item-text';
 import { splitWords } from '../language/terms';
 import { extractIndexTerms } from '../language/thesaurus';
 
-/** What publishing stores for a title. Loading it needs no tokenizing. */
-export interface StoredIndex extends TitleText {
+/** What publishing stores for a title or a course. Loading it needs no tokenizing. */
+export interface StoredIndex extends ItemText {
   /** The distinct words of the text, for correcting typos. */
   vocabulary: string[];
   postings: [term: string, sentenceIndexes: number[]][];
 }
 
-export function buildIndex(text: TitleText): StoredIndex {
+export function buildIndex(text: ItemText): StoredIndex {
   const sentenceWords = text.sentences.map((sentence) => splitWords(sentence.text));
   const sentenceIndexesByTerm = new Map<string, number[]>();
   for (const [sentenceIndex, words] of sentenceWords.entries()) {

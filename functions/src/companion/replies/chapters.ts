@@ -1,4 +1,4 @@
-import type { EbookChapter } from '@/domain/catalog/catalog';
+import type { Section } from '@/domain/catalog/sections';
 
 import { splitWords } from '../language/terms';
 
@@ -48,15 +48,12 @@ export function parseChapterReference(question: string): ChapterReference | null
   };
 }
 
-function findParent(chapters: readonly EbookChapter[], { index, depth }: EbookChapter): EbookChapter | undefined {
+function findParent(chapters: readonly Section[], { index, depth }: Section): Section | undefined {
   return chapters.findLast((chapter) => chapter.index < index && chapter.depth < depth);
 }
 
 /** Prefers the number that the book prints. An unnumbered book's chapters are counted, without its introduction. */
-export function findChapterByNumber(
-  chapters: readonly EbookChapter[],
-  reference: ChapterReference,
-): EbookChapter | undefined {
+export function findChapterByNumber(chapters: readonly Section[], reference: ChapterReference): Section | undefined {
   const mainChapters = chapters.filter((chapter) => chapter.isMainText);
   const numberedChapters = mainChapters.flatMap((chapter) => {
     const {
@@ -68,7 +65,7 @@ export function findChapterByNumber(
     const isSameKind = (label.toLowerCase() === 'part') === (reference.label === 'part');
     return number && isSameKind ? { ...chapter, number: parseNumber(number.toLowerCase()) } : [];
   });
-  const candidates: (EbookChapter & { number?: number })[] =
+  const candidates: Section[] =
     numberedChapters.length > 1
       ? numberedChapters
       : mainChapters.filter(({ name }) => !OPENING_NAME_PATTERN.test(name));
@@ -79,11 +76,11 @@ export function findChapterByNumber(
   return topChapters.find(({ number }, index) => (number ?? index + 1) === reference.number);
 }
 
-function getChapterTitle({ name }: EbookChapter): string {
+function getChapterTitle({ name }: Section): string {
   return name.match(NUMBERED_NAME_PATTERN)?.groups?.title ?? name;
 }
 
-export function findChapterByName(chapters: readonly EbookChapter[], question: string): EbookChapter | undefined {
+export function findChapterByName(chapters: readonly Section[], question: string): Section | undefined {
   const questionText = ` ${splitWords(question).join(' ')} `;
   return chapters.find((chapter) => {
     const title = splitWords(getChapterTitle(chapter)).join(' ');
@@ -93,15 +90,15 @@ export function findChapterByName(chapters: readonly EbookChapter[], question: s
 
 /** Returns a test of whether a chapter index is `chapter` or one nested in it. */
 export function createChapterFilter(
-  chapters: readonly EbookChapter[],
-  { index, depth }: EbookChapter,
+  chapters: readonly Section[],
+  { index, depth }: Section,
 ): (chapterIndex: number) => boolean {
   const endIndex = chapters.find((chapter) => chapter.index > index && chapter.depth <= depth)?.index ?? Infinity;
   return (chapterIndex) => chapterIndex >= index && chapterIndex < endIndex;
 }
 
 /** A name that is only a number gets its parent's name too: "Book II, Chapter IV". */
-export function formatChapterName(chapters: readonly EbookChapter[], chapterIndex: number): string {
+export function formatChapterName(chapters: readonly Section[], chapterIndex: number): string {
   const chapter = chapters[chapterIndex];
   if (!chapter) return '';
   const parent = getChapterTitle(chapter) === '' ? findParent(chapters, chapter) : undefined;

@@ -62,7 +62,7 @@ export function createCitation(titleId: string, index: TitleIndex, passage: Pass
     chapter: first.chapter,
     chapterName: formatChapterName(index.chapters, first.chapter),
     snippet: getPassageText(index, passage),
-    cfiRange: joinCfiRanges(first.cfiRange, last.cfiRange),
+    cfiRange: joinCfiRanges(first.cfiRange ?? '', last.cfiRange ?? ''),
     startSec: first.startSec,
     isStartCut: first.isStartCut,
     isEndCut: last.isEndCut,

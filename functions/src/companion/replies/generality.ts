@@ -1,5 +1,5 @@
 import { dependsOnContext, hasBalancedQuotes, isNarrative } from './sentence-style';
-import type { Sentence } from '../indexing/title-text';
+import type { Sentence } from '../indexing/item-text';
 import { isEnglishWord } from '../language/dictionary';
 import { splitWords, STOP_WORDS } from '../language/terms';
 

@@ -2,7 +2,7 @@ import { calculateSum, clampNumber } from '@/domain/common/math';
 
 import { rateGenerality } from './generality';
 import { selectGreedily } from './select-greedily';
-import type { Sentence } from '../indexing/title-text';
+import type { Sentence } from '../indexing/item-text';
 import { countTerms, getTerm, splitWords } from '../language/terms';
 import { isThesaurusTerm } from '../language/thesaurus';
 import { isTopicWord } from '../retrieval/concepts';

@@ -8,7 +8,7 @@ import type { CompanionRequest } from './parse-request';
 import type { TitleMatch } from './search-titles';
 import { selectGreedily } from './select-greedily';
 import { dependsOnContext, isExample } from './sentence-style';
-import type { Sentence } from '../indexing/title-text';
+import type { Sentence } from '../indexing/item-text';
 
 const MAX_CITATION_COUNT = 3;
 const MAX_CANDIDATE_COUNT = 60;

@@ -1,4 +1,4 @@
-import type { Sentence } from '../indexing/title-text';
+import type { Sentence } from '../indexing/item-text';
 
 const CONNECTIVE_START_PATTERN =
   /^\W*(and|but|or|nor|so|yet|for|then|thus|hence|therefore|however|indeed|also|again|now|still|instead|otherwise|besides|moreover|further|nevertheless|likewise|accordingly|consequently|finally|second(ly)?|third(ly)?|fourth(ly)?|next|meanwhile|afterwards?|yes|here|neither|both|another|because|in (short|fact|other words|like manner)|on the (contrary|other hand)|after all|at length|even so)\b/i;

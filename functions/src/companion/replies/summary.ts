@@ -1,4 +1,5 @@
-import { type EbookChapter, formatAuthorNames } from '@/domain/catalog/catalog';
+import { formatAuthorNames } from '@/domain/catalog/catalog';
+import type { Section } from '@/domain/catalog/sections';
 import type { Citation, Reply } from '@/domain/companion/companion';
 
 import { composeAnswer } from './answer';
@@ -17,7 +18,7 @@ const MAX_SUMMARIZED_TITLE_COUNT = 3;
 async function citeKeySentences(
   { library }: ReplyContext,
   { seenTexts }: CompanionRequest,
-  { title, chapter, count }: { title: CatalogEntry; chapter?: EbookChapter; count: number },
+  { title, chapter, count }: { title: CatalogEntry; chapter?: Section; count: number },
 ): Promise<Citation[]> {
   const index = await library.loadIndex(title);
   const isInChapter = chapter ? createChapterFilter(index.chapters, chapter) : () => true;
@@ -39,7 +40,7 @@ async function findRequestedChapter(
   { library }: ReplyContext,
   { chapterReference, topic }: CompanionRequest,
   title: CatalogEntry,
-): Promise<EbookChapter | undefined> {
+): Promise<Section | undefined> {
   const { chapters } = await library.loadIndex(title);
   return chapterReference ? findChapterByNumber(chapters, chapterReference) : findChapterByName(chapters, topic);
 }

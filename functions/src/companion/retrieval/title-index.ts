@@ -1,7 +1,7 @@
-import type { EbookChapter } from '@/domain/catalog/catalog';
+import type { Section } from '@/domain/catalog/sections';
 
 import type { StoredIndex } from '../indexing/build-index';
-import type { Sentence } from '../indexing/title-text';
+import type { Sentence } from '../indexing/item-text';
 import { splitWords } from '../language/terms';
 import { extractIndexTerms } from '../language/thesaurus';
 
@@ -10,7 +10,7 @@ const MAX_RARITY = 0.65;
 
 /** An inverted index of one title's sentences. */
 export class TitleIndex {
-  readonly chapters: readonly EbookChapter[];
+  readonly chapters: readonly Section[];
   readonly sentences: readonly Sentence[];
   readonly vocabulary: readonly string[];
   /** The terms of each chapter's name and of the title's main topic. */

@@ -1,10 +1,9 @@
-import type { EbookChapter } from '@/domain/catalog/catalog';
-import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion/companion';
-import type { SyncMap } from '@/domain/media/timed-text';
-import type { BookParagraph } from '@/epub/paragraphs';
-import type { Book } from '@/epub/read-epub';
-import { findSentenceRanges } from '@/epub/sentences';
-import type { OffsetRange } from '@/epub/text-index';
+import type { Section } from '@/domain/catalog/sections';
+import { MAX_SNIPPET_LENGTH } from '@/domain/companion/companion';
+import { anchorGuide } from '@/domain/guide/anchor-guide';
+import type { AnchoredGuide, Quotation } from '@/domain/guide/anchored-guide';
+import type { QuotableParagraph, QuotableText, TextRange } from '@/domain/guide/quotable-text';
+import type { StudyGuide } from '@/domain/guide/study-guide';
 
 /** In order of preference. A match is the text between two clauses. */
 const CLAUSE_BOUNDARY_PATTERNS = [
@@ -17,7 +16,7 @@ const CLAUSE_BOUNDARY_PATTERNS = [
 const MIN_CLAUSE_LENGTH = 60;
 
 /** A sentence, or the clauses of one that fit in a snippet. */
-export interface Sentence extends Pick<Citation, 'chapter' | 'cfiRange' | 'startSec' | 'isStartCut' | 'isEndCut'> {
+export interface Sentence extends Omit<Quotation, 'snippet'> {
   text: string;
   /** What separates it from the text before it: a space, or nothing after a dash and in Chinese or Japanese. */
   separator: string;
@@ -25,10 +24,13 @@ export interface Sentence extends Pick<Citation, 'chapter' | 'cfiRange' | 'start
   isHeading: boolean;
 }
 
-/** The main text of a title. */
-export interface TitleText {
-  chapters: EbookChapter[];
+/** The paid text of a title or a course. */
+export interface ItemText {
+  /** For a course, its lessons. */
+  chapters: Section[];
+  /** Empty for a title that has neither an ebook nor a transcript. */
   sentences: Sentence[];
+  guide: AnchoredGuide | null;
 }
 
 function findClauseBoundary(text: string): RegExpExecArray | undefined {
@@ -39,8 +41,8 @@ function findClauseBoundary(text: string): RegExpExecArray | undefined {
   ).find(Boolean);
 }
 
-function splitIntoClauses(text: string, sentenceRange: OffsetRange): OffsetRange[] {
-  const ranges: OffsetRange[] = [];
+function splitIntoClauses(text: string, sentenceRange: TextRange): TextRange[] {
+  const ranges: TextRange[] = [];
   let remainder = text.slice(sentenceRange.startOffset, sentenceRange.endOffset);
   while (remainder) {
     const startOffset = sentenceRange.endOffset - remainder.length;
@@ -52,36 +54,30 @@ function splitIntoClauses(text: string, sentenceRange: OffsetRange): OffsetRange
   return ranges;
 }
 
-function extractSentences(
-  paragraph: BookParagraph,
-  paragraphIndex: number,
-  startSecByCfi: ReadonlyMap<string, number>,
-): Sentence[] {
-  return findSentenceRanges(paragraph.text).flatMap((sentenceRange) => {
-    const startSec = startSecByCfi.get(paragraph.createSpan(sentenceRange).cfiRange) ?? null;
-    return splitIntoClauses(paragraph.text, sentenceRange).map((range) => {
+function extractSentences(paragraph: QuotableParagraph, paragraphIndex: number): Sentence[] {
+  return paragraph.sentences.flatMap((sentence) =>
+    splitIntoClauses(paragraph.text, sentence).map((range) => {
       const { text, cfiRange } = paragraph.createSpan(range);
       return {
         text,
         separator: /\s/.test(paragraph.text.charAt(range.startOffset - 1)) ? ' ' : '',
         cfiRange,
-        startSec,
+        startSec: sentence.startSec,
         paragraphIndex,
-        chapter: paragraph.chapterIndex,
+        chapter: paragraph.chapter,
         isHeading: paragraph.isHeading,
-        isStartCut: range.startOffset > sentenceRange.startOffset,
-        isEndCut: range.endOffset < sentenceRange.endOffset,
+        isStartCut: range.startOffset > sentence.startOffset,
+        isEndCut: range.endOffset < sentence.endOffset,
       };
-    });
-  });
+    }),
+  );
 }
 
-export function extractTitleText(book: Book, syncMap: SyncMap): TitleText {
-  const startSecByCfi = new Map(syncMap.map(({ cfiRange, startSec }) => [cfiRange, startSec]));
+/** The result omits each idea of `guide` whose quotation is not in `text`. */
+export function createItemText(text: QuotableText, guide: StudyGuide | null = null): ItemText {
   return {
-    chapters: book.structure.chapters,
-    sentences: book.paragraphs
-      .filter((paragraph) => paragraph.isMainText)
-      .flatMap((paragraph, paragraphIndex) => extractSentences(paragraph, paragraphIndex, startSecByCfi)),
+    chapters: text.sections,
+    sentences: text.paragraphs.flatMap(extractSentences),
+    guide: guide && anchorGuide(guide, text).anchoredGuide,
   };
 }

@@ -3,15 +3,18 @@ import type { Transcript } from '@/domain/media/timed-text';
 import { alignChapters } from './align-chapters';
 import { type NarrationFile, readNarration } from './read-narration';
 
-interface LessonAlignment {
+interface TranscriptAlignment {
   transcript: Transcript;
   confidence: number;
   isApproximate: boolean;
 }
 
-/** Times a lesson's transcript. A sentence that is not narrated stays in it, with no duration. */
-export async function alignLesson(sentences: readonly string[], file: NarrationFile): Promise<LessonAlignment> {
-  const [chapter] = await alignChapters([sentences], await readNarration([file]));
+/** Times the transcript of a lesson or an audiobook against `files` in playing order. A sentence that is not narrated stays in it, with no duration. */
+export async function alignTranscript(
+  sentences: readonly string[],
+  files: readonly NarrationFile[],
+): Promise<TranscriptAlignment> {
+  const [chapter] = await alignChapters([sentences], await readNarration(files));
   if (!chapter) throw new Error('alignChapters returned no alignment for 1 chapter');
 
   let previousEndSec = 0;

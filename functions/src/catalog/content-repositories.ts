@@ -1,0 +1,16 @@
+import { CatalogRepository } from './catalog-repository';
+import { OutlineRepository } from './outline-repository';
+import { type IndexDependencies, IndexRepository } from '../companion/indexing/index-repository';
+
+/** Each holds data in memory, so the routes of one API share one set. */
+export interface ContentRepositories {
+  catalog: CatalogRepository;
+  indexes: IndexRepository;
+  outlines: OutlineRepository;
+}
+
+export function createContentRepositories(dependencies: IndexDependencies): ContentRepositories {
+  const catalog = new CatalogRepository(dependencies.firestore);
+  const indexes = new IndexRepository(dependencies, catalog);
+  return { catalog, indexes, outlines: new OutlineRepository(dependencies, catalog, indexes) };
+}
