@@ -8,6 +8,10 @@ import { emptyObjectSchema, timestampSchema } from '../common/primitives';
 
 export const MAX_AVATAR_BYTES = 5_000_000;
 export const AVATAR_SIZE_PX = 512;
+export const MAX_CHECKED_UID_COUNT = 20;
+
+/** Firebase accepts a uid of 1 to 128 characters. */
+const uidSchema = z.string().min(1).max(128);
 
 export const setPhoneNumberEndpoint = {
   method: 'put',
@@ -76,4 +80,13 @@ export const deleteAccountEndpoint = {
   summary: 'Delete the account and its data. Needs a recent sign-in',
   request: emptyObjectSchema,
   response: emptyObjectSchema,
+} satisfies Endpoint;
+
+export const findDeletedAccountsEndpoint = {
+  method: 'post',
+  path: '/v1/deleted-accounts/lookup',
+  access: 'public',
+  summary: 'Get which of the uids that a device holds data for no longer have an account',
+  request: z.object({ body: z.object({ uids: z.array(uidSchema).min(1).max(MAX_CHECKED_UID_COUNT) }) }),
+  response: z.object({ deletedUids: z.array(uidSchema) }),
 } satisfies Endpoint;

@@ -30,3 +30,12 @@ export const signInWithCodeEndpoint = {
     wereCredentialsRemoved: z.boolean(),
   }),
 } satisfies Endpoint;
+
+export const preparePasswordResetEndpoint = {
+  method: 'post',
+  path: '/v1/sign-in/password-reset-preparations',
+  access: 'public',
+  summary: 'Make the passkeys of a verified account outlast a password reset. The response is the same for any address',
+  request: z.object({ body: emailInputSchema }),
+  response: emptyObjectSchema,
+} satisfies Endpoint;

@@ -7,6 +7,7 @@ import { guardAgainstDeletion } from './account/delete-account';
 import { createAssociationRoutes } from './auth/association-routes';
 import { createCodeRoutes } from './auth/code-routes';
 import { createPasskeyRoutes } from './auth/passkey-routes';
+import { createPasswordResetRoutes } from './auth/password-reset-routes';
 import { createBillingRoutes } from './billing/billing-routes';
 import { createCatalogRoutes } from './catalog/catalog-routes';
 import { createContentRepositories } from './catalog/content-repositories';
@@ -32,6 +33,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createCodeRoutes(dependencies),
     ...createCompanionRoutes(dependencies, repositories),
     ...createPasskeyRoutes(dependencies),
+    ...createPasswordResetRoutes(dependencies),
     ...createPathwayRoutes(dependencies, catalog),
     ...createSyncRoutes(dependencies),
   ];

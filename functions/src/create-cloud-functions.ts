@@ -8,9 +8,16 @@ import type { Hono } from 'hono';
 
 import { systemClock } from '@/domain/common/clock';
 
+import { createDeletionTrigger, type DeletionTrigger } from './account/deletion-trigger';
 import { createAdminApi } from './create-admin-api';
 import { createApi } from './create-api';
-import type { ServerAdapters } from './dependencies';
+import type { ServerAdapters, ServerDependencies } from './dependencies';
+
+interface CloudFunctions {
+  api: HttpsFunction;
+  admin: HttpsFunction;
+  deleteUserData: DeletionTrigger;
+}
 
 function serveHttpApp(options: HttpsOptions, getApp: () => Hono): HttpsFunction {
   const listener = getRequestListener((request) => getApp().fetch(request), { overrideGlobalObjects: false });
@@ -18,16 +25,14 @@ function serveHttpApp(options: HttpsOptions, getApp: () => Hono): HttpsFunction 
 }
 
 /** `createAdapters` runs when an instance starts, because settings and secrets are absent during deployment. */
-export function createCloudFunctions(
-  createAdapters: () => ServerAdapters,
-  secrets: string[] = [],
-): Record<'api' | 'admin', HttpsFunction> {
+export function createCloudFunctions(createAdapters: () => ServerAdapters, secrets: string[] = []): CloudFunctions {
+  let dependencies: ServerDependencies;
   let api: Hono;
   let adminApi: Hono;
 
   onInit(() => {
     const app = initializeApp();
-    const dependencies = { ...createAdapters(), auth: getAuth(app), firestore: getFirestore(app), clock: systemClock };
+    dependencies = { ...createAdapters(), auth: getAuth(app), firestore: getFirestore(app), clock: systemClock };
     api = createApi(dependencies);
     adminApi = createAdminApi(dependencies);
   });
@@ -35,5 +40,6 @@ export function createCloudFunctions(
   return {
     api: serveHttpApp({ secrets, memory: '1GiB', timeoutSeconds: 120 }, () => api),
     admin: serveHttpApp({ secrets, memory: '4GiB', timeoutSeconds: 540, concurrency: 1 }, () => adminApi),
+    deleteUserData: createDeletionTrigger(() => dependencies, secrets),
   };
 }

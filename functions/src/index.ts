@@ -18,4 +18,4 @@ function createProductionAdapters(): ServerAdapters {
   };
 }
 
-export const { api, admin } = createCloudFunctions(createProductionAdapters, SECRET_NAMES);
+export const { api, admin, deleteUserData } = createCloudFunctions(createProductionAdapters, SECRET_NAMES);

@@ -20,10 +20,12 @@ const EXPECTED_PUBLIC_ROUTES = [
   'api post /v1/billing/webhooks/{store}',
   'api post /v1/catalog/lookup',
   'api post /v1/catalog/newest',
+  'api post /v1/deleted-accounts/lookup',
   'api post /v1/sign-in/code',
   'api post /v1/sign-in/code-requests',
   'api post /v1/sign-in/passkey',
   'api post /v1/sign-in/passkey-options',
+  'api post /v1/sign-in/password-reset-preparations',
 ];
 
 /** A valid body for each member route that has both a body and an ID in its path. */

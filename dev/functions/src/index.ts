@@ -36,4 +36,4 @@ function createDevAdapters(): ServerAdapters {
   };
 }
 
-export const { api, admin } = createCloudFunctions(createDevAdapters);
+export const { api, admin, deleteUserData } = createCloudFunctions(createDevAdapters);

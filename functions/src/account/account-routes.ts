@@ -4,26 +4,35 @@ import {
   deleteAccountEndpoint,
   deleteUnusedAvatarsEndpoint,
   exportAccountEndpoint,
+  findDeletedAccountsEndpoint,
   publishAvatarEndpoint,
   sendContactMessageEndpoint,
   setPhoneNumberEndpoint,
 } from '@/domain/account/account-endpoints';
 
-import { assertRecentSignIn } from './auth-users';
+import { assertRecentSignIn, findMissingUids } from './auth-users';
 import { createAvatarUploadUrl, deleteUnusedAvatars, publishAvatar } from './avatars';
 import { buildContactMail } from './contact-message';
 import { deleteAccount } from './delete-account';
 import { exportAccount } from './export-account';
-import { consumeRateLimit } from './rate-limit';
+import { consumeClientRateLimit, consumeRateLimit } from './rate-limit';
 import { readAccount } from './read-account';
 import { getUserDocument } from './user-document';
+import { confirmPasskeys } from '../auth/passkey-repository';
 import type { ServerDependencies } from '../dependencies';
 import { createRoute, type Route } from '../http/route';
 
 export function createAccountRoutes(dependencies: ServerDependencies): Route[] {
-  const { clock, firestore, mailer, objectStore } = dependencies;
+  const { auth, clock, firestore, mailer, objectStore } = dependencies;
   return [
-    createRoute(getAccountEndpoint, ({ member }) => readAccount(dependencies, member.uid)),
+    createRoute(getAccountEndpoint, async ({ member }) => {
+      const [account] = await Promise.all([
+        readAccount(dependencies, member.uid),
+        // Firebase has no event for a verification, and the app sends this request when it returns from the link.
+        auth.getUser(member.uid).then((user) => confirmPasskeys(firestore, user)),
+      ]);
+      return account;
+    }),
 
     createRoute(setPhoneNumberEndpoint, async ({ member, body }) => {
       await getUserDocument(firestore, member.uid).set({ phoneNumber: body.phoneNumber || null }, { merge: true });
@@ -61,6 +70,11 @@ export function createAccountRoutes(dependencies: ServerDependencies): Route[] {
       assertRecentSignIn(member, clock.getNowMs());
       await deleteAccount(dependencies, member);
       return {};
+    }),
+
+    createRoute(findDeletedAccountsEndpoint, async ({ body, headers }) => {
+      await consumeClientRateLimit(dependencies, 'deletionChecksPerClient', headers);
+      return { deletedUids: await findMissingUids(auth, body.uids) };
     }),
   ];
 }

@@ -19,6 +19,11 @@ export function findUserByEmail(auth: Auth, email: string): Promise<UserRecord |
   return auth.getUserByEmail(email).catch(ignoreMissingUser);
 }
 
+export async function findMissingUids(auth: Auth, uids: readonly string[]): Promise<string[]> {
+  const { users } = await auth.getUsers(uids.map((uid) => ({ uid })));
+  return uids.filter((uid) => !users.some((user) => user.uid === uid));
+}
+
 /** Takes a record and not a uid, because a custom token for a deleted uid would create the account again. */
 export async function createSignInToken(auth: Auth, user: UserRecord): Promise<string> {
   if (user.disabled) throw new ApiError(403, 'account_disabled', `uid "${user.uid}" is disabled`);

@@ -19,9 +19,17 @@ async function deleteMemberData({ firestore, objectStore }: ServerDependencies, 
   ]);
 }
 
+/** Deletes everything but the Firebase user. Repeating it changes nothing. */
+export async function deleteAccountData(
+  dependencies: ServerDependencies,
+  { uid, email }: { uid: string; email?: string },
+): Promise<void> {
+  await Promise.all([deleteMemberData(dependencies, uid), email && deleteSignInCode(dependencies.firestore, email)]);
+}
+
 export async function deleteAccount(dependencies: ServerDependencies, { uid, email }: Member): Promise<void> {
   // The data goes first, so that after a failure the member can still sign in and try again.
-  await Promise.all([deleteMemberData(dependencies, uid), deleteSignInCode(dependencies.firestore, email)]);
+  await deleteAccountData(dependencies, { uid, email });
   await dependencies.auth.deleteUser(uid);
   // Other devices could write until the previous line. `guardAgainstDeletion` covers writes that finish later.
   await deleteMemberData(dependencies, uid);

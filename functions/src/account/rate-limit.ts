@@ -11,6 +11,7 @@ const RATE_LIMITS = {
   codesPerAddressHourly: { maxCount: 5, windowMs: millisecondsInHour },
   codesPerAddressDaily: { maxCount: 10, windowMs: millisecondsInDay },
   signInsPerClient: { maxCount: 100, windowMs: millisecondsInHour },
+  deletionChecksPerClient: { maxCount: 100, windowMs: millisecondsInHour },
   contactMessages: { maxCount: 5, windowMs: millisecondsInHour },
   avatarUploads: { maxCount: 20, windowMs: millisecondsInHour },
   exports: { maxCount: 10, windowMs: millisecondsInHour },
@@ -42,9 +43,13 @@ export async function consumeRateLimit(
   });
 }
 
-/** Limits the public sign-in routes by IP address. */
-export async function consumeClientRateLimit(dependencies: ServerDependencies, headers: Headers): Promise<void> {
+/** Limits a public route by IP address. */
+export async function consumeClientRateLimit(
+  dependencies: ServerDependencies,
+  limitName: 'signInsPerClient' | 'deletionChecksPerClient',
+  headers: Headers,
+): Promise<void> {
   // Google's front end appends the address that it saw. A caller can forge the earlier entries.
   const clientAddress = headers.get('X-Forwarded-For')?.split(',').at(-1)?.trim();
-  if (clientAddress) await consumeRateLimit(dependencies, 'signInsPerClient', clientAddress);
+  if (clientAddress) await consumeRateLimit(dependencies, limitName, clientAddress);
 }

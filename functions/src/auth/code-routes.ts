@@ -25,7 +25,7 @@ export function createCodeRoutes(dependencies: ServerDependencies): Route[] {
   const { auth, mailer } = dependencies;
   return [
     createRoute(requestSignInCodeEndpoint, async ({ body: { email }, headers }) => {
-      await consumeClientRateLimit(dependencies, headers);
+      await consumeClientRateLimit(dependencies, 'signInsPerClient', headers);
       await consumeRateLimit(dependencies, 'codesPerAddressHourly', email);
       await consumeRateLimit(dependencies, 'codesPerAddressDaily', email);
 

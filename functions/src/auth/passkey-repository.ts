@@ -16,7 +16,7 @@ const storedPasskeySchema = passkeySchema.extend({
   /** A COSE key in base64url. */
   publicKey: z.string(),
   signatureCount: z.int(),
-  /** The sign-in time of the session that added the passkey, if the email was unverified then. */
+  /** The sign-in time of the session that added the passkey to an unverified account, until `confirmPasskeys`. */
   unverifiedSignInAt: z.number().nullable(),
 });
 export type StoredPasskey = z.infer<typeof storedPasskeySchema>;
@@ -36,12 +36,25 @@ async function readPasskeySnapshots(firestore: Firestore, uid: string): Promise<
 }
 
 /**
- * A passkey that was added before the email was verified ends with the session that added it. Otherwise whoever
- * registered another person's address would keep access after its owner reset the password.
+ * Until the email is verified, a passkey ends with the session that added it. Otherwise whoever registered another
+ * person's address would keep access after its owner reset the password.
  */
 export function isPasskeyRevoked({ unverifiedSignInAt }: StoredPasskey, { tokensValidAfterTime }: UserRecord): boolean {
   if (unverifiedSignInAt === null || tokensValidAfterTime === undefined) return false;
   return unverifiedSignInAt < Date.parse(tokensValidAfterTime);
+}
+
+/** Clears `unverifiedSignInAt` once the email is verified, unless a revocation came first. */
+export async function confirmPasskeys(firestore: Firestore, user: UserRecord | null): Promise<void> {
+  // The query also runs for a missing user, so that the response time does not reveal whether an address has one.
+  const snapshots = await readPasskeySnapshots(firestore, user?.uid ?? '');
+  if (!user?.emailVerified) return;
+
+  const confirmedSnapshots = snapshots.filter((snapshot) => {
+    const passkey = storedPasskeySchema.parse(snapshot.data());
+    return passkey.unverifiedSignInAt !== null && !isPasskeyRevoked(passkey, user);
+  });
+  await Promise.all(confirmedSnapshots.map(({ ref }) => ref.update({ unverifiedSignInAt: null })));
 }
 
 export async function findPasskey(firestore: Firestore, passkeyId: string): Promise<StoredPasskey | null> {

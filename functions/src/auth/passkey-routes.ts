@@ -33,7 +33,7 @@ export function createPasskeyRoutes(dependencies: ServerDependencies): Route[] {
     }),
 
     createRoute(createAssertionOptionsEndpoint, async ({ headers }) => {
-      await consumeClientRateLimit(dependencies, headers);
+      await consumeClientRateLimit(dependencies, 'signInsPerClient', headers);
       return createAssertionOptions(dependencies);
     }),
 

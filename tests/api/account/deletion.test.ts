@@ -1,9 +1,14 @@
-import { createAvatarUploadEndpoint, deleteAccountEndpoint } from '@/domain/account/account-endpoints';
+import {
+  createAvatarUploadEndpoint,
+  deleteAccountEndpoint,
+  findDeletedAccountsEndpoint,
+} from '@/domain/account/account-endpoints';
 import { ApiError } from '@/domain/api/api-error';
 import { createRegistrationOptionsEndpoint } from '@/domain/auth/passkeys';
 import { requestSignInCodeEndpoint } from '@/domain/auth/sign-in';
 import { reportAnswerEndpoint } from '@/domain/companion/companion-endpoints';
 import { syncEndpoint } from '@/domain/sync/sync';
+import { createDeletionTrigger, type DeletionTrigger } from '@/functions/src/account/deletion-trigger';
 
 import { buildHighlight } from '../../support/record-builders';
 import { dumpDocuments, MINUTE_MS } from '../support/account-helpers';
@@ -107,4 +112,74 @@ test('refuses and removes a write that was authenticated just before the deletio
   await expect(syncFromSecondDevice()).rejects.toMatchObject({ status: 401 });
 
   expect(await findMemberDocuments()).toEqual([]);
+});
+
+describe('deleting the user in the Firebase console', () => {
+  let trigger: DeletionTrigger;
+
+  beforeEach(async () => {
+    trigger = createDeletionTrigger(() => server.dependencies, []);
+    await server.sendRequest(requestSignInCodeEndpoint, { body: { email: member.email } });
+    await server.dependencies.auth.deleteUser(member.uid);
+  });
+
+  /** The emulators of Firebase CLI 14 do not send this event, so it is passed in as Eventarc would. */
+  async function deliverDeletionEvent() {
+    await trigger({
+      specversion: '1.0',
+      id: 'event-1',
+      type: 'google.firebase.auth.user.v2.deleted',
+      source: '//identitytoolkit.googleapis.com/projects/demo-cairnway',
+      time: '2027-03-01T12:00:00Z',
+      data: { oldValue: { uid: member.uid, email: member.email } },
+    });
+  }
+
+  test('leaves no document with the uid or email', async () => {
+    expect(await findMemberDocuments()).not.toEqual([]);
+
+    await deliverDeletionEvent();
+
+    expect(await findMemberDocuments()).toEqual([]);
+  });
+
+  test('leaves no avatar, when a failed delivery is repeated', async () => {
+    jest.spyOn(server.dependencies.objectStore, 'listKeys').mockRejectedValueOnce(new Error('bucket is offline'));
+    await expect(deliverDeletionEvent()).rejects.toThrow('bucket is offline');
+
+    await deliverDeletionEvent();
+
+    expect(await server.dependencies.objectStore.listKeys('')).toEqual([]);
+  });
+
+  test('is deployed as a second-generation function with retries', () => {
+    expect(trigger.__endpoint).toMatchObject({
+      platform: 'gcfv2',
+      eventTrigger: { eventType: 'google.firebase.auth.user.v2.deleted', region: 'global', retry: true },
+    });
+  });
+});
+
+describe('the lookup of deleted accounts', () => {
+  async function findDeletedUids(uids: string[]) {
+    return (await server.sendRequest(findDeletedAccountsEndpoint, { body: { uids } })).deletedUids;
+  }
+
+  test('names only the deleted account', async () => {
+    const otherMember = await server.createMember();
+    await deleteAccount();
+
+    expect(await findDeletedUids([otherMember.uid, member.uid])).toEqual([member.uid]);
+  });
+
+  test('does not name a disabled account with revoked sessions', async () => {
+    await server.dependencies.auth.revokeRefreshTokens(member.uid);
+    await server.dependencies.auth.updateUser(member.uid, { disabled: true });
+
+    expect(await findDeletedUids([member.uid])).toEqual([]);
+  });
+
+  test('refuses 21 uids', async () => {
+    await expect(findDeletedUids(Array(21).fill(member.uid))).rejects.toMatchObject({ status: 400 });
+  });
 });

@@ -1,5 +1,6 @@
 import { decodeJwt } from 'jose';
 
+import { getAccountEndpoint } from '@/domain/account/account';
 import {
   addPasskeyEndpoint,
   createAssertionOptionsEndpoint,
@@ -8,6 +9,7 @@ import {
   listPasskeysEndpoint,
   signInWithPasskeyEndpoint,
 } from '@/domain/auth/passkeys';
+import { preparePasswordResetEndpoint } from '@/domain/auth/sign-in';
 
 import { openActionLink } from '../../e2e/support/action-links';
 import { MINUTE_MS, waitForNextSecond } from '../support/account-helpers';
@@ -165,14 +167,62 @@ describe('signing in with a passkey', () => {
   });
 });
 
-test('a password reset revokes a passkey that was added before the email was verified', async () => {
-  const unverifiedMember = await server.createMember({ emailVerified: false });
-  await addPasskey(server, unverifiedMember, authenticator);
-  await signInWithPasskey(server, authenticator);
+describe('a passkey that was added before the email was verified', () => {
+  beforeEach(async () => {
+    member = await server.createMember({ emailVerified: false });
+    await addPasskey(server, member, authenticator);
+  });
 
-  await resetPassword(unverifiedMember.email);
+  async function verifyEmail() {
+    await server.dependencies.auth.generateEmailVerificationLink(member.email);
+    await openActionLink(member.email, 'VERIFY_EMAIL');
+  }
 
-  await expect(signInWithPasskey(server, authenticator)).rejects.toMatchObject(UNKNOWN_PASSKEY);
+  function preparePasswordReset() {
+    return server.sendRequest(preparePasswordResetEndpoint, { body: { email: member.email } });
+  }
+
+  test('is revoked by a password reset while the email is unverified', async () => {
+    await signInWithPasskey(server, authenticator);
+    await server.sendRequest(getAccountEndpoint, {}, member);
+    await preparePasswordReset();
+
+    await resetPassword(member.email);
+
+    await expect(signInWithPasskey(server, authenticator)).rejects.toMatchObject(UNKNOWN_PASSKEY);
+  });
+
+  test('stays revoked although the reset verified the email', async () => {
+    await resetPassword(member.email);
+
+    await preparePasswordReset();
+
+    await expect(signInWithPasskey(server, authenticator)).rejects.toMatchObject(UNKNOWN_PASSKEY);
+  });
+
+  test('outlasts a password reset once the app has fetched the verified account', async () => {
+    await verifyEmail();
+    await server.sendRequest(getAccountEndpoint, {}, member);
+
+    await resetPassword(member.email);
+
+    await expect(signInWithPasskey(server, authenticator)).resolves.toMatchObject({ uid: member.uid });
+  });
+
+  test('outlasts a password reset when the owner verified while signed out', async () => {
+    await verifyEmail();
+    await preparePasswordReset();
+
+    await resetPassword(member.email);
+
+    await expect(signInWithPasskey(server, authenticator)).resolves.toMatchObject({ uid: member.uid });
+  });
+});
+
+test('preparing a password reset succeeds for an unknown address', async () => {
+  const body = { email: `unknown.${member.email}` };
+
+  expect(await server.sendRequest(preparePasswordResetEndpoint, { body })).toEqual({});
 });
 
 test('refuses the 101st sign-in challenge for one client address within an hour', async () => {
