@@ -19,21 +19,20 @@ import { DiscardGuard } from '../navigation/DiscardGuard';
 import type { StackScreenProps } from '../navigation/routes';
 
 function ProfileForm({ account, onDone }: { account: Account; onDone(): void }): ReactElement {
-  const { form, saveMutation, previewUrl, hasUnsavedInput, setPhoto } = useProfileEditor(account);
-  const isEmailChangePending = saveMutation.isSuccess && saveMutation.variables.email !== account.email;
-  const isDone = saveMutation.isSuccess && !isEmailChangePending;
+  const { form, saveMutation, unconfirmedEmail, previewUrl, hasUnsavedInput, setPhoto } = useProfileEditor(account);
+  const isDone = saveMutation.isSuccess && unconfirmedEmail === null;
 
   // In an effect, so that `DiscardGuard` has released the screen before it closes.
   useEffect(() => {
     if (isDone) onDone();
   }, [isDone, onDone]);
 
-  if (isEmailChangePending) {
+  if (unconfirmedEmail !== null) {
     return (
       <EmptyState
         icon="mail-open-outline"
         title="Confirm your new email"
-        message={`Open the link we sent to ${saveMutation.variables.email}, then sign in with that address. Until then, your current one still works.`}
+        message={`Open the link we sent to ${unconfirmedEmail}, then sign in with that address. Until then, your current one still works.`}
         action={{ label: 'Done', onPress: onDone }}
       />
     );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
 import { VerifyEmailBanner } from '@/components/account/VerifyEmailBanner';
 import { FollowedAuthorsSection } from '@/components/catalog/FollowedAuthorsSection';
 import { ItemRowsSkeleton } from '@/components/catalog/ItemRowsSkeleton';
@@ -44,6 +45,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         <MemberHeader onOpenProgress={openProgress} onOpenProfile={() => navigation.navigate('Profile')} />
       )}
       <ScrollContent>
+        <AccountErrorBanner />
         <VerifyEmailBanner />
         <GuestPathwayOffer />
         {isFirstSync && !hasProgress && <ItemRowsSkeleton rowCount={2} />}

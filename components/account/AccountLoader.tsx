@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 
 import { useAccountQuery } from '@/hooks/account/use-account';
 
+import { AccountErrorBanner } from './AccountErrorBanner';
 import { PROFILE_AVATAR_SIZE } from './ProfileSummary';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 
-/** Fetches the account on a device that has never stored it, with a loading and an error state. */
+/** The loading and error states of the account, on a device that has never stored it. */
 export function AccountLoader(): ReactElement {
-  const { error, refetch } = useAccountQuery();
-
-  if (error) return <ErrorBanner title="Your details didn’t load" error={error} onRetry={refetch} />;
+  if (useAccountQuery().isError) return <AccountErrorBanner />;
   return (
     <Skeleton>
       <Row gap="lg">

@@ -6,6 +6,7 @@ import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import type { SignInStepProps } from './sign-in-step';
 import { StepLayout } from './StepLayout';
+import { Text } from '../ui/Text';
 
 export function CodeStep({ email, onStepChange }: SignInStepProps): ReactElement {
   const codeRequest = useCodeRequest();
@@ -30,6 +31,9 @@ export function CodeStep({ email, onStepChange }: SignInStepProps): ReactElement
       footer={{ label: 'Back to sign in', onPress: () => onStepChange({ name: 'password', email }) }}
     >
       <EmailForm defaultEmail={email} submitLabel="Send code" onSubmit={codeRequest.mutateAsync} />
+      <Text variant="caption" color="secondaryText" align="center">
+        Haven’t verified your email yet? The code verifies it, and removes your password and passkeys for your safety.
+      </Text>
     </StepLayout>
   );
 }

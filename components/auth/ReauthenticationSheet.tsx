@@ -1,7 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import type { Account } from '@/domain/account/account';
 import { passwordSignInSchema } from '@/domain/account/account-inputs';
 import { hasErrorCode } from '@/domain/api/api-error';
 import { useAccount } from '@/hooks/account/use-account';
@@ -12,13 +13,21 @@ import { getAccountErrorMessage } from '@/services/account/account-error-message
 import { CodeForm } from './CodeForm';
 import { PasswordField } from './PasswordField';
 import { PasswordlessButtons } from './PasswordlessButtons';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-function CredentialForms({ email, onSignedIn }: { email: string; onSignedIn(): void }): ReactElement {
+const UNVERIFIED_WARNING =
+  'Your email isn’t verified yet. The code verifies it, removes your password and passkeys, and signs out your other ' +
+  'devices. You can choose a new password with “Forgot password?”.';
+
+function CredentialForms({ account, onSignedIn }: { account: Account; onSignedIn(): void }): ReactElement {
+  const { email, emailVerified } = account;
   const { auth } = useServices();
+  const [isWarningShown, setIsWarningShown] = useState(false);
   const codeRequest = useCodeRequest();
   const form = useAccountForm(passwordSignInSchema, { email, password: '' }, ({ password }) =>
     auth.signInWithPassword(email, password).then(onSignedIn),
@@ -29,6 +38,23 @@ function CredentialForms({ email, onSignedIn }: { email: string; onSignedIn(): v
       <>
         <Text color="secondaryText">Enter the code we sent to {email}.</Text>
         <CodeForm email={email} onSignedIn={onSignedIn} />
+      </>
+    );
+  }
+  if (isWarningShown) {
+    return (
+      <>
+        <Banner icon="key-outline" title="A code removes your password" message={UNVERIFIED_WARNING} />
+        <Column gap="sm">
+          <Button label="Use my password" onPress={() => setIsWarningShown(false)} />
+          <Button
+            variant="secondary"
+            label="Email me a code anyway"
+            isLoading={codeRequest.isPending}
+            onPress={() => codeRequest.mutate(email)}
+          />
+          <ErrorText message={getAccountErrorMessage(codeRequest.error)} />
+        </Column>
       </>
     );
   }
@@ -45,7 +71,7 @@ function CredentialForms({ email, onSignedIn }: { email: string; onSignedIn(): v
       <Button label="Continue" isLoading={form.isSubmitting} onPress={form.submitForm} />
       <PasswordlessButtons
         isSendingCode={codeRequest.isPending}
-        onCodePress={() => codeRequest.mutate(email)}
+        onCodePress={() => (emailVerified ? codeRequest.mutate(email) : setIsWarningShown(true))}
         onSignedIn={onSignedIn}
       />
       <ErrorText message={getAccountErrorMessage(codeRequest.error)} />
@@ -66,7 +92,7 @@ export function ReauthenticationSheet<Variables>({
 
   return (
     <Sheet title="Confirm it’s you" gap="lg" onClose={mutation.reset}>
-      <CredentialForms email={account.email} onSignedIn={() => mutation.mutate(mutation.variables)} />
+      <CredentialForms account={account} onSignedIn={() => mutation.mutate(mutation.variables)} />
     </Sheet>
   );
 }

@@ -20,8 +20,10 @@ interface SignUpStepProps extends SignInStepProps {
 }
 
 export function SignUpStep({ email, onStepChange, onOpenLegal }: SignUpStepProps): ReactElement {
-  const { auth } = useServices();
-  const form = useAccountForm(signUpSchema, { displayName: '', email, password: '' }, (values) => auth.signUp(values));
+  const { signIn } = useServices();
+  const form = useAccountForm(signUpSchema, { displayName: '', email, password: '' }, (values) =>
+    signIn.signUp(values),
+  );
 
   return (
     <StepLayout

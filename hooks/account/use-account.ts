@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { type Account, getAccountEndpoint } from '@/domain/account/account';
+import type { Account } from '@/domain/account/account';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 /** Null for a guest, and for a member until this device has fetched the account once. */
@@ -10,10 +10,10 @@ export function useAccount(): Account | null {
   return useStore(useServices().account.store).account;
 }
 
-/** Fetches the account, for a device that has never stored it. */
+/** The state of the session's own account request. It stays idle for a guest. */
 export function useAccountQuery(): UseQueryResult<Account> {
-  const { account, queryKeys } = useServices();
-  return useQuery({ queryKey: queryKeys.getEndpointKey(getAccountEndpoint), queryFn: () => account.refreshAccount() });
+  const { account, uid } = useServices();
+  return useQuery({ ...account.getQueryOptions(), enabled: uid !== null, retryOnMount: false, refetchOnMount: false });
 }
 
 export function useRefreshAccount(): UseMutationResult<Account, Error, void> {

@@ -5,13 +5,15 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Account } from '@/domain/account/account';
 import { type ProfileInput, profileInputSchema } from '@/domain/account/account-inputs';
 import type { PickedPhoto } from '@/services/account/photo-picker';
-import type { ProfileChanges } from '@/services/account/profile-service';
+import type { ProfileValues } from '@/services/account/profile-service';
 
 import { type AccountForm, useAccountForm } from './use-account-form';
 
 interface ProfileEditor {
   form: AccountForm<ProfileInput>;
-  saveMutation: UseMutationResult<void, Error, ProfileChanges>;
+  saveMutation: UseMutationResult<void, Error, ProfileValues>;
+  /** The address to which the last successful save sent a confirmation link. */
+  unconfirmedEmail: string | null;
   /** The avatar as it will be after saving. */
   previewUrl: string | null;
   hasUnsavedInput: boolean;
@@ -20,19 +22,18 @@ interface ProfileEditor {
 
 export function useProfileEditor(account: Account): ProfileEditor {
   const { profile } = useServices();
-  const [photo, setPhoto] = useState<ProfileChanges['photo']>();
-  const saveMutation = useMutation({
-    mutationFn: (changes: ProfileChanges) => profile.saveProfile(account, changes),
-  });
-  const form = useAccountForm(
-    profileInputSchema,
-    { displayName: account.displayName, email: account.email, phoneNumber: account.phoneNumber ?? '' },
-    (values) => saveMutation.mutateAsync({ ...values, photo }),
+  const [{ initialValues, saveProfile }] = useState(() => profile.startEdit(account));
+  const [photo, setPhoto] = useState<ProfileValues['photo']>();
+  const saveMutation = useMutation({ mutationFn: saveProfile });
+  const form = useAccountForm(profileInputSchema, initialValues, (values) =>
+    saveMutation.mutateAsync({ ...values, photo }),
   );
+  const savedEmail = saveMutation.isSuccess ? saveMutation.variables.email : initialValues.email;
 
   return {
     form,
     saveMutation,
+    unconfirmedEmail: savedEmail === initialValues.email ? null : savedEmail,
     previewUrl: photo === undefined ? account.avatarUrl : (photo?.uri ?? null),
     hasUnsavedInput: (form.isDirty || photo !== undefined) && !saveMutation.isSuccess,
     setPhoto,

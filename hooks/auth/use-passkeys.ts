@@ -13,7 +13,7 @@ import { getErrorMessage } from '@/services/api/error-messages';
 import { useEndpointQuery } from '../api/use-endpoint-query';
 
 export function usePasskeys(): UseQueryResult<{ passkeys: Passkey[] }> {
-  return useEndpointQuery(listPasskeysEndpoint, {});
+  return useEndpointQuery(listPasskeysEndpoint, {}, { staleTime: 0 });
 }
 
 function useRefetchPasskeys(): () => Promise<void> {

@@ -1,12 +1,10 @@
 import { deleteAccountEndpoint, exportAccountEndpoint } from '@/domain/account/account-endpoints';
 
+import type { StoredAccounts } from './stored-accounts';
 import type { ApiClient } from '../api/api-client';
 import type { AuthService } from '../auth/auth-service';
-import type { FileStore } from '../files/file-store';
-import { deleteMemberFiles } from '../files/member-directories';
 import type { Logger } from '../logging/logger';
 import type { ContentFiles } from '../media/content-files';
-import type { StorageNamespace } from '../storage/storage-namespace';
 
 /** Both requests visit every document of the member, which can take longer than the usual timeout. */
 const ACCOUNT_DATA_TIMEOUT_MS = 120_000;
@@ -15,9 +13,8 @@ interface AccountDataDependencies {
   api: ApiClient;
   auth: AuthService;
   contentFiles: ContentFiles;
-  fileStore: FileStore;
   logger: Logger;
-  storage: StorageNamespace;
+  storedAccounts: StoredAccounts;
   uid: string | null;
   /** Resolves when the session's services have stopped. */
   sessionEnd: Promise<void>;
@@ -51,8 +48,7 @@ export class AccountDataService {
   }
 
   private async deleteLocalData(): Promise<void> {
-    const { fileStore, storage, uid } = this.dependencies;
-    await storage.destroyNamespace();
-    if (uid !== null) await deleteMemberFiles(fileStore, uid);
+    const { storedAccounts, uid } = this.dependencies;
+    if (uid !== null) await storedAccounts.deleteMemberData(uid);
   }
 }

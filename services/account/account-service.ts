@@ -1,11 +1,14 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { type Account, accountSchema, getAccountEndpoint } from '@/domain/account/account';
 
+import type { SignUpName } from './sign-up-name';
 import type { ApiClient } from '../api/api-client';
+import { startBackgroundQuery } from '../api/background-query';
+import type { QueryKeys } from '../api/query-keys';
 import type { AuthService } from '../auth/auth-service';
-import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 import type { Logger } from '../logging/logger';
 import { loadPersistedStore } from '../storage/persisted-store';
 import type { ReadonlyStore } from '../storage/readonly-store';
@@ -18,8 +21,10 @@ type AccountState = z.infer<typeof accountStateSchema>;
 interface AccountDependencies {
   api: ApiClient;
   auth: AuthService;
-  deviceStatus: DeviceStatusStore;
   logger: Logger;
+  queryClient: QueryClient;
+  queryKeys: QueryKeys;
+  signUpName: SignUpName;
   storage: StorageNamespace;
 }
 
@@ -35,24 +40,38 @@ export class AccountService {
   }
 
   async refreshAccount(): Promise<Account> {
-    const { api, auth } = this.dependencies;
-    const account = await api.sendRequest(getAccountEndpoint, {});
+    const { api, auth, signUpName } = this.dependencies;
+    const account = await signUpName.addUnsentName(await api.sendRequest(getAccountEndpoint, {}));
     // The server reads verification from the token, so the token must agree before the app acts as verified.
     if (account.emailVerified) await auth.refreshUnverifiedToken();
     this.state.setState({ account });
     return account;
   }
 
+  /** Resolves after one attempt. A failure is not thrown: it is retried, and is the error of the account query. */
+  refreshWithRetry(): Promise<void> {
+    return this.dependencies.queryClient.refetchQueries({ queryKey: this.getQueryOptions().queryKey, exact: true });
+  }
+
   refreshInBackground(): void {
-    this.refreshAccount().catch((error: unknown) =>
-      this.dependencies.logger.logBackgroundError('account refresh', error),
-    );
+    void this.refreshWithRetry();
   }
 
   /** Refreshes now and whenever the app or the connection returns. Returns the function that stops it. */
   startRefreshing(): () => void {
-    this.refreshInBackground();
-    return subscribeToResume(this.dependencies.deviceStatus, () => this.refreshInBackground());
+    return startBackgroundQuery(this.dependencies, 'account refresh', { ...this.getQueryOptions(), staleTime: 0 });
+  }
+
+  getQueryOptions(): { queryKey: QueryKey; queryFn(): Promise<Account> } {
+    const { queryKeys, signUpName } = this.dependencies;
+    return {
+      queryKey: queryKeys.getEndpointKey(getAccountEndpoint),
+      queryFn: async () => {
+        const account = await this.refreshAccount();
+        await signUpName.sendUnsentName(account.email);
+        return account;
+      },
+    };
   }
 }
 

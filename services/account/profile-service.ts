@@ -16,9 +16,15 @@ import type { AuthService } from '../auth/auth-service';
 
 const UPLOAD_TIMEOUT_MS = 30_000;
 
-export interface ProfileChanges extends ProfileInput {
+export interface ProfileValues extends ProfileInput {
   /** Null removes the avatar, and undefined keeps it. */
   photo: PickedPhoto | null | undefined;
+}
+
+export interface ProfileEdit {
+  initialValues: ProfileInput;
+  /** After a failure, the next call sends only the fields that have not been saved. */
+  saveProfile(values: ProfileValues): Promise<void>;
 }
 
 interface ProfileDependencies {
@@ -31,24 +37,49 @@ interface ProfileDependencies {
 export class ProfileService {
   constructor(private readonly dependencies: ProfileDependencies) {}
 
-  /** Every step can be repeated, so after a failure the same changes can be saved again. */
-  async saveProfile(current: Account, changes: ProfileChanges): Promise<void> {
-    const { account, api, auth } = this.dependencies;
-    const { displayName, email, phoneNumber, photo } = changes;
+  /** An edit sends only the fields that differ from `initialValues`, so another device's changes to the rest survive. */
+  startEdit({ displayName, email, phoneNumber }: Account): ProfileEdit {
+    const { account } = this.dependencies;
+    const initialValues = { displayName, email, phoneNumber: phoneNumber ?? '' };
+    const savedValues: ProfileValues = { ...initialValues, photo: undefined };
+    return {
+      initialValues,
+      saveProfile: async (values) => {
+        try {
+          await this.saveChangedFields(values, savedValues);
+        } catch (error) {
+          // The fields before the failed one have been saved.
+          account.refreshInBackground();
+          throw error;
+        }
+        await account.refreshWithRetry();
+      },
+    };
+  }
 
-    let { avatarUrl } = current;
-    if (photo !== undefined) avatarUrl = photo && (await this.uploadAvatar(photo));
-    await auth.updateProfile({ displayName, avatarUrl });
-    if (photo !== undefined) {
+  /** Sends each field of `values` that differs from `savedValues`, and copies it there once it is saved. */
+  private async saveChangedFields(values: ProfileValues, savedValues: ProfileValues): Promise<void> {
+    const { api, auth } = this.dependencies;
+    const { displayName, email, phoneNumber, photo } = values;
+
+    // The email and the photo go first because the server can refuse them, and a refusal must leave the rest unchanged.
+    if (email !== savedValues.email) {
+      await auth.requestEmailChange(email);
+      savedValues.email = email;
+    }
+    if (photo !== undefined && photo !== savedValues.photo) {
+      await auth.updateProfile({ avatarUrl: photo && (await this.uploadAvatar(photo)) });
       await api.sendRequest(deleteUnusedAvatarsEndpoint, {});
+      savedValues.photo = photo;
     }
-    if (phoneNumber !== (current.phoneNumber ?? '')) {
+    if (displayName !== savedValues.displayName) {
+      await auth.updateProfile({ displayName });
+      savedValues.displayName = displayName;
+    }
+    if (phoneNumber !== savedValues.phoneNumber) {
       await api.sendRequest(setPhoneNumberEndpoint, { body: { phoneNumber } });
+      savedValues.phoneNumber = phoneNumber;
     }
-    await account.refreshAccount();
-
-    // Last, so that a retry after another step's failure does not send a second link.
-    if (email !== current.email) await auth.requestEmailChange(email);
   }
 
   /** Returns the photo's public URL. */

@@ -8,7 +8,7 @@ export interface AuthService {
   getIdToken(uid: string, forceRefresh: boolean): Promise<string | null>;
   /** Refreshes the ID token if its `email_verified` claim is false. The claim otherwise stays stale for an hour. */
   refreshUnverifiedToken(): Promise<void>;
-  /** Creates the account, signs in and sends the verification email. The uid is reported once the name is saved. */
+  /** Creates the account and signs in. It does not wait for the name to be saved or the verification email. */
   signUp(input: SignUpInput): Promise<void>;
   signInWithPassword(email: string, password: string): Promise<void>;
   signInWithCustomToken(customToken: string): Promise<void>;
@@ -17,6 +17,7 @@ export interface AuthService {
   sendVerificationEmail(): Promise<void>;
   /** Sends a link to `newEmail`. The address changes when the member opens it. */
   requestEmailChange(newEmail: string): Promise<void>;
-  updateProfile(profile: { displayName: string; avatarUrl: string | null }): Promise<void>;
+  /** An omitted field stays unchanged. A null `avatarUrl` removes the avatar. */
+  updateProfile(changes: { displayName?: string; avatarUrl?: string | null }): Promise<void>;
   signOut(): Promise<void>;
 }

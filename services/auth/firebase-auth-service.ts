@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { FirebaseError } from 'firebase/app';
 import {
   type Auth,
@@ -14,7 +13,6 @@ import {
   verifyBeforeUpdateEmail,
 } from 'firebase/auth';
 
-import type { SignUpInput } from '@/domain/account/account-inputs';
 import { ApiError, hasErrorCode, NetworkError } from '@/domain/api/api-error';
 
 import type { AuthService } from './auth-service';
@@ -41,7 +39,9 @@ function throwConvertedError(error: unknown): never {
   if (error.code === AuthErrorCodes.NETWORK_REQUEST_FAILED) {
     throw new NetworkError('Firebase Auth request received no response', { cause: error });
   }
-  throw new ApiError(400, ERROR_CODE_BY_FIREBASE_CODE[error.code] ?? error.code, error.message);
+  // The SDK hides the HTTP status. A code that is not a known refusal counts as an outage, so a query retries it.
+  const refusalCode = ERROR_CODE_BY_FIREBASE_CODE[error.code];
+  throw new ApiError(refusalCode ? 400 : 502, refusalCode ?? error.code, error.message);
 }
 
 /** Applies the app's timeout and error types. The SDK's own timeout is 60 s on a phone and has no setting. */
@@ -66,27 +66,24 @@ function throwRefreshError(error: unknown): never {
 }
 
 export function createFirebaseAuthService(auth: Auth, logger: Logger): AuthService {
-  // Firebase reports a new user before it has a name. Holding back the report lets the first account request read it.
-  const signUpMutex = new Mutex();
-
   async function getCurrentUser(): Promise<User> {
     await auth.authStateReady();
     if (!auth.currentUser) throw new ApiError(401, 'unauthenticated', 'Firebase Auth has no current user');
     return auth.currentUser;
   }
 
-  async function createAccount({ displayName, email, password }: SignUpInput): Promise<void> {
-    const { user } = await createUserWithEmailAndPassword(auth, email, password);
-    // The account now exists, so neither failure below fails the sign-up. Profile offers both steps again.
-    await updateProfile(user, { displayName }).catch((error: unknown) =>
+  /** The name goes first because the email greets by it. `SignUpName` and the banner's Resend repeat a failed step. */
+  async function completeSignUp(user: User, displayName: string): Promise<void> {
+    await awaitResponse(updateProfile(user, { displayName })).catch((error: unknown) =>
       logger.logBackgroundError('name update', error),
     );
-    sendEmailVerification(user).catch((error: unknown) => logger.logBackgroundError('verification email', error));
+    await awaitResponse(sendEmailVerification(user)).catch((error: unknown) =>
+      logger.logBackgroundError('verification email', error),
+    );
   }
 
   return {
-    subscribeToUid: (listener) =>
-      onAuthStateChanged(auth, (user) => void signUpMutex.runExclusive(() => listener(user?.uid ?? null))),
+    subscribeToUid: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
 
     async getIdToken(uid, forceRefresh) {
       await auth.authStateReady();
@@ -101,7 +98,11 @@ export function createFirebaseAuthService(auth: Auth, logger: Logger): AuthServi
       if (claims.email_verified !== true) await awaitResponse(user.getIdToken(true));
     },
 
-    signUp: (input) => awaitResponse(signUpMutex.runExclusive(() => createAccount(input))),
+    async signUp({ displayName, email, password }) {
+      // `completeSignUp` also runs when the response arrives after the timeout.
+      const request = createUserWithEmailAndPassword(auth, email, password);
+      await awaitResponse(request.then(({ user }) => void completeSignUp(user, displayName)));
+    },
 
     async signInWithPassword(email, password) {
       await awaitResponse(signInWithEmailAndPassword(auth, email, password));
@@ -129,7 +130,7 @@ export function createFirebaseAuthService(auth: Auth, logger: Logger): AuthServi
 
     async updateProfile({ displayName, avatarUrl }) {
       // The REST API ignores a null photo URL and clears an empty one.
-      const profile = { displayName, photoURL: avatarUrl ?? '' };
+      const profile = { displayName, photoURL: avatarUrl === null ? '' : avatarUrl };
       await awaitResponse(getCurrentUser().then((user) => updateProfile(user, profile)));
     },
 

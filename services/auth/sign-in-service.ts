@@ -1,19 +1,24 @@
+import type { SignUpInput } from '@/domain/account/account-inputs';
 import { ApiError } from '@/domain/api/api-error';
 import { createAssertionOptionsEndpoint, signInWithPasskeyEndpoint } from '@/domain/auth/passkeys';
-import { type CodeSignInInput, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
+import { type CodeSignInInput, preparePasswordResetEndpoint, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
 
 import type { AuthService } from './auth-service';
 import type { PasskeyClient } from './passkey-client';
+import type { AccountService } from '../account/account-service';
+import type { SignUpName } from '../account/sign-up-name';
 import type { ApiClient } from '../api/api-client';
 import type { ToastService } from '../feedback/toast-service';
 import type { PlaybackService } from '../playback/playback-service';
 import type { SyncService } from '../sync/sync-service';
 
 interface SignInDependencies {
+  account: AccountService;
   api: ApiClient;
   auth: AuthService;
   passkeyClient: PasskeyClient;
   playback: PlaybackService;
+  signUpName: SignUpName;
   sync: SyncService;
   toasts: ToastService;
   uid: string | null;
@@ -23,11 +28,25 @@ interface SignInDependencies {
 export class SignInService {
   constructor(private readonly dependencies: SignInDependencies) {}
 
+  async signUp(input: SignUpInput): Promise<void> {
+    const { auth, signUpName } = this.dependencies;
+    await signUpName.saveName(input);
+    await auth.signUp(input);
+  }
+
+  async sendPasswordResetEmail(email: string): Promise<void> {
+    const { api, auth } = this.dependencies;
+    await api.sendRequest(preparePasswordResetEndpoint, { body: { email } });
+    await auth.sendPasswordResetEmail(email);
+  }
+
   async signInWithCode(input: CodeSignInInput): Promise<void> {
-    const { api, auth, toasts } = this.dependencies;
+    const { account, api, auth, toasts } = this.dependencies;
     const { customToken, wereCredentialsRemoved } = await api.sendRequest(signInWithCodeEndpoint, { body: input });
     await auth.signInWithCustomToken(customToken);
     if (wereCredentialsRemoved) {
+      // A member who confirms by code keeps the uid, so no new session fetches the verified account.
+      account.refreshInBackground();
       toasts.showToast({ message: 'Email verified. For your safety, we removed the old password and passkeys.' });
     }
   }

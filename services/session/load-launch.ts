@@ -2,6 +2,7 @@ import { idSchema } from '@/domain/common/primitives';
 
 import type { Adapters } from './adapters';
 import type { LaunchServices } from './services';
+import { StoredAccounts } from '../account/stored-accounts';
 import { createQueryClient } from '../api/query-client';
 import { loadAppearanceService } from '../device/appearance';
 import { ToastService } from '../feedback/toast-service';
@@ -15,8 +16,7 @@ export interface Launch {
   deviceId: string;
   /** Settings that belong to the phone and not to an account. */
   deviceStorage: StorageNamespace;
-  /** Returns a member's storage, or the guest's when `uid` is null. */
-  createAccountStorage(uid: string | null): StorageNamespace;
+  storedAccounts: StoredAccounts;
   services: LaunchServices;
 }
 
@@ -30,7 +30,7 @@ async function loadDeviceId(deviceStorage: StorageNamespace, createId: () => str
 }
 
 export async function loadLaunch(adapters: Adapters): Promise<Launch> {
-  const { clock, createId, deviceStatus, keyValueStorage, logger, setNativeTheme } = adapters;
+  const { clock, createId, deviceStatus, fileStore, keyValueStorage, logger, setNativeTheme } = adapters;
   const toasts = new ToastService();
 
   function createStorage(namespace: string): StorageNamespace {
@@ -50,7 +50,7 @@ export async function loadLaunch(adapters: Adapters): Promise<Launch> {
     adapters,
     deviceId,
     deviceStorage,
-    createAccountStorage: (uid) => createStorage(uid === null ? 'guest' : `members/${uid}`),
+    storedAccounts: new StoredAccounts({ createStorage, fileStore }),
     services: {
       appearance,
       deviceStatus,

@@ -2,7 +2,9 @@ import type { Launch } from './load-launch';
 import type { SessionServices } from './services';
 import { AccountDataService } from '../account/account-data-service';
 import { loadAccountService } from '../account/account-service';
+import { startRemovingDeletedAccounts } from '../account/deleted-accounts';
 import { ProfileService } from '../account/profile-service';
+import { SignUpName } from '../account/sign-up-name';
 import { ApiClient } from '../api/api-client';
 import { createQueryKeys } from '../api/query-keys';
 import { SignInService } from '../auth/sign-in-service';
@@ -38,7 +40,7 @@ interface Session {
 
 /** Creates and starts the services of a session, each after those that it depends on. */
 export async function loadSession(launch: Launch, session: Session): Promise<SessionServices> {
-  const { adapters, deviceId, deviceStorage, createAccountStorage } = launch;
+  const { adapters, deviceId, deviceStorage, storedAccounts } = launch;
   const { apiUrl, audioEngine, auth, clock, createBillingService, createId, createMediaStore } = adapters;
   const { deviceStatus, fetch, fileStore, logger, passkeyClient, push, shareSheet } = adapters;
   const { queryClient, serverClock, toasts } = launch.services;
@@ -46,12 +48,14 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const sessionEnd = new Promise<void>((resolve) => registerCleanup(resolve));
 
   // Requests and records
-  const storage = createAccountStorage(uid);
+  const storage = storedAccounts.getStorage(uid);
+  const guestStorage = storedAccounts.getStorage(null);
+  const signUpName = new SignUpName(auth, guestStorage);
   const api = new ApiClient({ apiUrl, auth, clock, fetch, onSessionExpired, uid });
   const queryKeys = createQueryKeys(uid);
   const table = new RecordTable(storage);
   const [account, drafts, itemCache] = await Promise.all([
-    loadAccountService({ api, auth, deviceStatus, logger, storage }),
+    loadAccountService({ api, auth, logger, queryClient, queryKeys, signUpName, storage }),
     loadDraftService(storage),
     loadItemCache(storage, api),
     table.loadRows(),
@@ -102,7 +106,6 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
 
   // Playback, purchases, pathways and reminders
   const trackUris = new TrackUris({ contentFiles, downloads, logger, serverClock });
-  const guestStorage = createAccountStorage(null);
   const [playback, checkout, pathways, reminders] = await Promise.all([
     loadPlaybackService({ audioEngine, clock, deviceStatus, learningTime, records, storage, sync, toasts, trackUris }),
     loadCheckoutService({
@@ -132,11 +135,12 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     registerCleanup(checkout.startConfirming());
     registerCleanup(pathways.startSyncing());
   }
+  registerCleanup(startRemovingDeletedAccounts({ api, logger, queryClient, queryKeys, storedAccounts, toasts, uid }));
 
   return {
     uid,
     account,
-    accountData: new AccountDataService({ api, auth, contentFiles, fileStore, logger, sessionEnd, storage, uid }),
+    accountData: new AccountDataService({ api, auth, contentFiles, logger, sessionEnd, storedAccounts, uid }),
     api,
     checkout,
     contentFiles,
@@ -153,7 +157,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     records,
     reminders,
     remoteAudioPosition,
-    signIn: new SignInService({ api, auth, passkeyClient, playback, sync, toasts, uid }),
+    signIn: new SignInService({ account, api, auth, passkeyClient, playback, signUpName, sync, toasts, uid }),
     sync,
   };
 }

@@ -37,6 +37,12 @@ export class StorageNamespace {
     return new Map(entries.map(([key, json]) => [key.slice(prefixLength), this.parseValue(key, json ?? '', schema)]));
   }
 
+  /** Returns the distinct first path segments of the stored names. */
+  async listChildNamespaces(): Promise<string[]> {
+    const keys = await this.listKeys('');
+    return [...new Set(keys.flatMap((key) => key.slice(this.prefix.length).split('/', 1)))];
+  }
+
   /** Resolves to false, after reporting the error, when the write fails. */
   async writeValues(valueByName: Record<string, unknown>): Promise<boolean> {
     if (this.isDestroyed) return false;

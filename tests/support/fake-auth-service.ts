@@ -7,7 +7,7 @@ export class FakeAuthService implements AuthService {
   readonly sendPasswordResetEmail = jest.fn(async (_email: string) => {});
   readonly sendVerificationEmail = jest.fn(async () => {});
   readonly requestEmailChange = jest.fn(async (_newEmail: string) => {});
-  readonly updateProfile = jest.fn(async (_profile: { displayName: string; avatarUrl: string | null }) => {});
+  readonly updateProfile = jest.fn(async (_changes: { displayName?: string; avatarUrl?: string | null }) => {});
 
   private listener: (uid: string | null) => void = () => {};
 

@@ -1,4 +1,5 @@
 import { type Account, getAccountEndpoint } from '@/domain/account/account';
+import { findDeletedAccountsEndpoint } from '@/domain/account/account-endpoints';
 import { ApiError } from '@/domain/api/api-error';
 import type { Endpoint, EndpointRequest, EndpointResponse } from '@/domain/api/endpoint';
 import type { Author, TitleOrCourse } from '@/domain/catalog/catalog';
@@ -25,6 +26,7 @@ export function matchPath(endpoint: Endpoint, pathname: string) {
 export class FakeServer {
   readonly clock = new FakeClock();
   account: Partial<Account> = {};
+  deletedUids: string[] = [];
   items: TitleOrCourse[] = [buildTitle()];
   authors: Author[] = [{ id: 'ada-stone', name: 'Ada Stone', bio: 'Ada writes about delegation.', photoUrl: null }];
 
@@ -34,6 +36,9 @@ export class FakeServer {
 
   constructor() {
     this.setHandler(getAccountEndpoint, ({ uid }) => buildAccount({ id: uid, ...this.account }));
+    this.setHandler(findDeletedAccountsEndpoint, ({ body }) => ({
+      deletedUids: body.uids.filter((uid) => this.deletedUids.includes(uid)),
+    }));
     this.setHandler(syncEndpoint, ({ uid, body }) => this.getSyncStore(uid).handleSync(body, this.clock.getNowMs()));
     this.setHandler(createMediaUrlEndpoint, ({ body }) => {
       const expiresAt = this.clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000;

@@ -4,7 +4,7 @@ import {
   type RegistrationOptions,
   signInWithPasskeyEndpoint,
 } from '@/domain/auth/passkeys';
-import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
+import { preparePasswordResetEndpoint, requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
 
 import type { FakeServer } from './fake-server';
 
@@ -29,6 +29,7 @@ export const REGISTRATION_OPTIONS: RegistrationOptions = {
 export function setSignInHandlers(server: FakeServer, uid: string) {
   server.setHandler(createAssertionOptionsEndpoint, () => ASSERTION_OPTIONS);
   server.setHandler(signInWithPasskeyEndpoint, () => ({ uid, customToken: uid }));
+  server.setHandler(preparePasswordResetEndpoint, () => ({}));
   server.setHandler(requestSignInCodeEndpoint, () => ({}));
   server.setHandler(signInWithCodeEndpoint, ({ body }) => {
     if (body.code !== VALID_SIGN_IN_CODE) throw new ApiError(400, 'invalid_code', `code "${body.code}" is wrong`);

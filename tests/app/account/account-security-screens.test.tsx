@@ -9,6 +9,7 @@ import {
   listPasskeysEndpoint,
   type Passkey,
 } from '@/domain/auth/passkeys';
+import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
 import { PasskeyError } from '@/services/auth/passkey-client';
 
 import { MEMBER_UID } from '../../support/fake-server';
@@ -142,5 +143,43 @@ describe('Delete account', () => {
       expect(screen.getByRole('alert')).toHaveTextContent('That passkey belongs to a different account.');
       expect(device.auth.uid).toBe(MEMBER_UID);
     });
+  });
+});
+
+describe('confirming by code while the email is unverified', () => {
+  beforeEach(async () => {
+    device.server.account = { emailVerified: false };
+    device.server.setHandler(signInWithCodeEndpoint, () => {
+      device.server.account.emailVerified = true;
+      return { customToken: MEMBER_UID, wereCredentialsRemoved: true };
+    });
+    device.auth.requestEmailChange.mockRejectedValueOnce(STALE_SIGN_IN_ERROR);
+    await renderApp('profile', device);
+    await pressControl('Edit profile');
+    await fillFields({ Email: 'new@cairnway.test' });
+    await pressControl('Save changes');
+    await pressControl('Email me a code');
+  });
+
+  test('warns that the password is removed before a code is sent', () => {
+    expect(screen.getByText('A code removes your password')).toBeOnTheScreen();
+    expect(device.server.getRequests(requestSignInCodeEndpoint)).toEqual([]);
+  });
+
+  test('“Use my password” returns to the password field', async () => {
+    await pressControl('Use my password');
+
+    expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  });
+
+  test('removes the verification banner, even when the repeated action never finishes', async () => {
+    device.auth.requestEmailChange.mockReturnValue(new Promise(() => {}));
+    expect(screen.getAllByText('Verify your email', { includeHiddenElements: true })).not.toEqual([]);
+    await pressControl('Email me a code anyway');
+
+    await fillFields({ 'Six-digit code': VALID_SIGN_IN_CODE });
+    await pressControl('Continue');
+
+    expect(screen.queryAllByText('Verify your email', { includeHiddenElements: true })).toEqual([]);
   });
 });

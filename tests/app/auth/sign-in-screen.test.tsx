@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ApiError, NetworkError } from '@/domain/api/api-error';
+import { preparePasswordResetEndpoint } from '@/domain/auth/sign-in';
 import { PasskeyError } from '@/services/auth/passkey-client';
 
 import { pressAndroidBack, testOnAndroid } from '../../support/android-back';
@@ -109,6 +110,23 @@ describe('opened on its own', () => {
     await pressControl('Send reset link');
 
     expect(device.auth.sendPasswordResetEmail).toHaveBeenCalledWith('maya@cairnway.test');
+  });
+
+  test('lets the server confirm the passkeys of the address before the reset link is sent', async () => {
+    await fillFields({ Email: 'maya@cairnway.test' });
+    await pressControl('Forgot password?');
+
+    await pressControl('Send reset link');
+
+    expect(device.server.getRequests(preparePasswordResetEndpoint)).toEqual([
+      { body: { email: 'maya@cairnway.test' } },
+    ]);
+  });
+
+  test('says that a code removes the password of an unverified account', async () => {
+    await pressControl('Email me a code');
+
+    expect(screen.getByText(/removes your password and passkeys/)).toBeOnTheScreen();
   });
 
   test('signs in with an emailed code', async () => {

@@ -1,5 +1,6 @@
-import { deleteAccountEndpoint } from '@/domain/account/account-endpoints';
-import { NetworkError } from '@/domain/api/api-error';
+import { getAccountEndpoint } from '@/domain/account/account';
+import { deleteAccountEndpoint, findDeletedAccountsEndpoint } from '@/domain/account/account-endpoints';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 import { getMemberDirectories } from '@/services/files/member-directories';
 
 import { MEMBER_UID } from '../../support/fake-server';
@@ -24,18 +25,22 @@ test('the account stays unverified until the ID token has been refreshed', async
   expect(device.services.account.store.getState().account?.emailVerified).toBe(false);
 });
 
-describe('deleteAccount', () => {
-  function listMemberData() {
-    return [...device.storage.values.keys(), ...device.fileStore.files.keys()].filter((name) =>
-      name.includes(MEMBER_UID),
-    );
-  }
+function listMemberData() {
+  return [...device.storage.values.keys(), ...device.fileStore.files.keys()].filter((name) =>
+    name.includes(MEMBER_UID),
+  );
+}
 
+async function addMemberData() {
+  device.services.records.addRecord({ kind: 'savedTitle', titleId: 'test-title' });
+  await device.fileStore.writeFile(`${getMemberDirectories(MEMBER_UID).downloads}/book.epub`, 'book', 'utf8');
+  await flushPromises();
+}
+
+describe('deleteAccount', () => {
   beforeEach(async () => {
     device.server.setHandler(deleteAccountEndpoint, () => ({}));
-    device.services.records.addRecord({ kind: 'savedTitle', titleId: 'test-title' });
-    await device.fileStore.writeFile(`${getMemberDirectories(MEMBER_UID).downloads}/book.epub`, 'book', 'utf8');
-    await flushPromises();
+    await addMemberData();
   });
 
   test('removes the storage and files of the member', async () => {
@@ -67,5 +72,87 @@ describe('deleteAccount', () => {
     await device.switchAccount(null);
 
     expect(listMemberData()).toEqual(expectedData);
+  });
+});
+
+describe('on another device', () => {
+  async function refuseToken() {
+    device.server.setHandler(getAccountEndpoint, () => Promise.reject(new ApiError(401, 'unauthenticated', 'revoked')));
+    device.services.account.refreshInBackground();
+    await flushPromises();
+  }
+
+  beforeEach(addMemberData);
+
+  test('a deleted account loses its storage and files at the next request', async () => {
+    device.server.deletedUids = [MEMBER_UID];
+
+    await refuseToken();
+
+    expect(listMemberData()).toEqual([]);
+  });
+
+  test('a toast explains the removal', async () => {
+    device.server.deletedUids = [MEMBER_UID];
+
+    await refuseToken();
+
+    expect(device.services.toasts.store.getState().toast?.message).toBe(
+      'Your account was deleted, so we removed its notes and downloads from this phone.',
+    );
+  });
+
+  test('a revoked session keeps its storage and files', async () => {
+    const expectedData = listMemberData();
+
+    await refuseToken();
+
+    expect(device.services.uid).toBeNull();
+    expect(listMemberData()).toEqual(expectedData);
+  });
+
+  test('an account that was deleted while the app was closed is removed at the next launch', async () => {
+    device.killApp();
+    device.server.deletedUids = [MEMBER_UID];
+    // The Firebase SDK clears a missing user while it starts, and reports no error.
+    device.auth.uid = null;
+
+    await device.launchApp();
+
+    expect(listMemberData()).toEqual([]);
+  });
+
+  test('an account that was signed out offline is removed when the connection returns', async () => {
+    await device.updateStatus({ isOnline: false });
+    await device.switchAccount(null);
+    device.server.deletedUids = [MEMBER_UID];
+
+    await device.updateStatus({ isOnline: true });
+
+    expect(listMemberData()).toEqual([]);
+  });
+
+  test('a deleted account is removed without a toast while another member is signed in', async () => {
+    device.server.deletedUids = [MEMBER_UID];
+
+    await device.switchAccount('member-2');
+
+    expect(listMemberData()).toEqual([]);
+    expect(device.services.toasts.store.getState().toast).toBeNull();
+  });
+
+  test('a failed lookup removes nothing', async () => {
+    const expectedData = listMemberData();
+    device.server.setHandler(findDeletedAccountsEndpoint, () => Promise.reject(new Error('connection refused')));
+
+    await device.switchAccount(null);
+
+    expect(listMemberData()).toEqual(expectedData);
+  });
+
+  test('a device that holds only the signed-in member sends no lookup', async () => {
+    await device.launchApp();
+
+    expect(device.server.getRequests(findDeletedAccountsEndpoint)).toEqual([]);
   });
 });
