@@ -14,9 +14,9 @@ function getBookmarkTarget({ itemType, itemId, position }: Bookmark): ContentTar
     case 'ebook':
       return { format: 'ebook', params: { cfi: position } };
     case 'audio':
-      return { format: 'audio', params: { startSec: Number(position) } };
+      return { format: 'audio', params: { startSec: Number(position), isVisit: true } };
     case 'lesson':
-      return { format: 'course', params: { lessonId: itemId, startSec: Number(position) } };
+      return { format: 'course', params: { lessonId: itemId, startSec: Number(position), isVisit: true } };
   }
 }
 

@@ -12,7 +12,7 @@ export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackPa
   const navigation = useNavigation<StackNavigation>();
   const services = useServices();
   const { onDownload } = useDownloadActions();
-  const { format, isDownload, lessonId, startSec, cfi, markedCfiRange, startCfi, audioSec } = params;
+  const { format, isDownload, lessonId, startSec, isVisit, cfi, markedCfiRange, startCfi, audioSec } = params;
   const readerTarget = { cfi, markedCfiRange, startCfi, audioSec };
 
   function startDownload(unlockedItem: TitleOrCourse): void {
@@ -26,8 +26,9 @@ export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackPa
 
     if (isDownload) startDownload(item);
     else if (format === 'ebook') navigation.replace('Reader', { titleId: item.id, ...readerTarget });
-    else if (format === 'audio') navigation.replace('Player', { titleId: item.id, startSec });
-    else if (format === 'course' && lessonId) navigation.replace('Lesson', { courseId: item.id, lessonId, startSec });
+    else if (format === 'audio') navigation.replace('Player', { titleId: item.id, startSec, isVisit });
+    else if (format === 'course' && lessonId)
+      navigation.replace('Lesson', { courseId: item.id, lessonId, startSec, isVisit });
     else return false;
     return true;
   };

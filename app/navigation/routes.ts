@@ -20,6 +20,7 @@ interface LockedRequest {
   isDownload?: boolean;
   lessonId?: string;
   startSec?: number;
+  isVisit?: boolean;
   cfi?: string;
   markedCfiRange?: string;
   startCfi?: string;
@@ -35,10 +36,13 @@ export type StackParamList = {
    * moves the reading position, and `audioSec` moves it to the sentence narrated at those whole-book seconds.
    */
   Reader: { titleId: string; cfi?: string; markedCfiRange?: string; startCfi?: string; audioSec?: number };
-  /** Plays from `startSec`, or resumes. `keepsPlaybackState` only shows the loaded title, playing or paused. */
-  Player: { titleId: string; startSec?: number; keepsPlaybackState?: boolean };
+  /**
+   * Plays from `startSec`, or resumes. With `isVisit`, `startSec` leaves the stored position alone.
+   * `keepsPlaybackState` only shows the loaded title, playing or paused.
+   */
+  Player: { titleId: string; startSec?: number; isVisit?: boolean; keepsPlaybackState?: boolean };
   Course: { courseId: string };
-  Lesson: { courseId: string; lessonId: string; startSec?: number };
+  Lesson: { courseId: string; lessonId: string; startSec?: number; isVisit?: boolean };
   Assessment: undefined;
   PastSeasons: undefined;
   Progress: undefined;

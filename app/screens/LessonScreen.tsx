@@ -8,6 +8,7 @@ import { TranscriptView } from '@/components/course/TranscriptView';
 import { WorksheetsButton } from '@/components/course/WorksheetsButton';
 import { BookmarkButton } from '@/components/playback/BookmarkButton';
 import { PlaybackErrorBanner } from '@/components/playback/PlaybackErrorBanner';
+import { PlaybackVisitBar } from '@/components/playback/PlaybackVisitBar';
 import { Scrubber } from '@/components/playback/Scrubber';
 import { SpeedButton } from '@/components/playback/SpeedButton';
 import { TransportControls } from '@/components/playback/TransportControls';
@@ -21,6 +22,7 @@ import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useLessonFiles } from '@/hooks/course/use-lesson-files';
 import { createLessonSource } from '@/services/playback/playback-source';
 import { isPlaybackActive, selectSourceState } from '@/services/playback/playback-state';
+import { playRequestedPosition } from '@/services/playback/requested-position';
 
 import { useConsumeStartPosition } from '../hooks/use-consume-start-position';
 import { usePlaybackPlansRedirect } from '../hooks/use-playback-plans-redirect';
@@ -41,10 +43,10 @@ function LessonContent({
   const { data: files, error, refetch } = useLessonFiles(lesson);
   const isLocked = usePlaybackPlansRedirect(source, error);
 
-  const playRequestedPosition = useEffectEvent(() => {
-    if (startSec !== undefined && !isLocked) playback.playSource(source, startSec);
+  const startPlayback = useEffectEvent(() => {
+    if (startSec !== undefined && !isLocked) playRequestedPosition(playback, source, route.params);
   });
-  useEffect(() => playRequestedPosition(), [startSec]);
+  useEffect(() => startPlayback(), [startSec]);
   useConsumeStartPosition(source);
 
   /** The narration continues, from `nextLesson`'s stored position, only for a member who is listening. */
@@ -76,6 +78,7 @@ function LessonContent({
           <TranscriptView source={source} transcript={files.transcript} isFocused={isFocused} />
           <FixedContent>
             <PlaybackErrorBanner source={source} />
+            <PlaybackVisitBar source={source} />
             <Scrubber isInline source={source} />
             <TransportControls
               isSmall

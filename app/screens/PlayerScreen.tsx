@@ -13,6 +13,7 @@ import type { Title } from '@/domain/catalog/catalog';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsPlaybackFinished } from '@/hooks/playback/use-playback';
 import { createAudiobookSource } from '@/services/playback/playback-source';
+import { playRequestedPosition } from '@/services/playback/requested-position';
 
 import { useConsumeStartPosition } from '../hooks/use-consume-start-position';
 import { useItemActions } from '../hooks/use-item-actions';
@@ -33,7 +34,7 @@ function LoadedPlayer({
   const [hasStartPosition] = useState(params.startSec !== undefined);
 
   const startPlayback = useEffectEvent(() => {
-    if (!isLocked && !params.keepsPlaybackState) playback.playSource(source, params.startSec);
+    if (!isLocked && !params.keepsPlaybackState) playRequestedPosition(playback, source, params);
   });
   useLayoutEffect(() => startPlayback(), [params]);
   useConsumeStartPosition(source);

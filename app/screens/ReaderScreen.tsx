@@ -42,7 +42,8 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
 
   const isOpen = useIsBookOpen(session);
   useConsumeReaderJump(isOpen);
-  const isForeground = useStore(useServices().deviceStatus, (status) => status.isForeground);
+  const { deviceStatus, playback } = useServices();
+  const isForeground = useStore(deviceStatus, (status) => status.isForeground);
   const isFocused = useIsFocused();
   const isReading = isFocused && isForeground && isOpen;
   useReadingActivity(session, isReading);
@@ -58,7 +59,9 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
   async function listenFromHere(): Promise<void> {
     const syncMap = await loadSyncMap();
     if (!navigation.isFocused()) return;
-    openContent(title, { format: 'audio', params: { startSec: session.readAlong.findStartSec(syncMap) } });
+    const startSec = session.readAlong.findStartSec(syncMap);
+    if (startSec === undefined) playback.continueFromVisit();
+    openContent(title, { format: 'audio', params: { startSec } });
   }
 
   function askAboutPassage(passage: string): void {

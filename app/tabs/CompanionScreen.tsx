@@ -35,7 +35,7 @@ function useReplyActions(navigation: CompanionScreenProps['navigation']): ReplyA
   return {
     onOpenItem: useItemActions().onOpenItem,
     onRead: (title, markedCfiRange) => openContent(title, { format: 'ebook', params: { markedCfiRange } }),
-    onListen: (title, startSec) => openContent(title, { format: 'audio', params: { startSec } }),
+    onListen: (title, startSec) => openContent(title, { format: 'audio', params: { startSec, isVisit: true } }),
     onUnlock: (title) => navigation.navigate('Plans', { itemId: title.id, format: 'ebook' }),
     onPathAdopted: () => navigation.navigate('Pathway'),
   };

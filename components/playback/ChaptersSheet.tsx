@@ -26,7 +26,8 @@ export function ChaptersSheet({ source, onClose }: ChaptersSheetProps): ReactEle
 
   function selectPosition(positionSec: number): void {
     onClose();
-    playback.seekToPosition(source, positionSec);
+    if (section === 'bookmarks') playback.visitPosition(source, positionSec);
+    else playback.seekToPosition(source, positionSec);
   }
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Title } from '@/domain/catalog/catalog';
+import { useVisitReturnSec } from '@/hooks/playback/use-playback';
 import { usePlaybackNotice } from '@/hooks/playback/use-playback-notice';
 import { usePositionOffer } from '@/hooks/playback/use-position-offer';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
@@ -8,6 +9,7 @@ import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import { CurrentSentence } from './CurrentSentence';
 import { PlaybackErrorBanner } from './PlaybackErrorBanner';
+import { PlaybackVisitBar } from './PlaybackVisitBar';
 import { PositionOfferCard } from './PositionOfferCard';
 
 interface PlayerCaptionProps {
@@ -15,14 +17,16 @@ interface PlayerCaptionProps {
   hasStartPosition: boolean;
 }
 
-/** The space above the scrubber: an error, else a newer position, else the sentence that is being spoken. */
+/** The space above the scrubber: an error, the way back from a visit, a newer position or the spoken sentence. */
 export function PlayerCaption({ title, hasStartPosition }: PlayerCaptionProps): ReactElement | null {
   const source = createAudiobookSource(title);
   const { data: syncMap } = useSyncMap(title);
   const notice = usePlaybackNotice(source);
+  const isVisiting = useVisitReturnSec(source) !== null;
   const offer = usePositionOffer(source, syncMap, hasStartPosition);
 
   if (notice) return <PlaybackErrorBanner source={source} />;
+  if (isVisiting) return <PlaybackVisitBar source={source} />;
   if (offer) return <PositionOfferCard source={source} offer={offer} />;
   return title.syncMapKey === null ? null : <CurrentSentence title={title} />;
 }

@@ -4,6 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { NetworkError } from '@/domain/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { PlaybackSource } from '@/services/playback/playback-source';
+import { StalledStreamError } from '@/services/playback/stall-timeout';
 
 import { useIsStalled } from './use-is-stalled';
 import { usePlaybackError } from './use-playback';
@@ -21,6 +22,12 @@ const OFFLINE_NOTICE = {
   message: 'Your place is saved.',
 } as const;
 
+const STALLED_NOTICE = {
+  icon: 'alert-circle-outline',
+  title: 'The audio isn’t loading',
+  message: 'Your place is saved.',
+} as const;
+
 /** Says why `source` is silent although the member pressed Play, or returns null. */
 export function usePlaybackNotice(source: PlaybackSource): PlaybackNotice | null {
   const { deviceStatus, playback } = useServices();
@@ -33,6 +40,7 @@ export function usePlaybackNotice(source: PlaybackSource): PlaybackNotice | null
   if (!error) return null;
 
   const retryPlayback = (): void => playback.playSource(source);
+  if (error instanceof StalledStreamError) return { ...STALLED_NOTICE, retryPlayback };
   if (error instanceof NetworkError) return { ...OFFLINE_NOTICE, retryPlayback };
   return { icon: 'alert-circle-outline', title: 'This didn’t play', message: getErrorMessage(error), retryPlayback };
 }

@@ -40,6 +40,16 @@ export function usePlaybackPosition<Value extends number | string | boolean>(
   return useStore(playback.store, getValue);
 }
 
+/** Returns the stored position of `source` during a visit, and null otherwise. */
+export function useVisitReturnSec(source: PlaybackSource): number | null {
+  const { playback, records } = useServices();
+  const getReturnSec = (): number | null =>
+    playback.isVisiting(source) ? playback.getListeningPosition(source) : null;
+  useStore(records.store, getReturnSec);
+  useStore(playback.store, getReturnSec);
+  return useStore(playback.visitStore, getReturnSec);
+}
+
 export function useCurrentTrack(source: PlaybackSource): LocatedTrack {
   const index = usePlaybackPosition(source, (positionSec) => getTrackAtPosition(source, positionSec).index);
   return getTrack(source, index);

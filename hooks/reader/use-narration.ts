@@ -4,6 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { SyncMap } from '@/domain/media/timed-text';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { isPlaybackActive } from '@/services/playback/playback-state';
+import { StalledStreamError } from '@/services/playback/stall-timeout';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { usePlaybackError, usePlaybackStatus } from '../playback/use-playback';
@@ -29,8 +30,12 @@ export function useNarration({ title, readAlong }: ReaderSession, isReading: boo
   );
 
   useEffect(() => {
-    if (playbackError && isReading) toasts.showError(`The narration stopped. ${getErrorMessage(playbackError)}`);
-  }, [playbackError, isReading, toasts]);
+    if (!playbackError || !isReading) return;
+    const reason =
+      playbackError instanceof StalledStreamError ? 'The audio isn’t loading.' : getErrorMessage(playbackError);
+    const action = { label: 'Retry', onPress: () => playback.playSource(readAlong.source) };
+    toasts.showToast({ message: `The narration stopped. ${reason}`, isError: true, action });
+  }, [playbackError, isReading, playback, readAlong, toasts]);
 
   async function loadSyncMap(): Promise<SyncMap> {
     if (syncMap || !isEnabled) return syncMap ?? [];

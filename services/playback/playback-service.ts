@@ -1,24 +1,19 @@
-import { createStore } from 'zustand/vanilla';
-
 import type { Clock } from '@/domain/common/clock';
 import { clampNumber } from '@/domain/common/math';
+import type { Progress } from '@/domain/sync/records';
 
 import type { AudioEngine } from './audio-engine';
-import { ListeningTimeRecorder } from './listening-time-recorder';
 import { DEFAULT_RATE, isLongJump, rateSchema } from './playback-settings';
-import {
-  formatPlaybackPosition,
-  getResumePosition,
-  getTrackAtPosition,
-  getTrackRemainingSec,
-  type PlaybackSource,
-} from './playback-source';
+import { getResumePosition, getStoredPosition, type PlaybackSource } from './playback-source';
 import { isPlaybackActive, type PlaybackState, selectSourceState, type SourcePosition } from './playback-state';
+import { PlaybackVisit } from './playback-visit';
 import { ProgressRecorder } from './progress-recorder';
-import { SleepTimer } from './sleep-timer';
-import { type TrackEvent, TrackPlayer } from './track-player';
+import type { ResumeRewind } from './resume-rewind';
+import { offerSeekUndo } from './seek-undo';
+import type { SleepTimer } from './sleep-timer';
+import { SourcePlayer } from './source-player';
 import type { TrackUris } from './track-uris';
-import { type DeviceStatusStore, subscribeToBackground } from '../device/device-status';
+import type { DeviceStatusStore } from '../device/device-status';
 import type { ToastService } from '../feedback/toast-service';
 import type { LearningTimeService } from '../progress/learning-time-service';
 import { ProgressWriter } from '../progress/progress-writer';
@@ -34,83 +29,123 @@ interface PlaybackDependencies {
   deviceStatus: DeviceStatusStore;
   learningTime: LearningTimeService;
   records: RecordService;
+  rewind: ResumeRewind;
   storage: StorageNamespace;
   sync: SyncService;
   toasts: ToastService;
   trackUris: TrackUris;
 }
 
-/** Plays one audiobook or lesson at a time. It runs on the engine's status events and uses no timers. */
+/** The commands for the one audiobook or lesson that is loaded. They decide which moves change its stored position. */
 export class PlaybackService {
-  private readonly state = createStore<PlaybackState>(() => ({ status: 'idle' }));
-  readonly store: ReadonlyStore<PlaybackState> = this.state;
+  readonly store: ReadonlyStore<PlaybackState>;
+  readonly visitStore: ReadonlyStore<{ isVisiting: boolean }>;
   /** The chosen rate of each title and course. */
   readonly rateStore: ReadonlyStore<ReadonlyMap<string, number>>;
   readonly sleepTimer: SleepTimer;
 
-  private readonly trackPlayer: TrackPlayer;
+  private readonly player: SourcePlayer;
   private readonly progressWriter: ProgressWriter;
   private readonly progress: ProgressRecorder;
-  private readonly listeningTime: ListeningTimeRecorder;
+  private readonly visit: PlaybackVisit;
 
   constructor(
     private readonly dependencies: PlaybackDependencies,
     private readonly rates: PersistedCollection<number>,
   ) {
-    const { audioEngine, clock, learningTime, records, sync, trackUris } = dependencies;
-    this.rateStore = rates.store;
-    this.trackPlayer = new TrackPlayer(audioEngine, trackUris, (event) => this.handleTrackEvent(event));
-    this.sleepTimer = new SleepTimer(audioEngine, clock, () => this.pausePlayback());
+    const { audioEngine, clock, deviceStatus, learningTime, records, rewind, sync, trackUris } = dependencies;
+    this.visit = new PlaybackVisit(clock);
     this.progressWriter = new ProgressWriter({ records, sync });
-    this.progress = new ProgressRecorder({ progressWriter: this.progressWriter, sync });
-    this.listeningTime = new ListeningTimeRecorder({ clock, learningTime });
+    this.progress = new ProgressRecorder({ progressWriter: this.progressWriter, sync, visit: this.visit });
+    this.player = new SourcePlayer({
+      audioEngine,
+      clock,
+      deviceStatus,
+      learningTime,
+      progress: this.progress,
+      rewind,
+      trackUris,
+      visit: this.visit,
+      getRate: (source) => this.getRate(source),
+      onSourceEnd: (source) => this.finishSource(source),
+    });
+    this.store = this.player.store;
+    this.visitStore = this.visit.store;
+    this.rateStore = rates.store;
+    this.sleepTimer = this.player.sleepTimer;
   }
 
   /** Returns the function that stops playback and unsubscribes. */
   subscribeToEvents(): () => void {
-    const { audioEngine, deviceStatus } = this.dependencies;
-    const unsubscribeFromEngine = audioEngine.subscribeToStatus((status) => this.trackPlayer.handleStatus(status));
-    const unsubscribeFromBackground = subscribeToBackground(deviceStatus, () => this.flushRecords());
+    const unsubscribeFromDevice = this.player.subscribeToEvents();
+    const unsubscribeFromState = this.store.subscribe(() => {
+      if (this.visit.isThresholdReached()) this.continueFromVisit();
+    });
     return () => {
       this.stopPlayback();
-      unsubscribeFromBackground();
-      unsubscribeFromEngine();
+      unsubscribeFromState();
+      unsubscribeFromDevice();
     };
   }
 
-  /** Plays `source` from `startSec`, or resumes it. Any other source is paused and saved first. */
+  /** Plays `source` from `startSec`, which is stored at once, or resumes it. Any other source is saved first. */
   playSource(source: PlaybackSource, startSec?: number): void {
     const state = selectSourceState(this.store.getState(), source);
-    const isActive = state !== null && isPlaybackActive(state.status);
-    if (isActive && startSec === undefined) return;
+    if (state && isPlaybackActive(state.status) && startSec === undefined) return;
 
-    const previousSec = this.getPosition(source);
-    const requestedSec = startSec ?? previousSec;
-    const positionSec = requestedSec < source.durationSec ? requestedSec : 0;
-    if (!state) this.releaseSource();
-    if (!isActive) void this.progressWriter.pullProgress();
-    this.progress.setBaseline(positionSec, { isExplicit: startSec !== undefined });
-    this.dependencies.audioEngine.setRate(this.getRate(source));
-    this.moveToPosition({ source, positionSec }, true);
-    if (startSec !== undefined && previousSec > 0) this.offerUndo(source, previousSec);
+    this.prepareSource(source);
+    const requestedSec = startSec ?? this.getPosition(source);
+    const position = { source, positionSec: requestedSec < source.durationSec ? requestedSec : 0 };
+    if (startSec === undefined) {
+      if (!state || state.status === 'finished') this.progress.setBaseline(position.positionSec);
+      return this.player.resumeAtPosition(position);
+    }
+    if (this.getListeningPosition(source) > 0) this.offerUndo(position);
+    this.visit.endVisit();
+    this.player.saveAndMove(position, true);
   }
 
-  /** Shows `source` as paused at its stored position. Its audio is not requested until it plays or seeks. */
+  /** Plays a citation or a bookmark, and keeps the stored position until `continueFromVisit` or `VISIT_THRESHOLD`. */
+  visitPosition(source: PlaybackSource, startSec: number): void {
+    this.player.flushRecords();
+    this.prepareSource(source);
+    this.visit.startVisit();
+    this.player.moveToPosition({ source, positionSec: startSec < source.durationSec ? startSec : 0 }, true);
+  }
+
+  /** Makes the visited position the stored one. */
+  continueFromVisit(): void {
+    const state = this.store.getState();
+    if (state.status === 'idle' || !this.visit.isVisiting()) return;
+    if (this.getListeningPosition(state.source) > 0) this.offerUndo(state);
+    this.visit.endVisit();
+    this.progress.savePosition(state);
+    if (!isPlaybackActive(state.status)) this.progress.recordPause(state);
+  }
+
+  /** Returns from a visit of `source` to its stored position, and keeps playing or stays paused. */
+  returnFromVisit(source: PlaybackSource): void {
+    const state = selectSourceState(this.store.getState(), source);
+    if (!state || !this.visit.isVisiting()) return;
+    const positionSec = this.getListeningPosition(source);
+    this.visit.endVisit();
+    this.progress.setBaseline(positionSec);
+    this.player.moveToPosition({ source, positionSec }, isPlaybackActive(state.status));
+  }
+
+  /** Shows `source` at its stored position. Its audio is not requested until it plays or seeks. */
   restoreSource(source: PlaybackSource): void {
-    const positionSec = this.getPosition(source);
+    const positionSec = getStoredPosition(source, this.getProgress(source));
     this.progress.setBaseline(positionSec);
     this.dependencies.audioEngine.setRate(this.getRate(source));
-    this.setState({ source, positionSec, status: 'paused' });
+    this.player.showPosition({ source, positionSec });
   }
 
   /** Also ends a failure, so that a reconnection does not resume the source. */
   pausePlayback(): void {
     const state = this.store.getState();
-    if (state.status === 'failed')
-      this.setState({ source: state.source, positionSec: state.positionSec, status: 'paused' });
-    if (state.status === 'idle' || !isPlaybackActive(state.status)) return;
-    this.progress.recordPause(state);
-    this.moveToPosition(state, false);
+    if (state.status === 'failed') this.player.showPosition(state);
+    else this.player.pauseSource();
   }
 
   togglePlayback(source: PlaybackSource): void {
@@ -121,45 +156,66 @@ export class PlaybackService {
 
   /** Saves and unloads the source, which removes the mini player and the lock-screen controls. */
   stopPlayback(): void {
-    if (this.store.getState().status === 'idle') return;
-    this.releaseSource();
-    this.trackPlayer.unloadFile();
-    this.setState({ status: 'idle' });
+    if (this.store.getState().status !== 'idle') this.player.unloadSource();
   }
 
-  /** Keeps playing or stays paused. For a source that is not loaded it only stores the position. */
+  /** Keeps playing or stays paused. A long jump ends a visit. For a source that is not loaded it only stores. */
   seekToPosition(source: PlaybackSource, positionSec: number): void {
-    const previousSec = this.getPosition(source);
-    this.applySeek({ source, positionSec: clampNumber(positionSec, 0, source.durationSec) });
-    this.offerUndo(source, previousSec);
+    const position = { source, positionSec: clampNumber(positionSec, 0, source.durationSec) };
+    const isWithinVisit = this.isVisiting(source) && !isLongJump(this.getPosition(source), position.positionSec);
+    if (!isWithinVisit) {
+      this.offerUndo(position);
+      if (this.isVisiting(source)) this.visit.endVisit();
+    }
+    this.applySeek(position);
   }
 
   /** Moves to another device's position and writes nothing. Returns false if the member has moved since Play. */
-  adoptPosition({ source, positionSec }: SourcePosition): boolean {
+  adoptPosition(position: SourcePosition): boolean {
+    // The way back from a visit is read from the record.
+    if (this.visit.isVisiting()) return true;
     if (!this.progress.canAdoptRemoteProgress()) return false;
-    const previousSec = this.getPosition(source);
-    this.progress.setBaseline(positionSec);
-    this.moveToPosition({ source, positionSec }, isPlaybackActive(this.store.getState().status));
-    this.offerUndo(source, previousSec, 'Caught up with your other device');
+
+    const isFinished = position.positionSec >= position.source.durationSec;
+    if (isFinished) this.player.releaseSource();
+    else this.offerUndo(position, 'Caught up with your other device');
+    this.progress.setBaseline(position.positionSec);
+    this.dependencies.rewind.clearLastPlayed();
+
+    if (isFinished) this.player.showPosition(position);
+    else if (isPlaybackActive(this.store.getState().status)) this.player.resumeAtPosition(position);
+    else this.player.moveToPosition(position, false);
     return true;
   }
 
   /** Loads a failed source again, paused. */
   clearFailure(): void {
     const state = this.store.getState();
-    if (state.status === 'failed') this.moveToPosition(state, false);
+    if (state.status === 'failed') this.player.moveToPosition(state, false);
   }
 
   /** A stream that stalled on a lost connection does not always continue by itself. */
   reloadStalledTrack(): void {
-    if (this.store.getState().status === 'buffering') void this.trackPlayer.loadFile();
+    if (this.store.getState().status === 'buffering') void this.player.trackPlayer.loadFile();
+  }
+
+  failStalledTrack(error: Error): void {
+    if (this.store.getState().status === 'buffering') this.player.trackPlayer.abortFile(error);
+  }
+
+  isVisiting(source: PlaybackSource): boolean {
+    return this.visit.isVisiting() && selectSourceState(this.store.getState(), source) !== null;
   }
 
   /** Returns the live position of the loaded source, and the stored position of any other. */
   getPosition(source: PlaybackSource): number {
     const state = selectSourceState(this.store.getState(), source);
-    if (state) return state.positionSec;
-    return getResumePosition(source, this.dependencies.records.getProgress(source.itemType, source.itemId));
+    return state?.positionSec ?? getResumePosition(source, this.getProgress(source));
+  }
+
+  /** As `getPosition`, but during a visit it returns the stored position. */
+  getListeningPosition(source: PlaybackSource): number {
+    return this.isVisiting(source) ? getResumePosition(source, this.getProgress(source)) : this.getPosition(source);
   }
 
   getRate({ item }: PlaybackSource): number {
@@ -172,80 +228,47 @@ export class PlaybackService {
     if (state.status !== 'idle' && state.source.item.id === item.id) this.dependencies.audioEngine.setRate(rate);
   }
 
-  private setState(state: PlaybackState): void {
-    this.state.setState(state, true);
-    this.listeningTime.handleState(state);
-    if (state.status === 'idle') return;
-    const chapterRemainingSec = getTrackRemainingSec(state.source, state.positionSec) / this.getRate(state.source);
-    this.sleepTimer.handleStatus(state.status === 'playing', chapterRemainingSec);
+  private getProgress({ itemType, itemId }: PlaybackSource): Progress | undefined {
+    return this.dependencies.records.getProgress(itemType, itemId);
   }
 
-  private moveToPosition({ source, positionSec }: SourcePosition, shouldPlay: boolean): void {
-    this.setState({ source, positionSec, status: shouldPlay ? 'buffering' : 'paused' });
-    // The sleep timer can expire on that change of state.
-    this.trackPlayer.applyTarget({ source, positionSec, shouldPlay: isPlaybackActive(this.store.getState().status) });
+  private prepareSource(source: PlaybackSource): void {
+    const state = selectSourceState(this.store.getState(), source);
+    if (!state) this.player.releaseSource();
+    if (!state || !isPlaybackActive(state.status)) void this.progressWriter.pullProgress();
+    this.dependencies.audioEngine.setRate(this.getRate(source));
   }
 
   private applySeek(position: SourcePosition): void {
     const state = selectSourceState(this.store.getState(), position.source);
     if (!state) return this.progress.writeProgress(position);
     if (position.positionSec >= position.source.durationSec) return this.finishSource(position.source);
-    this.saveAndMove(position, isPlaybackActive(state.status));
+    this.player.saveAndMove(position, isPlaybackActive(state.status));
   }
 
-  private saveAndMove(position: SourcePosition, shouldPlay: boolean): void {
-    this.progress.savePosition(position);
-    if (!shouldPlay) this.progress.recordPause(position);
-    this.moveToPosition(position, shouldPlay);
+  private offerUndo({ source, positionSec: toSec }: SourcePosition, message?: string): void {
+    const from = { source, positionSec: this.getListeningPosition(source) };
+    const wasActive = isPlaybackActive(this.store.getState().status);
+    const restorePosition = (): void => {
+      const isFinished = selectSourceState(this.store.getState(), source)?.status === 'finished';
+      if (this.isVisiting(source)) this.visit.endVisit();
+      this.applySeek(from);
+      if (isFinished && wasActive) this.playSource(source);
+    };
+    offerSeekUndo(this.dependencies, { from, toSec, message, restorePosition });
   }
 
-  private offerUndo(source: PlaybackSource, previousSec: number, message?: string): void {
-    const positionSec = this.getPosition(source);
-    if (!isLongJump(previousSec, positionSec)) return;
-    this.dependencies.toasts.showToast({
-      message: message ?? `Moved to ${formatPlaybackPosition(source, positionSec)}`,
-      action: { label: 'Undo', onPress: () => this.applySeek({ source, positionSec: previousSec }) },
-    });
-  }
-
-  private handleTrackEvent(event: TrackEvent): void {
-    const isFinished = this.store.getState().status === 'finished';
-    if (isFinished && event.status !== 'playing') return;
-    if (event.status === 'ended') return this.advanceTrack(event, event.shouldContinue);
-
-    if (event.status === 'playing') this.progress.recordTick(event);
-    else if (event.status !== 'buffering') this.progress.recordPause(event);
-    this.setState(event);
-  }
-
-  private advanceTrack({ source, positionSec }: SourcePosition, shouldContinue: boolean): void {
-    const { index, startSec, durationSec } = getTrackAtPosition(source, positionSec);
-    if (index === source.tracks.length - 1) return this.finishSource(source);
-
-    const shouldSleep = this.sleepTimer.store.getState().mode === 'endOfChapter';
-    if (shouldSleep) this.sleepTimer.cancelTimer();
-    this.saveAndMove({ source, positionSec: startSec + durationSec }, shouldContinue && !shouldSleep);
-  }
-
-  /** The end of the last file is the end of the source, even when the file is shorter than declared. */
+  /** A visit that reaches the end completes nothing, and pauses at the stored position. */
   private finishSource(source: PlaybackSource): void {
+    if (this.visit.isVisiting()) {
+      this.player.pauseSource();
+      return this.returnFromVisit(source);
+    }
     const position = { source, positionSec: source.durationSec };
-    this.releaseSource();
+    this.player.releaseSource();
     this.progress.savePosition(position);
     this.progress.recordPause(position);
-    this.setState({ ...position, status: 'finished' });
-  }
-
-  private releaseSource(): void {
-    this.pausePlayback();
-    this.sleepTimer.cancelTimer();
-  }
-
-  private flushRecords(): void {
-    const state = this.store.getState();
-    if (state.status === 'idle' || !isPlaybackActive(state.status)) return;
-    this.listeningTime.flushInterval();
-    this.progress.flushPosition(state);
+    this.player.showPosition(position);
   }
 }
 

@@ -23,6 +23,8 @@ export interface PlaybackSource extends Pick<Progress, 'itemId' | 'courseId'> {
   item: TitleOrCourse;
   tracks: readonly Track[];
   durationSec: number;
+  /** The file key of the sync map or the transcript. */
+  timedTextKey: string | null;
 }
 
 export interface LocatedTrack extends Track {
@@ -31,14 +33,15 @@ export interface LocatedTrack extends Track {
 }
 
 export function createAudiobookSource(title: Title): PlaybackSource {
-  const tracks = title.audioChapters;
+  const { audioChapters: tracks, syncMapKey: timedTextKey } = title;
   const durationSec = calculateTotalDurationSec(tracks);
-  return { itemType: 'audio', itemId: title.id, courseId: null, item: title, tracks, durationSec };
+  return { itemType: 'audio', itemId: title.id, courseId: null, item: title, tracks, durationSec, timedTextKey };
 }
 
-export function createLessonSource(course: Course, { id, name, narrationKey, durationSec }: Lesson): PlaybackSource {
+export function createLessonSource(course: Course, lesson: Lesson): PlaybackSource {
+  const { id, name, narrationKey, transcriptKey: timedTextKey, durationSec } = lesson;
   const tracks = [{ name, audioKey: narrationKey, durationSec }];
-  return { itemType: 'lesson', itemId: id, courseId: course.id, item: course, tracks, durationSec };
+  return { itemType: 'lesson', itemId: id, courseId: course.id, item: course, tracks, durationSec, timedTextKey };
 }
 
 export function isSameSource(left: PlaybackSource, right: Pick<Progress, 'itemType' | 'itemId'>): boolean {
@@ -74,9 +77,15 @@ export function parsePosition(source: PlaybackSource, { position }: Pick<Progres
   return clampNumber(Number(position) || 0, 0, source.durationSec);
 }
 
+/** As `parsePosition`, but a record at 100 percent is at the end, whatever its `position`. */
+export function getStoredPosition(source: PlaybackSource, progress: Progress | undefined): number {
+  if (!progress) return 0;
+  return progress.percent >= 100 ? source.durationSec : parsePosition(source, progress);
+}
+
 /** A source that was played to its end starts again. */
 export function getResumePosition(source: PlaybackSource, progress: Progress | undefined): number {
-  const positionSec = progress ? parsePosition(source, progress) : 0;
+  const positionSec = getStoredPosition(source, progress);
   return positionSec < source.durationSec ? positionSec : 0;
 }
 

@@ -1,5 +1,7 @@
 import { convertToLocation } from './playback-source';
 import type { SourcePosition } from './playback-state';
+import type { PlaybackVisit } from './playback-visit';
+import { MAX_REWIND_SEC } from './rewind-rules';
 import type { ProgressWriter } from '../progress/progress-writer';
 import type { SyncService } from '../sync/sync-service';
 
@@ -7,24 +9,32 @@ import type { SyncService } from '../sync/sync-service';
 const SAVE_INTERVAL_SEC = 5;
 /** A smaller change is the imprecision of a seek, not a move by the member. */
 const MIN_MOVE_SEC = 1;
+const MAX_REPLAY_SEC = MAX_REWIND_SEC.afterPause + MIN_MOVE_SEC;
 
 interface ProgressRecorderDependencies {
   progressWriter: ProgressWriter;
   sync: SyncService;
+  visit: PlaybackVisit;
 }
 
 /** Decides when the position of the loaded source is written as progress. */
 export class ProgressRecorder {
-  /** True from an explicit start or the first write after Play until the next pause. */
+  /** True from the first write after Play until the next pause. */
   private hasLocalMove = false;
   private baselineSec = 0;
 
   constructor(private readonly dependencies: ProgressRecorderDependencies) {}
 
-  /** Sets the position that needs no write. With `isExplicit` it takes precedence over remote progress. */
-  setBaseline(positionSec: number, { isExplicit = false } = {}): void {
+  /** Sets the position that needs no write. */
+  setBaseline(positionSec: number): void {
     this.baselineSec = positionSec;
-    this.hasLocalMove = isExplicit;
+    this.hasLocalMove = false;
+  }
+
+  /** Returns `baselineSec` while the seconds before it are replayed after a rewind, which never moves the progress back. */
+  getFurthestSec(positionSec: number): number {
+    const isReplay = positionSec < this.baselineSec && positionSec >= this.baselineSec - MAX_REPLAY_SEC;
+    return isReplay ? this.baselineSec : positionSec;
   }
 
   canAdoptRemoteProgress(): boolean {
@@ -33,7 +43,8 @@ export class ProgressRecorder {
 
   recordTick(position: SourcePosition): void {
     const { progressWriter, sync } = this.dependencies;
-    if (!progressWriter.isPulling() && this.getDistanceSec(position) >= SAVE_INTERVAL_SEC) this.savePosition(position);
+    const canWrite = this.hasLocalMove || !progressWriter.isPulling();
+    if (canWrite && this.getDistanceSec(position) >= SAVE_INTERVAL_SEC) this.savePosition(position);
     sync.syncIfDue();
   }
 
@@ -51,7 +62,9 @@ export class ProgressRecorder {
     progressWriter.flushProgress();
   }
 
+  /** Does nothing during a visit. */
   savePosition(position: SourcePosition): void {
+    if (this.dependencies.visit.isVisiting()) return;
     this.baselineSec = position.positionSec;
     this.hasLocalMove = true;
     this.writeProgress(position);
@@ -64,6 +77,6 @@ export class ProgressRecorder {
   }
 
   private getDistanceSec({ positionSec }: SourcePosition): number {
-    return Math.abs(positionSec - this.baselineSec);
+    return Math.abs(this.getFurthestSec(positionSec) - this.baselineSec);
   }
 }

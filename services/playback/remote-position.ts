@@ -4,7 +4,7 @@ import type { Progress } from '@/domain/sync/records';
 
 import type { PlaybackService } from './playback-service';
 import { isLongJump } from './playback-settings';
-import { getResumePosition, type PlaybackSource } from './playback-source';
+import { getStoredPosition, type PlaybackSource } from './playback-source';
 import { type PlaybackState, selectSourceState, type SourcePosition } from './playback-state';
 import { subscribeToNewerProgress } from '../progress/newer-progress';
 import type { ReadonlyStore } from '../storage/readonly-store';
@@ -58,8 +58,10 @@ export class RemotePosition {
     // Converting ebook progress needs the sync map, which the Player loads.
     if (state.status === 'idle' || progress.itemType === 'ebook') return;
 
-    const position = { source: state.source, positionSec: getResumePosition(state.source, progress) };
+    const position = { source: state.source, positionSec: getStoredPosition(state.source, progress) };
     const isAdopted = playback.adoptPosition(position);
-    this.state.setState({ offer: !isAdopted && isLongJump(state.positionSec, position.positionSec) ? position : null });
+    const isOffered =
+      position.positionSec < state.source.durationSec && isLongJump(state.positionSec, position.positionSec);
+    this.state.setState({ offer: !isAdopted && isOffered ? position : null });
   }
 }

@@ -88,6 +88,13 @@ export class TrackPlayer {
     this.engine.unloadTrack();
   }
 
+  /** Silences a file that does not load, so that it cannot start later, and reports `error`. */
+  abortFile(error: unknown): void {
+    if (!this.target) return;
+    this.reportFailure(this.target, error);
+    this.engine.setPlaying(false);
+  }
+
   handleStatus(status: EngineStatus): void {
     const { target } = this;
     if (!target) return;

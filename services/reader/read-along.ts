@@ -38,10 +38,16 @@ export class ReadAlong {
 
   /** Returns the function that unsubscribes. */
   subscribeToEvents(): () => void {
-    const { page, playback } = this.dependencies;
+    const { page, playback, position } = this.dependencies;
     const unsubscribeFromPage = page.subscribeToEvents((event) => this.cancelFailedPlayback(event));
     const unsubscribeFromPlayback = playback.store.subscribe(() => this.removeOutdatedMark());
+    const unsubscribeFromPosition = position.store.subscribe(({ isVisiting, returnTarget }, previous) => {
+      // A visit that ends with a way back has become the reading position.
+      const isVisitConfirmed = previous.isVisiting && !isVisiting && returnTarget !== null;
+      if (isVisitConfirmed && playback.isVisiting(this.source)) playback.continueFromVisit();
+    });
     return () => {
+      unsubscribeFromPosition();
       unsubscribeFromPage();
       unsubscribeFromPlayback();
     };
@@ -79,9 +85,12 @@ export class ReadAlong {
     };
   }
 
+  /** During a visit in the Reader, the narration is a visit too. */
   private playNarration(startSec: number | undefined): void {
+    const { playback, position } = this.dependencies;
     this.setFollowing(true);
-    this.dependencies.playback.playSource(this.source, startSec);
+    if (startSec !== undefined && position.store.getState().isVisiting) playback.visitPosition(this.source, startSec);
+    else playback.playSource(this.source, startSec);
   }
 
   /** After the member has read on in silence, a reconnection must not start the audio. */

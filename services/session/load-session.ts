@@ -20,6 +20,8 @@ import { resumeOnReconnection, retryOnAccountChange } from '../playback/failure-
 import { persistLastSource } from '../playback/last-source';
 import { loadPlaybackService } from '../playback/playback-service';
 import { RemotePosition } from '../playback/remote-position';
+import { loadResumeRewind } from '../playback/resume-rewind';
+import { failStalledStreams } from '../playback/stall-timeout';
 import { TrackUris } from '../playback/track-uris';
 import { selectContinueLearningIds } from '../progress/continue-learning';
 import { LearningTimeService } from '../progress/learning-time-service';
@@ -106,8 +108,23 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
 
   // Playback, purchases, pathways and reminders
   const trackUris = new TrackUris({ contentFiles, downloads, logger, serverClock });
+  const rewind = await loadResumeRewind(
+    { contentFiles, logger, queryClient, queryKeys, records, serverClock },
+    storage,
+  );
   const [playback, checkout, pathways, reminders] = await Promise.all([
-    loadPlaybackService({ audioEngine, clock, deviceStatus, learningTime, records, storage, sync, toasts, trackUris }),
+    loadPlaybackService({
+      audioEngine,
+      clock,
+      deviceStatus,
+      learningTime,
+      records,
+      rewind,
+      storage,
+      sync,
+      toasts,
+      trackUris,
+    }),
     loadCheckoutService({
       account,
       api,
@@ -127,6 +144,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const remoteAudioPosition = new RemotePosition({ playback, records });
   registerCleanup(playback.subscribeToEvents());
   registerCleanup(await persistLastSource({ downloads, itemCache, playback, storage }));
+  registerCleanup(failStalledStreams({ clock, deviceStatus, playback }));
   registerCleanup(resumeOnReconnection({ clock, deviceStatus, playback }));
   registerCleanup(retryOnAccountChange(account, playback));
   registerCleanup(remoteAudioPosition.startFollowing());

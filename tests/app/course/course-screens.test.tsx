@@ -139,10 +139,10 @@ describe('Lesson', () => {
 
   test('Next lesson resumes the narration at its stored position for a listener', async () => {
     const location = { itemType: 'lesson', itemId: 'test-course-lesson-2', courseId: 'test-course' } as const;
-    device.server.getSyncStore().saveRecords([buildProgress({ ...location, position: '25' })]);
     await renderApp(FIRST_LESSON_PATH, device);
     await pressControl('Play');
     await act(() => device.audioEngine.advanceTime(61));
+    await act(async () => device.services.records.saveProgress({ ...location, position: '25', percent: 41 }));
 
     await pressControl('Next lesson');
 

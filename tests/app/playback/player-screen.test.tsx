@@ -54,7 +54,7 @@ function getPlaybackState() {
 
 describe('transport', () => {
   test('resumes at the saved position', async () => {
-    saveServerProgress({ position: '75' });
+    saveServerProgress({ position: '75', updatedAt: device.server.clock.getNowMs() });
 
     await openPlayer();
 
@@ -258,6 +258,18 @@ describe('the ebook position', () => {
 });
 
 describe('failures', () => {
+  test('a stream that hangs says so, and Retry plays it', async () => {
+    await openPlayer();
+    await act(() => device.audioEngine.stallTrack());
+    device.server.clock.advanceTime(20_000);
+    await act(() => device.audioEngine.stallTrack());
+    await screen.findByText('The audio isn’t loading');
+
+    await pressControl('Retry');
+
+    expect(device.audioEngine.isPlaying).toBe(true);
+  });
+
   test('opens Plans and unloads the book when the server refuses it', async () => {
     device.server.setHandler(createMediaUrlEndpoint, () => {
       throw new ApiError(403, 'entitlement_required', 'plan "explorer" does not include format "audio"');

@@ -29,6 +29,15 @@ describe('saving', () => {
     expect(relaunched.getState()).toMatchObject({ positionSec: expectedSec });
   });
 
+  test('resumes at a chosen start after a kill 3 s later', async () => {
+    const { device, engine } = await startAudiobook({ chapterDurationSec: 1000, startSec: 523 });
+    await engine.advanceTime(3);
+
+    const relaunched = await startAudiobook({ chapterDurationSec: 1000, device });
+
+    expect(relaunched.getState()).toMatchObject({ positionSec: 523 });
+  });
+
   test('sends progress every 10 s', async () => {
     const { device, engine } = await startAudiobook();
     const initialRequestCount = device.server.getRequests(syncEndpoint).length;
