@@ -18,6 +18,10 @@ export interface Situation {
   searchTerms: string[];
 }
 
+/** The classifier's two classes that are not situations. */
+export const OFF_TOPIC_CLASS_ID = 'off-topic';
+export const FOLLOW_UP_CLASS_ID = 'follow-up';
+
 export const SITUATIONS: readonly Situation[] = taxonomy;
 
 const SITUATION_BY_ID = new Map(SITUATIONS.map((situation) => [situation.id, situation]));

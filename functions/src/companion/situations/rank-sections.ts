@@ -1,0 +1,73 @@
+import { calculateSum } from '@/domain/common/math';
+
+import type { Classification } from './situation-model';
+import { findSituation, type Situation, SITUATIONS } from './taxonomy';
+
+// The weights and thresholds come from held-out training messages and the sample catalog's tags.
+const RELATED_TAG_WEIGHT = 0.5;
+const COVERAGE_THRESHOLD = { base: 0.09, slope: 0.7, maximum: 0.6 };
+/** At this probability or above, the first situation was the labelled one for 80% of those messages. */
+export const CONFIDENT_PROBABILITY = 0.6;
+
+export interface TaggedSection {
+  situations: readonly string[];
+  relatedSituations: readonly string[];
+}
+
+export interface RankedSection<Section> {
+  section: Section;
+  /** From 0 to 1: the sum, over the section's tags, of the probability times the tag's weight. */
+  score: number;
+  /** The tag that adds most to `score`. */
+  situationId: string;
+}
+
+function listWeightedTags({ situations, relatedSituations }: TaggedSection): [situationId: string, weight: number][] {
+  const relatedIds = relatedSituations.filter((situationId) => !situations.includes(situationId));
+  return [
+    ...situations.map((situationId): [string, number] => [situationId, 1]),
+    ...relatedIds.map((situationId): [string, number] => [situationId, RELATED_TAG_WEIGHT]),
+  ];
+}
+
+/** Lists the situations of `classification`, the most probable first. `off-topic` and `follow-up` are not situations. */
+export function rankSituations(classification: Classification): { situation: Situation; probability: number }[] {
+  return [...classification]
+    .flatMap(([classId, probability]) => {
+      const situation = findSituation(classId);
+      return situation ? { situation, probability } : [];
+    })
+    .sort((left, right) => right.probability - left.probability);
+}
+
+/** Lists the sections whose score is above 0, the best first. */
+export function rankSections<Section extends TaggedSection>(
+  classification: Classification,
+  sections: readonly Section[],
+): RankedSection<Section>[] {
+  return sections
+    .flatMap((section) => {
+      const tags = listWeightedTags(section)
+        .map(([situationId, weight]) => ({ situationId, score: weight * (classification.get(situationId) ?? 0) }))
+        .sort((left, right) => right.score - left.score);
+      const score = calculateSum(tags.map((tag) => tag.score));
+      return tags[0] && score > 0 ? { section, score, situationId: tags[0].situationId } : [];
+    })
+    .sort((left, right) => right.score - left.score);
+}
+
+/**
+ * Whether `sections` probably address the message. The threshold rises with the share of the taxonomy that they cover,
+ * because that share of an uncertain classification falls on them by chance.
+ */
+export function isMessageCovered(classification: Classification, sections: readonly TaggedSection[]): boolean {
+  const weightBySituationId = new Map<string, number>();
+  for (const [situationId, weight] of sections.flatMap(listWeightedTags)) {
+    weightBySituationId.set(situationId, Math.max(weight, weightBySituationId.get(situationId) ?? 0));
+  }
+  const coverage = calculateSum(
+    [...weightBySituationId].map(([situationId, weight]) => weight * (classification.get(situationId) ?? 0)),
+  );
+  const { base, slope, maximum } = COVERAGE_THRESHOLD;
+  return coverage >= Math.min(maximum, base + (slope * weightBySituationId.size) / SITUATIONS.length);
+}
