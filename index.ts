@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { startApp } from '@/app/start-app';
 import { NativeReaderView } from '@/components/reader/NativeReaderView';
 import { parseSettings } from '@/domain/common/validation';
+import { getStoreUrl } from '@/services/app-update/store-url';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { createUnavailableBillingService } from '@/services/billing/unavailable-billing-service';
@@ -17,6 +18,7 @@ import { nativeShareSheet } from '@/services/share/native-share-sheet';
 
 const settingsSchema = z.object({
   EXPO_PUBLIC_API_URL: z.url(),
+  EXPO_PUBLIC_APP_STORE_ID: z.string().regex(/^\d*$/).optional(),
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
 });
@@ -24,6 +26,7 @@ const settingsSchema = z.object({
 // Expo inlines a setting only where the source names it in full.
 const settings = parseSettings(settingsSchema, {
   EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
+  EXPO_PUBLIC_APP_STORE_ID: process.env.EXPO_PUBLIC_APP_STORE_ID,
   EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
 });
@@ -45,4 +48,5 @@ startApp({
   ReaderView: NativeReaderView,
   setNativeTheme,
   shareSheet: nativeShareSheet,
+  storeUrl: getStoreUrl(settings.EXPO_PUBLIC_APP_STORE_ID),
 });

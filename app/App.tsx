@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { UpdateScreen } from '@/components/app-update/UpdateScreen';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { FailureScreen } from '@/components/ui/FailureScreen';
 import { PaletteContext } from '@/contexts/PaletteContext';
@@ -41,13 +42,14 @@ function ThemedRoot({ themePreference, children }: ThemedRootProps): ReactElemen
 
 function LoadedApp({ services, isAfterExpiry }: { services: Services; isAfterExpiry: boolean }): ReactElement {
   const { themePreference } = useStore(services.appearance.store);
+  const { status: updateStatus } = useStore(services.appUpdate.store);
 
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
         <ThemedRoot themePreference={themePreference}>
           <ErrorBoundary>
-            <AppNavigation isAfterExpiry={isAfterExpiry} />
+            {updateStatus === 'required' ? <UpdateScreen /> : <AppNavigation isAfterExpiry={isAfterExpiry} />}
           </ErrorBoundary>
         </ThemedRoot>
       </QueryClientProvider>

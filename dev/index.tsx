@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { startApp } from '@/app/start-app';
 import { NativeReaderView } from '@/components/reader/NativeReaderView';
+import { getStoreUrl } from '@/services/app-update/store-url';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
 import { setNativeTheme } from '@/services/device/native-theme';
@@ -47,6 +48,7 @@ const sessionManager = startApp({
   ReaderView: isBrowser ? BrowserReaderView : NativeReaderView,
   setNativeTheme: isBrowser ? () => {} : setNativeTheme,
   shareSheet: isBrowser ? browserShareSheet : nativeShareSheet,
+  storeUrl: getStoreUrl(),
 });
 
 globalThis.cairnwayDev = {

@@ -1,21 +1,36 @@
 import type { ReactElement } from 'react';
 
 import { DailyGoalCard } from '@/components/progress/DailyGoalCard';
+import { StatisticsSkeleton } from '@/components/progress/StatisticsSkeleton';
 import { StatisticTile } from '@/components/progress/StatisticTile';
 import { WeeklyChart } from '@/components/progress/WeeklyChart';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Row } from '@/components/ui/Stack';
 import { useFinishedIds } from '@/hooks/progress/use-finished-ids';
 import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
+import { useFirstSync } from '@/hooks/sync/use-first-sync';
 import { formatHours } from '@/services/progress/learning-statistics';
 
 import type { StackScreenProps } from '../navigation/routes';
 
 export function ProgressScreen({ navigation }: StackScreenProps<'Progress'>): ReactElement {
+  const firstSync = useFirstSync();
   const statistics = useLearningStatistics();
   const { titleIds, courseIds } = useFinishedIds();
+
+  if (!firstSync.isDone) {
+    return (
+      <Screen>
+        <ScreenHeader title="Progress" onBack={navigation.goBack} />
+        <ScrollContent>
+          {firstSync.failure ? <ErrorState {...firstSync.failure} /> : <StatisticsSkeleton />}
+        </ScrollContent>
+      </Screen>
+    );
+  }
 
   return (
     <Screen>

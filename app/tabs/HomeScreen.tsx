@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
 import { VerifyEmailBanner } from '@/components/account/VerifyEmailBanner';
+import { UpdateBanner } from '@/components/app-update/UpdateBanner';
 import { FollowedAuthorsSection } from '@/components/catalog/FollowedAuthorsSection';
 import { ItemRowsSkeleton } from '@/components/catalog/ItemRowsSkeleton';
 import { AssessmentPrompt } from '@/components/home/AssessmentPrompt';
@@ -14,20 +14,22 @@ import { GuestPathwayOffer } from '@/components/pathway/GuestPathwayOffer';
 import { SeasonRecommendation } from '@/components/pathway/SeasonRecommendation';
 import { StreakCard } from '@/components/progress/StreakCard';
 import { Entrance } from '@/components/ui/Entrance';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCurrentPathway } from '@/hooks/pathway/use-pathway';
 import { useContinueLearningIds } from '@/hooks/progress/use-continue-learning-ids';
+import { useFirstSync } from '@/hooks/sync/use-first-sync';
 
 import { useItemActions } from '../hooks/use-item-actions';
 import { useResumeItem } from '../hooks/use-resume-item';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
-  const { uid, sync } = useServices();
-  const isFirstSync = useStore(sync.store, (state) => state.isFirstSync);
+  const { uid } = useServices();
+  const firstSync = useFirstSync();
   const continueIds = useContinueLearningIds();
   const pathway = useCurrentPathway();
   const resumeItem = useResumeItem();
@@ -46,14 +48,18 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       )}
       <ScrollContent>
         <AccountErrorBanner />
+        <UpdateBanner />
         <VerifyEmailBanner />
         <GuestPathwayOffer />
-        {isFirstSync && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
+        {firstSync.failure && <ErrorBanner title="Your progress didn’t load" {...firstSync.failure} />}
+        {firstSync.isLoading && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
         {hasProgress && (
           <>
-            <Entrance>
-              <StreakCard onPress={openProgress} />
-            </Entrance>
+            {firstSync.isDone && (
+              <Entrance>
+                <StreakCard onPress={openProgress} />
+              </Entrance>
+            )}
             <Entrance index={1}>
               <ContinueLearning itemIds={continueIds} onResume={resumeItem} />
             </Entrance>
@@ -74,7 +80,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         <FollowedAuthorsSection onOpenItem={onOpenItem} />
         <Entrance index={3}>
           <Section
-            title={hasProgress ? 'New in the library' : 'Start your first title'}
+            title={firstSync.isDone && !hasProgress ? 'Start your first title' : 'New in the library'}
             action={{ label: 'See all', onPress: () => navigation.navigate('Catalog') }}
           >
             <NewestItems onOpenItem={onOpenItem} />

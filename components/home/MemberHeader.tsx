@@ -4,6 +4,7 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccount } from '@/hooks/account/use-account';
 import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
+import { useFirstSync } from '@/hooks/sync/use-first-sync';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
 import { Avatar } from '../ui/Avatar';
@@ -25,11 +26,16 @@ function getGreeting(hour: number): string {
 function StreakButton({ onPress }: { onPress(): void }): ReactElement {
   const styles = useStyles();
   const { streakDayCount } = useLearningStatistics();
+  const { isDone: isStreakKnown } = useFirstSync();
   return (
-    <Touchable aria-label={`${streakDayCount}-day streak`} style={styles.streak} onPress={onPress}>
-      <Icon name={streakDayCount > 0 ? 'flame' : 'flame-outline'} size="sm" color="goldText" />
+    <Touchable
+      aria-label={isStreakKnown ? `${streakDayCount}-day streak` : 'Progress'}
+      style={styles.streak}
+      onPress={onPress}
+    >
+      <Icon name={isStreakKnown && streakDayCount > 0 ? 'flame' : 'flame-outline'} size="sm" color="goldText" />
       <Text isCompact variant="bodyStrong" color="goldText">
-        {streakDayCount}
+        {isStreakKnown ? streakDayCount : '–'}
       </Text>
     </Touchable>
   );

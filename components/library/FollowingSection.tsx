@@ -7,11 +7,12 @@ import type { LibraryActions } from './library-actions';
 import { LibraryList } from './LibraryList';
 
 export function FollowingSection({ actions }: { actions: LibraryActions }): ReactElement {
-  const { records, isLoading } = useNewestRecords('follow');
+  const { records, isLoading, failure } = useNewestRecords('follow');
   return (
     <LibraryList
       rows={records}
       isLoading={isLoading}
+      failure={failure}
       renderRow={(follow) => <FollowCard follow={follow} onOpen={() => actions.onOpenAuthor(follow.authorId)} />}
       emptyState={{
         icon: 'people-outline',

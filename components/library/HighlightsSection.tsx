@@ -29,7 +29,7 @@ const NO_MATCHES_STATE: EmptyStateProps = {
 };
 
 export function HighlightsSection({ actions }: { actions: LibraryActions }): ReactElement {
-  const { records: highlights, isLoading } = useNewestRecords('highlight');
+  const { records: highlights, isLoading, failure } = useNewestRecords('highlight');
   const { itemById } = useItemSummaries(highlights.map(({ titleId }) => titleId));
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
@@ -64,6 +64,7 @@ export function HighlightsSection({ actions }: { actions: LibraryActions }): Rea
         rows={matches}
         query={query}
         isLoading={isLoading}
+        failure={failure}
         emptyState={highlights.length > 0 ? NO_MATCHES_STATE : { ...NO_HIGHLIGHTS_STATE, action: browseAction }}
         renderRow={(highlight) => (
           <HighlightCard

@@ -1,5 +1,8 @@
 import { ApiError, apiErrorBodySchema, NetworkError } from './api-error';
+import { APP_VERSION, APP_VERSION_HEADER } from './app-version';
 import type { Endpoint, EndpointInput, EndpointResponse } from './endpoint';
+import { isUnknownValueIssue, parseKnownValues } from '../common/parse-known-values';
+import { replaceLoneSurrogates } from '../common/text';
 
 export type FetchFunction = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -20,7 +23,7 @@ function buildRequestPath(pathTemplate: string, { params = {}, query = {} }: Req
   const path = pathTemplate.replace(/\{(\w+)\}/g, (_match, name: string) => encodeURIComponent(String(params[name])));
   const queryEntries = Object.entries(query)
     .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => [name, String(value)]);
+    .map(([name, value]) => [name, replaceLoneSurrogates(String(value))]);
   return queryEntries.length > 0 ? `${path}?${new URLSearchParams(queryEntries)}` : path;
 }
 
@@ -35,6 +38,13 @@ function createResponseError(response: Response, responseText: string): ApiError
   );
 }
 
+function parseResponse(endpoint: Endpoint, response: Response, responseText: string): unknown {
+  const { data, error } = parseKnownValues(endpoint.response, JSON.parse(responseText));
+  if (!error) return data;
+  if (!error.issues.some(isUnknownValueIssue)) throw error;
+  throw new ApiError(response.status, 'unknown_value', `response of "${endpoint.path}" holds an unknown value`);
+}
+
 /** Sends one request and validates its response. Throws `ApiError` for a refusal and `NetworkError` for no response. */
 export async function sendEndpointRequest<E extends Endpoint>(
   endpoint: E,
@@ -45,6 +55,7 @@ export async function sendEndpointRequest<E extends Endpoint>(
   const method = endpoint.method.toUpperCase();
   const path = buildRequestPath(endpoint.path, parts);
   const headers = {
+    [APP_VERSION_HEADER]: APP_VERSION,
     ...(idToken !== undefined && { Authorization: `Bearer ${idToken}` }),
     ...(parts.body !== undefined && { 'Content-Type': 'application/json' }),
   };
@@ -59,5 +70,5 @@ export async function sendEndpointRequest<E extends Endpoint>(
   }
 
   if (!response.ok) throw createResponseError(response, responseText);
-  return endpoint.response.parse(JSON.parse(responseText)) as EndpointResponse<E>;
+  return parseResponse(endpoint, response, responseText) as EndpointResponse<E>;
 }

@@ -15,7 +15,7 @@ const fieldPathSchema = z
   .regex(/^[a-z]\w{0,63}(\/[\w-]{1,128})?$/)
   .refine((path) => !ENVELOPE_FIELD_NAMES.includes(parseFieldPath(path).name), 'is not an editable field');
 
-/** The fields that every kind of record has, in every release. They are all that merging needs. */
+/** The fields that every kind of record has, with the limits that a write must keep. */
 export const recordEnvelopeSchema = z.object({
   kind: z.string().regex(/^[a-z]\w{0,63}$/),
   /** Unique within the record's kind, and made on the device. */
@@ -33,8 +33,13 @@ export const recordEnvelopeSchema = z.object({
     .optional(),
 });
 
-/** A record as it is stored and sent. It may have a kind, a field or a value that only a later release knows. */
-export const rawRecordSchema = recordEnvelopeSchema.loose();
+/** A record as it is stored, sent and merged. It may have a kind, a field or a value that only a later release knows. */
+export const rawRecordSchema = z.looseObject({
+  kind: z.string(),
+  id: z.string(),
+  ...versionSchema.shape,
+  fieldVersions: z.record(z.string(), versionSchema).optional(),
+});
 export type RawRecord = z.infer<typeof rawRecordSchema>;
 
 export function buildElementPath(fieldName: string, element: string): string {

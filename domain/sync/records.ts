@@ -108,9 +108,9 @@ export function hasPosition(progress: Progress): boolean {
   return progress.updatedAt !== NO_POSITION_TIME;
 }
 
-/** Lists the fields that this release knows for `kind`. */
-export function listFieldNames(kind: string): string[] {
-  return Object.keys(memberRecordSchema.options.find((schema) => schema.shape.kind.value === kind)?.shape ?? {});
+/** Returns the schema of each field of `kind`, or undefined for a kind that this release does not know. */
+export function getFieldSchemas(kind: string): Record<string, z.ZodType> | undefined {
+  return memberRecordSchema.options.find((schema) => schema.shape.kind.value === kind)?.shape;
 }
 
 export function buildProgressId(itemType: ItemType, itemId: string): string {

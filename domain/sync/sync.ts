@@ -1,25 +1,23 @@
 import { z } from 'zod';
 
-import { memberRecordSchema } from './records';
+import { rawRecordSchema } from './record-envelope';
 import type { Endpoint } from '../api/endpoint';
 import { timestampSchema } from '../common/primitives';
 
 export const MAX_SYNC_RECORD_COUNT = 200;
 
-const recordResultSchema = z.discriminatedUnion('status', [
+export type RecordResult =
   /** Merged with the stored record, whichever of the two won. */
-  z.object({ status: z.literal('merged') }),
-  /** `updatedAt` is later than the server time. The device corrects it and sends the record again. */
-  z.object({ status: z.literal('future_timestamp') }),
-  z.object({ status: z.literal('invalid'), message: z.string() }),
-]);
-export type RecordResult = z.infer<typeof recordResultSchema>;
+  | { status: 'merged' }
+  /** A write is dated after the server time. The device corrects it and sends the record again. */
+  | { status: 'future_timestamp' }
+  | { status: 'invalid'; message: string };
 
 const syncResponseSchema = z.object({
-  /** One result per record of the request, in the same order. */
-  results: z.array(recordResultSchema),
+  /** One `RecordResult` per record of the request, in the same order. A status that is unknown counts as `invalid`. */
+  results: z.array(z.object({ status: z.string(), message: z.string().optional() })),
   /** The records changed after the request's cursor, and the stored version of every record that was merged. */
-  changes: z.array(memberRecordSchema),
+  changes: z.array(rawRecordSchema),
   cursor: z.int(),
   hasMore: z.boolean(),
   serverTime: timestampSchema,

@@ -13,6 +13,7 @@ import { createCatalogRoutes } from './catalog/catalog-routes';
 import { createContentRepositories } from './catalog/content-repositories';
 import { createCompanionRoutes } from './companion/companion-routes';
 import type { ServerDependencies } from './dependencies';
+import { requireAppVersion } from './http/app-version';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createMediaRoutes } from './media/media-routes';
@@ -44,7 +45,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
 export function createApi(dependencies: ServerDependencies): Hono {
   return createHttpApp({
     auth: dependencies.auth,
-    routes: createApiRoutes(dependencies),
+    routes: createApiRoutes(dependencies).map((route) => requireAppVersion(dependencies.minAppVersion, route)),
     maxBodyBytes: MAX_MEMBER_BODY_BYTES,
   });
 }

@@ -14,6 +14,8 @@ export interface ServerAdapters {
   mailer: Mailer;
   receiptVerifiers: readonly ReceiptVerifier[];
   accountSettings: AccountSettings;
+  /** An older app is refused with `update_required`. */
+  minAppVersion: string;
 }
 
 export interface ServerDependencies extends ServerAdapters {

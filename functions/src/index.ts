@@ -4,6 +4,7 @@ import { accountSettingsSchema } from './account/account-settings';
 import { createProductionVerifiers } from './billing/production-verifiers';
 import { createCloudFunctions } from './create-cloud-functions';
 import type { ServerAdapters } from './dependencies';
+import { minAppVersionSettingsSchema } from './http/app-version';
 import { createSmtpMailer, smtpSettingsSchema } from './mail/smtp-mailer';
 import { createS3ObjectStore, s3SettingsSchema } from './storage/s3-object-store';
 
@@ -13,6 +14,7 @@ function createProductionAdapters(): ServerAdapters {
   return {
     objectStore: createS3ObjectStore(parseSettings(s3SettingsSchema, process.env)),
     accountSettings: parseSettings(accountSettingsSchema, process.env),
+    minAppVersion: parseSettings(minAppVersionSettingsSchema, process.env),
     receiptVerifiers: createProductionVerifiers(process.env),
     mailer: createSmtpMailer(parseSettings(smtpSettingsSchema, process.env)),
   };

@@ -15,6 +15,8 @@ interface ApiClientDependencies {
   uid: string | null;
   /** Called when the server refuses a freshly refreshed token. */
   onSessionExpired(): void;
+  /** Called when the server refuses this version of the app. */
+  onUpdateRequired(): void;
 }
 
 export class ApiClient {
@@ -37,6 +39,9 @@ export class ApiClient {
         rejectOnAbort(controller.signal, `request to "${endpoint.path}" exceeded the timeout of ${timeoutMs} ms`),
         this.sendAttempt(endpoint, input, controller.signal, false),
       ]);
+    } catch (error) {
+      if (hasErrorCode(error, 'update_required')) this.dependencies.onUpdateRequired();
+      throw error;
     } finally {
       clearTimeout(timer);
       this.deadlineMsByController.delete(controller);

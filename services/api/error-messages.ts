@@ -11,6 +11,8 @@ const COMMON_MESSAGE_BY_CODE: Record<string, string> = {
   item_unlisted: 'This is no longer in the library.',
   not_found: 'We couldn’t find that. It may have left the library.',
   unauthenticated: 'Please sign in to continue.',
+  unknown_value: 'Update Cairnway to see this.',
+  update_required: 'Update Cairnway to carry on.',
 };
 
 /** Puts an error in the member's words. `messageByCode` adds the codes that are particular to a feature. */

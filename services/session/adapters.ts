@@ -45,4 +45,6 @@ export interface Adapters extends DeviceAdapters {
   /** Applies the theme to the system's own controls, such as pickers, share sheets and selection menus. */
   setNativeTheme(themePreference: ThemePreference): void;
   shareSheet: ShareSheet;
+  /** Where the app is updated. */
+  storeUrl: string;
 }

@@ -4,6 +4,7 @@ import type { Adapters } from './adapters';
 import type { LaunchServices } from './services';
 import { StoredAccounts } from '../account/stored-accounts';
 import { createQueryClient } from '../api/query-client';
+import { AppUpdateService } from '../app-update/app-update-service';
 import { loadAppearanceService } from '../device/appearance';
 import { ToastService } from '../feedback/toast-service';
 import { loadReaderSettingsService } from '../reader/reader-settings-service';
@@ -53,6 +54,7 @@ export async function loadLaunch(adapters: Adapters): Promise<Launch> {
     storedAccounts: new StoredAccounts({ createStorage, fileStore }),
     services: {
       appearance,
+      appUpdate: new AppUpdateService(),
       deviceStatus,
       queryClient: createQueryClient(deviceStatus),
       readerSettings,

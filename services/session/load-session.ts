@@ -53,7 +53,8 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const storage = storedAccounts.getStorage(uid);
   const guestStorage = storedAccounts.getStorage(null);
   const signUpName = new SignUpName(auth, guestStorage);
-  const api = new ApiClient({ apiUrl, auth, clock, fetch, onSessionExpired, uid });
+  const onUpdateRequired = (): void => launch.services.appUpdate.requireUpdate();
+  const api = new ApiClient({ apiUrl, auth, clock, fetch, onSessionExpired, onUpdateRequired, uid });
   const queryKeys = createQueryKeys(uid);
   const table = new RecordTable(storage);
   const [account, drafts, itemCache] = await Promise.all([

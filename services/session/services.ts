@@ -6,6 +6,7 @@ import type { AccountService } from '../account/account-service';
 import type { ProfileService } from '../account/profile-service';
 import type { ApiClient } from '../api/api-client';
 import type { QueryKeys } from '../api/query-keys';
+import type { AppUpdateService } from '../app-update/app-update-service';
 import type { SignInService } from '../auth/sign-in-service';
 import type { CheckoutService } from '../billing/checkout-service';
 import type { ItemCache } from '../catalog/item-cache';
@@ -40,11 +41,13 @@ type PlatformServices = Pick<
   | 'push'
   | 'ReaderView'
   | 'shareSheet'
+  | 'storeUrl'
 >;
 
 /** Services that last for the whole launch, whoever is signed in. */
 export interface LaunchServices {
   appearance: AppearanceService;
+  appUpdate: AppUpdateService;
   deviceStatus: DeviceStatusStore;
   queryClient: QueryClient;
   readerSettings: ReaderSettingsService;

@@ -1,23 +1,25 @@
 import { areJsonValuesEqual } from '@/domain/common/json';
 import { correctRecordTimes } from '@/domain/sync/edit-record';
 import { mergeRecords } from '@/domain/sync/merge-records';
-import { getRecordKey, type MemberRecord } from '@/domain/sync/records';
+import type { RawRecord } from '@/domain/sync/record-envelope';
+import { getRecordKey } from '@/domain/sync/records';
 import type { SyncResponse } from '@/domain/sync/sync';
 
-import type { RecordRow, RecordTable } from './record-table';
+import type { RecordRow } from './record-shards';
+import type { RecordTable } from './record-table';
 
 /** Dates a refused record again, as if the current clock offset had been known when it was written. */
 function correctTimestamp(row: RecordRow, clockOffsetMs: number, serverTime: number): RecordRow {
   const shiftMs = clockOffsetMs - (row.clockOffsetMs ?? 0);
   // A time up to `serverTime` may belong to a write that the server already holds.
   const correctTime = (time: number): number => (time > serverTime ? Math.min(time + shiftMs, serverTime) : time);
-  return { record: correctRecordTimes(row.record, correctTime) as MemberRecord, isPending: true, clockOffsetMs };
+  return { record: correctRecordTimes(row.record, correctTime), isPending: true, clockOffsetMs };
 }
 
 /** Returns the rows that a sync response changes. */
 export function reconcileRows(
   table: RecordTable,
-  sentRecords: readonly MemberRecord[],
+  sentRecords: readonly RawRecord[],
   { results, changes, serverTime }: SyncResponse,
   clockOffsetMs: number,
 ): RecordRow[] {

@@ -5,14 +5,14 @@ import type { RawRecord, Version } from '@/domain/sync/record-envelope';
 import {
   buildProgressId,
   type DeletableRecord,
+  getFieldSchemas,
   type ItemType,
-  listFieldNames,
   type MemberRecord,
-  memberRecordSchema,
   NO_POSITION_TIME,
   type Progress,
   type RecordKind,
 } from '@/domain/sync/records';
+import { validateWrite } from '@/domain/sync/validate-write';
 
 import type { RecordsByKind, RecordTable } from './record-table';
 import type { ServerClock } from './server-clock';
@@ -35,7 +35,7 @@ const NO_COMPLETION = { completed: false, completedAt: null };
 
 /** Sets each known field of `kind` to undefined, so that a write which omits an optional field removes it. */
 function buildBlankFields(kind: RecordKind): Record<string, undefined> {
-  return Object.fromEntries(listFieldNames(kind).map((name) => [name, undefined]));
+  return Object.fromEntries(Object.keys(getFieldSchemas(kind) ?? {}).map((name) => [name, undefined]));
 }
 
 /** Completing a completed item keeps its `completedAt`. */
@@ -102,13 +102,16 @@ export class RecordService {
     return id;
   }
 
-  deleteRecord(record: DeletableRecord): void {
-    this.saveRecord({ ...record, deletedAt: this.dependencies.serverClock.getNowMs() });
+  deleteRecord(target: DeletableRecord): void {
+    this.editRecord(target, (record, version) =>
+      writeRecord(record ?? target, { deletedAt: version.updatedAt }, version),
+    );
   }
 
   /** Undoes `deleteRecord`. A highlight or bookmark returns under a new ID, because its deletion is final. */
-  restoreRecord(record: DeletableRecord): void {
-    this.saveRecord({ ...record, id: this.createRecordId(record), deletedAt: null });
+  restoreRecord(target: DeletableRecord): void {
+    const id = this.createRecordId(target);
+    this.editRecord(target, (record, version) => writeRecord(record ?? target, { id, deletedAt: null }, version));
   }
 
   /** Writes every field, over any edit from another device. Throws when `draft` breaks a limit of its schema. */
@@ -141,7 +144,9 @@ export class RecordService {
     const previous = table.getRow(identity)?.record;
     // An edit must win over the version that it was made from, also within one millisecond.
     const updatedAt = Math.max(serverClock.getNowMs(), (previous ? getLastWriteTime(previous) : 0) + 1);
-    const record = mergeRecords(previous, memberRecordSchema.parse(applyEdit(previous, { updatedAt, deviceId })));
+    const { data: edited, error } = validateWrite(previous, applyEdit(previous, { updatedAt, deviceId }));
+    if (error) throw error;
+    const record = mergeRecords(table.getRow(edited)?.record, edited);
     void table.saveRows([{ record, isPending: true, clockOffsetMs: serverClock.getOffsetMs() }]);
 
     const isFrequentWrite = record.updatedAt === updatedAt && (record.kind === 'progress' || record.kind === 'session');

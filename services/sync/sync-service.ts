@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '@/domain/common/clock';
-import { getRecordKey, type MemberRecord } from '@/domain/sync/records';
+import type { RawRecord } from '@/domain/sync/record-envelope';
+import { getRecordKey } from '@/domain/sync/records';
 import { syncEndpoint } from '@/domain/sync/sync';
 
 import { reconcileRows } from './reconcile-rows';
@@ -9,6 +10,7 @@ import type { RecordTable } from './record-table';
 import { selectBatch } from './select-batch';
 import type { ServerClock } from './server-clock';
 import type { ApiClient } from '../api/api-client';
+import { getRetryDelayMs } from '../api/retry-policy';
 import { type DeviceStatusStore, subscribeToBackground, subscribeToResume } from '../device/device-status';
 import type { Logger } from '../logging/logger';
 import type { ReadonlyStore } from '../storage/readonly-store';
@@ -24,18 +26,27 @@ interface SyncDependencies {
   logger: Logger;
 }
 
+interface SyncStatus {
+  /** `done` once this device has received all of the member's records, and for a guest. */
+  firstSync: 'loading' | 'failed' | 'done';
+  /** Null unless `firstSync` is `failed`. */
+  error: Error | null;
+}
+
 /** Sends pending records and receives other devices' changes, one request at a time. */
 export class SyncService {
-  /** `isFirstSync` is true while a device that holds no records yet is fetching them. */
-  private readonly state = createStore(() => ({ isFirstSync: false }));
-  readonly store: ReadonlyStore<{ isFirstSync: boolean }> = this.state;
+  private readonly state = createStore<SyncStatus>(() => ({ firstSync: 'done', error: null }));
+  readonly store: ReadonlyStore<SyncStatus> = this.state;
 
   private isStarted = false;
   private activeRun: Promise<void> | null = null;
   private isRunRequested = false;
   private lastSentAt = 0;
+  /** Consecutive runs that failed. */
+  private failureCount = 0;
+  private firstSyncTimer?: ReturnType<typeof setTimeout>;
   /** Versions that the server refused as invalid. They stay on the device and are offered again at the next launch. */
-  private readonly rejectedRecords = new WeakSet<MemberRecord>();
+  private readonly rejectedRecords = new WeakSet<RawRecord>();
 
   constructor(private readonly dependencies: SyncDependencies) {}
 
@@ -48,7 +59,7 @@ export class SyncService {
     const retryTimer = setInterval(() => this.syncIfDue(), SYNC_INTERVAL_MS);
 
     this.isStarted = true;
-    this.state.setState({ isFirstSync: table.getCursor() === 0 });
+    this.state.setState({ firstSync: table.getSyncState().isFirstSyncDone ? 'done' : 'loading' });
     void this.syncRecords();
 
     return () => {
@@ -56,6 +67,7 @@ export class SyncService {
       unsubscribeFromResume();
       unsubscribeFromBackground();
       clearInterval(retryTimer);
+      clearTimeout(this.firstSyncTimer);
     };
   }
 
@@ -66,36 +78,54 @@ export class SyncService {
     return this.activeRun;
   }
 
+  /** Syncs at the member's request. Unlike an automatic retry, it shows as loading. */
+  retryFirstSync(): void {
+    if (this.store.getState().firstSync === 'failed') this.state.setState({ firstSync: 'loading', error: null });
+    void this.syncRecords();
+  }
+
   /** Syncs only if there is something to send. */
   async flushPendingRecords(): Promise<void> {
     if (this.getSendableRecords().length > 0) await this.syncRecords();
   }
 
-  /** Flushes at most once per `SYNC_INTERVAL_MS`. */
+  /** Flushes, or repeats a later sync that failed, at most once per `SYNC_INTERVAL_MS`. */
   syncIfDue(): void {
     // The absolute value covers a clock that was set back.
     const elapsedMs = Math.abs(this.dependencies.clock.getNowMs() - this.lastSentAt);
-    if (elapsedMs >= SYNC_INTERVAL_MS) void this.flushPendingRecords();
+    if (elapsedMs < SYNC_INTERVAL_MS) return;
+    const isRetryNeeded = this.failureCount > 0 && this.store.getState().firstSync === 'done';
+    void (isRetryNeeded ? this.syncRecords() : this.flushPendingRecords());
   }
 
-  private getSendableRecords(): MemberRecord[] {
+  private getSendableRecords(): RawRecord[] {
     return this.dependencies.table.getPendingRecords().filter((record) => !this.rejectedRecords.has(record));
   }
 
   private async runUntilIdle(): Promise<void> {
     // Records that the caller saves in the same task join the first batch.
     await Promise.resolve();
+    clearTimeout(this.firstSyncTimer);
     try {
       while (this.isStarted && this.isRunRequested) {
         this.isRunRequested = false;
         const hasMoreWork = await this.exchangeBatch();
         this.isRunRequested ||= hasMoreWork;
       }
+      this.failureCount = 0;
     } catch (error) {
-      this.dependencies.logger.logBackgroundError('sync', error);
+      this.handleFailure(error);
     }
     this.activeRun = null;
-    this.state.setState({ isFirstSync: false });
+  }
+
+  private handleFailure(error: unknown): void {
+    this.dependencies.logger.logBackgroundError('sync', error);
+    this.failureCount += 1;
+    if (!this.isStarted || this.store.getState().firstSync === 'done') return;
+
+    this.state.setState({ firstSync: 'failed', error: error instanceof Error ? error : new Error(String(error)) });
+    this.firstSyncTimer = setTimeout(() => void this.syncRecords(), getRetryDelayMs(this.failureCount));
   }
 
   /** Resolves to whether another request is needed. */
@@ -105,20 +135,22 @@ export class SyncService {
     const records = selectBatch(sendableRecords);
 
     this.lastSentAt = clock.getNowMs();
-    const response = await api.sendRequest(syncEndpoint, { body: { cursor: table.getCursor(), records } });
+    const { cursor, isFirstSyncDone } = table.getSyncState();
+    const response = await api.sendRequest(syncEndpoint, { body: { cursor, records } });
     // After sign-out or account deletion nothing more may be written to the member's storage.
     if (!this.isStarted) return false;
 
     for (const [index, record] of records.entries()) {
       const result = response.results[index];
-      if (result?.status !== 'invalid') continue;
+      if (!result || result.status === 'merged' || result.status === 'future_timestamp') continue;
       this.rejectedRecords.add(record);
-      logger.logWarning(`server rejected record "${getRecordKey(record)}": ${result.message}`);
+      logger.logWarning(`server rejected record "${getRecordKey(record)}": ${result.message ?? result.status}`);
     }
 
     serverClock.updateOffset(response.serverTime, this.lastSentAt);
     await table.saveRows(reconcileRows(table, records, response, serverClock.getOffsetMs()));
-    await table.saveCursor(response.cursor);
+    await table.saveSyncState({ cursor: response.cursor, isFirstSyncDone: isFirstSyncDone || !response.hasMore });
+    if (!isFirstSyncDone && !response.hasMore) this.state.setState({ firstSync: 'done', error: null });
 
     const hasCorrectedRecords = response.results.some((result) => result.status === 'future_timestamp');
     return response.hasMore || hasCorrectedRecords || records.length < sendableRecords.length;

@@ -7,10 +7,11 @@ import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC } from '@/domain/media/m
 import { syncEndpoint } from '@/domain/sync/sync';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { createCatalogRoutes } from '@/functions/src/catalog/catalog-routes';
+import { syncRecords } from '@/functions/src/sync/sync-records';
 
 import { buildAccount, buildTitle } from './catalog-builders';
 import { FakeClock } from './fake-clock';
-import { FakeSyncStore } from './fake-sync-store';
+import { MemoryRecordRepository } from './memory-record-repository';
 
 export const MEMBER_UID = 'member-1';
 
@@ -32,14 +33,14 @@ export class FakeServer {
 
   private readonly handlerByEndpoint = new Map<Endpoint, Handler<Endpoint>>();
   private readonly receivedRequests: { endpoint: Endpoint; request: unknown }[] = [];
-  private readonly syncStoreByUid: Record<string, FakeSyncStore> = {};
+  private readonly syncStoreByUid: Record<string, MemoryRecordRepository> = {};
 
   constructor() {
     this.setHandler(getAccountEndpoint, ({ uid }) => buildAccount({ id: uid, ...this.account }));
     this.setHandler(findDeletedAccountsEndpoint, ({ body }) => ({
       deletedUids: body.uids.filter((uid) => this.deletedUids.includes(uid)),
     }));
-    this.setHandler(syncEndpoint, ({ uid, body }) => this.getSyncStore(uid).handleSync(body, this.clock.getNowMs()));
+    this.setHandler(syncEndpoint, ({ uid, body }) => syncRecords(this.getSyncStore(uid), body, this.clock.getNowMs()));
     this.setHandler(createMediaUrlEndpoint, ({ body }) => {
       const expiresAt = this.clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000;
       return { url: `https://media.test/${body.fileKey}?expiresAt=${expiresAt}`, expiresAt };
@@ -71,7 +72,7 @@ export class FakeServer {
   }
 
   getSyncStore(uid = MEMBER_UID) {
-    return (this.syncStoreByUid[uid] ??= new FakeSyncStore());
+    return (this.syncStoreByUid[uid] ??= new MemoryRecordRepository());
   }
 
   async handleRequest(url: string, { method, headers, body }: RequestInit) {

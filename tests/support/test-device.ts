@@ -101,6 +101,7 @@ export class TestDevice {
       ReaderView: this.readerPage.ReaderView,
       setNativeTheme: () => {},
       shareSheet: this.shareSheet,
+      storeUrl: 'https://store.test/cairnway',
       keyValueStorage: this.storage,
       fetch: async (url, init) => {
         if (!this.status.getState().isOnline) throw new TypeError('Network request failed');

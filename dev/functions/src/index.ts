@@ -8,6 +8,7 @@ import { systemClock } from '@/domain/common/clock';
 import { parseSettings } from '@/domain/common/validation';
 import { createCloudFunctions } from '@/functions/src/create-cloud-functions';
 import type { ServerAdapters } from '@/functions/src/dependencies';
+import { minAppVersionSettingsSchema } from '@/functions/src/http/app-version';
 import { createSmtpMailer } from '@/functions/src/mail/smtp-mailer';
 
 /** Set by `startBackend`. */
@@ -26,6 +27,7 @@ function createDevAdapters(): ServerAdapters {
       systemClock,
     ),
     accountSettings: DEV_ACCOUNT_SETTINGS,
+    minAppVersion: parseSettings(minAppVersionSettingsSchema, process.env),
     receiptVerifiers: [createFakeStoreVerifier(settings.DEV_SIGNING_KEY, urls.store)],
     mailer: createSmtpMailer({
       host: LOOPBACK_HOST,

@@ -6,6 +6,7 @@ import { routePath } from 'hono/route';
 
 import { ApiError } from '@/domain/api/api-error';
 import type { Endpoint } from '@/domain/api/endpoint';
+import { replaceLoneSurrogates } from '@/domain/common/text';
 import { formatValidationError } from '@/domain/common/validation';
 
 import { authenticateRequest } from './authenticate';
@@ -26,7 +27,7 @@ async function readJsonBody(request: HonoRequest, maxBodyBytes: number): Promise
     throw new ApiError(413, 'body_too_large', `body exceeds the limit of ${maxBodyBytes} bytes`);
   }
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, (_key, value) => (typeof value === 'string' ? replaceLoneSurrogates(value) : value));
   } catch {
     throw new ApiError(400, 'invalid_request', 'body is not valid JSON');
   }

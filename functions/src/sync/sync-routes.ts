@@ -1,17 +1,20 @@
 import { syncEndpoint } from '@/domain/sync/sync';
 
+import { createRecordRepository } from './firestore-record-repository';
+import { selectFirstReleaseChanges, sendUpdateMailOnce } from './first-release';
+import { syncRecords } from './sync-records';
 import type { ServerDependencies } from '../dependencies';
-import { syncRecords } from './record-repository';
-import { validateRecords } from './validate-records';
+import { FIRST_APP_VERSION, getAppVersion } from '../http/app-version';
 import { createRoute, type Route } from '../http/route';
 
-export function createSyncRoutes({ firestore, clock }: ServerDependencies): Route[] {
+export function createSyncRoutes({ firestore, clock, mailer }: ServerDependencies): Route[] {
   return [
-    createRoute(syncEndpoint, async ({ member, body }) => {
-      const serverTime = clock.getNowMs();
-      const { results, acceptedRecords } = validateRecords(body.records, serverTime);
-      const changePage = await syncRecords(firestore, member.uid, acceptedRecords, body.cursor);
-      return { ...changePage, results, serverTime };
+    createRoute(syncEndpoint, async ({ member, body, headers }) => {
+      const response = await syncRecords(createRecordRepository(firestore, member.uid), body, clock.getNowMs());
+      if (getAppVersion(headers) !== FIRST_APP_VERSION) return response;
+
+      await sendUpdateMailOnce({ firestore, mailer, clock }, member);
+      return { ...response, changes: selectFirstReleaseChanges(response.changes) };
     }),
   ];
 }

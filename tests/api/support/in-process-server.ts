@@ -41,6 +41,7 @@ export function createInProcessServer(
     clock,
     objectStore: createDirectoryObjectStore(mediaSettings, clock),
     accountSettings: DEV_ACCOUNT_SETTINGS,
+    minAppVersion: '1.0.0',
     receiptVerifiers: [],
     mailer: { sendMail: async (message) => void sentMail.push(message) },
     ...overrides,

@@ -21,6 +21,12 @@ function sendSync(records: unknown[], cursor = 0, sender = member) {
   return server.sendRequest(syncEndpoint, { body: { records, cursor } }, sender);
 }
 
+async function sendFirstReleaseSync() {
+  const headers = { Authorization: `Bearer ${member.idToken}` };
+  const body = JSON.stringify({ records: [], cursor: 0 });
+  return (await server.fetch('http://api.test/v1/sync', { method: 'POST', headers, body })).json();
+}
+
 function buildHighlights(count: number, idPrefix = 'highlight') {
   return Array.from({ length: count }, (_, index) => buildHighlight({ id: `${idPrefix}-${index}` }));
 }
@@ -106,6 +112,84 @@ test('refuses more than 200 records', async () => {
 
 test('refuses a body over 1 MB', async () => {
   await expect(sendSync(['a'.repeat(1_000_000)])).rejects.toMatchObject({ status: 413, code: 'body_too_large' });
+});
+
+test('stores a note that ends in half an emoji, with the rest of its batch', async () => {
+  await sendSync([buildHighlight({ note: 'Well done 🎉 \ud83d' }), buildProgress()]);
+
+  expect((await sendSync([])).changes).toMatchObject([{ note: 'Well done 🎉 \ufffd' }, { kind: 'progress' }]);
+});
+
+test('keeps edits of different fields', async () => {
+  const version = { updatedAt: 2000, deviceId: 'device-b' };
+  await sendSync([buildHighlight({ note: 'Try this', fieldVersions: { note: version } })]);
+
+  const { changes } = await sendSync([buildHighlight({ color: 'pink', fieldVersions: { color: version } })]);
+
+  expect(changes).toMatchObject([{ note: 'Try this', color: 'pink' }]);
+});
+
+test('refuses a field edit dated after the server time', async () => {
+  const version = { updatedAt: server.clock.getNowMs() + 1, deviceId: 'device-b' };
+
+  const { results } = await sendSync([buildHighlight({ fieldVersions: { note: version } })]);
+
+  expect(results).toEqual([{ status: 'future_timestamp' }]);
+});
+
+test.each([
+  ['kind', { kind: 'reflection' }, 'reflection'],
+  ['value', { color: 'purple' }, 'color'],
+  ['field', { tags: [['nested']] }, 'tags'],
+  ['field version', { fieldVersions: { id: { updatedAt: 1, deviceId: 'a' } } }, 'fieldVersions'],
+])('refuses to store an unknown %s, and names it', async (_part, fields, name) => {
+  expect(await sendSync([{ ...buildHighlight(), ...fields }])).toMatchObject({
+    results: [{ status: 'invalid', message: expect.stringContaining(name) }],
+    changes: [],
+  });
+});
+
+describe('with documents that another release stored', () => {
+  const unknownRecord = { kind: 'reflection', id: 'one', updatedAt: 1000, deviceId: 'device-z', mood: 'calm' };
+  const purpleHighlight = { ...buildHighlight(), color: 'purple', tags: ['team'] };
+
+  beforeEach(async () => {
+    const user = server.dependencies.firestore.doc(`users/${member.uid}`);
+    await user
+      .collection('records')
+      .doc('reflection:one')
+      .set({ ...unknownRecord, revision: 1 });
+    await user
+      .collection('records')
+      .doc('highlight:highlight-1')
+      .set({ ...purpleHighlight, revision: 2 });
+    await user.collection('sync').doc('state').set({ revision: 2 });
+  });
+
+  test('returns them whole', async () => {
+    expect((await sendSync([])).changes).toEqual([unknownRecord, purpleHighlight]);
+  });
+
+  test('keeps an unknown value and field through an edit', async () => {
+    const fieldVersions = { note: { updatedAt: 2000, deviceId: 'device-b' } };
+
+    const { changes } = await sendSync([{ ...purpleHighlight, note: 'Try this', fieldVersions }], 2);
+
+    expect(changes).toMatchObject([{ color: 'purple', tags: ['team'], note: 'Try this' }]);
+  });
+
+  test('sends release 1.0, which has no version header, only what it can read', async () => {
+    expect((await sendFirstReleaseSync()).changes).toEqual([buildHighlight({ color: 'yellow' })]);
+  });
+});
+
+test('emails a member who syncs with release 1.0 once', async () => {
+  await sendFirstReleaseSync();
+  await sendFirstReleaseSync();
+
+  expect(server.sentMail.filter(({ to }) => to === member.email)).toMatchObject([
+    { subject: 'Please update Cairnway' },
+  ]);
 });
 
 describe('ownership', () => {

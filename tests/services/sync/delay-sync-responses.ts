@@ -1,4 +1,5 @@
 import { syncEndpoint } from '@/domain/sync/sync';
+import { syncRecords } from '@/functions/src/sync/sync-records';
 import type { FakeServer } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 
@@ -8,7 +9,7 @@ export function delaySyncResponses(server: FakeServer) {
   const delay = new Promise<void>((resolve) => (resolveDelay = resolve));
   server.setHandler(syncEndpoint, async ({ body }) => {
     await delay;
-    return server.getSyncStore().handleSync(body, server.clock.getNowMs());
+    return syncRecords(server.getSyncStore(), body, server.clock.getNowMs());
   });
   return async function releaseResponses() {
     resolveDelay();

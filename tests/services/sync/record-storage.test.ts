@@ -74,6 +74,37 @@ test('a synced record survives the corruption of any one stored value', async ()
   expect(highlightCounts).toEqual(new Set([1]));
 });
 
+describe.each([
+  ['is not a row', () => 42],
+  ['has lost its ID', (json: string) => JSON.parse(json.replace('"id":', '"di":'))],
+  ['has an invalid field', (json: string) => JSON.parse(json.replace('"note":null', '"note":7'))],
+])('when a synced record in a shard %s', (_fault, corruptRow) => {
+  const SHARD_KEY = 'v1/members/member-1/records/highlight:00';
+
+  beforeEach(async () => {
+    device.services.records.saveRecord(buildHighlight({ id: 'synced-00' }));
+    await flushPromises();
+    await device.updateStatus({ isOnline: false });
+    device.services.records.saveRecord(buildHighlight({ id: 'unsynced-00' }));
+    const [syncedRow, unsyncedRow] = JSON.parse(device.storage.values.get(SHARD_KEY)!);
+    device.storage.values.set(SHARD_KEY, JSON.stringify([corruptRow(JSON.stringify(syncedRow)), unsyncedRow]));
+    await device.launchApp();
+    await device.launchApp();
+    await device.updateStatus({ isOnline: true });
+  });
+
+  test("the shard's unsynced record still reaches the server", () => {
+    expect(device.server.getSyncStore().getRecords('highlight')).toMatchObject([
+      { id: 'synced-00' },
+      { id: 'unsynced-00' },
+    ]);
+  });
+
+  test('it is fetched again', () => {
+    expect(countHighlights()).toBe(2);
+  });
+});
+
 describe('ten years of daily sessions compared with one week', () => {
   async function launchWithHistory(dayCount: number) {
     const historyDevice = new TestDevice();

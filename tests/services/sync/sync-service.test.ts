@@ -1,4 +1,5 @@
 import { syncEndpoint } from '@/domain/sync/sync';
+import { syncRecords } from '@/functions/src/sync/sync-records';
 import { FakeServer } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { buildHighlight, buildProgress } from '@/tests/support/record-builders';
@@ -86,7 +87,7 @@ describe('queue', () => {
   test('an edit made while its record is in flight stays pending', async () => {
     server.setHandler(syncEndpoint, ({ body }) => {
       if (getPercent(deviceA) === 40) savePercent(deviceA, 41);
-      return server.getSyncStore().handleSync(body, server.clock.getNowMs());
+      return syncRecords(server.getSyncStore(), body, server.clock.getNowMs());
     });
     savePercent(deviceA, 40);
     await syncDevices(deviceA);
