@@ -3,8 +3,10 @@ import type { Auth } from 'firebase-admin/auth';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import type { PlanGrant } from '@/domain/billing/entitlements';
+import { addPlanEnd, endTimesSchema } from '@/domain/billing/end-times';
+import { type PlanGrant, storedGrantsSchema } from '@/domain/billing/entitlements';
 import { PAID_PLANS } from '@/domain/billing/plans';
+import type { Clock } from '@/domain/common/clock';
 import { formatValidationError } from '@/domain/common/validation';
 
 import { assertEmailVerified, getAccountByEmail } from './command/accounts';
@@ -27,13 +29,22 @@ export function parsePlanGrant(options: { plan?: string; until?: string }, nowMs
 
 /** Replaces the account's operator grant, or removes it when `grant` is null. Store purchases are untouched. */
 export async function setOperatorGrant(
-  { auth, firestore }: { auth: Auth; firestore: Firestore },
+  { auth, clock, firestore }: { auth: Auth; clock: Clock; firestore: Firestore },
   email: string,
   grant: PlanGrant | null,
 ): Promise<void> {
   const user = await getAccountByEmail(auth, email);
   if (grant) assertEmailVerified(user);
 
-  const planGrants = { operator: grant ?? FieldValue.delete() };
-  await firestore.collection('users').doc(user.uid).set({ planGrants }, { merge: true });
+  const document = firestore.collection('users').doc(user.uid);
+  await firestore.runTransaction(async (transaction) => {
+    const fields = (await transaction.get(document)).data() ?? {};
+    const previousGrant = storedGrantsSchema.parse(fields).planGrants.operator;
+    transaction.set(document, { planGrants: { operator: grant ?? FieldValue.delete() } }, { merge: true });
+    if (!previousGrant || previousGrant.plan === grant?.plan) return;
+
+    const endedAt = Math.min(previousGrant.expiresAt, clock.getNowMs());
+    const { planEndTimes } = addPlanEnd(endTimesSchema.parse(fields), previousGrant.plan, endedAt);
+    transaction.update(document, { planEndTimes });
+  });
 }

@@ -1,10 +1,10 @@
 import { type RequestOptions, sendEndpointRequest } from '@/domain/api/endpoint-request';
 import type { Receipt } from '@/domain/billing/billing';
-import type { PaidPlan, PlanPeriod } from '@/domain/billing/plans';
 import { getTitleProductId, PLAN_PRODUCTS, type Product } from '@/domain/billing/products';
 import type { Title } from '@/domain/catalog/catalog';
 import type { BillingService, BillingSession, PurchaseResult } from '@/services/billing/billing-service';
 
+import { getFakePlanPrice } from './fake-store/fake-prices';
 import {
   createFakeOrderEndpoint,
   FAKE_STORE_NAME,
@@ -12,19 +12,13 @@ import {
   settleFakeOrdersEndpoint,
 } from './fake-store/fake-store-endpoints';
 
-const PLAN_PRICES_USD: Record<PaidPlan, Record<PlanPeriod, number>> = {
-  explorer: { monthly: 5.99, annual: 47.99 },
-  strategist: { monthly: 11.99, annual: 95.99 },
-  visionary: { monthly: 19.99, annual: 159.99 },
-};
-
-export const FAKE_PURCHASE_OUTCOMES = ['succeed', 'fail', 'pending', 'cancel'] as const;
+export const FAKE_PURCHASE_OUTCOMES = ['succeed', 'fail', 'pending', 'defer', 'cancel'] as const;
 
 /** The plans at fixed prices, and each title at its catalog price. */
 export function listFakeProducts(titles: readonly Title[]): Product[] {
   const planProducts = PLAN_PRODUCTS.map(({ productId, plan, planPeriod }) => ({
     productId,
-    price: { amount: PLAN_PRICES_USD[plan][planPeriod], currency: 'USD' },
+    price: getFakePlanPrice(plan, planPeriod),
   }));
   const titleProducts = titles.map(({ id, price, currency }) => ({
     productId: getTitleProductId(id),
@@ -35,7 +29,7 @@ export function listFakeProducts(titles: readonly Title[]): Product[] {
 
 /** The phone's side of the fake store in dev/fake-store/. One instance serves each session in turn. */
 export class FakeBilling {
-  /** How the next purchase on this client ends. */
+  /** How the next purchase on this client ends. `defer` is a pending order without a receipt, as with Ask to Buy. */
   outcome: (typeof FAKE_PURCHASE_OUTCOMES)[number] = 'succeed';
 
   private readonly listeners = new Set<(receipt: Receipt) => void>();
@@ -80,12 +74,12 @@ export class FakeBilling {
     if (this.outcome === 'cancel') return { status: 'cancelled' };
     if (this.outcome === 'fail' || !product) return { status: 'failed' };
 
-    const body = { product, accountToken: session.getAccountToken(), isPending: this.outcome === 'pending' };
+    const body = { product, accountToken: session.getAccountToken(), isPending: this.outcome !== 'succeed' };
     const receipt = await sendEndpointRequest(
       createFakeOrderEndpoint,
       { params: this.params, body },
       this.requestOptions,
     );
-    return { status: 'ordered', receipt };
+    return this.outcome === 'defer' ? { status: 'deferred' } : { status: 'ordered', receipt };
   }
 }

@@ -1,7 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
 import { hasErrorCode } from '@/domain/api/api-error';
 import type { GatedItem } from '@/domain/billing/entitlements';
 import type { ContentFormat } from '@/domain/billing/plans';
@@ -17,7 +16,6 @@ import type { StackNavigation } from '../navigation/routes';
 export function usePlansRedirect(item: GatedItem, format: ContentFormat, error?: unknown): boolean {
   const navigation = useNavigation<StackNavigation>();
   const { params } = useRoute();
-  const { account } = useServices();
   const getLockReason = useLockReason();
   const confirmPlan = useConfirmPlan();
   const lockReason = hasErrorCode(error, 'entitlement_required') ? 'notInPlan' : getLockReason(item, format);
@@ -28,7 +26,6 @@ export function usePlansRedirect(item: GatedItem, format: ContentFormat, error?:
       confirmPlan();
       navigation.goBack();
     } else {
-      account.refreshInBackground();
       navigation.replace('Plans', { ...params, itemId: item.id, format });
     }
   });

@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 
 import type { ContentFormat } from '@/domain/billing/plans';
 import type { CatalogFilters } from '@/domain/catalog/catalog-endpoints';
+import type { PlansTrigger } from '@/services/billing/offers';
 import type { LibrarySection } from '@/services/library/library-sections';
 
 export type TabParamList = {
@@ -47,7 +48,7 @@ export type StackParamList = {
   PastSeasons: undefined;
   Progress: undefined;
   /** `itemId` and `format` name what was locked. `itemId` alone offers that title for a one-off purchase. */
-  Plans: ({ itemId?: string; format?: ContentFormat; reason?: 'companionLimit' } & LockedRequest) | undefined;
+  Plans: ({ itemId?: string; format?: ContentFormat; reason?: PlansTrigger['reason'] } & LockedRequest) | undefined;
   /** With `isContinuation`, success returns to the screen that asked for it; otherwise it leads to Home. */
   SignIn: { isContinuation?: boolean } | undefined;
   Profile: undefined;

@@ -13,6 +13,7 @@ import { usePlansTrigger } from '@/hooks/billing/use-plans-trigger';
 import { useRestorePurchases } from '@/hooks/billing/use-restore-purchases';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
+import { useLeaveWhenUnlocked } from '../hooks/use-leave-when-unlocked';
 import { useMemberAction } from '../hooks/use-member-action';
 import { useOpenUnlocked } from '../hooks/use-open-unlocked';
 import type { StackScreenProps } from '../navigation/routes';
@@ -28,11 +29,20 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
   const startCheckout = useMemberAction(
     (product: Product, isGuestChoice: boolean) => void services.checkout.startCheckout(product, { isGuestChoice }),
   );
-  const restorePurchases = useMemberAction(() => restore.mutate(undefined, { onSuccess: openUnlocked }));
+  const restorePurchases = useMemberAction(() => restore.mutate());
+
+  function leaveForUnlocked(): void {
+    if (!openUnlocked()) navigation.goBack();
+  }
 
   function closePlans(): void {
-    if (checkout?.status !== 'succeeded' || !openUnlocked()) navigation.goBack();
+    if (checkout?.status === 'succeeded') leaveForUnlocked();
+    else navigation.goBack();
   }
+
+  // A checkout in progress leaves by itself, after its success message.
+  const isCheckingOut = checkout !== null && checkout.status !== 'cancelled' && checkout.status !== 'failed';
+  useLeaveWhenUnlocked(trigger, !isCheckingOut, leaveForUnlocked);
 
   if (checkout && isFullScreenStep(checkout)) {
     return (

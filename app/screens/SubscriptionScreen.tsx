@@ -2,6 +2,7 @@ import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import { SubscriptionDetails, SubscriptionSkeleton } from '@/components/billing/SubscriptionDetails';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -19,10 +20,12 @@ export function SubscriptionScreen({ navigation }: StackScreenProps<'Subscriptio
     <Screen>
       <ScreenHeader title="Subscription" onBack={navigation.goBack} />
       <ScrollContent>
+        {currentPlan && error && <ErrorBanner title="This may be out of date" error={error} onRetry={refetch} />}
         {currentPlan && (
           <SubscriptionDetails
             {...currentPlan}
             onOpenPlans={() => navigation.navigate('Plans')}
+            onResumePlan={() => navigation.navigate('Plans', { reason: 'resume' })}
             onOpenStorePage={(url) => void openURL(url).catch(() => toasts.showError('Couldn’t open the store.'))}
           />
         )}

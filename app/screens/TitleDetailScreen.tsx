@@ -17,7 +17,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatAuthorNames, type Title } from '@/domain/catalog/catalog';
-import { useTitlePriceLabel } from '@/hooks/billing/use-products';
+import { useBuyLabel } from '@/hooks/billing/use-products';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsSaved } from '@/hooks/library/use-saved-state';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
@@ -35,7 +35,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   const { uid } = useServices();
   const isSaved = useIsSaved(title.id);
   const { onSavedChange } = useItemActions();
-  const priceLabel = useTitlePriceLabel(title.id);
+  const buyLabel = useBuyLabel(title.id);
   const downloadActions = useDownloadActions();
   const openContent = useOpenContent();
   const isNarrowWindow = useIsNarrowWindow();
@@ -78,10 +78,10 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
           onPress={() => onSavedChange(title, !isSaved)}
         />
         <DownloadAction item={title} {...downloadActions} />
-        {priceLabel !== null && (
+        {buyLabel !== null && (
           <ActionBarItem
             icon="pricetag-outline"
-            label={`Buy ${priceLabel}`}
+            label={buyLabel}
             onPress={() => navigation.navigate('Plans', { itemId: title.id })}
           />
         )}

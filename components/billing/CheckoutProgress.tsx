@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADII, SIZES } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
-import type { Checkout } from '@/services/billing/checkout-service';
+import type { Checkout } from '@/services/billing/checkout-presenter';
 
 import { VerificationPrompt } from './VerificationPrompt';
 import { Celebration } from '../ui/Celebration';

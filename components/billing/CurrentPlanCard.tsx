@@ -1,11 +1,11 @@
 import { formatDate } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
+import type { Subscription } from '@/domain/billing/billing';
+import type { Entitlements } from '@/domain/billing/entitlements';
 import { DEFAULT_MIN_TIERS, isPlanAtLeast, PLAN_NAMES } from '@/domain/billing/plans';
-import { findPlanProduct } from '@/domain/billing/products';
 import { getDailyQuestionLimit } from '@/domain/companion/companion';
-import type { CurrentPlan } from '@/hooks/billing/use-current-plan';
-import { PERIOD_NOUNS } from '@/services/billing/offers';
+import { describeSubscription } from '@/services/billing/subscription-wording';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -20,19 +20,17 @@ const BENEFITS = [
   { label: 'Worksheets and study guides', minTier: DEFAULT_MIN_TIERS.worksheet },
 ];
 
-function describeRenewal({ entitlements, subscription }: CurrentPlan): string {
-  const { planPeriod, planRenewsAt, willRenew } = entitlements;
+interface CurrentPlanCardProps {
+  entitlements: Entitlements;
+  /** The subscription that gives the plan. Null for an operator's grant. */
+  subscription: Subscription | null;
+}
+
+function describeRenewal({ entitlements: { planRenewsAt }, subscription }: CurrentPlanCardProps): string {
   if (planRenewsAt === null) return 'Your pathway and the titles you buy need no plan.';
-
-  const date = formatDate(planRenewsAt, 'PP');
-  if (planPeriod === null) return `Provided by Cairnway until ${date}.`;
-  if (subscription?.isInGracePeriod) return `Ends on ${date} unless the payment goes through.`;
-  if (!willRenew) return `Cancelled. Yours until ${date}.`;
-
-  const nextProduct = findPlanProduct(subscription?.nextProductId ?? null);
-  return nextProduct && nextProduct.productId !== subscription?.productId
-    ? `Changes to ${nextProduct.planPeriod} ${PLAN_NAMES[nextProduct.plan]} on ${date}.`
-    : `Billed each ${PERIOD_NOUNS[planPeriod]}. Renews on ${date}.`;
+  return subscription
+    ? describeSubscription(subscription)
+    : `Provided by Cairnway until ${formatDate(planRenewsAt, 'PP')}.`;
 }
 
 function BenefitRow({ label, isIncluded }: { label: string; isIncluded: boolean }): ReactElement {
@@ -47,7 +45,7 @@ function BenefitRow({ label, isIncluded }: { label: string; isIncluded: boolean 
   );
 }
 
-export function CurrentPlanCard(props: CurrentPlan): ReactElement {
+export function CurrentPlanCard(props: CurrentPlanCardProps): ReactElement {
   const { plan } = props.entitlements;
   return (
     <Card gap="lg" outline={plan === 'none' ? undefined : 'gold'}>

@@ -26,6 +26,7 @@ const ICON_BY_OFFER_ID: Record<OfferId, IconName> = {
 
 const BADGE_BY_STATUS: Partial<Record<Offer['status'], ComponentProps<typeof Badge>>> = {
   current: { label: 'Your plan' },
+  resumable: { label: 'Your plan' },
   owned: { label: 'Owned' },
   scheduled: { label: 'Next plan', tone: 'gold' },
   pending: { label: 'Processing', tone: 'gold' },

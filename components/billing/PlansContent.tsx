@@ -4,6 +4,7 @@ import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { PlansTrigger } from '@/services/billing/offers';
 
 import { OfferList } from './OfferList';
+import { PendingOrderBanner } from './PendingOrderBanner';
 import { PlansHeadline } from './PlansHeadline';
 import { PlansSkeleton } from './PlansSkeleton';
 import { PurchaseButton } from './PurchaseButton';
@@ -33,11 +34,13 @@ export function PlansContent({
     );
   }
 
+  const pendingOrder = selection.selectedOffer?.pendingOrder;
   const terms = <PurchaseTerms selection={selection} onOpenLegal={onOpenLegal} />;
   return (
     <>
       <ScrollContent>
         <PlansHeadline trigger={trigger} />
+        {pendingOrder && <PendingOrderBanner order={pendingOrder} />}
         <OfferList selection={selection} />
         {areTermsScrolled && terms}
       </ScrollContent>

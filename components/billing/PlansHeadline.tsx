@@ -31,6 +31,8 @@ function getWording(trigger: PlansTrigger): { title: string; message: string } {
     const message = `Visionary raises your ${getDailyQuestionLimit('none')} questions a day to ${getDailyQuestionLimit('visionary')}.`;
     return { title: 'Ask more questions', message };
   }
+  if (reason === 'resume')
+    return { title: 'Keep your plan', message: 'It carries on without a break. Cancel any time.' };
   if (!format) {
     return item
       ? { title: `Unlock ${item.name}`, message: 'Buy it once, or open the library with a plan.' }
@@ -54,7 +56,9 @@ export function PlansHeadline({ trigger }: { trigger: PlansTrigger }): ReactElem
     return (
       <CenteredMessage
         illustration={
-          !isNarrowWindow && <IconCircle isLarge tone="gold" icon={trigger.reason ? 'sparkles' : 'diamond'} />
+          !isNarrowWindow && (
+            <IconCircle isLarge tone="gold" icon={trigger.reason === 'companionLimit' ? 'sparkles' : 'diamond'} />
+          )
         }
         title={title}
         titleVariant={isNarrowWindow ? 'title' : 'largeTitle'}

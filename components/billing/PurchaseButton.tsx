@@ -4,10 +4,11 @@ import type { Product } from '@/domain/billing/products';
 import type { OfferSelection } from '@/hooks/billing/use-offers';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
-import type { Checkout } from '@/services/billing/checkout-service';
+import type { Checkout } from '@/services/billing/checkout-presenter';
 import { describeCharge, type Offer } from '@/services/billing/offers';
 
 import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Text } from '../ui/Text';
 
 const DISABLED_LABEL_BY_STATUS: Partial<Record<Offer['status'], string>> = {
@@ -15,6 +16,7 @@ const DISABLED_LABEL_BY_STATUS: Partial<Record<Offer['status'], string>> = {
   scheduled: 'This is your next plan',
   owned: 'You own this title',
   pending: 'Processing, we’ll notify you',
+  blocked: 'Waiting for your other order',
 };
 
 interface PurchaseButtonProps {
@@ -35,10 +37,16 @@ function Notice({ message, color = 'goldText' }: { message: string; color?: 'gol
 
 /** The main button of Plans, below how the last attempt to buy the selected offer ended. */
 export function PurchaseButton({ selection, checkout, onPurchase, onClose }: PurchaseButtonProps): ReactElement {
-  const { selectedOffer: offer, subscription } = selection;
+  const { selectedOffer: offer, planCheck, subscription } = selection;
   const isNarrowWindow = useIsNarrowWindow();
   const product = offer?.product;
   if (!product) return <Button variant="secondary" label="Keep browsing" onPress={onClose} />;
+
+  if (offer.planPeriod && planCheck.isChecking)
+    return <Button isLoading variant="secondary" label="Checking your plan" onPress={planCheck.refetch} isSmall={isNarrowWindow} />;
+  if (offer.planPeriod && planCheck.error) {
+    return <ErrorBanner title="We couldn’t check your plan" error={planCheck.error} onRetry={planCheck.refetch} />;
+  }
 
   const disabledLabel = DISABLED_LABEL_BY_STATUS[offer.status];
   const attempt = checkout?.product.productId === product.productId ? checkout : null;
@@ -46,7 +54,7 @@ export function PurchaseButton({ selection, checkout, onPurchase, onClose }: Pur
     <>
       {offer.status === 'insufficient' && <Notice message={`${offer.name} doesn’t unlock what you opened.`} />}
       {attempt?.status === 'cancelled' && <Notice message="Purchase cancelled. You haven’t been charged." />}
-      {attempt?.status === 'failed' && <Notice message={attempt.message} color="danger" />}
+      {attempt?.status === 'failed' && !offer.pendingOrder && <Notice message={attempt.message} color="danger" />}
       <Button
         variant={disabledLabel ? 'secondary' : 'gold'}
         label={disabledLabel ?? describeCharge(offer, product, subscription).actionLabel}

@@ -12,9 +12,13 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const APPEARANCE_BY_STATUS: Record<PurchaseStatus, { label: string; icon: IconName; color: ForegroundColor }> = {
+const APPEARANCE_BY_STATUS: Record<
+  PurchaseStatus | 'unconfirmed',
+  { label: string; icon: IconName; color: ForegroundColor }
+> = {
   paid: { label: 'Paid', icon: 'checkmark-circle', color: 'accent' },
   pending: { label: 'Processing', icon: 'time', color: 'goldText' },
+  unconfirmed: { label: 'Not confirmed', icon: 'help-circle', color: 'secondaryText' },
   failed: { label: 'Payment failed', icon: 'alert-circle', color: 'danger' },
   refunded: { label: 'Refunded', icon: 'arrow-undo-circle', color: 'secondaryText' },
 };
@@ -22,12 +26,13 @@ const APPEARANCE_BY_STATUS: Record<PurchaseStatus, { label: string; icon: IconNa
 interface PurchaseCardProps {
   purchase: Purchase;
   item: CatalogItem;
+  isDuplicate: boolean;
   onOpen(): void;
 }
 
-export function PurchaseCard({ purchase, item, onOpen }: PurchaseCardProps): ReactElement {
-  const { amount, currency, purchasedAt, status } = purchase;
-  const { label, icon, color } = APPEARANCE_BY_STATUS[status];
+export function PurchaseCard({ purchase, item, isDuplicate, onOpen }: PurchaseCardProps): ReactElement {
+  const { amount, currency, isUnconfirmed, purchasedAt, status } = purchase;
+  const { label, icon, color } = APPEARANCE_BY_STATUS[isUnconfirmed ? 'unconfirmed' : status];
   return (
     <LibraryCard onPress={onOpen} controls={<Icon name="chevron-forward" size="sm" color="tertiaryText" />}>
       <ItemSummary item={item}>
@@ -41,6 +46,11 @@ export function PurchaseCard({ purchase, item, onOpen }: PurchaseCardProps): Rea
             {label}
           </Text>
         </Row>
+        {isDuplicate && (
+          <Text variant="caption" color="goldText">
+            You already owned this. Ask the store for a refund.
+          </Text>
+        )}
       </ItemSummary>
     </LibraryCard>
   );

@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import type { OfferSelection } from '@/hooks/billing/use-offers';
-import { describeCharge } from '@/services/billing/offers';
+import { describeCharge, type Offer } from '@/services/billing/offers';
 
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+
+const STATUSES_WITH_TERMS: Offer['status'][] = ['available', 'insufficient', 'resumable', 'scheduled'];
 
 interface PurchaseTermsProps {
   selection: OfferSelection;
@@ -15,10 +17,11 @@ interface PurchaseTermsProps {
 }
 
 export function PurchaseTerms({ selection, onOpenLegal }: PurchaseTermsProps): ReactElement {
-  const { selectedOffer: offer, subscription } = selection;
+  const { selectedOffer: offer, planCheck, subscription } = selection;
+  const areTermsKnown = offer?.planPeriod === null || (!planCheck.isChecking && !planCheck.error);
   return (
     <Row wrap justify="center">
-      {offer?.product && offer.status !== 'current' && (
+      {offer?.product && areTermsKnown && STATUSES_WITH_TERMS.includes(offer.status) && (
         <Text variant="footnote" color="secondaryText" align="center">
           {describeCharge(offer, offer.product, subscription).terms}
         </Text>

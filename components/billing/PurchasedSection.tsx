@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { listPurchasesEndpoint } from '@/domain/billing/billing';
+import type { Purchase } from '@/domain/billing/billing';
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
+import { usePurchases } from '@/hooks/billing/use-purchases';
 import { useRestorePurchases } from '@/hooks/billing/use-restore-purchases';
 import { useItemRows } from '@/hooks/library/use-item-rows';
 
@@ -14,17 +14,30 @@ interface PurchasedSectionProps {
   onBrowse(): void;
 }
 
+/** True for each paid purchase of a title but its earliest. `purchases` is sorted newest first. */
+function isDuplicatePurchase(purchase: Purchase, purchases: readonly Purchase[]): boolean {
+  const earliest = purchases.findLast(({ titleId, status }) => titleId === purchase.titleId && status === 'paid');
+  return purchase.status === 'paid' && purchase !== earliest;
+}
+
 export function PurchasedSection({ onOpenItem, onBrowse }: PurchasedSectionProps): ReactElement {
-  const query = useEndpointQuery(listPurchasesEndpoint, {}, { staleTime: 0 });
-  const records = query.data?.purchases ?? [];
+  const query = usePurchases();
+  const records = query.data ?? [];
   const purchases = useItemRows({ records, isLoading: query.isPending }, ({ titleId }) => titleId);
   const restore = useRestorePurchases();
 
   return (
     <LibraryList
       {...purchases}
-      failure={query.isLoadingError ? { error: query.error, onRetry: () => void query.refetch() } : purchases.failure}
-      renderRow={({ record, item }) => <PurchaseCard purchase={record} item={item} onOpen={() => onOpenItem(item)} />}
+      failure={query.error ? { error: query.error, onRetry: () => void query.refetch() } : purchases.failure}
+      renderRow={({ record, item }) => (
+        <PurchaseCard
+          purchase={record}
+          item={item}
+          isDuplicate={isDuplicatePurchase(record, records)}
+          onOpen={() => onOpenItem(item)}
+        />
+      )}
       emptyState={{
         icon: 'bag-handle-outline',
         title: 'No purchases yet',

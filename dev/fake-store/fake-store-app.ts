@@ -6,6 +6,7 @@ import { html } from 'hono/html';
 
 import { sendEndpointRequest } from '@/domain/api/endpoint-request';
 import { receiveStoreWebhookEndpoint } from '@/domain/billing/billing';
+import { formatPrice } from '@/domain/billing/products';
 import { systemClock } from '@/domain/common/clock';
 
 import { FakeStore } from './fake-store';
@@ -35,11 +36,13 @@ async function deliverWebhook(apiUrl: string, payload: string): Promise<void> {
 }
 
 function renderRow(transaction: FakeTransaction): ReturnType<typeof html> {
-  const { customerId, productId, status, transactionId } = transaction;
+  const { customerId, price, productId, renewal, status, transactionId } = transaction;
+  const details = [status, price && formatPrice(price), renewal && `next: ${renewal.nextProductId ?? 'none'}`];
   const buttons = listAvailableActions(transaction).map(
     (action) => html`<button formaction="/transactions/${transactionId}/${action}">${action}</button> `,
   );
-  return html`<p><b>${productId}</b>: ${status}<br /><small>uid ${customerId}</small><br />${buttons}</p>`;
+  const summary = details.filter(Boolean).join(', ');
+  return html`<p><b>${productId}</b>: ${summary}<br /><small>uid ${customerId}</small><br />${buttons}</p>`;
 }
 
 /** Serves the endpoints that dev/billing.fake.ts calls, and at `/` a page that settles, renews and refunds. */

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../api/endpoint';
+import { endTimesSchema } from '../billing/end-times';
 import { entitlementsSchema } from '../billing/entitlements';
 import { emptyObjectSchema, timestampSchema } from '../common/primitives';
 
 export const accountSchema = entitlementsSchema.extend({
+  ...endTimesSchema.shape,
+  /** The server's time when it resolved the entitlements. Null in an account that a device stored without it. */
+  checkedAt: timestampSchema.nullable().default(null),
   id: z.string(),
   email: z.string(),
   emailVerified: z.boolean(),

@@ -24,8 +24,11 @@ export type PurchaseStatus = z.infer<typeof purchaseStatusSchema>;
 export const transactionStatusSchema = z.enum([...purchaseStatusSchema.options, 'expired', 'replaced']);
 export type TransactionStatus = z.infer<typeof transactionStatusSchema>;
 
-/** `scheduled` is a change of plan that applies at the end of the current period. */
-const receiptStatusSchema = z.enum([...transactionStatusSchema.options, 'scheduled']);
+/**
+ * `scheduled` is a change of plan that applies at the end of the current period. `unconfirmed` is an order that expired
+ * while it was pending.
+ */
+const receiptStatusSchema = z.enum([...transactionStatusSchema.options, 'scheduled', 'unconfirmed']);
 export type ReceiptStatus = z.infer<typeof receiptStatusSchema>;
 
 /** A one-off purchase of a title. */
@@ -37,6 +40,9 @@ const purchaseSchema = z.object({
   amount: z.number().nullable(),
   currency: z.string().nullable(),
   status: purchaseStatusSchema,
+  /** True for a `pending` purchase that expired. The store can still settle it. */
+  isUnconfirmed: z.boolean(),
+  /** Empty until the store has given the order a number. */
   providerRef: z.string(),
   purchasedAt: timestampSchema,
 });
@@ -55,13 +61,53 @@ const subscriptionSchema = z.object({
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
+/** An order that blocks a second one of the same title, or of any plan, until it is settled or `expiresAt` passes. */
+export const pendingOrderSchema = z.object({
+  id: idSchema,
+  productId: productIdSchema,
+  /** `open` while its payment sheet is on a device's screen, and `pending` once the store has the order. */
+  status: z.enum(['open', 'pending']),
+  orderedAt: timestampSchema,
+  expiresAt: timestampSchema,
+});
+export type PendingOrder = z.infer<typeof pendingOrderSchema>;
+
+/** The device chooses `checkoutId`, so it can also close a checkout whose response it never received. */
+const checkoutRequestSchema = receiptSchema.pick({ store: true, productId: true }).extend({ checkoutId: idSchema });
+export type CheckoutRequest = z.infer<typeof checkoutRequestSchema>;
+
+/** `ordered` includes an order that awaits approval. `ended` is a cancelled or failed sheet, or a final receipt. */
+export const checkoutResultSchema = z.enum(['ordered', 'ended']);
+export type CheckoutResult = z.infer<typeof checkoutResultSchema>;
+
 export const createCheckoutEndpoint = {
   method: 'post',
   path: '/v1/billing/checkouts',
   access: 'member',
-  summary: 'Check that the member may buy a product, and get the token that names the account to the store',
-  request: z.object({ body: receiptSchema.pick({ store: true, productId: true }) }),
+  summary: 'Reserve a product that the member may buy, and get the token that names the account to the store',
+  request: z.object({ body: checkoutRequestSchema }),
   response: z.object({ accountToken: z.uuid() }),
+} satisfies Endpoint;
+
+export const closeCheckoutEndpoint = {
+  method: 'put',
+  path: '/v1/billing/checkouts/{checkoutId}/result',
+  access: 'member',
+  summary: 'Report how the payment sheet closed',
+  request: z.object({
+    params: z.object({ checkoutId: idSchema }),
+    body: z.strictObject({ result: checkoutResultSchema }),
+  }),
+  response: emptyObjectSchema,
+} satisfies Endpoint;
+
+export const listPendingOrdersEndpoint = {
+  method: 'get',
+  path: '/v1/billing/pending-orders',
+  access: 'member',
+  summary: 'List the orders of every device that are neither settled nor expired',
+  request: emptyObjectSchema,
+  response: z.object({ orders: z.array(pendingOrderSchema) }),
 } satisfies Endpoint;
 
 export const submitReceiptEndpoint = {
@@ -86,9 +132,9 @@ export const getSubscriptionEndpoint = {
   method: 'get',
   path: '/v1/billing/subscription',
   access: 'member',
-  summary: 'Get the active store subscription',
+  summary: 'Get the active store subscription with the highest plan, and any others that a store also bills',
   request: emptyObjectSchema,
-  response: z.object({ subscription: subscriptionSchema.nullable() }),
+  response: z.object({ subscription: subscriptionSchema.nullable(), otherSubscriptions: z.array(subscriptionSchema) }),
 } satisfies Endpoint;
 
 export const receiveStoreWebhookEndpoint = {

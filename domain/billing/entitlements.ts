@@ -66,8 +66,12 @@ export function getMinTier(item: GatedItem, format: ContentFormat): Plan {
   return item.minTier[format] ?? DEFAULT_MIN_TIERS[format];
 }
 
+/** True for the formats that buying a title unlocks. */
+export function isTitleFormat(format: ContentFormat): boolean {
+  return format === 'ebook' || format === 'audio';
+}
+
 export function canAccessFormat(entitlements: Entitlements, item: GatedItem, format: ContentFormat): boolean {
-  const isTitleFormat = format === 'ebook' || format === 'audio';
-  if (isTitleFormat && entitlements.purchasedTitleIds.includes(item.id)) return true;
+  if (isTitleFormat(format) && entitlements.purchasedTitleIds.includes(item.id)) return true;
   return isPlanAtLeast(entitlements.plan, getMinTier(item, format));
 }

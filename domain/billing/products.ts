@@ -16,7 +16,7 @@ export type Price = z.infer<typeof priceSchema>;
 export const productSchema = z.object({ store: idSchema, productId: productIdSchema, price: priceSchema });
 export type Product = z.infer<typeof productSchema>;
 
-interface PlanProduct {
+export interface PlanProduct {
   productId: string;
   plan: PaidPlan;
   planPeriod: PlanPeriod;
@@ -37,6 +37,11 @@ export function findPlanProduct(productId: string | null): PlanProduct | undefin
 /** An upgrade applies at once. Any other change of plan or period applies when the paid period ends. */
 export function isPlanUpgrade(currentProductId: string, productId: string): boolean {
   return !isPlanAtLeast(findPlanProduct(currentProductId)?.plan ?? 'none', findPlanProduct(productId)?.plan ?? 'none');
+}
+
+/** True when a pending order of one product blocks the other: both are plans, or they are the same title. */
+export function areOrdersExclusive(leftProductId: string, rightProductId: string): boolean {
+  return leftProductId === rightProductId || Boolean(findPlanProduct(leftProductId) && findPlanProduct(rightProductId));
 }
 
 /** Google Play allows no hyphen in a product ID, and a title's ID has no underscore, so the mapping is reversible. */

@@ -1,13 +1,12 @@
-import { useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useState } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
 import type { Subscription } from '@/domain/billing/billing';
 import { NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
 import type { PlanPeriod } from '@/domain/billing/plans';
 import {
   calculateAnnualSavingPercent,
   getDefaultOfferId,
+  getDefaultPeriod,
   listOffers,
   type Offer,
   type OfferContext,
@@ -16,8 +15,12 @@ import {
 } from '@/services/billing/offers';
 
 import { useCurrentPlan } from './use-current-plan';
+import { usePendingOrders } from './use-pending-orders';
 import { useProducts } from './use-products';
 import { useAccount } from '../account/use-account';
+
+/** How long Plans shows its skeleton while it checks the plan. After that only the purchase button waits. */
+const PLAN_CHECK_SKELETON_MS = 1000;
 
 export interface OfferSelection {
   offers: Offer[];
@@ -27,21 +30,34 @@ export interface OfferSelection {
   selectPeriod(planPeriod: PlanPeriod): void;
   annualSavingPercent: number;
   subscription: Subscription | null;
+  /** The terms of a plan depend on `subscription`, so none is sold while it is being checked or failed to load. */
+  planCheck: { isChecking: boolean; error: Error | null; refetch(): void };
   isLoading: boolean;
   refetch(): void;
 }
 
+function useHasElapsed(durationMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+  return hasElapsed;
+}
+
+/** Every paywall shows these offers, so this is where entitlements are refreshed before one. */
 export function useOffers(trigger: PlansTrigger): OfferSelection {
-  const { receipts } = useStore(useServices().checkout.receiptStore);
+  const pendingOrders = usePendingOrders();
   const entitlements = useAccount() ?? NO_ENTITLEMENTS;
-  const subscription = useCurrentPlan().currentPlan?.subscription ?? null;
+  const { currentPlan, ...planCheck } = useCurrentPlan();
+  const isPlanCheckSlow = useHasElapsed(PLAN_CHECK_SKELETON_MS);
   const { data: products = [], isPending, refetch } = useProducts(trigger.item?.id);
   const [chosenOfferId, selectOffer] = useState<OfferId>();
   const [chosenPeriod, selectPeriod] = useState<PlanPeriod>();
 
-  const pendingProductIds = receipts.map(({ productId }) => productId);
-  const context: OfferContext = { ...trigger, entitlements, subscription, products, pendingProductIds };
-  const planPeriod = chosenPeriod ?? entitlements.planPeriod ?? 'annual';
+  const subscription = currentPlan?.subscription ?? null;
+  const context: OfferContext = { ...trigger, entitlements, subscription, products, pendingOrders };
+  const planPeriod = chosenPeriod ?? getDefaultPeriod(context);
   const offers = listOffers(context, planPeriod);
   const selectedOfferId = chosenOfferId ?? getDefaultOfferId(context);
 
@@ -53,7 +69,8 @@ export function useOffers(trigger: PlansTrigger): OfferSelection {
     selectPeriod,
     annualSavingPercent: calculateAnnualSavingPercent(products),
     subscription,
-    isLoading: isPending,
+    planCheck,
+    isLoading: isPending || (planCheck.isChecking && !isPlanCheckSlow),
     refetch: () => void refetch(),
   };
 }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatPrice, getTitleProductId, type Product } from '@/domain/billing/products';
 
+import { usePendingOrders } from './use-pending-orders';
 import { useAccount } from '../account/use-account';
 
 /** The store's plans, and the title `itemId` once the device has fetched it. */
@@ -16,9 +17,14 @@ export function useProducts(itemId = ''): UseQueryResult<Product[]> {
   });
 }
 
-/** The store's one-off price of a title, such as "$6.99". Null when the member owns it or cannot buy it. */
-export function useTitlePriceLabel(titleId: string): string | null {
+/** "Buy $6.99", or "Processing" while an order for the title is pending. Null when it is owned or cannot be bought. */
+export function useBuyLabel(titleId: string): string | null {
+  const productId = getTitleProductId(titleId);
   const isOwned = useAccount()?.purchasedTitleIds.includes(titleId);
-  const product = useProducts(titleId).data?.find(({ productId }) => productId === getTitleProductId(titleId));
-  return product && !isOwned ? formatPrice(product.price) : null;
+  const product = useProducts(titleId).data?.find((candidate) => candidate.productId === productId);
+  const pendingOrders = usePendingOrders({ isEnabled: product !== undefined && !isOwned });
+  if (!product || isOwned) return null;
+
+  const isPending = pendingOrders.some((order) => order.productId === productId && order.status === 'pending');
+  return isPending ? 'Processing' : `Buy ${formatPrice(product.price)}`;
 }

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatCount } from '@/domain/common/format';
 import { getCheckoutErrorMessage } from '@/services/billing/checkout-messages';
-import type { RestoreResult } from '@/services/billing/checkout-service';
+import type { RestoreResult } from '@/services/billing/settlement-service';
 import type { Toast } from '@/services/feedback/toast-service';
 
 function createResultToast({ statuses, refusals }: RestoreResult): Toast {

@@ -13,7 +13,10 @@ export type PurchaseResult =
 /** The phone's app store. Its methods reject with `StoreUnavailableError` when there is none to reach. */
 export interface BillingService {
   listProducts(): Promise<Product[]>;
-  /** Opens the store's payment sheet and resolves when it closes. */
+  /**
+   * Opens the store's payment sheet and resolves when it closes. For the plan that the member already has, it turns
+   * renewal of that plan back on and charges nothing.
+   */
   purchase(productId: string): Promise<PurchaseResult>;
   /** Returns a current receipt for each purchase of the store account. */
   restore(): Promise<Receipt[]>;

@@ -6,12 +6,15 @@ import { getErrorMessage } from '../api/error-messages';
 
 export const PAYMENT_FAILED_MESSAGE = 'Payment failed. You haven’t been charged.';
 export const PURCHASE_ENDED_MESSAGE = 'The store reports that this purchase has ended or was refunded.';
+export const PURCHASE_UNCONFIRMED_MESSAGE =
+  'Your purchase didn’t go through. If you were charged, tap Restore purchases.';
 const STORE_UNAVAILABLE_MESSAGE = 'The store isn’t available right now.';
 
 const MESSAGE_BY_CODE = {
   already_owned: 'You already have this, so there’s nothing to pay.',
   invalid_receipt: 'We couldn’t verify this purchase. If you were charged, contact us from your profile.',
   not_on_sale: 'This title is no longer on sale.',
+  order_pending: 'An earlier order is still in progress, so nothing more was ordered.',
   receipt_claimed: 'This purchase belongs to another Cairnway account. Sign in to that account to use it.',
   store_unavailable: STORE_UNAVAILABLE_MESSAGE,
   subscribed_in_other_store: 'Your plan is billed by another app store. Change it there, so you don’t pay twice.',

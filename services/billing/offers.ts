@@ -1,8 +1,8 @@
 import { monthsInYear } from 'date-fns/constants';
 import { formatDate } from 'date-fns/format';
 
-import type { Subscription } from '@/domain/billing/billing';
-import { type Entitlements, getMinTier } from '@/domain/billing/entitlements';
+import type { PendingOrder, Subscription } from '@/domain/billing/billing';
+import { canAccessFormat, type Entitlements, getMinTier } from '@/domain/billing/entitlements';
 import {
   type ContentFormat,
   DEFAULT_MIN_TIERS,
@@ -14,10 +14,13 @@ import {
   type PlanPeriod,
 } from '@/domain/billing/plans';
 import {
+  areOrdersExclusive,
+  findPlanProduct,
   formatPrice,
   getPlanProductId,
   getTitleProductId,
   isPlanUpgrade,
+  type PlanProduct,
   type Price,
   type Product,
 } from '@/domain/billing/products';
@@ -36,14 +39,17 @@ const PLAN_DESCRIPTIONS: Record<PaidPlan, string> = {
 export interface PlansTrigger {
   item?: CatalogItem;
   format?: ContentFormat;
-  reason?: 'companionLimit';
+  /** `resume` preselects the subscription whose cancellation or downgrade the member wants to undo. */
+  reason?: 'companionLimit' | 'resume';
 }
+
+export type UnsettledOrder = Pick<PendingOrder, 'productId' | 'status'>;
 
 export interface OfferContext extends PlansTrigger {
   entitlements: Entitlements;
   subscription: Subscription | null;
   products: readonly Product[];
-  pendingProductIds: readonly string[];
+  pendingOrders: readonly UnsettledOrder[];
 }
 
 export type OfferId = PaidPlan | 'title';
@@ -56,8 +62,13 @@ export interface Offer {
   planPeriod: PlanPeriod | null;
   /** Undefined when the store does not list it. */
   product: Product | undefined;
-  /** An `insufficient` plan can be bought, and does not unlock what the member came for. */
-  status: 'available' | 'insufficient' | 'current' | 'scheduled' | 'owned' | 'pending';
+  /**
+   * An `insufficient` plan can be bought, and does not unlock what the member came for. `resumable` is the current
+   * subscription while it is cancelled or about to change. `blocked` waits for the order in `pendingOrder`.
+   */
+  status: 'available' | 'insufficient' | 'current' | 'resumable' | 'scheduled' | 'owned' | 'pending' | 'blocked';
+  /** The unsettled order of this title, or of any plan. */
+  pendingOrder: UnsettledOrder | undefined;
 }
 
 /** Returns the lowest plan that unlocks what the member came for. */
@@ -67,16 +78,38 @@ export function getRequiredPlan({ item, format, reason }: PlansTrigger): Plan {
   return item ? getMinTier(item, format) : DEFAULT_MIN_TIERS[format];
 }
 
+/** True when `entitlements` include the format or the limit that opened Plans. */
+export function isTriggerUnlocked({ item, format, reason }: PlansTrigger, entitlements: Entitlements): boolean {
+  if (reason === 'companionLimit') return entitlements.plan === 'visionary';
+  return item !== undefined && format !== undefined && canAccessFormat(entitlements, item, format);
+}
+
+export function isResumable({ productId, nextProductId }: Subscription): boolean {
+  return nextProductId !== productId;
+}
+
+function findPendingOrder({ pendingOrders }: OfferContext, productId: string): UnsettledOrder | undefined {
+  return pendingOrders.find((order) => areOrdersExclusive(order.productId, productId));
+}
+
+function getPendingStatus(order: UnsettledOrder, productId: string): Offer['status'] {
+  return order.productId === productId && order.status === 'pending' ? 'pending' : 'blocked';
+}
+
 function findProduct(products: readonly Product[], productId: string): Product | undefined {
   return products.find((product) => product.productId === productId);
 }
 
 function getPlanStatus(context: OfferContext, plan: PaidPlan, planPeriod: PlanPeriod): Offer['status'] {
-  const { entitlements, pendingProductIds, subscription } = context;
+  const { entitlements, subscription } = context;
   const productId = getPlanProductId(plan, planPeriod);
+  const pendingOrder = findPendingOrder(context, productId);
+  if (subscription?.productId === productId && isResumable(subscription)) {
+    return pendingOrder ? getPendingStatus(pendingOrder, productId) : 'resumable';
+  }
   if (entitlements.plan === plan && (entitlements.planPeriod ?? planPeriod) === planPeriod) return 'current';
-  if (subscription?.nextProductId === productId) return 'scheduled';
-  if (pendingProductIds.includes(productId)) return 'pending';
+  if (subscription?.nextProductId === productId) return subscription.productId === productId ? 'current' : 'scheduled';
+  if (pendingOrder) return getPendingStatus(pendingOrder, productId);
   return isPlanAtLeast(plan, getRequiredPlan(context)) ? 'available' : 'insufficient';
 }
 
@@ -87,7 +120,8 @@ function describeFormats({ hasEbook, hasAudio }: CatalogItem): string {
 
 function createTitleOffer(context: OfferContext, item: CatalogItem): Offer {
   const productId = getTitleProductId(item.id);
-  const unownedStatus = context.pendingProductIds.includes(productId) ? 'pending' : 'available';
+  const pendingOrder = findPendingOrder(context, productId);
+  const unownedStatus = pendingOrder ? getPendingStatus(pendingOrder, productId) : 'available';
   return {
     id: 'title',
     name: 'Buy this title once',
@@ -95,6 +129,7 @@ function createTitleOffer(context: OfferContext, item: CatalogItem): Offer {
     planPeriod: null,
     product: findProduct(context.products, productId),
     status: context.entitlements.purchasedTitleIds.includes(item.id) ? 'owned' : unownedStatus,
+    pendingOrder,
   };
 }
 
@@ -107,15 +142,31 @@ export function listOffers(context: OfferContext, planPeriod: PlanPeriod): Offer
     planPeriod,
     product: findProduct(context.products, getPlanProductId(plan, planPeriod)),
     status: getPlanStatus(context, plan, planPeriod),
+    pendingOrder: findPendingOrder(context, getPlanProductId(plan, planPeriod)),
   }));
   const titleOffer = context.item && createTitleOffer(context, context.item);
   return titleOffer?.product ? [...planOffers, titleOffer] : planOffers;
 }
 
-/** Preselects what the member asked for, or else the cheapest plan that unlocks it. */
+/** Returns the plan that is being paid for, or the one that the member came to resume. */
+function findFeaturedPlan({ pendingOrders, reason, subscription }: OfferContext): PlanProduct | undefined {
+  const pendingPlan = pendingOrders.map(({ productId }) => findPlanProduct(productId)).find(Boolean);
+  return pendingPlan ?? (reason === 'resume' ? findPlanProduct(subscription?.productId ?? null) : undefined);
+}
+
+export function getDefaultPeriod(context: OfferContext): PlanPeriod {
+  return findFeaturedPlan(context)?.planPeriod ?? context.entitlements.planPeriod ?? 'annual';
+}
+
+/** Preselects what the member asked for or is paying for, or else the cheapest plan that unlocks what was locked. */
 export function getDefaultOfferId(context: OfferContext): OfferId {
   const { entitlements, format, item, products } = context;
-  if (item && !format && findProduct(products, getTitleProductId(item.id))) return 'title';
+  if (item && findProduct(products, getTitleProductId(item.id))) {
+    const isTitleRequested = !format || findPendingOrder(context, getTitleProductId(item.id)) !== undefined;
+    if (isTitleRequested) return 'title';
+  }
+  const featuredPlan = findFeaturedPlan(context);
+  if (featuredPlan) return featuredPlan.plan;
 
   const requiredPlan = getRequiredPlan(context);
   if (requiredPlan !== 'none') return requiredPlan;
@@ -143,7 +194,7 @@ export function formatCharge(price: Price, planPeriod: PlanPeriod | null): strin
 
 /** States what the member will be charged, and when. */
 export function describeCharge(
-  { name, planPeriod }: Offer,
+  { name, planPeriod, status }: Offer,
   { productId, price }: Product,
   subscription: Subscription | null,
 ): { actionLabel: string; terms: string } {
@@ -152,7 +203,12 @@ export function describeCharge(
   const charge = `${name} for ${formatCharge(price, planPeriod)}`;
   const terms = `Renews each ${PERIOD_NOUNS[planPeriod]} until you cancel.`;
   if (!subscription) return { actionLabel: `Get ${charge}`, terms };
+
+  const date = formatDate(subscription.expiresAt, 'PP');
+  if (status === 'resumable') {
+    return { actionLabel: `Keep ${charge}`, terms: `Nothing to pay until ${date}. ${terms}` };
+  }
   return isPlanUpgrade(subscription.productId, productId)
     ? { actionLabel: `Get ${charge}`, terms: `Replaces your plan today. ${terms}` }
-    : { actionLabel: `Switch to ${charge}`, terms: `Starts on ${formatDate(subscription.expiresAt, 'PP')}. ${terms}` };
+    : { actionLabel: `Switch to ${charge}`, terms: `Starts on ${date}. ${terms}` };
 }

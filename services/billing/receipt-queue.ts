@@ -7,9 +7,6 @@ import { type Receipt, receiptSchema, type ReceiptStatus, submitReceiptEndpoint 
 import type { ApiClient } from '../api/api-client';
 import type { Logger } from '../logging/logger';
 
-const POLL_INTERVAL_MS = 3000;
-const POLL_TIMEOUT_MS = 60_000;
-
 /** Refusals that repeating the request cannot change. After any other failure the receipt is kept. */
 const FINAL_ERROR_CODES = ['invalid_receipt', 'receipt_claimed'];
 
@@ -20,17 +17,14 @@ interface ReceiptListeners {
   /** A rejection keeps the receipt in the queue. */
   onSettled(productId: string, status: Exclude<ReceiptStatus, 'pending'>): Promise<void>;
   onRefused(productId: string, error: unknown): void;
-  onTimeout(): void;
 }
 
 export function isReceiptRefusal(error: unknown): boolean {
   return FINAL_ERROR_CODES.some((code) => hasErrorCode(error, code));
 }
 
-/** Keeps each receipt on the device, and submits it until the server reports its outcome. */
+/** Keeps each receipt on the device until the server reports its outcome. */
 export class ReceiptQueue {
-  private intervalTimer?: ReturnType<typeof setInterval>;
-  private timeoutTimer?: ReturnType<typeof setTimeout>;
   private isSubmitting = false;
 
   constructor(
@@ -47,29 +41,11 @@ export class ReceiptQueue {
     }));
   }
 
-  startPolling(): void {
-    this.stopPolling();
-    if (this.store.getState().receipts.length === 0) return;
-
-    this.timeoutTimer = setTimeout(() => {
-      this.stopPolling();
-      this.listeners.onTimeout();
-    }, POLL_TIMEOUT_MS);
-    this.intervalTimer = setInterval(() => void this.submitReceipts(), POLL_INTERVAL_MS);
-    void this.submitReceipts();
-  }
-
-  stopPolling(): void {
-    clearInterval(this.intervalTimer);
-    clearTimeout(this.timeoutTimer);
-  }
-
-  private async submitReceipts(): Promise<void> {
+  async submitReceipts(): Promise<void> {
     if (this.isSubmitting) return;
     this.isSubmitting = true;
     await Promise.all(this.store.getState().receipts.map((receipt) => this.submitReceipt(receipt)));
     this.isSubmitting = false;
-    if (this.store.getState().receipts.length === 0) this.stopPolling();
   }
 
   private async submitReceipt(receipt: Receipt): Promise<void> {

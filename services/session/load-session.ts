@@ -8,7 +8,7 @@ import { SignUpName } from '../account/sign-up-name';
 import { ApiClient } from '../api/api-client';
 import { createQueryKeys } from '../api/query-keys';
 import { SignInService } from '../auth/sign-in-service';
-import { loadCheckoutService } from '../billing/checkout-service';
+import { loadBilling } from '../billing/load-billing';
 import { loadItemCache } from '../catalog/item-cache';
 import { loadDownloadService } from '../downloads/download-service';
 import { loadDraftService } from '../drafts/draft-service';
@@ -113,7 +113,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     { contentFiles, logger, queryClient, queryKeys, records, serverClock },
     storage,
   );
-  const [playback, checkout, pathways, reminders] = await Promise.all([
+  const [playback, { checkout, settlement }, pathways, reminders] = await Promise.all([
     loadPlaybackService({
       audioEngine,
       clock,
@@ -126,10 +126,11 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
       toasts,
       trackUris,
     }),
-    loadCheckoutService({
+    loadBilling({
       account,
       api,
       createBillingService,
+      createId,
       deviceStatus,
       itemCache,
       logger,
@@ -151,7 +152,8 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   registerCleanup(remoteAudioPosition.startFollowing());
   registerCleanup(await reminders.startScheduling());
   if (uid !== null) {
-    registerCleanup(checkout.startConfirming());
+    registerCleanup(settlement.startSettling());
+    registerCleanup(checkout.subscribeToStore());
     registerCleanup(pathways.startSyncing());
   }
   registerCleanup(startRemovingDeletedAccounts({ api, logger, queryClient, queryKeys, storedAccounts, toasts, uid }));
@@ -176,6 +178,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     records,
     reminders,
     remoteAudioPosition,
+    settlement,
     signIn: new SignInService({ account, api, auth, passkeyClient, playback, signUpName, sync, toasts, uid }),
     sync,
   };

@@ -9,6 +9,7 @@ import type { QueryKeys } from '../api/query-keys';
 import type { AppUpdateService } from '../app-update/app-update-service';
 import type { SignInService } from '../auth/sign-in-service';
 import type { CheckoutService } from '../billing/checkout-service';
+import type { SettlementService } from '../billing/settlement-service';
 import type { ItemCache } from '../catalog/item-cache';
 import type { AppearanceService } from '../device/appearance';
 import type { DeviceStatusStore } from '../device/device-status';
@@ -76,6 +77,7 @@ export interface SessionServices {
   records: RecordService;
   reminders: ReminderService;
   remoteAudioPosition: RemotePosition;
+  settlement: SettlementService;
   signIn: SignInService;
   sync: SyncService;
 }

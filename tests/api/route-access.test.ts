@@ -30,6 +30,7 @@ const EXPECTED_PUBLIC_ROUTES = [
 
 /** A valid body for each member route that has both a body and an ID in its path. */
 const BODY_BY_PATH: Record<string, object> = {
+  '/v1/billing/checkouts/{checkoutId}/result': { result: 'ended' },
   '/v1/companion/threads/{threadId}/messages': {
     scope: 'general',
     messageId: 'question-2',

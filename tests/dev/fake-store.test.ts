@@ -5,6 +5,7 @@ import path from 'node:path';
 import { decodeJwt } from 'jose';
 
 import { FakeStore } from '@/dev/fake-store/fake-store';
+import type { StoreAction } from '@/dev/fake-store/fake-transactions';
 import { FakeClock } from '@/tests/support/fake-clock';
 
 let directory: string;
@@ -65,4 +66,30 @@ test('a downgrade changes only the next period', async () => {
   expect(startStore().transactions).toMatchObject([
     { productId: 'plan.visionary.monthly', renewal: { nextProductId: 'plan.explorer.monthly' } },
   ]);
+});
+
+function applyAction(action: StoreAction) {
+  const store = startStore();
+  return store.applyAction(store.transactions[0]!, action);
+}
+
+test('a downgrade renews at the price of the lower plan', async () => {
+  await orderProduct('plan.visionary.annual');
+  await orderProduct('plan.explorer.annual');
+
+  await applyAction('renew');
+
+  expect(webhookEvents.at(-1)).toMatchObject({ productId: 'plan.explorer.annual', price: { amount: 47.99 } });
+});
+
+test.each([
+  ['the resume action', () => applyAction('resume')],
+  ['ordering the same plan', () => orderProduct('plan.visionary.monthly')],
+])('%s undoes a cancellation', async (_description, resumePlan) => {
+  await orderProduct('plan.visionary.monthly');
+  await applyAction('cancel');
+
+  await resumePlan();
+
+  expect(startStore().transactions).toMatchObject([{ renewal: { nextProductId: 'plan.visionary.monthly' } }]);
 });

@@ -21,6 +21,7 @@ const DOCUMENT_PATHS = [
   'storeAccounts/owner',
   'storeTransactions/transaction',
   'users/owner',
+  'users/owner/checkouts/checkout',
   'users/owner/purchases/purchase',
   'users/owner/companionThreads/thread',
   'users/owner/companionThreads/thread/messages/message',

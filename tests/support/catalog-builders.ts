@@ -1,4 +1,5 @@
 import type { Account } from '@/domain/account/account';
+import { NO_END_TIMES } from '@/domain/billing/end-times';
 import { NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
 import type { Course, Lesson, Title } from '@/domain/catalog/catalog';
 
@@ -110,6 +111,8 @@ export function buildCourse(overrides: Partial<Course> = {}): Course {
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
     ...NO_ENTITLEMENTS,
+    ...NO_END_TIMES,
+    checkedAt: null,
     id: 'member-1',
     email: 'maya@example.com',
     emailVerified: true,

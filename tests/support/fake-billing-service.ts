@@ -1,9 +1,12 @@
 import { listFakeProducts } from '@/dev/billing.fake';
 import { ApiError } from '@/domain/api/api-error';
 import {
+  closeCheckoutEndpoint,
   createCheckoutEndpoint,
   getSubscriptionEndpoint,
+  listPendingOrdersEndpoint,
   listPurchasesEndpoint,
+  type PendingOrder,
   type Purchase,
   type Receipt,
   type ReceiptStatus,
@@ -32,6 +35,32 @@ export function buildSubscription(overrides: Partial<Subscription> = {}): Subscr
   };
 }
 
+export function buildPendingOrder(productId: string, overrides: Partial<PendingOrder> = {}): PendingOrder {
+  return {
+    id: 'order-1',
+    productId,
+    status: 'pending',
+    orderedAt: 0,
+    expiresAt: Date.parse('2027-03-04'),
+    ...overrides,
+  };
+}
+
+export function buildPurchase(overrides: Partial<Purchase> = {}): Purchase {
+  return {
+    id: 'purchase-1',
+    userId: 'member-1',
+    titleId: 'test-title',
+    amount: 6.99,
+    currency: 'USD',
+    status: 'paid',
+    isUnconfirmed: false,
+    providerRef: 'order-1',
+    purchasedAt: 0,
+    ...overrides,
+  };
+}
+
 /** An in-memory store. It also answers the billing endpoints of `server` from its fields. */
 export class FakeBillingService {
   purchaseStatus: PurchaseResult['status'] = 'ordered';
@@ -39,17 +68,32 @@ export class FakeBillingService {
   receiptStatus: ReceiptStatus = 'pending';
   purchases: Purchase[] = [];
   subscription: Subscription | null = null;
+  otherSubscriptions: Subscription[] = [];
+  /** The server's list. A checkout joins it, and a test removes it as a webhook would. */
+  pendingOrders: PendingOrder[] = [];
   readonly orders: { productId: string; accountToken: string | null }[] = [];
   readonly listeners = new Set<(receipt: Receipt) => void>();
 
   constructor(server: FakeServer) {
-    server.setHandler(createCheckoutEndpoint, () => {
+    server.setHandler(createCheckoutEndpoint, ({ body }) => {
       if (server.account.emailVerified === false) throw new ApiError(403, 'email_unverified', 'email is not verified');
+      this.pendingOrders.push(buildPendingOrder(body.productId, { id: body.checkoutId, status: 'open' }));
       return { accountToken: ACCOUNT_TOKEN };
     });
+    server.setHandler(closeCheckoutEndpoint, ({ params, body }) => {
+      this.pendingOrders = this.pendingOrders.flatMap((order) => {
+        if (order.id !== params.checkoutId) return order;
+        return body.result === 'ordered' ? { ...order, status: 'pending' } : [];
+      });
+      return {};
+    });
+    server.setHandler(listPendingOrdersEndpoint, () => ({ orders: this.pendingOrders }));
     server.setHandler(submitReceiptEndpoint, () => ({ status: this.receiptStatus }));
     server.setHandler(listPurchasesEndpoint, () => ({ purchases: this.purchases }));
-    server.setHandler(getSubscriptionEndpoint, () => ({ subscription: this.subscription }));
+    server.setHandler(getSubscriptionEndpoint, () => ({
+      subscription: this.subscription,
+      otherSubscriptions: this.otherSubscriptions,
+    }));
   }
 
   readonly createBillingService = (session: BillingSession): BillingService => ({

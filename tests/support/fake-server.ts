@@ -36,7 +36,9 @@ export class FakeServer {
   private readonly syncStoreByUid: Record<string, MemoryRecordRepository> = {};
 
   constructor() {
-    this.setHandler(getAccountEndpoint, ({ uid }) => buildAccount({ id: uid, ...this.account }));
+    this.setHandler(getAccountEndpoint, ({ uid }) =>
+      buildAccount({ id: uid, checkedAt: this.clock.getNowMs(), ...this.account }),
+    );
     this.setHandler(findDeletedAccountsEndpoint, ({ body }) => ({
       deletedUids: body.uids.filter((uid) => this.deletedUids.includes(uid)),
     }));

@@ -1,17 +1,23 @@
 import { ApiError } from '@/domain/api/api-error';
 import {
+  closeCheckoutEndpoint,
   createCheckoutEndpoint,
   getSubscriptionEndpoint,
+  listPendingOrdersEndpoint,
   listPurchasesEndpoint,
   receiveStoreWebhookEndpoint,
   submitReceiptEndpoint,
   type Subscription,
 } from '@/domain/billing/billing';
 
-import { assertPurchasable } from './checkout-rules';
+import { fetchBillingRecords, fetchRecords } from './billing-collections';
+import { listPendingOrders } from './checkout-records';
+import { CheckoutRepository } from './checkout-repository';
+import { assertEmailVerified, assertProductOnSale } from './checkout-rules';
 import { sendOutcomeMail } from './outcome-mail';
 import type { ReceiptVerifier, Verification } from './receipt-verifier';
-import { findActiveSubscription, selectTitlePurchases, type TransactionRecord } from './transaction-records';
+import { listTitlePurchases } from './title-purchases';
+import { listActiveSubscriptions, type TransactionRecord } from './transaction-records';
 import { TransactionRepository } from './transaction-repository';
 import {
   createReplacementEvent,
@@ -27,6 +33,7 @@ import { createRoute, type Route } from '../http/route';
 export function createBillingRoutes(dependencies: ServerDependencies, catalog: CatalogRepository): Route[] {
   const { clock, firestore, receiptVerifiers } = dependencies;
   const transactions = new TransactionRepository(firestore);
+  const checkouts = new CheckoutRepository(firestore, clock);
   const context = { ...dependencies, catalog, transactions };
   const verifierByStore = new Map(receiptVerifiers.map((verifier) => [verifier.store, verifier]));
 
@@ -57,16 +64,30 @@ export function createBillingRoutes(dependencies: ServerDependencies, catalog: C
   return [
     createRoute(createCheckoutEndpoint, async ({ member, body: order }) => {
       requireVerifier(order.store);
-      await assertPurchasable(context, member, order);
-      return { accountToken: await transactions.issueAccountToken(member.uid) };
+      await assertEmailVerified(context, member);
+      await assertProductOnSale(context, order.productId);
+      return { accountToken: await checkouts.openCheckout(member.uid, order) };
     }),
+
+    createRoute(closeCheckoutEndpoint, async ({ member, params, body }) => {
+      await checkouts.closeCheckout(member.uid, params.checkoutId, body.result);
+      return {};
+    }),
+
+    createRoute(listPendingOrdersEndpoint, async ({ member }) => ({
+      orders: listPendingOrders(await fetchBillingRecords(firestore, member.uid), clock.getNowMs()),
+    })),
 
     createRoute(submitReceiptEndpoint, async ({ member, body: receipt }) => {
       const verification = await requireVerifier(receipt.store).verifyReceipt(receipt);
       const event = restrictReceiptEvent(verification.event, clock.getNowMs());
       const record = await transactions.claimEvent(member.uid, receipt.store, event);
       await completePurchase(receipt.store, { ...verification, event });
-      return { status: getReceiptStatus(record, event, receipt.productId, clock.getNowMs()) };
+      const status = getReceiptStatus(record, event, receipt.productId, clock.getNowMs());
+      // An order that resumes the current plan is `paid` from the start, and is settled only once the plan renews.
+      const isRenewalOff = status === 'paid' && getNextProductId(record) !== receipt.productId;
+      const isResuming = isRenewalOff && (await checkouts.hasCheckout(member.uid, receipt.productId));
+      return { status: isResuming ? 'pending' : status };
     }),
 
     createRoute(receiveStoreWebhookEndpoint, async ({ params: { store }, body, headers }) => {
@@ -80,12 +101,13 @@ export function createBillingRoutes(dependencies: ServerDependencies, catalog: C
     }),
 
     createRoute(listPurchasesEndpoint, async ({ member }) => ({
-      purchases: selectTitlePurchases(await transactions.listRecords(member.uid)),
+      purchases: listTitlePurchases(member.uid, await fetchBillingRecords(firestore, member.uid), clock.getNowMs()),
     })),
 
     createRoute(getSubscriptionEndpoint, async ({ member }) => {
-      const record = findActiveSubscription(await transactions.listRecords(member.uid), clock.getNowMs());
-      return { subscription: record ? describeSubscription(record) : null };
+      const records = listActiveSubscriptions(await fetchRecords(firestore, member.uid), clock.getNowMs());
+      const [subscription = null, ...otherSubscriptions] = records.map(describeSubscription);
+      return { subscription, otherSubscriptions };
     }),
   ];
 }

@@ -1,49 +1,53 @@
 import { ApiError } from '@/domain/api/api-error';
-import { findPlanProduct, isTitleOnSale, type Product } from '@/domain/billing/products';
+import type { CheckoutRequest } from '@/domain/billing/billing';
+import { areOrdersExclusive, findPlanProduct, isTitleOnSale } from '@/domain/billing/products';
 
 import type { BillingContext } from './billing-context';
+import { type BillingRecords, listPendingOrders } from './checkout-records';
 import { findProductTitle } from './product-title';
-import { findActiveSubscription } from './transaction-records';
+import { listActiveSubscriptions, type TransactionRecord } from './transaction-records';
 import { getNextProductId } from './transaction-state';
-import { readEntitlements } from '../account/user-document';
 import type { Member } from '../http/route';
 
-type Order = Pick<Product, 'store' | 'productId'>;
-
-async function assertEmailVerified({ auth }: BillingContext, { uid, emailVerified }: Member): Promise<void> {
+export async function assertEmailVerified({ auth }: BillingContext, { uid, emailVerified }: Member): Promise<void> {
   // The token's claim stays false for up to an hour after the member follows the verification link.
   if (emailVerified || (await auth.getUser(uid)).emailVerified) return;
   throw new ApiError(403, 'email_unverified', `the email of uid "${uid}" is not verified`);
 }
 
-async function assertPlanPurchasable(context: BillingContext, uid: string, { store, productId }: Order): Promise<void> {
-  const subscription = findActiveSubscription(await context.transactions.listRecords(uid), context.clock.getNowMs());
-  if (!subscription) return;
-  if (subscription.store !== store) {
-    throw new ApiError(
-      409,
-      'subscribed_in_other_store',
-      `uid "${uid}" subscribes through store "${subscription.store}"`,
-    );
-  }
-  if (subscription.productId === productId || getNextProductId(subscription) === productId) {
-    throw new ApiError(409, 'already_owned', `the subscription is or will renew as productId "${productId}"`);
-  }
-}
-
-async function assertTitlePurchasable(context: BillingContext, uid: string, productId: string): Promise<void> {
-  const title = await findProductTitle(context.catalog, productId);
+export async function assertProductOnSale({ catalog }: BillingContext, productId: string): Promise<void> {
+  if (findPlanProduct(productId)) return;
+  const title = await findProductTitle(catalog, productId);
   if (!title || !isTitleOnSale(title)) {
     throw new ApiError(404, 'not_on_sale', `productId "${productId}" is not on sale`);
   }
-  if ((await readEntitlements(context, uid)).purchasedTitleIds.includes(title.id)) {
-    throw new ApiError(409, 'already_owned', `uid "${uid}" already owns titleId "${title.id}"`);
+}
+
+/** Ordering the current plan is permitted when it would not renew: that undoes a cancellation or a downgrade. */
+function assertPlanPermitted(subscriptions: readonly TransactionRecord[], { store, productId }: CheckoutRequest): void {
+  const [subscription] = subscriptions;
+  if (subscription && subscription.store !== store) {
+    throw new ApiError(409, 'subscribed_in_other_store', `the subscription is in store "${subscription.store}"`);
+  }
+  if (subscriptions.some((record) => getNextProductId(record) === productId)) {
+    throw new ApiError(409, 'already_owned', `a subscription will renew as productId "${productId}"`);
   }
 }
 
 /** Runs before the store's payment sheet opens, which is the last moment at which a refusal costs the member nothing. */
-export async function assertPurchasable(context: BillingContext, member: Member, order: Order): Promise<void> {
-  await assertEmailVerified(context, member);
-  if (findPlanProduct(order.productId)) await assertPlanPurchasable(context, member.uid, order);
-  else await assertTitlePurchasable(context, member.uid, order.productId);
+export function assertOrderPermitted(billingRecords: BillingRecords, request: CheckoutRequest, nowMs: number): void {
+  const { records } = billingRecords;
+  const { productId } = request;
+  if (findPlanProduct(productId)) {
+    assertPlanPermitted(listActiveSubscriptions(records, nowMs), request);
+  } else if (records.some((record) => record.productId === productId && record.status === 'paid')) {
+    throw new ApiError(409, 'already_owned', `productId "${productId}" is already paid for`);
+  }
+
+  const order = listPendingOrders(billingRecords, nowMs).find((other) =>
+    areOrdersExclusive(other.productId, productId),
+  );
+  if (order) {
+    throw new ApiError(409, 'order_pending', `an order of productId "${order.productId}" has status "${order.status}"`);
+  }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { type Purchase, purchaseStatusSchema } from '@/domain/billing/billing';
 import type { PlanGrant, StoredGrants } from '@/domain/billing/entitlements';
+import { PLANS } from '@/domain/billing/plans';
 import { findPlanProduct, getProductTitleId } from '@/domain/billing/products';
 
 import { storeEventSchema } from './store-event';
@@ -38,27 +38,13 @@ export function deriveStoreGrants(records: readonly TransactionRecord[]): Stored
   return { planGrants, purchasedTitleIds: [...titleIds].sort() };
 }
 
-export function findActiveSubscription(
-  records: readonly TransactionRecord[],
-  nowMs: number,
-): TransactionRecord | undefined {
-  return records.find((record) => findPlanProduct(record.productId) && getCurrentStatus(record, nowMs) === 'paid');
+function getPlanRank({ productId }: TransactionRecord): number {
+  return PLANS.indexOf(findPlanProduct(productId)?.plan ?? 'none');
 }
 
-export function selectTitlePurchases(records: readonly TransactionRecord[]): Purchase[] {
-  return records.flatMap(({ id, userId, productId, price, status, providerRef, purchasedAt }) => {
-    const titleId = getProductTitleId(productId);
-    if (!titleId) return [];
-    const { amount = null, currency = null } = price ?? {};
-    return {
-      id,
-      userId,
-      titleId,
-      amount,
-      currency,
-      status: purchaseStatusSchema.parse(status),
-      providerRef,
-      purchasedAt,
-    };
-  });
+/** Sorts as `resolveEntitlements` does, so the first subscription is the one whose plan applies. */
+export function listActiveSubscriptions(records: readonly TransactionRecord[], nowMs: number): TransactionRecord[] {
+  return records
+    .filter((record) => findPlanProduct(record.productId) && getCurrentStatus(record, nowMs) === 'paid')
+    .sort((left, right) => getPlanRank(right) - getPlanRank(left) || getAccessEnd(right) - getAccessEnd(left));
 }

@@ -1,12 +1,16 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 
-import type { CollectionReference, Firestore, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { ApiError } from '@/domain/api/api-error';
-import { type StoredGrants, storedGrantsSchema } from '@/domain/billing/entitlements';
+import type { EndTimes } from '@/domain/billing/end-times';
+import { type PlanGrant, storedGrantsSchema } from '@/domain/billing/entitlements';
 
+import { getCheckoutCollection, getRecordCollection, readBillingRecords } from './billing-collections';
+import { type BillingRecords, isOrderAnswered } from './checkout-records';
 import type { StoreEvent } from './store-event';
 import { getStoreAccounts, getTransactionOwners } from './store-lookups';
+import { addTransactionEnd, readEndTimes } from './transaction-end-times';
 import { deriveStoreGrants, type TransactionRecord, transactionRecordSchema } from './transaction-records';
 import { applyEvent, type TransactionState } from './transaction-state';
 import { getUserDocument } from '../account/user-document';
@@ -20,33 +24,20 @@ interface RecordChange {
   ownerUid: string | undefined;
 }
 
+interface MemberState extends BillingRecords {
+  uid: string;
+  operatorGrant: PlanGrant | undefined;
+  endTimes: EndTimes;
+}
+
 /** A store's own ID is opaque, so it may not be a valid document ID. */
 function getRecordId(store: string, transactionId: string): string {
   return hash('sha256', `${store}/${transactionId}`);
 }
 
-function parseRecords(snapshot: QuerySnapshot): TransactionRecord[] {
-  return snapshot.docs.map((document) => transactionRecordSchema.parse(document.data()));
-}
-
 /** Stores transactions, and keeps the grants in `users/{uid}` equal to what those transactions give. */
 export class TransactionRepository {
   constructor(private readonly firestore: Firestore) {}
-
-  /** Returns the member's transactions, newest first. */
-  async listRecords(uid: string): Promise<TransactionRecord[]> {
-    return parseRecords(await this.getRecordCollection(uid).orderBy('purchasedAt', 'desc').get());
-  }
-
-  /** Returns the member's token, which is created on first use. The App Store accepts only a UUID. */
-  issueAccountToken(uid: string): Promise<string> {
-    const document = getStoreAccounts(this.firestore).doc(uid);
-    return this.firestore.runTransaction(async (transaction) => {
-      const accountToken: string = (await transaction.get(document)).get('accountToken') ?? randomUUID();
-      transaction.set(document, { accountToken });
-      return accountToken;
-    });
-  }
 
   /** Applies a webhook's event. Returns null, having written nothing, when the transaction belongs to no account. */
   saveEvent(store: string, event: StoreEvent): Promise<TransactionRecord | null> {
@@ -71,16 +62,12 @@ export class TransactionRepository {
 
   /** Sets `notifiedOutcome` only if it still has the value in `record`, and returns whether it did. */
   swapNotifiedOutcome(record: TransactionRecord, notifiedOutcome: string | null): Promise<boolean> {
-    const document = this.getRecordCollection(record.userId).doc(record.id);
+    const document = getRecordCollection(this.firestore, record.userId).doc(record.id);
     return this.firestore.runTransaction(async (transaction) => {
       const isUnchanged = (await transaction.get(document)).get('notifiedOutcome') === record.notifiedOutcome;
       if (isUnchanged) transaction.update(document, { notifiedOutcome });
       return isUnchanged;
     });
-  }
-
-  private getRecordCollection(uid: string): CollectionReference {
-    return getUserDocument(this.firestore, uid).collection('purchases');
   }
 
   private async findTokenUid(transaction: Transaction, { accountToken }: StoreEvent): Promise<string | undefined> {
@@ -91,9 +78,8 @@ export class TransactionRepository {
   private async findRecord(transaction: Transaction, id: string): Promise<TransactionRecord | undefined> {
     const owner = await transaction.get(getTransactionOwners(this.firestore).doc(id));
     if (!owner.exists) return undefined;
-    return transactionRecordSchema
-      .optional()
-      .parse((await transaction.get(this.getRecordCollection(owner.get('uid')).doc(id))).data());
+    const snapshot = await transaction.get(getRecordCollection(this.firestore, owner.get('uid')).doc(id));
+    return transactionRecordSchema.optional().parse(snapshot.data());
   }
 
   private async prepareChange(transaction: Transaction, store: string, event: StoreEvent): Promise<RecordChange> {
@@ -105,20 +91,28 @@ export class TransactionRepository {
     return { id, store, previous, state, ownerUid };
   }
 
-  /** Returns the grants that `uid` has once `record` is stored, whether or not the record is theirs. */
-  private async calculateGrants(
-    transaction: Transaction,
-    uid: string,
-    record: TransactionRecord,
-  ): Promise<StoredGrants> {
+  private async readMember(transaction: Transaction, uid: string): Promise<MemberState> {
     const user = await transaction.get(getUserDocument(this.firestore, uid));
-    const otherRecords = parseRecords(await transaction.get(this.getRecordCollection(uid))).filter(
-      ({ id }) => id !== record.id,
-    );
-    const grants = deriveStoreGrants(record.userId === uid ? [record, ...otherRecords] : otherRecords);
+    const billingRecords = await readBillingRecords(this.firestore, transaction, uid);
     const { operator } = storedGrantsSchema.parse(user.data() ?? {}).planGrants;
-    if (operator) grants.planGrants.operator = operator;
-    return grants;
+    const endTimes = await readEndTimes(user, async () => billingRecords.records);
+    return { ...billingRecords, uid, operatorGrant: operator, endTimes };
+  }
+
+  /** Writes the grants and end times that `member` has once `record` is stored, whether or not the record is theirs. */
+  private writeGrants(transaction: Transaction, member: MemberState, record: TransactionRecord): void {
+    const { uid, records, operatorGrant } = member;
+    const previous = records.find(({ id }) => id === record.id);
+    const otherRecords = records.filter(({ id }) => id !== record.id);
+    const isOwner = record.userId === uid;
+    const grants = deriveStoreGrants(isOwner ? [record, ...otherRecords] : otherRecords);
+    if (operatorGrant) grants.planGrants.operator = operatorGrant;
+
+    const isStillGranted = isOwner && record.status === 'paid' && record.productId === previous?.productId;
+    const endTimes =
+      previous && !isStillGranted ? addTransactionEnd(member.endTimes, previous, record) : member.endTimes;
+    const fields = { ...grants, ...endTimes };
+    transaction.set(getUserDocument(this.firestore, uid), fields, { mergeFields: Object.keys(fields) });
   }
 
   private async writeChange(
@@ -130,16 +124,19 @@ export class TransactionRepository {
     const formerUid = previous?.userId === userId ? undefined : previous?.userId;
     const notifiedOutcome = previous && !formerUid ? previous.notifiedOutcome : null;
     const record = { ...state, id, userId, store, notifiedOutcome };
+    const owner = await this.readMember(transaction, userId);
 
-    const grantsByUid = { [userId]: await this.calculateGrants(transaction, userId, record) };
     if (formerUid) {
-      grantsByUid[formerUid] = await this.calculateGrants(transaction, formerUid, record);
-      transaction.delete(this.getRecordCollection(formerUid).doc(id));
+      this.writeGrants(transaction, await this.readMember(transaction, formerUid), record);
+      transaction.delete(getRecordCollection(this.firestore, formerUid).doc(id));
     }
+    this.writeGrants(transaction, owner, record);
     transaction.set(getTransactionOwners(this.firestore).doc(id), { uid: userId });
-    transaction.set(this.getRecordCollection(userId).doc(id), record);
-    for (const [uid, grants] of Object.entries(grantsByUid)) {
-      transaction.set(getUserDocument(this.firestore, uid), grants, { mergeFields: Object.keys(grants) });
+    transaction.set(getRecordCollection(this.firestore, userId).doc(id), record);
+    for (const checkout of owner.checkouts) {
+      if (checkout.store === store && isOrderAnswered(checkout.productId, previous, state)) {
+        transaction.delete(getCheckoutCollection(this.firestore, userId).doc(checkout.id));
+      }
     }
     return record;
   }

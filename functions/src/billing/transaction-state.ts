@@ -1,9 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { ReceiptStatus, TransactionStatus } from '@/domain/billing/billing';
 
 import type { Renewal, StoreEvent } from './store-event';
 
 /** How long a receipt counts as current, and how long after a purchase its webhook counts as lost. */
 const WEBHOOK_TIMEOUT_MS = 15 * 60_000;
+
+/** How long a payment counts as pending after the store last signed it as such. */
+const PENDING_LIFETIME_MS = 3 * millisecondsInDay;
 
 /** Decides between events of the same millisecond: the later status in this list wins. */
 const STATUS_ORDER: TransactionStatus[] = ['pending', 'failed', 'paid', 'expired', 'refunded', 'replaced'];
@@ -62,6 +67,11 @@ export function getAccessEnd({ expiresAt, renewal }: TransactionState): number {
   return Math.max(expiresAt ?? Infinity, renewal?.graceEndsAt ?? 0);
 }
 
+/** Returns when a pending `state` stops blocking a second order. */
+export function getPendingExpiry({ signedAt }: TransactionState): number {
+  return signedAt + PENDING_LIFETIME_MS;
+}
+
 /** A subscription renews as itself until the store says otherwise. */
 export function getNextProductId({ renewal, productId }: TransactionState): string | null {
   return renewal ? renewal.nextProductId : productId;
@@ -80,8 +90,10 @@ export function getReceiptStatus(
 ): ReceiptStatus {
   const status = getCurrentStatus(state, nowMs);
   if (status === 'paid' && state.productId === productId) return 'paid';
-  if (receiptEvent.purchasedAt > state.purchasedAt) return 'pending';
+
+  const unsettledStatus = nowMs < getPendingExpiry(receiptEvent) ? 'pending' : 'unconfirmed';
+  if (status === 'pending' || receiptEvent.purchasedAt > state.purchasedAt) return unsettledStatus;
   if (status !== 'paid') return status;
   if (getNextProductId(state) === productId) return 'scheduled';
-  return receiptEvent.purchasedAt < state.purchasedAt ? 'replaced' : 'pending';
+  return receiptEvent.purchasedAt < state.purchasedAt ? 'replaced' : unsettledStatus;
 }

@@ -95,6 +95,40 @@ test('a cancellation applies at the end of the period', async () => {
   expect([await getPlanOnDay(29), await getPlanOnDay(30)]).toEqual(['strategist', 'none']);
 });
 
+describe.each([
+  ['a cancellation', null],
+  ['a scheduled downgrade', 'plan.explorer.monthly'],
+])('undoing %s', (_description, nextProductId) => {
+  let change: StoreEvent;
+
+  beforeEach(async () => {
+    change = buildLaterEvent(firstPeriod, { renewal: { nextProductId } });
+    await store.sendWebhook(change);
+    await store.createCheckout(buyer, firstPeriod.productId);
+  });
+
+  test('is pending while the receipt says nothing about renewal', async () => {
+    expect(await store.submitReceipt(buyer, { ...firstPeriod, renewal: null })).toBe('pending');
+  });
+
+  test('is paid once the plan renews as itself', async () => {
+    await store.sendWebhook(buildLaterEvent(change, { renewal: { nextProductId: firstPeriod.productId } }));
+
+    expect(await store.submitReceipt(buyer, { ...firstPeriod, renewal: null })).toBe('paid');
+    expect(await store.listPendingOrders(buyer)).toEqual([]);
+  });
+});
+
+test('two delivered subscriptions are both listed, the higher plan first', async () => {
+  store.clock.advanceTime(DAY_MS);
+  await startPeriod({ productId: 'plan.explorer.annual', transactionId: 'second-transaction' });
+
+  expect(await store.sendRequest(getSubscriptionEndpoint, {}, buyer)).toMatchObject({
+    subscription: { productId: 'plan.strategist.monthly' },
+    otherSubscriptions: [{ productId: 'plan.explorer.annual' }],
+  });
+});
+
 test('a grace period keeps the plan until it ends', async () => {
   await store.sendWebhook(buildLaterEvent(firstPeriod, { renewal: { graceEndsAt: store.clock.nowMs + 46 * DAY_MS } }));
 

@@ -25,6 +25,7 @@ export async function createPopulatedMember(server: TestStore) {
   await server.sendRequest(setPhoneNumberEndpoint, { body: { phoneNumber: '+1 415 555 0132' } }, member);
   await server.sendWebhook(buildTitleEvent(server.clock.nowMs, { accountToken, transactionId: accountToken }));
   await server.sendRequest(syncPathwaysEndpoint, { body: { pathways: [buildPathway()] } }, member);
+  const { checkoutId } = await server.createCheckout(member, 'plan.visionary.annual');
   await uploadAvatar(server, member);
   const passkey = await addPasskey(server, member);
 
@@ -32,5 +33,8 @@ export async function createPopulatedMember(server: TestStore) {
   const question = { scope: 'general', messageId: 'question-1', text: PRIVATE_TEXT } as const;
   const { messages } = await server.sendRequest(askQuestionEndpoint, { params: { threadId }, body: question }, member);
 
-  return { ...member, pathParams: { passkeyId: passkey.id, threadId, messageId: messages.at(-1)?.id ?? '' } };
+  return {
+    ...member,
+    pathParams: { checkoutId, passkeyId: passkey.id, threadId, messageId: messages.at(-1)?.id ?? '' },
+  };
 }

@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { FAKE_STORE_NAME } from '@/dev/fake-store/fake-store-endpoints';
 import { createFakeStoreVerifier, signFakeEvent } from '@/dev/fake-store/fake-store-verifier';
 import type { TestLogin } from '@/dev/test-logins';
 import { getAccountEndpoint } from '@/domain/account/account';
 import type { ApiError } from '@/domain/api/api-error';
 import {
+  type CheckoutResult,
+  closeCheckoutEndpoint,
   createCheckoutEndpoint,
+  listPendingOrdersEndpoint,
   listPurchasesEndpoint,
   receiveStoreWebhookEndpoint,
   submitReceiptEndpoint,
@@ -35,17 +40,25 @@ export async function createTestStore(otherVerifiers: ReceiptVerifier[] = []) {
   const server = createTestServer({ receiptVerifiers: [fakeVerifier, ...otherVerifiers] });
   await server.catalog.saveItems([buildTitle(), buildCourse()]);
 
-  function createCheckout(member: TestMember, productId = TITLE_PRODUCT_ID, store = FAKE_STORE_NAME) {
-    return server.sendRequest(createCheckoutEndpoint, { body: { store, productId } }, member);
+  async function createCheckout(member: TestMember, productId = TITLE_PRODUCT_ID, store = FAKE_STORE_NAME) {
+    const body = { checkoutId: randomUUID(), store, productId };
+    return { checkoutId: body.checkoutId, ...(await server.sendRequest(createCheckoutEndpoint, { body }, member)) };
+  }
+
+  async function closeCheckout(member: TestMember, checkoutId: string, result: CheckoutResult) {
+    await server.sendRequest(closeCheckoutEndpoint, { params: { checkoutId }, body: { result } }, member);
   }
 
   return {
     ...server,
     createCheckout,
+    closeCheckout,
 
     async createBuyer(login?: Partial<TestLogin>) {
       const member = await server.createMember(login);
-      return { ...member, ...(await createCheckout(member)) };
+      const { accountToken, checkoutId } = await createCheckout(member);
+      await closeCheckout(member, checkoutId, 'ended');
+      return { ...member, accountToken };
     },
 
     async submitReceipt(member: TestMember, event: StoreEvent, productId = event.productId) {
@@ -62,6 +75,9 @@ export async function createTestStore(otherVerifiers: ReceiptVerifier[] = []) {
 
     listPurchases: async (member: TestMember) =>
       (await server.sendRequest(listPurchasesEndpoint, {}, member)).purchases,
+
+    listPendingOrders: async (member: TestMember) =>
+      (await server.sendRequest(listPendingOrdersEndpoint, {}, member)).orders,
 
     getMediaStatus: (member: TestMember, format: keyof typeof FILE_KEY_BY_FORMAT) =>
       server.sendRequest(createMediaUrlEndpoint, { body: { fileKey: FILE_KEY_BY_FORMAT[format] } }, member).then(

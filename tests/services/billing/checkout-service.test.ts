@@ -109,12 +109,31 @@ test.each([
   expect(getCheckout()?.status).toBe(expectedStatus);
 });
 
-test('stops polling after 60 seconds', async () => {
+test('polls every 10 seconds after the first 60', async () => {
   await buyTitle();
 
   await advanceSeconds(120);
 
+  expect(countSubmissions()).toBe(26);
+});
+
+test('stops polling after 60 seconds in the background', async () => {
+  await buyTitle();
+  await device.updateStatus({ isForeground: false });
+
+  await advanceSeconds(120);
+
   expect(countSubmissions()).toBe(20);
+});
+
+test('succeeds when the webhook arrives after ten minutes and the app stayed open', async () => {
+  await buyTitle();
+  await advanceSeconds(600);
+
+  confirmPayment();
+  await advanceSeconds(10);
+
+  expect(getCheckout()?.status).toBe('succeeded');
 });
 
 test('succeeds with the new entitlement at the poll after the webhook', async () => {
