@@ -33,7 +33,7 @@ export const STATUS_APPEARANCES: Record<DownloadStatus['kind'], StatusAppearance
     icon: 'alert-circle',
     color: 'danger',
     shortLabel: 'Failed',
-    explanation: 'Retry picks up after the last part that arrived.',
+    explanation: 'Retry picks up where it stopped.',
   },
   done: {
     icon: 'checkmark-circle',

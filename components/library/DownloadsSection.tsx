@@ -3,9 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
-import { calculateSum } from '@/domain/common/math';
 import { formatBytes } from '@/services/downloads/download-status';
-import { calculateContentBytes, getCompleteContent } from '@/services/downloads/downloads';
 
 import { DownloadCard } from './DownloadCard';
 import type { LibraryActions } from './library-actions';
@@ -14,17 +12,17 @@ import { DownloadSheet } from '../downloads/DownloadSheet';
 import { WifiOnlySwitch } from '../downloads/WifiOnlySwitch';
 
 export function DownloadsSection({ actions }: { actions: LibraryActions }): ReactElement {
-  const downloadByItemId = useStore(useServices().downloads.store);
+  const { store, usageStore } = useServices().downloads;
+  const downloadByItemId = useStore(store);
+  const sizeLabel = useStore(usageStore, ({ storedBytes }) => (storedBytes === null ? null : formatBytes(storedBytes)));
   const [selectedItem, setSelectedItem] = useState<TitleOrCourse | null>(null);
   const downloads = [...downloadByItemId.values()].sort((left, right) => right.requestedAt - left.requestedAt);
-  const completeContents = downloads.flatMap((download) => getCompleteContent(download) ?? []);
-  const storedBytes = calculateSum(completeContents.map(calculateContentBytes));
 
   return (
     <>
       <LibraryList
         rows={downloads.map(({ item }) => item)}
-        caption={`${formatBytes(storedBytes)} on this phone`}
+        caption={sizeLabel ? `${sizeLabel} on this phone` : undefined}
         footer={<WifiOnlySwitch />}
         renderRow={(item) => (
           <DownloadCard

@@ -1,4 +1,4 @@
-import type { FileEntry, FilePath, FileStore, TransferOptions } from '@/services/files/file-store';
+import type { FileEntry, FilePath, FileStore, PartialFile, TransferOptions } from '@/services/files/file-store';
 
 const CACHE_NAME = 'cairnway-files';
 
@@ -43,6 +43,25 @@ async function downloadFile(url: string, path: FilePath, { signal, onProgress }:
   await writeBlob(path, await new Response(response.body.pipeThrough(progressReporter), response).blob());
 }
 
+/** Stores the file after each chunk, because the Cache API cannot append and a reload ends the transfer. */
+async function resumeDownload(url: string, { path, totalBytes }: PartialFile, options: TransferOptions): Promise<void> {
+  const { signal, onProgress } = options;
+  const storedBytes = (await (await findResponse(path))?.arrayBuffer()) ?? new ArrayBuffer(0);
+  const headers = { Range: `bytes=${storedBytes.byteLength}-` };
+  const response = await fetch(url, { signal, headers, cache: 'no-store' });
+  if (!response.ok || !response.body) throw new Error(`download to path "${path}" returned status ${response.status}`);
+
+  let blob = new Blob(response.status === 206 ? [storedBytes] : []);
+  const writer = new WritableStream<Uint8Array<ArrayBuffer>>({
+    async write(chunk) {
+      blob = new Blob([blob, chunk]);
+      await writeBlob(path, blob);
+      onProgress?.({ receivedBytes: blob.size, totalBytes });
+    },
+  });
+  await response.body.pipeTo(writer, { signal });
+}
+
 async function listFiles(directory: FilePath): Promise<FileEntry[]> {
   const requests = await (await caches.open(CACHE_NAME)).keys();
   const paths = requests.map(({ url }) => new URL(url).searchParams.get('path') as FilePath);
@@ -61,6 +80,7 @@ async function deleteFile(path: FilePath): Promise<void> {
 /** Keeps files in the Cache API, because expo-file-system has no web implementation. */
 export const browserFileStore: FileStore = {
   downloadFile,
+  resumeDownload: (url, partialFile, _segmentPath, options) => resumeDownload(url, partialFile, options),
   listFiles,
   copyFile,
   deleteFile,

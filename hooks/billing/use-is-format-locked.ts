@@ -7,7 +7,7 @@ import { getDownloadAccess } from '@/services/downloads/download-access';
 
 import { useAccount } from '../account/use-account';
 
-/** `planUnconfirmed`: the last known plan includes the download, but the device has been offline past its renewal. */
+/** `planUnconfirmed`: a download needs the server, after 7 days offline past a renewal or a clock that was set back. */
 type LockReason = 'notInPlan' | 'planUnconfirmed';
 
 /**
@@ -18,15 +18,14 @@ export function useLockReason(): (item: GatedItem, format: ContentFormat) => Loc
   const { downloads } = useServices();
   const account = useAccount();
   const downloadByItemId = useStore(downloads.store);
-  const { checkedAtMs } = useStore(downloads.lastCheckStore);
+  const time = useStore(downloads.lastCheckStore);
 
   return (item, format) => {
     if (account === null) return null;
     const download = downloadByItemId.get(item.id);
-    const access = download && getDownloadAccess(download, format, account, checkedAtMs);
-    if (access === 'usable') return null;
-    if (!canAccessFormat(account, item, format)) return 'notInPlan';
-    return access === 'locked' ? 'planUnconfirmed' : null;
+    const access = download && getDownloadAccess(download, format, account, time);
+    if (access === 'locked') return 'planUnconfirmed';
+    return access === 'usable' || canAccessFormat(account, item, format) ? null : 'notInPlan';
   };
 }
 

@@ -14,7 +14,7 @@ export function useDownloadStatus(itemId: string): DownloadStatus | null {
   const progress = useStore(downloads.progressStore, (state) => (download?.state === 'downloading' ? state : null));
   const isCellular = useStore(deviceStatus, (status) => status.isCellular);
   const { isWifiOnly } = useStore(downloads.settingsStore);
-  const { checkedAtMs } = useStore(downloads.lastCheckStore);
+  const time = useStore(downloads.lastCheckStore);
   const account = useAccount();
   const latestItem = useLatestItem(itemId).item;
   if (!download) return null;
@@ -23,7 +23,7 @@ export function useDownloadStatus(itemId: string): DownloadStatus | null {
     entitlements: account ?? NO_ENTITLEMENTS,
     isWaitingForWifi: isWifiOnly && isCellular,
     latestItem: latestItem ?? download.item,
-    nowMs: checkedAtMs,
     progress,
+    time,
   });
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { ApiError, NetworkError } from '@/domain/api/api-error';
 
+import type { DownloadCovers } from './download-covers';
 import type { DownloadFiles } from './download-files';
 import type { DownloadRepository } from './download-repository';
 import type { DownloadProgress } from './download-status';
@@ -18,6 +19,7 @@ export type DownloadSettings = z.infer<typeof downloadSettingsSchema>;
 
 interface DownloadQueueDependencies {
   account: AccountService;
+  covers: DownloadCovers;
   deviceStatus: DeviceStatusStore;
   logger: Logger;
   files: DownloadFiles;
@@ -45,8 +47,8 @@ export class DownloadQueue {
   /** Returns the function that stops it. */
   startProcessing(): () => void {
     const { deviceStatus, repository, settings } = this.dependencies;
-    // A download is still in this state when the app was killed during its transfer.
-    this.requeueDownloads(({ state }) => state === 'downloading');
+    // `state` is still `downloading` when the app was killed during the transfer.
+    this.requeueDownloads(({ failure, state }) => state === 'downloading' || failure === 'network');
 
     const unsubscribeFunctions = [
       ...[repository.store, settings, deviceStatus].map((store) => store.subscribe(() => this.advanceQueue())),
@@ -87,21 +89,25 @@ export class DownloadQueue {
   }
 
   private async transferDownload(download: Download): Promise<void> {
-    const { files, repository } = this.dependencies;
+    const { covers, files, repository } = this.dependencies;
     const controller = new AbortController();
     this.activeTransfer = { itemId: download.item.id, controller };
     this.progressState.setState({ receivedBytes: 0, totalBytes: calculateContentBytes(download) });
     repository.saveDownload({ ...download, state: 'downloading' });
 
+    let previousBytes: number | undefined;
     try {
-      await files.fetchContent(download, controller.signal, (receivedBytes) =>
-        this.progressState.setState({ receivedBytes }),
-      );
+      await files.fetchContent(download, controller.signal, (receivedBytes) => {
+        repository.addStoredBytes(receivedBytes - (previousBytes ?? receivedBytes));
+        previousBytes = receivedBytes;
+        this.progressState.setState({ receivedBytes });
+      });
       controller.signal.throwIfAborted();
       this.updateDownload(download.item.id, { state: 'done', previousContent: null });
-      await repository.resolveCoverUri(download.item);
+      void covers.fetchCover(download.item);
     } catch (error) {
       if (!controller.signal.aborted) this.recordFailure(download.item.id, error);
+      else if (!this.isStopped) await repository.reconcileFiles();
     }
     this.activeTransfer = null;
     this.advanceQueue();

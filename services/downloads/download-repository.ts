@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { CatalogItem } from '@/domain/catalog/catalog';
+import { calculateSum } from '@/domain/common/math';
 
 import type { DownloadFiles } from './download-files';
 import { type Download, getCompleteContent } from './downloads';
@@ -9,14 +9,12 @@ import type { Logger } from '../logging/logger';
 import type { PersistedCollection } from '../storage/persisted-collection';
 import type { ReadonlyStore } from '../storage/readonly-store';
 
-export type CoverUris = Partial<Record<string, string>>;
-
 /** Keeps the download records and the files on the device in agreement. */
 export class DownloadRepository {
   readonly store: ReadonlyStore<ReadonlyMap<string, Download>>;
-  /** Local cover URIs by item ID. They are absolute, so they are resolved at each launch and never stored. */
-  private readonly coverUriState = createStore<CoverUris>(() => ({}));
-  readonly coverUris: ReadonlyStore<CoverUris> = this.coverUriState;
+  /** The bytes of every file in the download directory, partial ones included. Null until they have been measured. */
+  private readonly usageState = createStore<{ storedBytes: number | null }>(() => ({ storedBytes: null }));
+  readonly usageStore: ReadonlyStore<{ storedBytes: number | null }> = this.usageState;
 
   constructor(
     private readonly collection: PersistedCollection<Download>,
@@ -27,12 +25,10 @@ export class DownloadRepository {
     this.store = collection.store;
   }
 
-  /** Repairs whatever a killed app or a restored backup left behind, and resolves the covers. */
+  /** Repairs whatever a killed app or a restored backup left behind. */
   async loadFiles(): Promise<void> {
     await this.detectMissingFiles();
-    const contents = this.listDownloads().flatMap((download) => getCompleteContent(download) ?? []);
-    await Promise.all(contents.map(({ item }) => this.resolveCoverUri(item)));
-    void this.deleteUnusedFiles();
+    void this.reconcileFiles();
   }
 
   getDownload(itemId: string): Download | undefined {
@@ -52,19 +48,31 @@ export class DownloadRepository {
   replaceDownload(download: Download): void {
     if (download.formats.length === 0) return this.deleteDownload(download.item.id);
     this.saveDownload(download);
-    void this.deleteUnusedFiles();
+    void this.reconcileFiles();
   }
 
   deleteDownload(itemId: string): void {
-    this.coverUriState.setState({ [itemId]: undefined });
     void this.collection.deleteValue(itemId);
-    void this.deleteUnusedFiles();
+    void this.reconcileFiles();
   }
 
-  async resolveCoverUri(item: CatalogItem): Promise<void> {
-    const path = this.files.getCoverPath(item);
-    const hasCover = path !== null && (await this.fileStore.getFileBytes(path)) !== null;
-    this.coverUriState.setState({ [item.id]: hasCover ? await this.fileStore.getUri(path) : undefined });
+  /** Keeps `usageStore` current during a transfer without listing the directory. */
+  addStoredBytes(bytes: number): void {
+    this.usageState.setState(({ storedBytes }) => ({ storedBytes: storedBytes === null ? null : storedBytes + bytes }));
+  }
+
+  /** Deletes the files that no download uses, and measures the rest. */
+  async reconcileFiles(): Promise<void> {
+    try {
+      const storedFiles = [...(await this.files.measureStoredFiles())];
+      const usedPaths = new Set(this.listDownloads().flatMap((download) => this.listUsedPaths(download)));
+      const usedFiles = storedFiles.filter(([path]) => usedPaths.has(path));
+      const unusedFiles = storedFiles.filter(([path]) => !usedPaths.has(path));
+      this.usageState.setState({ storedBytes: calculateSum(usedFiles.map(([, bytes]) => bytes)) });
+      await Promise.all(unusedFiles.map(([path]) => this.fileStore.deleteFile(path)));
+    } catch (error) {
+      this.logger.logBackgroundError('deletion of unused download files', error);
+    }
   }
 
   /** Marks a download as failed when a file is truncated, or gone as after restoring a backup without the files. */
@@ -78,19 +86,9 @@ export class DownloadRepository {
     }
   }
 
-  private async deleteUnusedFiles(): Promise<void> {
-    try {
-      const bytesByPath = await this.files.measureStoredFiles();
-      const usedPaths = new Set(this.listDownloads().flatMap((download) => this.listUsedPaths(download)));
-      const unusedPaths = [...bytesByPath.keys()].filter((path) => !usedPaths.has(path));
-      await Promise.all(unusedPaths.map((path) => this.fileStore.deleteFile(path)));
-    } catch (error) {
-      this.logger.logBackgroundError('deletion of unused download files', error);
-    }
-  }
-
   private listUsedPaths(download: Download): FilePath[] {
     const previousPaths = download.previousContent ? this.files.listRequiredPaths(download.previousContent) : [];
-    return [...this.files.listRequiredPaths(download), ...previousPaths];
+    const partialPaths = download.state === 'done' ? [] : this.files.listPartialPaths(download);
+    return [...this.files.listRequiredPaths(download), ...partialPaths, ...previousPaths];
   }
 }

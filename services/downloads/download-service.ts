@@ -1,18 +1,22 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Entitlements } from '@/domain/billing/entitlements';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import type { Clock } from '@/domain/common/clock';
 import { parseFileKey } from '@/domain/media/media';
 
-import { applyEntitlements, getDownloadAccess } from './download-access';
+import { type AccessClock, type AccessTime, loadAccessClock } from './access-clock';
+import { applyEntitlements, getDownloadAccess, getOfflineEntitlements } from './download-access';
+import { type CoverUris, DownloadCovers } from './download-covers';
 import { DownloadFiles } from './download-files';
 import { DownloadQueue, type DownloadSettings, downloadSettingsSchema } from './download-queue';
-import { type CoverUris, DownloadRepository } from './download-repository';
+import { DownloadRepository } from './download-repository';
 import type { DownloadProgress } from './download-status';
 import { type Download, downloadSchema, getCompleteContent, selectEntitledContent } from './downloads';
 import type { AccountService } from '../account/account-service';
 import type { ItemCache } from '../catalog/item-cache';
-import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
+import { type DeviceStatusStore, subscribeToBackground, subscribeToResume } from '../device/device-status';
 import type { FilePath, FileStore } from '../files/file-store';
 import type { FileTransfer } from '../files/transfer-file';
 import type { Logger } from '../logging/logger';
@@ -25,6 +29,7 @@ import type { ServerClock } from '../sync/server-clock';
 
 interface DownloadDependencies {
   account: AccountService;
+  clock: Clock;
   deviceStatus: DeviceStatusStore;
   deviceStorage: StorageNamespace;
   fileStore: FileStore;
@@ -41,25 +46,29 @@ interface DownloadDependencies {
 export class DownloadService {
   readonly store: ReadonlyStore<ReadonlyMap<string, Download>>;
   readonly coverUriStore: ReadonlyStore<CoverUris>;
+  readonly usageStore: ReadonlyStore<{ storedBytes: number | null }>;
   /** The progress of the one download whose state is `downloading`. */
   readonly progressStore: ReadonlyStore<DownloadProgress>;
   readonly settingsStore: ReadonlyStore<DownloadSettings>;
   /** When entitlements were last applied. Screens use it as the current time, so countdowns and locks re-render. */
-  readonly lastCheckStore: ReadonlyStore<{ checkedAtMs: number }>;
+  readonly lastCheckStore: ReadonlyStore<AccessTime>;
 
-  private readonly lastCheck = createStore(() => ({ checkedAtMs: 0 }));
+  private readonly lastCheck = createStore<AccessTime>(() => ({ nowMs: 0, isReliable: true }));
   private readonly queue: DownloadQueue;
 
   constructor(
     private readonly dependencies: DownloadDependencies,
+    private readonly accessClock: AccessClock,
+    private readonly covers: DownloadCovers,
     private readonly files: DownloadFiles,
     private readonly repository: DownloadRepository,
     private readonly settings: StoreApi<DownloadSettings>,
   ) {
     const { account, deviceStatus, logger } = dependencies;
-    this.queue = new DownloadQueue({ account, deviceStatus, files, logger, repository, settings });
+    this.queue = new DownloadQueue({ account, covers, deviceStatus, files, logger, repository, settings });
     this.store = repository.store;
-    this.coverUriStore = repository.coverUris;
+    this.coverUriStore = covers.store;
+    this.usageStore = repository.usageStore;
     this.progressStore = this.queue.progress;
     this.settingsStore = settings;
     this.lastCheckStore = this.lastCheck;
@@ -68,16 +77,24 @@ export class DownloadService {
   /** Applies entitlements and processes the queue. Returns the function that stops both. */
   startDownloading(): () => void {
     const { account, deviceStatus } = this.dependencies;
-    const timer = setInterval(() => this.checkEntitlements(), millisecondsInHour);
-    const unsubscribeFromAccount = account.store.subscribe(() => this.checkEntitlements());
-    const unsubscribeFromResume = subscribeToResume(deviceStatus, () => this.checkEntitlements());
+    const timer = setInterval(() => {
+      this.checkEntitlements();
+      this.fetchMissingCovers();
+    }, millisecondsInHour);
     this.checkEntitlements();
-    const stopProcessing = this.queue.startProcessing();
+    const stopFunctions = [
+      account.store.subscribe(() => this.checkEntitlements()),
+      subscribeToResume(deviceStatus, () => this.checkEntitlements()),
+      // The device clock can only be changed outside the app, so this stores the last reading before a change.
+      subscribeToBackground(deviceStatus, () => this.checkEntitlements()),
+      deviceStatus.subscribe(() => this.fetchMissingCovers()),
+      this.covers.startFollowing(),
+      this.queue.startProcessing(),
+    ];
+    this.fetchMissingCovers();
     return () => {
-      stopProcessing();
-      unsubscribeFromResume();
-      unsubscribeFromAccount();
       clearInterval(timer);
+      for (const stopFunction of stopFunctions) stopFunction();
     };
   }
 
@@ -133,31 +150,44 @@ export class DownloadService {
     const download = keyParts && this.repository.getDownload(keyParts.itemId);
     if (!download || !account) return null;
 
-    const access = getDownloadAccess(download, keyParts.format, account, this.dependencies.serverClock.getNowMs());
+    const access = getDownloadAccess(download, keyParts.format, account, this.accessClock.getTime());
     return access === 'usable' ? this.files.getFilePath(fileKey) : null;
+  }
+
+  /** Returns the stored entitlements as far as they count without the server, or null before any are stored. */
+  getOfflineEntitlements(): Entitlements | null {
+    const { account } = this.dependencies.account.store.getState();
+    return account && getOfflineEntitlements(account, this.accessClock.getTime());
+  }
+
+  private fetchMissingCovers(): void {
+    if (this.dependencies.deviceStatus.getState().isOnline && !this.isWaitingForWifi()) this.covers.fetchMissingCovers();
   }
 
   private checkEntitlements(): void {
     const { account } = this.dependencies.account.store.getState();
     if (!account) return;
 
-    const checkedAtMs = this.dependencies.serverClock.getNowMs();
+    this.accessClock.saveTime(account.checkedAt);
+    const time = this.accessClock.getTime();
     for (const download of this.repository.listDownloads()) {
-      const updatedDownload = applyEntitlements(download, account, checkedAtMs);
+      const updatedDownload = applyEntitlements(download, account, time.nowMs);
       if (updatedDownload !== download) this.repository.replaceDownload(updatedDownload);
     }
-    this.lastCheck.setState({ checkedAtMs });
+    this.lastCheck.setState(time);
   }
 }
 
 export async function loadDownloadService(dependencies: DownloadDependencies): Promise<DownloadService> {
-  const { deviceStorage, fileStore, logger, mediaStore, storage, transferFile, uid } = dependencies;
-  const [collection, settings] = await Promise.all([
+  const { clock, deviceStorage, fileStore, logger, mediaStore, serverClock, storage, transferFile, uid } = dependencies;
+  const [accessClock, collection, settings] = await Promise.all([
+    loadAccessClock(storage, clock, serverClock.getNowMs()),
     loadPersistedCollection(storage, 'downloads', downloadSchema),
     loadPersistedStore(deviceStorage, 'downloadSettings', downloadSettingsSchema, { isWifiOnly: true }),
   ]);
   const files = new DownloadFiles({ fileStore, mediaStore, transferFile, uid });
   const repository = new DownloadRepository(collection, files, fileStore, logger);
-  await repository.loadFiles().catch((error: unknown) => logger.logBackgroundError('check of download files', error));
-  return new DownloadService(dependencies, files, repository, settings);
+  const covers = new DownloadCovers(files, repository, logger);
+  await repository.loadFiles().then(() => covers.loadCovers()).catch((error: unknown) => logger.logBackgroundError('check of download files', error));
+  return new DownloadService(dependencies, accessClock, covers, files, repository, settings);
 }

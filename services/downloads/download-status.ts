@@ -5,6 +5,7 @@ import type { ContentFormat } from '@/domain/billing/plans';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { formatCount } from '@/domain/common/format';
 
+import type { AccessTime } from './access-clock';
 import { getDownloadAccess } from './download-access';
 import {
   calculateContentBytes,
@@ -30,7 +31,7 @@ interface DownloadConditions {
   entitlements: Entitlements;
   isWaitingForWifi: boolean;
   latestItem: TitleOrCourse;
-  nowMs: number;
+  time: AccessTime;
   /** Null unless this download is being transferred. */
   progress: DownloadProgress | null;
 }
@@ -77,12 +78,12 @@ function findExpiringStatus({ formats, removalTimeByFormat }: Download, nowMs: n
 
 function getCompleteStatus(
   download: Download,
-  { entitlements, latestItem, nowMs }: DownloadConditions,
+  { entitlements, latestItem, time }: DownloadConditions,
 ): DownloadStatus {
-  if (download.formats.some((format) => getDownloadAccess(download, format, entitlements, nowMs) === 'locked')) {
+  if (download.formats.some((format) => getDownloadAccess(download, format, entitlements, time) === 'locked')) {
     return { kind: 'locked', description: 'Go online to unlock' };
   }
-  const expiringStatus = findExpiringStatus(download, nowMs);
+  const expiringStatus = findExpiringStatus(download, time.nowMs);
   if (expiringStatus) return expiringStatus;
 
   return isContentOutdated(download, selectEntitledContent(latestItem, entitlements))

@@ -23,12 +23,24 @@ export interface TransferOptions {
   continuesInBackground?: boolean;
 }
 
+/** The first bytes of a remote file of `totalBytes`. No file exists at `path` before the first byte. */
+export interface PartialFile {
+  path: FilePath;
+  totalBytes: number;
+}
+
 export type FileEncoding = 'utf8' | 'base64';
 
 /** The app's private files. A write creates missing directories and replaces an existing file. */
 export interface FileStore {
   /** Rejects on a status other than 2xx. A failed or aborted transfer may leave a partial file at `path`. */
   downloadFile(url: string, path: FilePath, options: TransferOptions): Promise<void>;
+  /**
+   * As `downloadFile`, but requests only the bytes that `partialFile` lacks, and starts over if the server ignores the
+   * range. After a failure, an abort or a kill the file is still a prefix of the remote one. Progress includes the bytes
+   * that it had. `segmentPath` is temporary space, which the caller deletes.
+   */
+  resumeDownload(url: string, partialFile: PartialFile, segmentPath: FilePath, options: TransferOptions): Promise<void>;
   /** Resolves to null when the file does not exist. */
   getFileBytes(path: FilePath): Promise<number | null>;
   getFreeBytes(): Promise<number>;

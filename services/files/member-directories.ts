@@ -4,7 +4,7 @@ interface MemberDirectories {
   downloads: FilePath;
   /** Streamed files, which the system may delete at any time. */
   contentCache: FilePath;
-  /** Transfers in progress. Nothing here is ever opened. */
+  /** Transfers that cannot be resumed, and segments of those that can. Nothing here is ever opened. */
   partialFiles: FilePath;
   /** Copies under readable names, for the share sheet. */
   sharedFiles: FilePath;

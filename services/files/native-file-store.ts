@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileEntry, FilePath, FileStore, TransferOptions } from './file-store';
+import type { FileEntry, FilePath, FileStore } from './file-store';
+import { downloadToFile, resumeToFile } from './native-download';
 
 function resolvePath(path: FilePath): [Directory, ...string[]] {
   const [rootName, ...segments] = path.split('/');
@@ -29,16 +30,6 @@ function listEntries(directoryPath: FilePath): FileEntry[] {
   });
 }
 
-async function downloadFile(url: string, path: FilePath, options: TransferOptions): Promise<void> {
-  const task = File.createDownloadTask(url, prepareDestination(path), {
-    signal: options.signal,
-    sessionType: options.continuesInBackground ? 'background' : 'foreground',
-    onProgress: ({ bytesWritten, totalBytes }) =>
-      options.onProgress?.({ receivedBytes: bytesWritten, totalBytes: totalBytes < 0 ? null : totalBytes }),
-  });
-  await task.downloadAsync();
-}
-
 async function readBytes(path: FilePath, offset: number, length: number): Promise<Uint8Array> {
   const handle = getFile(path).open(FileMode.ReadOnly);
   try {
@@ -50,8 +41,8 @@ async function readBytes(path: FilePath, offset: number, length: number): Promis
 }
 
 export const nativeFileStore: FileStore = {
-  downloadFile,
   readBytes,
+  downloadFile: async (url, path, options) => downloadToFile(url, prepareDestination(path), options),
   getFreeBytes: async () => Paths.availableDiskSpace,
   getUri: async (path) => getFile(path).uri,
   listFiles: async (directory) => listEntries(directory),
@@ -59,6 +50,11 @@ export const nativeFileStore: FileStore = {
   writeFile: async (path, content, encoding) => prepareDestination(path).write(content, { encoding }),
   copyFile: async (source, destination) => getFile(source).copy(prepareDestination(destination), { overwrite: true }),
   moveFile: async (source, destination) => getFile(source).move(prepareDestination(destination), { overwrite: true }),
+
+  async resumeDownload(url, { path, totalBytes }, segmentPath, options) {
+    const partialFile = { file: prepareDestination(path), segmentFile: prepareDestination(segmentPath), totalBytes };
+    await resumeToFile(url, partialFile, options);
+  },
 
   async getFileBytes(path) {
     const file = getFile(path);

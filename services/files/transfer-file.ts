@@ -1,6 +1,6 @@
 import { NetworkError } from '@/domain/api/api-error';
 
-import type { FilePath, FileStore, TransferOptions } from './file-store';
+import type { FilePath, FileStore, PartialFile, TransferOptions } from './file-store';
 import { InsufficientStorageError } from './insufficient-storage-error';
 import { getMemberDirectories } from './member-directories';
 import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
@@ -16,17 +16,25 @@ interface TransferDependencies {
   uid: string | null;
 }
 
+export interface FileTransferOptions extends TransferOptions {
+  /** The file to continue. It outlives a failure, so that a later transfer can resume it. */
+  partialFile?: PartialFile;
+}
+
+/** A transfer that received no bytes for `STALL_TIMEOUT_MS`. */
+export class TransferStalledError extends NetworkError {}
+
 /**
- * Fetches `url` into a temporary file, which the caller moves to its destination.
- * A transfer that fails, stalls or is aborted leaves no file. It throws `InsufficientStorageError` when the disk is
- * full, and otherwise `NetworkError`.
+ * Fetches `url` into `partialFile` or else a temporary file, which the caller moves to its destination.
+ * A transfer that fails, stalls or is aborted leaves no temporary file. It throws `InsufficientStorageError` when the
+ * disk is full, and otherwise `NetworkError`.
  */
-export type FileTransfer = (url: string, options: TransferOptions) => Promise<FilePath>;
+export type FileTransfer = (url: string, options: FileTransferOptions) => Promise<FilePath>;
 
 async function transferFile(
   { createId, deviceStatus, fileStore, uid }: TransferDependencies,
   url: string,
-  options: TransferOptions,
+  { partialFile, ...options }: FileTransferOptions,
 ): Promise<FilePath> {
   const path: FilePath = `${getMemberDirectories(uid).partialFiles}/${createId()}`;
   const stallController = new AbortController();
@@ -53,9 +61,14 @@ async function transferFile(
         restartStallTimer();
         options.onProgress?.(progress);
       };
-      fileStore.downloadFile(url, path, { ...options, signal, onProgress }).then(resolve, reject);
+      const storeOptions = { ...options, signal, onProgress };
+      const transfer = partialFile
+        ? fileStore.resumeDownload(url, partialFile, path, storeOptions)
+        : fileStore.downloadFile(url, path, storeOptions);
+      transfer.then(resolve, reject);
     });
-    return path;
+    if (partialFile) await fileStore.deleteFile(path);
+    return partialFile?.path ?? path;
   } catch (error) {
     const freeBytes = await fileStore.getFreeBytes();
     await fileStore.deleteFile(path);
@@ -64,6 +77,7 @@ async function transferFile(
         cause: error,
       });
     }
+    if (stallController.signal.aborted) throw new TransferStalledError(`transfer to path "${path}" stalled`);
     throw new NetworkError(`transfer to path "${path}" did not complete`, { cause: error });
   } finally {
     unsubscribeFromResume();

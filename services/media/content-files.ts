@@ -5,16 +5,13 @@ import { parseFileKey } from '@/domain/media/media';
 
 import type { MediaStore } from './media-store';
 import { trimCache } from './trim-cache';
-import type { AccountService } from '../account/account-service';
 import type { ItemCache } from '../catalog/item-cache';
-import { getOfflineEntitlements } from '../downloads/download-access';
 import type { DownloadService } from '../downloads/download-service';
 import { buildFileName, getFileExtension } from '../files/file-names';
 import type { FileEncoding, FilePath, FileStore, TransferOptions } from '../files/file-store';
 import { getMemberDirectories } from '../files/member-directories';
 import type { Logger } from '../logging/logger';
 import type { ShareSheet } from '../share/share-sheet';
-import type { ServerClock } from '../sync/server-clock';
 
 const MAX_CACHE_BYTES = 200_000_000;
 
@@ -38,13 +35,11 @@ interface GeneratedFile {
 }
 
 interface ContentFilesDependencies {
-  account: AccountService;
   downloads: DownloadService;
   fileStore: FileStore;
   itemCache: ItemCache;
   logger: Logger;
   mediaStore: MediaStore;
-  serverClock: ServerClock;
   uid: string | null;
   shareSheet: ShareSheet;
 }
@@ -120,14 +115,14 @@ export class ContentFiles {
 
   /** Whether the stored entitlements cover `fileKey`, so that a cached copy may be opened without the server. */
   private isEntitledOffline(fileKey: string): boolean {
-    const { itemCache, serverClock } = this.dependencies;
-    const { account } = this.dependencies.account.store.getState();
+    const { downloads, itemCache } = this.dependencies;
+    const entitlements = downloads.getOfflineEntitlements();
     const keyParts = parseFileKey(fileKey);
-    if (!account || !keyParts) return false;
+    if (!entitlements || !keyParts) return false;
 
     const { itemId, format } = keyParts;
     const item = itemCache.summaryStore.getState().get(itemId) ?? { id: itemId, minTier: {} };
-    return canAccessFormat(getOfflineEntitlements(account, serverClock.getNowMs()), item, format);
+    return canAccessFormat(entitlements, item, format);
   }
 
   private async hasFile(path: FilePath): Promise<boolean> {

@@ -1,14 +1,14 @@
 import { createMediaUrlEndpoint, type SignedUrl } from '@/domain/media/media';
 
 import type { ApiClient } from '../api/api-client';
-import type { FilePath, TransferOptions } from '../files/file-store';
-import type { FileTransfer } from '../files/transfer-file';
+import type { FilePath } from '../files/file-store';
+import type { FileTransfer, FileTransferOptions } from '../files/transfer-file';
 
 /** The catalog's private files. Both methods throw `ApiError` for a refusal and `NetworkError` when offline. */
 export interface MediaStore {
   getSignedUrl(fileKey: string): Promise<SignedUrl>;
-  /** Resolves to the path of a complete temporary file, which the caller moves to its destination. */
-  download(fileKey: string, options?: TransferOptions): Promise<FilePath>;
+  /** Resolves to the path of the fetched file, which the caller moves to its destination. */
+  download(fileKey: string, options?: FileTransferOptions): Promise<FilePath>;
 }
 
 export type MediaStoreFactory = (dependencies: { api: ApiClient; transferFile: FileTransfer }) => MediaStore;

@@ -83,6 +83,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const mediaStore = createMediaStore({ api, transferFile });
   const downloads = await loadDownloadService({
     account,
+    clock,
     deviceStatus,
     deviceStorage,
     fileStore,
@@ -95,13 +96,11 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     uid,
   });
   const contentFiles = new ContentFiles({
-    account,
     downloads,
     fileStore,
     itemCache,
     logger,
     mediaStore,
-    serverClock,
     shareSheet,
     uid,
   });

@@ -1,4 +1,4 @@
-import type { FileEncoding, FilePath, FileStore, TransferOptions } from '@/services/files/file-store';
+import type { FileEncoding, FilePath, FileStore, PartialFile, TransferOptions } from '@/services/files/file-store';
 
 import type { FakeServer } from './fake-server';
 
@@ -13,23 +13,23 @@ export class MemoryFileStore implements FileStore {
   fetchedBytes = 0;
   /** A transfer of one of these keys delivers the given fraction of the file and then never settles. */
   readonly stallFractionByKey = new Map<string, number>();
+  /** The next transfer of one of these keys delivers the file up to the given fraction and then fails. */
+  readonly failureFractionByKey = new Map<string, number>();
+  ignoresRange = false;
+  readonly requestedUrls: string[] = [];
 
   constructor(
     private readonly server: FakeServer,
     private readonly isOnline: () => boolean,
   ) {}
 
-  async downloadFile(url: string, path: FilePath, { onProgress }: TransferOptions) {
-    if (!this.isOnline()) throw new Error('Unable to download a file: the device is offline');
+  downloadFile(url: string, path: FilePath, options: TransferOptions) {
+    return this.transferFile(url, path, 0, options);
+  }
 
-    const key = new URL(url).pathname.slice(1);
-    const content = this.getRemoteContent(key);
-    const stallFraction = this.stallFractionByKey.get(key);
-    const receivedContent = content.subarray(0, content.length * (stallFraction ?? 1));
-    this.setContent(path, receivedContent);
-    this.fetchedBytes += receivedContent.length;
-    onProgress?.({ receivedBytes: receivedContent.length, totalBytes: content.length });
-    if (stallFraction !== undefined) await new Promise(() => undefined);
+  async resumeDownload(url: string, { path }: PartialFile, _segmentPath: FilePath, options: TransferOptions) {
+    const offset = this.ignoresRange ? 0 : ((await this.getFileBytes(path)) ?? 0);
+    return this.transferFile(url, path, offset, options);
   }
 
   async getFileBytes(path: FilePath) {
@@ -81,6 +81,22 @@ export class MemoryFileStore implements FileStore {
 
   async deleteDirectory(directory: FilePath) {
     for (const { path } of await this.listFiles(directory)) this.files.delete(path);
+  }
+
+  private async transferFile(url: string, path: FilePath, offset: number, { onProgress }: TransferOptions) {
+    if (!this.isOnline()) throw new Error('Unable to download a file: the device is offline');
+
+    this.requestedUrls.push(url);
+    const key = new URL(url).pathname.slice(1);
+    const content = this.getRemoteContent(key);
+    const stallFraction = this.stallFractionByKey.get(key);
+    const fraction = stallFraction ?? this.failureFractionByKey.get(key) ?? 1;
+    const receivedContent = content.subarray(offset, content.length * fraction);
+    this.setContent(path, offset > 0 ? Buffer.concat([this.getContent(path), receivedContent]) : receivedContent);
+    this.fetchedBytes += receivedContent.length;
+    onProgress?.({ receivedBytes: offset + receivedContent.length, totalBytes: content.length });
+    if (stallFraction !== undefined) await new Promise(() => undefined);
+    if (this.failureFractionByKey.delete(key)) throw new Error('Unable to download a file: the connection was lost');
   }
 
   private getRemoteContent(key: string) {

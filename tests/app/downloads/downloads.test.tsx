@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildTitle } from '../../support/catalog-builders';
 import {
@@ -72,6 +72,17 @@ test('Retry finishes a download that lacked space', async () => {
   await pressControl('Retry');
 
   expect(screen.getByText('Ebook and audio · 4 KB')).toBeOnTheScreen();
+});
+
+test('the storage used includes the files of a failed download', async () => {
+  device.fileStore.stallFractionByKey.set(AUDIO_KEY, 0.9);
+  await renderApp(DOWNLOADS_PATH, device);
+  await act(() => requestDownload(device));
+
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(await screen.findByText('Download failed')).toBeOnTheScreen();
+  expect(screen.getByText('3 KB on this phone')).toBeOnTheScreen();
 });
 
 test('Update adds a format that was unlocked after the download', async () => {

@@ -134,12 +134,12 @@ describe('a transfer that stalls after 40% of a file', () => {
     expect(listFileNames(device)).toHaveLength(5);
   });
 
-  test('fetches only the missing files after the app is killed', async () => {
+  test('fetches only the missing bytes after the app is killed', async () => {
     device.fileStore.fetchedBytes = 0;
 
     await device.launchApp();
 
-    expect([getDownload(device)?.state, device.fileStore.fetchedBytes]).toEqual(['done', 2050]);
+    expect([getDownload(device)?.state, device.fileStore.fetchedBytes]).toEqual(['done', 1650]);
   });
 
   test('returns to the queue when Wi-Fi is lost', async () => {
