@@ -31,8 +31,9 @@ function getWording(trigger: PlansTrigger): { title: string; message: string } {
     const message = `Visionary raises your ${getDailyQuestionLimit('none')} questions a day to ${getDailyQuestionLimit('visionary')}.`;
     return { title: 'Ask more questions', message };
   }
-  if (reason === 'resume')
+  if (reason === 'resume') {
     return { title: 'Keep your plan', message: 'It carries on without a break. Cancel any time.' };
+  }
   if (!format) {
     return item
       ? { title: `Unlock ${item.name}`, message: 'Buy it once, or open the library with a plan.' }

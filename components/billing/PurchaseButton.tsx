@@ -42,8 +42,17 @@ export function PurchaseButton({ selection, checkout, onPurchase, onClose }: Pur
   const product = offer?.product;
   if (!product) return <Button variant="secondary" label="Keep browsing" onPress={onClose} />;
 
-  if (offer.planPeriod && planCheck.isChecking)
-    return <Button isLoading variant="secondary" label="Checking your plan" onPress={planCheck.refetch} isSmall={isNarrowWindow} />;
+  if (offer.planPeriod && planCheck.isChecking) {
+    return (
+      <Button
+        isLoading
+        variant="secondary"
+        label="Checking your plan"
+        onPress={planCheck.refetch}
+        isSmall={isNarrowWindow}
+      />
+    );
+  }
   if (offer.planPeriod && planCheck.error) {
     return <ErrorBanner title="We couldn’t check your plan" error={planCheck.error} onRetry={planCheck.refetch} />;
   }

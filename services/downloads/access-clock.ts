@@ -51,6 +51,11 @@ export async function loadAccessClock(
   deviceClock: Clock,
   initialTimeMs: number,
 ): Promise<AccessClock> {
-  const initialState = { nowMs: initialTimeMs, isReliable: true, deviceTimeMs: deviceClock.getNowMs(), serverTimeMs: null };
+  const initialState = {
+    nowMs: initialTimeMs,
+    isReliable: true,
+    deviceTimeMs: deviceClock.getNowMs(),
+    serverTimeMs: null,
+  };
   return new AccessClock(deviceClock, await loadPersistedStore(storage, 'accessClock', stateSchema, initialState));
 }

@@ -118,7 +118,11 @@ export class DownloadFiles {
   }
 
   /** A transfer that breaks off after adding bytes, as when its URL expires, continues with a newly signed URL. */
-  private async completePartialFile(fileKey: string, partialFile: PartialFile, options: TransferOptions): Promise<void> {
+  private async completePartialFile(
+    fileKey: string,
+    partialFile: PartialFile,
+    options: TransferOptions,
+  ): Promise<void> {
     const { fileStore, mediaStore } = this.dependencies;
     const startBytes = await fileStore.getFileBytes(partialFile.path);
     if (startBytes !== null && startBytes >= partialFile.totalBytes) return;

@@ -161,7 +161,8 @@ export class DownloadService {
   }
 
   private fetchMissingCovers(): void {
-    if (this.dependencies.deviceStatus.getState().isOnline && !this.isWaitingForWifi()) this.covers.fetchMissingCovers();
+    if (this.dependencies.deviceStatus.getState().isOnline && !this.isWaitingForWifi())
+      this.covers.fetchMissingCovers();
   }
 
   private checkEntitlements(): void {
@@ -188,6 +189,9 @@ export async function loadDownloadService(dependencies: DownloadDependencies): P
   const files = new DownloadFiles({ fileStore, mediaStore, transferFile, uid });
   const repository = new DownloadRepository(collection, files, fileStore, logger);
   const covers = new DownloadCovers(files, repository, logger);
-  await repository.loadFiles().then(() => covers.loadCovers()).catch((error: unknown) => logger.logBackgroundError('check of download files', error));
+  await repository
+    .loadFiles()
+    .then(() => covers.loadCovers())
+    .catch((error: unknown) => logger.logBackgroundError('check of download files', error));
   return new DownloadService(dependencies, accessClock, covers, files, repository, settings);
 }

@@ -76,10 +76,7 @@ function findExpiringStatus({ formats, removalTimeByFormat }: Download, nowMs: n
   return { kind: 'expiring', format, description: `${prefix} in ${formatCount(dayCount, 'day')}` };
 }
 
-function getCompleteStatus(
-  download: Download,
-  { entitlements, latestItem, time }: DownloadConditions,
-): DownloadStatus {
+function getCompleteStatus(download: Download, { entitlements, latestItem, time }: DownloadConditions): DownloadStatus {
   if (download.formats.some((format) => getDownloadAccess(download, format, entitlements, time) === 'locked')) {
     return { kind: 'locked', description: 'Go online to unlock' };
   }

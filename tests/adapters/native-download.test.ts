@@ -21,7 +21,12 @@ beforeEach(async () => {
 });
 
 function resumeDownload(options: TransferOptions = {}) {
-  return fileStore.resumeDownload(host.validUrl, { path: PATH, totalBytes: TOTAL_BYTES }, 'cache/test/segment', options);
+  return fileStore.resumeDownload(
+    host.validUrl,
+    { path: PATH, totalBytes: TOTAL_BYTES },
+    'cache/test/segment',
+    options,
+  );
 }
 
 async function hashStoredFile() {
@@ -62,7 +67,11 @@ describe('after the connection is lost at byte 2,500,000 and the URL is renewed'
   beforeEach(async () => {
     host.maxSentBytes = 2_500_000;
     await expect(resumeDownload()).rejects.toThrow('Unable to download');
-    Object.assign(host, { maxSentBytes: Infinity, sentBytes: 0, validUrl: 'https://media.test/chapter.m4a?signature=2' });
+    Object.assign(host, {
+      maxSentBytes: Infinity,
+      sentBytes: 0,
+      validUrl: 'https://media.test/chapter.m4a?signature=2',
+    });
   });
 
   test('fetches the rest: from that byte on Android, and from the last whole segment on iOS', async () => {

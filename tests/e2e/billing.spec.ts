@@ -51,6 +51,62 @@ test('a purchase that settles while the app is closed is announced after a relau
   expect(await listPurchases()).toMatchObject([{ status: 'paid' }]);
 });
 
+test('a pending plan blocks every plan on a second device, and both learn when it settles', async ({
+  page,
+  secondDevice,
+}) => {
+  const member = await createMember();
+  await launchAsMember(page, member, '/plans');
+  await setPurchaseOutcome(page, 'defer');
+  await getButton(page, /^Get Strategist/).dblclick();
+  await getHeading(page, 'Processing, we’ll notify you').waitFor();
+
+  await launchAsMember(secondDevice, member, '/plans');
+  await secondDevice.getByText('Your payment for Strategist is processing').waitFor();
+  await secondDevice.getByRole('radio', { name: /^Visionary/ }).click();
+  await expect(getButton(secondDevice, 'Waiting for your other order')).toBeDisabled();
+
+  await applyStoreAction(await page.context().newPage(), member, 'settle');
+
+  await Promise.all(
+    [page, secondDevice].map((device) => device.getByText('Your Strategist plan is active.').first().waitFor()),
+  );
+});
+
+test('a cancelled payment sheet does not block a second device, whose purchase then plays on the first', async ({
+  page,
+  secondDevice,
+}) => {
+  const member = await createMember({ plan: 'explorer' });
+  await launchAsMember(page, member, '/titles/hand-it-over');
+  await setPurchaseOutcome(page, 'cancel');
+  await getButton(page, 'Buy $4.99').click();
+  await getButton(page, 'Buy for $4.99').click();
+  await page.getByText('Purchase cancelled').first().waitFor();
+  await getButton(page, 'Close').click();
+
+  await launchAsMember(secondDevice, member, '/plans?itemId=hand-it-over');
+  await getButton(secondDevice, 'Buy for $4.99').click();
+  await getHeading(secondDevice, 'You’re all set').waitFor();
+  await getButton(page, /^Listen/).click();
+
+  await expect(getButton(page, 'Pause')).toBeVisible();
+});
+
+test('a scheduled downgrade can be undone', async ({ page }) => {
+  await launchAsMember(page, await createMember(), '/profile/subscription');
+  await getButton(page, 'See plans').click();
+  await getButton(page, /^Get Strategist/).click();
+  await getButton(page, 'Change plan').click();
+  await page.getByRole('radio', { name: /^Explorer/ }).click();
+  await getButton(page, /^Switch to Explorer/).click();
+
+  await getButton(page, 'Keep Strategist').click();
+  await getButton(page, 'Keep Strategist for $95.99 a year').click();
+
+  await expect(page.getByText('Billed each year. Renews on')).toBeVisible();
+});
+
 test('a member who verifies their email outside the app buys without signing in again', async ({ page }) => {
   const member = await createMember({ emailVerified: false });
   await launchAsMember(page, member, '/plans?itemId=hand-it-over');

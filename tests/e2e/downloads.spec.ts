@@ -2,6 +2,7 @@ import { getButton, selectTab } from './support/controls';
 import { isBackendUrl } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { createMember, launchAsMember, readServerRecords } from './support/members';
+import { waitForBook } from './support/reader';
 
 test(
   'check 12: a downloaded title plays offline and syncs afterwards',
@@ -31,3 +32,29 @@ test(
       .toBeGreaterThan(2);
   },
 );
+
+test('an interrupted file resumes from its stored bytes after a relaunch', async ({ page }) => {
+  const epubPattern = '**/content/hand-it-over/ebook/*.epub*';
+  await launchAsMember(page, await createMember({ plan: 'explorer' }), '/titles/hand-it-over');
+  // `route.fulfill` cannot leave a body unfinished, so the page's `fetch` stalls after the first 1,000 bytes.
+  await page.evaluate(() => {
+    const sendRequest = window.fetch;
+    window.fetch = async (input, init) => {
+      const response = await sendRequest(input, init);
+      if (!response.url.includes('.epub')) return response;
+      const firstBytes = new Uint8Array(await response.arrayBuffer()).slice(0, 1000);
+      return new Response(new ReadableStream({ start: (controller) => controller.enqueue(firstBytes) }), response);
+    };
+  });
+  await getButton(page, 'Download').click();
+  await getButton(page, /^Downloading: 1 KB of/).waitFor();
+
+  const resumedRequest = page.waitForRequest(epubPattern);
+  await page.reload();
+
+  expect((await resumedRequest).headers().range).toBe('bytes=1000-');
+  await getButton(page, /^Downloaded/).waitFor();
+  await page.route(epubPattern, (route) => route.abort());
+  await getButton(page, /^Read/).click();
+  await waitForBook(page);
+});

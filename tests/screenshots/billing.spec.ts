@@ -6,7 +6,7 @@ import { setPurchaseOutcome } from '@/tests/e2e/support/billing';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember } from '@/tests/e2e/support/members';
-import { buildSubscription } from '@/tests/support/fake-billing-service';
+import { buildPendingOrder, buildPurchase, buildSubscription } from '@/tests/support/fake-billing-service';
 
 import { captureState } from './support/capture-state';
 
@@ -114,6 +114,10 @@ test('Subscription', async ({ page }) => {
   await getButton(page, /^Switch to Explorer/).click();
   await captureWithText(page, 'Changes to annual Explorer', 'subscription-downgrade');
 
+  await getButton(page, 'Keep Strategist').click();
+  await captureWithText(page, 'Nothing to pay until', 'plans-resume');
+  await getButton(page, 'Close').click();
+
   await patchResponse(page, '/v1/billing/subscription', { subscription: buildSubscription({ isInGracePeriod: true }) });
   await page.reload();
   await captureWithText(page, 'Your last payment failed', 'subscription-grace-period');
@@ -126,21 +130,66 @@ test('Subscription', async ({ page }) => {
   await captureState(page, 'subscription-offline');
 });
 
+test('Subscription, billed twice', async ({ page }) => {
+  const productId = 'plan.explorer.annual';
+  const otherSubscriptions = [buildSubscription({ productId, nextProductId: productId })];
+  await patchResponse(page, '/v1/account', { planPeriod: 'monthly' });
+  await patchResponse(page, '/v1/billing/subscription', { subscription: buildSubscription(), otherSubscriptions });
+  await launchAsMember(page, await createMember({ plan: 'strategist' }), '/profile/subscription');
+  await captureWithText(page, 'You’re paying for 2 subscriptions', 'subscription-billed-twice');
+});
+
+test('An order of another device', async ({ page }) => {
+  const orders = ['plan.strategist.annual', 'title.your_first_team'].map((productId) => buildPendingOrder(productId));
+  await patchResponse(page, '/v1/billing/pending-orders', { orders });
+  await launchAsMember(page, await createMember(), '/profile/subscription');
+  await captureWithText(page, 'is processing', 'subscription-pending');
+  await getButton(page, 'See plans').click();
+  await page.getByRole('radio', { name: /^Explorer/ }).click();
+  await captureState(page, 'plans-blocked');
+  await page.goto('/titles/your-first-team');
+  await captureWithText(page, 'Processing', 'title-processing');
+});
+
+test('A payment sheet on another device', async ({ page }) => {
+  const openOrder = buildPendingOrder('plan.visionary.monthly', { status: 'open' });
+  await patchResponse(page, '/v1/billing/pending-orders', { orders: [openOrder] });
+  await launchAsMember(page, await createMember(), '/plans');
+  await captureWithText(page, 'Checkout is open', 'plans-open-elsewhere');
+});
+
+test('Plans, checking the plan', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'explorer' }));
+  await page.route('**/v1/billing/subscription', () => {});
+  await page.goto(LOCKED_AUDIO_PATH);
+  await getButton(page, 'Checking your plan').waitFor();
+  await captureState(page, 'plans-checking');
+
+  const failure = { status: 503, json: { code: 'unavailable', message: 'the server is overloaded' } };
+  await page.route('**/v1/billing/subscription', (route) => route.fulfill(failure));
+  await page.reload();
+  await captureWithText(page, 'We couldn’t check your plan', 'plans-check-failed');
+});
+
 test('Library, Purchased', async ({ page }) => {
   await launchAsMember(page, await createMember(), '/library?section=purchased');
   await captureWithText(page, 'No purchases yet', 'library-purchased-empty');
 
-  const purchases = ['the-quiet-hour', 'your-first-team', 'hand-it-over', 'small-promises'].map((titleId, index) => ({
-    id: titleId,
-    userId: 'member',
-    titleId,
-    amount: 4.99,
-    currency: 'USD',
-    status: purchaseStatusSchema.options[index],
-    providerRef: titleId,
-    purchasedAt: Date.now(),
-  }));
+  const purchasedAt = Date.now();
+  const purchases = ['the-quiet-hour', 'your-first-team', 'hand-it-over', 'small-promises'].map((titleId, index) =>
+    buildPurchase({ id: titleId, titleId, purchasedAt, status: purchaseStatusSchema.options[index] }),
+  );
   await patchResponse(page, '/v1/billing/purchases', { purchases });
   await page.reload();
   await captureWithText(page, 'Refunded', 'library-purchased');
+
+  await patchResponse(page, '/v1/billing/purchases', {
+    purchases: [
+      buildPurchase({ id: 'second', titleId: 'hand-it-over', purchasedAt }),
+      buildPurchase({ id: 'first', titleId: 'hand-it-over', purchasedAt }),
+      buildPurchase({ titleId: 'small-promises', purchasedAt, status: 'pending', isUnconfirmed: true }),
+    ],
+  });
+  await page.reload();
+  await captureWithText(page, 'Not confirmed', 'library-purchased-twice');
 });

@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import type { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -20,7 +19,9 @@ export class FakeMediaHost {
     if (url !== this.validUrl) throw new Error('Unable to download a file: HTTP 403');
     this.requestedRanges.push(range);
     const match = this.ignoresRange ? null : /^bytes=(\d+)-(\d*)$/.exec(range ?? '');
-    const body = match ? this.content.subarray(Number(match[1]), match[2] ? Number(match[2]) + 1 : undefined) : this.content;
+    const body = match
+      ? this.content.subarray(Number(match[1]), match[2] ? Number(match[2]) + 1 : undefined)
+      : this.content;
     const receivedBody = body.slice(0, this.maxSentBytes - this.sentBytes);
     this.sentBytes += receivedBody.length;
     return { isPartial: match !== null, contentLength: body.length, receivedBody };
@@ -29,7 +30,9 @@ export class FakeMediaHost {
 
 /** Makes expo-file-system's native download task behave as its Kotlin or Swift source does, against `host`. */
 export function mockNativeDownloadTask(host: FakeMediaHost) {
-  const { prototype } = requireNativeModule('FileSystem').FileSystemDownloadTask;
+  const { prototype } = jest.requireActual(
+    '../../node_modules/expo-file-system/mocks/FileSystem',
+  ).FileSystemDownloadTask;
   let progressListener: ProgressListener | undefined;
 
   /** `FileSystemDownloadTask.kt` writes each chunk to the destination, after truncating it unless the status is 206. */

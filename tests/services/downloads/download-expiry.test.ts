@@ -43,7 +43,11 @@ test('a download is removed at once when its plan ended 30 days ago', async () =
 test.each([
   ['a plan', { planEndTimes: { strategist: -5 } }, { ebook: 2, audio: 2 }],
   ['a downgraded plan', { planEndTimes: { strategist: -5, explorer: -1 } }, { ebook: 6, audio: 2 }],
-  ['a refunded title', { planEndTimes: { strategist: -30 }, titleEndTimes: { 'test-title': -3 } }, { ebook: 4, audio: 4 }],
+  [
+    'a refunded title',
+    { planEndTimes: { strategist: -30 }, titleEndTimes: { 'test-title': -3 } },
+    { ebook: 4, audio: 4 },
+  ],
 ])('the 7 days count from the end of %s', async (_description, endDays, expectedRemovalDays) => {
   const convertDays = (dayByKey: Record<string, number> = {}) =>
     Object.fromEntries(Object.entries(dayByKey).map(([key, dayIndex]) => [key, getDayMs(dayIndex)]));

@@ -65,9 +65,9 @@ describe("a member's phone, upgraded while offline", () => {
   });
 
   test('keeps its pending receipt', async () => {
-    const { checkout } = (await launchOffline('member')).services;
+    const { settlement } = (await launchOffline('member')).services;
 
-    expect(checkout.receiptStore.getState().receipts).toMatchObject([{ productId: 'plan.visionary.yearly' }]);
+    expect(settlement.receiptStore.getState().receipts).toMatchObject([{ productId: 'plan.visionary.yearly' }]);
   });
 
   test('keeps its settings', async () => {
