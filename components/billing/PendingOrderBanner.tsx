@@ -8,18 +8,18 @@ import { Banner } from '../ui/Banner';
 
 export function PendingOrderBanner({ order }: { order: UnsettledOrder }): ReactElement {
   const planProduct = findPlanProduct(order.productId);
-  const productName = planProduct ? PLAN_NAMES[planProduct.plan] : 'this title';
+  const productName = planProduct ? PLAN_NAMES[planProduct.plan] : 'your title';
   return order.status === 'open' ? (
     <Banner
       icon="phone-portrait-outline"
-      title="Checkout is open on another device"
-      message={`Finish or cancel buying ${productName} there. It closes by itself within 10 minutes.`}
+      title="Checkout is open elsewhere"
+      message="Finish or cancel it on your other device. This clears by itself within 10 minutes."
     />
   ) : (
     <Banner
       icon="time-outline"
-      title={`Your payment for ${productName} is processing`}
-      message="We’ll tell you here and by email. You don’t need to pay again."
+      title="Your payment is processing"
+      message={`We’ll tell you here and by email when ${productName} is ready. No need to pay again.`}
     />
   );
 }

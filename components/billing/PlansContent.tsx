@@ -34,7 +34,7 @@ export function PlansContent({
     );
   }
 
-  const pendingOrder = selection.selectedOffer?.pendingOrder;
+  const pendingOrder = selection.offers.map((offer) => offer.pendingOrder).find(Boolean);
   const terms = <PurchaseTerms selection={selection} onOpenLegal={onOpenLegal} />;
   return (
     <>

@@ -32,7 +32,7 @@ function getWording(trigger: PlansTrigger): { title: string; message: string } {
     return { title: 'Ask more questions', message };
   }
   if (reason === 'resume') {
-    return { title: 'Keep your plan', message: 'It carries on without a break. Cancel any time.' };
+    return { title: 'Keep your plan', message: 'No break in access. Cancel any time.' };
   }
   if (!format) {
     return item

@@ -206,7 +206,8 @@ export function describeCharge(
 
   const date = formatDate(subscription.expiresAt, 'PP');
   if (status === 'resumable') {
-    return { actionLabel: `Keep ${charge}`, terms: `Nothing to pay until ${date}. ${terms}` };
+    const resumeTerms = `No charge until ${date}. Then each ${PERIOD_NOUNS[planPeriod]} until you cancel.`;
+    return { actionLabel: `Keep ${charge}`, terms: resumeTerms };
   }
   return isPlanUpgrade(subscription.productId, productId)
     ? { actionLabel: `Get ${charge}`, terms: `Replaces your plan today. ${terms}` }

@@ -62,7 +62,7 @@ test('a pending plan blocks every plan on a second device, and both learn when i
   await getHeading(page, 'Processing, we’ll notify you').waitFor();
 
   await launchAsMember(secondDevice, member, '/plans');
-  await secondDevice.getByText('Your payment for Strategist is processing').waitFor();
+  await secondDevice.getByText('when Strategist is ready').waitFor();
   await secondDevice.getByRole('radio', { name: /^Visionary/ }).click();
   await expect(getButton(secondDevice, 'Waiting for your other order')).toBeDisabled();
 

@@ -115,7 +115,7 @@ test('Subscription', async ({ page }) => {
   await captureWithText(page, 'Changes to annual Explorer', 'subscription-downgrade');
 
   await getButton(page, 'Keep Strategist').click();
-  await captureWithText(page, 'Nothing to pay until', 'plans-resume');
+  await captureWithText(page, 'No charge until', 'plans-resume');
   await getButton(page, 'Close').click();
 
   await patchResponse(page, '/v1/billing/subscription', { subscription: buildSubscription({ isInGracePeriod: true }) });

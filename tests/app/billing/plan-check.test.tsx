@@ -129,5 +129,5 @@ test('Plans says when a payment sheet is open on another device', async () => {
 
   await renderApp('plans', device);
 
-  expect(await screen.findByText('Checkout is open on another device')).toBeOnTheScreen();
+  expect(await screen.findByText('Checkout is open elsewhere')).toBeOnTheScreen();
 });

@@ -144,7 +144,7 @@ test('shows a plan that another device has ordered', async () => {
 
   await renderApp(SUBSCRIPTION_PATH, device);
 
-  expect(await screen.findByText('Your payment for Visionary is processing')).toBeOnTheScreen();
+  expect(await screen.findByText(/when Visionary is ready/)).toBeOnTheScreen();
 });
 
 test('shows both of two subscriptions', async () => {
@@ -169,7 +169,7 @@ describe.each([
   });
 
   test('says that nothing is charged until the renewal', async () => {
-    expect(await screen.findByText(/^Nothing to pay until Mar 31, 2027\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/^No charge until Mar 31, 2027\./)).toBeOnTheScreen();
   });
 
   test('orders the current plan', async () => {
