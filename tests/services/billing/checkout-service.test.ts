@@ -1,12 +1,11 @@
 import { ApiError } from '@/domain/api/api-error';
 import { submitReceiptEndpoint } from '@/domain/billing/billing';
+import { advanceSeconds, TITLE_PRODUCT } from '@/tests/support/checkout-helpers';
 import { ACCOUNT_TOKEN, buildReceipt } from '@/tests/support/fake-billing-service';
 import { MEMBER_UID } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { TITLE_PRODUCT_ID } from '@/tests/support/store-event-builders';
 import { TestDevice } from '@/tests/support/test-device';
-
-const PRODUCT = { store: 'fake-store', productId: TITLE_PRODUCT_ID, price: { amount: 6.99, currency: 'USD' } };
 
 let device: TestDevice;
 
@@ -23,15 +22,8 @@ const getToast = () => device.services.toasts.store.getState().toast;
 const countSubmissions = () => device.server.getRequests(submitReceiptEndpoint).length;
 
 async function buyTitle() {
-  await device.services.checkout.startCheckout(PRODUCT);
+  await device.services.checkout.startCheckout(TITLE_PRODUCT);
   await flushPromises();
-}
-
-async function advanceSeconds(durationSec: number) {
-  for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec += 1) {
-    jest.advanceTimersByTime(1000);
-    await flushPromises();
-  }
 }
 
 function confirmPayment() {

@@ -1,11 +1,10 @@
 import { ApiError } from '@/domain/api/api-error';
 import { listPendingOrdersEndpoint, submitReceiptEndpoint } from '@/domain/billing/billing';
+import { advanceSeconds, TITLE_PRODUCT } from '@/tests/support/checkout-helpers';
 import { buildPendingOrder, buildReceipt, buildSubscription } from '@/tests/support/fake-billing-service';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { TITLE_PRODUCT_ID } from '@/tests/support/store-event-builders';
 import { TestDevice } from '@/tests/support/test-device';
-
-const PRODUCT = { store: 'fake-store', productId: TITLE_PRODUCT_ID, price: { amount: 6.99, currency: 'USD' } };
 
 let device: TestDevice;
 
@@ -21,15 +20,8 @@ const getToastMessage = () => device.services.toasts.store.getState().toast?.mes
 
 async function buyTitle(purchaseStatus: typeof device.billing.purchaseStatus) {
   device.billing.purchaseStatus = purchaseStatus;
-  await device.services.checkout.startCheckout(PRODUCT);
+  await device.services.checkout.startCheckout(TITLE_PRODUCT);
   await flushPromises();
-}
-
-async function advanceSeconds(durationSec: number) {
-  for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec += 1) {
-    jest.advanceTimersByTime(1000);
-    await flushPromises();
-  }
 }
 
 /** Relaunches with a store whose payment sheet runs `purchase`. */
@@ -60,7 +52,7 @@ test('a sheet that was cancelled offline leaves no order once the connection ret
 describe('while the payment sheet is open', () => {
   beforeEach(async () => {
     await launchWithSheet(() => new Promise(() => {}));
-    void device.services.checkout.startCheckout(PRODUCT);
+    void device.services.checkout.startCheckout(TITLE_PRODUCT);
     await flushPromises();
   });
 
