@@ -1,33 +1,31 @@
 import type { ReaderEvent } from '@/domain/reader/reader-protocol';
 
 import type { Book } from './book';
-import { joinParagraphs } from './plain-text';
+import { extractParagraphs } from './node-text';
 import type { Section } from './section';
 
 export const NOTE_REFERENCE_SELECTOR = 'a[*|type~="noteref"], a[role~="doc-noteref"]';
 const BACK_LINK_SELECTOR = '[*|type~="backlink"], [role~="doc-backlink"]';
 const NOTE_SELECTOR = 'aside, li, dd, p, div';
-const BLOCK_SELECTOR = 'p, li, div, blockquote, tr, br';
-const PARAGRAPH_SEPARATOR = '\u2029';
 const URL_SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:/i;
 
 /** Books without EPUB 3 semantics mark a note with a superscript or a label such as "[3]" or "*" after some text. */
-function isNoteReference(link: Element): boolean {
+export function isNoteReference(link: Element): boolean {
   if (link.matches(NOTE_REFERENCE_SELECTOR)) return true;
   const label = link.textContent.trim();
   const hasNoteLabel =
     Boolean(link.closest('sup') ?? link.querySelector('sup')) || /^(\[\w{1,4}\]|[*†‡]+)$/.test(label);
+  if (!hasNoteLabel) return false;
   const isBackLink =
     link.matches(BACK_LINK_SELECTOR) || link.closest(NOTE_SELECTOR)?.textContent.trim().startsWith(label);
-  return hasNoteLabel && !isBackLink;
+  return !isBackLink;
 }
 
 function extractNoteText(target: Element): string {
   const note = target.closest(NOTE_SELECTOR)?.cloneNode(true) as Element | undefined;
   if (!note) return '';
   for (const backLink of note.querySelectorAll(BACK_LINK_SELECTOR)) backLink.remove();
-  for (const block of note.querySelectorAll(BLOCK_SELECTOR)) block.after(PARAGRAPH_SEPARATOR);
-  return joinParagraphs(note.textContent.split(PARAGRAPH_SEPARATOR));
+  return extractParagraphs(note);
 }
 
 /** Describes a tapped link for the app. Resolves to null for a link that leads nowhere. */

@@ -45,6 +45,10 @@ export class Section {
     };
   }
 
+  getNodeOffsets(node: Node): OffsetRange {
+    return this.textIndex.getNodeRange(node);
+  }
+
   /** Returns the offset of the first character at or after `offset` that is not white space. */
   skipWhiteSpace(offset: number): number {
     const pattern = /\S/g;
