@@ -45,7 +45,8 @@ export function TranscriptView({ source, transcript, isFocused }: TranscriptView
 
   function playFromPosition(startSec: number): void {
     setIsFollowing(true);
-    playback.playSource(source, startSec);
+    if (playback.isVisiting(source)) playback.visitPosition(source, startSec);
+    else playback.playSource(source, startSec);
   }
 
   return (

@@ -6,12 +6,13 @@ import { SPACING } from '@/constants/layout';
 import { formatDuration } from '@/domain/common/format';
 import { convertPercentToOffset } from '@/domain/reader/ebook-position';
 import type { ControlsVisibility } from '@/hooks/reader/use-controls-visibility';
+import { useIsSliderLocked } from '@/hooks/reader/use-is-slider-locked';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { estimateChapterRemainingSec, getChapterName, getLocationPercent } from '@/services/reader/reading-position';
 
 import { CollapsedBar, FooterBar } from './ReaderBar';
-import { ReturnControls, VisitButtons } from './ReturnControls';
+import { ReaderVisitBar, ReturnControls } from './ReturnControls';
 import { Slider } from '../ui/Slider';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -33,6 +34,7 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
   const { ebook } = title;
   const location = useReaderLocation(session);
   const isVisiting = useStore(position.store, (state) => state.isVisiting);
+  const isSliderLocked = useIsSliderLocked(session);
   const [draggedPercent, setDraggedPercent] = useState<number | null>(null);
   if (!location) return <FooterBar />;
 
@@ -43,7 +45,7 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
     if (!isVisiting) return <CollapsedBar bar="footer" text={text} onPress={onShowControls} />;
     return (
       <FooterBar>
-        <VisitButtons session={session} />
+        <ReaderVisitBar session={session} />
         <CollapsedBar bar="footerRow" text={text} onPress={onShowControls} />
       </FooterBar>
     );
@@ -69,7 +71,7 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
           step={1}
           value={percent}
           valueText={`${percent}%`}
-          style={styles.slider}
+          style={[styles.slider, isSliderLocked && styles.locked]}
           onSlidingStart={setDraggedPercent}
           onValueChange={(value) => setDraggedPercent((current) => (current === null ? null : value))}
           onSlidingComplete={handleSlidingComplete}
@@ -98,5 +100,6 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
 
 const styles = StyleSheet.create({
   slider: { flex: 1 },
+  locked: { pointerEvents: 'none' },
   status: { marginBottom: SPACING.sm },
 });

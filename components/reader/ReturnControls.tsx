@@ -7,9 +7,8 @@ import { convertOffsetToPercent } from '@/domain/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { isAfterMainText } from '@/services/reader/reading-position';
 
-import { Button } from '../ui/Button';
+import { VisitButtons } from '../progress/VisitButtons';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
@@ -41,6 +40,7 @@ export function ReturnControls({ session }: SessionProps): ReactElement | null {
   return (
     <>
       <Touchable
+        isAdvancing
         aria-label={`Return to ${percentText}`}
         style={styles.returnButton}
         onPress={() => position.goToReturnTarget()}
@@ -50,32 +50,26 @@ export function ReturnControls({ session }: SessionProps): ReactElement | null {
           {percentText}
         </Text>
       </Touchable>
-      {canContinue && <TextButton isSmall label="Continue here" onPress={() => position.continueFromLocation()} />}
+      {canContinue && (
+        <TextButton isAdvancing isSmall label="Continue here" onPress={() => position.continueFromLocation()} />
+      )}
     </>
   );
 }
 
 /** The same two actions in full, which stay on screen during a visit while the other controls are hidden. */
-export function VisitButtons({ session }: SessionProps): ReactElement {
+export function ReaderVisitBar({ session }: SessionProps): ReactElement | null {
   const { position } = session;
   const percentText = useReturnPercentText(session);
   const canContinue = useCanContinue(session);
+  if (percentText === null) return null;
 
   return (
-    <Row gap="sm" justify="center">
-      {percentText !== null && (
-        <Button
-          isSmall
-          variant="secondary"
-          icon="arrow-undo"
-          label={`Return to ${percentText}`}
-          onPress={() => position.goToReturnTarget()}
-        />
-      )}
-      {canContinue && (
-        <Button isSmall variant="secondary" label="Continue here" onPress={() => position.continueFromLocation()} />
-      )}
-    </Row>
+    <VisitButtons
+      positionText={percentText}
+      onReturn={() => position.goToReturnTarget()}
+      onContinue={canContinue ? () => position.continueFromLocation() : undefined}
+    />
   );
 }
 

@@ -80,6 +80,26 @@ test('Player, newer ebook position, buffering and offline', async ({ page }) => 
   await captureState(page, 'mini-player-offline');
 });
 
+test('Player, visit and hanging stream', async ({ page }) => {
+  await launchAsMember(page, await createListener('your-first-team', 750), `${PLAYER_PATH}?startSec=90&isVisit=true`);
+  await getButton(page, /^Return to [1-9]/).waitFor();
+  await captureState(page, 'player-visit');
+
+  await page.route('**/*.m4a*', () => {});
+  await getButton(page, /^Return to/).click();
+  await getButton(page, 'Retry').waitFor({ timeout: 25_000 });
+  await captureState(page, 'player-stalled');
+});
+
+test('Lesson, visit', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'strategist' }), '/courses/feedback-that-lands');
+  await getButton(page, /^Start/).click();
+  await page.getByRole('group', { name: 'Transcript' }).waitFor();
+  await page.goto(`${page.url()}?startSec=40&isVisit=true`);
+  await getButton(page, 'Continue here').waitFor();
+  await captureState(page, 'lesson-visit');
+});
+
 test('Player, 60 chapters with long names', async ({ page }) => {
   const name =
     'The Exceedingly Long and Thoroughly Annotated Handbook for Everyone Who Has Ever Been Asked to Lead Their Former Peers';

@@ -79,6 +79,20 @@ test('Reader, positions and narration', async ({ page }) => {
   await captureState(page, 'reader-finished');
 });
 
+test('Reader, visit', async ({ page }) => {
+  await launchReader(page, 'your-first-team');
+  await slideToPercent(page, 62);
+  await searchBook(page, 'refund');
+  await getButton(page, /refund/)
+    .first()
+    .click();
+  await getButton(page, 'Continue here').waitFor();
+  await captureState(page, 'reader-visit');
+
+  await turnPage(page);
+  await captureState(page, 'reader-visit-without-controls');
+});
+
 test('Reader, sepia without controls', async ({ page }) => {
   await launchReader(page, 'small-promises');
   await changeReaderSettings(page, { themeName: 'sepia' });
