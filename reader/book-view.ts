@@ -1,5 +1,6 @@
 import { clampNumber } from '@/domain/common/math';
 import type {
+  HighlightOverlap,
   LocationCause,
   NarrationPosition,
   PageHighlight,
@@ -27,8 +28,9 @@ export interface DisplayedSection {
 /** Displays the book, keeps the reading position through reflows, and reports each change of location. */
 export class BookView {
   readonly renderer: Renderer;
-  spokenCfiRange: string | null = null;
+  isNarrating = false;
 
+  private spokenCfiRange: string | null = null;
   private displayed: DisplayedSection | null = null;
   private position: SectionPosition | null = null;
   private visibleRange: Range | null = null;
@@ -64,6 +66,10 @@ export class BookView {
     const highlightsInSection = highlights.filter(({ cfiRange }) => this.isInDisplayedSection(cfiRange));
     this.sectionHighlights = this.displayed && new SectionHighlights(this.displayed.section, highlightsInSection);
     this.drawNearbyHighlights();
+  }
+
+  findHighlightOverlap(cfiRange: string): HighlightOverlap | undefined {
+    return this.sectionHighlights?.findOverlap(cfiRange);
   }
 
   markSpokenSentence(cfiRange: string | null): void {

@@ -17,7 +17,7 @@ function createInteractiveView(book: Book): BookView {
     listenForSectionTaps(view, displayed);
     listenForSwipes(view, displayed.section.document);
     listenForKeys(view, displayed.section.document);
-    listenForSelection(displayed.section);
+    listenForSelection(displayed.section, (cfiRange) => view.findHighlightOverlap(cfiRange));
   });
   return view;
 }
@@ -57,6 +57,7 @@ export class ReaderPage {
       case 'searchBook':
         return this.searchBook(command.query);
       case 'markSpokenSentence':
+        if (this.view) this.view.isNarrating = command.cfiRange !== null && !command.isPaused;
         return this.view?.markSpokenSentence(command.cfiRange);
       case 'followNarration':
         return this.view?.followNarration(command.narration);

@@ -1,7 +1,8 @@
 import { collapse, compare, parse, type ParsedCfi } from 'foliate-js/epubcfi.js';
 
-import type { PageHighlight } from '@/domain/reader/reader-protocol';
+import type { HighlightOverlap, PageHighlight } from '@/domain/reader/reader-protocol';
 
+import { extractParagraphs } from './node-text';
 import type { Section } from './section';
 
 /** The least text on each side of the visible text whose highlights are drawn, for a swipe or a scroll to reveal. */
@@ -19,6 +20,34 @@ export class SectionHighlights {
       const range = parse(highlight.cfiRange);
       return { highlight, start: collapse(range), end: collapse(range, true) };
     });
+  }
+
+  /** Returns undefined when `cfiRange` shares no text with a highlight. */
+  findOverlap(cfiRange: string): HighlightOverlap | undefined {
+    const { section } = this;
+    const parsedRange = parse(cfiRange);
+    const highlights = this.entries
+      .filter(
+        ({ start, end }) => compare(end, collapse(parsedRange)) > 0 && compare(start, collapse(parsedRange, true)) < 0,
+      )
+      .map(({ highlight }) => highlight);
+    if (highlights.length === 0) return undefined;
+
+    const offsetRanges = [{ cfiRange }, ...highlights]
+      .flatMap((passage) => section.resolveCfi(passage.cfiRange) ?? [])
+      .map((range) => section.getOffsets(range));
+    const unionCfiRange = section.createRangeCfi({
+      startOffset: Math.min(...offsetRanges.map(({ startOffset }) => startOffset)),
+      endOffset: Math.max(...offsetRanges.map(({ endOffset }) => endOffset)),
+    });
+    const contents = section.resolveCfi(unionCfiRange)?.cloneContents();
+    return (
+      contents && {
+        cfiRange: unionCfiRange,
+        text: extractParagraphs(contents),
+        highlightIds: highlights.map(({ id }) => id),
+      }
+    );
   }
 
   selectNearRange(visibleRange: Range): PageHighlight[] {

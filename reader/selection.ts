@@ -1,4 +1,4 @@
-import type { TextSelection, VerticalBounds } from '@/domain/reader/reader-protocol';
+import type { HighlightOverlap, TextSelection, VerticalBounds } from '@/domain/reader/reader-protocol';
 
 import { postEvent } from './bridge';
 import { joinParagraphs } from './plain-text';
@@ -79,12 +79,19 @@ function listenForLongPress(section: Section): void {
 }
 
 /** Reports the selected text when it settles, and reports none while it changes. */
-export function listenForSelection(section: Section): void {
+export function listenForSelection(
+  section: Section,
+  findOverlap: (cfiRange: string) => HighlightOverlap | undefined,
+): void {
   let timer: number | undefined;
   let reportedSelection: TextSelection | null = null;
 
   function reportSelection(selection: TextSelection | null): void {
-    if (selection !== reportedSelection) postEvent({ type: 'selectionChanged', selection });
+    if (selection !== reportedSelection)
+      postEvent({
+        type: 'selectionChanged',
+        selection: selection && { ...selection, overlap: findOverlap(selection.cfiRange) },
+      });
     reportedSelection = selection;
   }
 

@@ -13,7 +13,7 @@ function turnPageToSide(view: BookView, isRightSide: boolean): void {
 
 /** Returns whether the tap at `pageX` turned the page. */
 function handleTurnZoneTap(view: BookView, pageX: number): boolean {
-  const zoneWidth = innerWidth * (view.spokenCfiRange ? TURN_ZONE_RATIOS.readAlong : TURN_ZONE_RATIOS.reading);
+  const zoneWidth = innerWidth * (view.isNarrating ? TURN_ZONE_RATIOS.readAlong : TURN_ZONE_RATIOS.reading);
   const isInTurnZone = !view.renderer.isScrolled && (pageX < zoneWidth || pageX > innerWidth - zoneWidth);
   if (isInTurnZone) turnPageToSide(view, pageX > zoneWidth);
   return isInTurnZone;
@@ -24,7 +24,8 @@ function handleContentTap(view: BookView, { section, marks }: DisplayedSection, 
   const highlight = marks.findHighlightAtPoint(clientX, clientY);
   if (highlight) {
     const bounds = getVisibleBounds(section.document, highlight.rects);
-    return postEvent({ type: 'highlightTapped', id: highlight.mark.id, bounds });
+    const { id, cfiRange } = highlight.mark;
+    return postEvent({ type: 'highlightTapped', id, bounds, overlap: view.findHighlightOverlap(cfiRange) });
   }
   if (handleTurnZoneTap(view, convertToPagePoint(section.document, clientX, clientY).x)) return;
 

@@ -52,8 +52,8 @@ export function HighlightEditor({ session, isFocused, onAsk }: HighlightEditorPr
       onPickColor={(color) => checkLength(subject) && runAction(() => saveHighlight(subject, { color }))}
       onNote={() => checkLength(subject) && runAction(() => setNoteSubject(subject))}
       onDelete={() => runAction(() => deleteHighlight(subject))}
-      onAsk={() => runAction(() => onAsk(subject.fields.text))}
-      onCopy={() => runAction(() => copyText(subject.fields.text))}
+      onAsk={() => runAction(() => onAsk(subject.text))}
+      onCopy={() => runAction(() => copyText(subject.text))}
       onClose={closeMenu}
     />
   );

@@ -18,6 +18,11 @@ export function isCfiVisible(cfi: string, { startCfi, endCfi }: Pick<ReaderLocat
   return startOrder === 0 || compare(collapse(cfi), endCfi) < 0;
 }
 
+export function containsCfiRange(outer: string, inner: string): boolean {
+  if (getSectionIndex(outer) !== getSectionIndex(inner)) return false;
+  return compare(collapse(outer), collapse(inner)) <= 0 && compare(collapse(outer, true), collapse(inner, true)) >= 0;
+}
+
 export function sortInReadingOrder<Item>(items: readonly Item[], getCfi: (item: Item) => string): Item[] {
   return items
     .map((item) => ({ item, parsedCfi: parse(getCfi(item)) }))

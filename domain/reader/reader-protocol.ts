@@ -65,7 +65,16 @@ export type Passage = z.infer<typeof passageSchema>;
 const verticalBoundsSchema = z.object({ top: z.number(), bottom: z.number() });
 export type VerticalBounds = z.infer<typeof verticalBoundsSchema>;
 
-const textSelectionSchema = z.object({ ...passageSchema.shape, offset: z.number(), bounds: verticalBoundsSchema });
+/** The highlights that share text with a passage, and the range and text that span them and the passage. */
+const highlightOverlapSchema = z.object({ ...passageSchema.shape, highlightIds: z.array(z.string()) });
+export type HighlightOverlap = z.infer<typeof highlightOverlapSchema>;
+
+const textSelectionSchema = z.object({
+  ...passageSchema.shape,
+  offset: z.number(),
+  bounds: verticalBoundsSchema,
+  overlap: z.optional(highlightOverlapSchema),
+});
 export type TextSelection = z.infer<typeof textSelectionSchema>;
 
 const pageHighlightSchema = z.object({ id: z.string(), cfiRange: z.string(), fill: z.string(), hasNote: z.boolean() });
@@ -108,7 +117,7 @@ export const readerCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('anchorPassages'), passages: z.array(passageSchema) }),
   z.object({ type: z.literal('clearSelection') }),
   z.object({ type: z.literal('searchBook'), query: z.string() }),
-  z.object({ type: z.literal('markSpokenSentence'), cfiRange: z.nullable(z.string()) }),
+  z.object({ type: z.literal('markSpokenSentence'), cfiRange: z.nullable(z.string()), isPaused: z.boolean() }),
   z.object({ type: z.literal('followNarration'), narration: narrationPositionSchema }),
 ]);
 export type ReaderCommand = z.infer<typeof readerCommandSchema>;
@@ -124,7 +133,12 @@ export const readerEventSchema = z.discriminatedUnion('type', [
   /** `cfi` is null when the tap was not on text. */
   z.object({ type: z.literal('pageTapped'), cfi: z.nullable(z.string()) }),
   z.object({ type: z.literal('selectionChanged'), selection: z.nullable(textSelectionSchema) }),
-  z.object({ type: z.literal('highlightTapped'), id: z.string(), bounds: verticalBoundsSchema }),
+  z.object({
+    type: z.literal('highlightTapped'),
+    id: z.string(),
+    bounds: verticalBoundsSchema,
+    overlap: z.optional(highlightOverlapSchema),
+  }),
   z.object({ type: z.literal('footnoteTapped'), footnote: footnoteSchema }),
   z.object({ type: z.literal('internalLinkTapped'), cfi: z.string() }),
   z.object({ type: z.literal('externalLinkTapped'), url: z.string() }),

@@ -2,6 +2,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Title } from '@/domain/catalog/catalog';
 import { truncateText } from '@/domain/common/text';
 import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/media/timed-text';
+import { containsCfiRange } from '@/domain/reader/cfi';
 import { MAX_HIGHLIGHT_TEXT_LENGTH, MAX_LABEL_LENGTH } from '@/domain/sync/records';
 import { createAudiobookSource } from '@/services/playback/playback-source';
 import { findMarkerChapter } from '@/services/reader/sync-map';
@@ -15,7 +16,8 @@ const TOAST_QUOTE_LENGTH = 48;
 
 export function useIsSentenceHighlighted(titleId: string): (marker: SyncMarker) => boolean {
   const highlights = useRecords('highlight');
-  return (marker) => highlights.some((record) => record.titleId === titleId && record.cfiRange === marker.cfiRange);
+  return (marker) =>
+    highlights.some((record) => record.titleId === titleId && containsCfiRange(record.cfiRange, marker.cfiRange));
 }
 
 /** Returns the action that saves the sentence just heard as an ordinary text highlight. */

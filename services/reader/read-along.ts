@@ -76,12 +76,14 @@ export class ReadAlong {
     const unsubscribeFromPage = page.subscribeToEvents((event) => this.handleEvent(event, syncMap));
     const unsubscribeFromPlayback = playback.store.subscribe(() => this.showSpokenSentence(syncMap));
     this.pausedSyncMap = null;
+    this.markedSentence = undefined;
     this.showSpokenSentence(syncMap);
     return () => {
       unsubscribeFromPage();
       unsubscribeFromPlayback();
-      if (isPlaybackActive(playback.store.getState().status)) this.markSentence(undefined);
-      else this.pausedSyncMap = syncMap;
+      if (isPlaybackActive(playback.store.getState().status)) return this.markSentence(undefined);
+      this.pausedSyncMap = syncMap;
+      this.sendMark();
     };
   }
 
@@ -117,7 +119,12 @@ export class ReadAlong {
   private markSentence(sentence: SyncMarker | undefined): void {
     if (sentence === this.markedSentence) return;
     this.markedSentence = sentence;
-    this.dependencies.page.sendCommand({ type: 'markSpokenSentence', cfiRange: sentence?.cfiRange ?? null });
+    this.sendMark();
+  }
+
+  private sendMark(): void {
+    const cfiRange = this.markedSentence?.cfiRange ?? null;
+    this.dependencies.page.sendCommand({ type: 'markSpokenSentence', cfiRange, isPaused: this.pausedSyncMap !== null });
   }
 
   private showSpokenSentence(syncMap: SyncMap): void {
