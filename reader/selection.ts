@@ -87,11 +87,12 @@ export function listenForSelection(
   let reportedSelection: TextSelection | null = null;
 
   function reportSelection(selection: TextSelection | null): void {
-    if (selection !== reportedSelection)
+    if (selection !== reportedSelection) {
       postEvent({
         type: 'selectionChanged',
         selection: selection && { ...selection, overlap: findOverlap(selection.cfiRange) },
       });
+    }
     reportedSelection = selection;
   }
 

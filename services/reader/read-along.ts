@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { clampNumber } from '@/domain/common/math';
 import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/media/timed-text';
 import { isCfiVisible } from '@/domain/reader/cfi';
-import type { ReaderEvent } from '@/domain/reader/reader-protocol';
+import type { LocationCause, ReaderEvent } from '@/domain/reader/reader-protocol';
 
 import type { PageConnection } from './page-connection';
 import type { PositionTracker } from './position-tracker';
@@ -39,7 +39,9 @@ export class ReadAlong {
   /** Returns the function that unsubscribes. */
   subscribeToEvents(): () => void {
     const { page, playback, position } = this.dependencies;
-    const unsubscribeFromPage = page.subscribeToEvents((event) => this.cancelFailedPlayback(event));
+    const unsubscribeFromPage = page.subscribeToEvents((event) => {
+      if (event.type === 'locationChanged') this.cancelOutdatedPlayback(event.cause);
+    });
     const unsubscribeFromPlayback = playback.store.subscribe(() => this.removeOutdatedMark());
     const unsubscribeFromPosition = position.store.subscribe(({ isVisiting, returnTarget }, previous) => {
       // A visit that ends with a way back has become the reading position.
@@ -95,11 +97,17 @@ export class ReadAlong {
     else playback.playSource(this.source, startSec);
   }
 
-  /** After the member has read on in silence, a reconnection must not start the audio. */
-  private cancelFailedPlayback(event: ReaderEvent): void {
+  private cancelOutdatedPlayback(cause: LocationCause): void {
     const { playback } = this.dependencies;
-    const isMove = event.type === 'locationChanged' && event.cause !== 'reflow' && event.cause !== 'narration';
+    // After the member has read on in silence, a reconnection must not start the audio.
+    const isMove = cause !== 'reflow' && cause !== 'narration';
     if (isMove && playback.store.getState().status === 'failed') playback.pausePlayback();
+
+    // A narrated visit would otherwise pull the page away from the reading position.
+    if (cause === 'resume' && playback.isVisiting(this.source)) {
+      playback.pausePlayback();
+      playback.returnFromVisit(this.source);
+    }
   }
 
   private removeOutdatedMark(): void {

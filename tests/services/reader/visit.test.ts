@@ -1,4 +1,4 @@
-import { buildCfi } from '@/tests/support/fake-reader-page';
+import { buildCfi, buildSyncMap } from '@/tests/support/fake-reader-page';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { TestDevice } from '@/tests/support/test-device';
 
@@ -135,6 +135,37 @@ describe('at 60%, a visit to 15%', () => {
       expect(getPercent()).toBe(expectedPercent);
     },
   );
+});
+
+describe('read-along during a visit', () => {
+  async function startReadAlong() {
+    const session = await visitOffset(300);
+    session.readAlong.playFromPage(buildSyncMap());
+    await device.audioEngine.advanceTime(6);
+    return session;
+  }
+
+  function getAudioPosition() {
+    return device.services.records.getProgress('audio', 'test-title')?.position;
+  }
+
+  test('stops on the way back and stores no audio position', async () => {
+    const { position } = await startReadAlong();
+
+    position.goToReturnTarget();
+    await flushPromises();
+
+    expect(device.audioEngine.isPlaying).toBe(false);
+    expect(getAudioPosition()).toBeUndefined();
+  });
+
+  test('stores the audio position when the member continues from there', async () => {
+    const { position } = await startReadAlong();
+
+    position.continueFromLocation();
+
+    expect(getAudioPosition()).toBe('24');
+  });
 });
 
 test('a visit that turns onto the last page does not finish the title', async () => {
