@@ -34,7 +34,7 @@ export function writeRecord(record: RawRecord, fields: object, version: Version)
 /** Applies `correctTime` to every time that the device's clock gave to `record`. */
 export function correctRecordTimes(record: RawRecord, correctTime: (time: number) => number): RawRecord {
   const corrected = { ...record };
-  for (const name of ['updatedAt', 'createdAt', 'completedAt']) {
+  for (const name of ['updatedAt', 'createdAt', 'completedAt', 'deletedAt']) {
     const time = record[name];
     if (typeof time === 'number') corrected[name] = correctTime(time);
   }

@@ -104,7 +104,7 @@ export class RecordService {
 
   deleteRecord(target: DeletableRecord): void {
     this.editRecord(target, (record, version) =>
-      writeRecord(record ?? target, { deletedAt: version.updatedAt }, version),
+      writeFields(record ?? target, { deletedAt: version.updatedAt }, version),
     );
   }
 

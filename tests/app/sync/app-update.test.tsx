@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { ApiError } from '@/domain/api/api-error';
 import { syncEndpoint } from '@/domain/sync/sync';
@@ -16,7 +16,7 @@ let openURL: jest.SpyInstance;
 /** The minimum version is raised while the app is open, and the member then adds a highlight. */
 beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation();
-  openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   device = await renderApp();
   const { server } = device;
   isVersionRefused = true;

@@ -19,6 +19,23 @@ test('rereading moves the position and keeps the completion', () => {
   });
 });
 
+describe('a cleared completion and progress from release 1.0', () => {
+  const version = { updatedAt: 2000, deviceId: 'device-b' };
+  const cleared = buildProgress({ fieldVersions: { completed: version, completedAt: version } });
+
+  test('stays cleared when that release repeats the earlier completion with a new position', () => {
+    const reread = buildProgress({ percent: 5, updatedAt: 3000, completed: true, completedAt: 1000 });
+
+    expect(mergeRecords(cleared, reread)).toMatchObject({ percent: 5, completed: false, completedAt: null });
+  });
+
+  test('is set again when that release finishes the item later', () => {
+    const finished = buildProgress({ updatedAt: 3000, completed: true, completedAt: 3000 });
+
+    expect(mergeRecords(cleared, finished)).toMatchObject({ completed: true, completedAt: 3000 });
+  });
+});
+
 test('a later edit does not restore a deleted bookmark', () => {
   expect(mergeRecords(buildBookmark({ deletedAt: 1000 }), buildBookmark({ updatedAt: 2000 }))).toMatchObject({
     deletedAt: 1000,

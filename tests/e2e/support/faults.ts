@@ -16,6 +16,11 @@ export function suspendBackend(page: Page) {
   return page.route(isBackendUrl, () => {});
 }
 
+/** Answers each request that matches `urlPattern` with an API error until `page.unrouteAll()`. */
+export function refuseRequests(page: Page, urlPattern: string, status: number, code: string) {
+  return page.route(urlPattern, (route) => route.fulfill({ status, json: { code, message: 'refused by the test' } }));
+}
+
 /** Makes the API refuse the ID token and Firebase Auth refuse to refresh it, and waits for Sign-in. */
 export async function expireSession(page: Page, { uid }: Member) {
   const { auth } = connectToEmulators();
