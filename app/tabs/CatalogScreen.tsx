@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { CatalogFilterBar, NO_FILTERS } from '@/components/catalog/CatalogFilterBar';
 import { CatalogResults } from '@/components/catalog/CatalogResults';
-import { ItemRow } from '@/components/catalog/ItemRow';
+import { GroupedResultRow } from '@/components/catalog/GroupedResultRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FixedContent } from '@/components/ui/FixedContent';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +12,7 @@ import { useDebouncedText } from '@/hooks/api/use-debounced-text';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
 
 import { useItemActions } from '../hooks/use-item-actions';
+import { useOpenSection } from '../hooks/use-open-section';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>): ReactElement {
@@ -19,6 +20,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
   const [text, setText] = useState('');
   const search = useCatalogSearch({ ...filters, text: useDebouncedText(text) || undefined });
   const itemActions = useItemActions();
+  const openSection = useOpenSection();
 
   function clearSearch(): void {
     setText('');
@@ -31,7 +33,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
       <FixedContent>
         <SearchField
           label="Search the catalog"
-          placeholder="Titles, authors, topics"
+          placeholder="A problem, title or author"
           value={text}
           onChangeText={setText}
         />
@@ -39,7 +41,9 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
       </FixedContent>
       <CatalogResults
         search={search}
-        renderRow={(item) => <ItemRow item={item} {...itemActions} />}
+        renderRow={(item) => (
+          <GroupedResultRow item={item} search={search} onOpenSection={openSection} {...itemActions} />
+        )}
         errorAction={{
           label: 'Go to Downloads',
           onPress: () => navigation.navigate('Library', { section: 'downloads' }),
@@ -48,7 +52,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
           <EmptyState
             icon="search-outline"
             title="Nothing matches"
-            message="Try another word, or fewer filters."
+            message="Describe it in other words, or use fewer filters."
             action={{ label: 'Show everything', onPress: clearSearch }}
           />
         }

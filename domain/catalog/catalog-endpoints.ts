@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { authorSchema, catalogItemSchema, titleOrCourseSchema } from './catalog';
+import { sectionSchema } from './sections';
 import type { Endpoint } from '../api/endpoint';
 import { emptyObjectSchema, idSchema } from '../common/primitives';
 
@@ -20,7 +21,16 @@ export const catalogFiltersSchema = z.object({
 });
 export type CatalogFilters = z.infer<typeof catalogFiltersSchema>;
 
-const catalogPageSchema = itemListSchema.extend({ totalCount: z.int(), nextOffset: z.int().nullable() });
+/** A chapter or a lesson that matches a search. Its name is public, and no text of it is included. */
+const sectionResultSchema = z.object({ item: catalogItemSchema, section: sectionSchema });
+export type SectionResult = z.infer<typeof sectionResultSchema>;
+
+const catalogPageSchema = itemListSchema.extend({
+  /** Best first. Only the first page of a search with text has any. */
+  sections: z.array(sectionResultSchema),
+  totalCount: z.int(),
+  nextOffset: z.int().nullable(),
+});
 
 /** A value of the topic or author filter. */
 const facetSchema = z.object({ id: z.string(), name: z.string(), itemCount: z.int() });
@@ -30,7 +40,7 @@ export const searchCatalogEndpoint = {
   method: 'get',
   path: '/v1/catalog',
   access: 'public',
-  summary: 'Search listed titles and courses: best match first, or newest first without text',
+  summary: 'Search listed titles, courses and their sections: best match first, or newest first without text',
   request: z.object({
     query: catalogFiltersSchema.extend({ offset: z.coerce.number<number>().int().min(0).default(0) }),
   }),

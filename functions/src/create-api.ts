@@ -25,7 +25,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
   const { catalog } = repositories;
   const readOnlyRoutes = [
     ...createAssociationRoutes(dependencies.accountSettings),
-    ...createCatalogRoutes(catalog),
+    ...createCatalogRoutes(repositories),
     ...createMediaRoutes(dependencies, catalog),
   ];
   const writingRoutes = [

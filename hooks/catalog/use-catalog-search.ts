@@ -3,11 +3,13 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import { type CatalogFilters, searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { type CatalogFilters, searchCatalogEndpoint, type SectionResult } from '@/domain/catalog/catalog-endpoints';
 
 export interface CatalogSearch {
   /** Undefined until the first page has loaded. */
   items: CatalogItem[] | undefined;
+  /** The chapters and lessons that match the search text. */
+  sections: SectionResult[];
   totalCount: number;
   error: Error | null;
   hasNextPage: boolean;
@@ -33,6 +35,7 @@ export function useCatalogSearch(filters: CatalogFilters): CatalogSearch {
 
   return {
     items,
+    sections: data?.pages[0]?.sections ?? [],
     totalCount: data?.pages[0]?.totalCount ?? 0,
     error,
     hasNextPage,

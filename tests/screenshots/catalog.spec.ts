@@ -32,3 +32,14 @@ test('Catalog, loading and offline', async ({ page }) => {
   await getHeading(page, 'You’re offline').waitFor();
   await captureState(page, 'catalog-offline');
 });
+
+test('Catalog, search results', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'explorer' }), '/catalog');
+  await page.getByRole('searchbox').fill('difficult conversation');
+  await getHeading(page, 'Chapters and lessons').waitFor();
+  await captureState(page, 'catalog-search');
+
+  await page.getByRole('searchbox').fill('leadership');
+  await getHeading(page, 'More titles').scrollIntoViewIfNeeded();
+  await captureState(page, 'catalog-search-sections');
+});

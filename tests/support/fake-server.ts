@@ -7,6 +7,7 @@ import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC } from '@/domain/media/m
 import { syncEndpoint } from '@/domain/sync/sync';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { createCatalogRoutes } from '@/functions/src/catalog/catalog-routes';
+import { createOutline } from '@/functions/src/catalog/outline';
 import { syncRecords } from '@/functions/src/sync/sync-records';
 
 import { buildAccount, buildTitle } from './catalog-builders';
@@ -49,11 +50,14 @@ export class FakeServer {
     });
 
     const catalogRoutes = createCatalogRoutes({
-      loadIndex: async () => new CatalogIndex(this.items),
-      findAuthor: async (authorId) => this.authors.find(({ id }) => id === authorId) ?? null,
-      getItem: async (itemId) =>
-        this.items.find(({ id }) => id === itemId) ??
-        Promise.reject(new ApiError(404, 'not_found', `no item has itemId "${itemId}"`)),
+      outlines: { loadOutlines: async () => new Map(this.items.map((item) => [item.id, createOutline(item, null)])) },
+      catalog: {
+        loadIndex: async () => new CatalogIndex(this.items),
+        findAuthor: async (authorId) => this.authors.find(({ id }) => id === authorId) ?? null,
+        getItem: async (itemId) =>
+          this.items.find(({ id }) => id === itemId) ??
+          Promise.reject(new ApiError(404, 'not_found', `no item has itemId "${itemId}"`)),
+      },
     });
     for (const route of catalogRoutes) {
       this.setHandler(route.endpoint, (request) =>

@@ -1,9 +1,7 @@
-import MiniSearch from 'minisearch';
 import { z } from 'zod';
 
-import { catalogItemSchema, formatAuthorNames } from '@/domain/catalog/catalog';
+import { catalogItemSchema } from '@/domain/catalog/catalog';
 import type { CatalogFilters, Facet } from '@/domain/catalog/catalog-endpoints';
-import { normalizeSearchText } from '@/domain/common/text';
 
 export const catalogEntrySchema = catalogItemSchema.extend({
   contentVersion: z.string(),
@@ -11,34 +9,7 @@ export const catalogEntrySchema = catalogItemSchema.extend({
 });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 
-interface AuthorFacet extends Facet {
-  searchName: string;
-}
-
-/** Two swapped letters count as two edits, so every word of five letters or more is allowed two. */
-function getMaxEditDistance(term: string): number {
-  if (term.length >= 5) return 2;
-  return term.length >= 3 ? 1 : 0;
-}
-
-function buildTextIndex(entries: readonly CatalogEntry[]): MiniSearch {
-  const textIndex = new MiniSearch({
-    fields: ['name', 'authors', 'topics'],
-    tokenize: (text) => normalizeSearchText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [],
-    searchOptions: { combineWith: 'AND', prefix: true, boost: { name: 3, authors: 2 } },
-  });
-  textIndex.addAll(
-    entries.map((entry) => ({
-      id: entry.id,
-      name: entry.name,
-      authors: formatAuthorNames(entry),
-      topics: entry.topics.join(' '),
-    })),
-  );
-  return textIndex;
-}
-
-function matchesFilters(entry: CatalogEntry, { format, topic, authorId }: CatalogFilters): boolean {
+export function matchesFilters(entry: CatalogEntry, { format, topic, authorId }: CatalogFilters): boolean {
   const hasFormat = { ebook: entry.hasEbook, audio: entry.hasAudio, course: entry.kind === 'course' };
   return (
     (!format || hasFormat[format]) &&
@@ -78,9 +49,8 @@ export class CatalogIndex {
   /** Newest first. */
   readonly listedEntries: readonly CatalogEntry[];
   private readonly entryById: ReadonlyMap<string, CatalogEntry>;
-  private textIndex?: MiniSearch;
   private topics?: Facet[];
-  private authors?: AuthorFacet[];
+  private authors?: Facet[];
   private entriesByAuthorId?: Map<string, CatalogEntry[]>;
 
   /** `revision` counts the changes that the stored catalog had when `entries` were read. */
@@ -106,11 +76,9 @@ export class CatalogIndex {
     return [...this.entryById.values()];
   }
 
-  searchEntries(filters: CatalogFilters): readonly CatalogEntry[] {
+  /** Newest first. */
+  filterEntries(filters: Omit<CatalogFilters, 'text'>): readonly CatalogEntry[] {
     const { format, topic, authorId } = filters;
-    const text = filters.text?.trim();
-    if (text) return this.searchText(text).filter((entry) => matchesFilters(entry, filters));
-
     const candidates = authorId ? this.listEntriesByAuthors([authorId]) : this.listedEntries;
     return format || topic ? candidates.filter((entry) => matchesFilters(entry, filters)) : candidates;
   }
@@ -129,24 +97,8 @@ export class CatalogIndex {
     return this.topics;
   }
 
-  listAuthors(): AuthorFacet[] {
-    this.authors ??= countFacets(this.listedEntries.flatMap((entry) => entry.authors)).map((facet) => ({
-      ...facet,
-      searchName: normalizeSearchText(facet.name),
-    }));
+  listAuthors(): Facet[] {
+    this.authors ??= countFacets(this.listedEntries.flatMap((entry) => entry.authors));
     return this.authors;
-  }
-
-  searchAuthors(text: string): Facet[] {
-    const searchText = normalizeSearchText(text.trim());
-    return this.listAuthors().filter(({ searchName }) => searchName.includes(searchText));
-  }
-
-  /** Typo tolerance applies only when the text as typed matches nothing, so it never dilutes good results. */
-  private searchText(text: string): CatalogEntry[] {
-    this.textIndex ??= buildTextIndex(this.listedEntries);
-    const exactResults = this.textIndex.search(text);
-    const results = exactResults.length > 0 ? exactResults : this.textIndex.search(text, { fuzzy: getMaxEditDistance });
-    return this.getEntries(results.map((result) => result.id));
   }
 }

@@ -1,6 +1,8 @@
 import { ApiError } from '@/domain/api/api-error';
 import {
   CATALOG_PAGE_SIZE,
+  type CatalogFilters,
+  type Facet,
   getAuthorEndpoint,
   getItemEndpoint,
   listNewestByAuthorsEndpoint,
@@ -11,18 +13,49 @@ import {
 } from '@/domain/catalog/catalog-endpoints';
 
 import type { CatalogRepository } from './catalog-repository';
+import type { OutlineRepository } from './outline-repository';
+import { AuthorSearch } from './search/author-search';
+import { CatalogSearch, type SearchResult } from './search/catalog-search';
 import { createRoute, type Route } from '../http/route';
 
 const MAX_FACET_COUNT = 100;
 const MAX_NEWEST_ITEM_COUNT = 12;
 
-export function createCatalogRoutes(catalog: Pick<CatalogRepository, 'loadIndex' | 'getItem' | 'findAuthor'>): Route[] {
+interface CatalogSources {
+  catalog: Pick<CatalogRepository, 'loadIndex' | 'getItem' | 'findAuthor'>;
+  outlines: Pick<OutlineRepository, 'loadOutlines'>;
+}
+
+export function createCatalogRoutes({ catalog, outlines }: CatalogSources): Route[] {
+  // Each is rebuilt by the first search after its input changes.
+  let catalogSearch: CatalogSearch | undefined;
+  let authorSearch: AuthorSearch | undefined;
+
+  async function searchCatalog({ text = '', ...filters }: CatalogFilters): Promise<SearchResult> {
+    const index = await catalog.loadIndex();
+    if (text.trim() === '') return { entries: index.filterEntries(filters), sections: [] };
+
+    const outlineByItemId = await outlines.loadOutlines(index);
+    if (catalogSearch?.entries !== index.listedEntries || catalogSearch.outlines !== outlineByItemId) {
+      catalogSearch = new CatalogSearch(index.listedEntries, outlineByItemId);
+    }
+    return catalogSearch.searchCatalog(text, filters);
+  }
+
+  async function searchAuthors(text: string): Promise<Facet[]> {
+    const authors = (await catalog.loadIndex()).listAuthors();
+    if (text.trim() === '') return authors;
+    if (authorSearch?.authors !== authors) authorSearch = new AuthorSearch(authors);
+    return authorSearch.searchAuthors(text);
+  }
+
   return [
     createRoute(searchCatalogEndpoint, async ({ query: { offset, ...filters } }) => {
-      const entries = (await catalog.loadIndex()).searchEntries(filters);
+      const { entries, sections } = await searchCatalog(filters);
       const endOffset = offset + CATALOG_PAGE_SIZE;
       return {
         items: entries.slice(offset, endOffset),
+        sections: offset === 0 ? sections : [],
         totalCount: entries.length,
         nextOffset: endOffset < entries.length ? endOffset : null,
       };
@@ -44,7 +77,7 @@ export function createCatalogRoutes(catalog: Pick<CatalogRepository, 'loadIndex'
     })),
 
     createRoute(searchAuthorsEndpoint, async ({ query }) => ({
-      authors: (await catalog.loadIndex()).searchAuthors(query.text).slice(0, MAX_FACET_COUNT),
+      authors: (await searchAuthors(query.text)).slice(0, MAX_FACET_COUNT),
     })),
 
     createRoute(getAuthorEndpoint, async ({ params: { authorId } }) => {

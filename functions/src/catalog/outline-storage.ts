@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import type { ItemOutline } from './outline';
 
-/** Increment it when `ItemOutline` or `createOutline` changes. `OutlineRepository` then rebuilds each outline. */
+/** Increment it when `ItemOutline`, `createOutline` or `getTerm` changes. `OutlineRepository` then rebuilds each outline. */
 const OUTLINE_FORMAT_VERSION = 1;
 const COLLECTION = 'catalogOutlines';
 

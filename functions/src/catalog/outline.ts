@@ -2,19 +2,19 @@ import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { listSections, type Section } from '@/domain/catalog/sections';
 import type { AnchoredGuide, AnchoredSection } from '@/domain/guide/anchored-guide';
 
-import { splitWords, STOP_WORDS } from '../companion/language/terms';
+import { getTerm, splitWords, STOP_WORDS } from '../companion/language/terms';
 
-/** With `MAX_GUIDE_WORD_COUNT`, it bounds an outline's share of its Firestore document. */
+/** With `MAX_GUIDE_TERM_COUNT`, it bounds an outline's share of its Firestore document. */
 const MAX_SECTION_COUNT = 200;
-const MAX_GUIDE_WORD_COUNT = 80;
+const MAX_GUIDE_TERM_COUNT = 80;
 
 export interface OutlineSection extends Section {
   /** The IDs of the situations that the guide says the section is about. */
   situations: string[];
   /** The IDs of the other situations that the guide gives the section or one of its ideas. */
   relatedSituations: string[];
-  /** Distinct words of the guide in alphabetical order, separated by spaces. They are matched and never sent. */
-  guideWords: string;
+  /** Distinct terms of the guide in alphabetical order, each between spaces. They are matched and never sent. */
+  guideTerms: string;
 }
 
 /** What search and retrieval need of an item without loading its index. It holds no passage of paid text. */
@@ -26,21 +26,22 @@ export interface ItemOutline {
   sections: OutlineSection[];
 }
 
-function extractGuideWords({ summary, ideas }: AnchoredSection): string {
+function extractGuideTerms({ summary, ideas }: AnchoredSection): string {
   const texts = [summary, ...ideas.map((idea) => idea.headline), ...ideas.map((idea) => idea.explanation)];
-  const words = new Set(splitWords(texts.join(' ')).filter((word) => !STOP_WORDS.has(word)));
-  return [...words].slice(0, MAX_GUIDE_WORD_COUNT).sort().join(' ');
+  const words = splitWords(texts.join(' ')).filter((word) => !STOP_WORDS.has(word));
+  const terms = [...new Set(words.map(getTerm))].slice(0, MAX_GUIDE_TERM_COUNT);
+  return ` ${terms.sort().join(' ')} `;
 }
 
 function createOutlineSection(section: Section, guideSection: AnchoredSection | undefined): OutlineSection {
-  if (!guideSection) return { ...section, situations: [], relatedSituations: [], guideWords: '' };
+  if (!guideSection) return { ...section, situations: [], relatedSituations: [], guideTerms: '' };
   const { situations, relatedSituations, ideas } = guideSection;
   const otherIds = new Set([...relatedSituations, ...ideas.flatMap((idea) => idea.situations)]);
   return {
     ...section,
     situations,
     relatedSituations: [...otherIds].filter((id) => !situations.includes(id)),
-    guideWords: extractGuideWords(guideSection),
+    guideTerms: extractGuideTerms(guideSection),
   };
 }
 

@@ -9,7 +9,7 @@ let device: TestDevice;
 beforeEach(() => {
   device = new TestDevice();
   device.server.account = { plan: 'explorer' };
-  device.server.items = [buildTitle(), buildCourse({ topics: ['Feedback'] })];
+  device.server.items = [buildTitle(), buildCourse({ topics: ['Feedback'], synopsis: 'Say it early.' })];
 });
 
 test('lists titles and courses', async () => {
@@ -83,4 +83,44 @@ test('saving a title sends it to the server', async () => {
   expect(device.server.getSyncStore().getRecords('savedTitle')).toMatchObject([
     { titleId: 'test-title', deletedAt: null },
   ]);
+});
+
+describe('chapters and lessons', () => {
+  async function searchCatalog(text: string) {
+    await renderApp('catalog', device);
+    await fireEvent.changeText(await screen.findByLabelText('Search the catalog'), text);
+  }
+
+  test('follow the titles, with their source and minutes', async () => {
+    await searchCatalog('step 3');
+
+    expect(
+      await screen.findByRole('button', { name: 'Step 3, Lesson 3 · Giving Feedback, 1 min, locked' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Titles' })).toBeOnTheScreen();
+  });
+
+  test('have no heading when only titles match', async () => {
+    await searchCatalog('handing');
+
+    await waitFor(() => expect(screen.queryByText('Giving Feedback')).toBeNull());
+    expect(screen.queryByText('Chapters and lessons')).toBeNull();
+  });
+
+  test('open Plans when they are locked', async () => {
+    await searchCatalog('step 3');
+
+    await pressControl(/^Step 3, /);
+
+    expect(await screen.findByText(/Strategist and Visionary/)).toBeOnTheScreen();
+  });
+
+  test('open Sign-in for a guest', async () => {
+    device = new TestDevice(device.server, null);
+    await searchCatalog('step 3');
+
+    await pressControl(/^Step 3, /);
+
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
 });

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { SectionResult } from '@/domain/catalog/catalog-endpoints';
+import type { CatalogSearch } from '@/hooks/catalog/use-catalog-search';
+
+import { type ItemActions, ItemRow } from './ItemRow';
+import { SectionResultRow } from './SectionResultRow';
+import { Text } from '../ui/Text';
+
+/** The chapters and lessons follow this many titles, so that a long list does not push them out of reach. */
+const LEADING_ITEM_COUNT = 3;
+
+interface GroupedResultRowProps extends ItemActions {
+  item: CatalogItem;
+  search: Pick<CatalogSearch, 'items' | 'sections'>;
+  onOpenSection(result: SectionResult): void;
+}
+
+function GroupHeading({ children }: { children: string }): ReactElement {
+  return (
+    <Text role="heading" variant="label" color="secondaryText" style={styles.heading}>
+      {children}
+    </Text>
+  );
+}
+
+/** A row of the catalog list. When a search also found sections, it adds the headings and sections that adjoin it. */
+export function GroupedResultRow({ item, search, onOpenSection, ...itemActions }: GroupedResultRowProps): ReactElement {
+  const { items = [], sections } = search;
+  const leadingItems = sections.length > 0 ? items.slice(0, LEADING_ITEM_COUNT) : [];
+  return (
+    <>
+      {item === leadingItems[0] && <GroupHeading>Titles</GroupHeading>}
+      <ItemRow item={item} {...itemActions} />
+      {item === leadingItems.at(-1) && (
+        <>
+          <GroupHeading>Chapters and lessons</GroupHeading>
+          {sections.map((result) => (
+            <SectionResultRow
+              key={`${result.item.id}/${result.section.index}`}
+              result={result}
+              onPress={() => onOpenSection(result)}
+            />
+          ))}
+          {items.length > LEADING_ITEM_COUNT && <GroupHeading>More titles</GroupHeading>}
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs } });

@@ -1,0 +1,60 @@
+import { classifySearch } from './classify-search';
+import { isContentWord, isRequestWord } from './search-words';
+import { isMessageCovered, rankSections, type TaggedSection } from '../../companion/situations/rank-sections';
+import type { OutlineSection } from '../outline';
+
+// The thresholds are tuned on benchmarks/search/development-queries.jsonl.
+/** The sections of a less probable situation are not scored. */
+const MIN_PROBABILITY = 0.03;
+/** A section needs this share of the best section's score. */
+const MIN_SCORE_SHARE = 0.4;
+/** From this probability of one class, a query that the catalog does not cover is about something else. */
+const OTHER_SUBJECT_PROBABILITY = 0.3;
+
+export interface SituationMatch {
+  /** Empty unless the catalog's guides cover the query's situation. */
+  scoreBySection: ReadonlyMap<OutlineSection, number>;
+  /** True when the query is off topic, or about a situation that no guide covers. */
+  isOtherSubject: boolean;
+}
+
+/** Finds the sections whose guides address the situation that a query describes. */
+export class SituationIndex {
+  private readonly sectionsBySituationId = new Map<string, OutlineSection[]>();
+  /** Every tag of the catalog, as one section. */
+  private readonly catalogTags: TaggedSection;
+
+  constructor(sections: readonly OutlineSection[]) {
+    const mainIds = new Set<string>();
+    for (const section of sections) {
+      for (const situationId of section.situations) mainIds.add(situationId);
+      for (const situationId of [...section.situations, ...section.relatedSituations]) {
+        const taggedSections = this.sectionsBySituationId.get(situationId) ?? [];
+        taggedSections.push(section);
+        this.sectionsBySituationId.set(situationId, taggedSections);
+      }
+    }
+    this.catalogTags = { situations: [...mainIds], relatedSituations: [...this.sectionsBySituationId.keys()] };
+  }
+
+  /** Finds no section unless the best one scores `minBestScore`, from 0 to 1. */
+  matchSituation(words: readonly string[], minBestScore: number): SituationMatch {
+    if (!words.some(isContentWord)) return { scoreBySection: new Map(), isOtherSubject: false };
+
+    const classification = classifySearch(words.filter((word) => !isRequestWord(word)));
+    const probableClasses = [...classification].filter(([, probability]) => probability >= MIN_PROBABILITY);
+    const sections = new Set(probableClasses.flatMap(([classId]) => this.sectionsBySituationId.get(classId) ?? []));
+    const rankedSections = rankSections(classification, [...sections]);
+    const bestScore = rankedSections[0]?.score ?? 0;
+
+    if (bestScore < minBestScore || !isMessageCovered(classification, [this.catalogTags])) {
+      const isOtherSubject = probableClasses.some(([, probability]) => probability >= OTHER_SUBJECT_PROBABILITY);
+      return { scoreBySection: new Map(), isOtherSubject };
+    }
+    const relevantSections = rankedSections.filter(({ score }) => score >= MIN_SCORE_SHARE * bestScore);
+    return {
+      scoreBySection: new Map(relevantSections.map(({ section, score }) => [section, score])),
+      isOtherSubject: false,
+    };
+  }
+}
