@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { AnchoredGuide } from '@/domain/guide/anchored-guide';
-import { parseGuideFile } from '@/domain/guide/guide-file';
+import type { QuotableText } from '@/domain/guide/quotable-text';
 import type { StudyGuide } from '@/domain/guide/study-guide';
 import type { Book } from '@/epub/read-epub';
 
@@ -15,6 +15,12 @@ import { SITUATIONS } from '../companion/situations/taxonomy';
 export interface IndexResult {
   item: TitleOrCourse;
   notices: string[];
+}
+
+/** The import is dynamic so that the `api` function, which shares this bundle, starts without the YAML parser. */
+async function parseNewGuide(guideFile: string, text: QuotableText): Promise<StudyGuide> {
+  const { parseGuideFile } = await import('@/domain/guide/guide-file');
+  return parseGuideFile(guideFile, SITUATIONS, text);
 }
 
 async function storeGuide({ objectStore }: AdminContext, itemId: string, guide: StudyGuide): Promise<string> {
@@ -46,7 +52,7 @@ export async function indexItem(
   { guideFile, book }: { guideFile?: string; book?: Book },
 ): Promise<IndexResult> {
   const text = await readPublishedText(context.objectStore, item, book);
-  const newGuide = guideFile === undefined ? null : parseGuideFile(guideFile, SITUATIONS, text);
+  const newGuide = guideFile === undefined ? null : await parseNewGuide(guideFile, text);
   const guide = newGuide ?? (await readPublishedGuide(context.objectStore, item));
   const guideHash = newGuide ? await storeGuide(context, item.id, newGuide) : item.guideHash;
 

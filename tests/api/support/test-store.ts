@@ -14,9 +14,11 @@ import {
   receiveStoreWebhookEndpoint,
   submitReceiptEndpoint,
 } from '@/domain/billing/billing';
+import { listSections } from '@/domain/catalog/sections';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
 import type { ReceiptVerifier } from '@/functions/src/billing/receipt-verifier';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
+import { createContentRepositories } from '@/functions/src/catalog/content-repositories';
 import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
 import { TITLE_PRODUCT_ID } from '@/tests/support/store-event-builders';
 
@@ -38,7 +40,12 @@ export type TestBuyer = Awaited<ReturnType<TestStore['createBuyer']>>;
 export async function createTestStore(otherVerifiers: ReceiptVerifier[] = []) {
   const fakeVerifier = createFakeStoreVerifier(SIGNING_KEY, 'https://store.test');
   const server = createTestServer({ receiptVerifiers: [fakeVerifier, ...otherVerifiers] });
-  await server.catalog.saveItems([buildTitle(), buildCourse()]);
+  const items = [buildTitle(), buildCourse()];
+  const { indexes } = createContentRepositories(server.dependencies);
+  await Promise.all(
+    items.map((item) => indexes.saveIndex(item, { chapters: listSections(item), sentences: [], guide: null })),
+  );
+  await server.catalog.saveItems(items);
 
   async function createCheckout(member: TestMember, productId = TITLE_PRODUCT_ID, store = FAKE_STORE_NAME) {
     const body = { checkoutId: randomUUID(), store, productId };

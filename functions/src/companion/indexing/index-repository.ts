@@ -7,7 +7,7 @@ import { getIndexKey, getSketchCollection, type IndexedItem } from './index-stor
 import { createItemText, type ItemText } from './item-text';
 import { readPublishedGuide, readPublishedText } from './published-text';
 import { createTitleSketch, type TitleSketch } from './term-sketch';
-import type { CatalogIndex } from '../../catalog/catalog-index';
+import type { CatalogEntry, CatalogIndex } from '../../catalog/catalog-index';
 import type { CatalogRepository } from '../../catalog/catalog-repository';
 import type { ServerDependencies } from '../../dependencies';
 import { logError } from '../../log-error';
@@ -24,6 +24,11 @@ const sketchDocumentSchema = z.object({
   termCount: z.int(),
   updatedAt: z.custom<Timestamp>((value) => value instanceof Timestamp),
 });
+
+/** A title without an ebook can have a transcript only if it was published with an `indexVersion`. */
+function mayHaveText({ kind, hasEbook, indexVersion }: CatalogEntry): boolean {
+  return kind === 'course' || hasEbook || indexVersion !== undefined;
+}
 
 /** Stores each item's index and sketch. Both derive from the published files, so it rebuilds any that is outdated. */
 export class IndexRepository {
@@ -56,7 +61,7 @@ export class IndexRepository {
   loadSketches(catalog: CatalogIndex): Promise<ReadonlyMap<string, TitleSketch>> {
     return this.sketchMutex.runExclusive(async () => {
       await this.readChangedSketches();
-      await this.rebuildOutdatedSketches(catalog.listAllEntries());
+      await this.rebuildOutdatedSketches(catalog.listAllEntries().filter(mayHaveText));
       return this.sketchByItemId;
     });
   }
