@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import type { Highlight } from '@/domain/sync/records';
+import { useNoteDraft } from '@/hooks/library/use-note-editor';
 import { useDeleteWithUndo } from '@/hooks/sync/use-delete-with-undo';
 
 import { Card } from '../ui/Card';
@@ -11,6 +12,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 
 interface HighlightCardProps {
@@ -18,6 +20,7 @@ interface HighlightCardProps {
   /** Undefined until the device has fetched the title. */
   titleName: string | undefined;
   onOpen(highlight: Highlight): void;
+  onEditNote(highlight: Highlight): void;
   onShare(highlight: Highlight): void;
 }
 
@@ -26,9 +29,11 @@ export const HighlightCard = memo(function HighlightCard({
   highlight,
   titleName,
   onOpen,
+  onEditNote,
   onShare,
 }: HighlightCardProps): ReactElement {
   const deleteWithUndo = useDeleteWithUndo();
+  const [noteDraft] = useNoteDraft(highlight);
   return (
     <Card padding="none">
       <Touchable
@@ -44,19 +49,31 @@ export const HighlightCard = memo(function HighlightCard({
         </Row>
         {highlight.note ? (
           <Row gap="sm" align="flex-start">
-            <Icon name="create-outline" size="sm" color="secondaryText" />
-            <Text variant="caption" color="secondaryText" numberOfLines={6}>
+            <Icon name="document-text-outline" size="sm" color="secondaryText" />
+            <Text variant="caption" color="secondaryText">
               {highlight.note}
             </Text>
           </Row>
         ) : null}
       </Touchable>
+      {noteDraft !== '' && (
+        <Row style={styles.draftLink}>
+          <TextButton isSmall color="goldText" label="Finish your unsaved note" onPress={() => onEditNote(highlight)} />
+        </Row>
+      )}
       <Row style={styles.footer}>
         <Column fill>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {[titleName, highlight.chapterName].filter(Boolean).join(' · ')}
           </Text>
         </Column>
+        <IconButton
+          variant="plain"
+          icon="create-outline"
+          color="secondaryText"
+          label={highlight.note ? 'Edit note' : 'Add a note'}
+          onPress={() => onEditNote(highlight)}
+        />
         <IconButton
           variant="plain"
           icon="share-outline"
@@ -79,5 +96,6 @@ export const HighlightCard = memo(function HighlightCard({
 const styles = StyleSheet.create({
   link: { minHeight: SIZES.touchTarget, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   colorBar: { width: SPACING.xs, borderRadius: RADII.round },
+  draftLink: { paddingHorizontal: SPACING.lg },
   footer: { padding: SPACING.xs, paddingLeft: SPACING.lg },
 });

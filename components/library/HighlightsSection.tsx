@@ -11,7 +11,9 @@ import { HighlightCard } from './HighlightCard';
 import type { LibraryActions } from './library-actions';
 import { LibraryList } from './LibraryList';
 import { QuoteSheet } from './QuoteSheet';
+import { NoteSheet } from '../reader/NoteSheet';
 import type { EmptyStateProps } from '../ui/EmptyState';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { FixedContent } from '../ui/FixedContent';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
@@ -30,12 +32,13 @@ const NO_MATCHES_STATE: EmptyStateProps = {
 
 export function HighlightsSection({ actions }: { actions: LibraryActions }): ReactElement {
   const { records: highlights, isLoading, failure } = useNewestRecords('highlight');
-  const { itemById } = useItemSummaries(highlights.map(({ titleId }) => titleId));
+  const { itemById, error, refetch } = useItemSummaries(highlights.map(({ titleId }) => titleId));
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
   const matches = useMemo(() => searchHighlights(highlights, query, itemById), [highlights, query, itemById]);
   const markdownExport = useMarkdownExport(itemById);
   const [sharedHighlight, setSharedHighlight] = useState<Highlight | null>(null);
+  const [annotatedHighlight, setAnnotatedHighlight] = useState<Highlight | null>(null);
   const browseAction = { label: 'Find a book', onPress: actions.onBrowseCatalog };
 
   return (
@@ -54,10 +57,11 @@ export function HighlightsSection({ actions }: { actions: LibraryActions }): Rea
             <IconButton
               icon="share-outline"
               label={`Export ${formatCount(matches.length, 'highlight')} as Markdown`}
-              disabled={matches.length === 0 || markdownExport.isPending}
+              disabled={matches.length === 0 || error !== null || markdownExport.isPending}
               onPress={() => markdownExport.mutate(matches)}
             />
           </Row>
+          {error && <ErrorBanner title="Book names didn’t load" error={error} onRetry={refetch} />}
         </FixedContent>
       )}
       <LibraryList
@@ -71,10 +75,12 @@ export function HighlightsSection({ actions }: { actions: LibraryActions }): Rea
             highlight={highlight}
             titleName={itemById.get(highlight.titleId)?.name}
             onOpen={actions.onOpenHighlight}
+            onEditNote={setAnnotatedHighlight}
             onShare={setSharedHighlight}
           />
         )}
       />
+      {annotatedHighlight && <NoteSheet highlight={annotatedHighlight} onClose={() => setAnnotatedHighlight(null)} />}
       {sharedHighlight && (
         <QuoteSheet
           highlight={sharedHighlight}

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import type { Highlight } from '@/domain/sync/records';
 import { useAndroidBack } from '@/hooks/device/use-android-back';
-import { type MenuSubject, useHighlightMenu } from '@/hooks/reader/use-highlight-menu';
+import { useHighlightMenu } from '@/hooks/reader/use-highlight-menu';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { HighlightMenu } from './HighlightMenu';
@@ -14,22 +15,15 @@ interface HighlightEditorProps {
   onAsk(passage: string): void;
 }
 
-/** The Highlight menu over the page, and the note sheet that it opens. */
+/** The Highlight menu over the page, and the note sheet that it opens. A note's draft needs a saved highlight. */
 export function HighlightEditor({ session, isFocused, onAsk }: HighlightEditorProps): ReactElement | null {
   const { shareSheet, toasts } = useServices();
   const { subject, closeMenu, checkLength, saveHighlight, deleteHighlight } = useHighlightMenu(session);
-  const [noteSubject, setNoteSubject] = useState<MenuSubject | null>(null);
+  const [annotatedHighlight, setAnnotatedHighlight] = useState<Highlight>();
   useAndroidBack(isFocused && subject !== null, closeMenu);
 
-  if (noteSubject) {
-    return (
-      <NoteSheet
-        passage={noteSubject.fields.text}
-        initialNote={noteSubject.fields.note ?? ''}
-        onSave={(note) => saveHighlight(noteSubject, { note })}
-        onClose={() => setNoteSubject(null)}
-      />
-    );
+  if (annotatedHighlight) {
+    return <NoteSheet highlight={annotatedHighlight} onClose={() => setAnnotatedHighlight(undefined)} />;
   }
   if (!subject) return null;
 
@@ -50,7 +44,7 @@ export function HighlightEditor({ session, isFocused, onAsk }: HighlightEditorPr
       bounds={subject.bounds}
       currentColor={subject.highlightId === null ? null : subject.fields.color}
       onPickColor={(color) => checkLength(subject) && runAction(() => saveHighlight(subject, { color }))}
-      onNote={() => checkLength(subject) && runAction(() => setNoteSubject(subject))}
+      onNote={() => checkLength(subject) && runAction(() => setAnnotatedHighlight(saveHighlight(subject, {})))}
       onDelete={() => runAction(() => deleteHighlight(subject))}
       onAsk={() => runAction(() => onAsk(subject.text))}
       onCopy={() => runAction(() => copyText(subject.text))}

@@ -3,8 +3,9 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
 import { formatCount } from '@/domain/common/format';
-import { MAX_NOTE_LENGTH } from '@/domain/sync/records';
+import { type Highlight, MAX_NOTE_LENGTH } from '@/domain/sync/records';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
+import { useNoteEditor } from '@/hooks/library/use-note-editor';
 
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -13,10 +14,7 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 interface NoteSheetProps {
-  passage: string;
-  initialNote: string;
-  /** `note` is null when the member has emptied it. */
-  onSave(note: string | null): void;
+  highlight: Highlight;
   onClose(): void;
 }
 
@@ -38,14 +36,13 @@ function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): v
   );
 }
 
-export function NoteSheet({ passage, initialNote, onSave, onClose }: NoteSheetProps): ReactElement {
-  const [text, setText] = useState(initialNote);
+export function NoteSheet({ highlight, onClose }: NoteSheetProps): ReactElement {
+  const { text, isChanged, setText, saveNote, discardDraft } = useNoteEditor(highlight);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const note = text.trim();
-  const excessLength = note.length - MAX_NOTE_LENGTH;
+  const excessLength = text.trim().length - MAX_NOTE_LENGTH;
 
-  function saveNote(): void {
-    onSave(note || null);
+  function closeAfter(action: () => void): void {
+    action();
     onClose();
   }
 
@@ -54,10 +51,10 @@ export function NoteSheet({ passage, initialNote, onSave, onClose }: NoteSheetPr
       isTitleHidden
       title="Note"
       gap="md"
-      onClose={note === initialNote ? onClose : () => setIsConfirmingDiscard(true)}
+      onClose={() => (isChanged ? setIsConfirmingDiscard(true) : closeAfter(discardDraft))}
     >
       <Text variant="quotation" color="secondaryText" numberOfLines={2}>
-        “{passage}”
+        “{highlight.text}”
       </Text>
       <TextField
         autoFocus
@@ -70,9 +67,9 @@ export function NoteSheet({ passage, initialNote, onSave, onClose }: NoteSheetPr
         onChangeText={setText}
       />
       {isConfirmingDiscard ? (
-        <DiscardQuestion onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+        <DiscardQuestion onKeep={() => setIsConfirmingDiscard(false)} onDiscard={() => closeAfter(discardDraft)} />
       ) : (
-        <Button label="Save note" disabled={excessLength > 0} onPress={saveNote} />
+        <Button label="Save note" disabled={excessLength > 0} onPress={() => closeAfter(saveNote)} />
       )}
     </Sheet>
   );

@@ -17,7 +17,7 @@ import { usePageEvents } from './use-reader-session';
 import { useDeleteWithUndo } from '../sync/use-delete-with-undo';
 
 /** Selected text, or a tapped highlight. */
-export interface MenuSubject {
+interface MenuSubject {
   /** Null for text that is not highlighted yet. */
   highlightId: string | null;
   /** The selected or tapped words. */
@@ -34,7 +34,8 @@ interface HighlightMenuState {
   closeMenu(): void;
   /** Shows an error and returns false for a text or a joined note that is too long. */
   checkLength(subject: MenuSubject): boolean;
-  saveHighlight(subject: MenuSubject, changes: HighlightChanges): void;
+  /** Returns the stored record. */
+  saveHighlight(subject: MenuSubject, changes: HighlightChanges): Highlight | undefined;
   deleteHighlight(subject: MenuSubject): void;
 }
 
@@ -104,8 +105,7 @@ export function useHighlightMenu(session: ReaderSession): HighlightMenuState {
       return message === null;
     },
     saveHighlight({ overlappingIds, fields }, changes) {
-      // If another device deleted the highlight while its note was being written, the note is kept on a new one.
-      saveMergedHighlight(records, findHighlights(overlappingIds), fields, changes);
+      return findHighlight(saveMergedHighlight(records, findHighlights(overlappingIds), fields, changes));
     },
     deleteHighlight({ highlightId }) {
       const highlight = findHighlight(highlightId);

@@ -21,16 +21,16 @@ export function joinNotes(highlights: readonly Highlight[]): string | null {
 
 /**
  * Saves `fields` and `changes` as one highlight that replaces `overlapping` and keeps their notes. The oldest is
- * edited in place, and only in the fields that differ, so that another device's edit of it survives.
+ * edited in place, and only in the fields that differ, so that another device's edit of it survives. Returns its ID.
  */
 export function saveMergedHighlight(
   records: RecordService,
   overlapping: readonly Highlight[],
   fields: HighlightFields,
   changes: HighlightChanges,
-): void {
+): string {
   const [oldest, ...duplicates] = sortByAge(overlapping);
-  if (!oldest) return void records.addRecord({ ...fields, ...changes });
+  if (!oldest) return records.addRecord({ ...fields, ...changes });
 
   const { cfiRange, contentVersion, text } = fields;
   const { color, note } = { color: oldest.color, note: joinNotes(overlapping), ...changes };
@@ -38,4 +38,5 @@ export function saveMergedHighlight(
   if (note !== oldest.note) records.updateRecord(oldest, { note });
   if (color !== oldest.color) records.updateRecord(oldest, { color });
   for (const duplicate of duplicates) records.deleteRecord(duplicate);
+  return oldest.id;
 }

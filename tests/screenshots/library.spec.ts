@@ -41,9 +41,9 @@ const RECORDS = [
   buildHighlight({ id: 'h3', titleId: 'say-the-hard-thing', color: 'pink', text: LONG_PASSAGE }),
 ];
 
-async function launchWithRecords(page: Page) {
+async function launchWithRecords(page: Page, records = RECORDS) {
   const member = await createMember({ plan: 'explorer' });
-  await saveServerRecords(member, RECORDS);
+  await saveServerRecords(member, records);
   await launchAsMember(page, member, '/library');
 }
 
@@ -82,6 +82,22 @@ test('Library, highlights', async ({ page }) => {
 
   await page.getByRole('searchbox').fill('zymurgy');
   await captureState(page, 'library-highlights-no-match');
+});
+
+test('Library, notes', async ({ page }) => {
+  await launchWithRecords(page, [buildHighlight({ titleId: 'hand-it-over', note: 'Read before Monday planning.' })]);
+  await selectTab(page, 'Highlights');
+  await getButton(page, 'Edit note').click();
+  await page.getByLabel('Your note').fill(`Read before Monday planning.\n\n${LONG_PASSAGE}`);
+  await captureState(page, 'library-note-editor');
+
+  await page.reload();
+  await getButton(page, 'Finish your unsaved note').waitFor();
+  await captureState(page, 'library-note-unsaved');
+
+  await getButton(page, 'Finish your unsaved note').click();
+  await getButton(page, 'Save note').click();
+  await captureState(page, 'library-note-long');
 });
 
 test('Library, guest and empty', async ({ page }) => {
