@@ -3,10 +3,12 @@ import { json } from 'node:stream/consumers';
 
 import type { Page } from '@playwright/test';
 
+import { connectToEmulators } from '@/dev/seed/create-login';
 import { readMailbox } from '@/dev/stack/mail-server';
 
 import { findActionLink, openActionLink } from './support/action-links';
 import { getButton, getHeading } from './support/controls';
+import { expireSession } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { fillField, submitSignIn, submitSignUp } from './support/forms';
 import { createMember, launchAsMember, readServerRecords } from './support/members';
@@ -97,10 +99,7 @@ test('an edited name, photo and phone number appear in the export', async ({ pag
   });
 });
 
-test('deleting the account clears the storage of this device and signs out the other', async ({
-  page,
-  secondDevice,
-}) => {
+test('deleting the account clears the storage of both devices', async ({ page, secondDevice }) => {
   const member = await createMember();
   await Promise.all([launchAsMember(page, member, '/profile/delete'), launchAsMember(secondDevice, member)]);
 
@@ -110,5 +109,64 @@ test('deleting the account clears the storage of this device and signs out the o
   await returnToApp(secondDevice);
 
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.uid);
-  await expect(getHeading(secondDevice, 'Welcome back')).toBeVisible();
+  await expect(secondDevice.getByText(/^Your account was deleted/)).toBeVisible();
+  expect(await secondDevice.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.uid);
+});
+
+test('a device that was closed removes the data of a user who was deleted in the console', async ({ page }) => {
+  const member = await createMember();
+  await launchAsMember(page, member);
+  await page.goto('about:blank');
+  await connectToEmulators().auth.deleteUser(member.uid);
+
+  await page.goto('/');
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(`members/${member.uid}`);
+});
+
+test('a name whose request fails at sign-up is sent later', async ({ page }) => {
+  const email = `noor.${randomUUID().slice(0, 8)}@cairnway.test`;
+  await page.route('**/accounts:update*', (route) => route.abort());
+  await page.goto('/sign-in');
+  await submitSignUp(page, 'Noor', email);
+  await getHeading(page, /Noor/).waitFor();
+
+  await page.unrouteAll();
+
+  await expect.poll(async () => (await connectToEmulators().auth.getUserByEmail(email)).displayName).toBe('Noor');
+});
+
+test('a name and photo from one device and a phone number from another all survive', async ({ page, secondDevice }) => {
+  const member = await createMember();
+  for (const device of [page, secondDevice]) {
+    await launchAsMember(device, member, '/profile');
+    await getButton(device, 'Edit profile').click();
+  }
+  page.once('filechooser', (chooser) => chooser.setFiles('assets/icon.png'));
+  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Remove photo').waitFor();
+  await fillField(page, 'Name', 'Maya Oyelaran');
+  await getButton(page, 'Save changes').dblclick();
+  await page.getByText('Maya Oyelaran').first().waitFor({ state: 'attached' });
+
+  await fillField(secondDevice, 'Phone (optional)', '+1 415 555 0132');
+  await getButton(secondDevice, 'Save changes').click();
+
+  await expect
+    .poll(() => readAppAccount(secondDevice))
+    .toMatchObject({ displayName: 'Maya Oyelaran', phoneNumber: '+1 415 555 0132' });
+  expect((await fetch((await readAppAccount(secondDevice))?.avatarUrl ?? '')).status).toBe(200);
+});
+
+test('a Contact us draft outlasts an expired sign-in and a restart', async ({ page }) => {
+  const member = await createMember();
+  await launchAsMember(page, member, '/profile/contact');
+  await fillField(page, 'Message', 'Chapter 3 is silent.');
+
+  await expireSession(page, member);
+  await submitSignIn(page, member.email);
+  await getHeading(page, 'How can we help?').waitFor();
+  await page.reload();
+
+  await expect(page.getByLabel('Message', { exact: true })).toHaveValue('Chapter 3 is silent.');
 });

@@ -131,7 +131,7 @@ test('Contact us', async ({ page }) => {
 });
 
 test('Delete account', async ({ page }) => {
-  await launchAsMember(page, await createMember(), '/profile/delete');
+  await launchAsMember(page, await createMember({ emailVerified: false }), '/profile/delete');
   await captureState(page, 'delete-account');
 
   await getButton(page, 'Delete my account').click();
@@ -145,6 +145,9 @@ test('Delete account', async ({ page }) => {
   await captureState(page, 'reauthentication');
 
   await getButton(page, 'Email me a code').click();
+  await captureState(page, 'reauthentication-unverified');
+
+  await getButton(page, 'Email me a code anyway').click();
   await page.getByLabel('Six-digit code').waitFor();
   await captureState(page, 'reauthentication-code');
 });
