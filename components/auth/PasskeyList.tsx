@@ -5,6 +5,7 @@ import { usePasskeys } from '@/hooks/auth/use-passkeys';
 
 import { PasskeyRow } from './PasskeyRow';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { ErrorState } from '../ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -14,7 +15,7 @@ const EXPLANATION = 'A passkey signs you in with your face or fingerprint. There
 export function PasskeyList(): ReactElement {
   const { data, error, refetch } = usePasskeys();
 
-  if (!data && error) return <ErrorState error={error} onRetry={refetch} />;
+  if (error && !data?.passkeys.length) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) {
     return (
       <Skeleton gap="md">
@@ -31,6 +32,7 @@ export function PasskeyList(): ReactElement {
   return (
     <>
       <Text color="secondaryText">{EXPLANATION}</Text>
+      {error && <ErrorBanner title="This list may be out of date" error={error} onRetry={refetch} />}
       {data.passkeys.map((passkey) => (
         <PasskeyRow key={passkey.id} passkey={passkey} />
       ))}

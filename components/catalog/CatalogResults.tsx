@@ -5,6 +5,7 @@ import type { CatalogSearch } from '@/hooks/catalog/use-catalog-search';
 
 import { ItemRowsSkeleton } from './ItemRowsSkeleton';
 import type { ButtonProps } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { ErrorState } from '../ui/ErrorState';
 import { ScrollContent } from '../ui/ScrollContent';
 import { VirtualList } from '../ui/VirtualList';
@@ -26,9 +27,9 @@ export function CatalogResults({
   emptyState,
   errorAction,
 }: CatalogResultsProps): ReactElement {
-  const { items, error, hasNextPage, fetchNextPage, refetch } = search;
+  const { items, error, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } = search;
 
-  if (error || !items?.length) {
+  if ((error && !isFetchNextPageError) || !items?.length) {
     return (
       <ScrollContent>
         {header}
@@ -38,6 +39,12 @@ export function CatalogResults({
     );
   }
 
+  const footer = error ? (
+    <ErrorBanner title="The rest didn’t load" error={error} onRetry={fetchNextPage} />
+  ) : (
+    <ItemRowsSkeleton rowCount={1} />
+  );
+
   return (
     <VirtualList
       // A different first result means a different search, whose list starts at the top.
@@ -46,7 +53,7 @@ export function CatalogResults({
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
-      ListFooterComponent={hasNextPage ? <ItemRowsSkeleton rowCount={1} /> : null}
+      ListFooterComponent={hasNextPage ? footer : null}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
     />

@@ -11,8 +11,9 @@ import { createAudiobookSource } from '@/services/playback/playback-source';
 
 import { SentenceBlocks } from './PlayerSkeleton';
 import { Skeleton } from '../ui/Skeleton';
-import { Column } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 
 const LINE_COUNT = 3;
 
@@ -21,7 +22,7 @@ export function CurrentSentence({ title }: { title: Title }): ReactElement {
   const styles = useStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.standard);
   const isHighlighted = useIsSentenceHighlighted(title.id);
-  const { data: syncMap, isLoading } = useSyncMap(title);
+  const { data: syncMap, isLoading, isLoadingError, refetch } = useSyncMap(title);
   const sentenceIndex = useCurrentSentenceIndex(createAudiobookSource(title), syncMap);
   const marker = syncMap?.[sentenceIndex];
 
@@ -31,6 +32,12 @@ export function CurrentSentence({ title }: { title: Title }): ReactElement {
         <Skeleton>
           <SentenceBlocks />
         </Skeleton>
+      )}
+      {isLoadingError && (
+        <Row wrap gap="xs" justify="center">
+          <Text color="secondaryText">The text didn’t load.</Text>
+          <TextButton label="Retry" onPress={refetch} />
+        </Row>
       )}
       {marker && (
         <Text variant="quotation" color="secondaryText" align="center" numberOfLines={LINE_COUNT}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useAutomaticRetry } from '@/hooks/api/use-automatic-retry';
 import { usePageHighlights } from '@/hooks/reader/use-page-highlights';
 import { usePageStyle } from '@/hooks/reader/use-page-style';
 import { useIsBookOpen } from '@/hooks/reader/use-reader-session';
@@ -34,6 +35,7 @@ export function BookPage({ session }: { session: ReaderSession }): ReactElement 
   const error = useStore(loader.store, (state) => state.error);
   const attemptIndex = useStore(loader.store, (state) => state.attemptIndex);
   const isLargeBook = (title.bytesByFileKey[title.epubKey] ?? 0) > LARGE_BOOK_BYTES;
+  useAutomaticRetry(error, () => loader.retryLoading());
   usePageStyle(session);
   usePageHighlights(session);
 

@@ -12,6 +12,8 @@ export interface CatalogSearch {
   sections: SectionResult[];
   totalCount: number;
   error: Error | null;
+  /** True when `error` is that of a later page, so `items` is still valid. */
+  isFetchNextPageError: boolean;
   hasNextPage: boolean;
   fetchNextPage(): void;
   refetch(): void;
@@ -19,7 +21,7 @@ export interface CatalogSearch {
 
 export function useCatalogSearch(filters: CatalogFilters): CatalogSearch {
   const { api, queryKeys } = useServices();
-  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, error, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: queryKeys.getEndpointKey(searchCatalogEndpoint, filters),
     queryFn: ({ pageParam }) => api.sendRequest(searchCatalogEndpoint, { query: { ...filters, offset: pageParam } }),
     initialPageParam: 0,
@@ -38,6 +40,7 @@ export function useCatalogSearch(filters: CatalogFilters): CatalogSearch {
     sections: data?.pages[0]?.sections ?? [],
     totalCount: data?.pages[0]?.totalCount ?? 0,
     error,
+    isFetchNextPageError,
     hasNextPage,
     fetchNextPage: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

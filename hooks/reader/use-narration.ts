@@ -39,7 +39,9 @@ export function useNarration({ title, readAlong }: ReaderSession, isReading: boo
 
   async function loadSyncMap(): Promise<SyncMap> {
     if (syncMap || !isEnabled) return syncMap ?? [];
-    return (await refetch({ cancelRefetch: false })).data ?? [];
+    const { data, isError } = await refetch({ cancelRefetch: false });
+    if (isError) toasts.showError('The narration’s timing didn’t load, so it starts near this page.');
+    return data ?? [];
   }
 
   async function toggleReadAlong(): Promise<void> {

@@ -1,0 +1,142 @@
+import { getAccountEndpoint } from '@/domain/account/account';
+import type { Endpoint } from '@/domain/api/endpoint';
+import { listPasskeysEndpoint } from '@/domain/auth/passkeys';
+import { listPurchasesEndpoint } from '@/domain/billing/billing';
+import {
+  getAuthorEndpoint,
+  getItemEndpoint,
+  listNewestByAuthorsEndpoint,
+  listTopicsEndpoint,
+  lookUpItemsEndpoint,
+  searchAuthorsEndpoint,
+  searchCatalogEndpoint,
+} from '@/domain/catalog/catalog-endpoints';
+import { createMediaUrlEndpoint } from '@/domain/media/media';
+
+import { buildTitle } from './catalog-builders';
+
+export const SYNC_MAP_KEY = 'content/test-title/audio/sync.json';
+export const TITLE_NAME = buildTitle().name;
+
+export const SCREEN_ERROR = 'That didn’t load';
+const INLINE_ERROR = 'Something went wrong. Please try again.';
+
+export interface FailureCase {
+  name: string;
+  path: string;
+  /** The button that opens a sheet. */
+  sheetButton?: string;
+  endpoint: Endpoint;
+  /** Limits the failure to requests whose body contains this text. */
+  bodyText?: string;
+  errorText?: string;
+  /** Appears only once the request has succeeded. */
+  loadedText: string | RegExp;
+}
+
+export const FAILURE_CASES: FailureCase[] = [
+  {
+    name: 'Home, account',
+    path: '',
+    endpoint: getAccountEndpoint,
+    errorText: 'Your details didn’t load',
+    loadedText: 'Maya',
+  },
+  {
+    name: 'Home, Continue learning',
+    path: '',
+    endpoint: getItemEndpoint,
+    errorText: INLINE_ERROR,
+    loadedText: /left$/,
+  },
+  {
+    name: 'Home, followed authors',
+    path: '',
+    endpoint: listNewestByAuthorsEndpoint,
+    errorText: 'Followed authors didn’t load',
+    loadedText: 'New from authors you follow',
+  },
+  {
+    name: 'Home, newest items',
+    path: '',
+    endpoint: searchCatalogEndpoint,
+    errorText: 'The catalog didn’t load',
+    loadedText: 'Unrelated Title',
+  },
+  { name: 'Catalog', path: 'catalog', endpoint: searchCatalogEndpoint, loadedText: TITLE_NAME },
+  { name: 'Topic sheet', path: 'catalog', sheetButton: 'Topic', endpoint: listTopicsEndpoint, loadedText: 'Any topic' },
+  {
+    name: 'Author sheet',
+    path: 'catalog',
+    sheetButton: 'Author',
+    endpoint: searchAuthorsEndpoint,
+    loadedText: 'Any author',
+  },
+  {
+    name: 'Author',
+    path: 'authors/ada-stone',
+    endpoint: getAuthorEndpoint,
+    loadedText: 'Ada writes about delegation.',
+  },
+  { name: 'Author, titles', path: 'authors/ada-stone', endpoint: searchCatalogEndpoint, loadedText: TITLE_NAME },
+  { name: 'Title Detail', path: 'titles/test-title', endpoint: getItemEndpoint, loadedText: TITLE_NAME },
+  { name: 'Reader, title', path: 'titles/test-title/read', endpoint: getItemEndpoint, loadedText: /^Listen/ },
+  { name: 'Reader, book', path: 'titles/test-title/read', endpoint: createMediaUrlEndpoint, loadedText: /\d%/ },
+  { name: 'Player, title', path: 'titles/test-title/listen', endpoint: getItemEndpoint, loadedText: 'Read from here' },
+  {
+    name: 'Player, sync map',
+    path: 'titles/test-title/listen?startSec=1',
+    endpoint: createMediaUrlEndpoint,
+    bodyText: SYNC_MAP_KEY,
+    errorText: 'The text didn’t load.',
+    loadedText: 'Name the moment.',
+  },
+  { name: 'Course', path: 'courses/test-course', endpoint: getItemEndpoint, loadedText: 'Start course' },
+  {
+    name: 'Lesson, course',
+    path: 'courses/test-course/lessons/test-course-lesson-1',
+    endpoint: getItemEndpoint,
+    loadedText: /^Lesson 1 of/,
+  },
+  {
+    name: 'Lesson, files',
+    path: 'courses/test-course/lessons/test-course-lesson-1',
+    endpoint: createMediaUrlEndpoint,
+    loadedText: /Name the moment/,
+  },
+  { name: 'Library, Saved', path: 'library?section=saved', endpoint: lookUpItemsEndpoint, loadedText: TITLE_NAME },
+  {
+    name: 'Library, Bookmarks',
+    path: 'library?section=bookmarks',
+    endpoint: lookUpItemsEndpoint,
+    loadedText: new RegExp(TITLE_NAME),
+  },
+  {
+    name: 'Library, Highlights',
+    path: 'library?section=highlights',
+    endpoint: lookUpItemsEndpoint,
+    errorText: 'Book names didn’t load',
+    loadedText: new RegExp(TITLE_NAME),
+  },
+  {
+    name: 'Library, Purchased',
+    path: 'library?section=purchased',
+    endpoint: listPurchasesEndpoint,
+    loadedText: 'No purchases yet',
+  },
+  {
+    name: 'Profile',
+    path: 'profile',
+    endpoint: getAccountEndpoint,
+    errorText: 'Your details didn’t load',
+    loadedText: 'Maya',
+  },
+  {
+    name: 'Edit profile',
+    path: 'profile/edit',
+    endpoint: getAccountEndpoint,
+    errorText: 'Your details didn’t load',
+    loadedText: 'Save changes',
+  },
+  { name: 'Passkeys', path: 'profile/passkeys', endpoint: listPasskeysEndpoint, loadedText: 'Skip the password' },
+];
