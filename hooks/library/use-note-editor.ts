@@ -30,7 +30,7 @@ export function useNoteEditor(highlight: Highlight): NoteEditor {
     const currentHighlight = records.store.getState().highlight.get(highlight.id);
     // If another device deleted the highlight while its note was being written, the note is kept on a new one.
     if (currentHighlight) records.updateRecord(currentHighlight, { note });
-    else records.restoreRecord({ ...highlight, note });
+    else records.addRecord({ ...highlight, note });
   }
 
   return {
