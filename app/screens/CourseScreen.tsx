@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ItemAbout } from '@/components/catalog/ItemAbout';
+import { UnlistedBanner } from '@/components/catalog/UnlistedBanner';
 import { AttachmentRow } from '@/components/course/AttachmentRow';
 import { CourseHeader } from '@/components/course/CourseHeader';
 import { CourseSkeleton } from '@/components/course/CourseSkeleton';
@@ -17,7 +18,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import type { Course, Lesson } from '@/domain/catalog/catalog';
+import { formatCount } from '@/domain/common/format';
 import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
+import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 
@@ -31,8 +34,12 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
   const progress = useCourseProgress(course);
   const isFormatLocked = useIsFormatLocked();
   const openContent = useOpenContent();
+  const isAvailable = useIsItemAvailable()(course);
 
-  const { nextLesson, isStarted } = progress;
+  const { nextLesson, isStarted, completedAt, completedLessonIds } = progress;
+  const completionMessage = nextLesson
+    ? `${formatCount(course.lessons.length - completedLessonIds.size, 'new lesson')} since you finished.`
+    : 'Every lesson stays here to revisit.';
   const attachments = [...course.attachments, ...course.lessons.flatMap((lesson) => lesson.attachments)];
   const openLesson = (lesson: Lesson): void =>
     openContent(course, { format: 'course', params: { lessonId: lesson.id } });
@@ -41,14 +48,14 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
   return (
     <>
       <CourseHeader course={course} progress={progress} />
-      {nextLesson ? (
+      <UnlistedBanner item={course} />
+      {completedAt !== null && <Banner icon="trophy" title="Course complete" message={completionMessage} />}
+      {nextLesson && isAvailable && (
         <Button
           icon={isFormatLocked(course, 'course') ? 'lock-closed' : 'play'}
           label={isStarted ? `Continue lesson ${course.lessons.indexOf(nextLesson) + 1}` : 'Start course'}
           onPress={() => openLesson(nextLesson)}
         />
-      ) : (
-        <Banner icon="trophy" title="Course complete" message="Every lesson stays here to revisit." />
       )}
       {course.modules.map((courseModule) => (
         <ModuleCard
@@ -59,7 +66,7 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
           onOpenLesson={openLesson}
         />
       ))}
-      {attachments.length > 0 && (
+      {attachments.length > 0 && isAvailable && (
         <Section title="Guides and worksheets">
           <Card>
             {attachments.map((attachment, index) => (
@@ -87,13 +94,14 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
 
 export function CourseScreen({ navigation, route }: Props): ReactElement {
   const { item: course, error, refetch } = useItemOfKind('course', route.params.courseId);
+  const isItemAvailable = useIsItemAvailable();
   const downloadActions = useDownloadActions();
 
   return (
     <Screen>
       <ScreenHeader
         onBack={navigation.goBack}
-        actions={course && <DownloadButton item={course} {...downloadActions} />}
+        actions={course && isItemAvailable(course) && <DownloadButton item={course} {...downloadActions} />}
       />
       <ScrollContent>
         {course && <CourseContent course={course} navigation={navigation} />}

@@ -9,31 +9,26 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
-import { mergePathways } from '@/domain/pathway/pathway';
-import { listPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
-import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
+import { useFirstSync } from '@/hooks/sync/use-first-sync';
 
 import { useItemActions } from '../hooks/use-item-actions';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function PastSeasonsScreen({ navigation }: StackScreenProps<'PastSeasons'>): ReactElement {
-  const { currentPathway, pendingPathways } = useStore(useServices().pathways.store);
-  const { data, error, isLoading, refetch } = useEndpointQuery(listPathwaysEndpoint, {}, { staleTime: 0 });
+  const pastSeasons = useStore(useServices().pathways.store, (state) => state.pastSeasons);
+  const firstSync = useFirstSync();
   const { onOpenItem } = useItemActions();
-  const pastPathways = mergePathways([...(data?.pathways ?? []), ...pendingPathways]).filter(
-    ({ id }) => id !== currentPathway?.id,
-  );
 
   return (
     <Screen>
       <ScreenHeader title="Past seasons" onBack={navigation.goBack} />
       <ScrollContent gap="md">
-        {pastPathways.map((pathway, index) => (
-          <PastSeasonCard key={pathway.id} pathway={pathway} isNewest={index === 0} onOpenItem={onOpenItem} />
+        {pastSeasons.map((season, index) => (
+          <PastSeasonCard key={season.pathway.id} season={season} isNewest={index === 0} onOpenItem={onOpenItem} />
         ))}
-        {isLoading && <ItemRowsSkeleton rowCount={3} />}
-        {error && <ErrorState error={error} onRetry={refetch} />}
-        {!isLoading && !error && pastPathways.length === 0 && (
+        {firstSync.failure && <ErrorState {...firstSync.failure} />}
+        {firstSync.isLoading && <ItemRowsSkeleton rowCount={3} />}
+        {firstSync.isDone && pastSeasons.length === 0 && (
           <EmptyState
             icon="time-outline"
             title="No past seasons yet"

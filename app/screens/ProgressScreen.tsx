@@ -4,6 +4,7 @@ import { DailyGoalCard } from '@/components/progress/DailyGoalCard';
 import { StatisticsSkeleton } from '@/components/progress/StatisticsSkeleton';
 import { StatisticTile } from '@/components/progress/StatisticTile';
 import { WeeklyChart } from '@/components/progress/WeeklyChart';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -19,7 +20,7 @@ import type { StackScreenProps } from '../navigation/routes';
 export function ProgressScreen({ navigation }: StackScreenProps<'Progress'>): ReactElement {
   const firstSync = useFirstSync();
   const statistics = useLearningStatistics();
-  const { titleIds, courseIds } = useFinishedIds();
+  const { titleIds, courseIds, isLoading, error, refetch } = useFinishedIds();
 
   if (!firstSync.isDone) {
     return (
@@ -42,8 +43,9 @@ export function ProgressScreen({ navigation }: StackScreenProps<'Progress'>): Re
         </Row>
         <Row gap="md" align="stretch">
           <StatisticTile label="Titles finished" value={titleIds.length} icon="book" />
-          <StatisticTile label="Courses completed" value={courseIds.length} icon="school" />
+          <StatisticTile label="Courses completed" value={isLoading || error ? '–' : courseIds.length} icon="school" />
         </Row>
+        {error && <ErrorBanner title="Your courses didn’t load" error={error} onRetry={refetch} />}
         <WeeklyChart statistics={statistics} />
         <DailyGoalCard statistics={statistics} />
       </ScrollContent>

@@ -5,10 +5,11 @@ import { ItemAbout } from '@/components/catalog/ItemAbout';
 import { MarkFinishedButton } from '@/components/catalog/MarkFinishedButton';
 import { TitleChapters } from '@/components/catalog/TitleChapters';
 import { TitleHero } from '@/components/catalog/TitleHero';
+import { TitleProgress } from '@/components/catalog/TitleProgress';
 import { TitleSkeleton } from '@/components/catalog/TitleSkeleton';
+import { UnlistedBanner } from '@/components/catalog/UnlistedBanner';
 import { DownloadAction } from '@/components/downloads/DownloadAction';
 import { ActionBar, ActionBarItem } from '@/components/ui/ActionBar';
-import { Banner } from '@/components/ui/Banner';
 import { Entrance } from '@/components/ui/Entrance';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,10 +19,11 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatAuthorNames, type Title } from '@/domain/catalog/catalog';
 import { useBuyLabel } from '@/hooks/billing/use-products';
+import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsSaved } from '@/hooks/library/use-saved-state';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
-import type { TitleChapter } from '@/services/catalog/title-chapters';
+import { findStartCfi, type TitleChapter } from '@/services/catalog/title-chapters';
 
 import { useDownloadActions } from '../hooks/use-download-actions';
 import { useItemActions } from '../hooks/use-item-actions';
@@ -38,11 +40,17 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   const buyLabel = useBuyLabel(title.id);
   const downloadActions = useDownloadActions();
   const openContent = useOpenContent();
+  const isAvailable = useIsItemAvailable()(title);
   const isNarrowWindow = useIsNarrowWindow();
 
   function openChapter(chapter: TitleChapter): void {
     if ('cfi' in chapter) openContent(title, { format: 'ebook', params: { startCfi: chapter.cfi } });
     else openContent(title, { format: 'audio', params: { startSec: chapter.startSec } });
+  }
+
+  function restartTitle(format: 'ebook' | 'audio'): void {
+    if (format === 'ebook') openContent(title, { format, params: { startCfi: findStartCfi(title) } });
+    else openContent(title, { format, params: { startSec: 0 } });
   }
 
   function openCompanion(): void {
@@ -54,16 +62,11 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
       <Entrance>
         <TitleHero title={title} onOpenAuthor={(authorId) => navigation.push('Author', { authorId })} />
       </Entrance>
-      {!title.isListed && (
-        <Banner
-          icon="archive-outline"
-          title="No longer in the library"
-          message="Members who bought this title keep it."
-        />
-      )}
+      <UnlistedBanner item={title} />
+      <TitleProgress title={title} onRestart={isAvailable ? restartTitle : undefined} />
       <FormatButtons title={title} onOpenFormat={(format) => openContent(title, { format })} />
       <ActionBar>
-        {title.hasEbook && (
+        {title.hasEbook && isAvailable && (
           <ActionBarItem
             icon="sparkles-outline"
             label={isNarrowWindow ? 'Ask' : 'Ask this book'}
@@ -77,7 +80,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
           isActive={isSaved}
           onPress={() => onSavedChange(title, !isSaved)}
         />
-        <DownloadAction item={title} {...downloadActions} />
+        {isAvailable && <DownloadAction item={title} {...downloadActions} />}
         {buyLabel !== null && (
           <ActionBarItem
             icon="pricetag-outline"

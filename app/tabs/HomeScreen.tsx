@@ -10,7 +10,7 @@ import { ContinueLearning } from '@/components/home/ContinueLearning';
 import { GuestHeader } from '@/components/home/GuestHeader';
 import { MemberHeader } from '@/components/home/MemberHeader';
 import { NewestItems } from '@/components/home/NewestItems';
-import { GuestPathwayOffer } from '@/components/pathway/GuestPathwayOffer';
+import { SeasonOffer } from '@/components/pathway/SeasonOffer';
 import { SeasonRecommendation } from '@/components/pathway/SeasonRecommendation';
 import { StreakCard } from '@/components/progress/StreakCard';
 import { Entrance } from '@/components/ui/Entrance';
@@ -50,7 +50,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         <AccountErrorBanner />
         <UpdateBanner />
         <VerifyEmailBanner />
-        <GuestPathwayOffer />
+        <SeasonOffer />
         {firstSync.failure && <ErrorBanner title="Your progress didn’t load" {...firstSync.failure} />}
         {firstSync.isLoading && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
         {hasProgress && (
@@ -74,7 +74,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
               <SeasonRecommendation pathway={pathway} onOpenItem={onOpenItem} onStartAssessment={startAssessment} />
             </Section>
           ) : (
-            <AssessmentPrompt onStart={startAssessment} />
+            firstSync.isDone && <AssessmentPrompt onStart={startAssessment} />
           )}
         </Entrance>
         <FollowedAuthorsSection onOpenItem={onOpenItem} />

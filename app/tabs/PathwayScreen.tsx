@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ItemRowsSkeleton } from '@/components/catalog/ItemRowsSkeleton';
 import { AssessmentPrompt } from '@/components/home/AssessmentPrompt';
-import { GuestPathwayOffer } from '@/components/pathway/GuestPathwayOffer';
 import { PathwayContent } from '@/components/pathway/PathwayContent';
 import { PathwayIntroduction } from '@/components/pathway/PathwayIntroduction';
+import { SeasonOffer } from '@/components/pathway/SeasonOffer';
 import { Banner } from '@/components/ui/Banner';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -14,6 +16,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway';
+import { useFirstSync } from '@/hooks/sync/use-first-sync';
 import { findNewestTitleProgress } from '@/services/progress/progress-summary';
 
 import { useItemActions } from '../hooks/use-item-actions';
@@ -22,6 +25,7 @@ import type { TabScreenProps } from '../navigation/routes';
 
 export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactElement {
   const { uid, records } = useServices();
+  const firstSync = useFirstSync();
   const pathway = useCurrentPathway();
   const { status } = usePathwayStatus(pathway);
   const { onOpenItem } = useItemActions();
@@ -39,8 +43,14 @@ export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactE
       <Screen isTab>
         <TabHeader title="Pathway" />
         <ScrollContent>
-          <AssessmentPrompt onStart={startAssessment} />
-          <PathwayIntroduction />
+          {firstSync.failure && <ErrorState {...firstSync.failure} />}
+          {firstSync.isLoading && <ItemRowsSkeleton />}
+          {firstSync.isDone && (
+            <>
+              <AssessmentPrompt onStart={startAssessment} />
+              <PathwayIntroduction />
+            </>
+          )}
         </ScrollContent>
       </Screen>
     );
@@ -52,13 +62,13 @@ export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactE
         title={pathway.seasonName}
         overline={
           <Text isCompact variant="label" color="goldText">
-            Your pathway{status && ` · ${status.doneCount} of ${status.steps.length} done`}
+            Your pathway{status && ` · ${status.finishedCount} of ${status.stepCount} done`}
           </Text>
         }
         actions={<IconButton icon="refresh" label="Retake the assessment" onPress={startAssessment} />}
       />
       <ScrollContent gap="md">
-        <GuestPathwayOffer />
+        <SeasonOffer />
         <PathwayContent
           pathway={pathway}
           onOpenItem={onOpenItem}

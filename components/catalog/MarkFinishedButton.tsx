@@ -7,35 +7,37 @@ import { Button } from '../ui/Button';
 import { Celebration } from '../ui/Celebration';
 import { Dialog } from '../ui/Dialog';
 
-/** Asks first, because finishing cannot be undone, and then celebrates in the same dialog. */
 export function MarkFinishedButton({ title }: { title: Title }): ReactElement {
-  const { isFinished, markAsFinished } = useTitleCompletion(title);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { completedAt, markAsFinished, markAsUnfinished } = useTitleCompletion(title);
+  const [isCelebrating, setIsCelebrating] = useState(false);
 
-  const dialogContent = isFinished
-    ? {
-        illustration: <Celebration />,
-        title: 'One more finished',
-        message: `${title.name} now counts toward your progress.`,
-        closeLabel: 'Done',
-      }
-    : {
-        title: 'Mark as finished?',
-        message: 'It will count among your finished titles from now on.',
-        action: { label: 'Yes, I’ve finished it', onPress: markAsFinished },
-      };
+  function finishTitle(): void {
+    markAsFinished();
+    setIsCelebrating(true);
+  }
 
+  function undoFinishing(): void {
+    setIsCelebrating(false);
+    markAsUnfinished();
+  }
+
+  const action =
+    completedAt === null
+      ? ({ icon: 'checkmark-circle-outline', label: 'Mark as finished', onPress: finishTitle } as const)
+      : ({ icon: 'arrow-undo-outline', label: 'Mark as unfinished', onPress: markAsUnfinished } as const);
   return (
     <>
-      {!isFinished && (
-        <Button
-          variant="secondary"
-          icon="checkmark-circle-outline"
-          label="Mark as finished"
-          onPress={() => setIsDialogOpen(true)}
+      <Button isAdvancing variant="secondary" {...action} />
+      {isCelebrating && (
+        <Dialog
+          illustration={<Celebration />}
+          title="One more finished"
+          message={`${title.name} now counts toward your progress.`}
+          closeLabel="Done"
+          onClose={() => setIsCelebrating(false)}
+          onUndo={undoFinishing}
         />
       )}
-      {isDialogOpen && <Dialog {...dialogContent} onClose={() => setIsDialogOpen(false)} />}
     </>
   );
 }

@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useServices } from '@/contexts/ServicesContext';
 import type { Course, Lesson } from '@/domain/catalog/catalog';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
-import { playSuccessHaptic } from '@/services/feedback/haptics';
-import { convertToLocation, createLessonSource } from '@/services/playback/playback-source';
+import { useLessonCompletion } from '@/hooks/course/use-lesson-completion';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
+import { createLessonSource } from '@/services/playback/playback-source';
 
 import { Button } from '../ui/Button';
 import { Celebration } from '../ui/Celebration';
 import { Dialog } from '../ui/Dialog';
+import { Row } from '../ui/Stack';
+import { TextButton } from '../ui/TextButton';
 
 interface LessonCompletionProps {
   course: Course;
@@ -17,18 +20,14 @@ interface LessonCompletionProps {
   onOpenCourse(): void;
 }
 
-/** "Mark complete", then "Next lesson". Completing the last incomplete lesson, also by listening, opens a dialog. */
+/** "Mark complete", then "Next lesson". Completing the course here, also by listening, opens a dialog. */
 export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }: LessonCompletionProps): ReactElement {
-  const { records } = useServices();
-  const { completedLessonIds, nextLesson: incompleteLesson } = useCourseProgress(course);
-  const [isCelebrationDue, setIsCelebrationDue] = useState(incompleteLesson !== undefined);
+  const { completedLessonIds, completedAt, nextLesson: incompleteLesson } = useCourseProgress(course);
+  const { markAsComplete, markAsUnfinished } = useLessonCompletion(createLessonSource(course, lesson));
+  const isComplete = completedAt !== null;
+  const [isCelebrationDue, setIsCelebrationDue] = useState(!isComplete);
+  const isNarrowWindow = useIsNarrowWindow();
   const nextLesson = course.lessons[course.lessons.indexOf(lesson) + 1] ?? incompleteLesson;
-
-  function markComplete(): void {
-    const source = createLessonSource(course, lesson);
-    records.saveProgress({ ...convertToLocation(source, source.durationSec), completed: true });
-    playSuccessHaptic();
-  }
 
   if (!completedLessonIds.has(lesson.id)) {
     return (
@@ -37,26 +36,30 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
         variant="secondary"
         icon="checkmark-circle-outline"
         label="Mark complete"
-        onPress={markComplete}
+        onPress={markAsComplete}
       />
     );
   }
+
+  const { icon, ...forwardAction } = nextLesson
+    ? ({ icon: 'arrow-forward', label: 'Next lesson', onPress: () => onOpenLesson(nextLesson) } as const)
+    : ({ icon: 'school-outline', label: 'See course', onPress: onOpenCourse } as const);
   return (
-    <>
-      {nextLesson ? (
-        <Button isAdvancing icon="arrow-forward" label="Next lesson" onPress={() => onOpenLesson(nextLesson)} />
-      ) : (
-        <Button icon="checkmark-circle" label="Back to the course" onPress={onOpenCourse} />
-      )}
-      {isCelebrationDue && !incompleteLesson && (
+    <Row gap="lg">
+      <TextButton isSmall isAdvancing label="Mark as unfinished" style={styles.unfinish} onPress={markAsUnfinished} />
+      <Button fill isAdvancing icon={isNarrowWindow ? undefined : icon} {...forwardAction} />
+      {isCelebrationDue && isComplete && (
         <Dialog
           illustration={<Celebration icon="school" />}
           title="Course complete"
           message={`You finished ${course.name}. Pick one idea from it and try it this week.`}
           closeLabel="Done"
           onClose={() => setIsCelebrationDue(false)}
+          onUndo={markAsUnfinished}
         />
       )}
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ unfinish: { maxWidth: '45%' } });

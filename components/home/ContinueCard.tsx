@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { UNLISTED_LABEL } from '@/constants/catalog-labels';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useProgressSummary } from '@/hooks/progress/use-progress-summary';
 
 import { Cover } from '../catalog/Cover';
@@ -22,12 +24,16 @@ interface ContinueCardProps {
 
 export function ContinueCard({ item, width, onPress }: ContinueCardProps): ReactElement | null {
   const summary = useProgressSummary(item);
+  const isAvailable = useIsItemAvailable()(item);
   if (!summary) return null;
-  const { itemType, percent, isFinished, sectionName, statusText } = summary;
+  const { itemType, percent, completedAt, isResumable, sectionName } = summary;
+  const isFinished = completedAt !== null;
+  const statusText = isAvailable || isFinished ? summary.statusText : UNLISTED_LABEL;
+  const resumeIcon = isAvailable ? RESUME_ICONS[itemType] : 'archive-outline';
 
   return (
     <Touchable
-      aria-label={`${isFinished ? 'Open' : 'Continue'} ${item.name}, ${statusText}`}
+      aria-label={`${isResumable && isAvailable ? 'Continue' : 'Open'} ${item.name}, ${statusText}`}
       style={{ width }}
       onPress={onPress}
     >
@@ -51,7 +57,7 @@ export function ContinueCard({ item, width, onPress }: ContinueCardProps): React
             </Text>
           </Column>
         </Column>
-        <IconCircle icon={isFinished ? 'checkmark' : RESUME_ICONS[itemType]} tone={isFinished ? 'gold' : 'solid'} />
+        <IconCircle icon={isFinished ? 'checkmark' : resumeIcon} tone={isFinished || !isAvailable ? 'gold' : 'solid'} />
       </Card>
     </Touchable>
   );

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useItemRows } from '@/hooks/library/use-item-rows';
 import { useNewestRecords } from '@/hooks/library/use-newest-records';
+import { useDeleteWithUndo } from '@/hooks/sync/use-delete-with-undo';
 
 import { ItemOptionsSheet } from './ItemOptionsSheet';
 import type { LibraryActions } from './library-actions';
@@ -10,6 +11,7 @@ import { SavedCard } from './SavedCard';
 
 export function SavedSection({ actions }: { actions: LibraryActions }): ReactElement {
   const savedTitles = useItemRows(useNewestRecords('savedTitle'), (record) => record.titleId);
+  const deleteWithUndo = useDeleteWithUndo();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedRow = savedTitles.rows.find(({ id }) => id === selectedId);
 
@@ -17,8 +19,13 @@ export function SavedSection({ actions }: { actions: LibraryActions }): ReactEle
     <>
       <LibraryList
         {...savedTitles}
-        renderRow={({ id, item }) => (
-          <SavedCard item={item} actions={actions} onOpenOptions={() => setSelectedId(id)} />
+        renderRow={({ id, item, record }) => (
+          <SavedCard
+            item={item}
+            actions={actions}
+            onOpenOptions={() => setSelectedId(id)}
+            onRemove={() => deleteWithUndo(record)}
+          />
         )}
         emptyState={{
           icon: 'heart-outline',

@@ -1,4 +1,3 @@
-import type { GatedItem } from '@/domain/billing/entitlements';
 import type { CatalogItem, TitleOrCourse } from '@/domain/catalog/catalog';
 import type { Bookmark, Highlight } from '@/domain/sync/records';
 import type { DownloadActions } from '@/hooks/downloads/use-status-action';
@@ -7,8 +6,8 @@ import type { DownloadActions } from '@/hooks/downloads/use-status-action';
 export interface LibraryActions extends DownloadActions {
   onBrowseCatalog(): void;
   onOpenAuthor(authorId: string): void;
-  onOpenBookmark(item: GatedItem, bookmark: Bookmark): void;
-  onOpenFormat(item: GatedItem, format: 'ebook' | 'audio'): void;
+  onOpenBookmark(item: CatalogItem, bookmark: Bookmark): void;
+  onOpenFormat(item: CatalogItem, format: 'ebook' | 'audio'): void;
   onOpenHighlight(highlight: Highlight): void;
   onOpenItem(item: CatalogItem): void;
   onResumeItem(item: TitleOrCourse): void;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import { getCatalogItemId } from '@/domain/sync/records';
+import { getCatalogItemId, hasPosition } from '@/domain/sync/records';
 import { useRecords } from '@/hooks/sync/use-records';
 import type { PathwayStep } from '@/services/pathway/pathway-status';
 
@@ -16,27 +15,21 @@ function getActivityName(item: CatalogItem): string {
   return item.hasEbook ? 'reading' : 'listening';
 }
 
-export function CurrentStepCard({
-  step,
-  onStart,
-}: {
+interface CurrentStepCardProps {
   step: PathwayStep;
+  stepNumber: number;
   onStart(item: CatalogItem): void;
-}): ReactElement {
-  const { pathways, toasts } = useServices();
-  const { item } = step;
-  const isStarted = useRecords('progress').some((progress) => getCatalogItemId(progress) === item.id);
+  onSkip(): void;
+}
 
-  function skipStep(): void {
-    pathways.setItemSkipped(item.id, true);
-    toasts.showToast({
-      message: `Skipped ${item.name}`,
-      action: { label: 'Undo', onPress: () => pathways.setItemSkipped(item.id, false) },
-    });
-  }
+export function CurrentStepCard({ step, stepNumber, onStart, onSkip }: CurrentStepCardProps): ReactElement {
+  const { item } = step;
+  const isStarted = useRecords('progress').some(
+    (progress) => getCatalogItemId(progress) === item.id && hasPosition(progress),
+  );
 
   return (
-    <Card role="group" aria-label={`Current: step ${step.order + 1}`} outline="accent" padding="md" gap="md">
+    <Card role="group" aria-label={`Current: step ${stepNumber}`} outline="accent" padding="md" gap="md">
       <StepSummary step={step} label="Current" labelColor="accent" />
       <Row gap="sm" align="stretch">
         <Button
@@ -45,7 +38,7 @@ export function CurrentStepCard({
           label={isStarted ? 'Continue' : `Start ${getActivityName(item)}`}
           onPress={() => onStart(item)}
         />
-        <Button isSmall isAdvancing variant="secondary" label="Skip" onPress={skipStep} />
+        <Button isSmall isAdvancing variant="secondary" label="Skip" onPress={onSkip} />
       </Row>
     </Card>
   );

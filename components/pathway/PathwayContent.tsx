@@ -5,14 +5,12 @@ import type { Pathway } from '@/domain/pathway/pathway';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
 
 import { type PathwayActions, PathwayTimeline } from './PathwayTimeline';
+import { SeasonEndCard } from './SeasonEndCard';
 import { ItemRowsSkeleton } from '../catalog/ItemRowsSkeleton';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Celebration } from '../ui/Celebration';
 import { Chip } from '../ui/Chip';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { ErrorState } from '../ui/ErrorState';
 import { HorizontalScroll } from '../ui/HorizontalScroll';
-import { Text } from '../ui/Text';
 
 interface PathwayContentProps extends PathwayActions {
   pathway: Pathway;
@@ -23,8 +21,7 @@ export function PathwayContent({ pathway, onStartAssessment, ...actions }: Pathw
   const { status, error, refetch } = usePathwayStatus(pathway);
   const { assessment } = pathway;
 
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!status) return <ItemRowsSkeleton />;
+  if (!status) return error ? <ErrorState error={error} onRetry={refetch} /> : <ItemRowsSkeleton />;
   return (
     <>
       {assessment && (
@@ -35,19 +32,9 @@ export function PathwayContent({ pathway, onStartAssessment, ...actions }: Pathw
           <Chip label={STAGE_LABELS[assessment.stage]} icon="trending-up" />
         </HorizontalScroll>
       )}
-      {status.currentIndex === -1 && (
-        <Card gap="md">
-          <Celebration />
-          <Text role="heading" variant="title" align="center">
-            Season complete
-          </Text>
-          <Text color="secondaryText" align="center">
-            You’re not where you started. Twelve questions will show what to work on next.
-          </Text>
-          <Button label="Start a new season" onPress={onStartAssessment} />
-        </Card>
-      )}
-      <PathwayTimeline status={status} {...actions} />
+      {error && <ErrorBanner title="Your course progress didn’t load" error={error} onRetry={refetch} />}
+      {status.currentIndex === -1 && <SeasonEndCard status={status} onStartAssessment={onStartAssessment} />}
+      <PathwayTimeline pathway={pathway} status={status} {...actions} />
     </>
   );
 }

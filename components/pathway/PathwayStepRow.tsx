@@ -1,33 +1,52 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { UNLISTED_LABEL } from '@/constants/catalog-labels';
 import { COVER_WIDTHS } from '@/constants/layout';
 import type { PathwayStep } from '@/services/pathway/pathway-status';
 
 import { Cover } from '../catalog/Cover';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 
-function formatStepCaption({ completedAt, done, reason }: PathwayStep): string {
-  if (completedAt !== null) return `Finished ${format(completedAt, 'MMM d')}`;
-  return done ? 'Skipped' : reason;
+interface PathwayStepRowProps {
+  step: PathwayStep;
+  onPress(): void;
+  /** Undefined in a past season. */
+  onRestore?(): void;
 }
 
-export function PathwayStepRow({ step, onPress }: { step: PathwayStep; onPress(): void }): ReactElement {
+function formatStepCaption({ completedAt, state, reason }: PathwayStep): string {
+  if (completedAt !== null) return `Finished ${format(completedAt, 'MMM d')}`;
+  if (state === 'unavailable') return UNLISTED_LABEL;
+  return state === 'skipped' ? 'Skipped' : reason;
+}
+
+export function PathwayStepRow({ step, onPress, onRestore }: PathwayStepRowProps): ReactElement {
+  const { item, state } = step;
   return (
-    <Touchable onPress={onPress}>
-      <Row gap="md">
-        <Cover item={step.item} width={COVER_WIDTHS.sm} />
-        <Column fill>
-          <Text variant="smallTitle" color={step.done ? 'secondaryText' : 'primaryText'} numberOfLines={3}>
-            {step.item.name}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {formatStepCaption(step)}
-          </Text>
-        </Column>
-      </Row>
-    </Touchable>
+    <Row gap="sm">
+      <Touchable style={styles.link} onPress={onPress}>
+        <Row gap="md">
+          <Cover item={item} width={COVER_WIDTHS.sm} />
+          <Column fill>
+            <Text variant="smallTitle" color={state === 'open' ? 'primaryText' : 'secondaryText'} numberOfLines={3}>
+              {item.name}
+            </Text>
+            <Text variant="caption" color="secondaryText">
+              {formatStepCaption(step)}
+            </Text>
+          </Column>
+        </Row>
+      </Touchable>
+      {state === 'skipped' && onRestore && (
+        <TextButton isSmall isAdvancing label="Restore" aria-label={`Restore ${item.name}`} onPress={onRestore} />
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ link: { flex: 1 } });

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { Pathway } from '@/domain/pathway/pathway';
+import { useStepActions } from '@/hooks/pathway/use-pathway';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
-import type { PathwayStatus } from '@/services/pathway/pathway-status';
+import { getStepNumber, type PathwayStatus } from '@/services/pathway/pathway-status';
 
 import { CurrentStepCard } from './CurrentStepCard';
 import { PathwayStepRow } from './PathwayStepRow';
@@ -18,10 +20,13 @@ export interface PathwayActions {
 }
 
 export function PathwayTimeline({
-  status: { steps, currentIndex },
+  pathway,
+  status,
   onOpenItem,
   onStartItem,
-}: PathwayActions & { status: PathwayStatus }): ReactElement {
+}: PathwayActions & { pathway: Pathway; status: PathwayStatus }): ReactElement {
+  const { steps, currentIndex } = status;
+  const { skipStep, restoreStep } = useStepActions(pathway);
   const styles = useStyles();
   return (
     <Column>
@@ -32,15 +37,20 @@ export function PathwayTimeline({
             <StepMarker
               isDone={step.completedAt !== null}
               isCurrent={index === currentIndex}
-              label={step.done ? '–' : index + 1}
+              label={step.state === 'open' ? getStepNumber(status, index) : '–'}
             />
             <View style={[styles.connector, index < steps.length - 1 && styles.visibleConnector]} />
           </Column>
           <Column fill style={[styles.content, index !== currentIndex && styles.indentedContent]}>
             {index === currentIndex ? (
-              <CurrentStepCard step={step} onStart={onStartItem} />
+              <CurrentStepCard
+                step={step}
+                stepNumber={getStepNumber(status, index)}
+                onStart={onStartItem}
+                onSkip={() => skipStep(step)}
+              />
             ) : (
-              <PathwayStepRow step={step} onPress={() => onOpenItem(step.item)} />
+              <PathwayStepRow step={step} onPress={() => onOpenItem(step.item)} onRestore={() => restoreStep(step)} />
             )}
           </Column>
         </Entrance>

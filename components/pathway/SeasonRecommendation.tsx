@@ -4,6 +4,7 @@ import { COVER_WIDTHS } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { Pathway } from '@/domain/pathway/pathway';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
+import { formatStepCounts, getStepNumber, isSeasonComplete } from '@/services/pathway/pathway-status';
 
 import { StepSummary } from './StepSummary';
 import { ItemRowsSkeleton } from '../catalog/ItemRowsSkeleton';
@@ -31,12 +32,14 @@ export function SeasonRecommendation({
 
   const step = status.steps[status.currentIndex];
   if (!step) {
+    const isComplete = isSeasonComplete(status);
     return (
       <Banner
-        icon="trophy"
-        title={`${seasonName} is complete`}
-        message="Find out what to work on next."
-        action={{ label: 'Start', onPress: onStartAssessment }}
+        icon={isComplete ? 'trophy' : 'trail-sign-outline'}
+        tone={isComplete ? 'gold' : 'accent'}
+        title={isComplete ? `${seasonName} is complete` : `No steps left in ${seasonName}`}
+        message={isComplete ? 'Find out what to work on next.' : formatStepCounts(status)}
+        action={{ label: 'New season', onPress: onStartAssessment }}
       />
     );
   }
@@ -46,7 +49,7 @@ export function SeasonRecommendation({
       <Card>
         <StepSummary
           step={step}
-          label={`${seasonName} · ${status.currentIndex + 1} of ${status.steps.length}`}
+          label={`${seasonName} · ${getStepNumber(status, status.currentIndex)} of ${status.stepCount}`}
           labelColor="goldText"
           coverWidth={COVER_WIDTHS.lg}
         />

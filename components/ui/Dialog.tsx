@@ -9,6 +9,7 @@ import { CenteredMessage } from './CenteredMessage';
 import { Entrance } from './Entrance';
 import { Overlay } from './Overlay';
 import { Column } from './Stack';
+import { TextButton } from './TextButton';
 
 interface DialogProps {
   /** An `IconCircle` or a `Celebration` above the title. */
@@ -18,6 +19,8 @@ interface DialogProps {
   action?: ButtonProps;
   closeLabel?: string;
   onClose(): void;
+  /** For a notice of something that the member has just done. */
+  onUndo?(): void;
   /** Extra content above the buttons. */
   children?: ReactNode;
 }
@@ -30,6 +33,7 @@ export function Dialog({
   action,
   closeLabel = 'Cancel',
   onClose,
+  onUndo,
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
@@ -42,6 +46,7 @@ export function Dialog({
           <Column gap="sm">
             {action && <Button {...action} />}
             <Button variant="secondary" label={closeLabel} onPress={onClose} />
+            {onUndo && <TextButton label="Undo" onPress={onUndo} />}
           </Column>
         </ScrollView>
       </Entrance>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { isItemGoneError } from '@/domain/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { Banner } from './Banner';
@@ -18,7 +19,7 @@ export function ErrorBanner({ title, error, onRetry }: ErrorBannerProps): ReactE
       icon="cloud-offline-outline"
       title={title}
       message={getErrorMessage(error)}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={isItemGoneError(error) ? undefined : { label: 'Retry', onPress: onRetry }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { hasErrorCode, NetworkError } from '@/domain/api/api-error';
+import { UNLISTED_LABEL } from '@/constants/catalog-labels';
+import { hasErrorCode, isItemGoneError, NetworkError } from '@/domain/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -16,15 +17,24 @@ const OFFLINE_STATE: EmptyStateProps = {
   message: 'Your downloads still work, and your progress will sync when you’re back.',
 };
 
+const UNLISTED_STATE: EmptyStateProps = {
+  icon: 'archive-outline',
+  tone: 'gold',
+  title: UNLISTED_LABEL,
+  message: 'It can’t be opened any more. Your progress and notes are kept.',
+};
+
+function describeError(error: unknown): EmptyStateProps {
+  if (error instanceof NetworkError) return OFFLINE_STATE;
+  if (hasErrorCode(error, 'item_unlisted')) return UNLISTED_STATE;
+  return { icon: 'alert-circle-outline', title: 'That didn’t load', message: getErrorMessage(error) };
+}
+
 export function ErrorState({ error, onRetry, secondaryAction }: ErrorStateProps): ReactElement {
-  const state: EmptyStateProps =
-    error instanceof NetworkError
-      ? OFFLINE_STATE
-      : { icon: 'alert-circle-outline', title: 'That didn’t load', message: getErrorMessage(error) };
   return (
     <EmptyState
-      {...state}
-      action={hasErrorCode(error, 'not_found') ? undefined : { label: 'Retry', icon: 'refresh', onPress: onRetry }}
+      {...describeError(error)}
+      action={isItemGoneError(error) ? undefined : { label: 'Retry', icon: 'refresh', onPress: onRetry }}
       secondaryAction={secondaryAction}
     />
   );

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { type GestureResponderEvent, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useIsFirstOverlay } from '@/hooks/feedback/use-overlay-queue';
 import { useEntranceProgress } from '@/hooks/theme/use-entrance-progress';
 
+import { isSecondTap } from './double-tap-guard';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
@@ -38,6 +39,10 @@ export function Overlay({ label, justify, isDimmed = true, onClose, children }: 
   // An earlier toast would cover the top of the overlay.
   useLayoutEffect(() => toasts.dismissToast(), [toasts]);
 
+  function handleBackdropPress(event: GestureResponderEvent): void {
+    if (!isSecondTap(event)) onClose();
+  }
+
   if (!isPresented) return null;
 
   return (
@@ -49,7 +54,7 @@ export function Overlay({ label, justify, isDimmed = true, onClose, children }: 
           style={[styles.content, { justifyContent: justify, paddingTop: top + SPACING.xxl }]}
         >
           <Animated.View style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: backdrop }, backdropStyle]}>
-            <Pressable role="button" aria-label="Dismiss" style={styles.fill} onPress={onClose} />
+            <Pressable role="button" aria-label="Dismiss" style={styles.fill} onPress={handleBackdropPress} />
           </Animated.View>
           {children}
         </KeyboardAvoidingView>

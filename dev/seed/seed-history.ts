@@ -7,7 +7,8 @@ import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { type SyncMap, syncMapSchema } from '@/domain/media/timed-text';
 import { QUESTIONS } from '@/domain/pathway/assessment-questions';
 import type { Pathway } from '@/domain/pathway/pathway';
-import { scoreAssessmentEndpoint, syncPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
+import { scoreAssessmentEndpoint } from '@/domain/pathway/pathway-endpoints';
+import type { Version } from '@/domain/sync/record-envelope';
 import { buildProgressId, type MemberRecord, type Progress } from '@/domain/sync/records';
 import { syncEndpoint } from '@/domain/sync/sync';
 import { convertToChapterPosition } from '@/services/playback/audio-position';
@@ -22,16 +23,13 @@ import { getLocalDate, shiftDate } from '@/services/progress/local-date';
 import { DAILY_MINUTES, HIGHLIGHTS, SAVED_ITEM_IDS, SEASONS } from './sample-history';
 import { getDevUrls } from '../addresses';
 
-interface Version {
-  createdAt: number;
-  updatedAt: number;
-  deletedAt: null;
-  deviceId: string;
+function createVersion(daysAgo: number): Version {
+  return { updatedAt: Date.now() - daysAgo * millisecondsInDay - millisecondsInHour, deviceId: 'seed' };
 }
 
-function createVersion(daysAgo: number): Version {
-  const timeMs = Date.now() - daysAgo * millisecondsInDay - millisecondsInHour;
-  return { createdAt: timeMs, updatedAt: timeMs, deletedAt: null, deviceId: 'seed' };
+function createDeletableVersion(daysAgo: number): Version & { createdAt: number; deletedAt: null } {
+  const version = createVersion(daysAgo);
+  return { ...version, createdAt: version.updatedAt, deletedAt: null };
 }
 
 function buildProgress(source: PlaybackSource, percent: number, daysAgo: number): Progress {
@@ -57,7 +55,7 @@ function buildSessions(itemId: string): MemberRecord[] {
       kind: 'session',
       id: localDate,
       itemId,
-      startedAt: version.createdAt,
+      startedAt: version.updatedAt,
       seconds: minutes * 60,
       localDate,
     };
@@ -76,7 +74,15 @@ function buildHighlights(title: Title, syncMap: SyncMap): MemberRecord[] {
       text: marker.text,
     };
     const chapterName = title.audioChapters[chapterIndex]?.name ?? '';
-    return { ...createVersion(index), ...passage, kind: 'highlight', id: `sample-${index}`, chapterName, color, note };
+    return {
+      ...createDeletableVersion(index),
+      ...passage,
+      kind: 'highlight',
+      id: `sample-${index}`,
+      chapterName,
+      color,
+      note,
+    };
   });
 }
 
@@ -104,13 +110,13 @@ async function buildRecords(options: RequestOptions): Promise<MemberRecord[]> {
     ...buildSessions(currentTitle.id),
     ...buildHighlights(currentTitle, syncMap),
     ...SAVED_ITEM_IDS.map((id, index): MemberRecord => ({
-      ...createVersion(index),
+      ...createDeletableVersion(index),
       kind: 'savedTitle',
       id,
       titleId: id,
     })),
     ...currentTitle.authors.map(({ id, name }): MemberRecord => ({
-      ...createVersion(9),
+      ...createDeletableVersion(9),
       kind: 'follow',
       id,
       authorId: id,
@@ -125,7 +131,17 @@ async function buildPathway(
 ): Promise<Pathway> {
   const answers = QUESTIONS.map(({ id }, index) => ({ questionId: id, value: answerValues[index] ?? 0 }));
   const draft = await sendEndpointRequest(scoreAssessmentEndpoint, { body: { answers } }, options);
-  return { ...draft, ...createVersion(daysAgo), id: `sample-${daysAgo}`, skippedItemIds: [] };
+  const version = createVersion(daysAgo);
+  return {
+    ...draft,
+    ...version,
+    createdAt: version.updatedAt,
+    kind: 'pathway',
+    id: `sample-${daysAgo}`,
+    needsConfirmation: false,
+    skippedItemIds: [],
+    archive: null,
+  };
 }
 
 /** Gives an account six weeks of learning, highlights and two seasons, unless it already has records. */
@@ -135,6 +151,8 @@ export async function seedHistory(idToken: string): Promise<void> {
   if (cursor > 0) return;
 
   const pathways = await Promise.all(SEASONS.map((season) => buildPathway(season, options)));
-  await sendEndpointRequest(syncPathwaysEndpoint, { body: { pathways } }, options);
-  await sendEndpointRequest(syncEndpoint, { body: { cursor, records: await buildRecords(options) } }, options);
+  const records = [...pathways, ...(await buildRecords(options))];
+  const { results } = await sendEndpointRequest(syncEndpoint, { body: { cursor, records } }, options);
+  const refusal = results.find(({ status }) => status !== 'merged');
+  if (refusal) throw new Error(`the server refused a sample record: ${JSON.stringify(refusal)}`);
 }

@@ -26,3 +26,8 @@ export class NetworkError extends Error {
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** True when the requested item is gone or unlisted, so that no retry can succeed. */
+export function isItemGoneError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'item_unlisted');
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { answersSchema } from './assessment';
-import { MAX_PATHWAY_COUNT, pathwayDraftSchema, pathwaySchema } from './pathway';
+import { pathwayDraftSchema } from './pathway';
 import { pathwayRulesSchema } from './pathway-rules';
 import { publishOutcomeSchema } from '../admin/admin-endpoints';
 import type { Endpoint } from '../api/endpoint';
@@ -16,24 +16,6 @@ export const scoreAssessmentEndpoint = {
     body: z.strictObject({ answers: answersSchema, finishedItemIds: z.array(idSchema).default([]) }),
   }),
   response: pathwayDraftSchema,
-} satisfies Endpoint;
-
-export const syncPathwaysEndpoint = {
-  method: 'post',
-  path: '/v1/pathways',
-  access: 'member',
-  summary: 'Store new and changed pathways, and return the current one',
-  request: z.object({ body: z.strictObject({ pathways: z.array(pathwaySchema).max(MAX_PATHWAY_COUNT) }) }),
-  response: z.object({ currentPathway: pathwaySchema.nullable() }),
-} satisfies Endpoint;
-
-export const listPathwaysEndpoint = {
-  method: 'get',
-  path: '/v1/pathways',
-  access: 'member',
-  summary: 'List the current and the archived pathways, newest first',
-  request: emptyObjectSchema,
-  response: z.object({ pathways: z.array(pathwaySchema) }),
 } satisfies Endpoint;
 
 export const publishPathwayRulesEndpoint = {

@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { answerSchema, leaderProfileSchema } from './assessment';
 import { idSchema, timestampSchema } from '../common/primitives';
+import { recordEnvelopeSchema } from '../sync/record-envelope';
 
 export const MAX_PATHWAY_ITEM_COUNT = 12;
-/** How many seasons a list shows, and how many a device keeps while it cannot send them. */
-export const MAX_PATHWAY_COUNT = 20;
 /** Stored answers are not checked against the current questions, which a later release may change. */
 const MAX_STORED_ANSWER_COUNT = 50;
 
@@ -30,18 +29,29 @@ export const pathwayDraftSchema = z.object({
 });
 export type PathwayDraft = z.infer<typeof pathwayDraftSchema>;
 
-/** A member's newest pathway is the current one, and every earlier one is archived. */
-export const pathwaySchema = pathwayDraftSchema.extend({
-  id: idSchema,
-  skippedItemIds: z.array(idSchema).max(MAX_PATHWAY_ITEM_COUNT),
+const skippedItemIdsSchema = z.array(idSchema).max(MAX_PATHWAY_ITEM_COUNT);
+
+/** The state of a season's steps when it ended. Later progress and skips do not change it. */
+const archiveSchema = z.object({
+  archivedAt: timestampSchema,
+  completedAtByItemId: z
+    .record(idSchema, timestampSchema)
+    .refine(
+      (times) => Object.keys(times).length <= MAX_PATHWAY_ITEM_COUNT,
+      'has more entries than a pathway has items',
+    ),
+  skippedItemIds: skippedItemIdsSchema,
+});
+export type PathwayArchive = z.infer<typeof archiveSchema>;
+
+/** One season, with the assessment that it came from. */
+export const pathwaySchema = recordEnvelopeSchema.extend({
+  kind: z.literal('pathway'),
+  ...pathwayDraftSchema.shape,
   createdAt: timestampSchema,
-  updatedAt: timestampSchema,
+  /** True when the member was not asked about replacing a season, because the device knew of none. */
+  needsConfirmation: z.boolean(),
+  skippedItemIds: skippedItemIdsSchema,
+  archive: archiveSchema.nullable(),
 });
 export type Pathway = z.infer<typeof pathwaySchema>;
-
-/** Keeps the latest version of each pathway, newest season first. */
-export function mergePathways(pathways: readonly Pathway[]): Pathway[] {
-  const oldestVersionFirst = [...pathways].sort((left, right) => left.updatedAt - right.updatedAt);
-  const latestVersions = new Map(oldestVersionFirst.map((pathway) => [pathway.id, pathway])).values();
-  return [...latestVersions].sort((left, right) => right.createdAt - left.createdAt).slice(0, MAX_PATHWAY_COUNT);
-}

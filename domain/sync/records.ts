@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type RawRecord, recordEnvelopeSchema } from './record-envelope';
 import { cfiSchema, idSchema, localDateSchema, percentSchema, timestampSchema } from '../common/primitives';
+import { pathwaySchema } from '../pathway/pathway';
 
 export const MAX_HIGHLIGHT_TEXT_LENGTH = 5000;
 export const MAX_NOTE_LENGTH = 5000;
@@ -93,6 +94,7 @@ export const memberRecordSchema = z.discriminatedUnion('kind', [
   bookmarkSchema,
   savedTitleSchema,
   followSchema,
+  pathwaySchema,
 ]);
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
 export type RecordKind = MemberRecord['kind'];

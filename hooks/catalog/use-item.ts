@@ -26,13 +26,21 @@ export function useLatestItem(itemId: string | undefined): ItemResult<TitleOrCou
   return { item: item ?? query.data, error: item ? null : query.error, refetch: () => void query.refetch() };
 }
 
-/** Returns the version of a title or course to open: the latest, unless the device has downloaded another one. */
+/** Selects the version of a title or course to open: the latest, unless the device has downloaded another one. */
+export function selectOpenedVersion(
+  latestItem: TitleOrCourse | undefined,
+  downloadedItem: TitleOrCourse | undefined,
+): TitleOrCourse | undefined {
+  return !downloadedItem || downloadedItem.contentVersion === latestItem?.contentVersion ? latestItem : downloadedItem;
+}
+
+/** Returns the version of a title or course that `selectOpenedVersion` selects. */
 export function useItem(itemId: string): ItemResult<TitleOrCourse> {
   const { downloads } = useServices();
   const downloadedItem = useStore(downloads.store, () => downloads.getDownloadedItem(itemId));
   const result = useLatestItem(itemId);
-  if (!downloadedItem || downloadedItem.contentVersion === result.item?.contentVersion) return result;
-  return { ...result, item: downloadedItem, error: null };
+  const item = selectOpenedVersion(result.item, downloadedItem);
+  return item === result.item ? result : { ...result, item, error: null };
 }
 
 /** As `useItem`, for a screen that shows one kind. A link to the other kind gives a not-found error. */

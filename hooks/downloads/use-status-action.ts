@@ -2,7 +2,9 @@ import type { ContentFormat } from '@/domain/billing/plans';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { DownloadStatus } from '@/services/downloads/download-status';
 
+import { useAccount } from '../account/use-account';
 import { useConfirmPlan } from '../billing/use-confirm-plan';
+import { useLatestItem } from '../catalog/use-item';
 
 export interface DownloadActions {
   onDownload(item: TitleOrCourse): void;
@@ -22,12 +24,15 @@ export function useStatusAction(
   { onDownload, onOpenPlans }: DownloadActions,
 ): StatusAction | null {
   const confirmPlan = useConfirmPlan();
+  const isListed = useLatestItem(item.id).item?.isListed ?? item.isListed;
+  const isPurchased = useAccount()?.purchasedTitleIds.includes(item.id);
+  const canDownload = isListed || isPurchased;
 
   switch (status?.kind) {
     case 'failed':
-      return { label: 'Retry', variant: 'secondary', onPress: () => onDownload(item) };
+      return canDownload ? { label: 'Retry', variant: 'secondary', onPress: () => onDownload(item) } : null;
     case 'outdated':
-      return { label: 'Update', variant: 'secondary', onPress: () => onDownload(item) };
+      return canDownload ? { label: 'Update', variant: 'secondary', onPress: () => onDownload(item) } : null;
     case 'expiring':
       return { label: 'Renew', variant: 'gold', onPress: () => onOpenPlans(item, status.format) };
     case 'locked':

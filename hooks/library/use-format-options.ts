@@ -3,6 +3,7 @@ import { PLAN_NAMES } from '@/domain/billing/plans';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 
 import { useLockReason } from '../billing/use-is-format-locked';
+import { useIsItemAvailable } from '../catalog/use-is-item-available';
 
 const TITLE_FORMATS = [
   { format: 'ebook', label: 'Read', icon: 'book' },
@@ -17,9 +18,11 @@ interface FormatOption {
   lockHint?: string;
 }
 
-/** The ways to open a title. A course has none. */
+/** The ways to open a title. A course and an unavailable title have none. */
 export function useFormatOptions(item: CatalogItem): FormatOption[] {
   const getLockReason = useLockReason();
+  const isItemAvailable = useIsItemAvailable();
+  if (!isItemAvailable(item)) return [];
 
   return TITLE_FORMATS.filter(({ format }) => (format === 'ebook' ? item.hasEbook : item.hasAudio)).map((option) => {
     const lockReason = getLockReason(item, option.format);

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -25,7 +25,7 @@ interface AssessmentSteps {
 /** Steps through the questions. Every answer is stored, and a draft resumes at its first unanswered question. */
 export function useAssessmentSteps(): AssessmentSteps {
   const { pathways, toasts } = useServices();
-  const draftValues = useStore(pathways.store, (state) => state.draftValues);
+  const draftValues = useStore(pathways.draftStore, (state) => state.draftValues);
   const [resumedIndex, setResumedIndex] = useState(Math.min(draftValues.length, QUESTIONS.length - 1));
   const [questionIndex, setQuestionIndex] = useState(resumedIndex);
   const question = QUESTIONS[questionIndex];
@@ -70,12 +70,15 @@ interface AssessmentSubmission {
 }
 
 export function useAssessmentSubmission(onSuccess: () => void): AssessmentSubmission {
-  const { api, pathways } = useServices();
+  const { api, pathways, sync } = useServices();
   const { titleIds, courseIds } = useFinishedIds();
+
+  // Another device may have changed the season that the member will be asked about, or finished an item.
+  useEffect(() => void sync.syncRecords(), [sync]);
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => {
-      const { draftValues } = pathways.store.getState();
+      const { draftValues } = pathways.draftStore.getState();
       const answers = draftValues.map((value, index) => ({ questionId: QUESTIONS[index]?.id ?? '', value }));
       const body = { answers, finishedItemIds: [...titleIds, ...courseIds] };
       pathways.adoptPathway(await api.sendRequest(scoreAssessmentEndpoint, { body }));

@@ -1,23 +1,17 @@
-import { getCompletedAt, getFinishedTitleIds } from '@/services/progress/learning-statistics';
+import { getFinishedTitleIds } from '@/services/progress/completion';
 
-import { useItemSummaries } from '../catalog/use-item-summaries';
+import { type CompletionStatus, useCompletionTimes } from './use-completion-times';
 import { useRecords } from '../sync/use-records';
 
-interface FinishedIds {
+interface FinishedIds extends CompletionStatus {
   titleIds: string[];
+  /** May be incomplete while `isLoading` or `error` is set. */
   courseIds: string[];
 }
 
 export function useFinishedIds(): FinishedIds {
-  const progressRecords = useRecords('progress');
-  const startedCourseIds = [...new Set(progressRecords.flatMap((progress) => progress.courseId ?? []))];
-  const { itemById } = useItemSummaries(startedCourseIds);
-  const startedCourses = startedCourseIds.flatMap((courseId) => itemById.get(courseId) ?? []);
-
-  return {
-    titleIds: [...getFinishedTitleIds(progressRecords)],
-    courseIds: startedCourses
-      .filter((course) => getCompletedAt(course, progressRecords) !== null)
-      .map((course) => course.id),
-  };
+  const titleIds = getFinishedTitleIds(useRecords('progress'));
+  const { completedAtByItemId, ...status } = useCompletionTimes();
+  const courseIds = Object.keys(completedAtByItemId).filter((itemId) => !titleIds.has(itemId));
+  return { ...status, titleIds: [...titleIds], courseIds };
 }

@@ -1,29 +1,39 @@
+import { useStore } from 'zustand';
+
 import { useServices } from '@/contexts/ServicesContext';
 import type { Title } from '@/domain/catalog/catalog';
-import { buildProgressId } from '@/domain/sync/records';
+import { findStartCfi } from '@/services/catalog/title-chapters';
+import { getTitleCompletedAt } from '@/services/progress/completion';
 import { findNewestTitleProgress } from '@/services/progress/progress-summary';
 
-import { useRecord } from '../sync/use-records';
+import { useClearCompletion } from './use-clear-completion';
 
 interface TitleCompletion {
-  isFinished: boolean;
+  /** Null unless the title is finished. */
+  completedAt: number | null;
   markAsFinished(): void;
+  /** Clears both formats, and offers Undo. */
+  markAsUnfinished(): void;
 }
 
+/** Neither action moves the position. */
 export function useTitleCompletion(title: Title): TitleCompletion {
   const { records } = useServices();
-  const reading = useRecord('progress', buildProgressId('ebook', title.id));
-  const listening = useRecord('progress', buildProgressId('audio', title.id));
+  const clearCompletion = useClearCompletion();
+  const completedAt = useStore(records.store, (state) => getTitleCompletedAt(title.id, state.progress));
 
-  /** Keeps the position, so a title that was marked by mistake still opens where it was left. */
   function markAsFinished(): void {
-    const startCfi = title.ebook?.chapters.find((chapter) => chapter.isMainText)?.cfi;
+    const startCfi = findStartCfi(title);
     const start = startCfi
-      ? ({ itemType: 'ebook', position: startCfi } as const)
-      : ({ itemType: 'audio', position: '0' } as const);
-    const { itemType, position } = findNewestTitleProgress(title.id, records.store.getState().progress) ?? start;
-    records.saveProgress({ itemId: title.id, itemType, position, percent: 100, completed: true });
+      ? ({ itemId: title.id, itemType: 'ebook', startPosition: startCfi } as const)
+      : ({ itemId: title.id, itemType: 'audio' } as const);
+    records.setCompleted(findNewestTitleProgress(title.id, records.store.getState().progress) ?? start, true);
   }
 
-  return { isFinished: Boolean(reading?.completed || listening?.completed), markAsFinished };
+  function markAsUnfinished(): void {
+    const formats = ['ebook', 'audio'] as const;
+    clearCompletion(formats.flatMap((format) => records.getProgress(format, title.id) ?? []));
+  }
+
+  return { completedAt, markAsFinished, markAsUnfinished };
 }

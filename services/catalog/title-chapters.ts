@@ -24,3 +24,8 @@ export function listTitleChapters({ ebook, audioChapters }: Title): TitleChapter
     startSec: convertToBookPosition(audioChapters, { chapterIndex, offsetSec: 0 }),
   }));
 }
+
+/** Returns the CFI at which the main text starts, or undefined for a title without an ebook. */
+export function findStartCfi({ ebook }: Title): string | undefined {
+  return ebook?.chapters.find((chapter) => chapter.isMainText)?.cfi;
+}

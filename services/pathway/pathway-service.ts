@@ -1,150 +1,147 @@
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { mergePathways, type Pathway, type PathwayDraft, pathwaySchema } from '@/domain/pathway/pathway';
-import { syncPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
+import type { Pathway, PathwayDraft } from '@/domain/pathway/pathway';
 
-import type { ApiClient } from '../api/api-client';
+import { buildArchive, groupSeasons, type PastSeason, type Seasons } from './seasons';
+import type { ItemCache } from '../catalog/item-cache';
 import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 import type { Logger } from '../logging/logger';
-import { loadPersistedStore } from '../storage/persisted-store';
+import { getCompletionTimes, listCompletionCandidateIds } from '../progress/completion';
 import type { ReadonlyStore } from '../storage/readonly-store';
-import type { StorageNamespace } from '../storage/storage-namespace';
+import type { RecordService } from '../sync/record-service';
 import type { ServerClock } from '../sync/server-clock';
+import type { SyncService } from '../sync/sync-service';
 
-const stateSchema = z.object({
-  currentPathway: pathwaySchema.nullable(),
-  /** Versions that the server has not acknowledged. All of a guest's pathways are here. */
-  pendingPathways: z.array(pathwaySchema),
-  /** A pathway made on this device before signing in, until it is adopted or declined. */
-  guestPathway: pathwaySchema.nullable(),
-  /** The unfinished assessment: the values answered so far, in question order. */
-  draftValues: z.array(z.int()),
-});
-type PathwayState = z.infer<typeof stateSchema>;
-
-const INITIAL_STATE: PathwayState = { currentPathway: null, pendingPathways: [], guestPathway: null, draftValues: [] };
-
-interface PathwayDependencies {
-  api: ApiClient;
-  createId(): string;
-  deviceStatus: DeviceStatusStore;
-  guestStorage: StorageNamespace;
-  logger: Logger;
-  serverClock: ServerClock;
-  storage: StorageNamespace;
-  uid: string | null;
+export interface AssessmentDraft {
+  /** The values answered so far, in question order. */
+  draftValues: number[];
 }
 
-/** Holds the pathway on the device, for guests too, and syncs a member's with the server. */
-export class PathwayService {
-  readonly store: ReadonlyStore<PathwayState>;
+export interface PathwayDependencies {
+  createId(): string;
+  deviceStatus: DeviceStatusStore;
+  itemCache: ItemCache;
+  logger: Logger;
+  records: RecordService;
+  serverClock: ServerClock;
+  sync: SyncService;
+}
 
-  private readonly syncMutex = new Mutex();
+/** Starts, changes and archives seasons, which are `pathway` records, and holds the unfinished assessment. */
+export class PathwayService {
+  readonly store: ReadonlyStore<Seasons>;
+  readonly draftStore: ReadonlyStore<AssessmentDraft>;
+
+  private readonly state: StoreApi<Seasons>;
+  private readonly archiveMutex = new Mutex();
 
   constructor(
     private readonly dependencies: PathwayDependencies,
-    private readonly state: StoreApi<PathwayState>,
+    private readonly draft: StoreApi<AssessmentDraft>,
   ) {
-    this.store = state;
+    this.state = createStore(() => groupSeasons(this.listPathways()));
+    this.store = this.state;
+    this.draftStore = draft;
   }
 
-  /** Syncs now and whenever the app or the connection returns. Returns the function that stops it. */
-  startSyncing(): () => void {
-    this.syncInBackground();
-    return subscribeToResume(this.dependencies.deviceStatus, () => this.syncInBackground());
+  /** Keeps `store` current and archives each replaced season. Returns the function that stops it. */
+  startFollowingRecords(): () => void {
+    const { deviceStatus, records, sync } = this.dependencies;
+    const updateSeasons = (): void => {
+      this.state.setState(groupSeasons(this.listPathways()));
+      this.archiveInBackground();
+    };
+    const unsubscribeFunctions = [
+      records.store.subscribe((state, previous) => state.pathway !== previous.pathway && updateSeasons()),
+      sync.store.subscribe(() => this.archiveInBackground()),
+      subscribeToResume(deviceStatus, () => this.archiveInBackground()),
+    ];
+    updateSeasons();
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
   saveDraftValues(draftValues: number[]): void {
-    this.state.setState({ draftValues });
+    this.draft.setState({ draftValues });
   }
 
-  declineGuestPathway(): void {
-    this.state.setState({ guestPathway: null });
-  }
-
-  /** Makes `draft` the current pathway, which archives the previous one. */
-  adoptPathway(draft: PathwayDraft): void {
-    const nowMs = this.getNextTimestamp();
-    this.state.setState({ guestPathway: null });
-    this.savePathway({
-      skippedItemIds: [],
-      ...draft,
-      id: this.dependencies.createId(),
-      createdAt: nowMs,
-      updatedAt: nowMs,
-    });
-  }
-
-  setItemSkipped(itemId: string, isSkipped: boolean): void {
+  /**
+   * Starts a season. The caller asks the member first when there is a `currentPathway`. When there is none and the
+   * account turns out to have one, the new season becomes `offeredPathway` instead.
+   */
+  adoptPathway({ seasonName, items, assessment }: PathwayDraft): void {
+    const { createId, records } = this.dependencies;
     const { currentPathway } = this.store.getState();
-    if (!currentPathway) return;
-    const otherIds = currentPathway.skippedItemIds.filter((id) => id !== itemId);
-    this.savePathway({
-      ...currentPathway,
-      skippedItemIds: isSkipped ? [...otherIds, itemId] : otherIds,
-      updatedAt: this.getNextTimestamp(),
+    // Before the first sync, the member has agreed to replace only the season that was made on this device.
+    if (currentPathway?.needsConfirmation && !this.hasSynced()) this.discardSeason(currentPathway);
+
+    records.saveRecord({
+      kind: 'pathway',
+      id: createId(),
+      seasonName,
+      items,
+      assessment,
+      createdAt: this.getNextCreationTime(),
+      needsConfirmation: this.store.getState().currentPathway === null,
+      skippedItemIds: [],
+      archive: null,
     });
   }
 
-  /** Sends pending versions and receives the current pathway. Rejects when the request fails. */
-  async syncPathways(): Promise<void> {
-    if (this.dependencies.uid === null) return;
-    await this.syncMutex.runExclusive(async () => {
-      const sentPathways = this.store.getState().pendingPathways;
-      const response = await this.dependencies.api.sendRequest(syncPathwaysEndpoint, {
-        body: { pathways: sentPathways },
-      });
-
-      const pendingPathways = this.store
-        .getState()
-        .pendingPathways.filter((pathway) => !sentPathways.includes(pathway));
-      const [currentPathway = null] = mergePathways([response.currentPathway ?? [], pendingPathways].flat());
-      this.state.setState({ currentPathway, pendingPathways });
-
-      const { guestPathway } = this.store.getState();
-      if (guestPathway && !currentPathway) this.adoptPathway(guestPathway);
+  acceptOffer(pathway: Pathway): void {
+    this.dependencies.records.updateRecord(pathway, {
+      needsConfirmation: false,
+      createdAt: this.getNextCreationTime(),
     });
   }
 
-  syncInBackground(): void {
-    this.syncPathways().catch((error: unknown) => this.dependencies.logger.logBackgroundError('pathway sync', error));
+  /** Moves a season that never became the account's own, such as `offeredPathway`, to the past seasons. */
+  discardSeason(pathway: Pathway): void {
+    const { records, serverClock } = this.dependencies;
+    records.updateRecord(pathway, { archive: buildArchive({ pathway, endedAt: serverClock.getNowMs() }, {}) });
   }
 
-  /** A change must be later than the version that it replaces, also within one millisecond. */
-  private getNextTimestamp(): number {
-    return Math.max(
-      this.dependencies.serverClock.getNowMs(),
-      (this.store.getState().currentPathway?.updatedAt ?? 0) + 1,
+  setItemSkipped(pathway: Pathway, itemId: string, isSkipped: boolean): void {
+    this.dependencies.records.updateSet(pathway, 'skippedItemIds', itemId, isSkipped);
+  }
+
+  private hasSynced(): boolean {
+    return this.dependencies.sync.store.getState().firstSync === 'done';
+  }
+
+  private listPathways(): Pathway[] {
+    return [...this.dependencies.records.store.getState().pathway.values()];
+  }
+
+  /** A season must be later than every other one, also within one millisecond. */
+  private getNextCreationTime(): number {
+    const earliestTimes = this.listPathways().map(({ createdAt }) => createdAt + 1);
+    return Math.max(this.dependencies.serverClock.getNowMs(), ...earliestTimes);
+  }
+
+  private archiveInBackground(): void {
+    this.archiveMutex
+      .runExclusive(() => this.archivePastSeasons())
+      .catch((error: unknown) => this.dependencies.logger.logBackgroundError('archiving of seasons', error));
+  }
+
+  private async archivePastSeasons(): Promise<void> {
+    // Until the first sync has ended, the device may lack progress that belongs in an archive.
+    if (!this.hasSynced()) return;
+    for (const season of this.store.getState().pastSeasons) {
+      if (season.pathway.archive === null) await this.archiveSeason(season);
+    }
+  }
+
+  private async archiveSeason(season: PastSeason): Promise<void> {
+    const { itemCache, records } = this.dependencies;
+    const progressById = records.store.getState().progress;
+    const items = await Promise.all(
+      listCompletionCandidateIds(progressById)
+        .filter((courseId) => season.pathway.items.some(({ itemId }) => itemId === courseId))
+        .map((courseId) => itemCache.detailStore.getState().get(courseId) ?? itemCache.fetchDetail(courseId)),
     );
+    const courses = items.filter((item) => item.kind === 'course');
+    records.updateRecord(season.pathway, { archive: buildArchive(season, getCompletionTimes(courses, progressById)) });
   }
-
-  private savePathway(pathway: Pathway): void {
-    const currentPathway = pathwaySchema.parse(pathway);
-    this.state.setState((state) => ({
-      currentPathway,
-      pendingPathways: mergePathways([...state.pendingPathways, currentPathway]),
-    }));
-    this.syncInBackground();
-  }
-}
-
-function loadStore(storage: StorageNamespace): Promise<StoreApi<PathwayState>> {
-  return loadPersistedStore(storage, 'pathway', stateSchema, INITIAL_STATE);
-}
-
-/** Moves the guest's pathway and answers to the member who signed in, so that no later account sees them. */
-function transferGuestState(guestStore: StoreApi<PathwayState>, memberStore: StoreApi<PathwayState>): void {
-  const { currentPathway, draftValues } = guestStore.getState();
-  if (!currentPathway && draftValues.length === 0) return;
-  memberStore.setState({ guestPathway: currentPathway, draftValues });
-  guestStore.setState(INITIAL_STATE);
-}
-
-export async function loadPathwayService(dependencies: PathwayDependencies): Promise<PathwayService> {
-  const { guestStorage, storage, uid } = dependencies;
-  const state = await loadStore(storage);
-  if (uid !== null) transferGuestState(await loadStore(guestStorage), state);
-  return new PathwayService(dependencies, state);
 }

@@ -1,43 +1,67 @@
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import type { Pathway, PathwayItem } from '@/domain/pathway/pathway';
-import type { Progress } from '@/domain/sync/records';
+import type { Pathway, PathwayArchive, PathwayItem } from '@/domain/pathway/pathway';
 
-import { getCompletedAt } from '../progress/learning-statistics';
+type StepState = 'open' | 'finished' | 'skipped' | 'unavailable';
 
 export interface PathwayStep extends PathwayItem {
   item: CatalogItem;
-  /** Finished or skipped. */
-  done: boolean;
+  state: StepState;
   completedAt: number | null;
 }
 
 export interface PathwayStatus {
   steps: PathwayStep[];
-  /** -1 once the season is over. */
+  /** The first open step; -1 when there is none. */
   currentIndex: number;
-  doneCount: number;
+  finishedCount: number;
+  skippedCount: number;
+  /** Leaves out unavailable steps, which the member cannot finish. */
+  stepCount: number;
 }
 
-/** Derives each step's state from progress records, so finishing an item on any device advances the pathway. */
-export function calculatePathwayStatus(
-  pathway: Pathway,
-  itemById: ReadonlyMap<string, CatalogItem>,
-  progressRecords: readonly Progress[],
-): PathwayStatus {
-  const steps = pathway.items.flatMap((pathwayItem) => {
-    const item = itemById.get(pathwayItem.itemId);
+interface StepFacts extends Omit<PathwayArchive, 'archivedAt'> {
+  itemById: ReadonlyMap<string, CatalogItem>;
+  isItemAvailable(item: CatalogItem): boolean;
+}
+
+function getStepState(
+  item: CatalogItem,
+  { completedAtByItemId, skippedItemIds, isItemAvailable }: StepFacts,
+): StepState {
+  if (completedAtByItemId[item.id] !== undefined) return 'finished';
+  if (!isItemAvailable(item)) return 'unavailable';
+  return skippedItemIds.includes(item.id) ? 'skipped' : 'open';
+}
+
+export function calculatePathwayStatus({ items }: Pathway, facts: StepFacts): PathwayStatus {
+  const steps = items.flatMap((pathwayItem) => {
+    const item = facts.itemById.get(pathwayItem.itemId);
     if (!item) return [];
-    const completedAt = getCompletedAt(item, progressRecords);
-    return {
-      ...pathwayItem,
-      item,
-      completedAt,
-      done: completedAt !== null || pathway.skippedItemIds.includes(item.id),
-    };
+    const completedAt = facts.completedAtByItemId[item.id] ?? null;
+    return { ...pathwayItem, item, completedAt, state: getStepState(item, facts) };
   });
+  const countSteps = (state: StepState): number => steps.filter((step) => step.state === state).length;
+
   return {
     steps,
-    currentIndex: steps.findIndex((step) => !step.done),
-    doneCount: steps.filter((step) => step.done).length,
+    currentIndex: steps.findIndex(({ state }) => state === 'open'),
+    finishedCount: countSteps('finished'),
+    skippedCount: countSteps('skipped'),
+    stepCount: steps.length - countSteps('unavailable'),
   };
+}
+
+/** Numbers the step at `index` from 1, among the steps that `stepCount` counts. */
+export function getStepNumber({ steps }: PathwayStatus, index: number): number {
+  return steps.slice(0, index + 1).filter(({ state }) => state !== 'unavailable').length;
+}
+
+/** A season that ends with a skipped step, or without a finished one, is over but not complete. */
+export function isSeasonComplete({ finishedCount, stepCount }: PathwayStatus): boolean {
+  return finishedCount > 0 && finishedCount === stepCount;
+}
+
+/** "1 of 3 done", or "1 of 3 done · 2 skipped". */
+export function formatStepCounts({ finishedCount, skippedCount, stepCount }: PathwayStatus): string {
+  return `${finishedCount} of ${stepCount} done${skippedCount > 0 ? ` · ${skippedCount} skipped` : ''}`;
 }

@@ -15,7 +15,7 @@ import { loadDraftService } from '../drafts/draft-service';
 import { deleteTemporaryFiles } from '../files/member-directories';
 import { createFileTransfer } from '../files/transfer-file';
 import { ContentFiles } from '../media/content-files';
-import { loadPathwayService } from '../pathway/pathway-service';
+import { loadPathwayService } from '../pathway/load-pathway-service';
 import { resumeOnReconnection, retryOnAccountChange } from '../playback/failure-recovery';
 import { persistLastSource } from '../playback/last-source';
 import { loadPlaybackService } from '../playback/playback-service';
@@ -23,6 +23,7 @@ import { RemotePosition } from '../playback/remote-position';
 import { loadResumeRewind } from '../playback/resume-rewind';
 import { failStalledStreams } from '../playback/stall-timeout';
 import { TrackUris } from '../playback/track-uris';
+import { listCompletionCandidateIds } from '../progress/completion';
 import { selectContinueLearningIds } from '../progress/continue-learning';
 import { LearningTimeService } from '../progress/learning-time-service';
 import { createReaderSession } from '../reader/reader-session';
@@ -66,7 +67,11 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const sync = new SyncService({ api, clock, deviceStatus, logger, serverClock, table });
   const records = new RecordService({ createId, deviceId, serverClock, sync, table });
   const learningTime = new LearningTimeService(records, clock, createId);
-  itemCache.deleteDetailsExcept(selectContinueLearningIds(records.store.getState().progress.values()));
+  const { progress } = records.store.getState();
+  itemCache.deleteDetailsExcept([
+    ...selectContinueLearningIds(progress.values()),
+    ...listCompletionCandidateIds(progress),
+  ]);
   // Android suspends timers in the background, where the audio engine's status events continue.
   registerCleanup(audioEngine.subscribeToStatus(() => api.abortExpiredRequests()));
   if (uid !== null) {
@@ -139,7 +144,19 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
       toasts,
       uid,
     }),
-    loadPathwayService({ api, createId, deviceStatus, guestStorage, logger, serverClock, storage, uid }),
+    loadPathwayService({
+      createId,
+      deviceStatus,
+      guestStorage,
+      itemCache,
+      logger,
+      records,
+      serverClock,
+      storage,
+      sync,
+      table,
+      uid,
+    }),
     loadReminderService({ clock, deviceStatus, logger, push, records, storage }),
   ]);
   const remoteAudioPosition = new RemotePosition({ playback, records });
@@ -150,10 +167,10 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   registerCleanup(retryOnAccountChange(account, playback));
   registerCleanup(remoteAudioPosition.startFollowing());
   registerCleanup(await reminders.startScheduling());
+  registerCleanup(pathways.startFollowingRecords());
   if (uid !== null) {
     registerCleanup(settlement.startSettling());
     registerCleanup(checkout.subscribeToStore());
-    registerCleanup(pathways.startSyncing());
   }
   registerCleanup(startRemovingDeletedAccounts({ api, logger, queryClient, queryKeys, storedAccounts, toasts, uid }));
 

@@ -83,6 +83,10 @@ export class RecordShards {
     return isWritten;
   }
 
+  async deleteShards(): Promise<void> {
+    await Promise.all([...this.rowsByShardName.keys()].map((name) => this.storage.deleteValue(SHARD_PREFIX + name)));
+  }
+
   private indexRow(row: RecordRow, shardName: string): void {
     const key = getRecordKey(row.record);
     const rowByKey = this.rowsByShardName.get(shardName) ?? new Map<string, RecordRow>();

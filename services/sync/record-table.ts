@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { areJsonValuesEqual } from '@/domain/common/json';
+import { mergeRecords } from '@/domain/sync/merge-records';
 import { readRecord } from '@/domain/sync/read-record';
 import type { RawRecord } from '@/domain/sync/record-envelope';
 import {
@@ -85,6 +86,19 @@ export class RecordTable {
     }
     this.showRows(changedRows);
     await this.shards.writeDirtyShards();
+  }
+
+  /** Merges records from outside the table as pending, with their own versions. Resolves to whether they are stored. */
+  async importRecords(records: readonly RawRecord[]): Promise<boolean> {
+    for (const record of records) {
+      await this.saveRows([{ record: mergeRecords(this.getRow(record)?.record, record), isPending: true }]);
+    }
+    return this.shards.writeDirtyShards();
+  }
+
+  /** Deletes every stored row. The table is not used afterwards. */
+  deleteAllRows(): Promise<void> {
+    return this.shards.deleteShards();
   }
 
   /** The stored cursor never passes records that failed to be stored. */

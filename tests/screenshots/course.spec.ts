@@ -1,5 +1,5 @@
 import { seedHistory } from '@/dev/seed/seed-history';
-import { getButton, getHeading } from '@/tests/e2e/support/controls';
+import { getButton, getHeading, pressSlowly } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember } from '@/tests/e2e/support/members';
 import { waitForPlayback } from '@/tests/e2e/support/playback';
@@ -29,15 +29,16 @@ test('Course and Lesson', async ({ page }) => {
   await getButton(page, 'Close').click();
 
   for (const lessonNumber of [5, 6]) {
-    await getButton(page, 'Mark complete').click();
-    await getButton(page, 'Next lesson').click();
+    await pressSlowly(page, 'Mark complete');
+    if (lessonNumber === 5) await captureState(page, 'lesson-complete');
+    await pressSlowly(page, 'Next lesson');
     await getHeading(page, `Lesson ${lessonNumber} of 6`).waitFor();
   }
-  await getButton(page, 'Mark complete').click();
+  await pressSlowly(page, 'Mark complete');
   await captureState(page, 'lesson-course-complete');
 
   await getButton(page, 'Done').click();
-  await getButton(page, 'Back to the course').click();
+  await getButton(page, 'See course').click();
   await captureState(page, 'course-complete');
 });
 

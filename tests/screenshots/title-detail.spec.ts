@@ -18,8 +18,9 @@ test('Title Detail', async ({ page }) => {
   await page.keyboard.press('Escape');
 
   await getButton(page, 'Mark as finished').click();
-  await captureState(page, 'title-detail-finish-question');
-  await getButton(page, 'Yes, I’ve finished it').click();
+  await captureState(page, 'title-detail-celebration');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Read again').scrollIntoViewIfNeeded();
   await captureState(page, 'title-detail-finished');
 });
 

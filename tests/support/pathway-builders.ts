@@ -8,6 +8,7 @@ export function buildAnswers(valueById: Record<string, number> = {}) {
 
 export function buildPathway(overrides: Partial<Pathway> = {}): Pathway {
   return {
+    kind: 'pathway',
     id: 'pathway-1',
     seasonName: 'Season of Focus',
     items: [
@@ -15,9 +16,12 @@ export function buildPathway(overrides: Partial<Pathway> = {}): Pathway {
       { itemId: 'test-course', itemType: 'course', order: 1, reason: 'You want to give feedback.' },
     ],
     assessment: null,
+    needsConfirmation: false,
     skippedItemIds: [],
+    archive: null,
     createdAt: 1000,
     updatedAt: 1000,
+    deviceId: 'device-a',
     ...overrides,
   };
 }

@@ -1,6 +1,5 @@
 import { setPhoneNumberEndpoint } from '@/domain/account/account-endpoints';
 import { askQuestionEndpoint } from '@/domain/companion/companion-endpoints';
-import { syncPathwaysEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { syncEndpoint } from '@/domain/sync/sync';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { buildPathway } from '@/tests/support/pathway-builders';
@@ -21,10 +20,9 @@ export async function createPopulatedMember(server: TestStore) {
   const member = await server.createBuyer({ plan: 'explorer' });
   const { accountToken } = member;
   const highlight = buildHighlight({ note: PRIVATE_TEXT, updatedAt: server.clock.nowMs });
-  await server.sendRequest(syncEndpoint, { body: { cursor: 0, records: [highlight] } }, member);
+  await server.sendRequest(syncEndpoint, { body: { cursor: 0, records: [highlight, buildPathway()] } }, member);
   await server.sendRequest(setPhoneNumberEndpoint, { body: { phoneNumber: '+1 415 555 0132' } }, member);
   await server.sendWebhook(buildTitleEvent(server.clock.nowMs, { accountToken, transactionId: accountToken }));
-  await server.sendRequest(syncPathwaysEndpoint, { body: { pathways: [buildPathway()] } }, member);
   const { checkoutId } = await server.createCheckout(member, 'plan.visionary.annual');
   await uploadAvatar(server, member);
   const passkey = await addPasskey(server, member);

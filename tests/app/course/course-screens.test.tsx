@@ -119,6 +119,25 @@ describe('Lesson', () => {
     expect(await screen.findByRole('heading', { name: 'Lesson 2 of 4' })).toBeOnTheScreen();
   });
 
+  test('Mark as unfinished clears the completion', async () => {
+    completeLessons(1);
+    await renderApp(FIRST_LESSON_PATH, device);
+
+    await pressControl('Mark as unfinished');
+
+    expect(device.server.getSyncStore().getRecords('progress')).toMatchObject([{ completed: false }]);
+  });
+
+  test('Undo takes back the lesson that completed the course', async () => {
+    completeLessons(2, 3, 4);
+    await renderApp(FIRST_LESSON_PATH, device);
+    await pressControl('Mark complete');
+
+    await pressControl('Undo');
+
+    expect(screen.getByRole('button', { name: 'Mark complete' })).toBeOnTheScreen();
+  });
+
   test('a double tap on Next lesson does not complete the next lesson', async () => {
     completeLessons(1);
     await renderApp(FIRST_LESSON_PATH, device);

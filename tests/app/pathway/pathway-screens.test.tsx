@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { NetworkError } from '@/domain/api/api-error';
 import { QUESTIONS } from '@/domain/pathway/assessment-questions';
 import { scoreAssessmentEndpoint } from '@/domain/pathway/pathway-endpoints';
+import { syncEndpoint } from '@/domain/sync/sync';
 
 import { pressAndroidBack, testOnAndroid } from '../../support/android-back';
+import { buildCourse, buildTitle } from '../../support/catalog-builders';
 import { addPathwayRoutes } from '../../support/fake-pathway-routes';
 import { buildPathway } from '../../support/pathway-builders';
 import { buildProgress } from '../../support/record-builders';
@@ -85,7 +88,7 @@ describe('Assessment', () => {
 
     await pressControl('Undo');
 
-    expect(device.services.pathways.store.getState().draftValues).toHaveLength(12);
+    expect(device.services.pathways.draftStore.getState().draftValues).toHaveLength(12);
   });
 
   test('a slider names its value', async () => {
@@ -122,7 +125,7 @@ describe('Assessment', () => {
     await pressControl('Start new season');
     await screen.findByText(/You’re offline/);
 
-    expect(device.services.pathways.store.getState().draftValues).toHaveLength(12);
+    expect(device.services.pathways.draftStore.getState().draftValues).toHaveLength(12);
   });
 });
 
@@ -157,6 +160,73 @@ describe('Pathway', () => {
     await pressControl('Skip');
 
     expect(screen.getByRole('button', { name: 'Start a new season' })).toBeOnTheScreen();
+  });
+
+  test('a double tap on Skip skips one step', async () => {
+    await renderApp('pathway', device);
+
+    await doubleTapButton('Skip');
+
+    expect(screen.getByLabelText('Current: step 2')).toBeOnTheScreen();
+  });
+
+  test('a skipped step is not done and earns no trophy', async () => {
+    device.server.getSyncStore().saveRecords([buildProgress({ completed: true })]);
+    await renderApp('pathway', device);
+
+    await pressControl('Skip');
+
+    expect(screen.getByText('Your pathway · 1 of 2 done')).toBeOnTheScreen();
+    expect(screen.queryByText('Season complete')).toBeNull();
+  });
+
+  test('a skipped step can be restored later', async () => {
+    device.server.getSyncStore().saveRecords([buildPathway({ skippedItemIds: ['test-title'], updatedAt: 2000 })]);
+    await renderApp('pathway', device);
+
+    await pressControl('Restore Handing Over');
+
+    expect(screen.getByLabelText('Current: step 1')).toBeOnTheScreen();
+  });
+
+  test('an unlisted title is passed over and not counted', async () => {
+    device.server.items = [buildTitle({ isListed: false }), buildCourse()];
+
+    await renderApp('pathway', device);
+
+    expect(await screen.findByLabelText('Current: step 1')).toHaveTextContent(/Giving Feedback/);
+    expect(screen.getByText('Your pathway · 0 of 1 done')).toBeOnTheScreen();
+  });
+
+  test('an unlisted title stays current for its buyer', async () => {
+    device.server.items = [buildTitle({ isListed: false }), buildCourse()];
+    device.server.account = { purchasedTitleIds: ['test-title'] };
+
+    await renderApp('pathway', device);
+
+    expect(await screen.findByLabelText('Current: step 1')).toHaveTextContent(/Handing Over/);
+  });
+
+  test('a past season does not show a title that was finished afterwards', async () => {
+    await renderApp('pathway', device);
+    await act(async () => device.services.pathways.adoptPathway(buildPathway({ seasonName: 'Season of Trust' })));
+    await act(async () => device.services.records.setCompleted({ itemId: 'test-title', itemType: 'audio' }, true));
+
+    await pressControl('Past seasons');
+
+    expect(await screen.findByText('0 of 2 done')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Pathway', 'pathway'],
+    ['Home', ''],
+  ])('%s offers Retry and no assessment when the first sync fails', async (_screenName, path) => {
+    device.server.setHandler(syncEndpoint, () => Promise.reject(new NetworkError('no response')));
+
+    await renderApp(path, device);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Take the assessment' })).toBeNull();
   });
 
   test('Home recommends the current item', async () => {

@@ -1,5 +1,5 @@
 import { syncEndpoint } from '@/domain/sync/sync';
-import { getFinishedTitleIds } from '@/services/progress/learning-statistics';
+import { getFinishedTitleIds } from '@/services/progress/completion';
 import { createStrategistDevice, requestDownload } from '@/tests/support/download-helpers';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { startAudiobook } from '@/tests/support/playback';

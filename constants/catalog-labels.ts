@@ -1,0 +1,1 @@
+export const UNLISTED_LABEL = 'No longer in the library';
