@@ -14,7 +14,8 @@ function repeatFailedFetch(query: Query): void {
     // `fetchMeta` names the page of an infinite query. A rejection is also reported as the query's `error`.
     void Promise.allSettled([query.fetch(undefined, { meta: fetchMeta ?? undefined })]);
     // A fetch without data resets `error`, which would replace the error state with a skeleton at every attempt.
-    query.setState({ status: 'error', error });
+    // Unless `fetchStatus` is idle, Retry would join this attempt, which may hang, and appear to do nothing.
+    query.setState({ status: 'error', error, fetchStatus: 'idle' });
   });
 }
 
@@ -47,5 +48,7 @@ export function retryFailedQueries(queryCache: QueryCache, deviceStatus: DeviceS
     const change = event.type === 'updated' ? event.action.type : event.type;
     if (change === 'error') scheduleRetry(event.query);
     else if (change === 'success' || change === 'removed') cancelRetry(event.query);
+    // The event precedes the new request, so this drops only an automatic attempt that is still in flight.
+    else if (change === 'fetch' && retryByQuery.has(event.query)) void event.query.cancel({ silent: true });
   });
 }
