@@ -66,7 +66,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
       <TitleProgress title={title} onRestart={isAvailable ? restartTitle : undefined} />
       <FormatButtons title={title} onOpenFormat={(format) => openContent(title, { format })} />
       <ActionBar>
-        {title.hasEbook && isAvailable && (
+        {(title.hasEbook || title.transcriptKey !== null) && isAvailable && (
           <ActionBarItem
             icon="sparkles-outline"
             label={isNarrowWindow ? 'Ask' : 'Ask this book'}

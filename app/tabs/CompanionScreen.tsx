@@ -1,105 +1,86 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { CompanionHeader } from '@/components/companion/CompanionHeader';
 import { Composer } from '@/components/companion/Composer';
 import { LimitNotice } from '@/components/companion/LimitNotice';
 import type { ReplyActions } from '@/components/companion/reply-actions';
-import { ScopeBar } from '@/components/companion/ScopeBar';
-import { SubjectPickerSheet } from '@/components/companion/SubjectPickerSheet';
-import { SubjectPrompt } from '@/components/companion/SubjectPrompt';
 import { ThreadControls } from '@/components/companion/ThreadControls';
-import { ThreadIntro } from '@/components/companion/ThreadIntro';
+import { ThreadErrorBanner } from '@/components/companion/ThreadErrorBanner';
 import { ThreadView } from '@/components/companion/ThreadView';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FixedContent } from '@/components/ui/FixedContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useServices } from '@/contexts/ServicesContext';
-import { isSelectionComplete } from '@/domain/companion/companion';
+import { getTextFormat } from '@/domain/catalog/sections';
 import { useCompanionInput } from '@/hooks/companion/use-companion-input';
 import { useRefreshOnAccessChange } from '@/hooks/companion/use-refresh-on-access-change';
 import { useThread } from '@/hooks/companion/use-thread';
 import { useUsage } from '@/hooks/companion/use-usage';
-import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { useItemActions } from '../hooks/use-item-actions';
 import { useOpenContent } from '../hooks/use-open-content';
 import type { TabScreenProps } from '../navigation/routes';
 
 type CompanionScreenProps = TabScreenProps<'Companion'>;
+type NavigationActions = Omit<ReplyActions, 'onAsk' | 'onAskLibrary'>;
 
-function useReplyActions(navigation: CompanionScreenProps['navigation']): ReplyActions {
+function useNavigationActions(navigation: CompanionScreenProps['navigation']): NavigationActions {
   const openContent = useOpenContent();
   return {
     onOpenItem: useItemActions().onOpenItem,
     onRead: (title, markedCfiRange) => openContent(title, { format: 'ebook', params: { markedCfiRange } }),
-    onListen: (title, startSec) => openContent(title, { format: 'audio', params: { startSec, isVisit: true } }),
-    onUnlock: (title) => navigation.navigate('Plans', { itemId: title.id, format: 'ebook' }),
+    onListen(item, { lessonId, startSec }) {
+      const params = { startSec: startSec ?? 0, isVisit: true };
+      if (lessonId === undefined) openContent(item, { format: 'audio', params });
+      else openContent(item, { format: 'course', params: { ...params, lessonId } });
+    },
+    onUnlock: (item) => navigation.navigate('Plans', { itemId: item.id, format: getTextFormat(item) }),
     onPathAdopted: () => navigation.navigate('Pathway'),
   };
 }
 
 function MemberCompanion({ navigation, route }: CompanionScreenProps): ReactElement {
-  const { selection, setSelection, setScope, draft, setDraft } = useCompanionInput(route.params, navigation.setParams);
-  const thread = useThread(selection, (failedQuestion) => setDraft(draft || failedQuestion));
+  const { selection, setSelection, draft, setDraft } = useCompanionInput(route.params, navigation.setParams);
+  const thread = useThread(selection);
   const usage = useUsage();
-  const actions = useReplyActions(navigation);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // On a small phone the scope bar scrolls with the thread, to leave room for the answers.
-  const isScopeBarFixed = !useIsNarrowWindow();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isLimitReached = usage?.remainingCount === 0;
   useRefreshOnAccessChange();
 
-  const { scope } = selection;
-  const isLimitReached = usage?.remainingCount === 0;
-  const openPicker = (): void => setIsPickerOpen(true);
-  const scopeBar = (
-    <ScopeBar selection={selection} usage={usage} onScopeChange={setScope} onChooseSubject={openPicker} />
-  );
+  const actions: ReplyActions = {
+    ...useNavigationActions(navigation),
+    onAsk(prompt) {
+      Keyboard.dismiss();
+      thread.sendQuestion(prompt);
+    },
+    onAskLibrary(text) {
+      setSelection({ scope: 'general' });
+      thread.startThread({ scope: 'general' }, { text });
+    },
+  };
 
-  function askQuestion(question: string): void {
-    Keyboard.dismiss();
-    if (question === draft.trim()) setDraft('');
-    thread.sendQuestion(question);
+  function sendDraft(text: string): void {
+    // The draft stays stored, exactly as sent, until it is answered. It may have come from the route's `passage`.
+    setDraft(text);
+    actions.onAsk({ text });
   }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.content}>
-      <TabHeader
-        title="Companion"
-        actions={<ThreadControls thread={thread} selection={selection} onSelectionChange={setSelection} />}
+      <CompanionHeader
+        selection={selection}
+        usage={usage}
+        actions={<ThreadControls thread={thread} onSelectionChange={setSelection} />}
+        onSelectionChange={setSelection}
       />
-      {isScopeBarFixed && !isKeyboardVisible && <FixedContent>{scopeBar}</FixedContent>}
-      <ThreadView
-        thread={thread}
-        scope={scope}
-        actions={actions}
-        header={!isScopeBarFixed && scopeBar}
-        emptyState={
-          isSelectionComplete(selection) ? (
-            <ThreadIntro selection={selection} actions={actions} canAsk={!isLimitReached} onAsk={askQuestion} />
-          ) : (
-            <SubjectPrompt scope={scope} onChoose={openPicker} />
-          )
-        }
-      />
-      {isLimitReached && (
+      <ThreadView thread={thread} selection={selection} actions={actions} canAsk={!isLimitReached} />
+      <ThreadErrorBanner thread={thread} />
+      {isLimitReached ? (
         <LimitNotice usage={usage} onUpgrade={() => navigation.navigate('Plans', { reason: 'companionLimit' })} />
-      )}
-      {!isLimitReached && isSelectionComplete(selection) && (
-        <Composer
-          scope={scope}
-          draft={draft}
-          isSending={thread.pendingQuestion !== null}
-          failure={thread.failure}
-          onDraftChange={setDraft}
-          onAsk={askQuestion}
-        />
-      )}
-      {isPickerOpen && (
-        <SubjectPickerSheet selection={selection} onChange={setSelection} onClose={() => setIsPickerOpen(false)} />
+      ) : (
+        <Composer scope={selection.scope} thread={thread} draft={draft} onDraftChange={setDraft} onSend={sendDraft} />
       )}
     </KeyboardAvoidingView>
   );
@@ -112,8 +93,8 @@ function GuestCompanion({ navigation }: CompanionScreenProps): ReactElement {
       <ScrollContent>
         <EmptyState
           icon="sparkles"
-          title="Ask the books"
-          message="Put a question to a book, an author or the whole library. Every answer is a passage you can open and read."
+          title="What are you facing?"
+          message="Describe it in your own words. Every answer comes from a book or lesson you can open."
           action={{ label: 'Sign in to ask', onPress: () => navigation.navigate('SignIn', { isContinuation: true }) }}
         />
       </ScrollContent>

@@ -24,7 +24,7 @@ interface BookPickerSheetProps {
 
 export function BookPickerSheet({ selectedId, onSelect, onClose }: BookPickerSheetProps): ReactElement {
   const [text, setText] = useState('');
-  const search = useCatalogSearch({ format: 'ebook', text: useDebouncedText(text) || undefined });
+  const search = useCatalogSearch({ text: useDebouncedText(text) || undefined });
 
   function renderRow(title: CatalogItem): ReactElement {
     return (
@@ -38,14 +38,14 @@ export function BookPickerSheet({ selectedId, onSelect, onClose }: BookPickerShe
   }
 
   return (
-    <Sheet title="Book" height="full" onClose={onClose}>
+    <Sheet title="Book or course" height="full" onClose={onClose}>
       <FixedContent>
         <SearchField label="Search books" placeholder="Title, author or topic" value={text} onChangeText={setText} />
       </FixedContent>
       <CatalogResults
         search={search}
         renderRow={renderRow}
-        emptyState={<EmptyState icon="search-outline" title="No book matches" message="Try another word." />}
+        emptyState={<EmptyState icon="search-outline" title="Nothing matches" message="Try another word." />}
       />
     </Sheet>
   );

@@ -1,110 +1,78 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/layout';
-import { NetworkError } from '@/domain/api/api-error';
-import {
-  LEARNING_PATH_QUESTION,
-  MAX_QUESTION_LENGTH,
-  questionTextSchema,
-  type Scope,
-  TAKEAWAYS_QUESTION,
-} from '@/domain/companion/companion';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { MAX_QUESTION_LENGTH, questionTextSchema, type Scope } from '@/domain/companion/companion';
 import type { Thread } from '@/hooks/companion/use-thread';
-import { useAnnouncement } from '@/hooks/feedback/use-announcement';
-import { getErrorMessage } from '@/services/api/error-messages';
 
-import { Banner } from '../ui/Banner';
-import { Chip } from '../ui/Chip';
 import { ErrorText } from '../ui/ErrorText';
 import { FixedContent } from '../ui/FixedContent';
-import { HorizontalScroll } from '../ui/HorizontalScroll';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
-import { Column, Row } from '../ui/Stack';
 
-const PLACEHOLDERS: Record<Scope, string> = {
-  book: 'Ask this book',
+const FIRST_PLACEHOLDERS: Record<Scope, string> = {
+  book: 'Ask a question',
   author: 'Ask this author',
-  general: 'Ask the library',
+  general: 'Describe your situation',
 };
+const TOO_LONG_MESSAGE = `A question can have up to ${MAX_QUESTION_LENGTH.toLocaleString('en-US')} characters.`;
 
 interface ComposerProps {
   scope: Scope;
+  thread: Thread;
   draft: string;
-  isSending: boolean;
-  failure: Thread['failure'];
   onDraftChange(text: string): void;
-  onAsk(question: string): void;
+  onSend(text: string): void;
 }
 
-function SendErrorBanner({ error, onRetry }: { error: Error; onRetry(): void }): ReactElement {
-  const content =
-    error instanceof NetworkError
-      ? ({ icon: 'cloud-offline-outline', title: 'You’re offline', message: 'Your question is still here.' } as const)
-      : ({ icon: 'alert-circle-outline', title: 'That didn’t send', message: getErrorMessage(error) } as const);
-  useAnnouncement(content.title);
-  return <Banner {...content} action={{ label: 'Retry', onPress: onRetry }} />;
+function getPlaceholder(scope: Scope, { conversation }: Thread): string {
+  const reply = conversation?.messages.findLast((message) => message.role === 'assistant');
+  if (!reply || reply.referral !== undefined) return FIRST_PLACEHOLDERS[scope];
+  return reply.kind === 'not-found' ? 'Ask it another way' : 'Ask a follow-up';
 }
 
-export function Composer({ scope, draft, isSending, failure, onDraftChange, onAsk }: ComposerProps): ReactElement {
-  const { data: question } = questionTextSchema.safeParse(draft);
-  const isTooLong = draft.trim().length > MAX_QUESTION_LENGTH;
+export function Composer({ scope, thread, draft, onDraftChange, onSend }: ComposerProps): ReactElement {
+  // `draft` is kept until it is answered, so that it survives a failure or a restart. Meanwhile the thread shows it.
+  const value = draft.trim() === thread.pendingQuestion ? '' : draft;
+  const { data: question } = questionTextSchema.safeParse(value);
+  const isTooLong = value.trim().length > MAX_QUESTION_LENGTH;
+  const canSend = question !== undefined && !thread.isSending;
 
   function sendDraft(): void {
-    if (question && !isSending) onAsk(question);
+    if (canSend) onSend(question);
   }
 
   return (
-    <FixedContent gap={failure ? 'sm' : 'xs'}>
-      {failure && <SendErrorBanner error={failure.error} onRetry={() => onAsk(failure.question)} />}
-      {!failure && draft === '' && (
-        <HorizontalScroll>
-          <Chip
-            icon="bulb-outline"
-            label={TAKEAWAYS_QUESTION}
-            disabled={isSending}
-            onPress={() => onAsk(TAKEAWAYS_QUESTION)}
+    <FixedContent gap="xs">
+      <ErrorText message={isTooLong ? TOO_LONG_MESSAGE : null} />
+      <InputBox
+        multiline
+        aria-label="Your question"
+        placeholder={getPlaceholder(scope, thread)}
+        returnKeyType="send"
+        submitBehavior="submit"
+        isInvalid={isTooLong}
+        numberOfLines={value === '' ? 1 : undefined}
+        style={styles.input}
+        value={value}
+        onChangeText={onDraftChange}
+        onSubmitEditing={sendDraft}
+        accessory={
+          <IconButton
+            variant={canSend ? 'accent' : 'filled'}
+            icon="arrow-up"
+            label="Send"
+            disabled={!canSend}
+            style={styles.sendButton}
+            onPress={sendDraft}
           />
-          <Chip
-            icon="trail-sign-outline"
-            label={LEARNING_PATH_QUESTION}
-            disabled={isSending}
-            onPress={() => onAsk(LEARNING_PATH_QUESTION)}
-          />
-        </HorizontalScroll>
-      )}
-      <ErrorText message={isTooLong ? `A question can have up to ${MAX_QUESTION_LENGTH} characters.` : null} />
-      <Row gap="sm" align="flex-end">
-        <Column fill>
-          <InputBox
-            multiline
-            aria-label="Your question"
-            placeholder={PLACEHOLDERS[scope]}
-            returnKeyType="send"
-            submitBehavior="submit"
-            isInvalid={isTooLong}
-            numberOfLines={draft === '' ? 1 : undefined}
-            style={styles.input}
-            value={draft}
-            onChangeText={onDraftChange}
-            onSubmitEditing={sendDraft}
-          />
-        </Column>
-        <IconButton
-          variant="accent"
-          icon="arrow-up"
-          label="Send"
-          disabled={!question || isSending}
-          style={styles.sendButton}
-          onPress={sendDraft}
-        />
-      </Row>
+        }
+      />
     </FixedContent>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { maxHeight: 2 * SIZES.control, paddingVertical: SPACING.md + 2 },
-  sendButton: { marginBottom: SPACING.xs },
+  input: { maxHeight: 2.5 * SIZES.control, paddingVertical: SPACING.md + 2 },
+  sendButton: { alignSelf: 'flex-end', marginVertical: SPACING.xs, borderRadius: RADII.small },
 });

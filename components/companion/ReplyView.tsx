@@ -1,70 +1,69 @@
 import type { ReactElement } from 'react';
 
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import type { AssistantMessage, Scope } from '@/domain/companion/companion';
+import type { AssistantMessage, ScopeSelection } from '@/domain/companion/companion';
 
-import { AdoptPathButton } from './AdoptPathButton';
+import { AlternativeList } from './AlternativeList';
 import { CitationCard } from './CitationCard';
-import { ItemCard } from './ItemCard';
+import { GuideLabel } from './GuideLabel';
 import { LeadIn } from './LeadIn';
 import { LockedTitleCard } from './LockedTitleCard';
+import { MainCitationCard } from './MainCitationCard';
+import { NotFoundCard } from './NotFoundCard';
+import { RecommendationList } from './RecommendationList';
+import { ReferralCard } from './ReferralCard';
 import type { ReplyActions } from './reply-actions';
-import { ReportButton } from './ReportButton';
-import { Entrance } from '../ui/Entrance';
+import { ReplyMenu } from './ReplyMenu';
+import { Card } from '../ui/Card';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const KIND_NAMES = { title: 'Book', course: 'Course' } as const;
-
 interface ReplyViewProps {
   threadId: string;
-  scope: Scope;
+  selection: ScopeSelection;
   message: AssistantMessage;
   items: readonly CatalogItem[];
+  /** Only the newest reply of a thread can be corrected. */
+  isNewest: boolean;
   actions: ReplyActions;
 }
 
-export function ReplyView({ threadId, scope, message, items, actions }: ReplyViewProps): ReactElement {
+export function ReplyView({ threadId, selection, message, items, isNewest, actions }: ReplyViewProps): ReactElement {
+  const { kind, text, citations, alternatives, guideSummary, referral } = message;
+  if (referral !== undefined) return <ReferralCard text={text} referral={referral} />;
+  if (kind === 'not-found') return <NotFoundCard reply={message} selection={selection} />;
+
   const findItem = (itemId: string): CatalogItem | undefined => items.find(({ id }) => id === itemId);
-  const isPath = message.kind === 'learning-path';
-  const steps = message.recommendations.flatMap(({ itemId, reason }) => {
-    const item = findItem(itemId);
-    return item ? { item, reason } : [];
-  });
+  const isReportable = citations.length + message.recommendations.length > 0;
 
   return (
-    <Entrance>
-      <Column gap="sm">
-        <LeadIn text={message.text} />
-        {message.kind === 'not-found' && (
-          <Text variant="caption" color="secondaryText">
-            {scope === 'general'
-              ? 'Try other words, or a shorter question.'
-              : 'Try other words, or switch to General to ask every book.'}
-          </Text>
-        )}
-        {message.citations.map((citation, index) => {
-          const title = findItem(citation.titleId);
-          const props = { citation, actions, number: index + 1, showsAuthor: scope === 'general' };
-          return title && <CitationCard key={index} title={title} {...props} />;
-        })}
-        {steps.map(({ item, reason }, index) => (
-          <ItemCard
-            key={item.id}
-            item={item}
-            overline={isPath ? `Step ${index + 1} · ${KIND_NAMES[item.kind]}` : KIND_NAMES[item.kind]}
-            description={reason}
-            onPress={actions.onOpenItem}
-          />
-        ))}
-        {items
-          .filter(({ id }) => message.lockedTitleIds.includes(id))
-          .map((title) => (
-            <LockedTitleCard key={title.id} title={title} actions={actions} />
-          ))}
-        {isPath && <AdoptPathButton steps={steps} onAdopted={actions.onPathAdopted} />}
-        {message.citations.length + steps.length > 0 && <ReportButton threadId={threadId} message={message} />}
+    <Column gap="sm">
+      <Column>
+        <LeadIn
+          text={text}
+          emphasis={message.situation?.name}
+          accessory={isReportable && <ReplyMenu threadId={threadId} message={message} />}
+        />
+        {isNewest && alternatives.length > 0 && <AlternativeList alternatives={alternatives} onAsk={actions.onAsk} />}
       </Column>
-    </Entrance>
+      {guideSummary && (
+        <Card gap="xs">
+          <GuideLabel isAiDrafted={guideSummary.isAiDrafted} />
+          <Text>{guideSummary.text}</Text>
+        </Card>
+      )}
+      {citations.map((citation, index) => {
+        const item = findItem(citation.titleId);
+        if (!item) return null;
+        const props = { citation, item, actions };
+        if (kind === 'answer' && index === 0) return <MainCitationCard key={index} {...props} />;
+        return <CitationCard key={index} showsExplanation={kind === 'summary'} {...props} />;
+      })}
+      <RecommendationList reply={message} items={items} actions={actions} />
+      {message.lockedTitleIds.map((itemId) => {
+        const item = findItem(itemId);
+        return item && <LockedTitleCard key={itemId} title={item} actions={actions} />;
+      })}
+    </Column>
   );
 }

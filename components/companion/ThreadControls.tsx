@@ -8,14 +8,13 @@ import { IconButton } from '../ui/IconButton';
 
 interface ThreadControlsProps {
   thread: Thread;
-  selection: ScopeSelection;
   onSelectionChange(selection: ScopeSelection): void;
 }
 
 /** The header's buttons for past conversations and a new one. */
-export function ThreadControls({ thread, selection, onSelectionChange }: ThreadControlsProps): ReactElement {
+export function ThreadControls({ thread, onSelectionChange }: ThreadControlsProps): ReactElement {
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
-  const isSending = thread.pendingQuestion !== null;
+  const { id: threadId, isSending } = thread;
 
   function openThread({ id, scope, scopeId }: ThreadSummary): void {
     setIsHistoryOpen(false);
@@ -35,7 +34,7 @@ export function ThreadControls({ thread, selection, onSelectionChange }: ThreadC
         icon="create-outline"
         label="New conversation"
         disabled={isSending}
-        onPress={() => thread.selectThread(selection)}
+        onPress={() => threadId !== undefined && thread.closeThread(threadId)}
       />
       {isHistoryOpen && (
         <ThreadHistorySheet

@@ -1,23 +1,26 @@
-import { type ComponentRef, type ReactElement, type ReactNode, useRef } from 'react';
+import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { Keyboard, type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SIZES, SPACING } from '@/constants/layout';
-import type { Scope } from '@/domain/companion/companion';
+import type { ScopeSelection } from '@/domain/companion/companion';
 import type { Thread } from '@/hooks/companion/use-thread';
 
+import { NextSteps } from './NextSteps';
 import { QuestionBubble } from './QuestionBubble';
 import type { ReplyActions } from './reply-actions';
 import { ReplyView } from './ReplyView';
+import { ThreadIntro } from './ThreadIntro';
+import { Entrance } from '../ui/Entrance';
 import { ErrorState } from '../ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
 interface ThreadViewProps {
   thread: Thread;
-  scope: Scope;
+  selection: ScopeSelection;
   actions: ReplyActions;
-  header: ReactNode;
-  emptyState: ReactElement;
+  /** False at the daily limit. */
+  canAsk: boolean;
 }
 
 function ReplySkeleton(): ReactElement {
@@ -30,11 +33,12 @@ function ReplySkeleton(): ReactElement {
 }
 
 /** The messages of a thread. It scrolls to the newest question, so that a long reply is read from its start. */
-export function ThreadView({ thread, scope, actions, header, emptyState }: ThreadViewProps): ReactElement {
+export function ThreadView({ thread, selection, actions, canAsk }: ThreadViewProps): ReactElement {
   const { id = '', conversation, loadError, pendingQuestion } = thread;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isMotionReduced = useReducedMotion();
   const newestQuestion = conversation?.messages.findLast(({ role }) => role === 'user');
+  const newestReply = conversation?.messages.findLast((message) => message.role === 'assistant');
 
   function scrollToQuestion({ nativeEvent }: LayoutChangeEvent): void {
     const y = nativeEvent.layout.y - SPACING.sm;
@@ -49,9 +53,10 @@ export function ThreadView({ thread, scope, actions, header, emptyState }: Threa
       contentContainerStyle={styles.content}
       onScrollBeginDrag={() => Keyboard.dismiss()}
     >
-      {header}
       {!conversation && (loadError ? <ErrorState error={loadError} onRetry={thread.refetch} /> : <ReplySkeleton />)}
-      {conversation?.messages.length === 0 && pendingQuestion === null && emptyState}
+      {conversation?.messages.length === 0 && pendingQuestion === null && (
+        <ThreadIntro selection={selection} actions={actions} canAsk={canAsk} />
+      )}
       {conversation?.messages.map((message) =>
         message.role === 'user' ? (
           <QuestionBubble
@@ -60,15 +65,20 @@ export function ThreadView({ thread, scope, actions, header, emptyState }: Threa
             onLayout={message === newestQuestion ? scrollToQuestion : undefined}
           />
         ) : (
-          <ReplyView
-            key={message.id}
-            threadId={id}
-            scope={scope}
-            message={message}
-            items={conversation.items}
-            actions={actions}
-          />
+          <Entrance key={message.id}>
+            <ReplyView
+              threadId={id}
+              selection={selection}
+              message={message}
+              items={conversation.items}
+              isNewest={message === newestReply}
+              actions={actions}
+            />
+          </Entrance>
         ),
+      )}
+      {canAsk && pendingQuestion === null && newestQuestion && newestReply && newestReply.referral === undefined && (
+        <NextSteps question={newestQuestion.text} reply={newestReply} actions={actions} />
       )}
       {pendingQuestion !== null && (
         <>
@@ -81,5 +91,5 @@ export function ThreadView({ thread, scope, actions, header, emptyState }: Threa
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SIZES.screenMargin, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SIZES.screenMargin, paddingVertical: SPACING.sm },
 });

@@ -3,10 +3,12 @@ import { z } from 'zod';
 import {
   conversationSchema,
   isSelectionComplete,
+  learnerSchema,
   questionTextSchema,
   reportReasonSchema,
   reportSchema,
   scopeSelectionSchema,
+  suggestionsSchema,
   threadSummarySchema,
   usageSchema,
 } from './companion';
@@ -30,9 +32,9 @@ export const listSuggestionsEndpoint = {
   method: 'get',
   path: '/v1/companion/suggestions',
   access: 'member',
-  summary: 'List first questions that have an answer in the scope',
+  summary: 'List first messages and situations that have an answer in the scope',
   request: z.object({ query: scopeSelectionSchema.refine(isSelectionComplete, INCOMPLETE_SELECTION_MESSAGE) }),
-  response: z.object({ questions: z.array(z.string()) }),
+  response: suggestionsSchema,
 } satisfies Endpoint;
 
 export const askQuestionEndpoint = {
@@ -43,7 +45,13 @@ export const askQuestionEndpoint = {
   request: z.object({
     params: threadParamsSchema,
     body: z
-      .strictObject({ ...scopeSelectionSchema.shape, messageId: idSchema, text: questionTextSchema })
+      .strictObject({
+        ...scopeSelectionSchema.shape,
+        messageId: idSchema,
+        text: questionTextSchema,
+        situationId: idSchema.optional(),
+        learner: learnerSchema.optional(),
+      })
       .refine(isSelectionComplete, INCOMPLETE_SELECTION_MESSAGE),
   }),
   response: conversationSchema.extend({ usage: usageSchema }),

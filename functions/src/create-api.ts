@@ -29,7 +29,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createMediaRoutes(dependencies, catalog),
   ];
   const writingRoutes = [
-    ...createAccountRoutes(dependencies),
+    ...createAccountRoutes(dependencies, catalog),
     ...createBillingRoutes(dependencies, catalog),
     ...createCodeRoutes(dependencies),
     ...createCompanionRoutes(dependencies, repositories),

@@ -1,11 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 
+import { useServices } from '@/contexts/ServicesContext';
 import {
   formatPassageQuestion,
-  type Scope,
+  isSelectionComplete,
   type ScopeSelection,
   scopeSelectionSchema,
 } from '@/domain/companion/companion';
+
+import { useDraft } from '../drafts/use-draft';
 
 /** `passage` is text selected in the Reader. It is the draft until the member edits or sends it. */
 type CompanionParams = Partial<ScopeSelection> & { passage?: string };
@@ -13,37 +17,34 @@ type CompanionParams = Partial<ScopeSelection> & { passage?: string };
 interface CompanionInput {
   selection: ScopeSelection;
   setSelection(selection: ScopeSelection): void;
-  /** Returns to the book or the author that was last chosen in `scope`. */
-  setScope(scope: Scope): void;
   draft: string;
   setDraft(text: string): void;
 }
 
-/** Keeps the scope in the route's params, so that other screens and links can set it. */
+/** A scope in `params`, which other screens and links can set, takes precedence over the stored one. */
 export function useCompanionInput(
-  params: CompanionParams | undefined,
+  { scope, scopeId, passage }: CompanionParams = {},
   setParams: (params: CompanionParams) => void,
 ): CompanionInput {
-  const [typedText, setTypedText] = useState('');
-  const [previousIdByScope, setPreviousIdByScope] = useState<Partial<Record<Scope, string>>>({});
-  const { data } = scopeSelectionSchema.safeParse(params);
-  const selection: ScopeSelection = data && data.scope !== 'general' ? data : { scope: 'general' };
+  const { companion } = useServices();
+  const storedSelection = useStore(companion.store, (state) => state.selection);
+  const [typedText, setTypedText] = useDraft('companionQuestion');
+  const requestedSelection = useMemo(
+    () => scopeSelectionSchema.refine(isSelectionComplete).safeParse({ scope, scopeId }).data,
+    [scope, scopeId],
+  );
 
-  function setSelection({ scope, scopeId }: ScopeSelection): void {
-    setPreviousIdByScope({ ...previousIdByScope, [selection.scope]: selection.scopeId });
-    setParams({ scope, scopeId });
-  }
+  useEffect(() => {
+    if (requestedSelection) companion.setSelection(requestedSelection);
+  }, [companion, requestedSelection]);
 
   return {
-    selection,
-    setSelection,
-    setScope(scope) {
-      if (scope !== selection.scope) setSelection({ scope, scopeId: previousIdByScope[scope] });
-    },
-    draft: params?.passage ? formatPassageQuestion(params.passage) : typedText,
+    selection: requestedSelection ?? storedSelection,
+    setSelection: (selection) => setParams({ scope: selection.scope, scopeId: selection.scopeId }),
+    draft: passage ? formatPassageQuestion(passage) : typedText,
     setDraft(text) {
       setTypedText(text);
-      if (params?.passage) setParams({ passage: undefined });
+      if (passage) setParams({ passage: undefined });
     },
   };
 }

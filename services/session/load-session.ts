@@ -10,6 +10,7 @@ import { createQueryKeys } from '../api/query-keys';
 import { SignInService } from '../auth/sign-in-service';
 import { loadBilling } from '../billing/load-billing';
 import { loadItemCache } from '../catalog/item-cache';
+import { loadCompanionService } from '../companion/companion-service';
 import { loadDownloadService } from '../downloads/download-service';
 import { loadDraftService } from '../drafts/draft-service';
 import { deleteTemporaryFiles } from '../files/member-directories';
@@ -180,6 +181,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     accountData: new AccountDataService({ api, auth, contentFiles, logger, sessionEnd, storedAccounts, uid }),
     api,
     checkout,
+    companion: await loadCompanionService(storage),
     contentFiles,
     createReaderSession: (title) =>
       createReaderSession({ contentFiles, deviceStatus, fileStore, logger, playback, records, sync }, title),

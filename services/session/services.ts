@@ -11,6 +11,7 @@ import type { SignInService } from '../auth/sign-in-service';
 import type { CheckoutService } from '../billing/checkout-service';
 import type { SettlementService } from '../billing/settlement-service';
 import type { ItemCache } from '../catalog/item-cache';
+import type { CompanionService } from '../companion/companion-service';
 import type { AppearanceService } from '../device/appearance';
 import type { DeviceStatusStore } from '../device/device-status';
 import type { DownloadService } from '../downloads/download-service';
@@ -64,6 +65,7 @@ export interface SessionServices {
   accountData: AccountDataService;
   api: ApiClient;
   checkout: CheckoutService;
+  companion: CompanionService;
   contentFiles: ContentFiles;
   createReaderSession(title: EbookTitle): ReaderSession;
   downloads: DownloadService;

@@ -6,62 +6,54 @@ import { createMember, launchAsMember } from '@/tests/e2e/support/members';
 import { captureState } from './support/capture-state';
 
 const BOOK_PATH = '/companion?scope=book&scopeId=your-first-team';
+const SITUATION = 'I have to tell a senior engineer on Thursday that his code reviews are too harsh. How do I start?';
 
-test('Companion, Book scope', async ({ page }) => {
-  await launchAsMember(page, await createMember({ plan: 'strategist' }), '/companion?scope=book');
-  await page.getByText('left today').waitFor();
-  await captureState(page, 'companion-no-book');
-
-  await getButton(page, 'Browse books').click();
-  await page.getByRole('dialog').getByRole('radio').first().waitFor();
-  await captureState(page, 'companion-book-picker');
-
-  await page.getByRole('searchbox').fill('Your First Team');
-  await page.getByRole('radio', { name: /Your First Team/ }).click();
-  await getButton(page, 'What is this book about?').waitFor();
+test('Companion, General scope', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'strategist' }), '/companion');
+  await getButton(page, 'More situations').waitFor();
   await captureState(page, 'companion-start');
 
-  await askCompanion(page, 'How do I manage someone who used to be my friend?');
+  await getButton(page, 'More situations').click();
+  await getButton(page, /Hard conversations/).click();
+  await captureState(page, 'companion-situations');
+  await getButton(page, 'Close sheet').click();
+
+  await askCompanion(page, SITUATION);
   await getCitations(page).first().waitFor();
   await captureState(page, 'companion-answer');
+
+  await getButton(page, 'Build learning path').scrollIntoViewIfNeeded();
+  await captureState(page, 'companion-follow-ups');
 
   await getButton(page, 'Report answer').click();
   await captureState(page, 'companion-report');
   await getButton(page, 'Send report').click();
-
-  await getButton(page, 'New conversation').click();
-  await askCompanion(page, 'How do I bake sourdough?');
-  await expect(page.getByText(/find this in the library/)).toBeInViewport();
-  await captureState(page, 'companion-not-found');
+  await getButton(page, 'Done').click();
 
   await getButton(page, 'Key takeaways').click();
   await page.getByText('The key ideas').waitFor();
   await captureState(page, 'companion-takeaways');
+
+  await getButton(page, 'Build learning path').click();
+  await getButton(page, 'Make this my pathway').waitFor();
+  await captureState(page, 'companion-learning-path');
 });
 
-test('Companion, Author and General scope', async ({ page }) => {
-  await launchAsMember(
-    page,
-    await createMember({ plan: 'explorer' }),
-    '/companion?scope=author&scopeId=ruth-calloway-sen',
-  );
+test('Companion, not found, safety and history', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'strategist' }), '/companion');
   await getButton(page, 'Past conversations').click();
   await getHeading(page, 'No conversations yet').waitFor();
   await captureState(page, 'companion-history-empty');
   await page.keyboard.press('Escape');
 
-  await askCompanion(page, 'How do I become a better listener?');
-  await getCitations(page).first().waitFor();
-  await captureState(page, 'companion-author');
+  await askCompanion(page, 'How many stock options should I offer a new head of sales?');
+  await expect(page.getByText(/find this in the library/)).toBeInViewport();
+  await captureState(page, 'companion-not-found');
 
-  await page.getByRole('radio', { name: 'General' }).click();
-  await askCompanion(page, 'How do I build trust?');
-  await getCitations(page).first().waitFor();
-  await captureState(page, 'companion-general');
-
-  await getButton(page, 'Build learning path').click();
-  await getButton(page, 'Make this my pathway').waitFor();
-  await captureState(page, 'companion-learning-path');
+  await getButton(page, 'New conversation').click();
+  await askCompanion(page, 'One of my team told me she has been thinking about ending it all.');
+  await getHeading(page, 'This needs a person, not a book').waitFor();
+  await captureState(page, 'companion-safety');
 
   await getButton(page, 'Past conversations').click();
   await getButton(page, /^Delete/)
@@ -75,13 +67,48 @@ test('Companion, Author and General scope', async ({ page }) => {
   await captureState(page, 'companion-delete');
 });
 
+test('Companion, Book and Author scope', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'strategist' }), '/companion');
+  await getButton(page, /^Scope/).click();
+  await captureState(page, 'companion-scope');
+
+  await page.getByRole('radio', { name: /^Book/ }).click();
+  await page.getByRole('searchbox').waitFor();
+  await page.getByRole('dialog').getByRole('radio').first().waitFor();
+  await captureState(page, 'companion-book-picker');
+
+  await page.getByRole('searchbox').fill('Your First Team');
+  await page.getByRole('radio', { name: /Your First Team/ }).click();
+  await getButton(page, 'What is this book about?').waitFor();
+  await captureState(page, 'companion-book');
+
+  await getButton(page, 'What is this book about?').click();
+  await getCitations(page).first().waitFor();
+  await captureState(page, 'companion-summary');
+
+  await askCompanion(page, 'What are good interview questions?');
+  await getButton(page, 'Ask the whole library').waitFor();
+  await captureState(page, 'companion-wider-scope');
+
+  await page.goto('/companion?scope=author&scopeId=ruth-calloway-sen');
+  await getButton(page, 'More situations').waitFor();
+  await captureState(page, 'companion-author');
+
+  await askCompanion(page, 'What if he gets defensive?');
+  await getCitations(page).first().waitFor();
+  await page.route('**/v1/companion/**', (route) => route.abort());
+  await page.reload();
+  await page.getByText('You can still read this conversation.').waitFor();
+  await captureState(page, 'companion-offline-thread');
+});
+
 test('Companion, signed out and locked', async ({ page }) => {
   await page.goto('/companion');
   await getButton(page, 'Sign in to ask').waitFor();
   await captureState(page, 'companion-guest');
 
-  await launchAsMember(page, await createMember(), BOOK_PATH);
-  await getButton(page, 'Key takeaways').click();
+  await launchAsMember(page, await createMember(), '/companion');
+  await askCompanion(page, SITUATION);
   await page.getByText('part of your plan').waitFor();
   await captureState(page, 'companion-locked');
 });

@@ -1,10 +1,7 @@
 import type { Title } from '@/domain/catalog/catalog';
-import type { Message, ScopeSelection } from '@/domain/companion/companion';
 import { createBookText } from '@/epub/book-text';
 import { readEpub } from '@/epub/read-epub';
 import { createItemText } from '@/functions/src/companion/indexing/item-text';
-import { composeReply } from '@/functions/src/companion/replies/compose-reply';
-import { createReplyContext, type ReplySources } from '@/functions/src/companion/replies/reply-context';
 
 import { buildTitle } from './catalog-builders';
 import { buildEpub, type TestChapter } from './epub-builder';
@@ -37,18 +34,4 @@ export const MANAGING_CHAPTERS = [
 export async function indexTestBook(chapters: TestChapter[], overrides: Partial<Title> = {}) {
   const book = await readEpub(buildEpub({ chapters }));
   return { book, item: buildTitle(overrides), text: createItemText(createBookText(book)) };
-}
-
-/** Asks the questions in one thread and returns the last reply. */
-export async function askInThread(sources: ReplySources, selection: ScopeSelection, ...questions: string[]) {
-  const context = createReplyContext(sources, selection);
-  const history: Message[] = [];
-  for (const text of questions.slice(0, -1)) {
-    const reply = await composeReply(context, text, history);
-    history.push(
-      { id: 'question', role: 'user', text },
-      { ...reply, id: 'reply', role: 'assistant', isReported: false },
-    );
-  }
-  return composeReply(context, questions.at(-1)!, history);
 }

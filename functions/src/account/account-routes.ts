@@ -19,10 +19,11 @@ import { consumeClientRateLimit, consumeRateLimit } from './rate-limit';
 import { readAccount } from './read-account';
 import { getUserDocument } from './user-document';
 import { confirmPasskeys } from '../auth/passkey-repository';
+import type { CatalogRepository } from '../catalog/catalog-repository';
 import type { ServerDependencies } from '../dependencies';
 import { createRoute, type Route } from '../http/route';
 
-export function createAccountRoutes(dependencies: ServerDependencies): Route[] {
+export function createAccountRoutes(dependencies: ServerDependencies, catalog: CatalogRepository): Route[] {
   const { auth, clock, firestore, mailer, objectStore } = dependencies;
   return [
     createRoute(getAccountEndpoint, async ({ member }) => {
@@ -63,7 +64,7 @@ export function createAccountRoutes(dependencies: ServerDependencies): Route[] {
 
     createRoute(exportAccountEndpoint, async ({ member }) => {
       await consumeRateLimit(dependencies, 'exports', member.uid);
-      return exportAccount(dependencies, member.uid);
+      return exportAccount(dependencies, await catalog.loadIndex(), member.uid);
     }),
 
     createRoute(deleteAccountEndpoint, async ({ member }) => {

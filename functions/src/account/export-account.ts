@@ -6,6 +6,8 @@ import type { EndpointResponse } from '@/domain/api/endpoint';
 import { readAccount } from './read-account';
 import { getUserDocument } from './user-document';
 import { listPasskeys } from '../auth/passkey-repository';
+import type { CatalogIndex } from '../catalog/catalog-index';
+import { filterExportedDocument } from '../companion/threads/export-filter';
 import type { ServerDependencies } from '../dependencies';
 
 /** Looking for subcollections costs one request per document. These collections are large and have none. */
@@ -30,6 +32,7 @@ async function readDescendants(document: DocumentReference): Promise<DocumentEnt
 
 export async function exportAccount(
   dependencies: ServerDependencies,
+  catalog: CatalogIndex,
   uid: string,
 ): Promise<EndpointResponse<typeof exportAccountEndpoint>> {
   const userDocument = getUserDocument(dependencies.firestore, uid);
@@ -39,6 +42,8 @@ export async function exportAccount(
     userDocument.get(),
     readDescendants(userDocument),
   ]);
-  const documents = { [userDocument.path]: userSnapshot.data() ?? {}, ...Object.fromEntries(descendants) };
+  const access = { catalog, entitlements: account };
+  const entries = descendants.map(([path, fields]) => [path, filterExportedDocument(access, path, fields)]);
+  const documents = { [userDocument.path]: userSnapshot.data() ?? {}, ...Object.fromEntries(entries) };
   return { exportedAt: dependencies.clock.getNowMs(), account, passkeys, documents };
 }

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { ApiError } from '@/domain/api/api-error';
 import type { EndpointResponse } from '@/domain/api/endpoint';
-import type { Message } from '@/domain/companion/companion';
+import { type Message, promptSchema, scopeSelectionSchema } from '@/domain/companion/companion';
 import {
   askQuestionEndpoint,
   deleteThreadEndpoint,
@@ -15,12 +15,12 @@ import {
 } from '@/domain/companion/companion-endpoints';
 
 import { composeReply } from './replies/compose-reply';
-import { createReplyContext, type ReplySources } from './replies/reply-context';
-import { suggestQuestions } from './replies/suggestions';
+import { createReplyContext, NEW_LEARNER, type ReplySources } from './replies/reply-context';
+import { listSuggestions } from './replies/suggestions';
 import { Library } from './retrieval/library';
-import { createConversation } from './threads/conversation';
+import { type Access, createConversation } from './threads/conversation';
 import { ThreadRepository } from './threads/thread-repository';
-import { assertQuestionAllowed, calculateUsage, type QuestionCounter } from './threads/usage';
+import { assertQuestionAllowed, calculateUsage, countsAgainstLimit, type QuestionCounter } from './threads/usage';
 import { readEntitlements } from '../account/user-document';
 import type { ContentRepositories } from '../catalog/content-repositories';
 import type { ServerDependencies } from '../dependencies';
@@ -34,13 +34,21 @@ export function createCompanionRoutes(dependencies: ServerDependencies, reposito
   const mutexByUid = new LRUCache<string, Mutex>({ max: 1000, memoMethod: () => new Mutex() });
   const createThreadRepository = ({ uid }: Member): ThreadRepository => new ThreadRepository(dependencies, uid);
 
-  async function loadSources({ uid }: Member): Promise<ReplySources> {
+  async function loadAccess({ uid }: Member): Promise<Access> {
     const [catalog, entitlements] = await Promise.all([
       repositories.catalog.loadIndex(),
       readEntitlements(dependencies, uid),
     ]);
-    await library.refreshSketches(catalog);
-    return { library, catalog, entitlements };
+    return { catalog, entitlements };
+  }
+
+  async function loadSources(member: Member, learner = NEW_LEARNER): Promise<ReplySources> {
+    const access = await loadAccess(member);
+    const [outlines] = await Promise.all([
+      repositories.outlines.loadOutlines(access.catalog),
+      library.refreshSketches(access.catalog),
+    ]);
+    return { ...access, library, outlines, learner };
   }
 
   async function askQuestion({
@@ -48,18 +56,23 @@ export function createCompanionRoutes(dependencies: ServerDependencies, reposito
     params,
     body,
   }: RouteRequest<AskEndpoint>): Promise<EndpointResponse<AskEndpoint>> {
-    const { messageId, text: question, ...selection } = body;
+    const [prompt, selection] = [promptSchema.parse(body), scopeSelectionSchema.parse(body)];
+    const { messageId } = body;
     const threads = createThreadRepository(member);
     const readThreadState = (): Promise<[Message[], QuestionCounter]> =>
       Promise.all([threads.listMessages(params.threadId), threads.readQuestionCounter()]);
-    const [sources, [history, previousCounter]] = await Promise.all([loadSources(member), readThreadState()]);
+    const [sources, [history, previousCounter]] = await Promise.all([
+      loadSources(member, body.learner),
+      readThreadState(),
+    ]);
     const { plan } = sources.entitlements;
 
     if (!history.some(({ id }) => id === messageId)) {
-      assertQuestionAllowed(previousCounter, plan);
+      const isCounted = countsAgainstLimit(prompt, history);
+      if (isCounted) assertQuestionAllowed(previousCounter, plan);
       const context = createReplyContext(sources, selection);
-      const reply = await composeReply(context, question, history);
-      const exchange = { messageId, question, reply, selection, scopeName: context.scopeName };
+      const reply = await composeReply(context, prompt, history);
+      const exchange = { messageId, prompt, reply, selection, isCounted, scopeName: context.scopeName };
       await threads.appendExchange(params.threadId, exchange, plan);
     }
 
@@ -80,21 +93,21 @@ export function createCompanionRoutes(dependencies: ServerDependencies, reposito
       return calculateUsage(counter, plan);
     }),
 
-    createRoute(listSuggestionsEndpoint, async ({ member, query }) => ({
-      questions: await suggestQuestions(createReplyContext(await loadSources(member), query)),
-    })),
+    createRoute(listSuggestionsEndpoint, async ({ member, query }) =>
+      listSuggestions(createReplyContext(await loadSources(member), query)),
+    ),
 
     createRoute(listThreadsEndpoint, async ({ member }) => ({
       threads: await createThreadRepository(member).listThreads(),
     })),
 
     createRoute(getThreadEndpoint, async ({ member, params: { threadId } }) => {
-      const [sources, messages] = await Promise.all([
-        loadSources(member),
+      const [access, messages] = await Promise.all([
+        loadAccess(member),
         createThreadRepository(member).listMessages(threadId),
       ]);
       if (messages.length === 0) throw new ApiError(404, 'not_found', `no thread has threadId "${threadId}"`);
-      return createConversation(sources, messages);
+      return createConversation(access, messages);
     }),
 
     createRoute(deleteThreadEndpoint, async ({ member, params }) => {

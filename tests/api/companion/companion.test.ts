@@ -98,11 +98,15 @@ describe('threads', () => {
 
   test.each([
     ['a blank question', '  ', {}],
-    ['a question of 501 characters', 'a'.repeat(501), {}],
+    ['a question of 1,001 characters', 'a'.repeat(1001), {}],
     ['Book scope without a title', 'anger', { scope: 'book' } as const],
     ['a body that sets the plan', 'anger', { plan: 'visionary' } as object],
   ])('refuses %s', async (_description, text, overrides) => {
     await expect(askQuestion(text, overrides)).rejects.toMatchObject({ status: 400 });
+  });
+
+  test('answers a question of 1,000 characters', async () => {
+    expect((await askQuestion('anger '.repeat(200).slice(0, 1000))).messages).toHaveLength(2);
   });
 
   test('withholds stored quotations after the plan lapses', async () => {
@@ -173,6 +177,12 @@ describe('daily limit', () => {
 
   test('does not count a failed request', async () => {
     await expect(askQuestion('anger', { scope: 'book', scopeId: 'unknown' })).rejects.toMatchObject({ status: 404 });
+
+    expect(await getRemainingCount()).toBe(20);
+  });
+
+  test.each(['Hello!', 'Thanks, that helps'])('does not count "%s"', async (text) => {
+    await askQuestion(text);
 
     expect(await getRemainingCount()).toBe(20);
   });

@@ -1,68 +1,26 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/domain/api/api-error';
-import type { Citation, Conversation, Reply } from '@/domain/companion/companion';
 import {
   askQuestionEndpoint,
   deleteThreadEndpoint,
   getThreadEndpoint,
   getUsageEndpoint,
-  listSuggestionsEndpoint,
   listThreadsEndpoint,
   reportAnswerEndpoint,
 } from '@/domain/companion/companion-endpoints';
 import { createLockedReply, createReply } from '@/functions/src/companion/replies/standard-replies';
 
-import { buildTitle } from '../../support/catalog-builders';
+import { BOOK_PATH, buildConversation, createCompanionDevice, sendQuestion, setReply, USAGE } from './companion-device';
 import { pressControl, renderApp } from '../../support/render-app';
 import { TestDevice } from '../../support/test-device';
 
-const BOOK_PATH = 'companion?scope=book&scopeId=test-title';
-const USAGE = { limit: 20, remainingCount: 17, resetsAt: 0 };
-const CITATION: Citation = {
-  titleId: 'test-title',
-  chapter: 1,
-  chapterName: 'Chapter 2',
-  snippet: 'Name the outcome.',
-  cfiRange: 'epubcfi(/6/4!/4/2,/1:0,/1:17)',
-  startSec: 70,
-  isStartCut: false,
-  isEndCut: false,
-};
-const PATH_REPLY = createReply('learning-path', 'Here is a path.', {
-  recommendations: [{ itemId: 'test-title', reason: 'On delegation.' }],
-});
-
 let device: TestDevice;
-let reply: Reply;
-
-function buildConversation(text: string): Conversation {
-  return {
-    items: [buildTitle()],
-    messages: [
-      { id: 'question', role: 'user', text },
-      { ...reply, id: 'reply', role: 'assistant', isReported: false },
-    ],
-  };
-}
-
-async function sendQuestion(text = 'How do I delegate?') {
-  await fireEvent.changeText(await screen.findByLabelText('Your question'), text);
-  await pressControl('Send');
-}
 
 const getAskRequests = () => device.server.getRequests(askQuestionEndpoint);
 
 beforeEach(() => {
-  reply = createReply('answer', 'Ada Stone speaks to this here.', { citations: [CITATION] });
-  device = new TestDevice();
-  device.server.account = { plan: 'explorer' };
-  device.server.setHandler(getUsageEndpoint, () => USAGE);
-  device.server.setHandler(listSuggestionsEndpoint, () => ({ questions: ['How do I build trust?'] }));
-  device.server.setHandler(askQuestionEndpoint, ({ body }) => ({
-    ...buildConversation(body.text),
-    usage: { ...USAGE, remainingCount: 16 },
-  }));
+  device = createCompanionDevice();
 });
 
 test('asks a guest to sign in', async () => {
@@ -80,17 +38,17 @@ test('answers a suggested question with a quotation', async () => {
 });
 
 test('counts down the questions left', async () => {
-  await renderApp(BOOK_PATH, device);
+  await renderApp('companion', device);
 
   await sendQuestion();
 
-  expect(await screen.findByText('16 of 20 left today')).toBeOnTheScreen();
+  expect(await screen.findByText('· 16 of 20 left today')).toBeOnTheScreen();
 });
 
 test('asks in the scope of the chosen author', async () => {
   await renderApp('companion', device);
-  await pressControl('Author', 'radio');
-  await pressControl('Browse authors');
+  await pressControl('Scope: Whole library');
+  await pressControl(/^Author/, 'radio');
   await pressControl(/Ada Stone/, 'radio');
 
   await sendQuestion();
@@ -118,9 +76,9 @@ test('drafts a question from a passage of the Reader', async () => {
 test('names the limit of a question that is too long', async () => {
   await renderApp(BOOK_PATH, device);
 
-  await fireEvent.changeText(await screen.findByLabelText('Your question'), 'a'.repeat(501));
+  await fireEvent.changeText(await screen.findByLabelText('Your question'), 'a'.repeat(1001));
 
-  expect(screen.getByText('A question can have up to 500 characters.')).toBeOnTheScreen();
+  expect(screen.getByText('A question can have up to 1,000 characters.')).toBeOnTheScreen();
 });
 
 test('keeps the draft when offline', async () => {
@@ -147,7 +105,7 @@ test('retries with the same IDs, so that the question counts once', async () => 
 
 test('offers Visionary after a 429', async () => {
   await renderApp(BOOK_PATH, device);
-  await screen.findByText('17 of 20 left today');
+  await screen.findByText('· 17 left');
   device.server.setHandler(askQuestionEndpoint, () => Promise.reject(new ApiError(429, 'daily_limit_reached', '')));
   device.server.setHandler(getUsageEndpoint, () => ({ ...USAGE, remainingCount: 0 }));
 
@@ -158,18 +116,18 @@ test('offers Visionary after a 429', async () => {
 
 test('shows the new limit after an upgrade', async () => {
   await renderApp(BOOK_PATH, device);
-  await screen.findByText('17 of 20 left today');
+  await screen.findByText('· 17 left');
   device.server.account = { plan: 'visionary' };
   device.server.setHandler(getUsageEndpoint, () => ({ ...USAGE, limit: 200, remainingCount: 197 }));
 
   await act(async () => device.services.account.refreshInBackground());
 
-  expect(await screen.findByText('197 of 200 left today')).toBeOnTheScreen();
+  expect(await screen.findByText('· 197 left')).toBeOnTheScreen();
 });
 
 test('opens Plans from a locked title', async () => {
   device.server.account = { plan: 'none' };
-  reply = createLockedReply(['test-title']);
+  setReply(device, createLockedReply(['test-title']));
   await renderApp('companion', device);
   await sendQuestion();
 
@@ -195,7 +153,8 @@ describe('learning path', () => {
   const getPathway = () => device.services.pathways.store.getState().currentPathway;
 
   beforeEach(async () => {
-    reply = PATH_REPLY;
+    const recommendations = [{ itemId: 'test-title', reason: 'On delegation.' }];
+    setReply(device, createReply('learning-path', 'Here is a path.', { recommendations }));
     await renderApp(BOOK_PATH, device);
     await pressControl('Build learning path');
   });

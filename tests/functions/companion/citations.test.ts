@@ -8,14 +8,14 @@ import {
   parseChapterReference,
 } from '@/functions/src/companion/replies/chapters';
 import { selectKeySentences } from '@/functions/src/companion/replies/key-sentences';
-import { askInThread, buildChapter, indexTestBook } from '@/tests/support/companion-books';
-import { createMemorySources } from '@/tests/support/companion-sources';
+import { buildChapter, indexTestBook } from '@/tests/support/companion-books';
+import { askInThread, createMemorySources } from '@/tests/support/companion-sources';
 import { readCfiText } from '@/tests/support/resolve-cfi';
 
 async function citeParagraph(paragraph: string, question: string) {
   const entry = await indexTestBook([buildChapter('Opening', paragraph)]);
   const { citations } = await askInThread(createMemorySources([entry]), { scope: 'general' }, question);
-  return { ...citations[0]!, resolvedText: await readCfiText(entry.book, citations[0]!.cfiRange) };
+  return { ...citations[0]!, resolvedText: await readCfiText(entry.book, citations[0]!.cfiRange!) };
 }
 
 function buildContents(...entries: [name: string, depth: number][]) {

@@ -67,6 +67,10 @@ export function getAlternatives(term: string): ReadonlyMap<string, number> {
   return ALTERNATIVES_BY_TERM.get(term) ?? new Map([[term, 1]]);
 }
 
+export function isPhraseTerm(term: string): boolean {
+  return PHRASE_TERMS.has(term);
+}
+
 export function isThesaurusTerm(term: string): boolean {
   return ALTERNATIVES_BY_TERM.has(term);
 }

@@ -1,9 +1,11 @@
 import { collapse } from 'foliate-js/epubcfi.js';
 
 import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion/companion';
+import type { AnchoredIdea, Quotation } from '@/domain/guide/anchored-guide';
 
 import { formatChapterName } from './chapters';
 import { dependsOnContext, hasBalancedQuotes } from './sentence-style';
+import type { CatalogEntry } from '../../catalog/catalog-index';
 import type { TitleIndex } from '../retrieval/title-index';
 
 /** A passage shorter than this takes in its neighbours, because one short sentence seldom makes a whole point. */
@@ -54,17 +56,35 @@ function joinCfiRanges(firstCfiRange: string, lastCfiRange: string): string {
   return `epubcfi(${paths.map((steps) => steps.join('')).join(',')})`;
 }
 
-export function createCitation(titleId: string, index: TitleIndex, passage: Passage): Citation {
+export function createQuotationCitation(item: CatalogEntry, index: TitleIndex, quotation: Quotation): Citation {
+  const target = index.chapters[quotation.chapter]?.target;
+  return {
+    ...quotation,
+    titleId: item.id,
+    contentVersion: item.contentVersion,
+    chapterName: formatChapterName(index.chapters, quotation.chapter),
+    ...(target?.kind === 'lesson' && { lessonId: target.lessonId }),
+  };
+}
+
+export function createIdeaCitation(item: CatalogEntry, index: TitleIndex, idea: AnchoredIdea): Citation {
+  const { id, headline, explanation, action, quotation } = idea;
+  const isAiDrafted = index.guide?.draftedBy === 'ai';
+  return {
+    ...createQuotationCitation(item, index, quotation),
+    idea: { id, headline, explanation, action, isAiDrafted },
+  };
+}
+
+export function createPassageCitation(item: CatalogEntry, index: TitleIndex, passage: Passage): Citation {
   const first = index.getSentence(passage.firstIndex);
   const last = index.getSentence(passage.lastIndex);
-  return {
-    titleId,
+  return createQuotationCitation(item, index, {
     chapter: first.chapter,
-    chapterName: formatChapterName(index.chapters, first.chapter),
     snippet: getPassageText(index, passage),
-    cfiRange: joinCfiRanges(first.cfiRange ?? '', last.cfiRange ?? ''),
+    cfiRange: first.cfiRange && last.cfiRange && joinCfiRanges(first.cfiRange, last.cfiRange),
     startSec: first.startSec,
     isStartCut: first.isStartCut,
     isEndCut: last.isEndCut,
-  };
+  });
 }

@@ -14,6 +14,9 @@ const CONCRETE_TERM_FACTOR = 0.6;
 const TERM_COUNT_SMOOTHING = 3;
 /** Writers tend to put their point at the start or the end of a paragraph. */
 const MID_PARAGRAPH_FACTOR = 0.8;
+/** A writer often states a common view only to reject it in the next sentence. */
+const REBUTTAL_PATTERN = /^\W*(but|yet|nevertheless|however|still|on the contrary)\b/i;
+const REBUTTED_FACTOR = 0.2;
 const REPEATED_TERM_FACTOR = 0.9;
 const MIN_SPACING_FACTOR = 0.3;
 
@@ -38,7 +41,12 @@ function listCandidates(sentences: readonly Sentence[]): Candidate[] {
       (other) => sentences[other]?.paragraphIndex === sentence.paragraphIndex,
     );
     const centrality = calculateSum(terms.map(scoreTerm)) / (terms.length + TERM_COUNT_SMOOTHING);
-    const score = centrality * rateGenerality(sentence) * (isMidParagraph ? MID_PARAGRAPH_FACTOR : 1);
+    const isRebutted = REBUTTAL_PATTERN.test(sentences[index + 1]?.text ?? '');
+    const score =
+      centrality *
+      rateGenerality(sentence) *
+      (isMidParagraph ? MID_PARAGRAPH_FACTOR : 1) *
+      (isRebutted ? REBUTTED_FACTOR : 1);
     return { sentence, terms, score, position: index / sentences.length };
   });
   return candidates.sort((left, right) => right.score - left.score).slice(0, MAX_CANDIDATE_COUNT);

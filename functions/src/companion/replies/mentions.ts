@@ -7,8 +7,10 @@ import { splitWords } from '../language/terms';
 
 const NAME_WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 /** A title is often an ordinary phrase, such as "the prince", so it is a mention only next to one of these cues. */
-const TITLE_CUE_BEFORE_PATTERN = /(^|\b(in|of|from|does|to))\W*$/i;
+const TITLE_CUE_BEFORE_PATTERN = /(^|^what(['’]?s| is)|\b(in|of|from|does|to))\W*$/i;
 const TITLE_CUE_AFTER_PATTERN = /^\W*($|(says?|teach(es)?|about|what|how|why)\b)/i;
+/** A colleague can share an author's name, so it is a mention only at the start of a message or after one of these. */
+const AUTHOR_CUE_BEFORE_PATTERN = /(^|\b(does|did|would|according to|by|from|of|was|is))\W*$/i;
 
 interface Mention {
   textBefore: string;
@@ -41,21 +43,25 @@ function isTitleMention(mention: Mention | null): mention is Mention {
   );
 }
 
+function isAuthorMention(mention: Mention | null): boolean {
+  return mention !== null && AUTHOR_CUE_BEFORE_PATTERN.test(mention.textBefore);
+}
+
 /** A General question that names a title or an author is answered in that scope. */
 export function narrowScope(context: ReplyContext, question: string): ReplyContext {
   if (context.scope === 'book') return context;
   const findMention = createMentionFinder(question);
   const isDistinctive = (name: string): boolean => !isEnglishWord(normalizeSearchText(name));
 
-  const title = context.items.find(
-    ({ hasEbook, name }) => hasEbook && isTitleMention(findMention(name)) && isDistinctive(name),
-  );
+  const title = context.items.find(({ name }) => isTitleMention(findMention(name)) && isDistinctive(name));
   if (title) return createReplyContext(context, { scope: 'book', scopeId: title.id });
   if (context.scope === 'author') return context;
 
   const author = context.catalog
     .listAuthors()
-    .find(({ name }) => [name, name.replace(/.* /, '')].some((form) => findMention(form) && isDistinctive(form)));
+    .find(({ name }) =>
+      [name, name.replace(/.* /, '')].some((form) => isAuthorMention(findMention(form)) && isDistinctive(form)),
+    );
   return author ? createReplyContext(context, { scope: 'author', scopeId: author.id }) : context;
 }
 

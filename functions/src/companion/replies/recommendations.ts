@@ -1,47 +1,100 @@
-import { formatAuthorNames } from '@/domain/catalog/catalog';
-import { formatCount } from '@/domain/common/format';
 import type { Reply } from '@/domain/companion/companion';
 
 import type { CompanionRequest } from './parse-request';
-import { addItemsWithSharedTopics, findItemsOnTopic, type RelatedItem, sampleTopics } from './related-items';
+import { listNearbySituations } from './prompts';
+import {
+  findGoalItems,
+  findItemsWithSharedTopics,
+  findNextItems,
+  findTopicItems,
+  type RelatedItem,
+  sampleTopics,
+} from './related-items';
 import type { ReplyContext } from './reply-context';
-import { createReply, formatList, NOT_FOUND_REPLY } from './standard-replies';
-import { hasTopic } from '../retrieval/concepts';
+import { createReply, NOT_FOUND_REPLY } from './standard-replies';
+import type { SituationMatch } from '../retrieval/match-situation';
 
 const MAX_RECOMMENDATION_COUNT = 3;
 const MAX_PATH_LENGTH = 5;
-const MAX_NAMED_TOPIC_COUNT = 2;
+/** Leaves room in a path for the member's goals. */
+const MAX_TOPIC_STEP_COUNT = 3;
 
-async function findRelatedItems(context: ReplyContext, { topic }: CompanionRequest): Promise<RelatedItem[]> {
-  if (hasTopic(topic)) return findItemsOnTopic(context, topic);
-  if (context.scope === 'general') return sampleTopics(context, MAX_PATH_LENGTH);
-  return context.items.filter(({ isListed }) => isListed).map((item) => ({ item, topics: item.topics }));
+const ALL_FINISHED_REPLY = createReply('notice', 'You’ve finished everything that I would suggest for this.');
+
+/** Keeps the first occurrence of each item that the member has not finished. */
+function removeFinishedItems({ learner }: ReplyContext, relatedItems: readonly RelatedItem[]): RelatedItem[] {
+  const excludedIds = new Set(learner.finishedItemIds);
+  return relatedItems.filter(({ item }) => !excludedIds.has(item.id) && excludedIds.add(item.id));
 }
 
-function formatReason({ item, topics, chapterName }: RelatedItem): string {
-  const subject = formatList(topics.slice(0, MAX_NAMED_TOPIC_COUNT)).toLowerCase() || 'this';
-  if (item.kind === 'course') return `${formatCount(item.lessonCount, 'guided lesson')} on ${subject}.`;
-  if (chapterName && topics.length === 0) return `Takes this up in “${chapterName}”.`;
-  return `${formatAuthorNames(item)} on ${subject}${chapterName ? `, above all in “${chapterName}”` : ''}.`;
+/** Returns the items on the request's topic or, without one, those of a Book or Author scope. */
+async function findSeedItems(
+  context: ReplyContext,
+  request: CompanionRequest,
+  match: SituationMatch,
+): Promise<RelatedItem[]> {
+  if (request.topicMessages.length > 0) return findTopicItems(context, request, match);
+  if (context.scope === 'general') return [];
+  const items = context.items.filter(({ isListed }) => isListed);
+  return items.map((item) => ({
+    item,
+    reason: context.scope === 'book' ? 'The one you asked about.' : `By ${context.scopeName}.`,
+  }));
 }
 
 function createItemReply(kind: Reply['kind'], text: string, relatedItems: readonly RelatedItem[]): Reply {
-  if (relatedItems.length === 0) return NOT_FOUND_REPLY;
-  const recommendations = relatedItems.map((related) => ({ itemId: related.item.id, reason: formatReason(related) }));
-  return createReply(kind, text, { recommendations });
+  if (relatedItems.length === 0) return ALL_FINISHED_REPLY;
+  return createReply(kind, text, {
+    recommendations: relatedItems.map(({ item, reason }) => ({ itemId: item.id, reason })),
+  });
 }
 
-export async function composeRecommendations(context: ReplyContext, request: CompanionRequest): Promise<Reply> {
-  const relatedItems = await findRelatedItems(context, request);
-  const asksForNextBook = context.scope === 'book' && !hasTopic(request.topic);
-  const items = asksForNextBook ? addItemsWithSharedTopics(context, relatedItems).slice(1) : relatedItems;
-  return createItemReply('recommendations', 'Here is where I would start.', items.slice(0, MAX_RECOMMENDATION_COUNT));
+function createNotFoundReply(match: SituationMatch): Reply {
+  return { ...NOT_FOUND_REPLY, alternatives: listNearbySituations(match) };
 }
 
-/** A path starts with the closest title, widens to related ones, and ends with courses that practise the ideas. */
-export async function composeLearningPath(context: ReplyContext, request: CompanionRequest): Promise<Reply> {
-  const steps = addItemsWithSharedTopics(context, await findRelatedItems(context, request))
-    .slice(0, MAX_PATH_LENGTH)
-    .sort((left, right) => Number(left.item.kind === 'course') - Number(right.item.kind === 'course'));
-  return createItemReply('learning-path', 'Here is a path through the library, in order.', steps);
+export async function composeRecommendations(
+  context: ReplyContext,
+  request: CompanionRequest,
+  match: SituationMatch,
+): Promise<Reply> {
+  const seedItems = await findSeedItems(context, request, match);
+  const hasTopic = request.topicMessages.length > 0;
+  if (hasTopic && seedItems.length === 0) return createNotFoundReply(match);
+
+  const items = hasTopic
+    ? seedItems
+    : [
+        ...(context.scope === 'author' ? seedItems : []),
+        ...findItemsWithSharedTopics(context, seedItems),
+        ...findGoalItems(context),
+        ...sampleTopics(context),
+      ];
+  const recommendedItems = removeFinishedItems(context, items).slice(0, MAX_RECOMMENDATION_COUNT);
+  return createItemReply('recommendations', 'Here is where I would start.', recommendedItems);
+}
+
+/** A path starts with the conversation's topic, goes on to the member's goals, and is filled up with related items. */
+export async function composeLearningPath(
+  context: ReplyContext,
+  request: CompanionRequest,
+  match: SituationMatch,
+): Promise<Reply> {
+  const seedItems = await findSeedItems(context, request, match);
+  if (request.topicMessages.length > 0 && seedItems.length === 0) return createNotFoundReply(match);
+
+  const goalItems = findGoalItems(context);
+  const steps = removeFinishedItems(context, [
+    ...removeFinishedItems(context, seedItems).slice(0, MAX_TOPIC_STEP_COUNT),
+    ...goalItems,
+    ...seedItems,
+    ...findNextItems(context, match),
+    ...findItemsWithSharedTopics(context, [...seedItems, ...goalItems]),
+    ...(seedItems.length === 0 ? sampleTopics(context) : []),
+  ]);
+  return createItemReply(
+    'learning-path',
+    'Here is a path through the library, in order.',
+    steps.slice(0, MAX_PATH_LENGTH),
+  );
 }

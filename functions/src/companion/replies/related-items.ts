@@ -1,79 +1,105 @@
 import { formatChapterName } from './chapters';
+import type { CompanionRequest } from './parse-request';
 import type { ReplyContext } from './reply-context';
-import { searchTitles, type TitleMatch } from './search-titles';
+import { searchByQuestion } from './search-titles';
+import { formatList } from './standard-replies';
 import type { CatalogEntry } from '../../catalog/catalog-index';
 import { calculateLabelCoverage, extractConcepts } from '../retrieval/concepts';
+import { listGuidedSections } from '../retrieval/guided-sections';
+import { findItemsForGoal } from '../retrieval/match-goal';
+import { isCovered, matchSituation, type SituationMatch } from '../retrieval/match-situation';
+import { findSituation } from '../situations/taxonomy';
 
-/** An editor's topic is better evidence of what an item is about than a passage in it. */
-const METADATA_WEIGHT = 3;
-const MIN_METADATA_COVERAGE = 0.5;
-const MIN_SCORE_RATIO = 0.4;
+const MIN_SECTION_SCORE_RATIO = 0.25;
+const MIN_LABEL_COVERAGE = 0.5;
+const MAX_NAMED_TOPIC_COUNT = 2;
+const MAX_SAMPLED_TOPIC_COUNT = 20;
 
 export interface RelatedItem {
   item: CatalogEntry;
-  /** The item's topics that relate it to the request. */
-  topics: string[];
-  /** The chapter that best addresses the request. Chapter names are public, so a locked title has one too. */
-  chapterName?: string;
+  /** Holds no paid text: section names and topics are public. */
+  reason: string;
 }
 
-function getBestChapterName({ index, sentenceMatches: [best] }: TitleMatch): string | undefined {
-  return best && formatChapterName(index.chapters, index.getSentence(best.sentenceIndex).chapter);
+function formatTopics(topics: readonly string[]): string {
+  return formatList(topics.slice(0, MAX_NAMED_TOPIC_COUNT)).toLowerCase();
 }
 
-/** Finds the listed titles and courses about `topic` by their names, their topics and their text, best first. */
-export async function findItemsOnTopic(context: ReplyContext, topic: string): Promise<RelatedItem[]> {
+/** Finds the listed items on the request's topic by their guides, then their names and topics, then their text. */
+export async function findTopicItems(
+  context: ReplyContext,
+  request: CompanionRequest,
+  { classification }: SituationMatch,
+): Promise<RelatedItem[]> {
   const items =
-    context.scope === 'author' ? context.items.filter(({ isListed }) => isListed) : context.catalog.listedEntries;
-  const concepts = extractConcepts(topic);
-  const matches = await searchTitles(
-    context,
-    items.filter(({ hasEbook }) => hasEbook),
-    topic,
-  );
-
-  const rankedItems = items
-    .map((item) => {
-      const match = matches.find(({ title }) => title === item);
-      const coverage = calculateLabelCoverage(concepts, [item.name, ...item.topics]);
-      return {
-        item,
-        match,
-        score: (match?.score ?? 0) + (coverage >= MIN_METADATA_COVERAGE ? METADATA_WEIGHT * coverage : 0),
-      };
-    })
-    .sort((left, right) => right.score - left.score);
-  const minScore = (rankedItems[0]?.score ?? 0) * MIN_SCORE_RATIO;
-
-  return rankedItems
-    .filter(({ score }) => score > minScore)
-    .map(({ item, match }) => ({
+    context.scope === 'author' ? context.items.filter(({ isListed }) => isListed) : [...context.catalog.listedEntries];
+  const match = matchSituation(classification, listGuidedSections(context.outlines, items));
+  const minScore = (match.sections[0]?.score ?? 0) * MIN_SECTION_SCORE_RATIO;
+  const guidedItems = match.sections
+    .filter(({ score }) => score >= minScore)
+    .map(({ section: { item, name }, situationId }) => ({
       item,
-      topics: item.topics.filter((name) => calculateLabelCoverage(concepts, [name]) >= MIN_METADATA_COVERAGE),
-      chapterName: match && getBestChapterName(match),
+      reason: `See “${name}”, on ${findSituation(situationId)?.name}.`,
     }));
+
+  const concepts = extractConcepts(request.topic);
+  const labelledItems = items
+    .filter(({ name, topics }) => calculateLabelCoverage(concepts, [name, ...topics]) >= MIN_LABEL_COVERAGE)
+    .map((item) => ({ item, reason: `On ${formatTopics(item.topics) || 'this subject'}.` }));
+  if (isCovered(match)) return [...guidedItems, ...labelledItems];
+
+  const matches = await searchByQuestion({ ...context, items }, request, match);
+  const matchedItems = matches.map(({ title, index, sentenceMatches: [best] }) => {
+    const chapterName = formatChapterName(index.chapters, index.getSentence(best?.sentenceIndex ?? 0).chapter);
+    return { item: title, reason: `Takes this up in “${chapterName}”.` };
+  });
+  return [...labelledItems, ...matchedItems];
 }
 
-/** Returns `seedItems`, then the listed items that share the most topics with them. */
-export function addItemsWithSharedTopics({ catalog }: ReplyContext, seedItems: readonly RelatedItem[]): RelatedItem[] {
+/** Returns the listed items that take up the situations that usually follow the matched one. */
+export function findNextItems({ catalog, outlines }: ReplyContext, { situation }: SituationMatch): RelatedItem[] {
+  const sections = listGuidedSections(outlines, catalog.listedEntries);
+  return (situation?.nextIds ?? []).flatMap((situationId) =>
+    sections
+      .filter(({ situations }) => situations.includes(situationId))
+      .map(({ item }) => ({ item, reason: `For what often comes next: ${findSituation(situationId)?.name}.` })),
+  );
+}
+
+/** Returns the best unfinished item for each of the member's goals. */
+export function findGoalItems({ catalog, outlines, learner }: ReplyContext): RelatedItem[] {
+  const items = catalog.listedEntries.filter(({ id }) => !learner.finishedItemIds.includes(id));
+  const sections = listGuidedSections(outlines, items);
+  return learner.goals.flatMap((goal) =>
+    findItemsForGoal(sections, goal)
+      .slice(0, 1)
+      .map((item) => ({ item, reason: `For your ${goal} goal.` })),
+  );
+}
+
+/** Returns the other listed items that share topics with `seedItems`, those that share the most first. */
+export function findItemsWithSharedTopics({ catalog }: ReplyContext, seedItems: readonly RelatedItem[]): RelatedItem[] {
   const seedTopics = new Set(seedItems.flatMap(({ item }) => item.topics));
-  const otherItems = catalog.listedEntries
-    .filter((item) => !seedItems.some((seed) => seed.item.id === item.id))
+  const seedIds = new Set(seedItems.map(({ item }) => item.id));
+  return catalog.listedEntries
+    .filter(({ id }) => !seedIds.has(id))
     .map((item) => ({ item, topics: item.topics.filter((name) => seedTopics.has(name)) }))
     .filter(({ topics }) => topics.length > 0)
-    .sort((left, right) => right.topics.length - left.topics.length);
-  return [...seedItems, ...otherItems];
+    .sort((left, right) => right.topics.length - left.topics.length)
+    .map(({ item, topics }) => ({ item, reason: `Also on ${formatTopics(topics)}.` }));
 }
 
-/** Returns one item for each of the catalog's topics, starting with the largest topic. */
-export function sampleTopics({ catalog }: ReplyContext, count: number): RelatedItem[] {
-  const relatedItems: RelatedItem[] = [];
-  for (const { name } of catalog.listTopics()) {
-    const [item] = catalog.listedEntries
-      .filter((entry) => entry.topics.includes(name) && !relatedItems.some((related) => related.item === entry))
-      .sort((left, right) => left.topics.indexOf(name) - right.topics.indexOf(name));
-    if (item) relatedItems.push({ item, topics: [name] });
-    if (relatedItems.length === count) break;
-  }
-  return relatedItems;
+/** Returns one unfinished item for each of the catalog's largest topics. */
+export function sampleTopics({ catalog, learner }: ReplyContext): RelatedItem[] {
+  const items = catalog.listedEntries.filter(({ id }) => !learner.finishedItemIds.includes(id));
+  return catalog
+    .listTopics()
+    .slice(0, MAX_SAMPLED_TOPIC_COUNT)
+    .flatMap(({ name }) =>
+      items
+        .filter(({ topics }) => topics.includes(name))
+        .sort((left, right) => left.topics.indexOf(name) - right.topics.indexOf(name))
+        .slice(0, 1)
+        .map((item) => ({ item, reason: `A place to start on ${name.toLowerCase()}.` })),
+    );
 }

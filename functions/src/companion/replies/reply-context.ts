@@ -1,14 +1,20 @@
 import { ApiError } from '@/domain/api/api-error';
 import { canAccessFormat, type Entitlements } from '@/domain/billing/entitlements';
-import type { Scope, ScopeSelection } from '@/domain/companion/companion';
+import { getTextFormat } from '@/domain/catalog/sections';
+import type { Learner, Scope, ScopeSelection } from '@/domain/companion/companion';
 
 import type { CatalogEntry, CatalogIndex } from '../../catalog/catalog-index';
+import type { OutlineMap } from '../../catalog/outline-repository';
 import type { Library } from '../retrieval/library';
+
+export const NEW_LEARNER: Learner = { goals: [], finishedItemIds: [] };
 
 export interface ReplySources {
   library: Pick<Library, 'loadIndex' | 'rankTitles'>;
   catalog: CatalogIndex;
+  outlines: OutlineMap;
   entitlements: Entitlements;
+  learner: Learner;
 }
 
 export interface ReplyContext extends ReplySources {
@@ -19,12 +25,12 @@ export interface ReplyContext extends ReplySources {
   items: CatalogEntry[];
 }
 
-function isVisible(entitlements: Entitlements, item: CatalogEntry): boolean {
+export function isVisible(entitlements: Entitlements, item: CatalogEntry): boolean {
   return item.isListed || entitlements.purchasedTitleIds.includes(item.id);
 }
 
-export function canQuoteTitle(entitlements: Entitlements, title: CatalogEntry): boolean {
-  return isVisible(entitlements, title) && canAccessFormat(entitlements, title, 'ebook');
+export function canQuoteItem(entitlements: Entitlements, item: CatalogEntry): boolean {
+  return isVisible(entitlements, item) && canAccessFormat(entitlements, item, getTextFormat(item));
 }
 
 /** Throws a 404 when `scopeId` names nothing that the member can see. */
@@ -38,13 +44,4 @@ export function createReplyContext(sources: ReplySources, { scope, scopeId }: Sc
   const subject = items[0] && findSubject(items[0]);
   if (!subject) throw new ApiError(404, 'not_found', `no listed ${scope} has scopeId "${scopeId}"`);
   return { ...sources, scope, scopeName: subject.name, items };
-}
-
-/** Splits the ebooks in the scope by whether the member may read them. */
-export function listEbooks({ items, entitlements }: ReplyContext): Record<'readable' | 'locked', CatalogEntry[]> {
-  const ebooks = items.filter((item) => item.hasEbook);
-  return {
-    readable: ebooks.filter((title) => canQuoteTitle(entitlements, title)),
-    locked: ebooks.filter((title) => !canQuoteTitle(entitlements, title)),
-  };
 }

@@ -1,11 +1,20 @@
-import type { ReplySources } from './reply-context';
+import type { CompanionRequest } from './parse-request';
+import { canQuoteItem, type ReplyContext } from './reply-context';
 import type { CatalogEntry } from '../../catalog/catalog-index';
 import { logError } from '../../log-error';
+import { hasGuide } from '../retrieval/guided-sections';
+import { isCovered, isUnmistakable, type SituationMatch } from '../retrieval/match-situation';
+import {
+  isAboutBusinessTerm,
+  searchGuidedTitle,
+  searchSituationTerms,
+  searchUnguidedTitle,
+} from '../retrieval/search-situation';
 import { searchTitle, type SentenceMatch } from '../retrieval/search-title';
 import type { TitleIndex } from '../retrieval/title-index';
 
-/** Bounds the work of one question, whatever the size of the catalog. */
-const MAX_SEARCHED_TITLE_COUNT = 6;
+/** Bounds the work of one search, whatever the size of the catalog. */
+const MAX_SEARCHED_COUNTS = { readable: 5, locked: 3 } as const;
 
 export interface TitleMatch {
   title: CatalogEntry;
@@ -18,17 +27,21 @@ export interface TitleMatch {
   score: number;
 }
 
-/** Searches the most promising of `titles` and returns those that answer `question`, best first. */
-export async function searchTitles(
-  { library }: ReplySources,
-  titles: readonly CatalogEntry[],
-  question: string,
+/** Runs `search` on the items of the scope that are most likely to contain `words`. Returns the matches, best first. */
+async function searchTitles(
+  { library, entitlements, items }: ReplyContext,
+  words: string,
+  search: (index: TitleIndex) => SentenceMatch[],
 ): Promise<TitleMatch[]> {
-  const candidates = library.rankTitles(titles, question).slice(0, MAX_SEARCHED_TITLE_COUNT);
+  const rankedTitles = items.length > 0 ? library.rankTitles(items, words) : [];
+  const candidates = [
+    ...rankedTitles.filter(({ title }) => canQuoteItem(entitlements, title)).slice(0, MAX_SEARCHED_COUNTS.readable),
+    ...rankedTitles.filter(({ title }) => !canQuoteItem(entitlements, title)).slice(0, MAX_SEARCHED_COUNTS.locked),
+  ];
   const results = await Promise.allSettled(
     candidates.map(async ({ title, score }) => {
       const index = await library.loadIndex(title);
-      const sentenceMatches = searchTitle(index, question);
+      const sentenceMatches = search(index);
       const weight = 1 + score;
       return { title, index, sentenceMatches, weight, score: weight * (sentenceMatches[0]?.relevance ?? 0) };
     }),
@@ -42,4 +55,36 @@ export async function searchTitles(
   if (failure && matches.length === 0) throw failure.reason;
   if (failure) logError('the search of a title index failed', failure.reason);
   return matches.sort((left, right) => right.score - left.score);
+}
+
+/** Searches for the words of the request. A title without a guide never competes with a guided answer. */
+export async function searchByQuestion(
+  context: ReplyContext,
+  { intent, chapterReference, topic }: CompanionRequest,
+  match: SituationMatch,
+): Promise<TitleMatch[]> {
+  if (intent === 'passage' || chapterReference) {
+    return searchTitles(context, topic, (index) => searchTitle(index, topic));
+  }
+
+  const items = context.items.filter(
+    (item) => !isCovered(match) || (!match.isCertain && hasGuide(context.outlines, item)),
+  );
+  return searchTitles({ ...context, items }, topic, (index) =>
+    index.guide ? searchGuidedTitle(index, topic, match) : searchUnguidedTitle(index, topic, match),
+  );
+}
+
+/** Searches the titles without a guide for the terms in which a book would discuss the situation. */
+export async function searchBySituation(
+  context: ReplyContext,
+  { topic }: CompanionRequest,
+  match: SituationMatch,
+): Promise<TitleMatch[]> {
+  if (!isUnmistakable(match) || isAboutBusinessTerm(topic)) return [];
+  const { situation } = match;
+  const items = context.items.filter((item) => !hasGuide(context.outlines, item));
+  return searchTitles({ ...context, items }, situation.searchTerms.join(', '), (index) =>
+    searchSituationTerms(index, situation),
+  );
 }

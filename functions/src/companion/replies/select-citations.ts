@@ -1,21 +1,23 @@
 import { clampNumber } from '@/domain/common/math';
-import type { Citation } from '@/domain/companion/companion';
+import type { Citation, Scope } from '@/domain/companion/companion';
 
 import { createChapterFilter, findChapterByNumber } from './chapters';
-import { createCitation, expandPassage } from './citations';
+import { createIdeaCitation, createPassageCitation, expandPassage } from './citations';
 import { rateGenerality } from './generality';
 import type { CompanionRequest } from './parse-request';
+import { isQuotedSpeech } from './quoted-speech';
 import type { TitleMatch } from './search-titles';
 import { selectGreedily } from './select-greedily';
 import { dependsOnContext, isExample } from './sentence-style';
+import { MAX_SOURCE_COUNT } from './standard-replies';
 import type { Sentence } from '../indexing/item-text';
 
-const MAX_CITATION_COUNT = 3;
 const MAX_CANDIDATE_COUNT = 60;
 
 /** The least score that a passage needs, as a share of the best passage's. */
 const MIN_SCORE_RATIO = { first: 0.55, more: 0.4, example: 0.4, passage: 0.15 } as const;
 const FRAGMENT_FACTOR = 0.93;
+const GUIDE_IDEA_FACTOR = 1.3;
 const SAME_CHAPTER_FACTOR = 0.8;
 const SAME_AUTHOR_FACTOR = 0.75;
 /** Keeps a passage's style a smaller influence than its relevance. */
@@ -40,22 +42,32 @@ function calculateStyleFactor(sentences: readonly Sentence[], { topic, followUp 
   return FRAGMENT_FACTOR ** flaws.filter(Boolean).length * generality ** GENERALITY_EXPONENT;
 }
 
-function listCandidates({ title, index, sentenceMatches, weight }: TitleMatch, request: CompanionRequest): Candidate[] {
+function listCandidates(
+  { title, index, sentenceMatches, weight }: TitleMatch,
+  request: CompanionRequest,
+  scope: Scope,
+): Candidate[] {
   const chapter = request.chapterReference && findChapterByNumber(index.chapters, request.chapterReference);
   const isInChapter = chapter ? createChapterFilter(index.chapters, chapter) : () => true;
   return sentenceMatches
     .filter(({ sentenceIndex }) => isInChapter(index.getSentence(sentenceIndex).chapter))
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ sentenceIndex, relevance }) => {
+    .flatMap(({ sentenceIndex, relevance }) => {
       const passage = expandPassage(index, { firstIndex: sentenceIndex, lastIndex: sentenceIndex });
       const sentences = index.sentences.slice(passage.firstIndex, passage.lastIndex + 1);
-      const score = relevance * calculateStyleFactor(sentences, request);
+      if (scope === 'author' && sentences.some((_, offset) => isQuotedSpeech(index, passage.firstIndex + offset))) {
+        return [];
+      }
+
+      const { text } = index.getSentence(sentenceIndex);
+      const idea = index.ideas.find(({ quotation }) => quotation.snippet.includes(text));
+      const score = relevance * calculateStyleFactor(sentences, request) * (idea ? GUIDE_IDEA_FACTOR : 1);
       return {
         sentences,
         score,
         titleWeight: weight,
         authorId: title.authors[0]?.id,
-        citation: createCitation(title.id, index, passage),
+        citation: idea ? createIdeaCitation(title, index, idea) : createPassageCitation(title, index, passage),
       };
     });
 }
@@ -67,15 +79,19 @@ function repeatsText({ sentences }: Candidate, texts: readonly string[]): boolea
 }
 
 /** Selects the best passages, preferring different authors and chapters and repeating nothing. */
-export function selectCitations(matches: readonly TitleMatch[], request: CompanionRequest): Citation[] {
-  const allCandidates = matches.flatMap((match) => listCandidates(match, request));
-  const minScore = Math.max(...allCandidates.map(({ score }) => score)) * MIN_SCORE_RATIO[request.followUp ?? 'first'];
+export function selectCitations(matches: readonly TitleMatch[], request: CompanionRequest, scope: Scope): Citation[] {
+  const allCandidates = matches.flatMap((match) => listCandidates(match, request, scope));
+  const minScore =
+    Math.max(...allCandidates.map(({ score }) => score)) *
+    MIN_SCORE_RATIO[request.intent === 'passage' ? 'passage' : (request.followUp ?? 'first')];
   const candidates = allCandidates.filter(
     ({ score, sentences }) => score >= minScore && (request.followUp !== 'example' || sentences.some(isExample)),
   );
 
+  const excludedTexts = request.followUp || request.intent === 'passage' ? request.seenTexts : [];
+
   function calculatePriority(candidate: Candidate, selected: readonly Candidate[]): number {
-    if (repeatsText(candidate, [...request.seenTexts, ...selected.map(({ citation }) => citation.snippet)])) return 0;
+    if (repeatsText(candidate, [...excludedTexts, ...selected.map(({ citation }) => citation.snippet)])) return 0;
     const { titleId, chapter } = candidate.citation;
     const sameAuthor = selected.filter(({ authorId }) => authorId === candidate.authorId);
     const sameChapter = selected.filter(({ citation }) => citation.titleId === titleId && citation.chapter === chapter);
@@ -87,5 +103,5 @@ export function selectCitations(matches: readonly TitleMatch[], request: Compani
     );
   }
 
-  return selectGreedily(candidates, MAX_CITATION_COUNT, calculatePriority).map(({ citation }) => citation);
+  return selectGreedily(candidates, MAX_SOURCE_COUNT, calculatePriority).map(({ citation }) => citation);
 }

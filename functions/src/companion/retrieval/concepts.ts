@@ -10,6 +10,7 @@ const GENERIC_WEIGHT = 0.2;
 const PHRASE_WEIGHT = 0.85;
 const DERIVED_WORD_SIMILARITY = 0.8;
 const PHRASE_WORD_SIMILARITY = 0.5;
+const PERSONAL_PATTERN = /\b(I|im|me|my|myself|we|us|our|how to|someone)\b/i;
 
 /** Words about the act of asking, such as "explain" and "please". */
 const QUESTION_WORDS = createWordSet(wordClasses.questionWords);
@@ -27,7 +28,7 @@ export interface Concept {
   isGeneric: boolean;
 }
 
-function isContentWord(word: string): boolean {
+export function isContentWord(word: string): boolean {
   return !STOP_WORDS.has(word) && !QUESTION_WORDS.has(word);
 }
 
@@ -73,6 +74,15 @@ export function extractConcepts(question: string, titleVocabulary?: readonly str
     }
   }
   return [...new Map(concepts.map((concept) => [concept.term, concept])).values()];
+}
+
+export function removeAlternatives(concept: Concept): Concept {
+  return { ...concept, similarityByTerm: new Map([[concept.term, 1]]) };
+}
+
+/** True when `message` is about the member's own affairs, and so not only about what a book contains. */
+export function isPersonal(message: string): boolean {
+  return PERSONAL_PATTERN.test(message);
 }
 
 export function hasTopic(question: string): boolean {

@@ -8,7 +8,7 @@ import { getIndexKey } from '../indexing/index-storage';
 import type { TitleSketch } from '../indexing/term-sketch';
 
 /** A sentence takes about 1.5 KB of memory with its share of the index. */
-const MAX_CACHED_SENTENCE_COUNT = 300_000;
+const MAX_CACHED_SENTENCE_COUNT = 40_000;
 
 /** Reads the published indexes. An instance holds every title's sketch, and the text of recently used titles only. */
 export class Library {

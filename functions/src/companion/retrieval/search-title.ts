@@ -1,6 +1,6 @@
 import { calculateSum } from '@/domain/common/math';
 
-import { extractConcepts } from './concepts';
+import { extractConcepts, removeAlternatives } from './concepts';
 import { type ConceptMatch, matchConcept } from './match-concept';
 import type { TitleIndex } from './title-index';
 import { isBusinessTerm, SIMILARITY_BY_LIST } from '../language/thesaurus';
@@ -54,9 +54,14 @@ function calculateConfidence(
   return bestMatch.relevance * (1 + adjustment);
 }
 
-/** Returns the matching sentences, best first, or none when even the best does not answer `question`. */
-export function searchTitle(index: TitleIndex, question: string): SentenceMatch[] {
-  const concepts = extractConcepts(question, index.vocabulary).map((concept) => matchConcept(index, concept));
+/**
+ * Returns the matching sentences, best first, or none when even the best does not answer `question`. With `isLiteral`,
+ * the thesaurus supplies no alternatives.
+ */
+export function searchTitle(index: TitleIndex, question: string, { isLiteral = false } = {}): SentenceMatch[] {
+  const concepts = extractConcepts(question, index.vocabulary).map((concept) =>
+    matchConcept(index, isLiteral ? removeAlternatives(concept) : concept),
+  );
   if (concepts.some(({ term }) => isBusinessTerm(term) && index.findSentenceIndexes(term).length === 0)) return [];
 
   const topicConcepts = concepts.filter(({ isGeneric }) => !isGeneric);

@@ -1,33 +1,51 @@
-import type { AssistantMessage, Conversation, Message } from '@/domain/companion/companion';
+import type { Conversation, Message, Reply } from '@/domain/companion/companion';
 
-import { canQuoteTitle, type ReplySources } from '../replies/reply-context';
-import { createLockedReply } from '../replies/standard-replies';
+import type { CatalogEntry } from '../../catalog/catalog-index';
+import { canQuoteItem, isVisible, type ReplySources } from '../replies/reply-context';
+import { createLockedReply, createReply, formatList } from '../replies/standard-replies';
 
-type Access = Pick<ReplySources, 'catalog' | 'entitlements'>;
+export type Access = Pick<ReplySources, 'catalog' | 'entitlements'>;
 
-/** A plan can lapse after a reply was stored, so access is checked on every read. */
-function removeLockedCitations({ catalog, entitlements }: Access, message: AssistantMessage): AssistantMessage {
-  const citedTitles = catalog.getEntries(message.citations.map(({ titleId }) => titleId));
-  const lapsedTitleIds = citedTitles.filter((title) => !canQuoteTitle(entitlements, title)).map(({ id }) => id);
-  if (lapsedTitleIds.length === 0) return message;
-
-  const citations = message.citations.filter(({ titleId }) => !lapsedTitleIds.includes(titleId));
-  const lockedTitleIds = [...new Set([...lapsedTitleIds, ...message.lockedTitleIds])];
-  return { ...message, ...(citations.length > 0 ? { citations, lockedTitleIds } : createLockedReply(lockedTitleIds)) };
-}
-
-function listItemIds(message: Message): string[] {
-  if (message.role === 'user') return [];
+function listItemIds({ citations, recommendations, lockedTitleIds }: Reply): string[] {
   return [
-    ...message.citations.map(({ titleId }) => titleId),
-    ...message.recommendations.map(({ itemId }) => itemId),
-    ...message.lockedTitleIds,
+    ...citations.map(({ titleId }) => titleId),
+    ...recommendations.map(({ itemId }) => itemId),
+    ...lockedTitleIds,
   ];
 }
 
-export function createConversation(access: Access, storedMessages: readonly Message[]): Conversation {
-  const messages = storedMessages.map((message) =>
-    message.role === 'user' ? message : removeLockedCitations(access, message),
+function createUnlistedReply(items: readonly CatalogEntry[]): Reply {
+  const subject = formatList(items.map(({ name }) => name)) || 'a title';
+  return createReply(
+    'notice',
+    `This answer came from ${subject}, which ${items.length > 1 ? 'are' : 'is'} no longer in the library.`,
   );
-  return { messages, items: access.catalog.getEntries([...new Set(messages.flatMap(listItemIds))]) };
+}
+
+/** A plan can lapse and an item can be unlisted after `reply` was stored, so access is checked on every read. */
+export function removeInaccessibleContent({ catalog, entitlements }: Access, reply: Reply): Reply {
+  const itemIds = [...new Set(listItemIds(reply))];
+  const items = catalog.getEntries(itemIds);
+  const visibleIds = new Set(items.filter((item) => isVisible(entitlements, item)).map(({ id }) => id));
+  const quotableIds = new Set(items.filter((item) => canQuoteItem(entitlements, item)).map(({ id }) => id));
+
+  const citations = reply.citations.filter(({ titleId }) => quotableIds.has(titleId));
+  const recommendations = reply.recommendations.filter(({ itemId }) => visibleIds.has(itemId));
+  const lapsedIds = reply.citations.map(({ titleId }) => titleId).filter((id) => !quotableIds.has(id));
+  const lockedTitleIds = [...new Set([...lapsedIds, ...reply.lockedTitleIds])].filter((id) => visibleIds.has(id));
+
+  const keepsContent = citations.length + recommendations.length > 0;
+  if (itemIds.length === 0 || keepsContent) return { ...reply, citations, recommendations, lockedTitleIds };
+  if (lockedTitleIds.length === 0) return createUnlistedReply(items);
+  return reply.kind === 'locked' ? { ...reply, lockedTitleIds } : createLockedReply(lockedTitleIds);
+}
+
+export function createConversation(access: Access, storedMessages: readonly Message[]): Conversation {
+  const messages = storedMessages.map((message) => {
+    if (message.role === 'user') return message;
+    const { id, role, isReported, ...reply } = message;
+    return { id, role, isReported, ...removeInaccessibleContent(access, reply) };
+  });
+  const itemIds = messages.flatMap((message) => (message.role === 'user' ? [] : listItemIds(message)));
+  return { messages, items: access.catalog.getEntries([...new Set(itemIds)]) };
 }

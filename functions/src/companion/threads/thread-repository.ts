@@ -5,6 +5,7 @@ import type { Plan } from '@/domain/billing/plans';
 import {
   type Message,
   messageSchema,
+  type Prompt,
   type Reply,
   replySchema,
   type Report,
@@ -25,10 +26,12 @@ const MAX_LISTED_MESSAGE_COUNT = 200;
 
 export interface Exchange {
   messageId: string;
-  question: string;
+  prompt: Prompt;
   reply: Reply;
   selection: ScopeSelection;
   scopeName: string | null;
+  /** Whether it counts against the daily limit. */
+  isCounted: boolean;
 }
 
 /** One member's threads. Every path starts at `users/{uid}`, so another member's IDs name nothing. */
@@ -64,7 +67,7 @@ export class ThreadRepository {
 
   /** Stores a question with its reply and counts it, in one transaction. A `messageId` that is stored changes nothing. */
   async appendExchange(threadId: string, exchange: Exchange, plan: Plan): Promise<void> {
-    const { messageId, question, reply, selection, scopeName } = exchange;
+    const { messageId, prompt, reply, selection, scopeName, isCounted } = exchange;
     const threadDocument = this.threads.doc(threadId);
     const questionDocument = this.getMessageCollection(threadId).doc(messageId);
     const replyDocument = this.getMessageCollection(threadId).doc();
@@ -77,14 +80,14 @@ export class ThreadRepository {
         transaction.get(questionDocument),
       ]);
       if (storedQuestion.exists) return;
-      assertQuestionAllowed(counter, plan);
+      if (isCounted) assertQuestionAllowed(counter, plan);
       if (thread.exists && (thread.get('scope') !== selection.scope || thread.get('scopeId') !== selection.scopeId)) {
         throw new ApiError(409, 'scope_mismatch', `threadId "${threadId}" has a different scope or scopeId`);
       }
 
       const index: number = thread.get('messageCount') ?? 0;
-      const firstQuestion: string = thread.get('firstQuestion') ?? question;
-      transaction.set(this.usageDocument, { ...counter, questionCount: counter.questionCount + 1 });
+      const firstQuestion: string = thread.get('firstQuestion') ?? prompt.text;
+      if (isCounted) transaction.set(this.usageDocument, { ...counter, questionCount: counter.questionCount + 1 });
       transaction.set(threadDocument, {
         ...selection,
         id: threadId,
@@ -93,13 +96,13 @@ export class ThreadRepository {
         updatedAt,
         messageCount: index + 2,
       });
-      transaction.set(questionDocument, { id: messageId, index, role: 'user', text: question });
+      transaction.set(questionDocument, { ...prompt, id: messageId, index, role: 'user' });
       transaction.set(replyDocument, {
         ...reply,
         id: replyDocument.id,
         index: index + 1,
         role: 'assistant',
-        question,
+        question: prompt.text,
         isReported: false,
       });
     });

@@ -3,9 +3,16 @@ import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-ad
 
 import { ApiError } from '@/domain/api/api-error';
 import type { Plan } from '@/domain/billing/plans';
-import { getDailyQuestionLimit, type Usage } from '@/domain/companion/companion';
+import {
+  getDailyQuestionLimit,
+  isCorrection,
+  type Message,
+  type Prompt,
+  type Usage,
+} from '@/domain/companion/companion';
 
 import { getUserDocument } from '../../account/user-document';
+import { parseSmallTalk } from '../replies/parse-message';
 
 /** The content of the usage document. `questionCount` applies until `resetsAt`, the next midnight UTC. */
 export interface QuestionCounter {
@@ -25,6 +32,15 @@ export function parseQuestionCounter(snapshot: DocumentSnapshot, nowMs: number):
 export function calculateUsage({ questionCount, resetsAt }: QuestionCounter, plan: Plan): Usage {
   const limit = getDailyQuestionLimit(plan);
   return { limit, remainingCount: Math.max(0, limit - questionCount), resetsAt };
+}
+
+/** Small talk and a tap on "Not quite?" are free. A correction offers only the untried alternatives, so they run out. */
+export function countsAgainstLimit(prompt: Prompt, history: readonly Message[]): boolean {
+  if (prompt.situationId === undefined) return parseSmallTalk(prompt.text) === undefined;
+  return !isCorrection(
+    prompt,
+    history.findLast((message) => message.role === 'assistant'),
+  );
 }
 
 export function assertQuestionAllowed(counter: QuestionCounter, plan: Plan): void {

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+/** Chips that wrap. Their touch areas already separate the rows. */
+export function ChipGroup({ label, children }: { label?: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="xs">
+      {label !== undefined && (
+        <Text role="heading" variant="label" color="secondaryText">
+          {label}
+        </Text>
+      )}
+      <Row wrap style={styles.chips}>
+        {children}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { columnGap: SPACING.sm } });

@@ -1,0 +1,80 @@
+import { buildChapter, indexTestBook, MANAGING_CHAPTERS } from '@/tests/support/companion-books';
+import { askInThread, createMemorySources } from '@/tests/support/companion-sources';
+
+const BOOK_SCOPE = { scope: 'book', scopeId: 'test-title' } as const;
+const AUTHOR_SCOPE = { scope: 'author', scopeId: 'ada-stone' } as const;
+
+// Sentences of The Prince, in W. K. Marriott's translation.
+const PRAISE_OF_FAITH =
+  'Every one admits how praiseworthy it is in a prince to keep faith, and to live with integrity and not with craft.';
+const PRINCE_CHAPTERS = [
+  buildChapter(
+    'Strength',
+    'The cities of Germany are fortified, and keep in public depots enough for one year’s eating, drinking, and firing.',
+  ),
+  buildChapter(
+    'Faith',
+    `${PRAISE_OF_FAITH} Nevertheless our experience has been that those princes who have done great things have held good faith of little account.`,
+    'A wise lord cannot, nor ought he to, keep faith when such observance may be turned against him.',
+    'A prince never lacks legitimate reasons to excuse this non-observance.',
+    'It is unnecessary for a prince to have all the good qualities, but it is very necessary to appear to have them.',
+  ),
+  buildChapter(
+    'Counsel',
+    'There is no other way of guarding oneself from flatterers except letting men understand that to tell you the truth does not offend you.',
+  ),
+];
+
+async function createSources(chapters = PRINCE_CHAPTERS) {
+  return createMemorySources([await indexTestBook([...chapters, ...MANAGING_CHAPTERS.slice(0, 1)])]);
+}
+
+test('a word in another sense is not an answer', async () => {
+  expect((await askInThread(await createSources(), BOOK_SCOPE, 'How do I fire someone?')).kind).toBe('not-found');
+});
+
+test('a situation supplies the search terms that the message lacks', async () => {
+  const message = 'Nobody on my team tells me about problems, so I hear the bad news when it is too late.';
+
+  expect(await askInThread(await createSources(), BOOK_SCOPE, message)).toMatchObject({
+    text: 'This is the closest I found.',
+    citations: [{ chapterName: 'Counsel' }],
+  });
+});
+
+test.each(['Where can I get a good takeaway?', 'How do I recap?', 'My boss wants a summary of the hockey season'])(
+  '"%s" is not taken for a command',
+  async (question) => {
+    expect((await askInThread(await createSources(), BOOK_SCOPE, question)).kind).toBe('not-found');
+  },
+);
+
+test('takeaways are called selected passages', async () => {
+  const { text } = await askInThread(await createSources(), BOOK_SCOPE, 'Key takeaways');
+
+  expect(text).toBe('Selected passages from Handing Over.');
+});
+
+test('a summary omits a view that the author goes on to reject', async () => {
+  const { citations } = await askInThread(await createSources(), BOOK_SCOPE, 'Summarize chapter 2');
+
+  expect(citations.map(({ snippet }) => snippet === PRAISE_OF_FAITH)).toEqual([false, false, false]);
+});
+
+describe("another speaker's words", () => {
+  const dialogue = [buildChapter('Interviews', 'She said, “We keep bees. The hives swarm in May. I sell the honey.”')];
+
+  test('are quoted in Book scope', async () => {
+    expect((await askInThread(await createSources(dialogue), BOOK_SCOPE, 'hives')).kind).toBe('answer');
+  });
+
+  test('are not quoted in Author scope', async () => {
+    expect((await askInThread(await createSources(dialogue), AUTHOR_SCOPE, 'hives')).kind).toBe('not-found');
+  });
+});
+
+test('an impersonal question about a fight in a memoir is answered', async () => {
+  const sources = await createSources([buildChapter('The Farm', 'The fight with Covey lasted two hours.')]);
+
+  expect((await askInThread(sources, BOOK_SCOPE, 'Covey fight')).kind).toBe('answer');
+});
