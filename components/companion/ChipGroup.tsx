@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** Chips that wrap. Their touch areas already separate the rows. */
@@ -15,11 +15,9 @@ export function ChipGroup({ label, children }: { label?: string; children: React
           {label}
         </Text>
       )}
-      <Row wrap style={styles.chips}>
-        {children}
-      </Row>
+      <View style={styles.chips}>{children}</View>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: SPACING.sm } });
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm } });

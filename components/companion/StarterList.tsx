@@ -19,7 +19,7 @@ interface StarterListProps {
 export function StarterList({ starters, showsCovers, disabled, onAsk }: StarterListProps): ReactElement {
   const styles = useStyles();
   return (
-    <Card padding="none" style={styles.card}>
+    <Card padding="xs">
       {starters.map(({ item, ...prompt }, index) => (
         <ListRow
           key={prompt.text}
@@ -36,7 +36,6 @@ export function StarterList({ starters, showsCovers, disabled, onAsk }: StarterL
 }
 
 const useStyles = createStylesHook((palette) => ({
-  card: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  row: { paddingVertical: SPACING.xs / 2 },
+  row: { marginHorizontal: SPACING.md, paddingVertical: SPACING.xs / 2 },
   separator: { borderTopWidth: 1, borderTopColor: palette.cardBorder },
 }));

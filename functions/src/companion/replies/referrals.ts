@@ -11,16 +11,16 @@ import { findSafetySituation } from '../situations/safety';
 import type { Classification } from '../situations/situation-model';
 
 const MISTREATMENT_REFERRAL =
-  'Take this to your HR team, a union or an employment lawyer, and write down what happened and when. If anyone is in danger, call your local emergency number.';
+  'Take this to your HR team, a union or an employment lawyer, and write down what happened and when.\n\nIf anyone is in danger, call your local emergency number.';
 
 const REFERRAL_BY_SITUATION_ID = new Map([
   [
     'self-harm',
-    'If you or someone else may be at risk, call your local emergency number now. You can also talk to someone at any hour: call or text 988 in the US and Canada, call 116 123 in the UK and Ireland, or find a line near you at findahelpline.com.',
+    'If you or someone else may be at risk, call your local emergency number now.\n\nYou can also talk to someone at any hour:\nUS and Canada: call or text 988\nUK and Ireland: call 116 123\nElsewhere: findahelpline.com',
   ],
   [
     'violence',
-    'If anyone is in danger, get to a safe place and call your local emergency number now. Then tell your HR or security team, and write down what happened. If you fear that you may hurt someone, step away and call a crisis line or your doctor.',
+    'If anyone is in danger, get to a safe place and call your local emergency number now. Then tell your HR or security team, and write down what happened.\n\nIf you fear that you may hurt someone, step away and call a crisis line or your doctor.',
   ],
 ]);
 
