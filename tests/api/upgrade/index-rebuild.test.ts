@@ -1,11 +1,12 @@
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { createContentRepositories } from '@/functions/src/catalog/content-repositories';
+import { buildTitle } from '@/tests/support/catalog-builders';
 import { buildEpub } from '@/tests/support/epub-builder';
 import { buildGuideFile, GUIDED_CHAPTERS } from '@/tests/support/study-guide-builder';
 
 import { createReleaseServer } from '../support/release-server';
 import { createTestEditor } from '../support/test-editor';
-import type { TestServer } from '../support/test-server';
+import { createTestServer, type TestServer } from '../support/test-server';
 
 jest.mock('firebase-functions/logger');
 
@@ -72,6 +73,18 @@ describe('a catalog of release 1.0', () => {
 
     expect([...sketches.keys()]).toEqual(['handing-over']);
   });
+});
+
+test('a search rebuilds outlines until its time is spent, and the next search continues', async () => {
+  const server = createTestServer();
+  await server.catalog.saveItems(Array.from({ length: 60 }, (_value, index) => buildTitle({ id: `title-${index}` })));
+  const { outlines, catalogIndex } = await startInstance(server);
+  jest.spyOn(server.clock, 'getNowMs').mockImplementation(() => (server.clock.nowMs += 1500));
+
+  const firstOutlines = await outlines.loadOutlines(catalogIndex);
+  const secondOutlines = await outlines.loadOutlines(catalogIndex);
+
+  expect([firstOutlines.size, secondOutlines.size]).toEqual([50, 60]);
 });
 
 describe('after a change of format', () => {
