@@ -86,7 +86,7 @@ describe.each(FAILURE_CASES)('$name, after status 503', (failureCase) => {
 test('Catalog keeps its rows when the next page fails', async () => {
   device.server.setHandler(searchCatalogEndpoint, ({ query }) => {
     if (query.offset > 0) throw OUTAGE_ERROR;
-    return { items: [catalogItemSchema.parse(buildTitle())], totalCount: 2, nextOffset: 1 };
+    return { items: [catalogItemSchema.parse(buildTitle())], sections: [], totalCount: 2, nextOffset: 1 };
   });
   await renderApp('catalog', device);
 
