@@ -1,7 +1,7 @@
 import { getAccountEndpoint } from '@/domain/account/account';
 import type { Endpoint } from '@/domain/api/endpoint';
 import { listPasskeysEndpoint } from '@/domain/auth/passkeys';
-import { listPurchasesEndpoint } from '@/domain/billing/billing';
+import { getSubscriptionEndpoint, listPurchasesEndpoint } from '@/domain/billing/billing';
 import {
   getAuthorEndpoint,
   getItemEndpoint,
@@ -12,6 +12,7 @@ import {
   searchCatalogEndpoint,
 } from '@/domain/catalog/catalog-endpoints';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
+import { syncEndpoint } from '@/domain/sync/sync';
 
 import { buildTitle } from './catalog-builders';
 
@@ -63,6 +64,15 @@ export const FAILURE_CASES: FailureCase[] = [
     errorText: 'The catalog didn’t load',
     loadedText: 'Unrelated Title',
   },
+  {
+    name: 'Home, first sync',
+    path: '',
+    endpoint: syncEndpoint,
+    errorText: 'Your progress didn’t load',
+    loadedText: 'Continue learning',
+  },
+  { name: 'Progress', path: 'progress', endpoint: syncEndpoint, loadedText: 'Day streak' },
+  { name: 'Library, first sync', path: 'library', endpoint: syncEndpoint, loadedText: TITLE_NAME },
   { name: 'Catalog', path: 'catalog', endpoint: searchCatalogEndpoint, loadedText: TITLE_NAME },
   { name: 'Topic sheet', path: 'catalog', sheetButton: 'Topic', endpoint: listTopicsEndpoint, loadedText: 'Any topic' },
   {
@@ -137,6 +147,14 @@ export const FAILURE_CASES: FailureCase[] = [
     endpoint: getAccountEndpoint,
     errorText: 'Your details didn’t load',
     loadedText: 'Save changes',
+  },
+  { name: 'Subscription', path: 'profile/subscription', endpoint: getSubscriptionEndpoint, loadedText: 'Change plan' },
+  {
+    name: 'Plans',
+    path: 'plans',
+    endpoint: getSubscriptionEndpoint,
+    errorText: 'We couldn’t check your plan',
+    loadedText: 'Visionary',
   },
   { name: 'Passkeys', path: 'profile/passkeys', endpoint: listPasskeysEndpoint, loadedText: 'Skip the password' },
 ];
