@@ -4,6 +4,7 @@ import { ApiError } from '@/domain/api/api-error';
 import { listPasskeysEndpoint } from '@/domain/auth/passkeys';
 import { catalogItemSchema } from '@/domain/catalog/catalog';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { listSuggestionsEndpoint, listThreadsEndpoint } from '@/domain/companion/companion-endpoints';
 
 import { buildCourse, buildTitle } from '../support/catalog-builders';
 import { FAILURE_CASES, type FailureCase, SCREEN_ERROR, SYNC_MAP_KEY, TITLE_NAME } from '../support/failure-cases';
@@ -32,6 +33,8 @@ beforeEach(() => {
     COURSE,
   ];
   server.setHandler(listPasskeysEndpoint, () => ({ passkeys: [] }));
+  server.setHandler(listSuggestionsEndpoint, () => ({ starters: [], situations: [] }));
+  server.setHandler(listThreadsEndpoint, () => ({ threads: [] }));
   server
     .getSyncStore()
     .saveRecords([buildProgress(), buildSavedTitle(), buildBookmark(), buildHighlight(), buildFollow()]);

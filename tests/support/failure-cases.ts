@@ -11,6 +11,7 @@ import {
   searchAuthorsEndpoint,
   searchCatalogEndpoint,
 } from '@/domain/catalog/catalog-endpoints';
+import { listSuggestionsEndpoint, listThreadsEndpoint } from '@/domain/companion/companion-endpoints';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { syncEndpoint } from '@/domain/sync/sync';
 
@@ -113,6 +114,14 @@ export const FAILURE_CASES: FailureCase[] = [
     path: 'courses/test-course/lessons/test-course-lesson-1',
     endpoint: createMediaUrlEndpoint,
     loadedText: /Name the moment/,
+  },
+  { name: 'Companion', path: 'companion', endpoint: listSuggestionsEndpoint, loadedText: 'What are you facing?' },
+  {
+    name: 'Conversations sheet',
+    path: 'companion',
+    sheetButton: 'Past conversations',
+    endpoint: listThreadsEndpoint,
+    loadedText: 'No conversations yet',
   },
   { name: 'Library, Saved', path: 'library?section=saved', endpoint: lookUpItemsEndpoint, loadedText: TITLE_NAME },
   {
