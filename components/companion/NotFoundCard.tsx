@@ -44,7 +44,7 @@ export function NotFoundCard({ reply, selection }: { reply: Reply; selection: Sc
         </Text>
         <Text color="secondaryText" align="center">
           {reply.hasGeneralAnswer
-            ? 'It isn’t covered here, but another title takes it up.'
+            ? 'Another title does take it up.'
             : EXPLANATIONS[selection.scope]}
         </Text>
       </Column>

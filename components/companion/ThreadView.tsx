@@ -15,6 +15,9 @@ import { Entrance } from '../ui/Entrance';
 import { ErrorState } from '../ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
+/** Of a longer question, only the end stays in view, so that it does not push its reply off the screen. */
+const MAX_VISIBLE_QUESTION_HEIGHT = 2.5 * SIZES.control;
+
 interface ThreadViewProps {
   thread: Thread;
   selection: ScopeSelection;
@@ -41,7 +44,8 @@ export function ThreadView({ thread, selection, actions, canAsk }: ThreadViewPro
   const newestReply = conversation?.messages.findLast((message) => message.role === 'assistant');
 
   function scrollToQuestion({ nativeEvent }: LayoutChangeEvent): void {
-    const y = nativeEvent.layout.y - SPACING.sm;
+    const { layout } = nativeEvent;
+    const y = layout.y + Math.max(0, layout.height - MAX_VISIBLE_QUESTION_HEIGHT) - SPACING.sm;
     // The scroll view learns its new content height in the same frame, and would clamp to the old one.
     requestAnimationFrame(() => scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }));
   }

@@ -29,9 +29,11 @@ function isLimitError(error: Error | null): boolean {
 export function useAskQuestion(onAnswered: (selection: ScopeSelection, threadId: string) => void): QuestionSender {
   const { api, createId, drafts, queryClient, queryKeys } = useServices();
   const learner = useLearner();
+  const mutationKey = queryKeys.getEndpointKey(askQuestionEndpoint);
   const usageQueryKey = queryKeys.getEndpointKey(getUsageEndpoint, {});
 
   const { data, variables, isPending, error, mutate, reset } = useMutation({
+    mutationKey,
     mutationFn: (input: AskInput) => api.sendRequest(askQuestionEndpoint, input),
     onSuccess({ usage, ...conversation }, { params, body }) {
       queryClient.setQueryData(queryKeys.getEndpointKey(getThreadEndpoint, { params }), conversation);
@@ -51,7 +53,8 @@ export function useAskQuestion(onAnswered: (selection: ScopeSelection, threadId:
     isPending,
     error: isLimitError(error) ? null : error,
     sendQuestion({ text, situationId }, { scope, scopeId }, threadId) {
-      if (isPending) return;
+      // The second tap of a double tap can arrive before `isPending` has rendered.
+      if (queryClient.isMutating({ mutationKey }) > 0) return;
       // A request that timed out may have been answered. Its IDs make the server return that answer and not count twice.
       const { body } = variables ?? {};
       if (error && body?.text === text && body.scope === scope && body.scopeId === scopeId) return mutate(variables);

@@ -50,7 +50,7 @@ for (const [source, path, question] of [
     await launchAsMember(page, await createMember({ plan: 'strategist' }), path);
     const { startSec } = await askForCitation(page, question);
 
-    await getButton(page, /^Listen/).click();
+    await getButton(page, /^Listen( from .*)?$/).click();
 
     await waitForPlayback(page);
     expect(Math.abs((await readPlaybackState(page))!.positionSec - startSec!)).toBeLessThan(5);
