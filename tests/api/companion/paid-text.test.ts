@@ -10,23 +10,34 @@ import { buildEpub } from '../../support/epub-builder';
 import { createTestEditor, type TestEditor } from '../support/test-editor';
 import type { TestMember } from '../support/test-server';
 
-const GUIDE = `
-draftedBy: ai
-summary: A secret summary.
-sections:
-  - name: Letting Go
-    summary: A secret chapter summary.
-    situations: [do-it-myself, micromanaging, unclear-brief, redo-work, choose-handover]
-    ideas:
-      - id: delegate-outcomes
-        key: true
-        headline: A secret headline
-        explanation: A secret explanation.
-        quotation: Delegate the outcome and leave the method to the person who does the work.
-        action: A secret action.
-        question: A secret question?
-`;
-const PAID_TEXT_PATTERN = /secret|Delegate the outcome/;
+const QUOTATIONS = [
+  'Delegate the outcome',
+  'leave the method to the person who does the work.',
+  'A manager who keeps every task',
+  'the slowest part of the team.',
+  'The stationery cupboard is on the second floor.',
+];
+const GUIDE = {
+  draftedBy: 'ai',
+  summary: 'A secret summary.',
+  sections: [
+    {
+      name: 'Letting Go',
+      summary: 'A secret chapter summary.',
+      situations: ['do-it-myself', 'micromanaging', 'redo-work'],
+      ideas: QUOTATIONS.map((quotation, index) => ({
+        id: `idea-${index}`,
+        key: true,
+        headline: 'A secret headline',
+        explanation: 'A secret explanation.',
+        quotation,
+        action: 'A secret action.',
+        question: 'A secret question?',
+      })),
+    },
+  ],
+};
+const PAID_TEXT_PATTERN = new RegExp(['secret', ...QUOTATIONS].join('|'));
 const QUESTION = 'I keep doing everything myself because it is quicker than delegating';
 const params = { threadId: 'thread-1' };
 
@@ -49,7 +60,7 @@ beforeAll(async () => {
   await editor.publishFiles({
     'book.epub': buildEpub({ chapters: MANAGING_CHAPTERS }),
     'title.yaml': 'id: handing-over',
-    'study-guide.yaml': GUIDE,
+    'study-guide.yaml': JSON.stringify(GUIDE),
   });
 });
 
@@ -89,7 +100,7 @@ describe.each([QUESTION, 'What is this book about?'])('the reply to "%s"', (text
 test('an export holds the quotations that the member may read', async () => {
   await sendPrompt({ text: QUESTION });
 
-  expect(JSON.stringify(await exportAccount())).toContain('Delegate the outcome');
+  expect(JSON.stringify(await exportAccount())).toMatch(PAID_TEXT_PATTERN);
 });
 
 test('an answer from a title that was unlisted says so, and does not blame the plan', async () => {
