@@ -4,6 +4,7 @@ import type { RawRecord } from '@/domain/sync/record-envelope';
 import { highlightColorSchema } from '@/domain/sync/records';
 import type { RecordService } from '@/services/sync/record-service';
 import type { MemoryRecordRepository } from '@/tests/support/memory-record-repository';
+import { buildPathway } from '@/tests/support/pathway-builders';
 import {
   buildBookmark,
   buildFollow,
@@ -19,6 +20,7 @@ const IDS = ['test-title', 'test-course'];
 export const INITIAL_RECORDS: RawRecord[] = [
   { ...buildHighlight({ id: 'test-title' }), color: 'purple', tags: ['team'] },
   buildHighlight({ id: 'test-course' }),
+  buildPathway(),
   ...IDS.flatMap((id) => [
     buildProgress({ itemId: id }),
     buildSession({ id }),
@@ -87,6 +89,11 @@ const ACTION_FACTORIES: ((input: ActionInput) => Action)[] = [
   ({ id, isSet }) => createToggle(isSet ? buildHighlight({ id }) : buildBookmark({ id }), true),
   ({ id, isSet }) => createToggle(buildSavedTitle({ titleId: id }), isSet),
   ({ id, isSet }) => createToggle(buildFollow({ authorId: id }), isSet),
+  ({ id, isSet }) => ({
+    runAction: (records) => records.updateSet(buildPathway(), 'skippedItemIds', id, isSet),
+    key: 'pathway:pathway-1',
+    expectedValues: { [`isSkipped ${id}`]: isSet },
+  }),
   ({ id, value }) => ({
     runAction: (_records, server) =>
       server.writeRecord({ kind: 'reflection', id, updatedAt: 1000, deviceId: 'later-release', mood: value }),
