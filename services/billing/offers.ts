@@ -206,7 +206,7 @@ export function describeCharge(
 
   const date = formatDate(subscription.expiresAt, 'PP');
   if (status === 'resumable') {
-    const resumeTerms = `No charge until ${date}. Then each ${PERIOD_NOUNS[planPeriod]} until you cancel.`;
+    const resumeTerms = `No charge until ${date}. Then renews each ${PERIOD_NOUNS[planPeriod]}.`;
     return { actionLabel: `Keep ${charge}`, terms: resumeTerms };
   }
   return isPlanUpgrade(subscription.productId, productId)
