@@ -9,7 +9,7 @@ import { type EpubMetadata, findCoverItem, parseMetadata } from './metadata';
 import { readNavigation } from './navigation';
 import { readPackageDocument } from './package-document';
 import { type BookParagraph, extractParagraphs } from './paragraphs';
-import { createLinkResolver, readSections } from './sections';
+import { createLinkResolver, readSections, type Section } from './sections';
 import type { OffsetRange } from './text-index';
 import { assertNoDrm, assertReflowable } from './unsupported-features';
 import { writeNormalizedEpub } from './write-epub';
@@ -20,6 +20,7 @@ const WORD_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{1,2}|[\p{L}\p{N
 export interface Book {
   metadata: EpubMetadata;
   structure: EbookStructure;
+  sections: readonly Section[];
   /** The archive path of each spine item. */
   sectionPaths: string[];
   /** All prose, in reading order. */
@@ -76,6 +77,7 @@ export async function readEpub(content: Uint8Array): Promise<Book> {
       mainTextEndOffset: mainText.endOffset,
       wordCount: countMainTextWords(paragraphs),
     },
+    sections,
     sectionPaths: [...sourceByPath.keys()],
     paragraphs,
     overlayChapters: groupOverlayClips(clips, chapters),

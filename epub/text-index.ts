@@ -12,8 +12,9 @@ export interface OffsetRange {
  */
 export class TextIndex<N extends DomNode<N>> {
   readonly characterCount: number;
+  /** The non-empty text nodes, in document order. */
+  readonly textRuns: (OffsetRange & { node: N })[] = [];
   private readonly rangeByNode = new Map<N, OffsetRange>();
-  private readonly textRuns: (OffsetRange & { node: N })[] = [];
 
   /** The index is a snapshot: create another after changing the nodes under `body`. */
   constructor(body: N) {

@@ -97,7 +97,15 @@ export async function prepareCourse(source: Source, workspace: Workspace, source
   const allLessons = modules.flatMap(({ lessons }) => lessons);
   const sections = listLessonSections(allLessons.map((lesson) => ({ ...lesson, id: lesson.id ?? '' })));
   const guide = await prepareItemGuide(itemId, source.filePaths, () => createCourseText(sections, context.transcripts));
-  const body = { ...fields, guideFile: guide.guideFile, coverKey, attachments, modules, sourceHash };
+  const body = {
+    ...fields,
+    guideFile: guide.guideFile,
+    coverKey,
+    attachments,
+    modules,
+    sourceHash,
+    isIdDerived: !declaredId,
+  };
   return {
     id: itemId,
     name: fields.name,

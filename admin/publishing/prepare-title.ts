@@ -137,7 +137,8 @@ export async function prepareTitle(
   const { guideFile, ...guideSummary } = await prepareItemGuide(itemId, filePaths, () =>
     book ? createBookText(book) : createAudiobookText(listAudioSections(audioFiles), transcript),
   );
-  const body = { ...fields, ...audioFields, name, authors, coverKey, epubKey, transcriptKey, guideFile, sourceHash };
+  const fileFields = { ...audioFields, coverKey, epubKey, transcriptKey, guideFile, sourceHash };
+  const body = { ...fields, ...fileFields, name, authors, isIdDerived: !declaredId };
   return {
     id: itemId,
     name,

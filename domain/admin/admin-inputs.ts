@@ -94,6 +94,10 @@ export const guideFileSchema = z
   .describe('The content of a study-guide.yaml.');
 
 const publicationShape = {
+  isIdDerived: z
+    .boolean()
+    .optional()
+    .describe('True if itemId was made from the name and the author. A copy of a published item is then refused.'),
   guideFile: guideFileSchema
     .optional()
     .describe('The content of a study-guide.yaml. The published guide is the default.'),

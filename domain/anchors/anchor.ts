@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../api/endpoint';
-import { titleSchema } from '../catalog/catalog';
+import { type Title, titleSchema } from '../catalog/catalog';
 import { idSchema, percentSchema } from '../common/primitives';
 import { MAX_HIGHLIGHT_TEXT_LENGTH } from '../sync/records';
 
@@ -33,7 +33,7 @@ export type MovedAnchor = z.infer<typeof movedAnchorSchema>;
 
 /** The files that the anchors of one content version point into. */
 export const versionFilesSchema = titleSchema.pick({ epubKey: true, syncMapKey: true, audioChapters: true });
-export type VersionFiles = z.infer<typeof versionFilesSchema>;
+export type VersionFiles = z.infer<typeof versionFilesSchema> & Partial<Pick<Title, 'transcriptKey'>>;
 
 export const moveAnchorsEndpoint = {
   method: 'post',

@@ -31,6 +31,8 @@ const locationShape = {
   /** A CFI for an ebook, whole-book seconds for audio, seconds for a lesson. */
   position: z.string().max(2000),
   percent: percentSchema,
+  /** The title's `contentVersion` that `position` refers to. Absent for a lesson, and from what release 1.0 stored. */
+  contentVersion: z.string().max(MAX_LABEL_LENGTH).optional(),
 };
 
 const progressSchema = recordEnvelopeSchema.extend({

@@ -4,6 +4,7 @@ import { MAX_MEMBER_BODY_BYTES } from '@/domain/api/endpoint';
 
 import { createAccountRoutes } from './account/account-routes';
 import { guardAgainstDeletion } from './account/delete-account';
+import { createAnchorRoutes } from './anchors/anchor-routes';
 import { createAssociationRoutes } from './auth/association-routes';
 import { createCodeRoutes } from './auth/code-routes';
 import { createPasskeyRoutes } from './auth/passkey-routes';
@@ -24,6 +25,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
   const repositories = createContentRepositories(dependencies);
   const { catalog } = repositories;
   const readOnlyRoutes = [
+    ...createAnchorRoutes(dependencies, repositories),
     ...createAssociationRoutes(dependencies.accountSettings),
     ...createCatalogRoutes(repositories),
     ...createMediaRoutes(dependencies, catalog),

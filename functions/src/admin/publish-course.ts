@@ -6,6 +6,7 @@ import { transcriptSchema } from '@/domain/media/timed-text';
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
 import { buildCourseOutline } from './course-outline';
+import { assertNotDuplicate } from './duplicate-items';
 import { storeCover } from './images';
 import { indexItem } from './index-item';
 import { savePublication } from './publications';
@@ -38,6 +39,9 @@ export async function publishCourse(context: AdminContext, itemId: string, input
     storedCourse,
     context.clock.getNowMs(),
   );
+  if (!storedCourse && input.isIdDerived) {
+    await assertNotDuplicate(context, { kind: 'course', id: itemId, name, authors, tracks: lessons });
+  }
   const bytesByFileKey = await verifyCourseFiles(context, itemId, { lessons, attachments });
   const coverImage = coverKey ? await readUpload(context.objectStore, coverKey, MAX_IMAGE_BYTES) : null;
   const cover = await storeCover(context.objectStore, itemId, coverImage);

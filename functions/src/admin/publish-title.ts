@@ -6,6 +6,7 @@ import { syncMapSchema, transcriptSchema } from '@/domain/media/timed-text';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
+import { assertNotDuplicate } from './duplicate-items';
 import { storeCover } from './images';
 import { indexItem } from './index-item';
 import { ingestEpub } from './ingest-epub';
@@ -65,6 +66,10 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
   // Read after the slow steps, so that a change made meanwhile is retained.
   const storedTitle = await findStoredItem(context, 'title', itemId);
   assertNoFormatRemoved(storedTitle, input);
+  if (!storedTitle && input.isIdDerived) {
+    const tracks = input.audioChapters;
+    await assertNotDuplicate(context, { kind: 'title', id: itemId, name, authors, tracks, book: epub?.book });
+  }
 
   const title: Title = {
     id: itemId,
@@ -92,5 +97,7 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
   };
   const { item, notices } = await indexItem(context, title, { guideFile: input.guideFile, book: epub?.book });
   notices.unshift(...describeRemovedTranscript(storedTitle, title));
+  if (epub) await context.versions.saveEbookText(epub.fileKey, epub.book);
+  if (storedTitle) await context.versions.saveVersion(storedTitle);
   return savePublication(context, storedTitle, { item, notices }, input.sourceHash);
 }

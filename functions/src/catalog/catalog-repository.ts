@@ -70,6 +70,11 @@ export class CatalogRepository {
     return item;
   }
 
+  async findTitleIdsByWordCount(wordCount: number): Promise<string[]> {
+    const query = this.firestore.collection(COLLECTION_BY_KIND.title).where('ebook.wordCount', '==', wordCount);
+    return (await query.select().get()).docs.map((document) => document.id);
+  }
+
   /**
    * Writes the items and their list entries in one transaction, so members see all of a change or none of it. `outlines`
    * must hold the outline of each item whose synopsis, sections or guide changed.

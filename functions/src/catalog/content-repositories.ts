@@ -1,5 +1,6 @@
 import { CatalogRepository } from './catalog-repository';
 import { OutlineRepository } from './outline-repository';
+import { VersionRepository } from '../anchors/version-repository';
 import { type IndexDependencies, IndexRepository } from '../companion/indexing/index-repository';
 
 /** Each holds data in memory, so the routes of one API share one set. */
@@ -7,10 +8,12 @@ export interface ContentRepositories {
   catalog: CatalogRepository;
   indexes: IndexRepository;
   outlines: OutlineRepository;
+  versions: VersionRepository;
 }
 
 export function createContentRepositories(dependencies: IndexDependencies): ContentRepositories {
   const catalog = new CatalogRepository(dependencies.firestore);
   const indexes = new IndexRepository(dependencies, catalog);
-  return { catalog, indexes, outlines: new OutlineRepository(dependencies, catalog, indexes) };
+  const outlines = new OutlineRepository(dependencies, catalog, indexes);
+  return { catalog, indexes, outlines, versions: new VersionRepository(dependencies.objectStore) };
 }

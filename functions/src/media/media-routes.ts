@@ -9,7 +9,7 @@ import type { CatalogRepository } from '../catalog/catalog-repository';
 import type { ServerDependencies } from '../dependencies';
 import { createRoute, type Route } from '../http/route';
 
-function assertAccess(entitlements: Entitlements, item: TitleOrCourse, format: ContentFormat): void {
+export function assertAccess(entitlements: Entitlements, item: TitleOrCourse, format: ContentFormat): void {
   if (!item.isListed && !entitlements.purchasedTitleIds.includes(item.id)) {
     throw new ApiError(403, 'item_unlisted', `itemId "${item.id}" is unlisted and was not purchased`);
   }
