@@ -1,4 +1,4 @@
-import { MAX_SEARCH_MATCH_COUNT, type Passage, type SearchMatch } from '@/domain/reader/reader-protocol';
+import { MAX_SEARCH_MATCH_COUNT, type SearchMatch } from '@/domain/reader/reader-protocol';
 import { SearchableText } from '@/epub/searchable-text';
 import type { OffsetRange } from '@/epub/text-index';
 
@@ -68,19 +68,6 @@ export class BookSearch {
     return matches;
   }
 
-  /** Resolves to the range that a passage of an earlier content version now has: the match nearest to its old range. */
-  async anchorPassage({ cfiRange, text }: Passage): Promise<string | null> {
-    const oldIndex = this.book.findEntryOfCfi(cfiRange)?.index ?? 0;
-    for (const entry of sortByDistance(this.book.entries, ({ index }) => index - oldIndex)) {
-      const { section, searchableText } = await this.indexSection(entry);
-      const oldRange = section.resolveCfi(cfiRange);
-      const oldOffset = oldRange ? section.getOffsets(oldRange).startOffset : 0;
-      const [match] = sortByDistance(searchableText.findPassages(text), ({ startOffset }) => startOffset - oldOffset);
-      if (match) return section.createRangeCfi(match);
-    }
-    return null;
-  }
-
   private indexSection(entry: SpineEntry): Promise<IndexedSection> {
     const indexedSection =
       this.indexByEntry.get(entry) ??
@@ -90,8 +77,4 @@ export class BookSearch {
     this.indexByEntry.set(entry, indexedSection);
     return indexedSection;
   }
-}
-
-function sortByDistance<Item>(items: readonly Item[], getDifference: (item: Item) => number): Item[] {
-  return [...items].sort((left, right) => Math.abs(getDifference(left)) - Math.abs(getDifference(right)));
 }

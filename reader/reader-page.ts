@@ -1,4 +1,4 @@
-import type { LocationCause, PageStyle, Passage, ReaderCommand, ReaderTarget } from '@/domain/reader/reader-protocol';
+import type { PageStyle, ReaderCommand } from '@/domain/reader/reader-protocol';
 
 import { Book } from './book';
 import { BookFile } from './book-file';
@@ -45,13 +45,11 @@ export class ReaderPage {
         return this.file?.receiveBlock(command.blockIndex, command.base64);
       case 'goToTarget':
         await this.opening;
-        return this.goToTarget(command.target, command.cause);
+        return this.view?.goToTarget(command.target, command.cause);
       case 'turnPage':
         return this.view?.turnPage(command.isForward);
       case 'setHighlights':
         return this.view?.setHighlights(command.highlights);
-      case 'anchorPassages':
-        return this.anchorPassages(command.passages);
       case 'clearSelection':
         return this.view?.clearSelection();
       case 'searchBook':
@@ -79,29 +77,14 @@ export class ReaderPage {
     this.view = createInteractiveView(book);
     this.view.setFontFaces(this.fontFaces);
     if (this.style) this.view.setStyle(this.style);
-    await this.goToTarget(command.target, command.cause);
+    await this.view.goToTarget(command.target, command.cause);
 
     listenForMarginTaps(this.view);
     listenForSwipes(this.view, document);
     listenForKeys(this.view, document);
   }
 
-  private async goToTarget(target: ReaderTarget, cause: LocationCause): Promise<void> {
-    const { cfi, text } = target;
-    const anchoredCfi = cfi && text ? await this.search?.anchorPassage({ cfiRange: cfi, text }) : null;
-    await this.view?.goToTarget({ ...target, cfi: anchoredCfi ?? cfi }, cause);
-  }
-
   private async searchBook(query: string): Promise<void> {
     postEvent({ type: 'searchFinished', query, matches: (await this.search?.findMatches(query)) ?? [] });
-  }
-
-  private async anchorPassages(passages: readonly Passage[]): Promise<void> {
-    const anchors = [];
-    for (const passage of passages) {
-      const cfiRange = await this.search?.anchorPassage(passage);
-      if (cfiRange) anchors.push({ passage, cfiRange });
-    }
-    postEvent({ type: 'passagesAnchored', anchors });
   }
 }

@@ -9,12 +9,12 @@ import { type ContentTarget, useOpenContent } from './use-open-content';
 import { useResumeItem } from './use-resume-item';
 import type { TabScreenProps } from '../navigation/routes';
 
-function getBookmarkTarget({ itemType, itemId, position }: Bookmark): ContentTarget {
+function getBookmarkTarget({ itemType, itemId, position, contentVersion }: Bookmark): ContentTarget {
   switch (itemType) {
     case 'ebook':
-      return { format: 'ebook', params: { cfi: position } };
+      return { format: 'ebook', params: { cfi: position, contentVersion } };
     case 'audio':
-      return { format: 'audio', params: { startSec: Number(position), isVisit: true } };
+      return { format: 'audio', params: { startSec: Number(position), contentVersion, isVisit: true } };
     case 'lesson':
       return { format: 'course', params: { lessonId: itemId, startSec: Number(position), isVisit: true } };
   }
@@ -31,7 +31,7 @@ export function useLibraryActions(): LibraryActions {
     onOpenBookmark: (item, bookmark) => openContent(item, getBookmarkTarget(bookmark)),
     onOpenFormat: (item, format) => openContent(item, { format }),
     // A highlight shows before its title has been fetched, so the Reader makes the entitlement check.
-    onOpenHighlight: ({ titleId, cfiRange }) => navigation.navigate('Reader', { titleId, cfi: cfiRange }),
+    onOpenHighlight: ({ titleId, cfiRange, contentVersion }) => navigation.navigate('Reader', { titleId, cfi: cfiRange, contentVersion }),
     onOpenItem: useItemActions().onOpenItem,
     onResumeItem: useResumeItem(),
   };

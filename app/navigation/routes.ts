@@ -5,6 +5,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { ContentFormat } from '@/domain/billing/plans';
 import type { CatalogFilters } from '@/domain/catalog/catalog-endpoints';
 import type { PlansTrigger } from '@/services/billing/offers';
+import type { RoutePosition } from '@/services/anchors/route-anchor';
 import type { LibrarySection } from '@/services/library/library-sections';
 
 export type TabParamList = {
@@ -17,15 +18,10 @@ export type TabParamList = {
 };
 
 /** What the member asked for when a lock opened Plans, so that a purchase continues with it. */
-interface LockedRequest {
+interface LockedRequest extends RoutePosition {
   isDownload?: boolean;
   lessonId?: string;
-  startSec?: number;
   isVisit?: boolean;
-  cfi?: string;
-  markedCfiRange?: string;
-  startCfi?: string;
-  audioSec?: number;
 }
 
 export type StackParamList = {
@@ -36,12 +32,12 @@ export type StackParamList = {
    * Without a target it resumes. `cfi` visits a position, and `markedCfiRange` also marks that passage. `startCfi`
    * moves the reading position, and `audioSec` moves it to the sentence narrated at those whole-book seconds.
    */
-  Reader: { titleId: string; cfi?: string; markedCfiRange?: string; startCfi?: string; audioSec?: number };
+  Reader: { titleId: string } & Omit<RoutePosition, 'startSec'>;
   /**
    * Plays from `startSec`, or resumes. With `isVisit`, `startSec` leaves the stored position alone.
    * `keepsPlaybackState` only shows the loaded title, playing or paused.
    */
-  Player: { titleId: string; startSec?: number; isVisit?: boolean; keepsPlaybackState?: boolean };
+  Player: { titleId: string; isVisit?: boolean; keepsPlaybackState?: boolean } & Pick<RoutePosition, 'startSec' | 'contentVersion'>;
   Course: { courseId: string };
   Lesson: { courseId: string; lessonId: string; startSec?: number; isVisit?: boolean };
   Assessment: undefined;

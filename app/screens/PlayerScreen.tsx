@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Title } from '@/domain/catalog/catalog';
-import { useItemOfKind } from '@/hooks/catalog/use-item';
+import { useAnchoredTitle } from '@/hooks/anchors/use-anchored-title';
 import { useIsPlaybackFinished } from '@/hooks/playback/use-playback';
 import { createAudiobookSource } from '@/services/playback/playback-source';
 import { playRequestedPosition } from '@/services/playback/requested-position';
@@ -41,7 +41,8 @@ function LoadedPlayer({
 
   function openReader(): void {
     playback.pausePlayback();
-    navigation.popTo('Reader', { titleId: title.id, audioSec: playback.getPosition(source) });
+    const { id: titleId, contentVersion } = title;
+    navigation.popTo('Reader', { titleId, audioSec: playback.getPosition(source), contentVersion });
   }
 
   function closePlayer(): void {
@@ -75,12 +76,12 @@ function LoadedPlayer({
 
 export function PlayerScreen({ navigation, route }: StackScreenProps<'Player'>): ReactElement {
   const { titleId } = route.params;
-  const { item: title, error, refetch } = useItemOfKind('title', titleId);
+  const { title, params, error, refetch } = useAnchoredTitle('audio', route.params);
 
   if (title?.hasAudio) {
     return (
       <Screen tintColor={title.coverColor}>
-        <LoadedPlayer key={titleId} title={title} navigation={navigation} route={route} />
+        <LoadedPlayer key={titleId} title={title} navigation={navigation} route={{ ...route, params }} />
       </Screen>
     );
   }

@@ -19,7 +19,7 @@ import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
-import { useItemOfKind } from '@/hooks/catalog/use-item';
+import { useAnchoredTitle } from '@/hooks/anchors/use-anchored-title';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
 import { useControlsVisibility } from '@/hooks/reader/use-controls-visibility';
 import { useNarration } from '@/hooks/reader/use-narration';
@@ -61,7 +61,7 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
     if (!navigation.isFocused()) return;
     const startSec = session.readAlong.findStartSec(syncMap);
     if (startSec === undefined) playback.continueFromVisit();
-    openContent(title, { format: 'audio', params: { startSec } });
+    openContent(title, { format: 'audio', params: { startSec, contentVersion: title.contentVersion } });
   }
 
   function askAboutPassage(passage: string): void {
@@ -107,15 +107,14 @@ function TitleReader(props: ReaderScreenProps & { title: EbookTitle }): ReactEle
   return <BookReader key={`${title.id}:${title.contentVersion}`} {...props} />;
 }
 
-export function ReaderScreen(props: ReaderScreenProps): ReactElement {
-  const { navigation, route } = props;
+export function ReaderScreen({ navigation, route }: ReaderScreenProps): ReactElement {
   const { titleId } = route.params;
-  const { item: title, error, refetch } = useItemOfKind('title', titleId);
+  const { title, params, error, refetch } = useAnchoredTitle('ebook', route.params);
 
   return (
     <ReaderSurface isFocused={useIsFocused()}>
       {title && isEbookTitle(title) ? (
-        <TitleReader title={title} {...props} />
+        <TitleReader title={title} navigation={navigation} route={{ ...route, params }} />
       ) : (
         <HeaderBar onBack={navigation.goBack} />
       )}

@@ -44,8 +44,9 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   const isNarrowWindow = useIsNarrowWindow();
 
   function openChapter(chapter: TitleChapter): void {
-    if ('cfi' in chapter) openContent(title, { format: 'ebook', params: { startCfi: chapter.cfi } });
-    else openContent(title, { format: 'audio', params: { startSec: chapter.startSec } });
+    const { contentVersion } = title;
+    if ('cfi' in chapter) openContent(title, { format: 'ebook', params: { startCfi: chapter.cfi, contentVersion } });
+    else openContent(title, { format: 'audio', params: { startSec: chapter.startSec, contentVersion } });
   }
 
   function restartTitle(format: 'ebook' | 'audio'): void {

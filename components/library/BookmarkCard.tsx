@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import { formatTimecode } from '@/domain/common/format';
 import type { Bookmark, ItemType } from '@/domain/sync/records';
+import { useBookmarkLabel } from '@/hooks/library/use-bookmark-label';
 
 import { LibraryCard } from './LibraryCard';
 import { OptionsButton } from './OptionsButton';
@@ -24,8 +24,8 @@ interface BookmarkCardProps {
 }
 
 export function BookmarkCard({ bookmark, item, onOpen, onOpenOptions }: BookmarkCardProps): ReactElement {
-  const { itemType, percent, position, chapterName, excerpt } = bookmark;
-  const positionLabel = itemType === 'ebook' ? `${Math.round(percent)}%` : formatTimecode(Number(position));
+  const { itemType, chapterName, excerpt } = bookmark;
+  const positionLabel = useBookmarkLabel(bookmark);
 
   return (
     <LibraryCard

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatTimecode } from '@/domain/common/format';
 import type { Bookmark } from '@/domain/sync/records';
 import { useAudioBookmarks } from '@/hooks/playback/use-audio-bookmarks';
-import { getTrackAtPosition, parsePosition, type PlaybackSource } from '@/services/playback/playback-source';
+import { formatTrackTime, parsePosition, type PlaybackSource } from '@/services/playback/playback-source';
 
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -24,7 +23,7 @@ export function AudioBookmarkList({ source, onSelect }: AudioBookmarkListProps):
         icon="bookmark"
         label={bookmark.chapterName}
         description={bookmark.excerpt || undefined}
-        value={formatTimecode(positionSec - getTrackAtPosition(source, positionSec).startSec)}
+        value={formatTrackTime(source, positionSec)}
         accessory={null}
         onPress={() => onSelect(positionSec)}
       />

@@ -8,7 +8,6 @@ import { useTitleHighlights } from '@/hooks/reader/use-page-highlights';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import {
-  convertHighlightToTarget,
   convertRecordToTarget,
   type EbookTitle,
   formatPosition,
@@ -47,7 +46,7 @@ function BookmarkList({ title, onVisit }: RecordListProps): ReactElement {
       renderItem={({ item }) => (
         <PassageRow
           caption={formatPosition(item.percent, item.chapterName)}
-          onPress={() => onVisit(convertRecordToTarget(title.ebook, item))}
+          onPress={() => onVisit(convertRecordToTarget(title, item))}
         >
           {item.excerpt}
         </PassageRow>
@@ -73,7 +72,7 @@ function HighlightList({ title, onVisit }: RecordListProps): ReactElement {
           caption={item.chapterName}
           note={item.note}
           barColor={HIGHLIGHT_COLORS[item.color]}
-          onPress={() => onVisit(convertHighlightToTarget(title, item))}
+          onPress={() => onVisit({ cfi: item.cfiRange })}
         >
           {item.text}
         </PassageRow>

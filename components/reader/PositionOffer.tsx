@@ -17,7 +17,7 @@ export function PositionOffer({ session: { title, position } }: { session: Reade
   const isAudio = offeredProgress.itemType === 'audio';
   const target = isAudio
     ? convertAudioToTarget(title, syncMap, Number(offeredProgress.position))
-    : convertRecordToTarget(title.ebook, offeredProgress);
+    : convertRecordToTarget(title, offeredProgress);
   if (isTargetVisible(target, location)) return null;
 
   const percent = Math.floor(offeredProgress.percent);

@@ -33,6 +33,8 @@ export const catalogItemSchema = z.object({
   publishedAt: timestampSchema,
   /** An unlisted item is absent from search and recommendations. Its buyers keep it. */
   isListed: z.boolean().default(true),
+  /** Absent from the entries that release 1.0 stored on a device. */
+  contentVersion: z.string().optional(),
 });
 export type CatalogItem = z.infer<typeof catalogItemSchema>;
 

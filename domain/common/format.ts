@@ -20,3 +20,8 @@ export function formatTimecode(positionSec: number): string {
 export function formatCount(count: number, singularNoun: string): string {
   return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
+
+/** Rounds down, so that only the end is "100%". */
+export function formatPercent(percent: number): string {
+  return `${Math.floor(percent)}%`;
+}

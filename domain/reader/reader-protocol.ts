@@ -26,8 +26,6 @@ export type FontFile = z.infer<typeof fontFileSchema>;
 
 const readerTargetSchema = z.object({
   cfi: z.optional(z.string()),
-  /** The text that `cfi` covered in an earlier content version. */
-  text: z.optional(z.string()),
   /** A whole-book character offset, used when `cfi` is absent or does not resolve. */
   offset: z.optional(z.number()),
   /** Marks the range of `cfi` until the next target. */
@@ -59,7 +57,6 @@ const readerLocationSchema = z.object({
 export type ReaderLocation = z.infer<typeof readerLocationSchema>;
 
 const passageSchema = z.object({ cfiRange: z.string(), text: z.string() });
-export type Passage = z.infer<typeof passageSchema>;
 
 /** Distances from the top of the Reader view. */
 const verticalBoundsSchema = z.object({ top: z.number(), bottom: z.number() });
@@ -114,7 +111,6 @@ export const readerCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('goToTarget'), ...pageNavigationSchema.shape }),
   z.object({ type: z.literal('turnPage'), isForward: z.boolean() }),
   z.object({ type: z.literal('setHighlights'), highlights: z.array(pageHighlightSchema) }),
-  z.object({ type: z.literal('anchorPassages'), passages: z.array(passageSchema) }),
   z.object({ type: z.literal('clearSelection') }),
   z.object({ type: z.literal('searchBook'), query: z.string() }),
   z.object({ type: z.literal('markSpokenSentence'), cfiRange: z.nullable(z.string()), isPaused: z.boolean() }),
@@ -143,10 +139,5 @@ export const readerEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('internalLinkTapped'), cfi: z.string() }),
   z.object({ type: z.literal('externalLinkTapped'), url: z.string() }),
   z.object({ type: z.literal('searchFinished'), query: z.string(), matches: z.array(searchMatchSchema) }),
-  z.object({
-    type: z.literal('passagesAnchored'),
-    /** Holds only the passages whose text was found. */
-    anchors: z.array(z.object({ passage: passageSchema, cfiRange: z.string() })),
-  }),
 ]);
 export type ReaderEvent = z.infer<typeof readerEventSchema>;

@@ -34,12 +34,13 @@ export function selectOpenedVersion(
   return !downloadedItem || downloadedItem.contentVersion === latestItem?.contentVersion ? latestItem : downloadedItem;
 }
 
-/** Returns the version of a title or course that `selectOpenedVersion` selects. */
-export function useItem(itemId: string): ItemResult<TitleOrCourse> {
-  const { downloads } = useServices();
-  const downloadedItem = useStore(downloads.store, () => downloads.getDownloadedItem(itemId));
+/** Returns the version of a title or course that `selectOpenedVersion` selects, unless another one is playing. */
+export function useItem(itemId: string | undefined): ItemResult<TitleOrCourse> {
+  const { downloads, openVersions } = useServices();
+  const downloadedItem = useStore(downloads.store, () => downloads.getDownloadedItem(itemId ?? ''));
+  const openTitle = useStore(openVersions.store, () => openVersions.getTitle(itemId ?? ''));
   const result = useLatestItem(itemId);
-  const item = selectOpenedVersion(result.item, downloadedItem);
+  const item = selectOpenedVersion(result.item, openTitle ?? downloadedItem);
   return item === result.item ? result : { ...result, item, error: null };
 }
 

@@ -3,10 +3,9 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { isCfiVisible } from '@/domain/reader/cfi';
-import { convertOffsetToPercent } from '@/domain/reader/ebook-position';
 import type { Bookmark } from '@/domain/sync/records';
 import type { ReaderSession } from '@/services/reader/reader-session';
-import { getChapterName } from '@/services/reader/reading-position';
+import { getChapterName, getLocationPercent } from '@/services/reader/reading-position';
 
 import { useRecords } from '../sync/use-records';
 
@@ -33,9 +32,11 @@ export function usePageBookmark({ title, position }: ReaderSession): { isBookmar
       itemId: title.id,
       itemType: 'ebook',
       courseId: null,
-      position: location.startCfi,
-      percent: convertOffsetToPercent(title.ebook, location.startOffset),
-      chapterName: getChapterName(title.ebook, location.startOffset),
+      contentVersion: title.contentVersion,
+      // As in the footer, so that every screen shows one percent for the bookmark.
+      position: location.cfi,
+      percent: getLocationPercent(title.ebook, location),
+      chapterName: getChapterName(title.ebook, location.offset),
       excerpt: location.excerpt,
     });
   }

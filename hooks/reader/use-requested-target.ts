@@ -2,9 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { ReaderTarget } from '@/domain/reader/reader-protocol';
 import type { ReaderSession } from '@/services/reader/reader-session';
-import { convertAudioToTarget, convertHighlightToTarget } from '@/services/reader/reading-position';
+import { convertAudioToTarget } from '@/services/reader/reading-position';
 
-import { useTitleHighlights } from './use-page-highlights';
 import { useSyncMap } from '../playback/use-sync-map';
 
 interface TargetRequest {
@@ -17,13 +16,10 @@ interface TargetRequest {
 /** Goes to the position that the route asks for, each time the route is navigated to. */
 export function useRequestedTarget({ title, position, readAlong }: ReaderSession, request: TargetRequest): void {
   const { data: syncMap = [] } = useSyncMap(title);
-  const highlights = useTitleHighlights(title.id);
 
   function findVisitTarget({ cfi, markedCfiRange }: TargetRequest): ReaderTarget | null {
     if (markedCfiRange) return { cfi: markedCfiRange, isMarked: true };
-    if (!cfi) return null;
-    const highlight = highlights.find(({ cfiRange }) => cfiRange === cfi);
-    return highlight ? convertHighlightToTarget(title, highlight) : { cfi };
+    return cfi ? { cfi } : null;
   }
 
   const goToRequestedTarget = useEffectEvent(() => {

@@ -12,6 +12,7 @@ import { clampNumber } from '@/domain/common/math';
 import type { Progress } from '@/domain/sync/records';
 
 import { convertToBookPosition, convertToChapterPosition } from './audio-position';
+import { isOfOtherVersion } from '../anchors/record-anchors';
 
 /** One audio file: a chapter of an audiobook, or a lesson's narration. */
 export type Track = Pick<AudioChapter, 'name' | 'audioKey' | 'durationSec'>;
@@ -65,16 +66,18 @@ export function getTrackRemainingSec(source: PlaybackSource, positionSec: number
 
 /** Returns the fields that locate a progress record or a bookmark. */
 export function convertToLocation(
-  { itemId, itemType, courseId, durationSec }: PlaybackSource,
+  { item, itemId, itemType, courseId, durationSec }: PlaybackSource,
   positionSec: number,
-): Pick<Progress, 'itemId' | 'itemType' | 'courseId' | 'position' | 'percent'> {
+): Pick<Progress, 'itemId' | 'itemType' | 'courseId' | 'position' | 'percent' | 'contentVersion'> {
   const percent = clampNumber((positionSec / durationSec) * 100, 0, 100);
-  return { itemId, itemType, courseId, position: String(positionSec), percent };
+  const contentVersion = itemType === 'audio' ? item.contentVersion : undefined;
+  return { itemId, itemType, courseId, position: String(positionSec), percent, contentVersion };
 }
 
-/** The inverse of `convertToLocation`. A new content version can be shorter than a stored position. */
-export function parsePosition(source: PlaybackSource, { position }: Pick<Progress, 'position'>): number {
-  return clampNumber(Number(position) || 0, 0, source.durationSec);
+/** The inverse of `convertToLocation`. A location that has not been moved to this version counts by percent. */
+export function parsePosition(source: PlaybackSource, location: Pick<Progress, 'position' | 'percent' | 'contentVersion'>): number {
+  if (isOfOtherVersion(location, source.item)) return (location.percent / 100) * source.durationSec;
+  return clampNumber(Number(location.position) || 0, 0, source.durationSec);
 }
 
 /** As `parsePosition`, but a record at 100 percent is at the end, whatever its `position`. */
@@ -94,9 +97,13 @@ export function formatSourceCredit({ item }: PlaybackSource): string {
   return [item.name, formatAuthorNames(item)].filter(Boolean).join(' · ');
 }
 
-/** Formats a position as a time within its chapter: "4:10 in The First Week". */
+/** Formats a position as the scrubber does, as a time within its chapter: "4:10". */
+export function formatTrackTime(source: PlaybackSource, positionSec: number): string {
+  return formatTimecode(positionSec - getTrackAtPosition(source, positionSec).startSec);
+}
+
+/** "4:10 in The First Week". */
 export function formatPlaybackPosition(source: PlaybackSource, positionSec: number): string {
-  const { name, startSec } = getTrackAtPosition(source, positionSec);
-  const timecode = formatTimecode(positionSec - startSec);
-  return source.tracks.length > 1 ? `${timecode} in ${name}` : timecode;
+  const time = formatTrackTime(source, positionSec);
+  return source.tracks.length > 1 ? `${time} in ${getTrackAtPosition(source, positionSec).name}` : time;
 }

@@ -18,7 +18,7 @@ export class ProgressWriter {
 
   async pullProgress(): Promise<void> {
     this.isPullInFlight = true;
-    await this.dependencies.sync.syncRecords();
+    await this.dependencies.records.pullRecords();
     this.isPullInFlight = false;
     this.saveDeferredUpdate();
   }

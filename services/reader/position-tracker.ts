@@ -73,7 +73,7 @@ export class PositionTracker {
     const { records, title } = dependencies;
     const progress = records.getProgress('ebook', title.id);
     this.readingPosition = progress
-      ? convertRecordToTarget(title.ebook, progress)
+      ? convertRecordToTarget(title, progress)
       : { offset: title.ebook.mainTextStartOffset };
     this.navigation = { target: this.readingPosition, cause: 'resume' };
   }
@@ -177,7 +177,7 @@ export class PositionTracker {
     if (progress.itemType === 'audio' || this.hasLocalMove) return this.state.setState({ offeredProgress: progress });
 
     this.dismissOffer();
-    this.readingPosition = convertRecordToTarget(this.dependencies.title.ebook, progress);
+    this.readingPosition = convertRecordToTarget(this.dependencies.title, progress);
     if (this.visit || this.navigation.cause === 'visit') this.setReturnTarget(this.readingPosition);
     else this.sendNavigation({ target: this.readingPosition, cause: 'resume' });
   }
@@ -270,6 +270,7 @@ export class PositionTracker {
     progressWriter.saveProgressAfterPull({
       itemId: title.id,
       itemType: 'ebook',
+      contentVersion: title.contentVersion,
       position: location.cfi,
       percent,
       completed,

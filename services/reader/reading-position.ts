@@ -1,4 +1,5 @@
 import type { EbookStructure, Title } from '@/domain/catalog/catalog';
+import { formatPercent } from '@/domain/common/format';
 import { calculateSum } from '@/domain/common/math';
 import { truncateText } from '@/domain/common/text';
 import { findSentenceIndex, type SyncMap } from '@/domain/media/timed-text';
@@ -10,9 +11,10 @@ import {
   findEbookChapter,
 } from '@/domain/reader/ebook-position';
 import type { ReaderLocation, ReaderTarget } from '@/domain/reader/reader-protocol';
-import { type Highlight, MAX_LABEL_LENGTH, type Progress } from '@/domain/sync/records';
+import { MAX_LABEL_LENGTH, type Progress } from '@/domain/sync/records';
 
 import { findMarkerAtCfi } from './sync-map';
+import { isOfOtherVersion } from '../anchors/record-anchors';
 
 const LONG_JUMP_CHARACTER_COUNT = 500;
 
@@ -58,12 +60,10 @@ export function estimateChapterRemainingSec(ebook: EbookStructure, offset: numbe
   return estimateReadingSec(ebook, (nextChapter?.startOffset ?? calculateSum(ebook.sectionCharacterCounts)) - offset);
 }
 
-/** Returns the target of an ebook progress record or bookmark. */
-export function convertRecordToTarget(
-  ebook: EbookStructure,
-  { position, percent }: Pick<Progress, 'position' | 'percent'>,
-): Pick<ReaderLocation, 'cfi' | 'offset'> {
-  return { cfi: position, offset: convertPercentToOffset(ebook, percent) };
+/** Returns the target of an ebook progress record or bookmark. One not yet moved to this version counts by percent. */
+export function convertRecordToTarget(title: EbookTitle, record: Pick<Progress, 'position' | 'percent' | 'contentVersion'>): ReadingPosition {
+  const offset = convertPercentToOffset(title.ebook, record.percent);
+  return isOfOtherVersion(record, title) ? { offset } : { cfi: record.position, offset };
 }
 
 /** Returns the sentence that is narrated at `positionSec`, or the same percent of the text without a sync map. */
@@ -87,14 +87,9 @@ export function convertLocationToAudioSec(
   );
 }
 
-/** A highlight made in another content version is found by its text. */
-export function convertHighlightToTarget(title: Title, { cfiRange, text, contentVersion }: Highlight): ReaderTarget {
-  return contentVersion === title.contentVersion ? { cfi: cfiRange } : { cfi: cfiRange, text };
-}
-
 /** "40% · Book V". */
 export function formatPosition(percent: number, chapterName: string): string {
-  return [`${Math.floor(percent)}%`, chapterName].filter(Boolean).join(' · ');
+  return [formatPercent(percent), chapterName].filter(Boolean).join(' · ');
 }
 
 export function isTargetVisible({ cfi, offset = 0 }: ReaderTarget, location: ReaderLocation): boolean {

@@ -5,6 +5,9 @@ import { loadAccountService } from '../account/account-service';
 import { startRemovingDeletedAccounts } from '../account/deleted-accounts';
 import { ProfileService } from '../account/profile-service';
 import { SignUpName } from '../account/sign-up-name';
+import { loadAnchorService } from '../anchors/anchor-service';
+import { OpenVersions } from '../anchors/open-versions';
+import { followOpenVersion } from '../anchors/playback-version';
 import { ApiClient } from '../api/api-client';
 import { createQueryKeys } from '../api/query-keys';
 import { SignInService } from '../auth/sign-in-service';
@@ -51,7 +54,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const { uid, registerCleanup, onSessionExpired } = session;
   const sessionEnd = new Promise<void>((resolve) => registerCleanup(resolve));
 
-  // Requests and records
+  // Requests and sync
   const storage = storedAccounts.getStorage(uid);
   const guestStorage = storedAccounts.getStorage(null);
   const signUpName = new SignUpName(auth, guestStorage);
@@ -66,9 +69,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     table.loadRows(),
   ]);
   const sync = new SyncService({ api, clock, deviceStatus, logger, serverClock, table });
-  const records = new RecordService({ createId, deviceId, serverClock, sync, table });
-  const learningTime = new LearningTimeService(records, clock, createId);
-  const { progress } = records.store.getState();
+  const { progress } = table.store.getState();
   itemCache.deleteDetailsExcept([
     ...selectContinueLearningIds(progress.values()),
     ...listCompletionCandidateIds(progress),
@@ -111,6 +112,14 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     uid,
   });
   registerCleanup(downloads.startDownloading());
+
+  // Records, in the version of each title that the device opens
+  const openVersions = new OpenVersions({ downloads, itemCache });
+  const anchors = await loadAnchorService({ account, api, deviceStatus, logger, openVersions, storage, table });
+  const records = new RecordService({ anchors, createId, deviceId, serverClock, sync, table });
+  const learningTime = new LearningTimeService(records, clock, createId);
+  registerCleanup(openVersions.startTracking());
+  registerCleanup(anchors.startMoving());
 
   // Playback, purchases, pathways and reminders
   const trackUris = new TrackUris({ contentFiles, downloads, logger, serverClock });
@@ -163,6 +172,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const remoteAudioPosition = new RemotePosition({ playback, records });
   registerCleanup(playback.subscribeToEvents());
   registerCleanup(await persistLastSource({ downloads, itemCache, playback, storage }));
+  registerCleanup(followOpenVersion({ openVersions, playback, records }));
   registerCleanup(failStalledStreams({ clock, deviceStatus, playback }));
   registerCleanup(resumeOnReconnection({ clock, deviceStatus, playback }));
   registerCleanup(retryOnAccountChange(account, playback));
@@ -179,6 +189,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     uid,
     account,
     accountData: new AccountDataService({ api, auth, contentFiles, logger, sessionEnd, storedAccounts, uid }),
+    anchors,
     api,
     checkout,
     companion: await loadCompanionService(storage),
@@ -189,6 +200,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     drafts,
     itemCache,
     learningTime,
+    openVersions,
     pathways,
     playback,
     profile: new ProfileService({ account, api, auth, fetch }),

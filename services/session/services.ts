@@ -4,6 +4,8 @@ import type { Adapters } from './adapters';
 import type { AccountDataService } from '../account/account-data-service';
 import type { AccountService } from '../account/account-service';
 import type { ProfileService } from '../account/profile-service';
+import type { AnchorService } from '../anchors/anchor-service';
+import type { OpenVersions } from '../anchors/open-versions';
 import type { ApiClient } from '../api/api-client';
 import type { QueryKeys } from '../api/query-keys';
 import type { AppUpdateService } from '../app-update/app-update-service';
@@ -63,6 +65,7 @@ export interface SessionServices {
   uid: string | null;
   account: AccountService;
   accountData: AccountDataService;
+  anchors: AnchorService;
   api: ApiClient;
   checkout: CheckoutService;
   companion: CompanionService;
@@ -72,6 +75,7 @@ export interface SessionServices {
   drafts: DraftService;
   itemCache: ItemCache;
   learningTime: LearningTimeService;
+  openVersions: OpenVersions;
   pathways: PathwayService;
   playback: PlaybackService;
   profile: ProfileService;

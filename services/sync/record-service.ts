@@ -17,6 +17,7 @@ import { validateWrite } from '@/domain/sync/validate-write';
 import type { RecordsByKind, RecordTable } from './record-table';
 import type { ServerClock } from './server-clock';
 import type { SyncService } from './sync-service';
+import type { AnchorService } from '../anchors/anchor-service';
 import type { ReadonlyStore } from '../storage/readonly-store';
 
 type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown ? Omit<Union, Key> : never;
@@ -25,7 +26,7 @@ type RecordDraft = OmitFromEach<MemberRecord, 'updatedAt' | 'deviceId'>;
 export type NewRecord = OmitFromEach<DeletableRecord, 'id' | 'updatedAt' | 'deviceId' | 'createdAt' | 'deletedAt'>;
 
 export type ProgressUpdate = Pick<Progress, 'itemId' | 'itemType' | 'position' | 'percent'> &
-  Partial<Pick<Progress, 'courseId' | 'completed'>>;
+  Partial<Pick<Progress, 'courseId' | 'completed' | 'contentVersion'>>;
 
 type CompletionTarget = Pick<Progress, 'itemId' | 'itemType'> & { courseId?: string | null; startPosition?: string };
 
@@ -45,6 +46,7 @@ function writeCompletion(record: RawRecord, completed: boolean, version: Version
 }
 
 interface RecordServiceDependencies {
+  anchors: AnchorService;
   table: RecordTable;
   sync: SyncService;
   serverClock: ServerClock;
@@ -54,10 +56,17 @@ interface RecordServiceDependencies {
 
 /** Reads and changes the member's records. A change shows at once, is stored as pending, and syncs by itself. */
 export class RecordService {
+  /** Each anchor is in the version of its title that the device opens, once `anchors` has moved it. */
   readonly store: ReadonlyStore<RecordsByKind>;
 
   constructor(private readonly dependencies: RecordServiceDependencies) {
-    this.store = dependencies.table.store;
+    this.store = dependencies.anchors.recordStore;
+  }
+
+  /** Resolves when `store` shows the other devices' changes, or the requests for them have failed. */
+  async pullRecords(): Promise<void> {
+    await this.dependencies.sync.syncRecords();
+    await this.dependencies.anchors.waitForMoves();
   }
 
   getProgress(itemType: ItemType, itemId: string): Progress | undefined {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Clock } from '@/domain/common/clock';
 import type { RawRecord } from '@/domain/sync/record-envelope';
 import { getRecordKey } from '@/domain/sync/records';
-import { syncEndpoint } from '@/domain/sync/sync';
+import { MAX_SYNC_RECORD_COUNT, syncEndpoint } from '@/domain/sync/sync';
 
 import { reconcileRows } from './reconcile-rows';
 import type { RecordTable } from './record-table';
@@ -132,7 +132,7 @@ export class SyncService {
   private async exchangeBatch(): Promise<boolean> {
     const { api, table, clock, logger, serverClock } = this.dependencies;
     const sendableRecords = this.getSendableRecords();
-    const records = selectBatch(sendableRecords);
+    const records = selectBatch(sendableRecords, MAX_SYNC_RECORD_COUNT);
 
     this.lastSentAt = clock.getNowMs();
     const { cursor, isFirstSyncDone } = table.getSyncState();
