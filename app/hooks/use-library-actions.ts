@@ -31,7 +31,8 @@ export function useLibraryActions(): LibraryActions {
     onOpenBookmark: (item, bookmark) => openContent(item, getBookmarkTarget(bookmark)),
     onOpenFormat: (item, format) => openContent(item, { format }),
     // A highlight shows before its title has been fetched, so the Reader makes the entitlement check.
-    onOpenHighlight: ({ titleId, cfiRange, contentVersion }) => navigation.navigate('Reader', { titleId, cfi: cfiRange, contentVersion }),
+    onOpenHighlight: ({ titleId, cfiRange, contentVersion }) =>
+      navigation.navigate('Reader', { titleId, cfi: cfiRange, contentVersion }),
     onOpenItem: useItemActions().onOpenItem,
     onResumeItem: useResumeItem(),
   };

@@ -12,7 +12,8 @@ export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackPa
   const navigation = useNavigation<StackNavigation>();
   const services = useServices();
   const { onDownload } = useDownloadActions();
-  const { format, isDownload, lessonId, startSec, isVisit, cfi, markedCfiRange, startCfi, audioSec, contentVersion } = params;
+  const { format, isDownload, lessonId, startSec, isVisit, cfi, markedCfiRange, startCfi, audioSec, contentVersion } =
+    params;
   const readerTarget = { cfi, markedCfiRange, startCfi, audioSec, contentVersion };
 
   function startDownload(unlockedItem: TitleOrCourse): void {
@@ -27,9 +28,9 @@ export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackPa
     if (isDownload) startDownload(item);
     else if (format === 'ebook') navigation.replace('Reader', { titleId: item.id, ...readerTarget });
     else if (format === 'audio') navigation.replace('Player', { titleId: item.id, startSec, isVisit, contentVersion });
-    else if (format === 'course' && lessonId)
+    else if (format === 'course' && lessonId) {
       navigation.replace('Lesson', { courseId: item.id, lessonId, startSec, isVisit });
-    else return false;
+    } else return false;
     return true;
   };
 }

@@ -4,8 +4,8 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 
 import type { ContentFormat } from '@/domain/billing/plans';
 import type { CatalogFilters } from '@/domain/catalog/catalog-endpoints';
-import type { PlansTrigger } from '@/services/billing/offers';
 import type { RoutePosition } from '@/services/anchors/route-anchor';
+import type { PlansTrigger } from '@/services/billing/offers';
 import type { LibrarySection } from '@/services/library/library-sections';
 
 export type TabParamList = {
@@ -37,7 +37,10 @@ export type StackParamList = {
    * Plays from `startSec`, or resumes. With `isVisit`, `startSec` leaves the stored position alone.
    * `keepsPlaybackState` only shows the loaded title, playing or paused.
    */
-  Player: { titleId: string; isVisit?: boolean; keepsPlaybackState?: boolean } & Pick<RoutePosition, 'startSec' | 'contentVersion'>;
+  Player: { titleId: string; isVisit?: boolean; keepsPlaybackState?: boolean } & Pick<
+    RoutePosition,
+    'startSec' | 'contentVersion'
+  >;
   Course: { courseId: string };
   Lesson: { courseId: string; lessonId: string; startSec?: number; isVisit?: boolean };
   Assessment: undefined;

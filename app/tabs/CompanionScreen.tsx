@@ -31,10 +31,10 @@ function useNavigationActions(navigation: CompanionScreenProps['navigation']): N
   const openContent = useOpenContent();
   return {
     onOpenItem: useItemActions().onOpenItem,
-    onRead: (title, markedCfiRange) => openContent(title, { format: 'ebook', params: { markedCfiRange } }),
-    onListen(item, { lessonId, startSec }) {
+    onRead: (title, markedCfiRange, contentVersion) => openContent(title, { format: 'ebook', params: { markedCfiRange, contentVersion } }),
+    onListen(item, { lessonId, startSec, contentVersion }) {
       const params = { startSec: startSec ?? 0, isVisit: true };
-      if (lessonId === undefined) openContent(item, { format: 'audio', params });
+      if (lessonId === undefined) openContent(item, { format: 'audio', params: { ...params, contentVersion } });
       else openContent(item, { format: 'course', params: { ...params, lessonId } });
     },
     onUnlock: (item) => navigation.navigate('Plans', { itemId: item.id, format: getTextFormat(item) }),

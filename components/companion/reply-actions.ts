@@ -5,7 +5,7 @@ export interface ReplyActions {
   onAsk(prompt: Prompt): void;
   /** Repeats `text` in General scope. */
   onAskLibrary(text: string): void;
-  onRead(title: CatalogItem, cfiRange: string): void;
+  onRead(title: CatalogItem, cfiRange: string, contentVersion: string | undefined): void;
   /** Opens the Player, or the lesson, at the citation's second. */
   onListen(item: CatalogItem, citation: Citation): void;
   onOpenItem(item: CatalogItem): void;
@@ -16,5 +16,5 @@ export interface ReplyActions {
 /** Opens the book at the passage. A passage of a transcript is played instead. */
 export function openCitation({ onRead, onListen }: ReplyActions, item: CatalogItem, citation: Citation): void {
   if (citation.cfiRange === null) onListen(item, citation);
-  else onRead(item, citation.cfiRange);
+  else onRead(item, citation.cfiRange, citation.contentVersion);
 }

@@ -7,11 +7,7 @@ import { useEbookBookmarks } from '@/hooks/reader/use-ebook-bookmarks';
 import { useTitleHighlights } from '@/hooks/reader/use-page-highlights';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
-import {
-  convertRecordToTarget,
-  type EbookTitle,
-  formatPosition,
-} from '@/services/reader/reading-position';
+import { convertRecordToTarget, type EbookTitle, formatPosition } from '@/services/reader/reading-position';
 
 import { ChapterList } from './ChapterList';
 import { PassageRow } from './PassageRow';

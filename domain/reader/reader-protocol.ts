@@ -57,6 +57,7 @@ const readerLocationSchema = z.object({
 export type ReaderLocation = z.infer<typeof readerLocationSchema>;
 
 const passageSchema = z.object({ cfiRange: z.string(), text: z.string() });
+export type Passage = z.infer<typeof passageSchema>;
 
 /** Distances from the top of the Reader view. */
 const verticalBoundsSchema = z.object({ top: z.number(), bottom: z.number() });

@@ -39,7 +39,8 @@ function useMoves(title: Title | undefined, anchors: readonly Anchor[]): MoveSta
   const pendingAnchors = anchors.filter((anchor) => title && !moves.isLocated(title, anchor));
   const { error, refetch } = useQuery({
     queryKey: queryKeys.getEndpointKey(moveAnchorsEndpoint, [title?.id, title?.contentVersion, pendingAnchors]),
-    queryFn: title && pendingAnchors.length > 0 ? () => moves.fetchMoves(title, pendingAnchors).then(() => null) : skipToken,
+    queryFn:
+      title && pendingAnchors.length > 0 ? () => moves.fetchMoves(title, pendingAnchors).then(() => null) : skipToken,
     gcTime: 0,
   });
 

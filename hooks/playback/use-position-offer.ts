@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { SyncMap } from '@/domain/media/timed-text';
+import { findMarkerAtCfi } from '@/domain/reader/sync-map';
 import type { Progress } from '@/domain/sync/records';
 import { isLongJump } from '@/services/playback/playback-settings';
 import { getResumePosition, isSameSource, type PlaybackSource } from '@/services/playback/playback-source';
 import { subscribeToNewerProgress } from '@/services/progress/newer-progress';
-import { findMarkerAtCfi } from '@/services/reader/sync-map';
 
 export interface PositionOffer {
   origin: 'ebook' | 'device';

@@ -3,9 +3,9 @@ import type { Title } from '@/domain/catalog/catalog';
 import { truncateText } from '@/domain/common/text';
 import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/media/timed-text';
 import { containsCfiRange } from '@/domain/reader/cfi';
+import { findMarkerChapter } from '@/domain/reader/sync-map';
 import { MAX_HIGHLIGHT_TEXT_LENGTH, MAX_LABEL_LENGTH } from '@/domain/sync/records';
 import { createAudiobookSource } from '@/services/playback/playback-source';
-import { findMarkerChapter } from '@/services/reader/sync-map';
 
 import { useAddRecord } from '../sync/use-add-record';
 import { useRecords } from '../sync/use-records';

@@ -124,7 +124,9 @@ export class AnchorService {
   private scheduleRetry(): void {
     clearTimeout(this.retryTimer);
     this.failureCount += 1;
-    if (this.isStarted) this.retryTimer = setTimeout(() => this.retryFailedGroups(), getRetryDelayMs(this.failureCount));
+    if (this.isStarted) {
+      this.retryTimer = setTimeout(() => this.retryFailedGroups(), getRetryDelayMs(this.failureCount));
+    }
   }
 }
 

@@ -83,7 +83,9 @@ export class MoveCache {
   }
 
   private storeMoves(title: TitleVersion, anchors: readonly Anchor[], moves: readonly MovedAnchor[]): void {
-    if (moves.length !== anchors.length) throw new Error(`received ${moves.length} moves for ${anchors.length} anchors`);
+    if (moves.length !== anchors.length) {
+      throw new Error(`received ${moves.length} moves for ${anchors.length} anchors`);
+    }
     const newEntries = anchors.map((anchor, index) => [getAnchorKey(anchor), moves[index]]);
     const moveByKey = { ...this.getMoves(title), ...Object.fromEntries(newEntries) };
     void this.movesByTitleId.setValues({ [title.id]: { contentVersion: title.contentVersion, moveByKey } });

@@ -104,7 +104,8 @@ export class MovedRecords {
     }
 
     const cachedResult = this.resultByRecord.get(record);
-    const result = cachedResult?.move === move ? cachedResult : { move, record: applyMove(record, contentVersion, move) };
+    const result =
+      cachedResult?.move === move ? cachedResult : { move, record: applyMove(record, contentVersion, move) };
     this.resultByRecord.set(record, result);
     return result.record;
   }

@@ -11,7 +11,10 @@ export type RoutePosition = Partial<
   contentVersion?: string;
 };
 
-function findParamName<Name extends keyof RoutePosition>(params: RoutePosition, names: readonly Name[]): Name | undefined {
+function findParamName<Name extends keyof RoutePosition>(
+  params: RoutePosition,
+  names: readonly Name[],
+): Name | undefined {
   return names.find((name) => params[name] !== undefined);
 }
 

@@ -75,7 +75,10 @@ export function convertToLocation(
 }
 
 /** The inverse of `convertToLocation`. A location that has not been moved to this version counts by percent. */
-export function parsePosition(source: PlaybackSource, location: Pick<Progress, 'position' | 'percent' | 'contentVersion'>): number {
+export function parsePosition(
+  source: PlaybackSource,
+  location: Pick<Progress, 'position' | 'percent' | 'contentVersion'>,
+): number {
   if (isOfOtherVersion(location, source.item)) return (location.percent / 100) * source.durationSec;
   return clampNumber(Number(location.position) || 0, 0, source.durationSec);
 }

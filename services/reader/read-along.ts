@@ -4,11 +4,11 @@ import { clampNumber } from '@/domain/common/math';
 import { findSentenceIndex, type SyncMap, type SyncMarker } from '@/domain/media/timed-text';
 import { isCfiVisible } from '@/domain/reader/cfi';
 import type { LocationCause, ReaderEvent } from '@/domain/reader/reader-protocol';
+import { findMarkerAtCfi } from '@/domain/reader/sync-map';
 
 import type { PageConnection } from './page-connection';
 import type { PositionTracker } from './position-tracker';
 import { convertLocationToAudioSec, type EbookTitle } from './reading-position';
-import { findMarkerAtCfi } from './sync-map';
 import type { PlaybackService } from '../playback/playback-service';
 import { createAudiobookSource, type PlaybackSource } from '../playback/playback-source';
 import { isPlaybackActive, selectSourceState } from '../playback/playback-state';

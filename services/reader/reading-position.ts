@@ -11,9 +11,9 @@ import {
   findEbookChapter,
 } from '@/domain/reader/ebook-position';
 import type { ReaderLocation, ReaderTarget } from '@/domain/reader/reader-protocol';
+import { findMarkerAtCfi } from '@/domain/reader/sync-map';
 import { MAX_LABEL_LENGTH, type Progress } from '@/domain/sync/records';
 
-import { findMarkerAtCfi } from './sync-map';
 import { isOfOtherVersion } from '../anchors/record-anchors';
 
 const LONG_JUMP_CHARACTER_COUNT = 500;
@@ -61,7 +61,10 @@ export function estimateChapterRemainingSec(ebook: EbookStructure, offset: numbe
 }
 
 /** Returns the target of an ebook progress record or bookmark. One not yet moved to this version counts by percent. */
-export function convertRecordToTarget(title: EbookTitle, record: Pick<Progress, 'position' | 'percent' | 'contentVersion'>): ReadingPosition {
+export function convertRecordToTarget(
+  title: EbookTitle,
+  record: Pick<Progress, 'position' | 'percent' | 'contentVersion'>,
+): ReadingPosition {
   const offset = convertPercentToOffset(title.ebook, record.percent);
   return isOfOtherVersion(record, title) ? { offset } : { cfi: record.position, offset };
 }

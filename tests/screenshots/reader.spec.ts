@@ -12,6 +12,7 @@ import {
   tapEdge,
   tapWord,
   turnPage,
+  waitForBook,
 } from '@/tests/e2e/support/reader';
 import { test } from '@/tests/e2e/support/reader-fixtures';
 import { buildProgress } from '@/tests/support/record-builders';
@@ -122,4 +123,23 @@ test('Reader, loading and offline', async ({ page }) => {
 
   await getHeading(page, 'You’re offline').waitFor();
   await captureState(page, 'reader-offline');
+});
+
+test('Reader when a position cannot be moved to a new version', async ({ page }) => {
+  const member = await createMember({ plan: 'strategist' });
+  const progress = { itemId: 'hand-it-over', itemType: 'ebook', position: 'epubcfi(/6/6!/4/4/1:0)', percent: 40 } as const;
+  await saveServerRecords(member, [buildProgress({ ...progress, contentVersion: 'earlier' })]);
+  await page.route('**/v1/anchor-moves', (route) => route.fulfill({ status: 503, json: {} }));
+  await launchAsMember(page, member, '/titles/hand-it-over');
+  await getButton(page, /^(Read|Continue reading)$/).click();
+  await getButton(page, 'Retry').waitFor();
+  await captureState(page, 'reader-move-failed');
+
+  await page.evaluate(async () => {
+    const { downloads, itemCache } = cairnwayDev.getServices()!;
+    await downloads.requestDownload(await itemCache.fetchDetail('hand-it-over'));
+  });
+  await page.getByText('your place may be a little off').waitFor();
+  await waitForBook(page);
+  await captureState(page, 'reader-approximate-position');
 });

@@ -89,7 +89,7 @@ export class AudioDiff {
 
   private moveByFile(positionSec: number): number | undefined {
     const source = this.source.chapters[findSegmentIndex(this.source.chapters, positionSec)];
-    const target = this.target.chapters.find(({ audioKey }) => audioKey === source?.audioKey);
-    return source && target && target.startSec + Math.max(0, positionSec - source.startSec);
+    const [target, duplicate] = this.target.chapters.filter(({ audioKey }) => audioKey === source?.audioKey);
+    return source && target && !duplicate ? target.startSec + Math.max(0, positionSec - source.startSec) : undefined;
   }
 }

@@ -96,7 +96,7 @@ export class EbookText {
 
   /** Returns null for text that is not a CFI. A CFI that names no text resolves to the text that follows it. */
   resolveCfi(cfi: string): OffsetRange | null {
-    if (getSectionIndex(cfi) < 0) return null;
+    if (getSectionIndex(cfi) < 0 || !cfi.endsWith(')')) return null;
     return { startOffset: this.getOffset(collapse(cfi)), endOffset: this.getOffset(collapse(cfi, true)) };
   }
 

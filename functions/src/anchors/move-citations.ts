@@ -44,7 +44,9 @@ export async function moveCitations(repositories: Repositories, conversation: Co
   const movedByCitation = new Map<Citation, Citation | undefined>();
 
   for (const { id, kind, contentVersion } of conversation.items) {
-    const outdated = citations.filter((citation) => citation.titleId === id && citation.contentVersion !== contentVersion);
+    const outdated = citations.filter(
+      (citation) => citation.titleId === id && citation.contentVersion !== contentVersion,
+    );
     const title = kind === 'title' && outdated.length > 0 ? await repositories.catalog.findItem('title', id) : null;
     if (!title) continue;
     try {

@@ -9,9 +9,6 @@ import type { EbookText } from './ebook-text';
 import { type AnchorMover, memoize, type MoveContext } from './move-context';
 import { compareTexts, MIN_SIMILARITY } from './similarity';
 
-/** A CFI that resolves further than this from its stored percent was not made in that version. */
-const MAX_PERCENT_DEVIATION = 3;
-
 const diffsByTarget = new WeakMap<EbookText, WeakMap<EbookText, EbookDiff>>();
 
 /** A diff is cached for as long as both of its texts are. */
@@ -31,9 +28,7 @@ function calculateDeviation({ position, percent, text }: Anchor, version: EbookT
     return similarity >= MIN_SIMILARITY ? 1 - similarity : Infinity;
   }
   if (percent === undefined) return 0;
-  const deviation = Math.abs(convertOffsetToPercent(version.structure, range.startOffset) - percent);
-  // A finished title has 100 percent and the position at which the member stopped.
-  return deviation <= MAX_PERCENT_DEVIATION || percent === 100 ? deviation : Infinity;
+  return Math.abs(convertOffsetToPercent(version.structure, range.startOffset) - percent);
 }
 
 /** Returns the version in which an anchor without a recorded one was made. The first of equal candidates wins. */

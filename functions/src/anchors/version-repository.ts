@@ -4,7 +4,7 @@ import { type VersionFiles, versionFilesSchema } from '@/domain/anchors/anchor';
 import { ApiError } from '@/domain/api/api-error';
 import { type Title, titleSchema } from '@/domain/catalog/catalog';
 import { buildFileKey } from '@/domain/media/media';
-import { transcriptSchema } from '@/domain/media/timed-text';
+import { type SyncMap, syncMapSchema, transcriptSchema } from '@/domain/media/timed-text';
 import { type Book, readEpub } from '@/epub/read-epub';
 
 import { createNarration, type Narration } from './audio-diff';
@@ -78,6 +78,10 @@ export class VersionRepository {
     const fileKey = syncMapKey ?? transcriptKey;
     const sentences = fileKey ? transcriptSchema.safeParse(await this.readJson(fileKey)).data : undefined;
     return createNarration(audioChapters, sentences ?? []);
+  }
+
+  async loadSyncMap({ syncMapKey }: VersionFiles): Promise<SyncMap> {
+    return syncMapKey ? syncMapSchema.parse(await this.readJson(syncMapKey)) : [];
   }
 
   private async readEbookText(epubKey: string): Promise<StoredEbookText> {

@@ -22,6 +22,7 @@ import { type Access, createConversation } from './threads/conversation';
 import { ThreadRepository } from './threads/thread-repository';
 import { assertQuestionAllowed, calculateUsage, countsAgainstLimit, type QuestionCounter } from './threads/usage';
 import { readEntitlements } from '../account/user-document';
+import { moveCitations } from '../anchors/move-citations';
 import type { ContentRepositories } from '../catalog/content-repositories';
 import type { ServerDependencies } from '../dependencies';
 import { createRoute, type Member, type Route, type RouteRequest } from '../http/route';
@@ -77,7 +78,8 @@ export function createCompanionRoutes(dependencies: ServerDependencies, reposito
     }
 
     const [messages, counter] = await readThreadState();
-    return { ...createConversation(sources, messages), usage: calculateUsage(counter, plan) };
+    const conversation = await moveCitations(repositories, createConversation(sources, messages));
+    return { ...conversation, usage: calculateUsage(counter, plan) };
   }
 
   return [
@@ -107,7 +109,7 @@ export function createCompanionRoutes(dependencies: ServerDependencies, reposito
         createThreadRepository(member).listMessages(threadId),
       ]);
       if (messages.length === 0) throw new ApiError(404, 'not_found', `no thread has threadId "${threadId}"`);
-      return createConversation(access, messages);
+      return moveCitations(repositories, createConversation(access, messages));
     }),
 
     createRoute(deleteThreadEndpoint, async ({ member, params }) => {

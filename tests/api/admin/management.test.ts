@@ -101,7 +101,8 @@ test.each(['Ada Stone', 'Ada Rivers'])('after a rename, a book by "%s" adds no a
 });
 
 test("unlisting an author unlists that author's items", async () => {
-  await editor.publishFiles({ 'book.epub': buildEpub({ name: 'Other', authors: ['Bo'] }) });
+  const chapters = [{ body: '<p>Another text.</p>' }];
+  await editor.publishFiles({ 'book.epub': buildEpub({ name: 'Other', authors: ['Bo'], chapters }) });
 
   await editor.client.sendRequest(unlistAuthorEndpoint, { params: { authorId: 'ada-stone' } });
 

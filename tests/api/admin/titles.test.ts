@@ -61,7 +61,7 @@ test("title.yaml overrides the EPUB's metadata", async () => {
 test('books of the same name by different authors are separate titles', async () => {
   await editor.publishFiles({
     'a.epub': buildEpub({ name: 'Essays', authors: ['Emerson'] }),
-    'b.epub': buildEpub({ name: 'Essays', authors: ['Montaigne'] }),
+    'b.epub': buildEpub({ name: 'Essays', authors: ['Montaigne'], chapters: [{ body: '<p>Que sais-je?</p>' }] }),
   });
 
   expect(await editor.searchItemIds()).toEqual(['essays-emerson', 'essays-montaigne']);

@@ -1,7 +1,6 @@
-import { collapse } from 'foliate-js/epubcfi.js';
-
 import { type Citation, MAX_SNIPPET_LENGTH } from '@/domain/companion/companion';
 import type { AnchoredIdea, Quotation } from '@/domain/guide/anchored-guide';
+import { joinCfiRanges } from '@/domain/reader/cfi';
 
 import { formatChapterName } from './chapters';
 import { dependsOnContext, hasBalancedQuotes } from './sentence-style';
@@ -10,7 +9,6 @@ import type { TitleIndex } from '../retrieval/title-index';
 
 /** A passage shorter than this takes in its neighbours, because one short sentence seldom makes a whole point. */
 const MIN_PASSAGE_LENGTH = 90;
-const CFI_STEP_PATTERN = /\/\d+(?:\[(?:\^.|[^\]])*\])?(?::\d+|!)?/g;
 
 /** Consecutive sentences of one paragraph. Both indexes are inclusive. */
 export interface Passage {
@@ -45,15 +43,6 @@ export function expandPassage(index: TitleIndex, passage: Passage): Passage {
   if (isShort) candidates.push(withPrevious);
   const expandedPassage = candidates.find((candidate) => fitsInSnippet(index, candidate));
   return expandedPassage ? expandPassage(index, expandedPassage) : passage;
-}
-
-/** Returns the range from the start of `firstCfiRange` to the end of `lastCfiRange`. */
-function joinCfiRanges(firstCfiRange: string, lastCfiRange: string): string {
-  const startSteps: string[] = collapse(firstCfiRange).match(CFI_STEP_PATTERN) ?? [];
-  const endSteps: string[] = collapse(lastCfiRange, true).match(CFI_STEP_PATTERN) ?? [];
-  const commonCount = startSteps.findIndex((step, index) => step !== endSteps[index]);
-  const paths = [startSteps.slice(0, commonCount), startSteps.slice(commonCount), endSteps.slice(commonCount)];
-  return `epubcfi(${paths.map((steps) => steps.join('')).join(',')})`;
 }
 
 export function createQuotationCitation(item: CatalogEntry, index: TitleIndex, quotation: Quotation): Citation {

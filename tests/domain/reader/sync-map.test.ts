@@ -1,4 +1,4 @@
-import { findMarkerAtCfi, findMarkerChapter } from '@/services/reader/sync-map';
+import { findMarkerAtCfi, findMarkerChapter } from '@/domain/reader/sync-map';
 
 import { buildTitle } from '../../support/catalog-builders';
 

@@ -1,8 +1,8 @@
 import { collapse, compare } from 'foliate-js/epubcfi.js';
 
-import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
-import { searchLastIndex } from '@/domain/common/binary-search';
-import type { SyncMap, SyncMarker } from '@/domain/media/timed-text';
+import type { EbookChapter, EbookStructure } from '../catalog/catalog';
+import { searchLastIndex } from '../common/binary-search';
+import type { SyncMap, SyncMarker } from '../media/timed-text';
 
 /** Returns the narrated sentence that contains `cfi`, else the next one, else the last. A range counts as its start. */
 export function findMarkerAtCfi(syncMap: SyncMap, cfi: string): SyncMarker | undefined {
