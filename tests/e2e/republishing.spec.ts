@@ -53,7 +53,11 @@ test('the position, a bookmark and a highlight stay on their words after a repub
   await expect(getButton(page, 'Remove bookmark')).toBeVisible();
 });
 
-test('a second device offers Retry when the move fails, and then opens the same page', async ({ page, browser, titleId }) => {
+test('a second device offers Retry when the move fails, and then opens the same page', async ({
+  page,
+  browser,
+  titleId,
+}) => {
   const member = await launchReader(page, titleId);
   await openChapter(page, 1);
   await expectVisibleText(page).toContain('Checking In');

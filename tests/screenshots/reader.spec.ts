@@ -127,7 +127,12 @@ test('Reader, loading and offline', async ({ page }) => {
 
 test('Reader when a position cannot be moved to a new version', async ({ page }) => {
   const member = await createMember({ plan: 'strategist' });
-  const progress = { itemId: 'hand-it-over', itemType: 'ebook', position: 'epubcfi(/6/6!/4/4/1:0)', percent: 40 } as const;
+  const progress = {
+    itemId: 'hand-it-over',
+    itemType: 'ebook',
+    position: 'epubcfi(/6/6!/4/4/1:0)',
+    percent: 40,
+  } as const;
   await saveServerRecords(member, [buildProgress({ ...progress, contentVersion: 'earlier' })]);
   await page.route('**/v1/anchor-moves', (route) => route.fulfill({ status: 503, json: {} }));
   await launchAsMember(page, member, '/titles/hand-it-over');

@@ -42,7 +42,7 @@ export function locateText({ paragraphs }: Book, text: string, occurrenceIndex =
   return paragraph.createSpan({ startOffset, endOffset: startOffset + text.length });
 }
 
-function createMemoryObjectStore() {
+export function createMemoryObjectStore() {
   const contentByKey = new Map<string, Uint8Array>();
   const objectStore: Partial<ObjectStore> = {
     readObject: async (key) => contentByKey.get(key) ?? null,

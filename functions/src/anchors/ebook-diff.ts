@@ -55,11 +55,10 @@ export class EbookDiff {
     const movedRange = this.moveRemainingSentences(range);
     if (movedRange && normalizeWords(this.target.getText(movedRange)) === normalizeWords(passage)) return movedRange;
 
-    const match = this.target.findPassage(passage, offset);
-    if (!match) return movedRange ?? point;
-    const isNearby = Math.abs(match.startOffset - offset) <= MAX_SEARCH_DISTANCE;
-    if (movedRange) return isNearby && !containsRange(movedRange, match) ? match : movedRange;
-    return isNearby || passage.length >= MIN_DISTINCTIVE_LENGTH ? match : point;
+    const match = this.target.findNearbyPassage(passage, offset, MAX_SEARCH_DISTANCE);
+    if (movedRange) return match && !containsRange(movedRange, match) ? match : movedRange;
+    if (match || passage.length < MIN_DISTINCTIVE_LENGTH) return match ?? point;
+    return this.target.findPassage(passage, offset) ?? point;
   }
 
   private moveOffset(offset: number): number {

@@ -121,6 +121,25 @@ export class EbookText {
     return findMinimum(this.searchableText.findPassages(passage), ({ startOffset }) => Math.abs(startOffset - offset));
   }
 
+  /** As `findPassage`, within `maxDistance` characters, which spares indexing the whole book. */
+  findNearbyPassage(passage: string, offset: number, maxDistance: number): OffsetRange | undefined {
+    const windowOffset = Math.max(0, offset - maxDistance);
+    const window = new SearchableText(this.text.slice(windowOffset, offset + passage.length + maxDistance));
+    const matches = window.findPassages(passage).map(({ startOffset, endOffset }) => ({
+      startOffset: windowOffset + startOffset,
+      endOffset: windowOffset + endOffset,
+    }));
+    return findMinimum(matches, ({ startOffset }) => Math.abs(startOffset - offset));
+  }
+
+  /** False for a CFI that starts at a character which this EPUB lacks, or in an element with another ID. */
+  hasCfi(cfi: string): boolean {
+    const startCfi = collapse(cfi);
+    const offset = this.getOffset(startCfi);
+    const isElementCfi = !CHARACTER_OFFSET_PATTERN.test(startCfi);
+    return isElementCfi || this.createCfi({ startOffset: offset, endOffset: offset }) === startCfi;
+  }
+
   private getOffset(pointCfi: string): number {
     const point = parse(pointCfi.replace(CHARACTER_OFFSET_PATTERN, ')'));
     const run = this.runs[searchLastIndex(this.runs, ({ cfi }) => compare(cfi, point) <= 0)];

@@ -9,6 +9,9 @@ import type { EbookText } from './ebook-text';
 import { type AnchorMover, memoize, type MoveContext } from './move-context';
 import { compareTexts, MIN_SIMILARITY } from './similarity';
 
+/** More than any difference of percents, so a version that has the CFI wins over one that lacks it. */
+const MISSING_NODE_PENALTY = 100;
+
 const diffsByTarget = new WeakMap<EbookText, WeakMap<EbookText, EbookDiff>>();
 
 /** A diff is cached for as long as both of its texts are. */
@@ -28,7 +31,8 @@ function calculateDeviation({ position, percent, text }: Anchor, version: EbookT
     return similarity >= MIN_SIMILARITY ? 1 - similarity : Infinity;
   }
   if (percent === undefined) return 0;
-  return Math.abs(convertOffsetToPercent(version.structure, range.startOffset) - percent);
+  const penalty = version.hasCfi(position) ? 0 : MISSING_NODE_PENALTY;
+  return Math.abs(convertOffsetToPercent(version.structure, range.startOffset) - percent) + penalty;
 }
 
 /** Returns the version in which an anchor without a recorded one was made. The first of equal candidates wins. */

@@ -3,9 +3,9 @@ import { hash } from 'node:crypto';
 import { publishTitleEndpoint } from '@/domain/admin/admin-endpoints';
 import { getThreadEndpoint } from '@/domain/companion/companion-endpoints';
 import { readEpub } from '@/epub/read-epub';
+import type { RecordService } from '@/services/sync/record-service';
 import { buildManuscriptEpub } from '@/tests/support/book-versions';
 import { createReleaseDevice } from '@/tests/support/release-fixtures';
-import type { TestDevice } from '@/tests/support/test-device';
 
 import { createReleaseServer } from '../support/release-server';
 import { createTestEditor } from '../support/test-editor';
@@ -14,7 +14,6 @@ const TITLE_ID = 'handing-over';
 const FOREWORD = Array.from({ length: 30 }, (_value, index) => `The mill thanks its reader number ${index}.`);
 
 let release: Awaited<ReturnType<typeof createReleaseServer>>;
-let device: TestDevice;
 
 /** Publishes the stored book again with a narrated foreword of 30 seconds in front. */
 async function publishForeword() {
@@ -62,29 +61,38 @@ beforeAll(async () => {
 });
 
 describe('the phone of release 1.0, once its download is removed', () => {
-  beforeEach(async () => {
-    device = await release.connectDevice(createReleaseDevice('member', { uid: release.member.uid })).launchApp();
-    await device.services.itemCache.fetchDetail(TITLE_ID);
-    device.services.downloads.deleteDownload(TITLE_ID);
-    await device.services.records.pullRecords();
+  let records: RecordService;
+
+  beforeAll(async () => {
+    const device = release.connectDevice(createReleaseDevice('member', { uid: release.member.uid }));
+    const fetch = jest.fn(release.server.fetch);
+    device.adapterOverrides.fetch = fetch;
+    const { services } = await device.launchApp();
+    await services.itemCache.fetchDetail(TITLE_ID);
+    services.downloads.deleteDownload(TITLE_ID);
+    await services.records.pullRecords();
+    records = services.records;
+    device.killApp();
+    // The launch's other requests must end before the server closes.
+    await Promise.allSettled(fetch.mock.results.map(({ value }) => value));
   });
 
   test('has its reading position on the same sentence', () => {
-    expect(device.services.records.getProgress('ebook', TITLE_ID)?.position).toBe('epubcfi(/6/4!/4/4/1:63)');
+    expect(records.getProgress('ebook', TITLE_ID)?.position).toBe('epubcfi(/6/4!/4/4/1:63)');
   });
 
   test('has its unsent audio position on the same sentence', () => {
-    expect(Number(device.services.records.getProgress('audio', TITLE_ID)?.position)).toBeCloseTo(42);
+    expect(Number(records.getProgress('audio', TITLE_ID)?.position)).toBeCloseTo(42);
   });
 
   test('has both bookmarks on the same sentences', () => {
-    const bookmarks = [...device.services.records.store.getState().bookmark.values()];
+    const bookmarks = [...records.store.getState().bookmark.values()];
 
     expect(bookmarks.map(({ position }) => position).sort()).toEqual(['41', 'epubcfi(/6/6!/4/6/1:63)']);
   });
 
   test('has its highlight on the same words', () => {
-    const highlights = [...device.services.records.store.getState().highlight.values()];
+    const highlights = [...records.store.getState().highlight.values()];
 
     expect(highlights.find(({ color }) => color === 'yellow')?.cfiRange).toBe('epubcfi(/6/4!/4/4,/1:0,/1:62)');
   });

@@ -19,7 +19,7 @@ beforeEach(() => {
   device = new TestDevice();
   device.server.account = { plan: 'strategist' };
   device.server.items = [SECOND_VERSION];
-  device.fileStore.remoteFiles.set('content/test-title/ebook/book.epub', 'EPUB');
+  device.fileStore.remoteFiles.set('content/test-title/ebook/book.epub', new Uint8Array(1000));
   serveMoves(device.server);
 });
 
