@@ -31,7 +31,8 @@ function useNavigationActions(navigation: CompanionScreenProps['navigation']): N
   const openContent = useOpenContent();
   return {
     onOpenItem: useItemActions().onOpenItem,
-    onRead: (title, markedCfiRange, contentVersion) => openContent(title, { format: 'ebook', params: { markedCfiRange, contentVersion } }),
+    onRead: (title, markedCfiRange, contentVersion) =>
+      openContent(title, { format: 'ebook', params: { markedCfiRange, contentVersion } }),
     onListen(item, { lessonId, startSec, contentVersion }) {
       const params = { startSec: startSec ?? 0, isVisit: true };
       if (lessonId === undefined) openContent(item, { format: 'audio', params: { ...params, contentVersion } });

@@ -38,7 +38,13 @@ export function MainCitationCard({ citation, item, actions }: MainCitationCardPr
       </Touchable>
       <Row gap="sm" align="stretch">
         {cfiRange !== null && (
-          <Button fill isSmall icon="book-outline" label="Read" onPress={() => actions.onRead(item, cfiRange, citation.contentVersion)} />
+          <Button
+            fill
+            isSmall
+            icon="book-outline"
+            label="Read"
+            onPress={() => actions.onRead(item, cfiRange, citation.contentVersion)}
+          />
         )}
         {startSec !== null && (
           <Button

@@ -229,7 +229,7 @@ describe('text', () => {
 
     await pressControl('Read from here');
 
-    expect(mockOnReaderOpened).toHaveBeenCalledWith({ titleId: 'test-title', audioSec: 135 });
+    expect(mockOnReaderOpened).toHaveBeenCalledWith({ titleId: 'test-title', audioSec: 135, contentVersion: 'v1' });
     expect(device.audioEngine.isPlaying).toBe(false);
   });
 });
