@@ -72,8 +72,10 @@ export const pendingOrderSchema = z.object({
 });
 export type PendingOrder = z.infer<typeof pendingOrderSchema>;
 
-/** The device chooses `checkoutId`, so it can also close a checkout whose response it never received. */
-const checkoutRequestSchema = receiptSchema.pick({ store: true, productId: true }).extend({ checkoutId: idSchema });
+/** The device chooses `checkoutId`, so it can also close a checkout whose response it never received. Without one, the checkout only expires. */
+const checkoutRequestSchema = receiptSchema
+  .pick({ store: true, productId: true })
+  .extend({ checkoutId: idSchema.optional() });
 export type CheckoutRequest = z.infer<typeof checkoutRequestSchema>;
 
 /** `ordered` includes an order that awaits approval. `ended` is a cancelled or failed sheet, or a final receipt. */

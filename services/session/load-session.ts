@@ -1,3 +1,4 @@
+import { loadBilling } from './load-billing';
 import type { Launch } from './load-launch';
 import type { SessionServices } from './services';
 import { AccountDataService } from '../account/account-data-service';
@@ -11,7 +12,6 @@ import { followOpenVersion } from '../anchors/playback-version';
 import { ApiClient } from '../api/api-client';
 import { createQueryKeys } from '../api/query-keys';
 import { SignInService } from '../auth/sign-in-service';
-import { loadBilling } from '../billing/load-billing';
 import { loadItemCache } from '../catalog/item-cache';
 import { loadCompanionService } from '../companion/companion-service';
 import { loadDownloadService } from '../downloads/download-service';

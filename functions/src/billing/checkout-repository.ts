@@ -19,7 +19,7 @@ export class CheckoutRepository {
 
   /** Reserves the product, and returns the member's account token. The App Store accepts only a UUID as that token. */
   openCheckout(uid: string, request: CheckoutRequest): Promise<string> {
-    const { checkoutId: id, store, productId } = request;
+    const { checkoutId: id = randomUUID(), store, productId } = request;
     const collection = getCheckoutCollection(this.firestore, uid);
     const storeAccount = getStoreAccounts(this.firestore).doc(uid);
 

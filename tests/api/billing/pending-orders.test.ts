@@ -1,3 +1,5 @@
+import { FAKE_STORE_NAME } from '@/dev/fake-store/fake-store-endpoints';
+import { createCheckoutEndpoint } from '@/domain/billing/billing';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import {
   buildLaterEvent,
@@ -190,4 +192,12 @@ test('a title that the store delivers twice is listed twice', async () => {
   await store.sendWebhook({ ...payment, transactionId: 'second-transaction' });
 
   expect(await store.listPurchases(buyer)).toMatchObject([{ status: 'paid' }, { status: 'paid' }]);
+});
+
+test('a checkout without a checkoutId reserves its product', async () => {
+  const body = { store: FAKE_STORE_NAME, productId: TITLE_PRODUCT_ID };
+
+  await store.sendRequest(createCheckoutEndpoint, { body }, buyer);
+
+  expect(await attemptCheckout()).toBe('order_pending');
 });

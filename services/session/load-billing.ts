@@ -1,14 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { BillingServiceFactory } from './billing-service';
-import { CheckoutPresenter } from './checkout-presenter';
-import { CheckoutService } from './checkout-service';
-import { orderTrackerStateSchema } from './order-tracker';
-import { receiptQueueStateSchema } from './receipt-queue';
-import { SettlementService } from './settlement-service';
 import type { AccountService } from '../account/account-service';
 import type { ApiClient } from '../api/api-client';
 import type { QueryKeys } from '../api/query-keys';
+import type { BillingServiceFactory } from '../billing/billing-service';
+import { CheckoutPresenter } from '../billing/checkout-presenter';
+import { CheckoutService } from '../billing/checkout-service';
+import { orderTrackerStateSchema } from '../billing/order-tracker';
+import { receiptQueueStateSchema } from '../billing/receipt-queue';
+import { SettlementService } from '../billing/settlement-service';
 import type { ItemCache } from '../catalog/item-cache';
 import type { DeviceStatusStore } from '../device/device-status';
 import type { ToastService } from '../feedback/toast-service';
