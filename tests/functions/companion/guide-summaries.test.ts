@@ -69,6 +69,12 @@ describe('a summary', () => {
     expect(guideSummary?.text).toMatch(/^Name the subject when you ask to talk/);
   });
 
+  test("of a lesson is that lesson's", async () => {
+    const reply = await askInThread(sources, { scope: 'book', scopeId: 'feedback-that-lands' }, 'Summarize lesson 3');
+
+    expect(reply.text).toBe('“Say it in four lines” in brief.');
+  });
+
   test("answers a question that is only a title's name", async () => {
     expect((await askInThread(sources, GENERAL_SCOPE, 'What is the quiet hour?')).text).toBe(
       'The Quiet Hour in brief.',

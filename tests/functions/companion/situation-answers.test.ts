@@ -68,6 +68,12 @@ describe('a situation that a guide covers', () => {
     expect((await askLibrary(FORMER_PEERS)).citations.map(({ titleId }) => titleId)).not.toContain('classic');
   });
 
+  test('is answered when the story mentions a numbered part', async () => {
+    const reply = await askLibrary(`${FORMER_PEERS} We are now in part two of the reorganization.`);
+
+    expect(reply.situation?.id).toBe('former-peers');
+  });
+
   test('is answered in Book scope', async () => {
     const reply = await askBook('hire-for-the-work', 'What are good interview questions?');
 

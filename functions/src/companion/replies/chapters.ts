@@ -10,8 +10,8 @@ const NUMBER_PATTERN = `\\d+|(?=[clxvi])c*(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})(?
 
 /** The lookarounds keep "the book one reads" and "the part I dread" from being references. */
 const REFERENCE_PATTERN = new RegExp(
-  `\\b(?<label>chapter|chap|ch|part|section|(?<!(?:the|this|a|that|which) )book)\\.? ?(?!i (?!about|say|of|in)\\w)(?<number>${NUMBER_PATTERN})\\b|` +
-    `\\b(?<ordinal>${ORDINAL_WORDS.replaceAll(' ', '|')}|last|final|\\d+(?:st|nd|rd|th)) chapter\\b`,
+  `\\b(?<label>chapter|chap|ch|lesson|part|section|(?<!(?:the|this|a|that|which) )book)\\.? ?(?!i (?!about|say|of|in)\\w)(?<number>${NUMBER_PATTERN})\\b|` +
+    `\\b(?<ordinal>${ORDINAL_WORDS.replaceAll(' ', '|')}|last|final|\\d+(?:st|nd|rd|th)) (?:chapter|lesson)\\b`,
   'i',
 );
 const NUMBERED_NAME_PATTERN = new RegExp(

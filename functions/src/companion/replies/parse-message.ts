@@ -63,7 +63,7 @@ const EXAMPLE_PATTERN =
 const QUOTED_PASSAGE_PATTERN =
   /^\W*(?:tell me more about|more about|explain|what does)?\s*["“](.+)["”](?: mean)?\W*$/is;
 const MIN_QUOTED_PASSAGE_WORD_COUNT = 8;
-const MAX_FOLLOW_UP_WORD_COUNT = 12;
+const MAX_SHORT_MESSAGE_WORD_COUNT = 14;
 
 type Command = (typeof COMMAND_PATTERNS)[number][0];
 type SmallTalk = (typeof SMALL_TALK_PATTERNS)[number][0];
@@ -77,7 +77,7 @@ export interface ParsedMessage {
 }
 
 function parseFollowUp(text: string): 'more' | 'example' | null {
-  if (splitWords(text).length > MAX_FOLLOW_UP_WORD_COUNT) return null;
+  if (splitWords(text).length > MAX_SHORT_MESSAGE_WORD_COUNT) return null;
   const remainder = text.replace(EXAMPLE_PATTERN, ' ').replace(FOLLOW_UP_PATTERN, ' ');
   if (remainder === text || hasTopic(remainder) || extractConcepts(remainder).length > 1) return null;
   return text.match(EXAMPLE_PATTERN) ? 'example' : 'more';
@@ -97,7 +97,8 @@ export function parseMessage(text: string): ParsedMessage {
     return { intent: 'passage', topic: passage, chapterReference: null };
   }
 
-  const chapterReference = parseChapterReference(text);
+  // In a longer message, "part two" or "section 3" belongs to the member's own story.
+  const chapterReference = splitWords(text).length <= MAX_SHORT_MESSAGE_WORD_COUNT ? parseChapterReference(text) : null;
   const remainder = text.replace(chapterReference?.text ?? '', '').trim();
   for (const [intent, pattern] of COMMAND_PATTERNS) {
     const topic = remainder.replace(pattern, ' ');

@@ -82,9 +82,8 @@ export async function searchBySituation(
   match: SituationMatch,
 ): Promise<TitleMatch[]> {
   if (!isUnmistakable(match) || isAboutBusinessTerm(topic)) return [];
-  const { situation } = match;
   const items = context.items.filter((item) => !hasGuide(context.outlines, item));
-  return searchTitles({ ...context, items }, situation.searchTerms.join(', '), (index) =>
-    searchSituationTerms(index, situation),
+  return searchTitles({ ...context, items }, match.situation.searchTerms.join(', '), (index) =>
+    searchSituationTerms(index, match),
   );
 }

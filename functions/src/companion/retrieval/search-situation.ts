@@ -1,19 +1,19 @@
 import { calculateSum } from '@/domain/common/math';
 
 import { type Concept, extractConcepts, isPersonal, isTopicWord } from './concepts';
-import { isCovered, isUnmistakable, type SituationMatch } from './match-situation';
+import { isCovered, isUnmistakable, type NamedMatch, type SituationMatch } from './match-situation';
 import { searchTitle, type SentenceMatch } from './search-title';
 import type { TitleIndex } from './title-index';
 import { getTerm, splitWords, STOP_WORDS } from '../language/terms';
 import { isBusinessTerm, isPhraseTerm } from '../language/thesaurus';
-import type { Situation } from '../situations/taxonomy';
 
 /** What a passage needs in order to outweigh the classification: every word of the question, close together. */
 const MIN_DECISIVE_RELEVANCE = 0.95;
 const MAX_SHORT_QUESTION_CONCEPT_COUNT = 2;
 /** How many sentences before and after one count as its context. */
 const CONTEXT_RADIUS = 3;
-const MIN_SEARCH_TERM_COUNT = 2;
+/** In a scope with guides, a weak match is worse than the not-found reply with its nearby situations. */
+const MIN_SEARCH_TERM_COUNTS = { alone: 2, besideGuides: 3 } as const;
 /** Terms that are common in a long book occur together somewhere by chance. */
 const MAX_CHANCE_OCCURRENCE_COUNT = 0.5;
 /** Keeps the relevance of a passage that lacks the question's own words below that of a certain answer. */
@@ -76,7 +76,11 @@ export function searchUnguidedTitle(index: TitleIndex, question: string, match: 
 }
 
 /** Returns the sentences that contain one of the situation's search terms and are near another, best first. */
-export function searchSituationTerms(index: TitleIndex, { searchTerms }: Situation): SentenceMatch[] {
+export function searchSituationTerms(
+  index: TitleIndex,
+  { situation: { searchTerms }, coveredIds }: NamedMatch,
+): SentenceMatch[] {
+  const minTermCount = coveredIds.size > 0 ? MIN_SEARCH_TERM_COUNTS.besideGuides : MIN_SEARCH_TERM_COUNTS.alone;
   const indexesByTerm = searchTerms.map((term) => findPhrase(index, term));
   return [...new Set(indexesByTerm.flat())]
     .filter((sentenceIndex) => !index.getSentence(sentenceIndex).isHeading)
@@ -85,8 +89,7 @@ export function searchSituationTerms(index: TitleIndex, { searchTerms }: Situati
       const termScore = calculateSum(nearbyTerms.map((indexes) => (indexes.includes(sentenceIndex) ? 1 : 0.5)));
       const relevance = (MAX_TERM_RELEVANCE * termScore) / searchTerms.length;
       const isSignificant =
-        nearbyTerms.length >= MIN_SEARCH_TERM_COUNT &&
-        estimateChanceCount(index, nearbyTerms) <= MAX_CHANCE_OCCURRENCE_COUNT;
+        nearbyTerms.length >= minTermCount && estimateChanceCount(index, nearbyTerms) <= MAX_CHANCE_OCCURRENCE_COUNT;
       return isSignificant ? { sentenceIndex, relevance } : [];
     })
     .sort((left, right) => right.relevance - left.relevance);
