@@ -230,7 +230,9 @@ describe('paid text', () => {
       paidKeys.map((fileKey) => editor.server.sendRequest(createMediaUrlEndpoint, { body: { fileKey } }, member)),
     );
 
-    expect(new Set(paidKeys.map((key) => key.split('/')[0]))).toEqual(new Set(['companion', 'guides', 'sources']));
+    expect(new Set(paidKeys.map((key) => key.split('/')[0]))).toEqual(
+      new Set(['companion', 'guides', 'sources', 'texts']),
+    );
     expect(new Set(results.map(({ status }) => status))).toEqual(new Set(['rejected']));
   });
 });
