@@ -78,6 +78,12 @@ describe('sections', () => {
     expect(findBestSection('hints unread')?.name).toBe('Everyone Knows but Martin');
   });
 
+  test('"1:1" finds the lessons on one-to-ones', () => {
+    const { sections } = catalogSearch.searchCatalog('1:1');
+
+    expect(sections.map(({ section }) => section.name)).toContain('Find a rhythm you can keep');
+  });
+
   test('a filter applies to them', () => {
     const { sections } = catalogSearch.searchCatalog('difficult conversation', { format: 'course' });
 

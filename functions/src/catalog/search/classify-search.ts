@@ -1,4 +1,4 @@
-import { splitSearchWords } from './search-words';
+import { joinSearchWords, splitSearchWords } from './search-words';
 import subjects from './subjects.json';
 import { STOP_WORDS } from '../../companion/language/terms';
 import { classifyQuery } from '../../companion/situations/classifier';
@@ -42,7 +42,7 @@ export function listSituationWords(): string[] {
  * among `words` therefore takes a share of the probability, which falls with each other word.
  */
 export function classifySearch(words: readonly string[]): Classification {
-  const classification = classifyQuery(words.join(' '));
+  const classification = classifyQuery(joinSearchWords(words));
   const singularWords = words.map(removePlural);
   const [subject] = getSubjects()
     .filter((candidate) => candidate.words.every((word) => singularWords.includes(removePlural(word))))

@@ -1,7 +1,8 @@
 import { getTerm, splitWords, STOP_WORDS } from '../../companion/language/terms';
 
-/** "1:1", "1-on-1s", "one on one" and "121". */
+/** "1:1", "1-on-1s", "one on one" and "121" become one word, since "one" and "to" are stop words. */
 const ONE_TO_ONE_PATTERN = /\b(?:(?:1|one)[ -]?(?::|on|to|2)[ -]?(?:1|one)|1-1)s?\b/gi;
+const ONE_TO_ONE_WORD = 'onetoone';
 
 /** Words that describe what kind of result is expected, and not its subject. */
 const REQUEST_WORDS = new Set(
@@ -15,7 +16,11 @@ const REQUEST_WORDS = new Set(
 const LEADERSHIP_TERMS = splitWords('leadership leader lead management manager').map(getTerm);
 
 export function splitSearchWords(text: string): string[] {
-  return splitWords(text.replace(ONE_TO_ONE_PATTERN, 'one-to-one'));
+  return splitWords(text.replace(ONE_TO_ONE_PATTERN, ONE_TO_ONE_WORD));
+}
+
+export function joinSearchWords(words: readonly string[]): string {
+  return words.join(' ').replaceAll(ONE_TO_ONE_WORD, 'one-to-one');
 }
 
 export function isRequestWord(word: string): boolean {
