@@ -83,7 +83,7 @@ export function useAnchoredTitle<Params extends RoutePosition & { titleId: strin
   if (isReady && (opened?.title !== title || opened.params !== params)) setOpened({ title, params });
 
   useEffect(() => {
-    if (isReady && isApproximate) toasts.showToast({ message: APPROXIMATE_MESSAGE });
+    if (isReady && isApproximate) toasts.showError(APPROXIMATE_MESSAGE);
   }, [isReady, isApproximate, toasts]);
 
   const shown = opened?.title.id === routeParams.titleId ? opened : { title: undefined, params };
