@@ -30,7 +30,7 @@ export function createAccountRoutes(dependencies: ServerDependencies, catalog: C
       const [account] = await Promise.all([
         readAccount(dependencies, member.uid),
         // Firebase has no event for a verification, and the app sends this request when it returns from the link.
-        auth.getUser(member.uid).then((user) => confirmPasskeys(firestore, user)),
+        confirmPasskeys(dependencies, member.uid),
       ]);
       return account;
     }),

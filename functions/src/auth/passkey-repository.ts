@@ -45,16 +45,18 @@ export function isPasskeyRevoked({ unverifiedSignInAt }: StoredPasskey, { tokens
 }
 
 /** Clears `unverifiedSignInAt` once the email is verified, unless a revocation came first. */
-export async function confirmPasskeys(firestore: Firestore, user: UserRecord | null): Promise<void> {
-  // The query also runs for a missing user, so that the response time does not reveal whether an address has one.
-  const snapshots = await readPasskeySnapshots(firestore, user?.uid ?? '');
-  if (!user?.emailVerified) return;
+export async function confirmPasskeys({ auth, firestore }: ServerDependencies, uid: string): Promise<void> {
+  const unconfirmedPasskeys = (await readPasskeySnapshots(firestore, uid))
+    .map((snapshot) => storedPasskeySchema.parse(snapshot.data()))
+    .filter(({ unverifiedSignInAt }) => unverifiedSignInAt !== null);
+  if (unconfirmedPasskeys.length === 0) return;
 
-  const confirmedSnapshots = snapshots.filter((snapshot) => {
-    const passkey = storedPasskeySchema.parse(snapshot.data());
-    return passkey.unverifiedSignInAt !== null && !isPasskeyRevoked(passkey, user);
-  });
-  await Promise.all(confirmedSnapshots.map(({ ref }) => ref.update({ unverifiedSignInAt: null })));
+  const user = await auth.getUser(uid);
+  if (!user.emailVerified) return;
+  const validPasskeys = unconfirmedPasskeys.filter((passkey) => !isPasskeyRevoked(passkey, user));
+  await Promise.all(
+    validPasskeys.map(({ id }) => getPasskeyDocument(firestore, id).update({ unverifiedSignInAt: null })),
+  );
 }
 
 export async function findPasskey(firestore: Firestore, passkeyId: string): Promise<StoredPasskey | null> {

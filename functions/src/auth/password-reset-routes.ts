@@ -11,7 +11,9 @@ export function createPasswordResetRoutes(dependencies: ServerDependencies): Rou
     // A reset also verifies the email, so afterwards the server cannot tell whether it was verified before.
     createRoute(preparePasswordResetEndpoint, async ({ body: { email }, headers }) => {
       await consumeClientRateLimit(dependencies, 'signInsPerClient', headers);
-      await confirmPasskeys(dependencies.firestore, await findUserByEmail(dependencies.auth, email));
+      const user = await findUserByEmail(dependencies.auth, email);
+      // An unknown address makes the same query, so the response time does not reveal whether it has an account.
+      await confirmPasskeys(dependencies, user?.uid ?? '');
       return {};
     }),
   ];
