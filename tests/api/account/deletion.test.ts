@@ -39,6 +39,11 @@ async function findMemberDocuments({ uid, email } = member) {
   return lines.filter((line) => line.includes(uid) || line.includes(email) || line.startsWith('signInCodes/'));
 }
 
+/** The catalog's search indexes are the only objects that belong to no member. */
+async function listMemberObjectKeys() {
+  return (await server.dependencies.objectStore.listKeys('')).filter((key) => !key.startsWith('companion/'));
+}
+
 test('leaves no document with the uid or email', async () => {
   await server.sendRequest(requestSignInCodeEndpoint, { body: { email: member.email } });
   await server.sendRequest(createRegistrationOptionsEndpoint, {}, member);
@@ -53,11 +58,11 @@ test('leaves no document with the uid or email', async () => {
 test('leaves no avatar or upload in the object store', async () => {
   const { uploadUrl } = await server.sendRequest(createAvatarUploadEndpoint, {}, member);
   await server.fetch(uploadUrl, { method: 'PUT', body: 'photo' });
-  expect(await server.dependencies.objectStore.listKeys('')).toHaveLength(2);
+  expect(await listMemberObjectKeys()).toHaveLength(2);
 
   await deleteAccount();
 
-  expect(await server.dependencies.objectStore.listKeys('')).toEqual([]);
+  expect(await listMemberObjectKeys()).toEqual([]);
 });
 
 test('deletes the Firebase user', async () => {
@@ -89,7 +94,7 @@ test('can be repeated after the object store failed', async () => {
 
   await deleteAccount();
 
-  expect(await server.dependencies.objectStore.listKeys('')).toEqual([]);
+  expect(await listMemberObjectKeys()).toEqual([]);
 });
 
 test('removes a write that arrives while the deletion runs', async () => {
@@ -149,7 +154,7 @@ describe('deleting the user in the Firebase console', () => {
 
     await deliverDeletionEvent();
 
-    expect(await server.dependencies.objectStore.listKeys('')).toEqual([]);
+    expect(await listMemberObjectKeys()).toEqual([]);
   });
 
   test('is deployed as a second-generation function with retries', () => {
