@@ -20,7 +20,7 @@ import type { StackScreenProps } from '../navigation/routes';
 
 export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): ReactElement {
   const services = useServices();
-  const { trigger, isLoading } = usePlansTrigger(route.params ?? {});
+  const { trigger, itemFailure, isLoading } = usePlansTrigger(route.params ?? {});
   const selection = useOffers(trigger);
   const checkout = useCheckout();
   const restore = useRestorePurchases();
@@ -62,6 +62,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
       />
       <PlansContent
         trigger={trigger}
+        itemFailure={itemFailure}
         selection={selection}
         checkout={checkout}
         isLoading={isLoading || selection.isLoading}

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import type { PlansTriggerResult } from '@/hooks/billing/use-plans-trigger';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { PlansTrigger } from '@/services/billing/offers';
 
@@ -9,16 +10,19 @@ import { PlansHeadline } from './PlansHeadline';
 import { PlansSkeleton } from './PlansSkeleton';
 import { PurchaseButton } from './PurchaseButton';
 import { PurchaseTerms } from './PurchaseTerms';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { FixedContent } from '../ui/FixedContent';
 import { ScrollContent } from '../ui/ScrollContent';
 
 interface PlansContentProps extends ComponentProps<typeof PurchaseButton>, ComponentProps<typeof PurchaseTerms> {
   trigger: PlansTrigger;
+  itemFailure: PlansTriggerResult['itemFailure'];
   isLoading: boolean;
 }
 
 export function PlansContent({
   trigger,
+  itemFailure,
   isLoading,
   selection,
   onOpenLegal,
@@ -40,6 +44,7 @@ export function PlansContent({
     <>
       <ScrollContent>
         <PlansHeadline trigger={trigger} />
+        {itemFailure && <ErrorBanner title="This title’s offers didn’t load" {...itemFailure} />}
         {pendingOrder && <PendingOrderBanner order={pendingOrder} />}
         <OfferList selection={selection} />
         {areTermsScrolled && terms}

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { formatPrice, getTitleProductId, type Product } from '@/domain/billing/products';
+import { isTransientError } from '@/services/api/retry-policy';
 
 import { usePendingOrders } from './use-pending-orders';
 import { useAccount } from '../account/use-account';
@@ -21,9 +22,12 @@ export function useProducts(itemId = ''): UseQueryResult<Product[]> {
 export function useBuyLabel(titleId: string): string | null {
   const productId = getTitleProductId(titleId);
   const isOwned = useAccount()?.purchasedTitleIds.includes(titleId);
-  const product = useProducts(titleId).data?.find((candidate) => candidate.productId === productId);
+  const { data: products, error } = useProducts(titleId);
+  const product = products?.find((candidate) => candidate.productId === productId);
   const pendingOrders = usePendingOrders({ isEnabled: product !== undefined && !isOwned });
-  if (!product || isOwned) return null;
+  if (isOwned) return null;
+  // Without a price, Buy still opens Plans, which shows the failure with Retry.
+  if (!product) return isTransientError(error) ? 'Buy' : null;
 
   const isPending = pendingOrders.some((order) => order.productId === productId && order.status === 'pending');
   return isPending ? 'Processing' : `Buy ${formatPrice(product.price)}`;

@@ -10,7 +10,10 @@ export type PurchaseResult =
   | { status: 'cancelled' }
   | { status: 'failed' };
 
-/** The phone's app store. Its methods reject with `StoreUnavailableError` when there is none to reach. */
+/**
+ * The phone's app store. Its methods reject with `StoreUnavailableError` when there is none to reach. `listProducts`
+ * rejects with `NetworkError` for an outage, and is then retried.
+ */
 export interface BillingService {
   listProducts(): Promise<Product[]>;
   /**

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { ApiError } from '@/domain/api/api-error';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
 import { listPasskeysEndpoint } from '@/domain/auth/passkeys';
 import { catalogItemSchema } from '@/domain/catalog/catalog';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { listSuggestionsEndpoint, listThreadsEndpoint } from '@/domain/companion/companion-endpoints';
+import { createUnavailableBillingService } from '@/services/billing/unavailable-billing-service';
 
 import { buildCourse, buildTitle } from '../support/catalog-builders';
 import { FAILURE_CASES, type FailureCase, SCREEN_ERROR, SYNC_MAP_KEY, TITLE_NAME } from '../support/failure-cases';
@@ -95,6 +96,17 @@ test('Catalog keeps its rows when the next page fails', async () => {
 
   expect(await screen.findByText('The rest didn’t load')).toBeOnTheScreen();
   expect(screen.getByText(TITLE_NAME)).toBeOnTheScreen();
+});
+
+test('Title Detail keeps Buy, without a price, while the store does not respond', async () => {
+  device.adapterOverrides.createBillingService = (session) => ({
+    ...createUnavailableBillingService(session),
+    listProducts: () => Promise.reject(new NetworkError()),
+  });
+
+  await renderApp('titles/test-title', device);
+
+  expect(await screen.findByRole('button', { name: 'Buy' })).toBeOnTheScreen();
 });
 
 test('Passkeys does not show an outdated empty list when its refresh fails', async () => {

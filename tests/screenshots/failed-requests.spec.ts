@@ -49,3 +49,10 @@ test('An account that was deleted elsewhere', async ({ page }) => {
   await page.getByText(/^Your account was deleted/).waitFor();
   await captureState(page, 'account-deleted-elsewhere');
 });
+
+test('Plans, failed title', async ({ page }) => {
+  await failRoute(page, '**/v1/catalog/hand-it-over');
+  await page.goto('/plans?itemId=hand-it-over');
+  await page.getByText('This title’s offers didn’t load').waitFor();
+  await captureState(page, 'plans-failed-title');
+});

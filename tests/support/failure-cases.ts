@@ -74,6 +74,8 @@ export const FAILURE_CASES: FailureCase[] = [
   },
   { name: 'Progress', path: 'progress', endpoint: syncEndpoint, loadedText: 'Day streak' },
   { name: 'Library, first sync', path: 'library', endpoint: syncEndpoint, loadedText: TITLE_NAME },
+  { name: 'Pathway', path: 'pathway', endpoint: syncEndpoint, loadedText: 'Take the assessment' },
+  { name: 'Past seasons', path: 'seasons', endpoint: syncEndpoint, loadedText: 'No past seasons yet' },
   { name: 'Catalog', path: 'catalog', endpoint: searchCatalogEndpoint, loadedText: TITLE_NAME },
   { name: 'Topic sheet', path: 'catalog', sheetButton: 'Topic', endpoint: listTopicsEndpoint, loadedText: 'Any topic' },
   {
@@ -164,6 +166,13 @@ export const FAILURE_CASES: FailureCase[] = [
     endpoint: getSubscriptionEndpoint,
     errorText: 'We couldn’t check your plan',
     loadedText: 'Visionary',
+  },
+  {
+    name: 'Plans, title',
+    path: 'plans?itemId=test-title',
+    endpoint: getItemEndpoint,
+    errorText: 'This title’s offers didn’t load',
+    loadedText: 'Buy this title once',
   },
   { name: 'Passkeys', path: 'profile/passkeys', endpoint: listPasskeysEndpoint, loadedText: 'Skip the password' },
 ];
