@@ -11,16 +11,17 @@ import { Text } from '../ui/Text';
 /** Asks before a season that was made as a guest, or before the first sync, replaces the account's own. */
 export function SeasonOffer(): ReactElement | null {
   const { pathways } = useServices();
-  const { offeredPathway, currentPathway } = useStore(pathways.store);
-  if (!offeredPathway || !currentPathway) return null;
+  const offeredPathway = useStore(pathways.store, (state) => state.offeredPathway);
+  if (!offeredPathway) return null;
 
   return (
     <Card outline="gold" gap="md">
       <Text role="heading" variant="heading">
-        Switch to {offeredPathway.seasonName}?
+        Switch to your new season?
       </Text>
       <Text color="secondaryText">
-        Your account already has {currentPathway.seasonName}. The one you don’t choose moves to your past seasons.
+        You made a new {offeredPathway.seasonName}, and your account already has a season. The one you don’t choose
+        moves to your past seasons.
       </Text>
       <Row gap="sm" align="stretch">
         <Button isSmall fill isAdvancing label="Switch" onPress={() => pathways.acceptOffer(offeredPathway)} />
