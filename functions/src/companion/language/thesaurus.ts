@@ -1,4 +1,4 @@
-import businessTerms from './business-terms.json';
+import businessTermLists from './business-terms.json';
 import { createWordSet, getTerm, splitWords, STOP_WORDS } from './terms';
 import entries from './thesaurus.json';
 
@@ -54,9 +54,26 @@ function buildAlternatives(): Map<string, Map<string, number>> {
   return alternativesByTerm;
 }
 
-const ALTERNATIVES_BY_TERM = buildAlternatives();
-const BUSINESS_TERMS = new Set(businessTerms.flatMap(parseTermList));
-const PHRASE_TERMS = new Set([...ALTERNATIVES_BY_TERM.keys(), ...BUSINESS_TERMS].filter((term) => term.includes('_')));
+interface Thesaurus {
+  alternativesByTerm: ReadonlyMap<string, ReadonlyMap<string, number>>;
+  businessTerms: ReadonlySet<string>;
+  phraseTerms: ReadonlySet<string>;
+}
+
+let thesaurus: Thesaurus | undefined;
+
+function buildThesaurus(): Thesaurus {
+  const alternativesByTerm = buildAlternatives();
+  const businessTerms = new Set(businessTermLists.flatMap(parseTermList));
+  const phraseTerms = new Set([...alternativesByTerm.keys(), ...businessTerms].filter((term) => term.includes('_')));
+  return { alternativesByTerm, businessTerms, phraseTerms };
+}
+
+/** Stemming the entries is slow, so it is left out of an instance's start-up. */
+function getThesaurus(): Thesaurus {
+  thesaurus ??= buildThesaurus();
+  return thesaurus;
+}
 
 export function listThesaurusWords(): string[] {
   return entries.flatMap(({ everyday, synonyms }) => splitWords(`${everyday} ${synonyms}`));
@@ -64,20 +81,20 @@ export function listThesaurusWords(): string[] {
 
 /** Returns each term that may stand for `term` in a book, with a similarity from 0 to 1. */
 export function getAlternatives(term: string): ReadonlyMap<string, number> {
-  return ALTERNATIVES_BY_TERM.get(term) ?? new Map([[term, 1]]);
+  return getThesaurus().alternativesByTerm.get(term) ?? new Map([[term, 1]]);
 }
 
 export function isPhraseTerm(term: string): boolean {
-  return PHRASE_TERMS.has(term);
+  return getThesaurus().phraseTerms.has(term);
 }
 
 export function isThesaurusTerm(term: string): boolean {
-  return ALTERNATIVES_BY_TERM.has(term);
+  return getThesaurus().alternativesByTerm.has(term);
 }
 
 /** A business term has no paraphrase: "stock" near "option" is not about stock options. */
 export function isBusinessTerm(term: string): boolean {
-  return BUSINESS_TERMS.has(term);
+  return getThesaurus().businessTerms.has(term);
 }
 
 /** Finds the longest known phrase that starts at each word. Phrases may overlap. */
@@ -88,7 +105,7 @@ export function findPhrases(words: readonly string[]): Phrase[] {
     let { term } = firstPart;
     for (const part of parts.slice(partIndex + 1, partIndex + MAX_PHRASE_LENGTH)) {
       term += `_${part.term}`;
-      if (PHRASE_TERMS.has(term)) phrase = { term, startIndex: firstPart.index, endIndex: part.index + 1 };
+      if (getThesaurus().phraseTerms.has(term)) phrase = { term, startIndex: firstPart.index, endIndex: part.index + 1 };
     }
     return phrase ?? [];
   });

@@ -2,6 +2,7 @@ import type { CompanionRequest } from './parse-request';
 import { canQuoteItem, type ReplyContext } from './reply-context';
 import type { CatalogEntry } from '../../catalog/catalog-index';
 import { logError } from '../../log-error';
+import { listTopicConcepts } from '../retrieval/concepts';
 import { hasGuide } from '../retrieval/guided-sections';
 import { isCovered, isUnmistakable, type SituationMatch } from '../retrieval/match-situation';
 import {
@@ -15,6 +16,8 @@ import type { TitleIndex } from '../retrieval/title-index';
 
 /** Bounds the work of one search, whatever the size of the catalog. */
 const MAX_SEARCHED_COUNTS = { readable: 5, locked: 3 } as const;
+/** No passage holds most of the words of a story, so searching for them only costs time. */
+const MAX_SEARCHED_CONCEPT_COUNT = 12;
 
 export interface TitleMatch {
   title: CatalogEntry;
@@ -66,6 +69,8 @@ export async function searchByQuestion(
   if (intent === 'passage' || chapterReference) {
     return searchTitles(context, topic, (index) => searchTitle(index, topic));
   }
+
+  if (listTopicConcepts(topic).length > MAX_SEARCHED_CONCEPT_COUNT) return [];
 
   const items = context.items.filter(
     (item) => !isCovered(match) || (!match.isCertain && hasGuide(context.outlines, item)),

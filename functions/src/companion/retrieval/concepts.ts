@@ -85,8 +85,12 @@ export function isPersonal(message: string): boolean {
   return PERSONAL_PATTERN.test(message);
 }
 
+export function listTopicConcepts(question: string): Concept[] {
+  return extractConcepts(question).filter(({ isGeneric }) => !isGeneric);
+}
+
 export function hasTopic(question: string): boolean {
-  return extractConcepts(question).some((concept) => !concept.isGeneric);
+  return listTopicConcepts(question).length > 0;
 }
 
 /** Returns the share of a question's topic that labels such as names and topics cover, from 0 to 1. */

@@ -1,6 +1,6 @@
 import { calculateSum } from '@/domain/common/math';
 
-import { type Concept, extractConcepts, isPersonal, isTopicWord } from './concepts';
+import { isPersonal, isTopicWord, listTopicConcepts } from './concepts';
 import { isCovered, isUnmistakable, type NamedMatch, type SituationMatch } from './match-situation';
 import { searchTitle, type SentenceMatch } from './search-title';
 import type { TitleIndex } from './title-index';
@@ -18,10 +18,6 @@ const MIN_SEARCH_TERM_COUNTS = { alone: 2, besideGuides: 3 } as const;
 const MAX_CHANCE_OCCURRENCE_COUNT = 0.5;
 /** Keeps the relevance of a passage that lacks the question's own words below that of a certain answer. */
 const MAX_TERM_RELEVANCE = 0.9;
-
-function listTopicConcepts(question: string): Concept[] {
-  return extractConcepts(question).filter(({ isGeneric }) => !isGeneric);
-}
 
 /** Returns the indexes of the sentences that contain all words of `phrase`. */
 function findPhrase(index: TitleIndex, phrase: string): number[] {
