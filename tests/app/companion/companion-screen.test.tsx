@@ -9,9 +9,11 @@ import {
   listThreadsEndpoint,
   reportAnswerEndpoint,
 } from '@/domain/companion/companion-endpoints';
+import { scoreAssessment } from '@/domain/pathway/assessment';
 import { createLockedReply, createReply } from '@/functions/src/companion/replies/standard-replies';
 
 import { BOOK_PATH, buildConversation, createCompanionDevice, sendQuestion, setReply, USAGE } from './companion-device';
+import { buildAnswers } from '../../support/pathway-builders';
 import { pressControl, renderApp } from '../../support/render-app';
 import { TestDevice } from '../../support/test-device';
 
@@ -165,6 +167,19 @@ describe('learning path', () => {
     expect(getPathway()?.items).toEqual([
       { itemId: 'test-title', itemType: 'title', order: 0, reason: 'On delegation.' },
     ]);
+  });
+
+  test('is asked for with the goals of an earlier season', async () => {
+    const items = [{ itemId: 'test-title', itemType: 'title' as const, order: 0, reason: 'First.' }];
+    const assessment = { ...scoreAssessment(buildAnswers()), goals: ['trust'] as ['trust'], answers: [], takenAt: 0 };
+    await act(async () => device.services.pathways.adoptPathway({ seasonName: 'Footing', items, assessment }));
+    await pressControl('Make this my pathway');
+    await pressControl('Replace pathway');
+    await pressControl('Companion', 'tab');
+
+    await sendQuestion('Build learning path');
+
+    expect(getAskRequests().at(-1)?.body.learner).toEqual({ goals: ['trust'], finishedItemIds: [] });
   });
 
   test('asks before it replaces a pathway', async () => {
