@@ -42,16 +42,16 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   const openContent = useOpenContent();
   const isAvailable = useIsItemAvailable()(title);
   const isNarrowWindow = useIsNarrowWindow();
+  const { contentVersion } = title;
 
   function openChapter(chapter: TitleChapter): void {
-    const { contentVersion } = title;
     if ('cfi' in chapter) openContent(title, { format: 'ebook', params: { startCfi: chapter.cfi, contentVersion } });
     else openContent(title, { format: 'audio', params: { startSec: chapter.startSec, contentVersion } });
   }
 
   function restartTitle(format: 'ebook' | 'audio'): void {
-    if (format === 'ebook') openContent(title, { format, params: { startCfi: findStartCfi(title) } });
-    else openContent(title, { format, params: { startSec: 0 } });
+    if (format === 'ebook') openContent(title, { format, params: { startCfi: findStartCfi(title), contentVersion } });
+    else openContent(title, { format, params: { startSec: 0, contentVersion } });
   }
 
   function openCompanion(): void {
