@@ -117,6 +117,15 @@ describe('a situation that the scope does not cover', () => {
     expect(await askBook('your-first-team', 'What about diversity and inclusion?')).toMatchObject(NOT_FOUND);
   });
 
+  test('is not answered from a loose match in a book without a guide', async () => {
+    const classic = await indexTestBook([buildChapter('Gifts', 'They would bargain with any merchant over the cost.')]);
+    const mixedSources = createMemorySources([...(await loadSampleItems()), classic]);
+
+    const reply = await askInThread(mixedSources, GENERAL_SCOPE, 'How should I negotiate a price with my supplier?');
+
+    expect(reply).toMatchObject(NOT_FOUND);
+  });
+
   test('gets four nearby situations', async () => {
     const reply = await askLibrary('How many stock options should I offer a new head of sales?');
 

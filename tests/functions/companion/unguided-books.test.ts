@@ -42,6 +42,12 @@ test('a situation supplies the search terms that the message lacks', async () =>
   });
 });
 
+test("a word in another sense is not confirmed by a word of the situation's name", async () => {
+  const sources = await createSources([buildChapter('Sieges', 'The decision was to let the fire burn.')]);
+
+  expect((await askInThread(sources, BOOK_SCOPE, 'How do I fire someone?')).kind).toBe('not-found');
+});
+
 test.each(['Where can I get a good takeaway?', 'How do I recap?', 'My boss wants a summary of the hockey season'])(
   '"%s" is not taken for a command',
   async (question) => {

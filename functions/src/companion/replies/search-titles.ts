@@ -7,7 +7,7 @@ import { hasGuide } from '../retrieval/guided-sections';
 import { isCovered, isUnmistakable, type SituationMatch } from '../retrieval/match-situation';
 import {
   isAboutBusinessTerm,
-  searchGuidedTitle,
+  searchLiterally,
   searchSituationTerms,
   searchUnguidedTitle,
 } from '../retrieval/search-situation';
@@ -76,7 +76,7 @@ export async function searchByQuestion(
     (item) => !isCovered(match) || (!match.isCertain && hasGuide(context.outlines, item)),
   );
   return searchTitles({ ...context, items }, topic, (index) =>
-    index.guide ? searchGuidedTitle(index, topic, match) : searchUnguidedTitle(index, topic, match),
+    index.guide ? searchLiterally(index, topic, match) : searchUnguidedTitle(index, topic, match),
   );
 }
 

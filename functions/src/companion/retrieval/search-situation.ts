@@ -1,6 +1,6 @@
 import { calculateSum } from '@/domain/common/math';
 
-import { isPersonal, isTopicWord, listTopicConcepts } from './concepts';
+import { isPersonal, listTopicConcepts } from './concepts';
 import { isCovered, isUnmistakable, type NamedMatch, type SituationMatch } from './match-situation';
 import { searchTitle, type SentenceMatch } from './search-title';
 import type { TitleIndex } from './title-index';
@@ -45,7 +45,7 @@ export function isAboutBusinessTerm(question: string): boolean {
 }
 
 /** A guide's situations already account for paraphrase, so only the question's own words count here. */
-export function searchGuidedTitle(index: TitleIndex, question: string, match: SituationMatch): SentenceMatch[] {
+export function searchLiterally(index: TitleIndex, question: string, match: SituationMatch): SentenceMatch[] {
   const matches = searchTitle(index, question, { isLiteral: true });
   if (!match.isCertain && !isCovered(match)) return matches;
   return listTopicConcepts(question).length > 1
@@ -56,18 +56,18 @@ export function searchGuidedTitle(index: TitleIndex, question: string, match: Si
 /** Searches a title without a guide. For a personal question, the situation guards against a word's other senses. */
 export function searchUnguidedTitle(index: TitleIndex, question: string, match: SituationMatch): SentenceMatch[] {
   if (!isPersonal(question)) return searchTitle(index, question);
+  if (match.isCertain && match.coveredIds.size > 0) return searchLiterally(index, question, match);
   // A situation without search terms, such as setting pay, is not discussed in other words.
   const matches = searchTitle(index, question, {
     isLiteral: match.isCertain && match.situation?.searchTerms.length === 0,
   });
 
-  // A single word, such as "fire", must be near one of the situation's terms.
+  // A single word, such as "fire", must be in the situation's name or near one of its terms.
   const [concept, ...otherConcepts] = listTopicConcepts(question);
   if (!isUnmistakable(match) || !concept || isPhraseTerm(concept.term) || otherConcepts.length > 0) return matches;
   const { name, searchTerms } = match.situation;
-  const termIndexes = [...searchTerms, ...splitWords(name).filter(isTopicWord)].flatMap((term) =>
-    findPhrase(index, term),
-  );
+  if (splitWords(name).map(getTerm).includes(concept.term)) return matches;
+  const termIndexes = searchTerms.flatMap((term) => findPhrase(index, term));
   return matches.filter(({ sentenceIndex }) => isNear(termIndexes, sentenceIndex));
 }
 
