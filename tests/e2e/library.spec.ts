@@ -10,7 +10,7 @@ test('a highlight is shared as a PNG of its quote card', async ({ page }, testIn
   const member = await createMember();
   await saveServerRecords(member, [buildHighlight({ titleId: 'hand-it-over' })]);
   await launchAsMember(page, member, '/library?section=highlights');
-  await page.getByText('Hand It Over · Chapter 1').waitFor();
+  await page.getByText(/^Hand It Over/).waitFor();
   await getButton(page, 'Share quote').click();
 
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share image').click()]);

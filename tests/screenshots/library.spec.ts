@@ -68,7 +68,7 @@ test('Library', async ({ page }) => {
 test('Library, highlights', async ({ page }) => {
   await launchWithRecords(page);
   await selectTab(page, 'Highlights');
-  await page.getByText('Hand It Over · Chapter 1').waitFor();
+  await page.getByText(/^Hand It Over/).waitFor();
   await captureState(page, 'library-highlights');
 
   await getButton(page, 'Share quote').first().click();
