@@ -12,9 +12,9 @@ import type { NamedMatch, SectionMatch } from '../retrieval/match-situation';
 import { type RankedIdea, rankIdeas } from '../retrieval/rank-ideas';
 
 /** The least score that a section needs, as a share of the best section's. */
-const MIN_SCORE_RATIO = { quoted: 0.25, locked: 0.65 } as const;
+const MIN_SCORE_RATIO = { quoted: 0.1, locked: 0.65 } as const;
 /** An idea after the first must be about the situation itself, not only in a section that is. */
-const MIN_SITUATION_FIT = 0.2;
+const MIN_SITUATION_FIT = 0.05;
 const SAME_ITEM_FACTOR = 0.8;
 const MAX_LOCKED_ITEM_COUNT = 2;
 

@@ -58,6 +58,8 @@ const COMMAND_FILLER_PATTERN =
   /\b(brief(ly)?|quick(ly)?|short|entire|overall|books|course|lesson|titles?|chapter|essay|library|so far|conversation)\b/gi;
 const FOLLOW_UP_PATTERN =
   /\b(more|else|another|others?|go on|go deeper|keep going|continue|elaborate|expand|further|details?|how so|how come|what do you mean)\b|\b(that|this|it|why|how|and)\W*$/gi;
+/** Before a topic, these words would make the classifier take the message for a follow-up without one. */
+const MORE_ABOUT_PATTERN = /^\W*((can|could) you )?((tell me|say) )?more (about|on)\b/i;
 const EXAMPLE_PATTERN =
   /\b((give|show)( me)? )?(an? )?((concrete|real|specific) )?(examples?|for instance|story|like what)\b/gi;
 const QUOTED_PASSAGE_PATTERN =
@@ -109,5 +111,6 @@ export function parseMessage(text: string): ParsedMessage {
   if (chapterReference && !hasTopic(remainder)) return { intent: 'summary', topic: '', chapterReference };
 
   const followUp = parseFollowUp(text);
-  return { intent: followUp ?? 'question', topic: followUp ? '' : remainder, chapterReference };
+  if (followUp) return { intent: followUp, topic: '', chapterReference };
+  return { intent: 'question', topic: remainder.replace(MORE_ABOUT_PATTERN, '').trim(), chapterReference };
 }

@@ -5,7 +5,7 @@ import { findSituation, type Situation, SITUATIONS } from './taxonomy';
 
 // The weights and thresholds come from held-out training messages and the sample catalog's tags.
 const RELATED_TAG_WEIGHT = 0.5;
-const COVERAGE_THRESHOLD = { base: 0.09, slope: 0.7, maximum: 0.6 };
+const COVERAGE_THRESHOLD = { base: 0.05, slope: 0.7, maximum: 0.55 };
 /** At this probability or above, the first situation was the labelled one for 80% of those messages. */
 export const CONFIDENT_PROBABILITY = 0.6;
 
@@ -61,13 +61,8 @@ export function rankSections<Section extends TaggedSection>(
  * because that share of an uncertain classification falls on them by chance.
  */
 export function isMessageCovered(classification: Classification, sections: readonly TaggedSection[]): boolean {
-  const weightBySituationId = new Map<string, number>();
-  for (const [situationId, weight] of sections.flatMap(listWeightedTags)) {
-    weightBySituationId.set(situationId, Math.max(weight, weightBySituationId.get(situationId) ?? 0));
-  }
-  const coverage = calculateSum(
-    [...weightBySituationId].map(([situationId, weight]) => weight * (classification.get(situationId) ?? 0)),
-  );
+  const coveredIds = new Set(sections.flatMap((section) => [...section.situations, ...section.relatedSituations]));
+  const coverage = calculateSum([...coveredIds].map((situationId) => classification.get(situationId) ?? 0));
   const { base, slope, maximum } = COVERAGE_THRESHOLD;
-  return coverage >= Math.min(maximum, base + (slope * weightBySituationId.size) / SITUATIONS.length);
+  return coverage >= Math.min(maximum, base + (slope * coveredIds.size) / SITUATIONS.length);
 }

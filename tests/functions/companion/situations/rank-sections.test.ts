@@ -36,7 +36,13 @@ describe('isMessageCovered', () => {
     expect(isMessageCovered(classification, [buildSection(['standup'])])).toBe(true);
   });
 
-  test('refuses the same probability for sections that cover most situations', () => {
+  test('accepts a certain situation that is only a related tag', () => {
+    const situationIds = SITUATIONS.map(({ id }) => id).filter((id) => id !== 'gossip');
+
+    expect(isMessageCovered(buildClassification({ gossip: 1 }), [buildSection(situationIds, ['gossip'])])).toBe(true);
+  });
+
+  test('refuses a minority probability for sections that cover most situations', () => {
     const situationIds = SITUATIONS.map(({ id }) => id).filter((id) => id !== 'pricing');
 
     expect(isMessageCovered(classification, [buildSection(situationIds)])).toBe(false);
