@@ -4,7 +4,7 @@ import { calculateTotalDurationSec } from '@/domain/catalog/catalog';
 import { clampNumber, findMinimum } from '@/domain/common/math';
 
 import { AudioDiff, findSegmentIndex, type Narration } from './audio-diff';
-import { type AnchorMover, memoize, type MoveContext } from './move-context';
+import { type AnchorMover, memoizeByKey, type MoveContext } from './move-context';
 
 /** The rounding error of a stored percent. */
 const MAX_DEVIATION_SEC = 0.01;
@@ -23,11 +23,11 @@ function describePosition(positionSec: number, { durationSec, chapters }: Narrat
 
 export function createAudioAnchorMover({ repository, titleId, filesByVersion, targetFiles }: MoveContext): AnchorMover {
   const recordedVersions = [targetFiles, ...filesByVersion.values()];
-  const loadNarration = memoize((files: VersionFiles) => repository.loadNarration(files));
-  const loadDiff = memoize(async (source: Narration) => new AudioDiff(source, await loadNarration(targetFiles)));
+  const loadNarration = memoizeByKey((files: VersionFiles) => repository.loadNarration(files));
+  const loadDiff = memoizeByKey(async (source: Narration) => new AudioDiff(source, await loadNarration(targetFiles)));
 
   /** Only its sync map remains of a version that the history lacks. Its last sentence ends near the duration. */
-  const loadUnrecordedNarrations = memoize(async (itemId: string) => {
+  const loadUnrecordedNarrations = memoizeByKey(async (itemId: string) => {
     const recordedKeys = recordedVersions.map(({ syncMapKey }) => syncMapKey);
     const unrecordedKeys = (await repository.listSyncMapKeys(itemId)).filter((key) => !recordedKeys.includes(key));
     const narrations = await Promise.all(

@@ -13,7 +13,7 @@ export interface MoveContext {
 /** Loads a file only when an anchor needs it, and once. */
 export type AnchorMover = (anchor: Anchor) => Promise<MovedAnchor>;
 
-export function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+export function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
   const valueByKey = new Map<Key, Value>();
   return (key) => {
     const value = valueByKey.get(key) ?? createValue(key);

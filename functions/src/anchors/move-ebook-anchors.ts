@@ -6,7 +6,7 @@ import type { OffsetRange } from '@/epub/text-index';
 
 import { EbookDiff } from './ebook-diff';
 import type { EbookText } from './ebook-text';
-import { type AnchorMover, memoize, type MoveContext } from './move-context';
+import { type AnchorMover, memoizeByKey, type MoveContext } from './move-context';
 import { compareTexts, MIN_SIMILARITY } from './similarity';
 
 /** More than any difference of percents, so a version that has the CFI wins over one that lacks it. */
@@ -64,8 +64,8 @@ function moveAnchor(anchor: Anchor, source: EbookText | undefined, target: Ebook
 }
 
 export function createEbookAnchorMover({ repository, titleId, filesByVersion, targetFiles }: MoveContext): AnchorMover {
-  const loadText = memoize((epubKey: string) => repository.loadEbookText(epubKey));
-  const loadCandidates = memoize(async (targetKey: string) => {
+  const loadText = memoizeByKey((epubKey: string) => repository.loadEbookText(epubKey));
+  const loadCandidates = memoizeByKey(async (targetKey: string) => {
     const texts: EbookText[] = [];
     // One at a time, because a text that was never extracted needs its whole EPUB in memory.
     for (const epubKey of new Set([targetKey, ...(await repository.listEpubKeys(titleId))])) {

@@ -27,9 +27,10 @@ const REFERRAL_BY_SITUATION_ID = new Map([
 const THIRD_PERSON_PATTERN = /\b(he|him|his|she|her|they|them|their)\b/i;
 const MAX_FOLLOW_UP_LENGTH = 100;
 
-/** Histories and memoirs tell of fights and deaths, so an impersonal question to one is probably about its content. */
+/** Histories and memoirs tell of fights and deaths, so a question to one needs a higher probability for a referral. */
 function asksAboutContent({ scope }: ReplyContext, { topic }: CompanionRequest, match: SituationMatch): boolean {
-  return scope !== 'general' && match.coveredIds.size === 0 && !isUnmistakable(match) && !isPersonal(topic);
+  if (scope === 'general' || match.coveredIds.size > 0) return false;
+  return isPersonal(topic) ? !match.isCertain : !isUnmistakable(match);
 }
 
 /** Errs on the side of repeating a referral: the classifier can miss what a pattern found in the previous message. */

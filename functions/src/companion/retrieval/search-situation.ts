@@ -59,7 +59,7 @@ export function searchUnguidedTitle(index: TitleIndex, question: string, match: 
   if (match.isCertain && match.coveredIds.size > 0) return searchLiterally(index, question, match);
   // A situation without search terms, such as setting pay, is not discussed in other words.
   const matches = searchTitle(index, question, {
-    isLiteral: match.isCertain && match.situation?.searchTerms.length === 0,
+    isLiteral: isUnmistakable(match) && match.situation.searchTerms.length === 0,
   });
 
   // A single word, such as "fire", must be in the situation's name or near one of its terms.
