@@ -33,8 +33,9 @@ function roundNumber(value: number): number {
 function buildVocabulary(messages: readonly TrainingMessage[]): Vocabulary {
   const messageCountByTerm = new Map<string, number>();
   for (const { stems, bigrams } of messages.map(({ text }) => extractTerms(text))) {
-    for (const term of new Set([...stems, ...bigrams]))
+    for (const term of new Set([...stems, ...bigrams])) {
       messageCountByTerm.set(term, (messageCountByTerm.get(term) ?? 0) + 1);
+    }
   }
   return new Map(
     [...messageCountByTerm]

@@ -161,8 +161,9 @@ export class DownloadService {
   }
 
   private fetchMissingCovers(): void {
-    if (this.dependencies.deviceStatus.getState().isOnline && !this.isWaitingForWifi())
+    if (this.dependencies.deviceStatus.getState().isOnline && !this.isWaitingForWifi()) {
       this.covers.fetchMissingCovers();
+    }
   }
 
   private checkEntitlements(): void {

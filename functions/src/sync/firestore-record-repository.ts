@@ -26,8 +26,9 @@ export function createRecordRepository(firestore: Firestore, uid: string): Recor
 
   return {
     async updateRecords(keys, update) {
-      if (keys.length === 0)
+      if (keys.length === 0) {
         return update({ revision: getRevision(await stateDocument.get()), recordByKey: new Map() });
+      }
 
       return firestore.runTransaction(async (transaction) => {
         const documents = keys.map((key) => collection.doc(key));

@@ -105,8 +105,9 @@ export function findPhrases(words: readonly string[]): Phrase[] {
     let { term } = firstPart;
     for (const part of parts.slice(partIndex + 1, partIndex + MAX_PHRASE_LENGTH)) {
       term += `_${part.term}`;
-      if (getThesaurus().phraseTerms.has(term))
+      if (getThesaurus().phraseTerms.has(term)) {
         phrase = { term, startIndex: firstPart.index, endIndex: part.index + 1 };
+      }
     }
     return phrase ?? [];
   });
