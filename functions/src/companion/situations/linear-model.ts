@@ -40,6 +40,8 @@ export function encodeWeights(weights: Float32Array): string {
 }
 
 export function decodeWeights(base64: string): Float32Array {
-  const bytes = new Int8Array(gunzipSync(Buffer.from(base64, 'base64')));
-  return new Float32Array(bytes).map((value) => value * WEIGHT_STEP);
+  const weights = new Float32Array(new Int8Array(gunzipSync(Buffer.from(base64, 'base64'))));
+  // `map` takes five times as long for these millions of weights, and an instance's first answer waits for them.
+  for (let index = 0; index < weights.length; index += 1) weights[index] = (weights[index] ?? 0) * WEIGHT_STEP;
+  return weights;
 }
