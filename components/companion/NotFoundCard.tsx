@@ -43,9 +43,7 @@ export function NotFoundCard({ reply, selection }: { reply: Reply; selection: Sc
           {reply.text}
         </Text>
         <Text color="secondaryText" align="center">
-          {reply.hasGeneralAnswer
-            ? 'Another title does take it up.'
-            : EXPLANATIONS[selection.scope]}
+          {reply.hasGeneralAnswer ? 'Another title does take it up.' : EXPLANATIONS[selection.scope]}
         </Text>
       </Column>
     </Card>
