@@ -63,6 +63,8 @@ const highlightSchema = deletableRecordSchema.extend({
   text: z.string().max(MAX_HIGHLIGHT_TEXT_LENGTH),
   color: highlightColorSchema,
   note: z.string().max(MAX_NOTE_LENGTH).nullable(),
+  /** The value of `note` when an overlapping highlight replaced this one. */
+  mergedNote: z.string().max(MAX_NOTE_LENGTH).nullable().optional(),
 });
 export type Highlight = z.infer<typeof highlightSchema>;
 
@@ -133,6 +135,11 @@ export function getCatalogItemId({ courseId, itemId }: Pick<Progress, 'courseId'
 
 export function isTombstone(record: RawRecord): boolean {
   return typeof record.deletedAt === 'number';
+}
+
+/** Whether another highlight replaced `record` and holds its note. An edit of `note` on another device undoes that. */
+export function isMergedHighlight(record: MemberRecord): boolean {
+  return record.kind === 'highlight' && record.mergedNote === record.note;
 }
 
 /** Whether a tombstone of `kind` wins over every later edit. Other kinds toggle, latest write first. */

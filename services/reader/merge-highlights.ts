@@ -37,6 +37,7 @@ export function saveMergedHighlight(
   if (cfiRange !== oldest.cfiRange) records.updateRecord(oldest, { cfiRange, contentVersion, text });
   if (note !== oldest.note) records.updateRecord(oldest, { note });
   if (color !== oldest.color) records.updateRecord(oldest, { color });
-  for (const duplicate of duplicates) records.deleteRecord(duplicate);
+  // A deletion is final, so it would discard a note that another device has not synced yet.
+  for (const duplicate of duplicates) records.updateRecord(duplicate, { mergedNote: duplicate.note });
   return oldest.id;
 }

@@ -7,6 +7,7 @@ import { readRecord } from '@/domain/sync/read-record';
 import type { RawRecord } from '@/domain/sync/record-envelope';
 import {
   getRecordKey,
+  isMergedHighlight,
   isTombstone,
   type MemberRecord,
   RECORD_KINDS,
@@ -29,7 +30,7 @@ const syncStateSchema = z.object({
 });
 export type SyncState = z.infer<typeof syncStateSchema>;
 
-/** The records that screens show, by ID, without tombstones. A map is replaced whenever its kind changes. */
+/** Records by ID, without tombstones and merged highlights. A map is replaced whenever its kind changes. */
 export type RecordsByKind = { readonly [Kind in RecordKind]: ReadonlyMap<string, RecordOfKind<Kind>> };
 
 function createEmptyMaps(): RecordsByKind {
@@ -124,7 +125,7 @@ export class RecordTable {
       if (!kind) continue;
 
       const recordById = (changedMaps[kind] ??= new Map<string, MemberRecord>(this.store.getState()[kind]));
-      if (record && !isTombstone(record)) recordById.set(record.id, record);
+      if (record && !isTombstone(record) && !isMergedHighlight(record)) recordById.set(record.id, record);
       else recordById.delete(row.record.id);
     }
     if (Object.keys(changedMaps).length > 0) this.state.setState(changedMaps as Partial<RecordsByKind>);

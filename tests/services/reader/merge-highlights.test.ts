@@ -44,6 +44,23 @@ test('keeps a note that another device added while offline', async () => {
   expect(getHighlights(device)).toMatchObject([{ text: 'A longer passage.', note: 'Try on Monday.' }]);
 });
 
+test('shows a merged highlight again when another device added a note to it while offline', async () => {
+  const [device, otherDevice] = await launchDevices([
+    buildHighlight({ id: 'older', createdAt: 1 }),
+    buildHighlight({ id: 'newer', createdAt: 2 }),
+  ]);
+  await otherDevice.updateStatus({ isOnline: false });
+  const newer = getHighlights(otherDevice).find(({ id }) => id === 'newer')!;
+  otherDevice.services.records.updateRecord(newer, { note: 'Try on Monday.' });
+  device.server.clock.advanceTime(1000);
+
+  saveMergedHighlight(device.services.records, getHighlights(device), LONGER_PASSAGE, { color: 'blue' });
+  await syncDevices([device, otherDevice, device]);
+
+  expect(getHighlights(device).map(({ note }) => note)).toContain('Try on Monday.');
+  expect(getHighlights(otherDevice).map(({ note }) => note)).toContain('Try on Monday.');
+});
+
 test('two offline devices that merge the same duplicates keep one highlight with both notes', async () => {
   const devices = await launchDevices([
     buildHighlight({ id: 'highlight-b', note: 'Second.', createdAt: 2 }),
