@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { convertLegacyPathway, legacyPathwaySchema } from '@/domain/pathway/legacy-pathway';
 
 import { type AssessmentDraft, type PathwayDependencies, PathwayService } from './pathway-service';
-import { buildArchive, groupSeasons } from './seasons';
+import { buildArchive, getNextCreationTime, groupSeasons } from './seasons';
 import { loadPersistedStore } from '../storage/persisted-store';
 import type { StorageNamespace } from '../storage/storage-namespace';
 import { RecordTable } from '../sync/record-table';
@@ -38,7 +38,10 @@ async function migrateLegacyState({ storage, table }: SeasonStorage, nowMs: numb
 
   const { currentPathway, pendingPathways, guestPathway, draftValues } = state;
   const pathways = [currentPathway ?? [], pendingPathways].flat().map(convertLegacyPathway);
-  if (guestPathway) pathways.push({ ...convertLegacyPathway(guestPathway), needsConfirmation: true, createdAt: nowMs });
+  if (guestPathway) {
+    const createdAt = getNextCreationTime(pathways, nowMs);
+    pathways.push({ ...convertLegacyPathway(guestPathway), needsConfirmation: true, createdAt });
+  }
 
   const isStored =
     (await table.importRecords(pathways)) && (await storage.writeValues({ [DRAFT_NAME]: { draftValues } }));
@@ -52,12 +55,13 @@ async function loadDraft(seasonStorage: SeasonStorage, nowMs: number): Promise<S
 
 /** Moves every season to the member's table. The guest's current one does not replace the account's own unasked. */
 async function adoptGuestSeasons(guestTable: RecordTable, table: RecordTable, nowMs: number): Promise<void> {
-  const { currentPathway, pastSeasons } = groupSeasons(guestTable.store.getState().pathway.values());
+  const guestPathways = [...guestTable.store.getState().pathway.values()];
+  const { currentPathway, pastSeasons } = groupSeasons(guestPathways);
   if (!currentPathway) return;
 
   const pathways = [
     ...pastSeasons.map((season) => ({ ...season.pathway, archive: buildArchive(season, {}) })),
-    { ...currentPathway, needsConfirmation: true, createdAt: nowMs },
+    { ...currentPathway, needsConfirmation: true, createdAt: getNextCreationTime(guestPathways, nowMs) },
   ];
   if (await table.importRecords(pathways)) await guestTable.deleteAllRows();
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Pathway, PathwayDraft } from '@/domain/pathway/pathway';
 
-import { buildArchive, groupSeasons, type PastSeason, type Seasons } from './seasons';
+import { buildArchive, getNextCreationTime, groupSeasons, type PastSeason, type Seasons } from './seasons';
 import type { ItemCache } from '../catalog/item-cache';
 import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 import type { Logger } from '../logging/logger';
@@ -113,10 +113,8 @@ export class PathwayService {
     return [...this.dependencies.records.store.getState().pathway.values()];
   }
 
-  /** A season must be later than every other one, also within one millisecond. */
   private getNextCreationTime(): number {
-    const earliestTimes = this.listPathways().map(({ createdAt }) => createdAt + 1);
-    return Math.max(this.dependencies.serverClock.getNowMs(), ...earliestTimes);
+    return getNextCreationTime(this.listPathways(), this.dependencies.serverClock.getNowMs());
   }
 
   private archiveInBackground(): void {

@@ -39,6 +39,11 @@ export function groupSeasons(pathways: Iterable<Pathway>): Seasons {
   };
 }
 
+/** Returns a `createdAt` after that of all `pathways`, also when `nowMs` equals or precedes one of them. */
+export function getNextCreationTime(pathways: Iterable<Pathway>, nowMs: number): number {
+  return Math.max(nowMs, ...Array.from(pathways, ({ createdAt }) => createdAt + 1));
+}
+
 /** Returns the state of the season's steps at `endedAt`. */
 export function buildArchive(
   { pathway, endedAt }: PastSeason,

@@ -71,6 +71,17 @@ describe("a guest's seasons", () => {
     expect(getSeasonNames(device)).toEqual({ current: 'Second', past: ['First'] });
   });
 
+  test('keep their order when the clock at sign-up precedes their createdAt', async () => {
+    device.server.clock.advanceTime(-60_000);
+
+    await device.switchAccount(MEMBER_UID);
+
+    const [first, second] = ['First', 'Second'].map((name) =>
+      [...device.services.records.store.getState().pathway.values()].find(({ seasonName }) => seasonName === name),
+    );
+    expect(second!.createdAt).toBeGreaterThan(first!.createdAt);
+  });
+
   test('do not pass to a second account', async () => {
     await device.switchAccount(MEMBER_UID);
 
