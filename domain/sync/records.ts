@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type RawRecord, recordEnvelopeSchema } from './record-envelope';
 import { cfiSchema, idSchema, localDateSchema, percentSchema, timestampSchema } from '../common/primitives';
 import { pathwaySchema } from '../pathway/pathway';
+import { type Commitment, commitmentSchema } from '../practice/commitment';
 
 export const MAX_HIGHLIGHT_TEXT_LENGTH = 5000;
 export const MAX_NOTE_LENGTH = 5000;
@@ -98,12 +99,13 @@ export const memberRecordSchema = z.discriminatedUnion('kind', [
   bookmarkSchema,
   savedTitleSchema,
   followSchema,
+  commitmentSchema,
   pathwaySchema,
 ]);
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
 export type RecordKind = MemberRecord['kind'];
 export type RecordOfKind<Kind extends RecordKind> = Extract<MemberRecord, { kind: Kind }>;
-export type DeletableRecord = Highlight | Bookmark | SavedTitle | Follow;
+export type DeletableRecord = Highlight | Bookmark | SavedTitle | Follow | Commitment;
 
 export const RECORD_KINDS = memberRecordSchema.options.map((schema) => schema.shape.kind.value);
 
@@ -144,5 +146,5 @@ export function isMergedHighlight(record: MemberRecord): boolean {
 
 /** Whether a tombstone of `kind` wins over every later edit. Other kinds toggle, latest write first. */
 export function isDeletionFinal(kind: string): boolean {
-  return kind === 'highlight' || kind === 'bookmark';
+  return kind === 'highlight' || kind === 'bookmark' || kind === 'commitment';
 }

@@ -6,6 +6,7 @@ const MESSAGE_BY_KIND: Record<DeletableRecord['kind'], string> = {
   bookmark: 'Bookmark deleted',
   savedTitle: 'Removed from Saved',
   follow: 'No longer following',
+  commitment: 'Commitment deleted',
 };
 
 export function useDeleteWithUndo(): (record: DeletableRecord) => void {

@@ -104,7 +104,7 @@ export class RecordService {
     );
   }
 
-  /** Adds a highlight, bookmark, saved title or follow, and returns its ID. */
+  /** Adds a highlight, bookmark, saved title, follow or commitment, and returns its ID. */
   addRecord(fields: NewRecord): string {
     const id = this.createRecordId(fields);
     this.saveRecord({ ...fields, id, createdAt: this.dependencies.serverClock.getNowMs(), deletedAt: null });
@@ -117,7 +117,7 @@ export class RecordService {
     );
   }
 
-  /** Undoes `deleteRecord`. A highlight or bookmark returns under a new ID, because its deletion is final. */
+  /** Undoes `deleteRecord`. A record whose deletion is final returns under a new ID. */
   restoreRecord(target: DeletableRecord): void {
     const id = this.createRecordId(target);
     this.editRecord(target, (record, version) => writeRecord(record ?? target, { id, deletedAt: null }, version));

@@ -28,6 +28,7 @@ function selectShardName(record: RawRecord): string {
   switch (record.kind) {
     case 'session':
       return `session:week-${Math.floor((Date.parse(String(record.localDate)) - FIRST_MONDAY_MS) / WEEK_MS)}`;
+    case 'commitment':
     case 'highlight':
     case 'bookmark':
       return `${record.kind}:${record.id.slice(-2)}`;

@@ -1,3 +1,4 @@
+import type { Commitment, CommitmentSource } from '@/domain/practice/commitment';
 import {
   type Bookmark,
   buildProgressId,
@@ -69,6 +70,33 @@ export function buildBookmark(overrides: Partial<Bookmark> = {}): Bookmark {
     percent: 50,
     chapterName: 'Chapter 2',
     excerpt: '',
+    ...overrides,
+  };
+}
+
+export function buildCommitmentSource(overrides: Partial<CommitmentSource> = {}): CommitmentSource {
+  return {
+    itemId: 'test-title',
+    itemName: 'Test Title',
+    sectionName: 'Chapter 1',
+    passage: 'Hand over the outcome.',
+    location: { format: 'ebook', cfiRange: 'epubcfi(/6/2!/4/2,/1:0,/1:22)', contentVersion: 'v1' },
+    ...overrides,
+  };
+}
+
+export function buildCommitment(overrides: Partial<Commitment> = {}): Commitment {
+  return {
+    ...DELETABLE_DEFAULTS,
+    kind: 'commitment',
+    id: 'commitment-1',
+    source: buildCommitmentSource(),
+    action: 'Let Sam run the planning meeting.',
+    localDate: '2027-03-01',
+    reminderMinute: null,
+    promptedDate: null,
+    outcome: null,
+    note: '',
     ...overrides,
   };
 }
