@@ -37,7 +37,7 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
       Assessment: 'assessment',
       PastSeasons: 'seasons',
       Progress: 'progress',
-      Plans: { path: 'plans', parse: { startSec: parseSeconds, audioSec: parseSeconds } },
+      Plans: { path: 'plans', parse: { startSec: parseSeconds, audioSec: parseSeconds, nextSectionIndex: Number } },
       SignIn: 'sign-in',
       Profile: 'profile',
       EditProfile: 'profile/edit',

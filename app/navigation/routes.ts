@@ -2,7 +2,6 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ContentFormat } from '@/domain/billing/plans';
 import type { CatalogFilters } from '@/domain/catalog/catalog-endpoints';
 import type { RoutePosition } from '@/services/anchors/route-anchor';
 import type { PlansTrigger } from '@/services/billing/offers';
@@ -47,7 +46,7 @@ export type StackParamList = {
   PastSeasons: undefined;
   Progress: undefined;
   /** `itemId` and `format` name what was locked. `itemId` alone offers that title for a one-off purchase. */
-  Plans: ({ itemId?: string; format?: ContentFormat; reason?: PlansTrigger['reason'] } & LockedRequest) | undefined;
+  Plans: ({ itemId?: string } & Omit<PlansTrigger, 'item'> & LockedRequest) | undefined;
   /** With `isContinuation`, success returns to the screen that asked for it; otherwise it leads to Home. */
   SignIn: { isContinuation?: boolean } | undefined;
   Profile: undefined;

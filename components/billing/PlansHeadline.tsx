@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { type ContentFormat, DEFAULT_MIN_TIERS, type Plan } from '@/domain/billing/plans';
+import { formatByline, type TitleOrCourse } from '@/domain/catalog/catalog';
+import { listSections } from '@/domain/catalog/sections';
 import { getDailyQuestionLimit } from '@/domain/companion/companion';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { getRequiredPlan, type PlansTrigger } from '@/services/billing/offers';
@@ -25,8 +27,27 @@ const PLAN_LIST_BY_MIN_TIER: Record<Plan, string> = {
   visionary: 'Visionary',
 };
 
-function getWording(trigger: PlansTrigger): { title: string; message: string } {
+interface Wording {
+  overline?: string;
+  title: string;
+  message: string;
+}
+
+function getSampleEndWording(item: TitleOrCourse, nextSectionIndex: number | undefined): Wording {
+  const overline = 'End of your free sample';
+  const sections = listSections(item);
+  const section = sections.find(({ index }) => index === nextSectionIndex);
+  if (!section) return { overline, title: `Keep going with ${item.name}`, message: formatByline(item) };
+
+  const noun = item.kind === 'course' ? 'Lesson' : 'Chapter';
+  const numberedCount = sections.filter(({ number }) => number !== null).length;
+  const position = section.number === null ? '' : `${noun} ${section.number} of ${numberedCount} · `;
+  return { overline, title: `Next: ${section.name}`, message: position + item.name };
+}
+
+function getWording(trigger: PlansTrigger): Wording {
   const { item, format, reason } = trigger;
+  if (reason === 'sampleEnd' && item) return getSampleEndWording(item, trigger.nextSectionIndex);
   if (reason === 'companionLimit') {
     const message = `Visionary raises your ${getDailyQuestionLimit('none')} questions a day to ${getDailyQuestionLimit('visionary')}.`;
     return { title: 'Ask more questions', message };
@@ -51,7 +72,7 @@ function getWording(trigger: PlansTrigger): { title: string; message: string } {
 
 /** Names what was locked, and the plans that include it. */
 export function PlansHeadline({ trigger }: { trigger: PlansTrigger }): ReactElement {
-  const { title, message } = getWording(trigger);
+  const { overline, title, message } = getWording(trigger);
   const isNarrowWindow = useIsNarrowWindow();
   if (!trigger.item) {
     return (
@@ -72,6 +93,11 @@ export function PlansHeadline({ trigger }: { trigger: PlansTrigger }): ReactElem
     <Row gap="lg">
       <Cover item={trigger.item} />
       <Column fill gap="xs">
+        {overline && (
+          <Text variant="label" color="secondaryText">
+            {overline}
+          </Text>
+        )}
         <Text role="heading" variant="title" numberOfLines={3}>
           {title}
         </Text>

@@ -38,7 +38,7 @@ export function isSelectionComplete({ scope, scopeId }: ScopeSelection): boolean
 }
 
 /** What a study guide says about a passage. It is part of the citation, so it is never sent without the passage. */
-const citedIdeaSchema = z.object({
+export const citedIdeaSchema = z.object({
   id: z.string(),
   headline: z.string(),
   explanation: z.string(),
@@ -46,7 +46,7 @@ const citedIdeaSchema = z.object({
   isAiDrafted: z.boolean(),
 });
 
-const citationSchema = z.object({
+export const citationSchema = z.object({
   /** The ID of a title or a course. */
   titleId: idSchema,
   /** The version that `cfiRange` and `startSec` refer to. Citations stored by release 1.0 have none. */

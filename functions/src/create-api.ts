@@ -4,6 +4,7 @@ import { MAX_MEMBER_BODY_BYTES } from '@/domain/api/endpoint';
 
 import { createAccountRoutes } from './account/account-routes';
 import { guardAgainstDeletion } from './account/delete-account';
+import { readEntitlements } from './account/user-document';
 import { createAnchorRoutes } from './anchors/anchor-routes';
 import { createAssociationRoutes } from './auth/association-routes';
 import { createCodeRoutes } from './auth/code-routes';
@@ -14,6 +15,7 @@ import { createCatalogRoutes } from './catalog/catalog-routes';
 import { createContentRepositories } from './catalog/content-repositories';
 import { createCompanionRoutes } from './companion/companion-routes';
 import type { ServerDependencies } from './dependencies';
+import { createGuideRoutes } from './guide/guide-routes';
 import { requireAppVersion } from './http/app-version';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
@@ -28,6 +30,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createAnchorRoutes(dependencies, repositories),
     ...createAssociationRoutes(dependencies.accountSettings),
     ...createCatalogRoutes(repositories),
+    ...createGuideRoutes({ ...repositories, readEntitlements: (uid) => readEntitlements(dependencies, uid) }),
     ...createMediaRoutes(dependencies, catalog),
   ];
   const writingRoutes = [

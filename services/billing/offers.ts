@@ -24,7 +24,7 @@ import {
   type Price,
   type Product,
 } from '@/domain/billing/products';
-import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { CatalogItem, TitleOrCourse } from '@/domain/catalog/catalog';
 import { getDailyQuestionLimit } from '@/domain/companion/companion';
 
 export const PERIOD_NOUNS: Record<PlanPeriod, string> = { monthly: 'month', annual: 'year' };
@@ -37,10 +37,15 @@ const PLAN_DESCRIPTIONS: Record<PaidPlan, string> = {
 
 /** What brought the member to Plans. */
 export interface PlansTrigger {
-  item?: CatalogItem;
+  item?: TitleOrCourse;
   format?: ContentFormat;
-  /** `resume` preselects the subscription whose cancellation or downgrade the member wants to undo. */
-  reason?: 'companionLimit' | 'resume';
+  /**
+   * `resume` preselects the subscription whose cancellation or downgrade the member wants to undo. `sampleEnd` comes
+   * with the `item` and the `format` of the sample that ended.
+   */
+  reason?: 'companionLimit' | 'resume' | 'sampleEnd';
+  /** With `sampleEnd`, the index in `listSections(item)` of the section that holds the first text after the sample. */
+  nextSectionIndex?: number;
 }
 
 export type UnsettledOrder = Pick<PendingOrder, 'productId' | 'status'>;

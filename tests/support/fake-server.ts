@@ -3,11 +3,14 @@ import { findDeletedAccountsEndpoint } from '@/domain/account/account-endpoints'
 import { ApiError } from '@/domain/api/api-error';
 import type { Endpoint, EndpointRequest, EndpointResponse } from '@/domain/api/endpoint';
 import type { Author, TitleOrCourse } from '@/domain/catalog/catalog';
+import { listSections } from '@/domain/catalog/sections';
+import type { AnchoredGuide } from '@/domain/guide/anchored-guide';
 import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC } from '@/domain/media/media';
 import { syncEndpoint } from '@/domain/sync/sync';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { createCatalogRoutes } from '@/functions/src/catalog/catalog-routes';
 import { createOutline } from '@/functions/src/catalog/outline';
+import { createGuideRoutes } from '@/functions/src/guide/guide-routes';
 import { syncRecords } from '@/functions/src/sync/sync-records';
 
 import { buildAccount, buildTitle } from './catalog-builders';
@@ -30,6 +33,8 @@ export class FakeServer {
   account: Partial<Account> = {};
   deletedUids: string[] = [];
   items: TitleOrCourse[] = [buildTitle()];
+  /** Served only for an item that has an `indexVersion`. */
+  guideByItemId: Record<string, AnchoredGuide> = {};
   authors: Author[] = [{ id: 'ada-stone', name: 'Ada Stone', bio: 'Ada writes about delegation.', photoUrl: null }];
 
   private readonly handlerByEndpoint = new Map<Endpoint, Handler<Endpoint>>();
@@ -63,6 +68,23 @@ export class FakeServer {
       this.setHandler(route.endpoint, (request) =>
         route.handleRequest({ ...request, member: null, headers: new Headers() }),
       );
+    }
+
+    const guideRoutes = createGuideRoutes({
+      catalog: { loadIndex: async () => new CatalogIndex(this.items) },
+      indexes: {
+        loadIndex: async ({ id }) => ({
+          chapters: this.items.filter((item) => item.id === id).flatMap(listSections),
+          guide: this.guideByItemId[id] ?? null,
+        }),
+      },
+      readEntitlements: async () => buildAccount(this.account),
+    });
+    for (const route of guideRoutes) {
+      this.setHandler(route.endpoint, (request) => {
+        const member = { uid: request.uid, email: '', emailVerified: true, authenticatedAt: 0 };
+        return route.handleRequest({ ...request, member, headers: new Headers() });
+      });
     }
   }
 

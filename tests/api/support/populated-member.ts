@@ -33,6 +33,12 @@ export async function createPopulatedMember(server: TestStore) {
 
   return {
     ...member,
-    pathParams: { checkoutId, passkeyId: passkey.id, threadId, messageId: messages.at(-1)?.id ?? '' },
+    pathParams: {
+      itemId: 'test-title',
+      checkoutId,
+      passkeyId: passkey.id,
+      threadId,
+      messageId: messages.at(-1)?.id ?? '',
+    },
   };
 }
