@@ -7,6 +7,7 @@ import { CourseHeader } from '@/components/course/CourseHeader';
 import { CourseSkeleton } from '@/components/course/CourseSkeleton';
 import { ModuleCard } from '@/components/course/ModuleCard';
 import { DownloadButton } from '@/components/downloads/DownloadButton';
+import { MiniPlayer } from '@/components/playback/MiniPlayer';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -23,6 +24,7 @@ import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
+import { useLoadedSource } from '@/hooks/playback/use-playback';
 
 import { useDownloadActions } from '../hooks/use-download-actions';
 import { useOpenContent } from '../hooks/use-open-content';
@@ -93,7 +95,9 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
 }
 
 export function CourseScreen({ navigation, route }: Props): ReactElement {
-  const { item: course, error, refetch } = useItemOfKind('course', route.params.courseId);
+  const { courseId } = route.params;
+  const { item: course, error, refetch } = useItemOfKind('course', courseId);
+  const isNarrationLoaded = useLoadedSource()?.courseId === courseId;
   const isItemAvailable = useIsItemAvailable();
   const downloadActions = useDownloadActions();
 
@@ -108,6 +112,9 @@ export function CourseScreen({ navigation, route }: Props): ReactElement {
         {error && <ErrorState error={error} onRetry={refetch} />}
         {!course && !error && <CourseSkeleton />}
       </ScrollContent>
+      {isNarrationLoaded && (
+        <MiniPlayer onOpen={({ itemId }) => navigation.navigate('Lesson', { courseId, lessonId: itemId })} />
+      )}
     </Screen>
   );
 }

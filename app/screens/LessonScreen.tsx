@@ -60,7 +60,8 @@ function LessonContent({
   return (
     <>
       <ScreenHeader
-        title={`Lesson ${course.lessons.indexOf(lesson) + 1} of ${course.lessons.length}`}
+        title={lesson.name}
+        subtitle={`Lesson ${course.lessons.indexOf(lesson) + 1} of ${course.lessons.length} · ${course.name}`}
         onBack={navigation.goBack}
         actions={
           <WorksheetsButton

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { Course, CourseModule, Lesson } from '@/domain/catalog/catalog';
 import { formatDuration } from '@/domain/common/format';
+import { usePlayingItemId } from '@/hooks/playback/use-playback';
 import type { CourseProgress } from '@/services/course/course-progress';
 
+import { Badge } from '../ui/Badge';
 import { ExpandableCard } from '../ui/ExpandableCard';
 import { ListRow } from '../ui/ListRow';
 import { StepMarker } from '../ui/StepMarker';
@@ -21,6 +23,7 @@ export function ModuleCard({
   progress: { completedLessonIds, nextLesson },
   onOpenLesson,
 }: ModuleCardProps): ReactElement {
+  const playingItemId = usePlayingItemId();
   const lessons = course.lessons.filter((lesson) => lesson.moduleId === courseModule.id);
   const completedCount = lessons.filter((lesson) => completedLessonIds.has(lesson.id)).length;
   const isComplete = completedCount === lessons.length;
@@ -34,11 +37,12 @@ export function ModuleCard({
     >
       {lessons.map((lesson) => {
         const isDone = completedLessonIds.has(lesson.id);
+        const isPlaying = lesson.id === playingItemId;
         const durationText = formatDuration(lesson.durationSec);
         return (
           <ListRow
             key={lesson.id}
-            aria-label={`${lesson.name}, ${isDone ? 'complete' : durationText}`}
+            aria-label={`${lesson.name}, ${isDone ? 'complete' : durationText}${isPlaying ? ', playing' : ''}`}
             leading={
               <StepMarker
                 isDone={isDone}
@@ -47,8 +51,8 @@ export function ModuleCard({
               />
             }
             label={lesson.name}
-            value={durationText}
-            accessory={null}
+            value={isPlaying ? undefined : durationText}
+            accessory={isPlaying ? <Badge icon="volume-high" label="Playing" /> : null}
             onPress={() => onOpenLesson(lesson)}
           />
         );

@@ -16,6 +16,8 @@ const BACK_BUTTONS = {
 
 interface ScreenHeaderProps {
   title?: string;
+  /** A line under the title. */
+  subtitle?: string;
   backButton?: keyof typeof BACK_BUTTONS;
   onBack(): void;
   /** Controls at the right edge. */
@@ -27,6 +29,7 @@ interface ScreenHeaderProps {
 /** The header of a stack screen. */
 export function ScreenHeader({
   title,
+  subtitle,
   backButton = 'back',
   onBack,
   actions,
@@ -40,6 +43,11 @@ export function ScreenHeader({
           {title !== undefined && (
             <Text isCompact role="heading" variant="heading" align="center" numberOfLines={1}>
               {title}
+            </Text>
+          )}
+          {subtitle !== undefined && (
+            <Text isCompact variant="footnote" color="secondaryText" align="center" numberOfLines={1}>
+              {subtitle}
             </Text>
           )}
           {children}

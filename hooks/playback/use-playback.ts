@@ -9,10 +9,17 @@ import {
   type LocatedTrack,
   type PlaybackSource,
 } from '@/services/playback/playback-source';
-import { type PlaybackStatus, selectSourceState } from '@/services/playback/playback-state';
+import { isPlaybackActive, type PlaybackStatus, selectSourceState } from '@/services/playback/playback-state';
 
 export function useLoadedSource(): PlaybackSource | null {
   return useStore(useServices().playback.store, (state) => (state.status === 'idle' ? null : state.source));
+}
+
+/** Returns the ID of the title or lesson that is playing, or null. */
+export function usePlayingItemId(): string | null {
+  return useStore(useServices().playback.store, (state) =>
+    state.status !== 'idle' && isPlaybackActive(state.status) ? state.source.itemId : null,
+  );
 }
 
 /** Returns `idle` unless `source` is the loaded one. */

@@ -29,7 +29,7 @@ test('a double tap on Mark complete stays on the lesson', async ({ page }) => {
   await getButton(page, 'Mark complete').dblclick({ delay: 50 });
 
   await expect(getButton(page, 'Mark as unfinished')).toBeVisible();
-  await expect(getHeading(page, 'Lesson 1 of 6')).toBeVisible();
+  await expect(page.getByText('Lesson 1 of 6 ·')).toBeVisible();
 });
 
 test('Read again opens a finished ebook at its start', async ({ page }) => {
