@@ -10,16 +10,17 @@ import { ContinueLearning } from '@/components/home/ContinueLearning';
 import { GuestHeader } from '@/components/home/GuestHeader';
 import { MemberHeader } from '@/components/home/MemberHeader';
 import { NewestItems } from '@/components/home/NewestItems';
+import { Today } from '@/components/home/Today';
 import { SeasonOffer } from '@/components/pathway/SeasonOffer';
 import { SeasonRecommendation } from '@/components/pathway/SeasonRecommendation';
-import { StreakCard } from '@/components/progress/StreakCard';
 import { Entrance } from '@/components/ui/Entrance';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/contexts/ServicesContext';
-import { useCurrentPathway } from '@/hooks/pathway/use-pathway';
+import { useResumableItem } from '@/hooks/home/use-resumable-item';
+import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway';
 import { useContinueLearningIds } from '@/hooks/progress/use-continue-learning-ids';
 import { useFirstSync } from '@/hooks/sync/use-first-sync';
 
@@ -31,12 +32,16 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const { uid } = useServices();
   const firstSync = useFirstSync();
   const continueIds = useContinueLearningIds();
+  const resumableItem = useResumableItem(continueIds);
   const pathway = useCurrentPathway();
+  const { status: season } = usePathwayStatus(pathway);
   const resumeItem = useResumeItem();
   const { onOpenItem } = useItemActions();
 
   const hasProgress = continueIds.length > 0;
-  const openProgress = (): void => navigation.navigate('Progress');
+  const otherContinueIds = continueIds.filter((itemId) => itemId !== resumableItem?.id);
+  const currentStep = season?.steps[season.currentIndex];
+  const shownItemIds = currentStep ? [...continueIds, currentStep.itemId] : continueIds;
   const startAssessment = (): void => navigation.navigate('Assessment');
 
   return (
@@ -44,7 +49,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       {uid === null ? (
         <GuestHeader onSignIn={() => navigation.navigate('SignIn')} />
       ) : (
-        <MemberHeader onOpenProgress={openProgress} onOpenProfile={() => navigation.navigate('Profile')} />
+        <MemberHeader
+          onOpenProgress={() => navigation.navigate('Progress')}
+          onOpenProfile={() => navigation.navigate('Profile')}
+        />
       )}
       <ScrollContent>
         <AccountErrorBanner />
@@ -53,17 +61,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         <SeasonOffer />
         {firstSync.failure && <ErrorBanner title="Your progress didn’t load" {...firstSync.failure} />}
         {firstSync.isLoading && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
-        {hasProgress && (
-          <>
-            {firstSync.isDone && (
-              <Entrance>
-                <StreakCard onPress={openProgress} />
-              </Entrance>
-            )}
-            <Entrance index={1}>
-              <ContinueLearning itemIds={continueIds} onResume={resumeItem} />
-            </Entrance>
-          </>
+        <Today resumableItem={resumableItem} onResume={resumeItem} />
+        {otherContinueIds.length > 0 && (
+          <Entrance index={1}>
+            <ContinueLearning itemIds={otherContinueIds} onResume={resumeItem} />
+          </Entrance>
         )}
         <Entrance index={2}>
           {pathway ? (
@@ -71,13 +73,18 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
               title="Next in your season"
               action={{ label: 'Pathway', onPress: () => navigation.navigate('Pathway') }}
             >
-              <SeasonRecommendation pathway={pathway} onOpenItem={onOpenItem} onStartAssessment={startAssessment} />
+              <SeasonRecommendation
+                pathway={pathway}
+                shownItemIds={continueIds}
+                onOpenItem={onOpenItem}
+                onStartAssessment={startAssessment}
+              />
             </Section>
           ) : (
             firstSync.isDone && <AssessmentPrompt onStart={startAssessment} />
           )}
         </Entrance>
-        <FollowedAuthorsSection onOpenItem={onOpenItem} />
+        <FollowedAuthorsSection excludedItemIds={shownItemIds} onOpenItem={onOpenItem} />
         <Entrance index={3}>
           <Section
             title={firstSync.isDone && !hasProgress ? 'Start your first title' : 'New in the library'}

@@ -9,8 +9,16 @@ import { ItemCarousel } from './ItemCarousel';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { Section } from '../ui/Section';
 
+interface FollowedAuthorsSectionProps {
+  excludedItemIds: readonly string[];
+  onOpenItem(item: CatalogItem): void;
+}
+
 /** Home's row of the newest items by followed authors. It is absent when there are none. */
-export function FollowedAuthorsSection({ onOpenItem }: { onOpenItem(item: CatalogItem): void }): ReactElement | null {
+export function FollowedAuthorsSection({
+  excludedItemIds,
+  onOpenItem,
+}: FollowedAuthorsSectionProps): ReactElement | null {
   const { records: follows } = useNewestRecords('follow');
   const authorIds = follows.slice(0, MAX_LOOKUP_ID_COUNT).map(({ authorId }) => authorId);
   const { data, error, refetch } = useEndpointQuery(
@@ -21,11 +29,12 @@ export function FollowedAuthorsSection({ onOpenItem }: { onOpenItem(item: Catalo
   if (!data && error) {
     return <ErrorBanner title="Followed authors didn’t load" error={error} onRetry={refetch} />;
   }
-  if (!data?.items.length) return null;
+  const items = data?.items.filter(({ id }) => !excludedItemIds.includes(id)) ?? [];
+  if (items.length === 0) return null;
 
   return (
     <Section title="New from authors you follow">
-      <ItemCarousel items={data.items} onOpenItem={onOpenItem} />
+      <ItemCarousel items={items} onOpenItem={onOpenItem} />
     </Section>
   );
 }

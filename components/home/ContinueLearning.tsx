@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { COVER_ASPECT_RATIO, COVER_WIDTHS, SIZES, SPACING } from '@/constants/layout';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { clampNumber } from '@/domain/common/math';
 import { useItem } from '@/hooks/catalog/use-item';
-import { useIsWideWindow } from '@/hooks/theme/use-is-wide-window';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { ContinueCard } from './ContinueCard';
@@ -15,8 +15,8 @@ import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
-const CARD_HEIGHT = COVER_WIDTHS.md / COVER_ASPECT_RATIO + 2 * SPACING.md;
-const MAX_CARD_WIDTH = 360;
+const CARD_HEIGHT = COVER_WIDTHS.sm / COVER_ASPECT_RATIO + 2 * SPACING.md;
+const MIN_CARD_WIDTH = 164;
 
 interface ContinueLearningProps {
   itemIds: readonly string[];
@@ -48,11 +48,17 @@ function ContinueItem({ itemId, width, onResume }: ContinueItemProps): ReactElem
   );
 }
 
+/** The cards that fit share `contentWidth`. When more follow, the edge of the next one shows that the row scrolls. */
+function calculateCardWidth(contentWidth: number, minCardWidth: number, cardCount: number): number {
+  const columnCount = clampNumber(Math.floor((contentWidth + SPACING.md) / (minCardWidth + SPACING.md)), 1, cardCount);
+  const rowWidth = cardCount > columnCount ? contentWidth - SPACING.lg : contentWidth;
+  return (rowWidth + SPACING.md) / columnCount - SPACING.md;
+}
+
 export function ContinueLearning({ itemIds, onResume }: ContinueLearningProps): ReactElement {
-  const contentWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth) - 2 * SIZES.screenMargin;
-  const maxCardWidth = useIsWideWindow() ? (contentWidth - SPACING.md) / 2 : MAX_CARD_WIDTH;
-  // With several cards, the edge of the next one shows that the row scrolls.
-  const cardWidth = itemIds.length === 1 ? contentWidth : Math.min(contentWidth - SPACING.xxl, maxCardWidth);
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = Math.min(width, SIZES.maxContentWidth) - 2 * SIZES.screenMargin;
+  const cardWidth = calculateCardWidth(contentWidth, MIN_CARD_WIDTH * fontScale, itemIds.length);
 
   return (
     <Section title="Continue learning">

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccount } from '@/hooks/account/use-account';
-import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
-import { useFirstSync } from '@/hooks/sync/use-first-sync';
-import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
+import { LearningSummary } from './LearningSummary';
 import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
 import { TabHeader } from '../ui/TabHeader';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -21,24 +17,6 @@ interface MemberHeaderProps {
 function getGreeting(hour: number): string {
   if (hour < 4 || hour >= 18) return 'Good evening';
   return hour < 12 ? 'Good morning' : 'Good afternoon';
-}
-
-function StreakButton({ onPress }: { onPress(): void }): ReactElement {
-  const styles = useStyles();
-  const { streakDayCount } = useLearningStatistics();
-  const { isDone: isStreakKnown } = useFirstSync();
-  return (
-    <Touchable
-      aria-label={isStreakKnown ? `${streakDayCount}-day streak` : 'Progress'}
-      style={styles.streak}
-      onPress={onPress}
-    >
-      <Icon name={isStreakKnown && streakDayCount > 0 ? 'flame' : 'flame-outline'} size="sm" color="goldText" />
-      <Text isCompact variant="bodyStrong" color="goldText">
-        {isStreakKnown ? streakDayCount : '–'}
-      </Text>
-    </Touchable>
-  );
 }
 
 export function MemberHeader({ onOpenProgress, onOpenProfile }: MemberHeaderProps): ReactElement {
@@ -56,7 +34,7 @@ export function MemberHeader({ onOpenProgress, onOpenProfile }: MemberHeaderProp
       }
       actions={
         <>
-          <StreakButton onPress={onOpenProgress} />
+          <LearningSummary onPress={onOpenProgress} />
           <Touchable aria-label="Profile" onPress={onOpenProfile}>
             <Avatar name={displayName} imageUrl={avatarUrl} />
           </Touchable>
@@ -65,15 +43,3 @@ export function MemberHeader({ onOpenProgress, onOpenProfile }: MemberHeaderProp
     />
   );
 }
-
-const useStyles = createStylesHook((palette) => ({
-  streak: {
-    height: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.round,
-    backgroundColor: palette.goldTint,
-  },
-}));

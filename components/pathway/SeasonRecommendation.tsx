@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { COVER_WIDTHS } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { Pathway } from '@/domain/pathway/pathway';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
 import { formatStepCounts, getStepNumber, isSeasonComplete } from '@/services/pathway/pathway-status';
 
-import { StepSummary } from './StepSummary';
+import { Cover } from '../catalog/Cover';
 import { ItemRowsSkeleton } from '../catalog/ItemRowsSkeleton';
 import { Banner } from '../ui/Banner';
-import { Card } from '../ui/Card';
 import { ErrorBanner } from '../ui/ErrorBanner';
+import { Icon } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface SeasonRecommendationProps {
   pathway: Pathway;
+  /** The items whose covers the screen already shows. */
+  shownItemIds: readonly string[];
   onOpenItem(item: CatalogItem): void;
   onStartAssessment(): void;
 }
 
 export function SeasonRecommendation({
   pathway,
+  shownItemIds,
   onOpenItem,
   onStartAssessment,
 }: SeasonRecommendationProps): ReactElement {
@@ -46,14 +51,21 @@ export function SeasonRecommendation({
 
   return (
     <Touchable onPress={() => onOpenItem(step.item)}>
-      <Card>
-        <StepSummary
-          step={step}
-          label={`${seasonName} · ${getStepNumber(status, status.currentIndex)} of ${status.stepCount}`}
-          labelColor="goldText"
-          coverWidth={COVER_WIDTHS.lg}
-        />
-      </Card>
+      <Row gap="md">
+        {shownItemIds.includes(step.itemId) ? <IconCircle icon="trail-sign" tone="gold" /> : <Cover item={step.item} />}
+        <Column fill gap="xs">
+          <Text variant="label" color="goldText" numberOfLines={2}>
+            {seasonName} · {getStepNumber(status, status.currentIndex)} of {status.stepCount}
+          </Text>
+          <Text variant="smallTitle" numberOfLines={3}>
+            {step.item.name}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {step.reason}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size="sm" color="tertiaryText" />
+      </Row>
     </Touchable>
   );
 }

@@ -6,11 +6,11 @@ import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { type ProgressSummary, summarizeProgress } from '@/services/progress/progress-summary';
 
 /** Null for an item that the member has not started. It changes only when what it shows changes. */
-export function useProgressSummary(item: TitleOrCourse): ProgressSummary | null {
+export function useProgressSummary(item: TitleOrCourse | undefined): ProgressSummary | null {
   const { records, playback } = useServices();
-  const playbackRate = useStore(playback.rateStore, (rates) => rates.get(item.id));
+  const playbackRate = useStore(playback.rateStore, (rates) => item && rates.get(item.id));
   return useStore(
     records.store,
-    useShallow((state) => summarizeProgress(item, state.progress, playbackRate)),
+    useShallow((state) => (item ? summarizeProgress(item, state.progress, playbackRate) : null)),
   );
 }

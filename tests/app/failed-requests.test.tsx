@@ -31,6 +31,7 @@ beforeEach(() => {
   server.items = [
     buildTitle({ syncMapKey: SYNC_MAP_KEY }),
     buildTitle({ id: 'unrelated', name: 'Unrelated Title', authors: [{ id: 'other', name: 'Other Author' }] }),
+    buildTitle({ id: 'sequel', name: 'The Sequel' }),
     COURSE,
   ];
   server.setHandler(listPasskeysEndpoint, () => ({ passkeys: [] }));

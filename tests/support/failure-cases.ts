@@ -70,7 +70,7 @@ export const FAILURE_CASES: FailureCase[] = [
     path: '',
     endpoint: syncEndpoint,
     errorText: 'Your progress didn’t load',
-    loadedText: 'Continue learning',
+    loadedText: /Continue learning/,
   },
   { name: 'Progress', path: 'progress', endpoint: syncEndpoint, loadedText: 'Day streak' },
   { name: 'Library, first sync', path: 'library', endpoint: syncEndpoint, loadedText: TITLE_NAME },
