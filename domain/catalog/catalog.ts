@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { contentFormatSchema, planSchema } from '../billing/plans';
 import { calculateSum } from '../common/math';
 import { cfiSchema, idSchema, timestampSchema } from '../common/primitives';
+import { sampleFormatSchema, sampleSchema } from '../sample/sample';
 
 export const authorSchema = z.object({
   id: idSchema,
@@ -27,6 +28,10 @@ export const catalogItemSchema = z.object({
   hasAudio: z.boolean(),
   /** Total narration length; 0 for a title without audio. */
   durationSec: z.number(),
+  /** The time to read the main text; 0 without an ebook, and in an entry that an earlier release stored on a device. */
+  readingSec: z.number().default(0),
+  /** The formats that anyone may sample. Empty for an unlisted item, and when the editor turned the sample off. */
+  sampleFormats: z.array(sampleFormatSchema).default([]),
   /** 0 for a title. */
   lessonCount: z.int(),
   minTier: z.partialRecord(contentFormatSchema, planSchema),
@@ -47,6 +52,10 @@ const itemDetailSchema = catalogItemSchema.extend({
   indexVersion: z.string().optional(),
   /** Names the stored study guide, which only the server reads. */
   guideHash: z.string().nullable().default(null),
+  /** The editor's switch. */
+  isSampleEnabled: z.boolean().default(true),
+  /** Null when the item has none. Absent from an item that an earlier release stored, until the server cuts it. */
+  sample: sampleSchema.nullable().optional(),
   /** The size of every private file of the item. */
   bytesByFileKey: z.record(z.string(), z.int()),
 });

@@ -2,6 +2,7 @@ import type { Account } from '@/domain/account/account';
 import { NO_END_TIMES } from '@/domain/billing/end-times';
 import { NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
 import type { Course, Lesson, Title } from '@/domain/catalog/catalog';
+import type { Sample } from '@/domain/sample/sample';
 
 const ITEM_DEFAULTS = {
   authorIds: ['ada-stone'],
@@ -15,6 +16,9 @@ const ITEM_DEFAULTS = {
   contentVersion: 'v1',
   guideHash: null,
   isListed: true,
+  isSampleEnabled: true,
+  sample: null,
+  sampleFormats: [],
 };
 
 /** A title in both formats, with three chapters of 1,000 characters and 60 seconds each. */
@@ -36,6 +40,7 @@ export function buildTitle(overrides: Partial<Title> = {}): Title {
     hasEbook: true,
     hasAudio: true,
     durationSec: 180,
+    readingSec: 151,
     lessonCount: 0,
     narrator: null,
     price: 6.99,
@@ -92,6 +97,7 @@ export function buildCourse(overrides: Partial<Course> = {}): Course {
     hasEbook: false,
     hasAudio: false,
     durationSec: 240,
+    readingSec: 0,
     lessonCount: 4,
     modules: [1, 2].map((number) => ({
       id: `${id}-module-${number}`,
@@ -106,6 +112,40 @@ export function buildCourse(overrides: Partial<Course> = {}): Course {
     bytesByFileKey: Object.fromEntries(fileKeys.map((key) => [key, 1000])),
     ...overrides,
   };
+}
+
+/** A title whose sample is its first chapter, in both formats. */
+export function buildTitleWithSample(overrides: Partial<Title> = {}): Title {
+  const { id } = buildTitle(overrides);
+  const [epubKey, audioKey] = [`samples/${id}/book.epub`, `samples/${id}/chapter0.m4a`];
+  const sample: Sample = {
+    sectionIndex: 0,
+    nextSectionIndex: 1,
+    ebook: { epubKey, startCfi: 'epubcfi(/6/2!/4)', startOffset: 0, endOffset: 1000 },
+    audio: { chapterIndex: 0, audioKey, syncMapKey: null, startSec: 0, endSec: 60 },
+    course: null,
+    bytesByFileKey: { [epubKey]: 1000, [audioKey]: 1000 },
+  };
+  return buildTitle({ sample, sampleFormats: ['ebook', 'audio'], ...overrides });
+}
+
+/** A course whose sample is its first lesson. */
+export function buildCourseWithSample(overrides: Partial<Course> = {}): Course {
+  const { id } = buildCourse(overrides);
+  const fileKeys = {
+    slideKey: `samples/${id}/slide1.png`,
+    narrationKey: `samples/${id}/narration1.m4a`,
+    transcriptKey: `samples/${id}/transcript1.json`,
+  };
+  const sample: Sample = {
+    sectionIndex: 0,
+    nextSectionIndex: 1,
+    ebook: null,
+    audio: null,
+    course: { lessonId: `${id}-lesson-1`, ...fileKeys },
+    bytesByFileKey: Object.fromEntries(Object.values(fileKeys).map((key) => [key, 1000])),
+  };
+  return buildCourse({ sample, sampleFormats: ['course'], ...overrides });
 }
 
 export function buildAccount(overrides: Partial<Account> = {}): Account {

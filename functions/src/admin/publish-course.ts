@@ -62,6 +62,8 @@ export async function publishCourse(context: AdminContext, itemId: string, input
     removedLessons,
     attachments,
     lessonCount: lessons.length,
+    readingSec: 0,
+    sampleFormats: [],
     durationSec: calculateTotalDurationSec(lessons),
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),

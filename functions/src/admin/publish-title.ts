@@ -3,6 +3,7 @@ import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin/admin-inputs';
 import { ApiError } from '@/domain/api/api-error';
 import { calculateTotalDurationSec, type Title } from '@/domain/catalog/catalog';
 import { syncMapSchema, transcriptSchema } from '@/domain/media/timed-text';
+import { estimateReadingSec } from '@/domain/reader/ebook-position';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
@@ -92,6 +93,8 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
     syncMapKey: input.syncMapKey ?? null,
     transcriptKey: input.transcriptKey ?? findRetainedTranscriptKey(storedTitle, input),
     lessonCount: 0,
+    readingSec: epub ? Math.round(estimateReadingSec(epub.book.structure)) : 0,
+    sampleFormats: [],
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
   };

@@ -37,12 +37,13 @@ export function getRetainedFields(
   { clock }: AdminContext,
   storedItem: TitleOrCourse | null,
   minTier: TitleOrCourse['minTier'] = {},
-): Pick<TitleOrCourse, 'publishedAt' | 'isListed' | 'minTier' | 'guideHash'> {
+): Pick<TitleOrCourse, 'publishedAt' | 'isListed' | 'minTier' | 'guideHash' | 'isSampleEnabled'> {
   return {
     publishedAt: storedItem?.publishedAt ?? clock.getNowMs(),
     isListed: storedItem?.isListed ?? true,
     minTier: { ...storedItem?.minTier, ...minTier },
     guideHash: storedItem?.guideHash ?? null,
+    isSampleEnabled: storedItem?.isSampleEnabled ?? true,
   };
 }
 
