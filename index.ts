@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { startApp } from '@/app/start-app';
 import { NativeReaderView } from '@/components/reader/NativeReaderView';
+import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { parseSettings } from '@/domain/common/validation';
 import { getStoreUrl } from '@/services/app-update/store-url';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
@@ -42,6 +43,7 @@ startApp({
   auth: createFirebaseAuthService(initializeNativeAuth(firebaseApp), consoleLogger),
   createBillingService: createUnavailableBillingService,
   createMediaStore,
+  DateTimePicker: NativeDateTimePicker,
   fileStore: nativeFileStore,
   logger: consoleLogger,
   push: nativePushService,

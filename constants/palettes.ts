@@ -110,6 +110,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
 export const COVER_COLORS = {
   spine: 'rgba(0, 0, 0, 0.2)',
   shadow: '0 4px 10px rgba(0, 0, 0, 0.25)',
+  /** For an item whose own colour the device does not know. */
+  fallbackFill: '#1B6340',
   labelFill: '#FFFDF8',
   labelText: '#1C1B1A',
 } as const;
@@ -118,6 +120,7 @@ export const COVER_COLORS = {
 export const TONE_COLORS = {
   accent: { background: 'accentTint', foreground: 'accent' },
   gold: { background: 'goldTint', foreground: 'goldText' },
+  neutral: { background: 'controlFill', foreground: 'secondaryText' },
   solid: { background: 'accent', foreground: 'onAccent' },
 } as const;
 export type Tone = keyof typeof TONE_COLORS;

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { startApp } from '@/app/start-app';
 import { NativeReaderView } from '@/components/reader/NativeReaderView';
+import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { getStoreUrl } from '@/services/app-update/store-url';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
@@ -18,6 +19,7 @@ import { DEV_API_KEY, DEV_PROJECT_ID, getDevUrls } from './addresses';
 import { FakeBilling } from './billing.fake';
 import { browserFileStore } from './browser/browser-file-store';
 import { browserShareSheet } from './browser/browser-share-sheet';
+import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { BrowserReaderView } from './browser/BrowserReaderView';
 import { createDevMenuItems } from './dev-controls';
 import { createFakeMediaStore, fakeMediaSettings } from './media.fake';
@@ -42,6 +44,7 @@ const sessionManager = startApp({
   auth: createFirebaseAuthService(firebaseAuth, consoleLogger),
   createBillingService: billing.createBillingService,
   createMediaStore: createFakeMediaStore,
+  DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
   fileStore: isBrowser ? browserFileStore : nativeFileStore,
   logger: consoleLogger,
   push,

@@ -1,4 +1,9 @@
-import type { PushPermission, PushService } from '@/services/reminder/push-service';
+import type {
+  CommitmentReminder,
+  PushPermission,
+  PushService,
+  ReminderTapListener,
+} from '@/services/reminder/push-service';
 
 /** Records what the app asks for, and shows no notification. */
 export class FakePushService implements PushService {
@@ -6,8 +11,9 @@ export class FakePushService implements PushService {
   /** What the member answers to the system prompt. */
   promptAnswer: PushPermission = 'granted';
   scheduledTimesMs: readonly number[] = [];
+  commitmentReminders: readonly CommitmentReminder[] = [];
   readonly calls: (keyof PushService)[] = [];
-  private readonly tapListeners = new Set<() => void>();
+  private readonly tapListeners = new Set<ReminderTapListener>();
 
   async getPermission(): Promise<PushPermission> {
     return this.permission;
@@ -29,16 +35,21 @@ export class FakePushService implements PushService {
     this.scheduledTimesMs = timesMs;
   }
 
+  async scheduleCommitmentReminders(reminders: readonly CommitmentReminder[]): Promise<void> {
+    this.calls.push('scheduleCommitmentReminders');
+    this.commitmentReminders = reminders;
+  }
+
   async openSystemSettings(): Promise<void> {
     this.calls.push('openSystemSettings');
   }
 
-  subscribeToReminderTaps(listener: () => void): () => void {
+  subscribeToReminderTaps(listener: ReminderTapListener): () => void {
     this.tapListeners.add(listener);
     return () => this.tapListeners.delete(listener);
   }
 
-  tapReminder(): void {
-    for (const listener of this.tapListeners) listener();
+  tapReminder(commitmentId?: string): void {
+    for (const listener of this.tapListeners) listener(commitmentId);
   }
 }

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
+import { CommitmentSheetHost } from '@/components/practice/CommitmentSheetHost';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useToastTimeout } from '@/hooks/feedback/use-toast-timeout';
 
@@ -26,7 +27,9 @@ export function AppNavigation({ isAfterExpiry }: { isAfterExpiry: boolean }): Re
 
   return (
     <NavigationContainer ref={navigationRef} linking={LINKING_OPTIONS} theme={theme}>
-      <StackNavigator />
+      <CommitmentSheetHost>
+        <StackNavigator />
+      </CommitmentSheetHost>
     </NavigationContainer>
   );
 }

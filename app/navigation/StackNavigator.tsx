@@ -10,6 +10,8 @@ import { ContactUsScreen } from '../screens/ContactUsScreen';
 import { CourseScreen } from '../screens/CourseScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
+import { FollowUpScreen } from '../screens/FollowUpScreen';
+import { JournalScreen } from '../screens/JournalScreen';
 import { LegalScreen } from '../screens/LegalScreen';
 import { LessonScreen } from '../screens/LessonScreen';
 import { PasskeysScreen } from '../screens/PasskeysScreen';
@@ -51,6 +53,8 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Player" component={PlayerScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Lesson" component={LessonScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="Journal" component={JournalScreen} />
+        <Stack.Screen name="FollowUp" component={FollowUpScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Passkeys" component={PasskeysScreen} />

@@ -50,7 +50,14 @@ function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 export function TabNavigator({ navigation }: StackScreenProps<'Tabs'>): ReactElement {
   const { push } = useServices();
-  useEffect(() => push.subscribeToReminderTaps(() => navigation.popTo('Tabs', { screen: 'Home' })), [push, navigation]);
+  useEffect(
+    () =>
+      push.subscribeToReminderTaps((commitmentId) => {
+        if (commitmentId === undefined) navigation.popTo('Tabs', { screen: 'Home' });
+        else navigation.navigate('FollowUp', { commitmentId });
+      }),
+    [push, navigation],
+  );
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />}>

@@ -37,6 +37,8 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
       Assessment: 'assessment',
       PastSeasons: 'seasons',
       Progress: 'progress',
+      Journal: 'journal',
+      FollowUp: 'journal/:commitmentId',
       Plans: { path: 'plans', parse: { startSec: parseSeconds, audioSec: parseSeconds, nextSectionIndex: Number } },
       SignIn: 'sign-in',
       Profile: 'profile',

@@ -11,8 +11,9 @@ export type TabParamList = {
   Home: undefined;
   Catalog: Omit<CatalogFilters, 'text'> | undefined;
   Pathway: undefined;
-  /** `passage` is selected book text to ask about. */
-  Companion: { scope?: 'book' | 'author' | 'general'; scopeId?: string; passage?: string } | undefined;
+  /** `passage` is selected book text to ask about, and `question` is a draft to show as it is. */
+  Companion:
+    { scope?: 'book' | 'author' | 'general'; scopeId?: string; passage?: string; question?: string } | undefined;
   Library: { section?: LibrarySection } | undefined;
 };
 
@@ -45,6 +46,8 @@ export type StackParamList = {
   Assessment: undefined;
   PastSeasons: undefined;
   Progress: undefined;
+  Journal: undefined;
+  FollowUp: { commitmentId: string };
   /** `itemId` and `format` name what was locked. `itemId` alone offers that title for a one-off purchase. */
   Plans: ({ itemId?: string } & Omit<PlansTrigger, 'item'> & LockedRequest) | undefined;
   /** With `isContinuation`, success returns to the screen that asked for it; otherwise it leads to Home. */

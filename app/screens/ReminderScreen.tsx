@@ -61,7 +61,7 @@ export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): Re
         <Dialog
           illustration={<IconCircle isLarge icon="flame" tone="gold" />}
           title="A nudge for your streak"
-          message="One reminder a day at most, at a time you choose, and nothing else. Your phone will ask for permission next."
+          message="One reminder a day at most, at a time you choose. Your phone will ask for permission next."
           action={{ label: 'Continue', onPress: enableReminders }}
           closeLabel="Not now"
           onClose={() => setIsRationaleOpen(false)}

@@ -1,39 +1,20 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
 import { formatCount } from '@/domain/common/format';
 import { type Highlight, MAX_NOTE_LENGTH } from '@/domain/sync/records';
-import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { useNoteEditor } from '@/hooks/library/use-note-editor';
 
 import { Button } from '../ui/Button';
+import { DiscardQuestion } from '../ui/DiscardQuestion';
 import { Sheet } from '../ui/Sheet';
-import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 interface NoteSheetProps {
   highlight: Highlight;
   onClose(): void;
-}
-
-function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }): ReactElement {
-  const question = 'Discard what you wrote?';
-  useAnnouncement(question);
-  // On a small phone the keyboard would cover the question.
-  useEffect(() => Keyboard.dismiss(), []);
-  return (
-    <>
-      <Text role="heading" variant="heading">
-        {question}
-      </Text>
-      <Row gap="sm" align="stretch">
-        <Button fill variant="danger" label="Discard" onPress={onDiscard} />
-        <Button fill variant="secondary" label="Keep writing" onPress={onKeep} />
-      </Row>
-    </>
-  );
 }
 
 export function NoteSheet({ highlight, onClose }: NoteSheetProps): ReactElement {

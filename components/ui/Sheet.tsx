@@ -24,6 +24,8 @@ interface SheetProps {
   /** `content` is as tall as its children and scrolls them. `full` fills the screen, for a child that is a list. */
   height?: 'content' | 'full';
   gap?: SpacingName;
+  /** Stays in view below the scrolling children. */
+  footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
@@ -35,6 +37,7 @@ export function Sheet({
   isDimmed,
   height = 'content',
   gap = 'none',
+  footer,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -69,7 +72,7 @@ export function Sheet({
                 <Text role="heading" variant="title" numberOfLines={2}>
                   {title}
                 </Text>
-                {height === 'full' && <IconButton icon="close" label="Close sheet" onPress={onClose} />}
+                {(height === 'full' || footer) && <IconButton icon="close" label="Close sheet" onPress={onClose} />}
               </Row>
             )}
           </View>
@@ -84,6 +87,7 @@ export function Sheet({
             {children}
           </ScrollView>
         )}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </Overlay>
   );
@@ -108,5 +112,6 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADII.round,
     backgroundColor: palette.tertiaryText,
   },
+  footer: { gap: SPACING.md, paddingHorizontal: SIZES.screenMargin, paddingBottom: SPACING.lg },
   content: { paddingHorizontal: SIZES.screenMargin, paddingBottom: SPACING.xl },
 }));

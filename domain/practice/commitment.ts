@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { formatCount } from '../common/format';
 import { cfiSchema, idSchema, localDateSchema, timestampSchema } from '../common/primitives';
 import { recordEnvelopeSchema } from '../sync/record-envelope';
 
 export const MAX_ACTION_LENGTH = 300;
-export const MAX_OUTCOME_NOTE_LENGTH = 5000;
+const MAX_OUTCOME_NOTE_LENGTH = 5000;
 export const MAX_SOURCE_NAME_LENGTH = 300;
 export const MAX_SOURCE_PASSAGE_LENGTH = 1000;
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
@@ -53,10 +54,8 @@ export const commitmentSchema = recordEnvelopeSchema.extend({
   promptedDate: localDateSchema.nullable(),
   /** Null while the commitment is open. */
   outcome: outcomeSchema.nullable(),
-  note: z.string().max(MAX_OUTCOME_NOTE_LENGTH),
+  note: z.string().max(MAX_OUTCOME_NOTE_LENGTH, `Keep it to ${formatCount(MAX_OUTCOME_NOTE_LENGTH, 'character')}.`),
 });
 export type Commitment = z.infer<typeof commitmentSchema>;
 
-/** The fields that the Try this sheet edits. */
-export const commitmentFormSchema = commitmentSchema.pick({ action: true, localDate: true, reminderMinute: true });
-export type CommitmentForm = z.infer<typeof commitmentFormSchema>;
+export type Schedule = Pick<Commitment, 'localDate' | 'reminderMinute'>;

@@ -11,8 +11,8 @@ import {
 
 import { useDraft } from '../drafts/use-draft';
 
-/** `passage` is text selected in the Reader. It is the draft until the member edits or sends it. */
-type CompanionParams = Partial<ScopeSelection> & { passage?: string };
+/** `question`, or one about `passage`, which is text selected in the Reader, is the draft until the member edits or sends it. */
+type CompanionParams = Partial<ScopeSelection> & { passage?: string; question?: string };
 
 interface CompanionInput {
   selection: ScopeSelection;
@@ -23,7 +23,7 @@ interface CompanionInput {
 
 /** A scope in `params`, which other screens and links can set, takes precedence over the stored one. */
 export function useCompanionInput(
-  { scope, scopeId, passage }: CompanionParams = {},
+  { scope, scopeId, passage, question }: CompanionParams = {},
   setParams: (params: CompanionParams) => void,
 ): CompanionInput {
   const { companion } = useServices();
@@ -41,10 +41,10 @@ export function useCompanionInput(
   return {
     selection: requestedSelection ?? storedSelection,
     setSelection: (selection) => setParams({ scope: selection.scope, scopeId: selection.scopeId }),
-    draft: passage ? formatPassageQuestion(passage) : typedText,
+    draft: passage ? formatPassageQuestion(passage) : (question ?? typedText),
     setDraft(text) {
       setTypedText(text);
-      if (passage) setParams({ passage: undefined });
+      if (passage || question !== undefined) setParams({ passage: undefined, question: undefined });
     },
   };
 }

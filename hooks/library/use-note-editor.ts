@@ -1,16 +1,11 @@
-import { useState } from 'react';
-
 import { useServices } from '@/contexts/ServicesContext';
 import type { Highlight } from '@/domain/sync/records';
 
 import { useDraft } from '../drafts/use-draft';
+import { type EditedText, useEditedText } from '../drafts/use-edited-text';
 
-interface NoteEditor {
-  text: string;
-  isChanged: boolean;
-  setText(text: string): void;
+interface NoteEditor extends EditedText {
   saveNote(): void;
-  discardDraft(): void;
 }
 
 /** Empty unless a changed note was neither saved nor discarded. */
@@ -21,29 +16,20 @@ export function useNoteDraft({ id }: Highlight): ReturnType<typeof useDraft> {
 /** `highlight` is the record as it was when editing began. */
 export function useNoteEditor(highlight: Highlight): NoteEditor {
   const { records } = useServices();
-  const initialNote = highlight.note ?? '';
-  const [draft, setDraft] = useNoteDraft(highlight);
-  const [text, setText] = useState(draft || initialNote);
-  const isChanged = text.trim() !== initialNote;
+  const note = useEditedText(`note/${highlight.id}`, highlight.note ?? '');
 
-  function writeNote(note: string | null): void {
+  function writeNote(text: string | null): void {
     const currentHighlight = records.store.getState().highlight.get(highlight.id);
     // If another device deleted the highlight while its note was being written, the note is kept on a new one.
-    if (currentHighlight) records.updateRecord(currentHighlight, { note });
-    else records.addRecord({ ...highlight, note });
+    if (currentHighlight) records.updateRecord(currentHighlight, { note: text });
+    else records.addRecord({ ...highlight, note: text });
   }
 
   return {
-    text,
-    isChanged,
-    setText(newText) {
-      setText(newText);
-      setDraft(newText.trim() === initialNote ? '' : newText);
-    },
+    ...note,
     saveNote() {
-      if (isChanged) writeNote(text.trim() || null);
-      setDraft('');
+      if (note.isChanged) writeNote(note.text.trim() || null);
+      note.discardDraft();
     },
-    discardDraft: () => setDraft(''),
   };
 }

@@ -7,8 +7,8 @@ import type { StorageNamespace } from '../storage/storage-namespace';
 /** Far above the limit of any field. Android cannot read back a stored value of more than 2 MB. */
 const MAX_DRAFT_LENGTH = 100_000;
 
-/** A note's key ends with the ID of its highlight. */
-export type DraftKey = 'contactMessage' | 'companionQuestion' | `note/${string}`;
+/** A `note` key ends with a highlight's ID, an `outcome` key with a commitment's, and an `action` key with that or its source. */
+export type DraftKey = 'contactMessage' | 'companionQuestion' | `${'note' | 'action' | 'outcome'}/${string}`;
 
 /** Keeps unsent text in the account's storage, so that it outlasts its screen, the session and the launch. */
 export class DraftService {

@@ -3,24 +3,7 @@ import { compare } from 'foliate-js/epubcfi.js';
 import { type CatalogItem, formatAuthorNames } from '@/domain/catalog/catalog';
 import type { Highlight } from '@/domain/sync/records';
 
-/** Escapes one line so that CommonMark, and the dialects of note-taking apps, show it as typed. */
-function escapeMarkdown(line: string): string {
-  return line
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/[\\`*_[\]<>&#|~$=]/g, '\\$&')
-    .replace(/^[-+]/, '\\$&')
-    .replace(/^(\d+)([.)])/, '$1\\$2');
-}
-
-/** Turns each line of `text` into a paragraph. Every line of the result starts with `linePrefix`. */
-function formatParagraphs(text: string, linePrefix = ''): string {
-  const lines = text.split(/[\r\n]+/).map(escapeMarkdown);
-  return lines
-    .filter(Boolean)
-    .map((line) => linePrefix + line)
-    .join(`\n${linePrefix.trim()}\n`);
-}
+import { escapeMarkdown, formatParagraphs } from '../share/markdown';
 
 function formatTitleBlocks(item: CatalogItem | undefined, highlights: Highlight[]): string[] {
   const blocks = [`## ${escapeMarkdown(item?.name ?? 'Unknown title')}`];

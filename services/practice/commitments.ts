@@ -1,6 +1,15 @@
 import type { LocalDate } from '@/domain/common/primitives';
 import type { Commitment } from '@/domain/practice/commitment';
 
+export const DEFAULT_REMINDER_MINUTE = 8 * 60 + 30;
+
+/** Returns the `fields` that differ from `commitment`, so that a save leaves another device's edits of the rest alone. */
+export function selectChangedFields(commitment: Commitment, fields: Partial<Commitment>): Partial<Commitment> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== commitment[name as keyof Commitment]),
+  );
+}
+
 /** Orders by `localDate`, then by `createdAt`, earliest first. */
 function compareCommitments(left: Commitment, right: Commitment): number {
   if (left.localDate === right.localDate) return left.createdAt - right.createdAt;

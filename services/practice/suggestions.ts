@@ -15,6 +15,8 @@ export interface Suggestion {
   source: CommitmentSource;
   /** Empty when the member has to write it. */
   action: string;
+  /** Set when `action` is a study guide's text. */
+  guide?: { isAiDrafted: boolean };
 }
 
 type NamedItem = Pick<CatalogItem, 'id' | 'name'>;
@@ -23,7 +25,7 @@ type NamedItem = Pick<CatalogItem, 'id' | 'name'>;
 export type CitedIdea = Pick<
   Citation,
   'chapterName' | 'lessonId' | 'snippet' | 'cfiRange' | 'startSec' | 'contentVersion' | 'isStartCut' | 'isEndCut'
-> & { idea?: { action: string } };
+> & { idea?: { action: string; isAiDrafted: boolean } };
 
 function buildSuggestion(source: CommitmentSource, action = ''): Suggestion {
   return {
@@ -48,10 +50,8 @@ export function suggestFromIdea(item: NamedItem, citedIdea: CitedIdea): Suggesti
   const { chapterName, snippet, isStartCut, isEndCut, idea } = citedIdea;
   const passage = `${isStartCut ? '… ' : ''}${snippet}${isEndCut ? ' …' : ''}`;
   const location = getIdeaLocation(citedIdea);
-  return buildSuggestion(
-    { itemId: item.id, itemName: item.name, sectionName: chapterName, passage, location },
-    idea?.action,
-  );
+  const source = { itemId: item.id, itemName: item.name, sectionName: chapterName, passage, location };
+  return { ...buildSuggestion(source, idea?.action), guide: idea && { isAiDrafted: idea.isAiDrafted } };
 }
 
 /** The highlight's note is the action. `titleName` is absent while the device lacks the title's list entry. */

@@ -2,12 +2,12 @@ import { Mutex } from 'async-mutex';
 import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Clock } from '@/domain/common/clock';
+import { areJsonValuesEqual } from '@/domain/common/json';
 
-import type { PushPermission, PushService } from './push-service';
-import { listReminderTimes } from './reminders';
+import type { CommitmentReminder, PushPermission, PushService } from './push-service';
+import { listCommitmentReminders, listReminderTimes } from './reminders';
 import { type DeviceStatusStore, subscribeToResume } from '../device/device-status';
 import type { Logger } from '../logging/logger';
 import { sumSessionsByDate } from '../progress/streaks';
@@ -21,6 +21,8 @@ type ReminderSettings = z.infer<typeof settingsSchema>;
 
 const DEFAULT_SETTINGS: ReminderSettings = { isEnabled: false, minuteOfDay: 19 * 60 + 30 };
 
+type ReminderKind = 'streak' | 'commitment';
+
 /** The phone has one schedule, so replacements run in turn, also across sessions. */
 const scheduleMutex = new Mutex();
 
@@ -33,7 +35,7 @@ interface ReminderDependencies {
   storage: StorageNamespace;
 }
 
-/** Keeps the phone's scheduled reminders in step with the member's settings, learning time and permission. */
+/** Keeps the phone's scheduled reminders in step with the member's settings, learning time, commitments and permission. */
 export class ReminderService {
   private readonly permissionState = createStore<{ permission: PushPermission }>(() => ({
     permission: 'undetermined',
@@ -41,7 +43,8 @@ export class ReminderService {
   readonly permissionStore: ReadonlyStore<{ permission: PushPermission }> = this.permissionState;
   readonly settingsStore: ReadonlyStore<ReminderSettings>;
 
-  private scheduledTimesMs: readonly number[] | null = null;
+  /** What `push` was last given. An entry is absent before the first call and after a failed one. */
+  private readonly scheduleByKind = new Map<ReminderKind, unknown>();
 
   constructor(
     private readonly dependencies: ReminderDependencies,
@@ -57,21 +60,28 @@ export class ReminderService {
 
     const unsubscribeFunctions = [
       subscribeToResume(deviceStatus, () => void this.refreshPermission()),
-      this.settings.subscribe(() => this.updateSchedule()),
+      this.settings.subscribe(() => this.updateStreakReminders()),
       records.store.subscribe((state, previous) => {
-        if (state.session !== previous.session) this.updateSchedule();
+        if (state.session !== previous.session) this.updateStreakReminders();
+        if (state.commitment !== previous.commitment) this.updateCommitmentReminders();
       }),
     ];
     return () => {
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      this.replaceSchedule([]);
+      this.replaceStreakReminders([]);
+      this.replaceCommitmentReminders([]);
     };
   }
 
   /** Shows the system prompt if it has not been answered. */
-  async enableReminders(): Promise<void> {
+  async requestPermission(): Promise<PushPermission> {
     const permission = await this.dependencies.push.requestPermission();
-    this.permissionState.setState({ permission });
+    this.setPermission(permission);
+    return permission;
+  }
+
+  async enableReminders(): Promise<void> {
+    await this.requestPermission();
     this.settings.setState({ isEnabled: true });
   }
 
@@ -85,30 +95,48 @@ export class ReminderService {
 
   private async refreshPermission(): Promise<void> {
     try {
-      this.permissionState.setState({ permission: await this.dependencies.push.getPermission() });
-      this.updateSchedule();
+      this.setPermission(await this.dependencies.push.getPermission());
     } catch (error) {
       this.dependencies.logger.logBackgroundError('notification permission check', error);
     }
   }
 
-  private updateSchedule(): void {
-    const { isEnabled, minuteOfDay } = this.settingsStore.getState();
-    if (!isEnabled || this.permissionStore.getState().permission !== 'granted') return this.replaceSchedule([]);
-
-    const durationSecByDate = sumSessionsByDate(this.dependencies.records.store.getState().session.values());
-    this.replaceSchedule(listReminderTimes(minuteOfDay, durationSecByDate, this.dependencies.clock.getNowMs()));
+  private setPermission(permission: PushPermission): void {
+    this.permissionState.setState({ permission });
+    this.updateStreakReminders();
+    this.updateCommitmentReminders();
   }
 
-  private replaceSchedule(timesMs: readonly number[]): void {
-    if (shallow(timesMs, this.scheduledTimesMs)) return;
-    this.scheduledTimesMs = timesMs;
-    scheduleMutex
-      .runExclusive(() => this.dependencies.push.scheduleStreakReminder(timesMs))
-      .catch((error: unknown) => {
-        this.scheduledTimesMs = null;
-        this.dependencies.logger.logBackgroundError('reminder scheduling', error);
-      });
+  private updateStreakReminders(): void {
+    const { isEnabled, minuteOfDay } = this.settingsStore.getState();
+    if (!isEnabled || this.permissionStore.getState().permission !== 'granted') return this.replaceStreakReminders([]);
+
+    const durationSecByDate = sumSessionsByDate(this.dependencies.records.store.getState().session.values());
+    this.replaceStreakReminders(listReminderTimes(minuteOfDay, durationSecByDate, this.dependencies.clock.getNowMs()));
+  }
+
+  private updateCommitmentReminders(): void {
+    const { clock, records } = this.dependencies;
+    const isGranted = this.permissionStore.getState().permission === 'granted';
+    const commitments = isGranted ? records.store.getState().commitment.values() : [];
+    this.replaceCommitmentReminders(listCommitmentReminders(commitments, clock.getNowMs()));
+  }
+
+  private replaceStreakReminders(timesMs: readonly number[]): void {
+    this.replaceSchedule('streak', timesMs, () => this.dependencies.push.scheduleStreakReminder(timesMs));
+  }
+
+  private replaceCommitmentReminders(reminders: readonly CommitmentReminder[]): void {
+    this.replaceSchedule('commitment', reminders, () => this.dependencies.push.scheduleCommitmentReminders(reminders));
+  }
+
+  private replaceSchedule(kind: ReminderKind, schedule: unknown, applySchedule: () => Promise<void>): void {
+    if (areJsonValuesEqual(schedule, this.scheduleByKind.get(kind))) return;
+    this.scheduleByKind.set(kind, schedule);
+    scheduleMutex.runExclusive(applySchedule).catch((error: unknown) => {
+      this.scheduleByKind.delete(kind);
+      this.dependencies.logger.logBackgroundError('reminder scheduling', error);
+    });
   }
 }
 

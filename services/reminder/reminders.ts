@@ -1,16 +1,26 @@
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
 
+import type { Commitment } from '@/domain/practice/commitment';
+
+import type { CommitmentReminder } from './push-service';
 import { getLocalDate } from '../progress/local-date';
 import { type DurationSecByDate, isStreakDate } from '../progress/streaks';
 
 /** A member who stays away for this long gets no further reminders. */
 const SCHEDULED_DAY_COUNT = 14;
+/** iOS keeps 64 pending notifications per app, and drops the rest. */
+const MAX_COMMITMENT_REMINDER_COUNT = 64 - SCHEDULED_DAY_COUNT;
 
 /** Returns `minuteOfDay` on the wall clock of the local date that contains `timeMs`. */
-function getTimeOnDate(timeMs: number | Date, minuteOfDay: number): Date {
+export function getTimeOnDate(timeMs: number | Date, minuteOfDay: number): Date {
   return set(timeMs, { hours: Math.floor(minuteOfDay / 60), minutes: minuteOfDay % 60, seconds: 0, milliseconds: 0 });
+}
+
+export function getMinuteOfDay(time: Date): number {
+  return time.getHours() * 60 + time.getMinutes();
 }
 
 /** Returns the coming reminder times, leaving out any day that already counts toward the streak. */
@@ -18,6 +28,19 @@ export function listReminderTimes(minuteOfDay: number, durationSecByDate: Durati
   return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayIndex) =>
     getTimeOnDate(addDays(nowMs, dayIndex), minuteOfDay).getTime(),
   ).filter((timeMs) => timeMs > nowMs && !isStreakDate(durationSecByDate, getLocalDate(timeMs)));
+}
+
+/** Returns the earliest coming reminders of the open commitments, in the device's current time zone. */
+export function listCommitmentReminders(commitments: Iterable<Commitment>, nowMs: number): CommitmentReminder[] {
+  return [...commitments]
+    .flatMap(({ id, localDate, reminderMinute, outcome }) =>
+      outcome === null && reminderMinute !== null
+        ? { commitmentId: id, timeMs: getTimeOnDate(parseISO(localDate), reminderMinute).getTime() }
+        : [],
+    )
+    .filter(({ timeMs }) => timeMs > nowMs)
+    .sort((left, right) => left.timeMs - right.timeMs)
+    .slice(0, MAX_COMMITMENT_REMINDER_COUNT);
 }
 
 /** Formats a time of day as the phone's locale does: "7:30 PM" or "19:30". */

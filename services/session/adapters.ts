@@ -8,6 +8,7 @@ import type { AuthService } from '../auth/auth-service';
 import type { PasskeyClient } from '../auth/passkey-client';
 import type { BillingServiceFactory } from '../billing/billing-service';
 import type { ThemePreference } from '../device/appearance';
+import type { DateTimePicker } from '../device/date-time-picker';
 import type { DeviceStatus } from '../device/device-status';
 import type { FileStore } from '../files/file-store';
 import type { Logger } from '../logging/logger';
@@ -38,6 +39,7 @@ export interface Adapters extends DeviceAdapters {
   auth: AuthService;
   createBillingService: BillingServiceFactory;
   createMediaStore: MediaStoreFactory;
+  DateTimePicker: DateTimePicker;
   fileStore: FileStore;
   logger: Logger;
   push: PushService;

@@ -38,6 +38,7 @@ type PlatformServices = Pick<
   | 'auth'
   | 'clock'
   | 'createId'
+  | 'DateTimePicker'
   | 'fileStore'
   | 'logger'
   | 'passkeyClient'

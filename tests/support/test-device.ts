@@ -13,6 +13,7 @@ import { createFakeAccountAdapters } from './fake-account-adapters';
 import { FakeAudioEngine } from './fake-audio-engine';
 import { FakeAuthService } from './fake-auth-service';
 import { FakeBillingService } from './fake-billing-service';
+import { FakeDateTimePicker } from './fake-date-time-picker';
 import { FakeReaderPage } from './fake-reader-page';
 import { FakeServer, MEMBER_UID } from './fake-server';
 import { FakeShareSheet } from './fake-share-sheet';
@@ -95,6 +96,7 @@ export class TestDevice {
       deviceStatus: this.status,
       createBillingService: this.billing.createBillingService,
       createMediaStore,
+      DateTimePicker: FakeDateTimePicker,
       fileStore: this.fileStore,
       logger: consoleLogger,
       push: this.push,
