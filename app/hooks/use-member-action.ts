@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 
-import type { StackNavigation } from '../navigation/routes';
+import type { StackNavigation, StackParamList } from '../navigation/routes';
 
 /**
  * Wraps an action that needs an account. For a guest it opens Sign-in, and runs the action afterwards with the new
@@ -11,6 +11,7 @@ import type { StackNavigation } from '../navigation/routes';
  */
 export function useMemberAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => void,
+  signInParams?: Pick<NonNullable<StackParamList['SignIn']>, 'isPurchase'>,
 ): (...actionArguments: Arguments) => void {
   const navigation = useNavigation<StackNavigation>();
   const isFocused = useIsFocused();
@@ -30,6 +31,6 @@ export function useMemberAction<Arguments extends unknown[]>(
   return (...actionArguments) => {
     if (isSignedIn) return action(...actionArguments);
     pendingArgumentsRef.current = actionArguments;
-    navigation.navigate('SignIn', { isContinuation: true });
+    navigation.navigate('SignIn', { ...signInParams, isContinuation: true });
   };
 }

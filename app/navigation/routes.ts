@@ -50,8 +50,11 @@ export type StackParamList = {
   FollowUp: { commitmentId: string };
   /** `itemId` and `format` name what was locked. `itemId` alone offers that title for a one-off purchase. */
   Plans: ({ itemId?: string } & Omit<PlansTrigger, 'item'> & LockedRequest) | undefined;
-  /** With `isContinuation`, success returns to the screen that asked for it; otherwise it leads to Home. */
-  SignIn: { isContinuation?: boolean } | undefined;
+  /**
+   * With `isContinuation`, success returns to the screen that asked for it; otherwise it leads to Home. `isPurchase`
+   * starts on the sign-up form.
+   */
+  SignIn: { isContinuation?: boolean; isPurchase?: boolean } | undefined;
   Profile: undefined;
   EditProfile: undefined;
   Passkeys: undefined;

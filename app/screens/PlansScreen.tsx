@@ -28,6 +28,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
   const openUnlocked = useOpenUnlocked(trigger.item, route.params);
   const startCheckout = useMemberAction(
     (product: Product, isGuestChoice: boolean) => void services.checkout.startCheckout(product, { isGuestChoice }),
+    { isPurchase: true },
   );
   const restorePurchases = useMemberAction(() => restore.mutate());
 

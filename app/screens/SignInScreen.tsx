@@ -15,12 +15,13 @@ import { useAndroidBack } from '@/hooks/device/use-android-back';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactElement {
-  const isContinuation = route.params?.isContinuation;
+  const { isContinuation, isPurchase = false } = route.params ?? {};
+  const firstStepName = isPurchase ? 'signUp' : 'password';
   const isSignedIn = useServices().uid !== null;
-  const [step, setStep] = useState<SignInStep>({ name: 'password', email: '' });
+  const [step, setStep] = useState<SignInStep>({ name: firstStepName, email: '' });
   const stepProps = { email: step.email, onStepChange: setStep };
 
-  useAndroidBack(useIsFocused() && step.name !== 'password', () => setStep({ ...step, name: 'password' }));
+  useAndroidBack(useIsFocused() && step.name !== firstStepName, () => setStep({ ...step, name: firstStepName }));
 
   useEffect(() => {
     if (!isSignedIn) return;
@@ -36,7 +37,11 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
         {step.name === 'code' && <CodeStep {...stepProps} />}
         {step.name === 'passwordReset' && <PasswordResetStep {...stepProps} />}
         {step.name === 'signUp' && (
-          <SignUpStep {...stepProps} onOpenLegal={(document) => navigation.navigate('Legal', { document })} />
+          <SignUpStep
+            {...stepProps}
+            isPurchase={isPurchase}
+            onOpenLegal={(document) => navigation.navigate('Legal', { document })}
+          />
         )}
       </ScrollContent>
     </Screen>

@@ -16,10 +16,11 @@ import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
 interface SignUpStepProps extends SignInStepProps {
+  isPurchase: boolean;
   onOpenLegal(document: 'terms' | 'privacy'): void;
 }
 
-export function SignUpStep({ email, onStepChange, onOpenLegal }: SignUpStepProps): ReactElement {
+export function SignUpStep({ email, onStepChange, isPurchase, onOpenLegal }: SignUpStepProps): ReactElement {
   const { signIn } = useServices();
   const form = useAccountForm(signUpSchema, { displayName: '', email, password: '' }, (values) =>
     signIn.signUp(values),
@@ -27,8 +28,8 @@ export function SignUpStep({ email, onStepChange, onOpenLegal }: SignUpStepProps
 
   return (
     <StepLayout
-      title="Join Cairnway"
-      message="Your place and notes, on every device."
+      title="Create an account"
+      message={isPurchase ? 'It keeps what you buy. Payment comes after.' : 'Your place and notes, on every device.'}
       footer={{
         prompt: 'Have an account?',
         label: 'Sign in',

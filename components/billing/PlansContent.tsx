@@ -46,7 +46,7 @@ export function PlansContent({
         <PlansHeadline trigger={trigger} />
         {itemFailure && <ErrorBanner title="This title’s offers didn’t load" {...itemFailure} />}
         {pendingOrder && <PendingOrderBanner order={pendingOrder} />}
-        <OfferList selection={selection} />
+        <OfferList selection={selection} isTitleFirst={trigger.format === undefined} />
         {areTermsScrolled && terms}
       </ScrollContent>
       <FixedContent>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { SIZES } from '@/constants/layout';
-import { PAID_PLANS } from '@/domain/billing/plans';
 
 import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
+
+const TABLE_ROW_COUNT = 5;
 
 export function PlansSkeleton(): ReactElement {
   return (
@@ -18,9 +19,7 @@ export function PlansSkeleton(): ReactElement {
         </Column>
       </Row>
       <SkeletonBlock height={SIZES.touchTarget} radius="control" />
-      {PAID_PLANS.map((plan) => (
-        <SkeletonBlock key={plan} height={2 * SIZES.touchTarget} radius="card" />
-      ))}
+      <SkeletonBlock height={TABLE_ROW_COUNT * SIZES.touchTarget} radius="card" />
     </Skeleton>
   );
 }

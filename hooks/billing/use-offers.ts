@@ -18,8 +18,9 @@ import { useCurrentPlan } from './use-current-plan';
 import { usePendingOrders } from './use-pending-orders';
 import { useProducts } from './use-products';
 import { useAccount } from '../account/use-account';
+import { useCurrentPathway, usePathwayStatus } from '../pathway/use-pathway';
 
-/** How long Plans shows its skeleton while it checks the plan. After that only the purchase button waits. */
+/** How long Plans shows its skeleton while it loads the plan and the pathway. After that only the purchase button waits. */
 const PLAN_CHECK_SKELETON_MS = 1000;
 
 export interface OfferSelection {
@@ -50,13 +51,17 @@ export function useOffers(trigger: PlansTrigger): OfferSelection {
   const pendingOrders = usePendingOrders();
   const entitlements = useAccount() ?? NO_ENTITLEMENTS;
   const { currentPlan, ...planCheck } = useCurrentPlan();
+  const pathway = useCurrentPathway();
+  const { status: pathwayStatus, error: pathwayError } = usePathwayStatus(pathway);
   const isPlanCheckSlow = useHasElapsed(PLAN_CHECK_SKELETON_MS);
   const { data: products = [], isPending, refetch } = useProducts(trigger.item?.id);
   const [chosenOfferId, selectOffer] = useState<OfferId>();
   const [chosenPeriod, selectPeriod] = useState<PlanPeriod>();
 
   const subscription = currentPlan?.subscription ?? null;
-  const context: OfferContext = { ...trigger, entitlements, subscription, products, pendingOrders };
+  const pathwaySteps = pathwayStatus?.steps.filter(({ state }) => state !== 'unavailable') ?? [];
+  const isPathwayLoading = pathway !== null && !pathwayStatus && !pathwayError;
+  const context: OfferContext = { ...trigger, entitlements, subscription, products, pendingOrders, pathwaySteps };
   const planPeriod = chosenPeriod ?? getDefaultPeriod(context);
   const offers = listOffers(context, planPeriod);
   const selectedOfferId = chosenOfferId ?? getDefaultOfferId(context);
@@ -70,7 +75,7 @@ export function useOffers(trigger: PlansTrigger): OfferSelection {
     annualSavingPercent: calculateAnnualSavingPercent(products),
     subscription,
     planCheck,
-    isLoading: isPending || (planCheck.isChecking && !isPlanCheckSlow),
+    isLoading: isPending || ((planCheck.isChecking || isPathwayLoading) && !isPlanCheckSlow),
     refetch: () => void refetch(),
   };
 }

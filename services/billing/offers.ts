@@ -25,14 +25,24 @@ import {
   type Product,
 } from '@/domain/billing/products';
 import type { CatalogItem, TitleOrCourse } from '@/domain/catalog/catalog';
-import { getDailyQuestionLimit } from '@/domain/companion/companion';
+
+import {
+  describeFeatures,
+  getPathwayPlan,
+  listPlanFeatures,
+  type PathwayAccess,
+  type PlanFeature,
+} from './plan-comparison';
 
 export const PERIOD_NOUNS: Record<PlanPeriod, string> = { monthly: 'month', annual: 'year' };
+const PERIOD_SUFFIXES: Record<PlanPeriod, string> = { monthly: '/mo', annual: '/yr' };
 
-const PLAN_DESCRIPTIONS: Record<PaidPlan, string> = {
-  explorer: 'Every ebook',
-  strategist: 'Ebooks, audiobooks and courses',
-  visionary: `Strategist, plus worksheets and ${getDailyQuestionLimit('visionary')} questions a day`,
+export const OFFER_STATUS_LABELS: Partial<Record<Offer['status'], string>> = {
+  current: 'Your plan',
+  resumable: 'Your plan',
+  owned: 'Owned',
+  scheduled: 'Next plan',
+  pending: 'Processing',
 };
 
 /** What brought the member to Plans. */
@@ -50,8 +60,7 @@ export interface PlansTrigger {
 
 export type UnsettledOrder = Pick<PendingOrder, 'productId' | 'status'>;
 
-export interface OfferContext extends PlansTrigger {
-  entitlements: Entitlements;
+export interface OfferContext extends PlansTrigger, PathwayAccess {
   subscription: Subscription | null;
   products: readonly Product[];
   pendingOrders: readonly UnsettledOrder[];
@@ -63,6 +72,8 @@ export interface Offer {
   id: OfferId;
   name: string;
   description: string;
+  /** Empty for a title. */
+  features: PlanFeature[];
   /** Null for a title. */
   planPeriod: PlanPeriod | null;
   /** Undefined when the store does not list it. */
@@ -131,6 +142,7 @@ function createTitleOffer(context: OfferContext, item: CatalogItem): Offer {
     id: 'title',
     name: 'Buy this title once',
     description: `${describeFormats(item)}, yours to keep`,
+    features: [],
     planPeriod: null,
     product: findProduct(context.products, productId),
     status: context.entitlements.purchasedTitleIds.includes(item.id) ? 'owned' : unownedStatus,
@@ -138,17 +150,24 @@ function createTitleOffer(context: OfferContext, item: CatalogItem): Offer {
   };
 }
 
-/** Lists the three plans, and then the title in context if the store sells it. */
-export function listOffers(context: OfferContext, planPeriod: PlanPeriod): Offer[] {
-  const planOffers = PAID_PLANS.map((plan): Offer => ({
+function createPlanOffer(context: OfferContext, plan: PaidPlan, planPeriod: PlanPeriod): Offer {
+  const productId = getPlanProductId(plan, planPeriod);
+  const features = listPlanFeatures(context, plan);
+  return {
     id: plan,
     name: PLAN_NAMES[plan],
-    description: PLAN_DESCRIPTIONS[plan],
+    description: describeFeatures(features),
+    features,
     planPeriod,
-    product: findProduct(context.products, getPlanProductId(plan, planPeriod)),
+    product: findProduct(context.products, productId),
     status: getPlanStatus(context, plan, planPeriod),
-    pendingOrder: findPendingOrder(context, getPlanProductId(plan, planPeriod)),
-  }));
+    pendingOrder: findPendingOrder(context, productId),
+  };
+}
+
+/** Lists the three plans, and then the title in context if the store sells it. */
+export function listOffers(context: OfferContext, planPeriod: PlanPeriod): Offer[] {
+  const planOffers = PAID_PLANS.map((plan) => createPlanOffer(context, plan, planPeriod));
   const titleOffer = context.item && createTitleOffer(context, context.item);
   return titleOffer?.product ? [...planOffers, titleOffer] : planOffers;
 }
@@ -163,7 +182,12 @@ export function getDefaultPeriod(context: OfferContext): PlanPeriod {
   return findFeaturedPlan(context)?.planPeriod ?? context.entitlements.planPeriod ?? 'annual';
 }
 
-/** Preselects what the member asked for or is paying for, or else the cheapest plan that unlocks what was locked. */
+/** True when Plans was opened for a step of the pathway, or for nothing in particular. */
+function isForPathway({ item, format, reason, pathwaySteps }: OfferContext): boolean {
+  return item ? pathwaySteps.some((step) => step.item.id === item.id) : !format && !reason;
+}
+
+/** Preselects what the member asked for or is paying for, or else the cheapest plan that opens what they came for. */
 export function getDefaultOfferId(context: OfferContext): OfferId {
   const { entitlements, format, item, products } = context;
   if (item && findProduct(products, getTitleProductId(item.id))) {
@@ -174,12 +198,11 @@ export function getDefaultOfferId(context: OfferContext): OfferId {
   if (featuredPlan) return featuredPlan.plan;
 
   const requiredPlan = getRequiredPlan(context);
-  if (requiredPlan !== 'none') return requiredPlan;
+  const pathwayPlan = isForPathway(context) ? getPathwayPlan(context) : 'none';
+  const needsPathwayPlan = !isPlanAtLeast(entitlements.plan, pathwayPlan) && isPlanAtLeast(pathwayPlan, requiredPlan);
+  const cheapestPlan = needsPathwayPlan ? pathwayPlan : requiredPlan;
+  if (cheapestPlan !== 'none') return cheapestPlan;
   return isPlanAtLeast(entitlements.plan, 'strategist') ? 'visionary' : 'strategist';
-}
-
-export function calculateMonthlyPrice(annualPrice: Price): Price {
-  return { ...annualPrice, amount: annualPrice.amount / monthsInYear };
 }
 
 /** Returns the saving that holds for every plan, rounded down. */
@@ -187,7 +210,7 @@ export function calculateAnnualSavingPercent(products: readonly Product[]): numb
   const savingRatios = PAID_PLANS.map((plan) => {
     const monthly = findProduct(products, getPlanProductId(plan, 'monthly'));
     const annual = findProduct(products, getPlanProductId(plan, 'annual'));
-    return monthly && annual ? 1 - calculateMonthlyPrice(annual.price).amount / monthly.price.amount : 0;
+    return monthly && annual ? 1 - annual.price.amount / monthsInYear / monthly.price.amount : 0;
   });
   return Math.floor(100 * Math.min(...savingRatios));
 }
@@ -195,6 +218,17 @@ export function calculateAnnualSavingPercent(products: readonly Product[]): numb
 /** Formats a price with its period, if it has one: "$5.99 a month". */
 export function formatCharge(price: Price, planPeriod: PlanPeriod | null): string {
   return planPeriod ? `${formatPrice(price)} a ${PERIOD_NOUNS[planPeriod]}` : formatPrice(price);
+}
+
+/** "$5.99/mo" */
+export function formatShortCharge(price: Price, planPeriod: PlanPeriod | null): string {
+  return formatPrice(price) + (planPeriod ? PERIOD_SUFFIXES[planPeriod] : '');
+}
+
+/** The whole offer in one line, for a screen reader. */
+export function describeOffer({ name, product, planPeriod, description, status }: Offer): string {
+  const charge = product && formatCharge(product.price, planPeriod);
+  return [name, charge, description, OFFER_STATUS_LABELS[status]].filter(Boolean).join(', ');
 }
 
 /** States what the member will be charged, and when. */

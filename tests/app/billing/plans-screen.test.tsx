@@ -10,6 +10,7 @@ import { TITLE_PRODUCT_ID } from '../../support/store-event-builders';
 import { TestDevice } from '../../support/test-device';
 
 const LOCKED_AUDIO_PATH = 'plans?itemId=test-title&format=audio';
+const SAMPLE_END_PATH = 'plans?itemId=test-title&format=ebook&reason=sampleEnd';
 const BUY_ONCE_PATH = 'plans?itemId=test-title';
 
 let device: TestDevice;
@@ -35,6 +36,8 @@ test.each([
   ],
   ['plans?reason=companionLimit', 'Ask more questions', 'Get Visionary for $159.99 a year'],
   [BUY_ONCE_PATH, 'Unlock Handing Over', 'Buy for $6.99'],
+  [`${SAMPLE_END_PATH}&nextSectionIndex=1`, 'Next: Chapter 2', 'Get Explorer for $47.99 a year'],
+  [SAMPLE_END_PATH, 'Keep going with Handing Over', 'Get Explorer for $47.99 a year'],
   ['plans?itemId=missing&format=vinyl', 'Choose your plan', 'Get Strategist for $95.99 a year'],
 ])('%s has the headline "%s" and preselects "%s"', async (path, headline, actionLabel) => {
   await renderApp(path, device);
@@ -177,6 +180,32 @@ describe('for an unverified email', () => {
   });
 });
 
+describe('a guest who starts a purchase', () => {
+  beforeEach(async () => {
+    device.auth.setUid(null);
+    await renderApp('plans', device);
+    await pressControl(/^Visionary/, 'radio');
+    await pressControl(/^Get Visionary/);
+  });
+
+  test('is asked to create an account', async () => {
+    expect(await screen.findByRole('heading', { name: 'Create an account' })).toBeOnTheScreen();
+  });
+
+  test('can sign in instead', async () => {
+    await pressControl('Sign in');
+
+    expect(screen.getByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
+  });
+
+  test('continues with the chosen plan', async () => {
+    await act(() => device.switchAccount(MEMBER_UID));
+    await screen.findByText('Confirming your payment');
+
+    expect(device.billing.orders).toMatchObject([{ productId: 'plan.visionary.annual' }]);
+  });
+});
+
 test('a guest signs in and the purchase continues', async () => {
   device.auth.setUid(null);
   await renderApp(BUY_ONCE_PATH, device);
@@ -213,6 +242,6 @@ test('without a store it describes the plans and sells nothing', async () => {
   await renderApp(LOCKED_AUDIO_PATH, device);
 
   expect(await screen.findByText('The store isn’t available')).toBeOnTheScreen();
-  expect(screen.getByText('Ebooks, audiobooks and courses')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Strategist, Ebooks, audiobooks, courses, 20 questions a day')).toBeOnTheScreen();
   expect(screen.queryByText(/\$/)).not.toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { TEST_PASSWORD } from '@/dev/test-logins';
 
-import { getButton } from './controls';
+import { getButton, getHeading } from './controls';
 
 export function fillField(page: Page, label: string, text: string) {
   return page.getByLabel(label, { exact: true }).fill(text);
@@ -15,9 +15,11 @@ export async function submitSignIn(page: Page, email: string) {
   await getButton(page, 'Sign in').click();
 }
 
-/** Starts on Sign-in. */
+/** Starts on Sign-in, which shows the sign-up form at once after a purchase. */
 export async function submitSignUp(page: Page, displayName: string, email: string) {
-  await getButton(page, 'Create an account').click();
+  const signUpButton = getButton(page, 'Create an account');
+  await signUpButton.or(getHeading(page, 'Create an account')).waitFor();
+  if (await signUpButton.isVisible()) await signUpButton.click();
   await fillField(page, 'Name', displayName);
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', TEST_PASSWORD);
