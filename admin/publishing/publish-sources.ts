@@ -9,6 +9,7 @@ import { prepareAuthor } from './prepare-author';
 import { prepareCourse } from './prepare-course';
 import { prepareGuide } from './prepare-guide';
 import { prepareRules } from './prepare-rules';
+import { prepareStorefront } from './prepare-storefront';
 import { prepareTitle } from './prepare-title';
 import type { Publication, SubmitResult } from './publication';
 import { hashBlob, Workspace } from './workspace';
@@ -23,6 +24,7 @@ const PREPARE_BY_KIND = {
   course: prepareCourse,
   guide: prepareGuide,
   rules: prepareRules,
+  storefront: prepareStorefront,
 };
 
 export interface PublishOptions {

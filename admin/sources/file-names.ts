@@ -16,6 +16,7 @@ const FILE_NAME_PATTERNS = {
   guideYaml: /^study[ _-]?guide(\.ya?ml)+(\.txt)?$/i,
   transcript: /^transcript(\.(vtt|txt))+$/i,
   rulesYaml: /^pathway-rules\.ya?ml(\.txt)?$/i,
+  storefrontYaml: /^storefront\.ya?ml(\.txt)?$/i,
   yaml: /\.ya?ml(\.txt)?$/i,
 };
 

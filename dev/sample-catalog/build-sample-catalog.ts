@@ -15,11 +15,11 @@ import {
 import { listSourceDirectories, readMetadata, SOURCE_DIRECTORY } from './source-files';
 
 /** Committed in the editors' directory format already. */
-const COPIED_PATHS = ['authors', 'courses', 'pathway-rules.yaml'];
+const COPIED_PATHS = ['authors', 'courses', 'pathway-rules.yaml', 'storefront.yaml'];
 /** The manuscripts of these titles are only narration scripts. */
 export const AUDIO_ONLY_TITLE_IDS = ['steady-under-load'];
 
-/** Writes authors/, titles/, courses/ and pathway-rules.yaml in the format that `npm run publish:catalog` reads. */
+/** Writes authors/, titles/, courses/ and the YAML files in the format that `npm run publish:catalog` reads. */
 export async function buildSampleCatalog(outputDirectory: string): Promise<void> {
   await copyPaths(COPIED_PATHS, SOURCE_DIRECTORY, outputDirectory);
 

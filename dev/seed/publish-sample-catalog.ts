@@ -6,6 +6,7 @@ import { AdminClient } from '@/admin/command/admin-client';
 import { publishSources } from '@/admin/publishing/publish-sources';
 import { formatSummary } from '@/admin/publishing/report';
 import { findSources } from '@/admin/sources/find-sources';
+import { getStorefrontDefinitionEndpoint } from '@/domain/storefront/storefront-endpoints';
 
 import { requestIdToken } from './create-login';
 import { getDevUrls } from '../addresses';
@@ -18,12 +19,16 @@ export async function connectTestEditor(): Promise<AdminClient> {
   return new AdminClient({ baseUrl: getDevUrls().admin, fetch, getIdToken: async () => idToken });
 }
 
-/** Publishes the sample catalog through the admin API, as an editor would. Repeating it changes nothing. */
-export async function publishSampleCatalog(): Promise<void> {
+/** Publishes the sample catalog through the admin API, once per database, so that an editor's later changes are kept. */
+export async function publishSampleCatalog(client: AdminClient): Promise<void> {
+  // The storefront is the last source, and the server refuses it until every sample item is published.
+  const { definition } = await client.sendRequest(getStorefrontDefinitionEndpoint, {});
+  if (definition) return;
+
   const directory = await mkdtemp(path.join(tmpdir(), 'cairnway-sample-catalog-'));
   try {
     await buildSampleCatalog(directory);
-    const results = await publishSources(await findSources([directory]), { client: await connectTestEditor() });
+    const results = await publishSources(await findSources([directory]), { client });
     if (results.some((result) => result.outcome === 'failed')) {
       throw new Error(`publishing the sample catalog failed. ${formatSummary(results)}`);
     }

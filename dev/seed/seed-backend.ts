@@ -1,7 +1,7 @@
 import { seedHistory } from './seed-history';
 import { TEST_LOGINS } from '../test-logins';
 import { connectToEmulators, createLogin, type EmulatorClients, requestIdToken } from './create-login';
-import { publishSampleCatalog } from './publish-sample-catalog';
+import { connectTestEditor, publishSampleCatalog } from './publish-sample-catalog';
 
 async function createMissingLogins(clients: EmulatorClients): Promise<void> {
   const logins = Object.values(TEST_LOGINS);
@@ -14,6 +14,6 @@ async function createMissingLogins(clients: EmulatorClients): Promise<void> {
 /** Adds the test logins, the sample catalog and one login's history to the running backend. Repeating it changes nothing. */
 export async function seedBackend(): Promise<void> {
   await createMissingLogins(connectToEmulators());
-  await publishSampleCatalog();
+  await publishSampleCatalog(await connectTestEditor());
   await seedHistory(await requestIdToken(TEST_LOGINS.visionary.email));
 }

@@ -4,6 +4,7 @@ import { authorSchema, catalogItemSchema, titleOrCourseSchema } from './catalog'
 import { sectionSchema } from './sections';
 import type { Endpoint } from '../api/endpoint';
 import { emptyObjectSchema, idSchema } from '../common/primitives';
+import { situationPageSchema } from '../storefront/storefront';
 
 export const CATALOG_PAGE_SIZE = 30;
 export const MAX_SEARCH_TEXT_LENGTH = 200;
@@ -28,6 +29,8 @@ export type SectionResult = z.infer<typeof sectionResultSchema>;
 const catalogPageSchema = itemListSchema.extend({
   /** Best first. Only the first page of a search with text has any. */
   sections: z.array(sectionResultSchema),
+  /** The editor's page for the problem that the text describes. Absent without text, with a filter and on later pages. */
+  situationPage: situationPageSchema.optional(),
   totalCount: z.int(),
   nextOffset: z.int().nullable(),
 });

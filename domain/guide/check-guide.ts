@@ -7,7 +7,7 @@ const MAX_KEY_IDEA_COUNT = 7;
 /** The fields of the taxonomy that validation uses. */
 export type KnownSituations = readonly { id: string; label: string }[];
 
-function describeUnknownSituation(situationId: string, situations: KnownSituations): string {
+export function describeUnknownSituation(situationId: string, situations: KnownSituations): string {
   const idsAndLabels = situations.flatMap(({ id, label }) => [id, label]);
   const nearestText = findMostSimilar(situationId, idsAndLabels);
   const suggestion = situations.find(({ id, label }) => id === nearestText || label === nearestText);

@@ -10,6 +10,7 @@ import { createReportRoutes } from './companion/report-routes';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createPathwayRulesRoutes } from './pathway/rules-routes';
+import { createStorefrontAdminRoutes } from './storefront/storefront-routes';
 
 const MAX_ADMIN_BODY_BYTES = 5_000_000;
 
@@ -20,6 +21,7 @@ export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
     ...createGuideRoutes(context),
     ...createAuthorRoutes(context),
     ...createPathwayRulesRoutes(context),
+    ...createStorefrontAdminRoutes(context),
     ...createReportRoutes(context),
   ];
 }

@@ -21,6 +21,7 @@ import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createMediaRoutes } from './media/media-routes';
 import { createPathwayRoutes } from './pathway/pathway-routes';
+import { createStorefrontRoutes } from './storefront/storefront-routes';
 import { createSyncRoutes } from './sync/sync-routes';
 
 export function createApiRoutes(dependencies: ServerDependencies): Route[] {
@@ -32,6 +33,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createCatalogRoutes(repositories),
     ...createGuideRoutes({ ...repositories, readEntitlements: (uid) => readEntitlements(dependencies, uid) }),
     ...createMediaRoutes(dependencies, catalog),
+    ...createStorefrontRoutes(repositories),
   ];
   const writingRoutes = [
     ...createAccountRoutes(dependencies, catalog),

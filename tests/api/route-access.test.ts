@@ -16,6 +16,7 @@ const EXPECTED_PUBLIC_ROUTES = [
   'api get /v1/catalog',
   'api get /v1/catalog/{itemId}',
   'api get /v1/catalog/{itemId}/sample-ideas',
+  'api get /v1/storefront',
   'api get /v1/topics',
   'api post /v1/assessment-scores',
   'api post /v1/billing/webhooks/{store}',

@@ -16,6 +16,7 @@ const DOCUMENT_PATHS = [
   'rateLimits/limit',
   'signInCodes/code',
   'pathwayRules/current',
+  'storefront/current',
   'companionReports/report',
   'companionSketches/title',
   'storeAccounts/owner',

@@ -6,11 +6,15 @@ import type { Author, TitleOrCourse } from '@/domain/catalog/catalog';
 import { listSections } from '@/domain/catalog/sections';
 import type { AnchoredGuide } from '@/domain/guide/anchored-guide';
 import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC } from '@/domain/media/media';
+import type { StorefrontDefinition } from '@/domain/storefront/storefront-definition';
+import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { syncEndpoint } from '@/domain/sync/sync';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { createCatalogRoutes } from '@/functions/src/catalog/catalog-routes';
 import { createOutline } from '@/functions/src/catalog/outline';
 import { createGuideRoutes } from '@/functions/src/guide/guide-routes';
+import { createStoredStorefront } from '@/functions/src/storefront/check-storefront';
+import { resolveStorefront } from '@/functions/src/storefront/resolve-storefront';
 import { syncRecords } from '@/functions/src/sync/sync-records';
 
 import { buildAccount, buildTitle } from './catalog-builders';
@@ -35,6 +39,7 @@ export class FakeServer {
   items: TitleOrCourse[] = [buildTitle()];
   /** Served only for an item that has an `indexVersion`. */
   guideByItemId: Record<string, AnchoredGuide> = {};
+  storefront: StorefrontDefinition = { shelves: [], situationPages: [] };
   authors: Author[] = [{ id: 'ada-stone', name: 'Ada Stone', bio: 'Ada writes about delegation.', photoUrl: null }];
 
   private readonly handlerByEndpoint = new Map<Endpoint, Handler<Endpoint>>();
@@ -53,8 +58,10 @@ export class FakeServer {
       const expiresAt = this.clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000;
       return { url: `https://media.test/${body.fileKey}?expiresAt=${expiresAt}`, expiresAt };
     });
+    this.setHandler(getStorefrontEndpoint, () => this.loadStorefront().storefront);
 
     const catalogRoutes = createCatalogRoutes({
+      storefronts: { loadStorefront: async () => this.loadStorefront() },
       outlines: { loadOutlines: async () => new Map(this.items.map((item) => [item.id, createOutline(item, null)])) },
       catalog: {
         loadIndex: async () => new CatalogIndex(this.items),
@@ -125,5 +132,12 @@ export class FakeServer {
       if (!(error instanceof ApiError)) throw error;
       return Response.json({ code: error.code, message: error.message }, { status: error.status });
     }
+  }
+
+  private loadStorefront() {
+    const sectionsByItemId = new Map(this.items.map((item) => [item.id, listSections(item)]));
+    const catalog = { index: new CatalogIndex(this.items), sectionsByItemId };
+    const storefront = resolveStorefront(createStoredStorefront(this.storefront, catalog), catalog);
+    return { definition: this.storefront, storefront };
   }
 }

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { ApiError } from '@/domain/api/api-error';
@@ -13,7 +13,7 @@ import { writeOutlines } from './outline-storage';
 /** An entry is about 600 bytes and a document holds 1 MiB, so 64 shards hold about 100,000 items. */
 const SHARD_COUNT = 64;
 
-/** Holds the `revision` of the newest shard. */
+/** Holds the `revision` of the newest change. */
 const STATE_PATH = 'catalog/state';
 
 const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
@@ -44,10 +44,12 @@ export class CatalogRepository {
       .map((document) => shardSchema.parse(document.data()))
       .filter((shard) => shard.revision > this.index.revision);
 
-    if (shards.length > 0) {
+    // A revision that changed only the storefront has no shard.
+    const newestRevision = Math.max(revision, ...shards.map((shard) => shard.revision));
+    if (newestRevision > this.index.revision) {
       const entryJsons = shards.flatMap((shard) => Object.values(shard.entryJsonById));
       const entries = entryJsons.map((json): CatalogEntry => JSON.parse(json));
-      this.index = this.index.mergeEntries(entries, Math.max(...shards.map((shard) => shard.revision)));
+      this.index = this.index.mergeEntries(entries, newestRevision);
     }
     return this.index;
   }
@@ -80,10 +82,7 @@ export class CatalogRepository {
    * must hold the outline of each item whose synopsis, sections or guide changed.
    */
   async saveItems(items: readonly TitleOrCourse[], outlines: readonly ItemOutline[] = []): Promise<void> {
-    const stateDocument = this.firestore.doc(STATE_PATH);
-    await this.firestore.runTransaction(async (transaction) => {
-      const revision: number = ((await transaction.get(stateDocument)).get('revision') ?? 0) + 1;
-      transaction.set(stateDocument, { revision });
+    await this.commitRevision((transaction, revision) => {
       writeOutlines(this.firestore, transaction, outlines, revision);
       for (const item of items) {
         const entryJsonById = { [item.id]: JSON.stringify(catalogEntrySchema.parse(item)) };
@@ -91,6 +90,16 @@ export class CatalogRepository {
         transaction.set(shardDocument, { revision, entryJsonById }, { merge: true });
         transaction.set(this.getItemDocument(item.kind, item.id), item);
       }
+    });
+  }
+
+  /** Runs `writeChanges` in a transaction that increments the revision, which makes every instance load a new index. */
+  async commitRevision(writeChanges: (transaction: Transaction, revision: number) => void): Promise<void> {
+    const stateDocument = this.firestore.doc(STATE_PATH);
+    await this.firestore.runTransaction(async (transaction) => {
+      const revision: number = ((await transaction.get(stateDocument)).get('revision') ?? 0) + 1;
+      transaction.set(stateDocument, { revision });
+      writeChanges(transaction, revision);
     });
   }
 

@@ -11,12 +11,16 @@ import {
   searchAuthorsEndpoint,
   searchCatalogEndpoint,
 } from '@/domain/catalog/catalog-endpoints';
+import type { SituationPage } from '@/domain/storefront/storefront';
 
+import type { CatalogIndex } from './catalog-index';
 import type { CatalogRepository } from './catalog-repository';
 import type { OutlineRepository } from './outline-repository';
 import { AuthorSearch } from './search/author-search';
 import { CatalogSearch, type SearchResult } from './search/catalog-search';
 import { createRoute, type Route } from '../http/route';
+import { matchSituationPage } from '../storefront/match-situation-page';
+import type { StorefrontRepository } from '../storefront/storefront-repository';
 
 const MAX_FACET_COUNT = 100;
 const MAX_NEWEST_ITEM_COUNT = 12;
@@ -24,15 +28,15 @@ const MAX_NEWEST_ITEM_COUNT = 12;
 interface CatalogSources {
   catalog: Pick<CatalogRepository, 'loadIndex' | 'getItem' | 'findAuthor'>;
   outlines: Pick<OutlineRepository, 'loadOutlines'>;
+  storefronts: Pick<StorefrontRepository, 'loadStorefront'>;
 }
 
-export function createCatalogRoutes({ catalog, outlines }: CatalogSources): Route[] {
+export function createCatalogRoutes({ catalog, outlines, storefronts }: CatalogSources): Route[] {
   // Each is rebuilt by the first search after its input changes.
   let catalogSearch: CatalogSearch | undefined;
   let authorSearch: AuthorSearch | undefined;
 
-  async function searchCatalog({ text = '', ...filters }: CatalogFilters): Promise<SearchResult> {
-    const index = await catalog.loadIndex();
+  async function searchCatalog(index: CatalogIndex, { text = '', ...filters }: CatalogFilters): Promise<SearchResult> {
     if (text.trim() === '') return { entries: index.filterEntries(filters), sections: [] };
 
     const outlineByItemId = await outlines.loadOutlines(index);
@@ -40,6 +44,14 @@ export function createCatalogRoutes({ catalog, outlines }: CatalogSources): Rout
       catalogSearch = new CatalogSearch(index.listedEntries, outlineByItemId);
     }
     return catalogSearch.searchCatalog(text, filters);
+  }
+
+  async function findSituationPage(
+    index: CatalogIndex,
+    { text, ...filters }: CatalogFilters,
+  ): Promise<SituationPage | undefined> {
+    if (!text || Object.values(filters).some(Boolean)) return undefined;
+    return matchSituationPage(await storefronts.loadStorefront(index), text);
   }
 
   async function searchAuthors(text: string): Promise<Facet[]> {
@@ -51,11 +63,13 @@ export function createCatalogRoutes({ catalog, outlines }: CatalogSources): Rout
 
   return [
     createRoute(searchCatalogEndpoint, async ({ query: { offset, ...filters } }) => {
-      const { entries, sections } = await searchCatalog(filters);
+      const index = await catalog.loadIndex();
+      const { entries, sections } = await searchCatalog(index, filters);
       const endOffset = offset + CATALOG_PAGE_SIZE;
       return {
         items: entries.slice(offset, endOffset),
         sections: offset === 0 ? sections : [],
+        situationPage: offset === 0 ? await findSituationPage(index, filters) : undefined,
         totalCount: entries.length,
         nextOffset: endOffset < entries.length ? endOffset : null,
       };

@@ -2,12 +2,14 @@ import { CatalogRepository } from './catalog-repository';
 import { OutlineRepository } from './outline-repository';
 import { VersionRepository } from '../anchors/version-repository';
 import { type IndexDependencies, IndexRepository } from '../companion/indexing/index-repository';
+import { StorefrontRepository } from '../storefront/storefront-repository';
 
 /** Each holds data in memory, so the routes of one API share one set. */
 export interface ContentRepositories {
   catalog: CatalogRepository;
   indexes: IndexRepository;
   outlines: OutlineRepository;
+  storefronts: StorefrontRepository;
   versions: VersionRepository;
 }
 
@@ -15,5 +17,6 @@ export function createContentRepositories(dependencies: IndexDependencies): Cont
   const catalog = new CatalogRepository(dependencies.firestore);
   const indexes = new IndexRepository(dependencies, catalog);
   const outlines = new OutlineRepository(dependencies, catalog, indexes);
-  return { catalog, indexes, outlines, versions: new VersionRepository(dependencies.objectStore) };
+  const storefronts = new StorefrontRepository(dependencies.firestore, catalog);
+  return { catalog, indexes, outlines, storefronts, versions: new VersionRepository(dependencies.objectStore) };
 }

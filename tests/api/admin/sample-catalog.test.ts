@@ -2,6 +2,10 @@ import { publishSources, type SourceResult } from '@/admin/publishing/publish-so
 import { formatSummary } from '@/admin/publishing/report';
 import { findSources } from '@/admin/sources/find-sources';
 import { buildSampleCatalog } from '@/dev/sample-catalog/build-sample-catalog';
+import { publishSampleCatalog } from '@/dev/seed/publish-sample-catalog';
+import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { formatPageDuration } from '@/domain/storefront/storefront';
+import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { writeEditorFiles } from '@/tests/support/editor-files';
 
 import { createTestEditor, type TestEditor } from '../support/test-editor';
@@ -22,10 +26,48 @@ beforeAll(async () => {
   firstResults = await publishSampleDirectory();
 });
 
-test('one run publishes the 5 authors, 12 titles, 2 courses and the rules', () => {
-  expect(formatSummary(firstResults)).toBe('Summary: 20 created');
+test('one run publishes the 5 authors, 12 titles, 2 courses, the rules and the storefront', () => {
+  expect(formatSummary(firstResults)).toBe('Summary: 21 created');
 });
 
 test('a second run changes nothing', async () => {
-  expect(formatSummary(await publishSampleDirectory())).toBe('Summary: 20 unchanged');
+  expect(formatSummary(await publishSampleDirectory())).toBe('Summary: 21 unchanged');
+});
+
+describe('the sample storefront', () => {
+  const getStorefront = () => editor.server.sendRequest(getStorefrontEndpoint, {});
+
+  test('has eight situation pages of about 20 minutes', async () => {
+    const { situationPages } = await getStorefront();
+
+    expect(situationPages.map(formatPageDuration)).toEqual(
+      Array(8).fill(expect.stringMatching(/^(1[5-9]|2[0-5]) min$/)),
+    );
+  });
+
+  test.each([
+    ['difficult conversation', 'hard-conversation'],
+    ['delegation', 'doing-it-all'],
+    ['indecisive', 'stuck-decision'],
+    ['too many meetings', 'no-time-to-think'],
+    ['new manager', 'newly-in-charge'],
+    ['burnout', 'running-on-empty'],
+    ['interview questions', 'hiring'],
+    ['resistance to change', 'stalled-change'],
+    ['Imani Thornbury', undefined],
+    ['small promises', undefined],
+    ['fundraising', undefined],
+  ])('the search "%s" offers the page %s', async (text, expectedId) => {
+    const { situationPage } = await editor.server.sendRequest(searchCatalogEndpoint, { query: { text } });
+
+    expect(situationPage?.id).toBe(expectedId);
+  });
+
+  test('does not replace an editor’s storefront when the development server starts again', async () => {
+    await editor.publishFiles({ 'storefront.yaml': 'featured: { item: hand-it-over, tagline: Let go. }' });
+
+    await publishSampleCatalog(editor.client);
+
+    expect((await getStorefront()).featured?.tagline).toBe('Let go.');
+  });
 });

@@ -1,0 +1,17 @@
+import { storefrontDefinitionSchema } from '@/domain/storefront/storefront-definition';
+import { publishStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
+
+import { prepareRequest, type Publication } from './publication';
+import type { Source } from '../sources/find-sources';
+import { readYamlFile, TEXT_SCALARS } from '../sources/read-yaml';
+
+export async function prepareStorefront(source: Source): Promise<Publication> {
+  const body = await readYamlFile(source.path, storefrontDefinitionSchema, TEXT_SCALARS);
+  return {
+    id: 'storefront',
+    name: 'Storefront',
+    details: [`shelves: ${body.shelves.length}, situation pages: ${body.situationPages.length}`],
+    dryRunDetails: ['only the server checks item IDs, section names and situations'],
+    submitRequest: prepareRequest(publishStorefrontEndpoint, { body }),
+  };
+}
