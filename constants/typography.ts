@@ -32,6 +32,7 @@ export const TEXT_VARIANTS = {
   },
   /** Book text, quotations and transcripts. */
   quotation: { fontFamily: FONT_FAMILIES.book, fontSize: 16, lineHeight: 25 },
+  largeQuotation: { fontFamily: FONT_FAMILIES.book, fontSize: 19, lineHeight: 29 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

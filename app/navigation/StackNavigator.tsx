@@ -22,6 +22,7 @@ import { ProfileScreen } from '../screens/ProfileScreen';
 import { ProgressScreen } from '../screens/ProgressScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
 import { ReminderScreen } from '../screens/ReminderScreen';
+import { ReviewScreen } from '../screens/ReviewScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SubscriptionScreen } from '../screens/SubscriptionScreen';
 import { TitleDetailScreen } from '../screens/TitleDetailScreen';
@@ -55,6 +56,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="Journal" component={JournalScreen} />
         <Stack.Screen name="FollowUp" component={FollowUpScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Review" component={ReviewScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Passkeys" component={PasskeysScreen} />

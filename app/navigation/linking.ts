@@ -39,6 +39,7 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
       Progress: 'progress',
       Journal: 'journal',
       FollowUp: 'journal/:commitmentId',
+      Review: 'review',
       Plans: { path: 'plans', parse: { startSec: parseSeconds, audioSec: parseSeconds, nextSectionIndex: Number } },
       SignIn: 'sign-in',
       Profile: 'profile',

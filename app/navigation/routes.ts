@@ -48,6 +48,7 @@ export type StackParamList = {
   Progress: undefined;
   Journal: undefined;
   FollowUp: { commitmentId: string };
+  Review: undefined;
   /** `itemId` and `format` name what was locked. `itemId` alone offers that title for a one-off purchase. */
   Plans: ({ itemId?: string } & Omit<PlansTrigger, 'item'> & LockedRequest) | undefined;
   /**

@@ -10,36 +10,22 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useOpenCommitmentSheet } from '@/contexts/CommitmentSheetContext';
-import type { Commitment, CommitmentSource } from '@/domain/practice/commitment';
+import type { Commitment } from '@/domain/practice/commitment';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
 import { useDeleteWithUndo } from '@/hooks/sync/use-delete-with-undo';
 import { useFirstSync } from '@/hooks/sync/use-first-sync';
 import { useRecord } from '@/hooks/sync/use-records';
 
+import { useOpenSource } from '../hooks/use-open-source';
 import type { StackScreenProps } from '../navigation/routes';
 
 type Navigation = StackScreenProps<'FollowUp'>['navigation'];
-
-/** The device may lack the item's list entry, so the opened screen makes the entitlement check. */
-function openSource(navigation: Navigation, { itemId, location }: CommitmentSource): void {
-  if (location === null) {
-    navigation.navigate('TitleDetail', { titleId: itemId });
-  } else if (location.format === 'ebook') {
-    const { cfiRange, contentVersion } = location;
-    navigation.navigate('Reader', { titleId: itemId, markedCfiRange: cfiRange, contentVersion });
-  } else if (location.format === 'audio') {
-    const { startSec, contentVersion } = location;
-    navigation.navigate('Player', { titleId: itemId, startSec, contentVersion, isVisit: true });
-  } else {
-    const { lessonId, startSec } = location;
-    navigation.navigate('Lesson', { courseId: itemId, lessonId, startSec, isVisit: true });
-  }
-}
 
 function LoadedFollowUp({ commitment, navigation }: { commitment: Commitment; navigation: Navigation }): ReactElement {
   const { source } = commitment;
   const item = useItemSummaries([source.itemId]).itemById.get(source.itemId);
   const openSheet = useOpenCommitmentSheet();
+  const openSource = useOpenSource();
   const deleteWithUndo = useDeleteWithUndo();
 
   function deleteCommitment(): void {
@@ -60,7 +46,7 @@ function LoadedFollowUp({ commitment, navigation }: { commitment: Commitment; na
       <FollowUpForm
         commitment={commitment}
         item={item}
-        onOpenSource={() => openSource(navigation, source)}
+        onOpenSource={() => openSource(source)}
         onAsk={(question) => navigation.popTo('Tabs', { screen: 'Companion', params: { scope: 'general', question } })}
         onDone={navigation.goBack}
       />

@@ -61,7 +61,12 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         <SeasonOffer />
         {firstSync.failure && <ErrorBanner title="Your progress didn’t load" {...firstSync.failure} />}
         {firstSync.isLoading && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
-        <Today resumableItem={resumableItem} onResume={resumeItem} />
+        <Today
+          resumableItem={resumableItem}
+          onFollowUp={(commitmentId) => navigation.navigate('FollowUp', { commitmentId })}
+          onReview={() => navigation.navigate('Review')}
+          onResume={resumeItem}
+        />
         {otherContinueIds.length > 0 && (
           <Entrance index={1}>
             <ContinueLearning itemIds={otherContinueIds} onResume={resumeItem} />

@@ -1,19 +1,33 @@
 import type { ReactElement } from 'react';
 
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
+import { useDueCommitment } from '@/hooks/practice/use-commitments';
 import { useProgressSummary } from '@/hooks/progress/use-progress-summary';
+import { useDailyReview } from '@/hooks/review/use-daily-review';
 
-import { buildContinueTask } from './today-tasks';
+import { buildCommitmentTask, buildContinueTask, buildReviewTask } from './today-tasks';
 import { TodayCard } from './TodayCard';
 
 interface TodayProps {
   resumableItem: TitleOrCourse | undefined;
+  onFollowUp(commitmentId: string): void;
+  onReview(): void;
   onResume(item: TitleOrCourse): void;
 }
 
 /** Collects the day's tasks from what the device holds, so it waits for no request. */
-export function Today({ resumableItem, onResume }: TodayProps): ReactElement {
+export function Today({ resumableItem, onFollowUp, onReview, onResume }: TodayProps): ReactElement {
+  const commitment = useDueCommitment();
+  const { cards } = useDailyReview();
   const summary = useProgressSummary(resumableItem);
-  const tasks = [resumableItem && summary && buildContinueTask(resumableItem, summary, () => onResume(resumableItem))];
+  const { itemById } = useItemSummaries(commitment ? [commitment.source.itemId] : []);
+
+  const tasks = [
+    commitment &&
+      buildCommitmentTask(commitment, itemById.get(commitment.source.itemId), () => onFollowUp(commitment.id)),
+    cards.length > 0 && buildReviewTask(cards, onReview),
+    resumableItem && summary && buildContinueTask(resumableItem, summary, () => onResume(resumableItem)),
+  ];
   return <TodayCard tasks={tasks.filter((task) => !!task)} />;
 }

@@ -1,5 +1,8 @@
 import type { CatalogItem } from '@/domain/catalog/catalog';
+import { formatCount, formatDuration } from '@/domain/common/format';
+import type { Commitment } from '@/domain/practice/commitment';
 import type { ProgressSummary } from '@/services/progress/progress-summary';
+import type { ReviewCard } from '@/services/review/daily-review';
 
 import type { IconName } from '../ui/Icon';
 
@@ -22,6 +25,42 @@ export interface TodayTask {
 }
 
 const RESUME_ICONS = { ebook: 'book', audio: 'play', lesson: 'school' } as const;
+const ESTIMATED_CARD_SEC = 40;
+
+export function buildCommitmentTask(
+  { action }: Commitment,
+  item: CatalogItem | undefined,
+  onPress: () => void,
+): TodayTask {
+  return {
+    id: 'commitment',
+    icon: 'flag',
+    lead: { label: 'Commitment due', headline: action, item, buttonLabel: 'How did it go?' },
+    row: { label: 'How did it go?', description: action },
+    onPress,
+  };
+}
+
+export function buildReviewTask(cards: readonly ReviewCard[], onPress: () => void): TodayTask {
+  const ideaCount = cards.filter(({ kind }) => kind === 'idea').length;
+  const contents = Object.entries({ idea: ideaCount, highlight: cards.length - ideaCount })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun))
+    .join(' and ');
+  const duration = formatDuration(cards.length * ESTIMATED_CARD_SEC);
+  return {
+    id: 'review',
+    icon: 'albums',
+    lead: {
+      label: 'Daily review',
+      headline: `${contents} to revisit`,
+      caption: `About ${duration}`,
+      buttonLabel: 'Start review',
+    },
+    row: { label: 'Daily review', description: `${contents} · ${duration}` },
+    onPress,
+  };
+}
 
 export function buildContinueTask(item: CatalogItem, summary: ProgressSummary, onPress: () => void): TodayTask {
   const { itemType, percent, sectionName, statusText } = summary;

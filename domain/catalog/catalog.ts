@@ -40,6 +40,8 @@ export const catalogItemSchema = z.object({
   isListed: z.boolean().default(true),
   /** Absent from the entries that release 1.0 stored on a device. */
   contentVersion: z.string().optional(),
+  /** Names the companion's index, so it also changes with the study guide. Where it is absent, `contentVersion` does. */
+  indexVersion: z.string().optional(),
 });
 export type CatalogItem = z.infer<typeof catalogItemSchema>;
 
@@ -48,8 +50,6 @@ const itemDetailSchema = catalogItemSchema.extend({
   synopsis: z.string(),
   /** Changes whenever any file of the item changes. */
   contentVersion: z.string(),
-  /** Names the companion's index. Where it is absent, `contentVersion` does. */
-  indexVersion: z.string().optional(),
   /** Names the stored study guide, which only the server reads. */
   guideHash: z.string().nullable().default(null),
   /** The editor's switch. */

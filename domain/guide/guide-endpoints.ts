@@ -5,7 +5,7 @@ import { idSchema } from '../common/primitives';
 import { citationSchema, citedIdeaSchema } from '../companion/companion';
 
 /** A `Citation` with the guide's idea about its passage. `idea.id` is unique within the item. */
-const ideaCitationSchema = citationSchema.extend({
+export const ideaCitationSchema = citationSchema.extend({
   idea: citedIdeaSchema.extend({ isKey: z.boolean(), question: z.string() }),
 });
 export type IdeaCitation = z.infer<typeof ideaCitationSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from '../common/primitives';
 
+export const MAX_RECORD_ID_LENGTH = 140;
 const MAX_FIELD_VERSION_COUNT = 100;
 const ENVELOPE_FIELD_NAMES = ['kind', 'id', 'updatedAt', 'deviceId', 'fieldVersions'];
 
@@ -19,7 +20,10 @@ const fieldPathSchema = z
 export const recordEnvelopeSchema = z.object({
   kind: z.string().regex(/^[a-z]\w{0,63}$/),
   /** Unique within the record's kind, and made on the device. */
-  id: z.string().regex(/^[\w:-]{1,140}$/),
+  id: z
+    .string()
+    .regex(/^[\w:-]+$/)
+    .max(MAX_RECORD_ID_LENGTH),
   /** With `deviceId`, the version of every field that has no entry in `fieldVersions`. */
   updatedAt: timestampSchema,
   deviceId: idSchema,

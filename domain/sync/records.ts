@@ -4,6 +4,7 @@ import { type RawRecord, recordEnvelopeSchema } from './record-envelope';
 import { cfiSchema, idSchema, localDateSchema, percentSchema, timestampSchema } from '../common/primitives';
 import { pathwaySchema } from '../pathway/pathway';
 import { type Commitment, commitmentSchema } from '../practice/commitment';
+import { reviewSchema } from '../review/review';
 
 export const MAX_HIGHLIGHT_TEXT_LENGTH = 5000;
 export const MAX_NOTE_LENGTH = 5000;
@@ -101,6 +102,7 @@ export const memberRecordSchema = z.discriminatedUnion('kind', [
   followSchema,
   commitmentSchema,
   pathwaySchema,
+  reviewSchema,
 ]);
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
 export type RecordKind = MemberRecord['kind'];

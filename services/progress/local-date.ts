@@ -32,3 +32,8 @@ export function getMondayDate(date: LocalDate): LocalDate {
   const daysSinceMonday = (new Date(date).getUTCDay() + daysInWeek - 1) % daysInWeek;
   return shiftDate(date, -daysSinceMonday);
 }
+
+/** The inverse of `shiftDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}

@@ -27,11 +27,12 @@ import { RemotePosition } from '../playback/remote-position';
 import { loadResumeRewind } from '../playback/resume-rewind';
 import { failStalledStreams } from '../playback/stall-timeout';
 import { TrackUris } from '../playback/track-uris';
-import { listCompletionCandidateIds } from '../progress/completion';
+import { getFinishedTitleIds, listCompletionCandidateIds } from '../progress/completion';
 import { selectContinueLearningIds } from '../progress/continue-learning';
 import { LearningTimeService } from '../progress/learning-time-service';
 import { createReaderSession } from '../reader/reader-session';
 import { loadReminderService } from '../reminder/reminder-service';
+import { loadKeyIdeaCache } from '../review/key-idea-cache';
 import { RecordService } from '../sync/record-service';
 import { RecordTable } from '../sync/record-table';
 import { SyncService } from '../sync/sync-service';
@@ -62,10 +63,11 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const api = new ApiClient({ apiUrl, auth, clock, fetch, onSessionExpired, onUpdateRequired, uid });
   const queryKeys = createQueryKeys(uid);
   const table = new RecordTable(storage);
-  const [account, drafts, itemCache] = await Promise.all([
+  const [account, drafts, itemCache, keyIdeas] = await Promise.all([
     loadAccountService({ api, auth, logger, queryClient, queryKeys, signUpName, storage }),
     loadDraftService(storage),
     loadItemCache(storage, api),
+    loadKeyIdeaCache(storage, api),
     table.loadRows(),
   ]);
   const sync = new SyncService({ api, clock, deviceStatus, logger, serverClock, table });
@@ -74,6 +76,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     ...selectContinueLearningIds(progress.values()),
     ...listCompletionCandidateIds(progress),
   ]);
+  keyIdeas.deleteKeyIdeasExcept([...getFinishedTitleIds(progress.values()), ...listCompletionCandidateIds(progress)]);
   // Android suspends timers in the background, where the audio engine's status events continue.
   registerCleanup(audioEngine.subscribeToStatus(() => api.abortExpiredRequests()));
   if (uid !== null) {
@@ -199,6 +202,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     downloads,
     drafts,
     itemCache,
+    keyIdeas,
     learningTime,
     openVersions,
     pathways,

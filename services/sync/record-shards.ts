@@ -31,6 +31,7 @@ function selectShardName(record: RawRecord): string {
     case 'commitment':
     case 'highlight':
     case 'bookmark':
+    case 'review':
       return `${record.kind}:${record.id.slice(-2)}`;
     default:
       return getRecordKey(record);

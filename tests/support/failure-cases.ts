@@ -72,6 +72,7 @@ export const FAILURE_CASES: FailureCase[] = [
     errorText: 'Your progress didn’t load',
     loadedText: /Continue learning/,
   },
+  { name: 'Daily review', path: 'review', endpoint: syncEndpoint, loadedText: 'You highlighted' },
   { name: 'Progress', path: 'progress', endpoint: syncEndpoint, loadedText: 'Day streak' },
   { name: 'Library, first sync', path: 'library', endpoint: syncEndpoint, loadedText: TITLE_NAME },
   { name: 'Pathway', path: 'pathway', endpoint: syncEndpoint, loadedText: 'Take the assessment' },

@@ -1,4 +1,5 @@
 import type { Commitment, CommitmentSource } from '@/domain/practice/commitment';
+import type { Review, Schedule } from '@/domain/review/review';
 import {
   type Bookmark,
   buildProgressId,
@@ -109,4 +110,13 @@ export function buildSavedTitle(overrides: Partial<SavedTitle> = {}): SavedTitle
 export function buildFollow(overrides: Partial<Follow> = {}): Follow {
   const { authorId = 'ada-stone' } = overrides;
   return { ...DELETABLE_DEFAULTS, kind: 'follow', id: authorId, authorId, authorName: 'Ada Stone', ...overrides };
+}
+
+export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
+  return { reviewedDate: '2027-02-26', dueDate: '2027-03-01', stability: 2.3, difficulty: 2.1, ...overrides };
+}
+
+export function buildReview(overrides: Partial<Review> = {}): Review {
+  const state = { schedule: buildSchedule(), retiredDate: null };
+  return { ...VERSION_DEFAULTS, kind: 'review', id: 'highlight-1', ...state, ...overrides };
 }

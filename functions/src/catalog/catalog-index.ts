@@ -5,7 +5,6 @@ import type { CatalogFilters, Facet } from '@/domain/catalog/catalog-endpoints';
 
 export const catalogEntrySchema = catalogItemSchema.extend({
   contentVersion: z.string(),
-  indexVersion: z.string().optional(),
 });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 

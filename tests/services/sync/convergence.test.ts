@@ -68,9 +68,9 @@ function omitDeleted(valuesByKey: Map<string, Record<string, unknown>>) {
 /** Applies all actions in their true order, without `mergeRecords`. */
 function calculateReferenceMerge(actions: Action[]) {
   const valuesByKey = indexValues(INITIAL_RECORDS);
-  for (const { key, expectedValues } of actions) {
+  for (const { key, initialValues, expectedValues } of actions) {
     const [kind, id] = key.split(':');
-    valuesByKey.set(key, { kind, id, isDeleted: false, ...valuesByKey.get(key), ...expectedValues });
+    valuesByKey.set(key, { kind, id, isDeleted: false, ...initialValues, ...valuesByKey.get(key), ...expectedValues });
   }
   return omitDeleted(valuesByKey);
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { buildInitialReview, type Review } from '@/domain/review/review';
 import type { RawRecord } from '@/domain/sync/record-envelope';
 import { highlightColorSchema } from '@/domain/sync/records';
 import type { RecordService } from '@/services/sync/record-service';
@@ -10,6 +11,7 @@ import {
   buildFollow,
   buildHighlight,
   buildProgress,
+  buildSchedule,
   buildSavedTitle,
   buildSession,
 } from '@/tests/support/record-builders';
@@ -34,6 +36,8 @@ export interface Action {
   runAction(records: RecordService, server: MemoryRecordRepository): void;
   /** The record that the action changes. */
   key: string;
+  /** The values of a record that the action creates. */
+  initialValues?: Record<string, unknown>;
   /** What it changes, by the product rules. In a history's true order, the last value of each name wins. */
   expectedValues: Record<string, unknown>;
 }
@@ -49,6 +53,16 @@ function createHighlightEdit(id: string, changes: object): Action {
     runAction: (records) => records.updateRecord(buildHighlight({ id }), changes),
     key: `highlight:${id}`,
     expectedValues: { ...changes },
+  };
+}
+
+/** No device holds the record when a history starts, so several can create it independently. */
+function createReviewEdit(id: string, changes: Partial<Review>): Action {
+  return {
+    runAction: (records) => records.updateRecord(buildInitialReview(id), changes),
+    key: `review:${id}`,
+    initialValues: { schedule: null, retiredDate: null },
+    expectedValues: changes,
   };
 }
 
@@ -87,6 +101,8 @@ const ACTION_FACTORIES: ((input: ActionInput) => Action)[] = [
   ({ id, value }) => createHighlightEdit(id, { color: highlightColorSchema.options[value % 4] }),
   ({ id, value }) => createHighlightEdit(id, { cfiRange: `epubcfi(/6/${value})`, contentVersion: `v${value}` }),
   ({ id, isSet }) => createToggle(isSet ? buildHighlight({ id }) : buildBookmark({ id }), true),
+  ({ id, value }) => createReviewEdit(id, { schedule: buildSchedule({ stability: value + 1 }) }),
+  ({ id, isSet }) => createReviewEdit(id, { retiredDate: isSet ? '2027-03-01' : null }),
   ({ id, isSet }) => createToggle(buildSavedTitle({ titleId: id }), isSet),
   ({ id, isSet }) => createToggle(buildFollow({ authorId: id }), isSet),
   ({ id, isSet }) => ({
