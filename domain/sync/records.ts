@@ -141,9 +141,13 @@ export function isTombstone(record: RawRecord): boolean {
   return typeof record.deletedAt === 'number';
 }
 
-/** Whether another highlight replaced `record` and holds its note. An edit of `note` on another device undoes that. */
-export function isMergedHighlight(record: MemberRecord): boolean {
-  return record.kind === 'highlight' && record.mergedNote === record.note;
+/**
+ * False for a tombstone, and for a highlight that another one replaced and whose note that one holds. An edit of `note`
+ * on another device makes it differ from `mergedNote`, which shows the highlight again.
+ */
+export function isRecordVisible(record: MemberRecord): boolean {
+  const isMergedHighlight = record.kind === 'highlight' && record.mergedNote === record.note;
+  return !isTombstone(record) && !isMergedHighlight;
 }
 
 /** Whether a tombstone of `kind` wins over every later edit. Other kinds toggle, latest write first. */

@@ -7,8 +7,7 @@ import { readRecord } from '@/domain/sync/read-record';
 import type { RawRecord } from '@/domain/sync/record-envelope';
 import {
   getRecordKey,
-  isMergedHighlight,
-  isTombstone,
+  isRecordVisible,
   type MemberRecord,
   RECORD_KINDS,
   type RecordKind,
@@ -30,7 +29,7 @@ const syncStateSchema = z.object({
 });
 export type SyncState = z.infer<typeof syncStateSchema>;
 
-/** Records by ID, without tombstones and merged highlights. A map is replaced whenever its kind changes. */
+/** Records by ID, for which `isRecordVisible` is true. A map is replaced whenever its kind changes. */
 export type RecordsByKind = { readonly [Kind in RecordKind]: ReadonlyMap<string, RecordOfKind<Kind>> };
 
 function createEmptyMaps(): RecordsByKind {
@@ -125,7 +124,7 @@ export class RecordTable {
       if (!kind) continue;
 
       const recordById = (changedMaps[kind] ??= new Map<string, MemberRecord>(this.store.getState()[kind]));
-      if (record && !isTombstone(record) && !isMergedHighlight(record)) recordById.set(record.id, record);
+      if (record && isRecordVisible(record)) recordById.set(record.id, record);
       else recordById.delete(row.record.id);
     }
     if (Object.keys(changedMaps).length > 0) this.state.setState(changedMaps as Partial<RecordsByKind>);
