@@ -13,6 +13,8 @@ export const TEXT_VARIANTS = {
   largeTitle: { fontFamily: FONT_FAMILIES.display, fontSize: 30, lineHeight: 36 },
   title: { fontFamily: FONT_FAMILIES.display, fontSize: 22, lineHeight: 28 },
   smallTitle: { fontFamily: FONT_FAMILIES.display, fontSize: 17, lineHeight: 22 },
+  /** A name under a cover in a grid. */
+  coverTitle: { fontFamily: FONT_FAMILIES.display, fontSize: 15, lineHeight: 19 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 22 },
   figure: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 32 },
   button: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 22 },

@@ -5,6 +5,7 @@ import { BookmarksSection } from '@/components/library/BookmarksSection';
 import { DownloadsSection } from '@/components/library/DownloadsSection';
 import { FollowingSection } from '@/components/library/FollowingSection';
 import { HighlightsSection } from '@/components/library/HighlightsSection';
+import { ReadingSection } from '@/components/library/ReadingSection';
 import { SavedSection } from '@/components/library/SavedSection';
 import { SectionTabs } from '@/components/library/SectionTabs';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,7 +19,7 @@ import { useLibraryActions } from '../hooks/use-library-actions';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>): ReactElement {
-  const section = route.params?.section ?? 'saved';
+  const section = route.params?.section ?? 'reading';
   const { uid } = useServices();
   const actions = useLibraryActions();
 
@@ -30,7 +31,7 @@ export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>):
           <EmptyState
             icon="library-outline"
             title="Keep what you learn"
-            message="Sign in to keep your saved titles, bookmarks and highlights on all your devices."
+            message="Sign in to keep your reading, saved titles, bookmarks and highlights on all your devices."
             action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn', { isContinuation: true }) }}
             secondaryAction={{ label: 'Browse the catalog', onPress: actions.onBrowseCatalog }}
           />
@@ -41,6 +42,7 @@ export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>):
           <FixedContent>
             <SectionTabs section={section} onChange={(name) => navigation.setParams({ section: name })} />
           </FixedContent>
+          {section === 'reading' && <ReadingSection actions={actions} />}
           {section === 'saved' && <SavedSection actions={actions} />}
           {section === 'bookmarks' && <BookmarksSection actions={actions} />}
           {section === 'highlights' && <HighlightsSection actions={actions} />}

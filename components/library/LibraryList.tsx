@@ -22,6 +22,8 @@ interface LibraryListProps<Row> {
   /** The search that selected `rows`. The list returns to its top when it changes. */
   query?: string;
   isLoading?: boolean;
+  /** Replaces the skeleton of cards. */
+  skeleton?: ReactElement;
   /** Set when some or all rows could not be loaded. */
   failure?: { error: Error; onRetry(): void } | null;
 }
@@ -35,6 +37,7 @@ export function LibraryList<Row extends { id: string }>({
   footer,
   query,
   isLoading,
+  skeleton = <CardsSkeleton />,
   failure,
 }: LibraryListProps<Row>): ReactElement {
   const listRef = useRef<FlashListRef<Row>>(null);
@@ -46,7 +49,7 @@ export function LibraryList<Row extends { id: string }>({
     return (
       <ScrollContent>
         {failure && <ErrorState {...failure} />}
-        {!failure && (isLoading ? <CardsSkeleton /> : <EmptyState {...emptyState} />)}
+        {!failure && (isLoading ? skeleton : <EmptyState {...emptyState} />)}
       </ScrollContent>
     );
   }

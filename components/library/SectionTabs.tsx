@@ -8,6 +8,7 @@ import { Chip } from '../ui/Chip';
 import { HorizontalScroll } from '../ui/HorizontalScroll';
 
 const SECTION_LABELS: Record<LibrarySection, string> = {
+  reading: 'Reading',
   saved: 'Saved',
   bookmarks: 'Bookmarks',
   highlights: 'Highlights',

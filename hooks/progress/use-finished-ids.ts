@@ -1,9 +1,10 @@
 import { getFinishedTitleIds } from '@/services/progress/completion';
 
-import { type CompletionStatus, useCompletionTimes } from './use-completion-times';
+import { useCompletionTimes } from './use-completion-times';
+import type { CoursesStatus } from '../course/use-courses';
 import { useRecords } from '../sync/use-records';
 
-interface FinishedIds extends CompletionStatus {
+interface FinishedIds extends CoursesStatus {
   titleIds: string[];
   /** May be incomplete while `isLoading` or `error` is set. */
   courseIds: string[];

@@ -18,6 +18,7 @@ import { loadDownloadService } from '../downloads/download-service';
 import { loadDraftService } from '../drafts/draft-service';
 import { deleteTemporaryFiles } from '../files/member-directories';
 import { createFileTransfer } from '../files/transfer-file';
+import { listStartedCourseIds } from '../library/reading-list';
 import { ContentFiles } from '../media/content-files';
 import { loadPathwayService } from '../pathway/load-pathway-service';
 import { resumeOnReconnection, retryOnAccountChange } from '../playback/failure-recovery';
@@ -72,10 +73,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   ]);
   const sync = new SyncService({ api, clock, deviceStatus, logger, serverClock, table });
   const { progress } = table.store.getState();
-  itemCache.deleteDetailsExcept([
-    ...selectContinueLearningIds(progress.values()),
-    ...listCompletionCandidateIds(progress),
-  ]);
+  itemCache.deleteDetailsExcept([...selectContinueLearningIds(progress.values()), ...listStartedCourseIds(progress)]);
   keyIdeas.deleteKeyIdeasExcept([...getFinishedTitleIds(progress.values()), ...listCompletionCandidateIds(progress)]);
   // Android suspends timers in the background, where the audio engine's status events continue.
   registerCleanup(audioEngine.subscribeToStatus(() => api.abortExpiredRequests()));

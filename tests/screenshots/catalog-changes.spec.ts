@@ -46,6 +46,7 @@ test('An unlisted title', async ({ page }) => {
   await captureState(page, 'unlisted-pathway');
 
   await selectTab(page, 'Library');
+  await selectTab(page, 'Saved');
   await getButton(page, 'Remove from Saved').waitFor();
   await captureState(page, 'unlisted-saved');
 

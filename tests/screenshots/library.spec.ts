@@ -1,9 +1,16 @@
 import type { Page } from '@playwright/test';
 
+import { seedHistory } from '@/dev/seed/seed-history';
 import { getButton, getHeading, selectTab } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember, saveServerRecords } from '@/tests/e2e/support/members';
-import { buildBookmark, buildFollow, buildHighlight, buildSavedTitle } from '@/tests/support/record-builders';
+import {
+  buildBookmark,
+  buildFollow,
+  buildHighlight,
+  buildProgress,
+  buildSavedTitle,
+} from '@/tests/support/record-builders';
 
 import { captureState } from './support/capture-state';
 
@@ -41,10 +48,23 @@ const RECORDS = [
   buildHighlight({ id: 'h3', titleId: 'say-the-hard-thing', color: 'pink', text: LONG_PASSAGE }),
 ];
 
+/** The titles that `seedHistory` does not start. */
+const OTHER_TITLE_IDS = [
+  'decide-by-friday',
+  'hand-it-over',
+  'hire-for-the-work',
+  'meetings-worth-having',
+  'one-more-question',
+  'small-promises',
+  'steady-under-load',
+  'the-long-middle',
+  'what-we-will-not-do',
+];
+
 async function launchWithRecords(page: Page, records = RECORDS) {
   const member = await createMember({ plan: 'explorer' });
   await saveServerRecords(member, records);
-  await launchAsMember(page, member, '/library');
+  await launchAsMember(page, member, '/library?section=saved');
 }
 
 test('Library', async ({ page }) => {
@@ -63,6 +83,34 @@ test('Library', async ({ page }) => {
   await selectTab(page, 'Following');
   await getButton(page, /^Ruth Calloway-Sen ./).waitFor();
   await captureState(page, 'library-following');
+});
+
+test('Library, reading', async ({ page }) => {
+  const member = await createMember({ plan: 'strategist' });
+  await seedHistory(member.idToken);
+  await launchAsMember(page, member, '/library');
+  await getButton(page, /^Continue Feedback That Lands/).waitFor();
+  await captureState(page, 'library-reading');
+
+  await saveServerRecords(
+    member,
+    OTHER_TITLE_IDS.map((itemId) => buildProgress({ itemId, itemType: 'ebook', percent: 30 })),
+  );
+  await page.reload();
+  await getButton(page, /^See all 11/).waitFor();
+  await captureState(page, 'library-reading-many');
+});
+
+test('Library, reading, loading and offline', async ({ page }) => {
+  const member = await createMember();
+  await saveServerRecords(member, [buildProgress({ itemId: 'hand-it-over' })]);
+  await page.route('**/v1/catalog/lookup*', () => {});
+  await launchAsMember(page, member, '/library');
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'library-reading-loading');
+
+  await getHeading(page, 'You’re offline').waitFor();
+  await captureState(page, 'library-reading-offline');
 });
 
 test('Library, highlights', async ({ page }) => {
@@ -106,8 +154,8 @@ test('Library, guest and empty', async ({ page }) => {
   await captureState(page, 'library-guest');
 
   await launchAsMember(page, await createMember(), '/library');
-  await getHeading(page, 'Nothing saved yet').waitFor();
-  for (const section of ['Saved', 'Bookmarks', 'Highlights', 'Downloads', 'Following']) {
+  await getHeading(page, 'Nothing started yet').waitFor();
+  for (const section of ['Reading', 'Saved', 'Bookmarks', 'Highlights', 'Downloads', 'Following']) {
     await selectTab(page, section);
     await captureState(page, `library-${section.toLowerCase()}-empty`);
   }

@@ -22,7 +22,8 @@ beforeEach(() => {
 
 test.each([
   ['Home', ''],
-  ['Saved', 'library'],
+  ['Reading', 'library'],
+  ['Saved', 'library?section=saved'],
   ['Title Detail', 'titles/test-title'],
   ['Course', 'courses/test-course'],
   ['the Reader', 'titles/test-title/read'],
@@ -42,7 +43,7 @@ test('the Player says that the title has left, without Retry', async () => {
 });
 
 test('Saved offers to remove it', async () => {
-  await renderApp('library', device);
+  await renderApp('library?section=saved', device);
 
   await pressControl('Remove from Saved');
 
@@ -52,7 +53,7 @@ test('Saved offers to remove it', async () => {
 test('a buyer can still open it from Saved', async () => {
   device.server.account = { purchasedTitleIds: ['test-title'] };
 
-  await renderApp('library', device);
+  await renderApp('library?section=saved', device);
 
   expect(await screen.findByRole('button', { name: 'Read: Handing Over' })).toBeOnTheScreen();
 });

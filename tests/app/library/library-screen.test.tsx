@@ -27,10 +27,10 @@ test('asks a guest to sign in', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
-test('a link with an unknown section shows Saved', async () => {
+test('a link with an unknown section shows Reading', async () => {
   await renderApp('library?section=unknown', device);
 
-  expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing started yet')).toBeOnTheScreen();
 });
 
 test('switches to the section whose tab is pressed', async () => {
@@ -98,7 +98,7 @@ test('saved titles show after a cold start offline', async () => {
   await screen.unmount();
   await device.updateStatus({ isOnline: false });
 
-  await renderApp('library', device);
+  await renderApp('library?section=saved', device);
 
   expect(screen.getByText('Handing Over')).toBeOnTheScreen();
 });

@@ -59,6 +59,7 @@ describe('Home after a failed first sync', () => {
 
 test.each([
   'progress',
+  'library?section=reading',
   'library?section=saved',
   'library?section=bookmarks',
   'library?section=highlights',
