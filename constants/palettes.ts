@@ -31,6 +31,8 @@ export interface Palette {
   goldFill: string;
   goldTint: string;
   onGold: string;
+  /** A stone that a habit's cairn has gained, which must differ from `accent` in lightness. */
+  gainedStone: string;
   danger: string;
   onDanger: string;
 }
@@ -73,6 +75,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     goldFill: '#E9B949',
     goldTint: 'rgba(233, 185, 73, 0.14)',
     onGold: '#1A1408',
+    gainedStone: '#F0F7F2',
     danger: '#F58080',
     onDanger: '#2A0808',
   },
@@ -101,6 +104,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     goldFill: '#E9B949',
     goldTint: 'rgba(233, 185, 73, 0.22)',
     onGold: '#1A1408',
+    gainedStone: '#3FA56E',
     danger: '#A83232',
     onDanger: '#FFFFFF',
   },

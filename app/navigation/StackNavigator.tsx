@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { StackParamList } from './routes';
 import { MemberLayout, PublicLayout } from './screen-layouts';
 import { TabNavigator } from './TabNavigator';
+import { AssessmentResultScreen } from '../screens/AssessmentResultScreen';
 import { AssessmentScreen } from '../screens/AssessmentScreen';
 import { AuthorScreen } from '../screens/AuthorScreen';
 import { ContactUsScreen } from '../screens/ContactUsScreen';
@@ -44,6 +45,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Author" component={AuthorScreen} />
         <Stack.Screen name="Course" component={CourseScreen} />
         <Stack.Screen name="Assessment" component={AssessmentScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="AssessmentResult" component={AssessmentResultScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="PastSeasons" component={PastSeasonsScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} options={MODAL_OPTIONS} />

@@ -35,6 +35,7 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
       Course: 'courses/:courseId',
       Lesson: { path: 'courses/:courseId/lessons/:lessonId', parse: { startSec: parseSeconds } },
       Assessment: 'assessment',
+      AssessmentResult: 'seasons/:pathwayId/result',
       PastSeasons: 'seasons',
       Progress: 'progress',
       Journal: 'journal',

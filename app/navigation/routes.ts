@@ -44,6 +44,7 @@ export type StackParamList = {
   Course: { courseId: string };
   Lesson: { courseId: string; lessonId: string; startSec?: number; isVisit?: boolean };
   Assessment: undefined;
+  AssessmentResult: { pathwayId: string };
   PastSeasons: undefined;
   Progress: undefined;
   Journal: undefined;

@@ -11,20 +11,20 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
 import { useFirstSync } from '@/hooks/sync/use-first-sync';
 
-import { useItemActions } from '../hooks/use-item-actions';
+import { useSeasonActions } from '../hooks/use-season-actions';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function PastSeasonsScreen({ navigation }: StackScreenProps<'PastSeasons'>): ReactElement {
   const pastSeasons = useStore(useServices().pathways.store, (state) => state.pastSeasons);
   const firstSync = useFirstSync();
-  const { onOpenItem } = useItemActions();
+  const actions = useSeasonActions();
 
   return (
     <Screen>
       <ScreenHeader title="Past seasons" onBack={navigation.goBack} />
       <ScrollContent gap="md">
         {pastSeasons.map((season, index) => (
-          <PastSeasonCard key={season.pathway.id} season={season} isNewest={index === 0} onOpenItem={onOpenItem} />
+          <PastSeasonCard key={season.pathway.id} season={season} isNewest={index === 0} actions={actions} />
         ))}
         {firstSync.failure && <ErrorState {...firstSync.failure} />}
         {firstSync.isLoading && <ItemRowsSkeleton rowCount={3} />}

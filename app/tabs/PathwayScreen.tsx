@@ -19,8 +19,8 @@ import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway
 import { useFirstSync } from '@/hooks/sync/use-first-sync';
 import { findNewestTitleProgress } from '@/services/progress/progress-summary';
 
-import { useItemActions } from '../hooks/use-item-actions';
 import { useOpenContent } from '../hooks/use-open-content';
+import { useSeasonActions } from '../hooks/use-season-actions';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactElement {
@@ -28,12 +28,12 @@ export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactE
   const firstSync = useFirstSync();
   const pathway = useCurrentPathway();
   const { status } = usePathwayStatus(pathway);
-  const { onOpenItem } = useItemActions();
+  const actions = useSeasonActions();
   const openContent = useOpenContent();
   const startAssessment = (): void => navigation.navigate('Assessment');
 
   function startItem(item: CatalogItem): void {
-    if (item.kind === 'course') return onOpenItem(item);
+    if (item.kind === 'course') return actions.onOpenItem(item);
     const wasListening = findNewestTitleProgress(item.id, records.store.getState().progress)?.itemType === 'audio';
     openContent(item, { format: item.hasEbook && !wasListening ? 'ebook' : 'audio' });
   }
@@ -71,7 +71,7 @@ export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactE
         <SeasonOffer />
         <PathwayContent
           pathway={pathway}
-          onOpenItem={onOpenItem}
+          actions={actions}
           onStartItem={startItem}
           onStartAssessment={startAssessment}
         />

@@ -5,10 +5,12 @@ import { getCatalogItemId, hasPosition } from '@/domain/sync/records';
 import { useRecords } from '@/hooks/sync/use-records';
 import type { PathwayStep } from '@/services/pathway/pathway-status';
 
-import { StepSummary } from './StepSummary';
+import { StepBadges } from './StepBadges';
+import { Cover } from '../catalog/Cover';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
 function getActivityName(item: CatalogItem): string {
   if (item.kind === 'course') return 'course';
@@ -30,7 +32,21 @@ export function CurrentStepCard({ step, stepNumber, onStart, onSkip }: CurrentSt
 
   return (
     <Card role="group" aria-label={`Current: step ${stepNumber}`} outline="accent" padding="md" gap="md">
-      <StepSummary step={step} label="Current" labelColor="accent" />
+      <Row gap="md">
+        <Cover item={item} />
+        <Column fill gap="xs">
+          <Text variant="label" color="accent">
+            Current
+          </Text>
+          <Text variant="smallTitle" numberOfLines={3}>
+            {item.name}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {step.reason}
+          </Text>
+          <StepBadges item={item} />
+        </Column>
+      </Row>
       <Row gap="sm" align="stretch">
         <Button
           isSmall

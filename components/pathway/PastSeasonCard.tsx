@@ -1,12 +1,15 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-import type { CatalogItem } from '@/domain/catalog/catalog';
+import { useAssessmentResult } from '@/hooks/pathway/use-assessment-result';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
 import { formatStepCounts } from '@/services/pathway/pathway-status';
 import type { PastSeason } from '@/services/pathway/seasons';
 
 import { PathwayStepRow } from './PathwayStepRow';
+import { ResultSummary } from './ResultSummary';
+import type { SeasonActions } from './season-actions';
+import { TriedCommitments } from './TriedCommitments';
 import { ItemRowsSkeleton } from '../catalog/ItemRowsSkeleton';
 import { ErrorState } from '../ui/ErrorState';
 import { ExpandableCard } from '../ui/ExpandableCard';
@@ -15,30 +18,39 @@ import { Text } from '../ui/Text';
 
 interface PastSeasonProps {
   season: PastSeason;
-  onOpenItem(item: CatalogItem): void;
+  actions: SeasonActions;
 }
 
-function PastSeasonSteps({ season: { pathway, endedAt }, onOpenItem }: PastSeasonProps): ReactElement {
+function PastSeasonSteps({ season: { pathway, endedAt }, actions }: PastSeasonProps): ReactElement {
   const { status, error, refetch } = usePathwayStatus(pathway, endedAt);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!status) return <ItemRowsSkeleton rowCount={2} />;
   return (
     <Column gap="md">
-      <Text variant="captionStrong" color="secondaryText">
+      <Text role="heading" variant="label" color="secondaryText">
         {formatStepCounts(status)}
       </Text>
       {status.steps.map((step) => (
-        <PathwayStepRow key={step.itemId} step={step} onPress={() => onOpenItem(step.item)} />
+        <PathwayStepRow key={step.itemId} step={step} onPress={() => actions.onOpenItem(step.item)} />
       ))}
     </Column>
   );
 }
 
-export function PastSeasonCard({ isNewest, ...props }: PastSeasonProps & { isNewest: boolean }): ReactElement {
-  const { seasonName, createdAt } = props.season.pathway;
+export function PastSeasonCard({ season, actions, isNewest }: PastSeasonProps & { isNewest: boolean }): ReactElement {
+  const { pathway, endedAt } = season;
+  const result = useAssessmentResult(pathway);
   return (
-    <ExpandableCard label={`Began ${format(createdAt, 'PP')}`} title={seasonName} isInitiallyExpanded={isNewest}>
-      <PastSeasonSteps {...props} />
+    <ExpandableCard
+      label={`Began ${format(pathway.createdAt, 'PP')}`}
+      title={pathway.seasonName}
+      isInitiallyExpanded={isNewest}
+    >
+      <Column gap="xl">
+        {result && <ResultSummary result={result} onPress={() => actions.onOpenResult(pathway)} />}
+        <TriedCommitments seasonInterval={{ startMs: pathway.createdAt, endMs: endedAt }} actions={actions} />
+        <PastSeasonSteps season={season} actions={actions} />
+      </Column>
     </ExpandableCard>
   );
 }

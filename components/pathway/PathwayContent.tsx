@@ -1,24 +1,40 @@
 import type { ReactElement } from 'react';
 
 import { GOAL_LABELS, STAGE_LABELS } from '@/constants/pathway-labels';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { Pathway } from '@/domain/pathway/pathway';
+import { useAssessmentResult } from '@/hooks/pathway/use-assessment-result';
 import { usePathwayStatus } from '@/hooks/pathway/use-pathway';
+import { formatSeasonLength } from '@/services/pathway/pathway-status';
 
-import { type PathwayActions, PathwayTimeline } from './PathwayTimeline';
+import { PathwayTimeline } from './PathwayTimeline';
+import { ResultSummary } from './ResultSummary';
+import type { SeasonActions } from './season-actions';
 import { SeasonEndCard } from './SeasonEndCard';
 import { ItemRowsSkeleton } from '../catalog/ItemRowsSkeleton';
+import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { ErrorState } from '../ui/ErrorState';
 import { HorizontalScroll } from '../ui/HorizontalScroll';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
-interface PathwayContentProps extends PathwayActions {
+interface PathwayContentProps {
   pathway: Pathway;
+  actions: SeasonActions;
+  onStartItem(item: CatalogItem): void;
   onStartAssessment(): void;
 }
 
-export function PathwayContent({ pathway, onStartAssessment, ...actions }: PathwayContentProps): ReactElement {
+export function PathwayContent({
+  pathway,
+  actions,
+  onStartItem,
+  onStartAssessment,
+}: PathwayContentProps): ReactElement {
   const { status, error, refetch } = usePathwayStatus(pathway);
+  const result = useAssessmentResult(pathway);
   const { assessment } = pathway;
 
   if (!status) return error ? <ErrorState error={error} onRetry={refetch} /> : <ItemRowsSkeleton />;
@@ -33,8 +49,20 @@ export function PathwayContent({ pathway, onStartAssessment, ...actions }: Pathw
         </HorizontalScroll>
       )}
       {error && <ErrorBanner title="Your course progress didn’t load" error={error} onRetry={refetch} />}
-      {status.currentIndex === -1 && <SeasonEndCard status={status} onStartAssessment={onStartAssessment} />}
-      <PathwayTimeline pathway={pathway} status={status} {...actions} />
+      {status.currentIndex === -1 && (
+        <SeasonEndCard pathway={pathway} status={status} actions={actions} onStartAssessment={onStartAssessment} />
+      )}
+      {result && (
+        <Card>
+          <ResultSummary result={result} onPress={() => actions.onOpenResult(pathway)} />
+        </Card>
+      )}
+      <Column>
+        <Text role="heading" variant="heading">
+          {formatSeasonLength(status)}
+        </Text>
+        <PathwayTimeline pathway={pathway} status={status} onOpenItem={actions.onOpenItem} onStartItem={onStartItem} />
+      </Column>
     </>
   );
 }

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { UNLISTED_LABEL } from '@/constants/catalog-labels';
 import { COVER_WIDTHS } from '@/constants/layout';
+import { formatItemLength } from '@/domain/catalog/item-length';
 import type { PathwayStep } from '@/services/pathway/pathway-status';
 
+import { StepBadges } from './StepBadges';
 import { Cover } from '../catalog/Cover';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -19,10 +21,11 @@ interface PathwayStepRowProps {
   onRestore?(): void;
 }
 
-function formatStepCaption({ completedAt, state, reason }: PathwayStep): string {
-  if (completedAt !== null) return `Finished ${format(completedAt, 'MMM d')}`;
+function formatStepCaption({ completedAt, item, state, reason }: PathwayStep): string {
+  if (state === 'open') return reason;
   if (state === 'unavailable') return UNLISTED_LABEL;
-  return state === 'skipped' ? 'Skipped' : reason;
+  const stateText = completedAt === null ? 'Skipped' : `Finished ${format(completedAt, 'MMM d')}`;
+  return [stateText, formatItemLength(item)].filter(Boolean).join(' · ');
 }
 
 export function PathwayStepRow({ step, onPress, onRestore }: PathwayStepRowProps): ReactElement {
@@ -32,13 +35,14 @@ export function PathwayStepRow({ step, onPress, onRestore }: PathwayStepRowProps
       <Touchable style={styles.link} onPress={onPress}>
         <Row gap="md">
           <Cover item={item} width={COVER_WIDTHS.sm} />
-          <Column fill>
+          <Column fill gap="xs">
             <Text variant="smallTitle" color={state === 'open' ? 'primaryText' : 'secondaryText'} numberOfLines={3}>
               {item.name}
             </Text>
             <Text variant="caption" color="secondaryText">
               {formatStepCaption(step)}
             </Text>
+            {state === 'open' && <StepBadges item={item} />}
           </Column>
         </Row>
       </Touchable>

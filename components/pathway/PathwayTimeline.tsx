@@ -14,17 +14,14 @@ import { Entrance } from '../ui/Entrance';
 import { Column } from '../ui/Stack';
 import { StepMarker } from '../ui/StepMarker';
 
-export interface PathwayActions {
+interface PathwayTimelineProps {
+  pathway: Pathway;
+  status: PathwayStatus;
   onOpenItem(item: CatalogItem): void;
   onStartItem(item: CatalogItem): void;
 }
 
-export function PathwayTimeline({
-  pathway,
-  status,
-  onOpenItem,
-  onStartItem,
-}: PathwayActions & { pathway: Pathway; status: PathwayStatus }): ReactElement {
+export function PathwayTimeline({ pathway, status, onOpenItem, onStartItem }: PathwayTimelineProps): ReactElement {
   const { steps, currentIndex } = status;
   const { skipStep, restoreStep } = useStepActions(pathway);
   const styles = useStyles();

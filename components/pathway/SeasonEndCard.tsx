@@ -1,14 +1,23 @@
 import type { ReactElement } from 'react';
 
+import { COVER_WIDTHS } from '@/constants/layout';
+import type { Pathway } from '@/domain/pathway/pathway';
 import { isSeasonComplete, type PathwayStatus } from '@/services/pathway/pathway-status';
 
+import type { SeasonActions } from './season-actions';
+import { TriedCommitments } from './TriedCommitments';
+import { Cover } from '../catalog/Cover';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Celebration } from '../ui/Celebration';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 interface SeasonEndCardProps {
+  pathway: Pathway;
   status: PathwayStatus;
+  actions: SeasonActions;
   onStartAssessment(): void;
 }
 
@@ -19,19 +28,42 @@ function getMessage(status: PathwayStatus): string {
     : 'Its titles have left the library. Twelve questions will show what to work on next.';
 }
 
+function FinishedCovers({ status, actions }: Pick<SeasonEndCardProps, 'status' | 'actions'>): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="label" color="secondaryText">
+        Finished · {status.finishedCount} of {status.stepCount}
+      </Text>
+      <Row wrap gap="sm">
+        {status.steps
+          .filter(({ state }) => state === 'finished')
+          .map(({ item }) => (
+            <Touchable key={item.id} aria-label={`Open ${item.name}`} onPress={() => actions.onOpenItem(item)}>
+              <Cover item={item} width={COVER_WIDTHS.sm} />
+            </Touchable>
+          ))}
+      </Row>
+    </Column>
+  );
+}
+
 /** Shown when no step is open. Only a season whose steps were all finished is celebrated. */
-export function SeasonEndCard({ status, onStartAssessment }: SeasonEndCardProps): ReactElement {
+export function SeasonEndCard({ pathway, status, actions, onStartAssessment }: SeasonEndCardProps): ReactElement {
   const isComplete = isSeasonComplete(status);
   return (
-    <Card gap="md">
-      {isComplete && <Celebration />}
-      <Text role="heading" variant="title" align="center">
-        {isComplete ? 'Season complete' : 'No steps left'}
-      </Text>
-      <Text color="secondaryText" align="center">
-        {getMessage(status)}
-      </Text>
-      <Button label="Start a new season" onPress={onStartAssessment} />
+    <Card gap="xl">
+      <Column gap="md">
+        {isComplete && <Celebration />}
+        <Text role="heading" variant="title" align="center">
+          {isComplete ? 'Season complete' : 'No steps left'}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {getMessage(status)}
+        </Text>
+        <Button label="Start a new season" onPress={onStartAssessment} />
+      </Column>
+      {status.finishedCount > 0 && <FinishedCovers status={status} actions={actions} />}
+      <TriedCommitments seasonInterval={{ startMs: pathway.createdAt, endMs: Infinity }} actions={actions} />
     </Card>
   );
 }

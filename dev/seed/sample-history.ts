@@ -19,6 +19,6 @@ export const SAVED_ITEM_IDS = ['decide-by-friday', 'steady-under-load', 'better-
 
 /** Answers to the assessment, in question order. */
 export const SEASONS = [
-  { daysAgo: 41, answerValues: [1, 0, 1, 0, 1, 1, 3, 3, 3, 3, 2, 1] },
+  { daysAgo: 41, answerValues: [1, 0, 1, 0, 1, 1, 1, 1, 1, 2, 2, 1] },
   { daysAgo: 12, answerValues: [1, 0, 1, 1, 2, 3, 0, 2, 1, 3, 2, 2] },
 ];

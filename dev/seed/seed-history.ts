@@ -135,6 +135,7 @@ async function buildPathway(
   return {
     ...draft,
     ...version,
+    assessment: draft.assessment && { ...draft.assessment, takenAt: version.updatedAt },
     createdAt: version.updatedAt,
     kind: 'pathway',
     id: `sample-${daysAgo}`,

@@ -1,4 +1,6 @@
 import type { CatalogItem } from '@/domain/catalog/catalog';
+import { formatCount, formatDuration } from '@/domain/common/format';
+import { calculateSum } from '@/domain/common/math';
 import type { Pathway, PathwayArchive, PathwayItem } from '@/domain/pathway/pathway';
 
 type StepState = 'open' | 'finished' | 'skipped' | 'unavailable';
@@ -64,4 +66,14 @@ export function isSeasonComplete({ finishedCount, stepCount }: PathwayStatus): b
 /** "1 of 3 done", or "1 of 3 done · 2 skipped". */
 export function formatStepCounts({ finishedCount, skippedCount, stepCount }: PathwayStatus): string {
   return `${finishedCount} of ${stepCount} done${skippedCount > 0 ? ` · ${skippedCount} skipped` : ''}`;
+}
+
+/** "6 steps · about 1 h 10 min", counting a title by its reading time. The time is left out if a length is unknown. */
+export function formatSeasonLength({ steps, stepCount }: PathwayStatus): string {
+  const lengthsSec = steps
+    .filter(({ state }) => state !== 'unavailable')
+    .map(({ item }) => item.readingSec || item.durationSec);
+  const countText = formatCount(stepCount, 'step');
+  if (stepCount === 0 || lengthsSec.includes(0)) return countText;
+  return `${countText} · about ${formatDuration(calculateSum(lengthsSec))}`;
 }

@@ -76,6 +76,7 @@ export const FAILURE_CASES: FailureCase[] = [
   { name: 'Progress', path: 'progress', endpoint: syncEndpoint, loadedText: 'Day streak' },
   { name: 'Library, first sync', path: 'library', endpoint: syncEndpoint, loadedText: TITLE_NAME },
   { name: 'Pathway', path: 'pathway', endpoint: syncEndpoint, loadedText: 'Take the assessment' },
+  { name: 'Assessment result', path: 'seasons/unknown/result', endpoint: syncEndpoint, loadedText: 'No result here' },
   { name: 'Past seasons', path: 'seasons', endpoint: syncEndpoint, loadedText: 'No past seasons yet' },
   { name: 'Catalog', path: 'catalog', endpoint: searchCatalogEndpoint, loadedText: TITLE_NAME },
   { name: 'Topic sheet', path: 'catalog', sheetButton: 'Topic', endpoint: listTopicsEndpoint, loadedText: 'Any topic' },
@@ -126,6 +127,7 @@ export const FAILURE_CASES: FailureCase[] = [
     endpoint: listThreadsEndpoint,
     loadedText: 'No conversations yet',
   },
+  { name: 'Library, Reading', path: 'library', endpoint: lookUpItemsEndpoint, loadedText: TITLE_NAME },
   { name: 'Library, Saved', path: 'library?section=saved', endpoint: lookUpItemsEndpoint, loadedText: TITLE_NAME },
   {
     name: 'Library, Bookmarks',

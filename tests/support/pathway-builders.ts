@@ -1,9 +1,17 @@
-import { QUESTIONS } from '@/domain/pathway/assessment-questions';
+import { scoreAssessment } from '@/domain/pathway/assessment';
+import { getHabitQuestionId, HABITS, QUESTIONS } from '@/domain/pathway/assessment-questions';
 import type { Pathway } from '@/domain/pathway/pathway';
 
 /** Answers every question with its first option, except those in `valueById`. */
 export function buildAnswers(valueById: Record<string, number> = {}) {
   return QUESTIONS.map(({ id }) => ({ questionId: id, value: valueById[id] ?? 0 }));
+}
+
+/** `ratings` are from 1 to 5, in the order of `HABITS`. The main goal is feedback unless `valueById` changes it. */
+export function buildAssessment(ratings: number[], takenAt: number, valueById: Record<string, number> = {}) {
+  const habitEntries = HABITS.map((habit, index) => [getHabitQuestionId(habit), ratings[index]! - 1]);
+  const answers = buildAnswers({ ...Object.fromEntries(habitEntries), ...valueById });
+  return { ...scoreAssessment(answers), answers, takenAt };
 }
 
 export function buildPathway(overrides: Partial<Pathway> = {}): Pathway {
