@@ -54,7 +54,7 @@ export function AssessmentResultScreen({ navigation, route }: StackScreenProps<'
         title="Your six habits"
         overline={
           <Text isCompact variant="label" color="secondaryText">
-            Assessment result
+            Self-assessment result
           </Text>
         }
         actions={<IconButton icon="close" label="Close" onPress={navigation.goBack} />}

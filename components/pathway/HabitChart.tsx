@@ -80,7 +80,7 @@ export function HabitChart({ result: { ratings, hasPreviousAssessment } }: { res
           <ChangeLegend />
         ) : (
           <Text variant="footnote" color="secondaryText" align="center">
-            {hasPreviousAssessment ? 'No change since last season.' : 'Your next assessment will show what changed.'}
+            {hasPreviousAssessment ? 'No change since last season.' : 'Your starting point for later seasons.'}
           </Text>
         )}
       </Column>

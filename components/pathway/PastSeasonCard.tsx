@@ -48,8 +48,8 @@ export function PastSeasonCard({ season, actions, isNewest }: PastSeasonProps & 
     >
       <Column gap="xl">
         {result && <ResultSummary result={result} onPress={() => actions.onOpenResult(pathway)} />}
-        <TriedCommitments seasonInterval={{ startMs: pathway.createdAt, endMs: endedAt }} actions={actions} />
         <PastSeasonSteps season={season} actions={actions} />
+        <TriedCommitments seasonInterval={{ startMs: pathway.createdAt, endMs: endedAt }} actions={actions} />
       </Column>
     </ExpandableCard>
   );

@@ -17,8 +17,7 @@ import { Chip } from '../ui/Chip';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { ErrorState } from '../ui/ErrorState';
 import { HorizontalScroll } from '../ui/HorizontalScroll';
-import { Column } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Section } from '../ui/Section';
 
 interface PathwayContentProps {
   pathway: Pathway;
@@ -57,12 +56,9 @@ export function PathwayContent({
           <ResultSummary result={result} onPress={() => actions.onOpenResult(pathway)} />
         </Card>
       )}
-      <Column>
-        <Text role="heading" variant="heading">
-          {formatSeasonLength(status)}
-        </Text>
+      <Section title={formatSeasonLength(status)}>
         <PathwayTimeline pathway={pathway} status={status} onOpenItem={actions.onOpenItem} onStartItem={onStartItem} />
-      </Column>
+      </Section>
     </>
   );
 }

@@ -21,11 +21,11 @@ export function ResultSummary({ result, onPress }: { result: AssessmentResult; o
   const findingsText = findings.map(({ label, title }) => `${label}: ${title}`).join('. ');
 
   return (
-    <Touchable aria-label={`Assessment result. ${findingsText}`} onPress={onPress}>
+    <Touchable aria-label={`Self-assessment result. ${findingsText}`} onPress={onPress}>
       <Column gap="sm">
         <Row gap="xs" justify="space-between">
           <Text variant="label" color="secondaryText">
-            Assessment result
+            Self-assessment result
           </Text>
           <Row>
             <Text variant="captionStrong" color="accent">

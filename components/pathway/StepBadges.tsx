@@ -13,7 +13,7 @@ export function StepBadges({ item }: { item: CatalogItem }): ReactElement {
   const lockLabel = useItemLockLabel(item);
   return (
     <Row wrap gap="xs">
-      {lengthText !== '' && <Badge icon="time-outline" label={lengthText} />}
+      {lengthText !== '' && <Badge tone="neutral" icon="time-outline" label={lengthText} />}
       {lockLabel !== null && <Badge tone="gold" icon="lock-closed" label={lockLabel} />}
     </Row>
   );

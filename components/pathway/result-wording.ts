@@ -38,6 +38,7 @@ export function describeStrength(result: AssessmentResult): Finding {
   const { highest, lowest } = result;
   const frequency = highest.frequency.toLowerCase();
   const isStrength = highest.rating >= MIN_STRENGTH_RATING;
+  const label = isStrength ? 'Your strength' : 'To build on';
 
   if (highest.rating < MIN_BEST_HABIT_RATING) {
     const message = `You rated no habit above “${frequency}”. One season can start to change that.`;
@@ -45,9 +46,9 @@ export function describeStrength(result: AssessmentResult): Finding {
   }
   if (highest.rating === lowest.rating) {
     const message = `You rated every habit “${frequency}”${isStrength ? '' : ', so none stands out yet'}.`;
-    return { label: 'Your strength', title: isStrength ? 'All six' : 'Still ahead', message };
+    return { label, title: 'All six', message };
   }
-  return describeHabit(isStrength ? 'Your strength' : 'To build on', highest, describeTie(result, highest));
+  return describeHabit(label, highest, describeTie(result, highest));
 }
 
 export function describeGrowthEdge(result: AssessmentResult): Finding {

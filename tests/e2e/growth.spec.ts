@@ -12,7 +12,7 @@ test('a guest opens the assessment’s result from Pathway', { tag: '@practice' 
   await page.goto('/assessment');
   await answerQuestions(page);
 
-  await pressSlowly(page, /^Assessment result/);
+  await pressSlowly(page, /^Self-assessment result/);
 
   await expect(page.getByRole('img', { name: 'Sometimes, 3 of 5' })).toHaveCount(6);
 });
@@ -22,7 +22,7 @@ test('a second assessment shows the change since the last season', { tag: '@prac
   await seedHistory(member.idToken);
   await launchAsMember(page, member, '/pathway');
 
-  await getButton(page, /^Assessment result/).click();
+  await getButton(page, /^Self-assessment result/).click();
 
   await expect(page.getByRole('img', { name: 'Feedback: Often, 4 of 5, up 2 since last season' })).toBeVisible();
 });

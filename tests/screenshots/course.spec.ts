@@ -17,6 +17,10 @@ test('Course and Lesson', async ({ page }) => {
   await page.getByRole('group', { name: 'Transcript' }).getByRole('button').nth(4).click();
   await waitForPlayback(page);
   await captureState(page, 'lesson');
+  await getButton(page, 'Back').click();
+  await page.getByText('Playing', { exact: true }).waitFor();
+  await captureState(page, 'course-playing');
+  await getButton(page, /^Now playing/).click();
   await getButton(page, 'Pause').click();
 
   await getButton(page, 'Worksheets').click();

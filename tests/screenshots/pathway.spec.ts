@@ -26,7 +26,7 @@ test('Assessment and Pathway', async ({ page }) => {
   await answerQuestions(page, 6);
   await getButton(page, 'Skip').waitFor();
   await captureState(page, 'pathway-guest');
-  await getButton(page, /^Assessment result/).click();
+  await getButton(page, /^Self-assessment result/).click();
   await captureState(page, 'assessment-result-equal');
 
   const member = await createMember({ plan: 'strategist' });
@@ -44,6 +44,10 @@ test('Assessment and Pathway', async ({ page }) => {
   await getButton(page, 'Past seasons').click();
   await page.getByText('Season of Candour').waitFor();
   await captureState(page, 'past-seasons');
+  await getButton(page, /Season of Focus$/).click();
+  await getButton(page, /Season of Candour$/).click();
+  await getHeading(page, /^Tried/).evaluate((heading) => heading.scrollIntoView());
+  await captureState(page, 'past-seasons-tried');
 });
 
 test('Assessment result', async ({ page }) => {
@@ -64,7 +68,7 @@ test('Assessment result', async ({ page }) => {
   await page.getByText('Needs Strategist').first().waitFor();
   await captureState(page, 'pathway-locked');
 
-  await getButton(page, /^Assessment result/).click();
+  await getButton(page, /^Self-assessment result/).click();
   await captureState(page, 'assessment-result');
 
   await page.goto('/seasons/lowest/result');

@@ -20,7 +20,7 @@ beforeEach(() => {
 test('Pathway opens the result from its summary', async () => {
   await renderApp('pathway', device);
 
-  await pressControl('Assessment result. Your strength: Focus. Your growth edge: Feedback');
+  await pressControl('Self-assessment result. Your strength: Focus. Your growth edge: Feedback');
 
   expect(screen.getByRole('heading', { name: 'Your six habits' })).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ test('says that it is a self-rating', async () => {
 test('a past season opens its own result', async () => {
   await renderApp('seasons', device);
 
-  await pressControl(/^Assessment result/);
+  await pressControl(/^Self-assessment result/);
 
   expect(screen.getByText('After a hard day, you can often switch off and sleep.')).toBeOnTheScreen();
 });

@@ -70,9 +70,16 @@ describe('the strength', () => {
   test.each([
     [[1, 2, 1, 1, 1, 1], 'You rated no habit above “rarely”. One season can start to change that.'],
     [[1, 1, 1, 1, 1, 1], 'You rated no habit above “almost never”. One season can start to change that.'],
-    [[3, 3, 3, 3, 3, 3], 'You rated every habit “sometimes”, so none stands out yet.'],
   ])('names no habit for the ratings %j', (ratings, message) => {
     expect(describeStrength(buildResult(ratings))).toMatchObject({ title: 'Still ahead', message });
+  });
+
+  test('singles out no habit when all are "sometimes"', () => {
+    expect(describeStrength(buildResult([3, 3, 3, 3, 3, 3]))).toEqual({
+      label: 'To build on',
+      title: 'All six',
+      message: 'You rated every habit “sometimes”, so none stands out yet.',
+    });
   });
 
   test('is every habit when all have the highest rating', () => {
