@@ -1,5 +1,4 @@
 import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
-import { calculateSum } from '@/domain/common/math';
 
 import { EpubArchive } from './archive';
 import { type ChapterLocation, locateChapters } from './chapters';
@@ -12,10 +11,8 @@ import { type BookParagraph, extractParagraphs } from './paragraphs';
 import { createLinkResolver, readSections, type Section } from './sections';
 import type { OffsetRange } from './text-index';
 import { assertNoDrm, assertReflowable } from './unsupported-features';
+import { countWords } from './word-count';
 import { writeNormalizedEpub } from './write-epub';
-
-/** Chinese and Japanese have no spaces; two of their characters count as one word. */
-const WORD_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{1,2}|[\p{L}\p{N}][\p{L}\p{M}\p{N}'’-]*/gu;
 
 export interface Book {
   metadata: EpubMetadata;
@@ -44,8 +41,7 @@ function createChapters(locations: readonly ChapterLocation[], mainText: OffsetR
 }
 
 function countMainTextWords(paragraphs: readonly BookParagraph[]): number {
-  const sentences = paragraphs.flatMap((paragraph) => (paragraph.isMainText ? paragraph.sentences : []));
-  return calculateSum(sentences.map(({ text }) => text.match(WORD_PATTERN)?.length ?? 0));
+  return countWords(paragraphs.flatMap((paragraph) => (paragraph.isMainText ? paragraph.sentences : [])));
 }
 
 /** Parses an EPUB 2 or 3. Throws an `EpubError` for one that cannot be published. */
@@ -64,7 +60,8 @@ export async function readEpub(content: Uint8Array): Promise<Book> {
   const paragraphs = sections.flatMap((section) => extractParagraphs(section, chapters, mainText));
 
   const clips = await readOverlayClips(archive, packageDocument, resolveLink);
-  const narrationPaths = new Set(clips.map((clip) => clip.audioPath));
+  // Narration needs the audio entitlement, so it must not be inside the ebook file.
+  const excludedPaths = new Set(clips.map((clip) => clip.audioPath));
   const sourceByPath = new Map(sections.map(({ item, source }) => [item.path, source]));
   const coverPath = findCoverItem(packageDocument)?.path;
 
@@ -83,6 +80,6 @@ export async function readEpub(content: Uint8Array): Promise<Book> {
     overlayChapters: groupOverlayClips(clips, chapters),
     coverPath: coverPath && archive.hasFile(coverPath) ? coverPath : null,
     archive,
-    createNormalizedEpub: () => writeNormalizedEpub({ archive, packageDocument, sourceByPath, narrationPaths }),
+    createNormalizedEpub: () => writeNormalizedEpub({ archive, packageDocument, sourceByPath, excludedPaths }),
   };
 }

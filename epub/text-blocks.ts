@@ -27,7 +27,7 @@ export interface TextBlock extends BlockRole {
 }
 
 /** EPUB 2 has no semantics for note references; they are links in superscript or in brackets. */
-function isUntypedNoteReference(element: Element): boolean {
+export function isUntypedNoteReference(element: Element): boolean {
   if (element.localName !== 'a' || !element.getAttribute('href')?.includes('#')) return false;
   const label = getElementText(element);
   return (
@@ -35,6 +35,15 @@ function isUntypedNoteReference(element: Element): boolean {
     label === getElementText(findChildren(element, 'sup')[0]) ||
     BRACKETED_NOTE_LABEL_PATTERN.test(label)
   );
+}
+
+export function isBlockElement(element: Element): boolean {
+  return BLOCK_TAG_PATTERN.test(element.localName ?? '');
+}
+
+/** True for a note, and for a list of notes. */
+export function isNoteElement(element: Element): boolean {
+  return getSemanticTypes(element).some((type) => NOTE_TYPE_PATTERN.test(type));
 }
 
 function isProse(element: Element): boolean {
@@ -50,7 +59,7 @@ function isProse(element: Element): boolean {
 function getBlockRole(element: Element, parentRole: BlockRole): BlockRole {
   return {
     isHeading: parentRole.isHeading || HEADING_TAG_PATTERN.test(element.localName ?? ''),
-    isNote: parentRole.isNote || getSemanticTypes(element).some((type) => NOTE_TYPE_PATTERN.test(type)),
+    isNote: parentRole.isNote || isNoteElement(element),
   };
 }
 
@@ -66,7 +75,7 @@ export function extractTextBlocks(root: Element, textIndex: TextIndex<Node>): Te
 
   function visitElement(element: Element): void {
     const parentRole: BlockRole = block;
-    const isBlock = BLOCK_TAG_PATTERN.test(element.localName ?? '');
+    const isBlock = isBlockElement(element);
     if (isBlock) startBlock(getBlockRole(element, parentRole));
     if (WORD_SEPARATOR_TAG_PATTERN.test(element.localName ?? '')) block.text += ' ';
 

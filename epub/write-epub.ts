@@ -15,7 +15,8 @@ interface EpubParts {
   packageDocument: PackageDocument;
   /** The normalized XHTML of each spine item. */
   sourceByPath: ReadonlyMap<string, string>;
-  narrationPaths: ReadonlySet<string>;
+  /** Manifest items to leave out. */
+  excludedPaths: ReadonlySet<string>;
 }
 
 async function readNormalizedItem({ archive, sourceByPath }: EpubParts, item: ManifestItem): Promise<Uint8Array> {
@@ -26,9 +27,8 @@ async function readNormalizedItem({ archive, sourceByPath }: EpubParts, item: Ma
   return archive.readFile(item.path);
 }
 
-/** Narration needs the audio entitlement, so it must not be inside the ebook file. */
-function isRetained({ archive, narrationPaths }: EpubParts, { path, mediaType }: ManifestItem): boolean {
-  return archive.hasFile(path) && !narrationPaths.has(path) && mediaType !== 'application/smil+xml';
+function isRetained({ archive, excludedPaths }: EpubParts, { path, mediaType }: ManifestItem): boolean {
+  return archive.hasFile(path) && !excludedPaths.has(path) && mediaType !== 'application/smil+xml';
 }
 
 function rewritePackageDocument(parts: EpubParts): Uint8Array {

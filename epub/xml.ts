@@ -1,6 +1,14 @@
 import { isUtf8 } from 'node:buffer';
 
-import { DOMParser, type Element, NAMESPACE, onWarningStopParsing, ParseError, XMLSerializer } from '@xmldom/xmldom';
+import {
+  DOMParser,
+  Element,
+  NAMESPACE,
+  type Node,
+  onWarningStopParsing,
+  ParseError,
+  XMLSerializer,
+} from '@xmldom/xmldom';
 import { decodeBuffer } from 'encoding-sniffer';
 
 import type { EpubArchive } from './archive';
@@ -74,6 +82,12 @@ export function findChildren(parent: Element, localName?: string): Element[] {
   return Array.from(parent.childNodes).filter(
     (child): child is Element => child.nodeType === child.ELEMENT_NODE && (!localName || child.localName === localName),
   );
+}
+
+/** Returns `node` or its nearest ancestor that satisfies `isMatch`. */
+export function findClosestElement(node: Node | null, isMatch: (element: Element) => boolean): Element | null {
+  if (!node) return null;
+  return node instanceof Element && isMatch(node) ? node : findClosestElement(node.parentNode, isMatch);
 }
 
 /** Splits a space-separated attribute. */

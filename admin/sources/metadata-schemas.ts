@@ -28,10 +28,12 @@ const priceSchema = z
   .transform((text) => Number(text.replace(',', '.')))
   .pipe(titleFieldsSchema.shape.price.unwrap());
 
+const sampleSchema = z.stringbool({ error: 'must be true or false' });
+
 export const authorYamlSchema = authorInputSchema.omit({ photoKey: true }).extend({ id: slugSchema.optional() });
 
 export const titleYamlSchema = titleFieldsSchema
-  .extend({ id: slugSchema, authors: authorsSchema, topics: topicsSchema, price: priceSchema })
+  .extend({ id: slugSchema, authors: authorsSchema, topics: topicsSchema, price: priceSchema, sample: sampleSchema })
   .partial();
 
 const relativePathSchema = z.string().trim().min(1);
@@ -54,6 +56,7 @@ export const courseYamlSchema = courseFieldsSchema.extend({
   name: nameSchema,
   authors: authorsSchema,
   topics: topicsSchema.optional(),
+  sample: sampleSchema.optional(),
   attachments: z.array(attachmentSchema).default([]),
   removedLessons: removedLessonsSchema,
   modules: z.array(z.strictObject({ name: nameSchema, lessons: z.array(lessonSchema).min(1) })).min(1),

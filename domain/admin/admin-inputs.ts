@@ -47,6 +47,7 @@ const itemFieldsSchema = z.strictObject({
   authors: z.array(nameSchema).min(1).max(MAX_AUTHOR_COUNT).describe('Names. An unknown name creates an author.'),
   synopsis: descriptionSchema,
   topics: z.array(nameSchema.max(40)).max(12),
+  sample: z.boolean().describe('False turns the free sample off.'),
 });
 
 export const titleFieldsSchema = itemFieldsSchema

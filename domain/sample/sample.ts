@@ -2,6 +2,10 @@ import { z } from 'zod';
 
 import { cfiSchema, idSchema } from '../common/primitives';
 
+/** A title's sample holds at most this fraction of its main text, and this many words. */
+export const MAX_SAMPLE_FRACTION = 1 / 3;
+export const MAX_SAMPLE_WORD_COUNT = 5000;
+
 export const sampleFormatSchema = z.enum(['ebook', 'audio', 'course']);
 export type SampleFormat = z.infer<typeof sampleFormatSchema>;
 

@@ -21,6 +21,7 @@ import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createMediaRoutes } from './media/media-routes';
 import { createPathwayRoutes } from './pathway/pathway-routes';
+import { createSampleRoutes } from './sample/sample-routes';
 import { createStorefrontRoutes } from './storefront/storefront-routes';
 import { createSyncRoutes } from './sync/sync-routes';
 
@@ -34,6 +35,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createGuideRoutes({ ...repositories, readEntitlements: (uid) => readEntitlements(dependencies, uid) }),
     ...createMediaRoutes(dependencies, catalog),
     ...createStorefrontRoutes(repositories),
+    ...createSampleRoutes(dependencies, catalog),
   ];
   const writingRoutes = [
     ...createAccountRoutes(dependencies, catalog),

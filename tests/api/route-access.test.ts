@@ -23,6 +23,7 @@ const EXPECTED_PUBLIC_ROUTES = [
   'api post /v1/catalog/lookup',
   'api post /v1/catalog/newest',
   'api post /v1/deleted-accounts/lookup',
+  'api post /v1/sample-urls',
   'api post /v1/sign-in/code',
   'api post /v1/sign-in/code-requests',
   'api post /v1/sign-in/passkey',

@@ -66,7 +66,9 @@ export class FakeServer {
       catalog: {
         loadIndex: async () => new CatalogIndex(this.items),
         findAuthor: async (authorId) => this.authors.find(({ id }) => id === authorId) ?? null,
-        getItem: async (itemId) =>
+      },
+      samples: {
+        loadItem: async (itemId) =>
           this.items.find(({ id }) => id === itemId) ??
           Promise.reject(new ApiError(404, 'not_found', `no item has itemId "${itemId}"`)),
       },

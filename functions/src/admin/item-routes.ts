@@ -25,7 +25,7 @@ async function updateItem(
   context: AdminContext,
   kind: TitleOrCourse['kind'],
   itemId: string,
-  { authors, minTier, ...changes }: (TitleFields | CourseFields) & { isListed?: boolean },
+  { authors, minTier, sample, ...changes }: (TitleFields | CourseFields) & { isListed?: boolean },
 ): Promise<ItemResult> {
   const storedItem = await context.catalog.findItem(kind, itemId);
   if (!storedItem) throw new ApiError(404, 'not_found', `no ${kind} has itemId "${itemId}"`);
@@ -35,6 +35,7 @@ async function updateItem(
     ...changes,
     ...(authors && (await resolveAuthors(context, authors))),
     minTier: { ...storedItem.minTier, ...minTier },
+    isSampleEnabled: sample ?? storedItem.isSampleEnabled,
   });
 }
 

@@ -10,8 +10,9 @@ import { assertNotDuplicate } from './duplicate-items';
 import { storeCover } from './images';
 import { indexItem } from './index-item';
 import { savePublication } from './publications';
-import { calculateContentVersion, findStoredItem, getRetainedFields } from './save-item';
+import { calculateContentVersion, findStoredItem, getRetainedFields, INITIAL_LIST_FIELDS } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
+import { cutSample } from '../sample/cut-sample';
 
 async function verifyCourseFiles(
   { objectStore }: AdminContext,
@@ -54,7 +55,8 @@ export async function publishCourse(context: AdminContext, itemId: string, input
     topics: [...new Set(topics)],
     ...(await resolveAuthors(context, authors)),
     ...cover,
-    ...getRetainedFields(context, storedCourse, input.minTier),
+    ...getRetainedFields(context, storedCourse, input),
+    ...INITIAL_LIST_FIELDS,
     hasEbook: false,
     hasAudio: false,
     modules,
@@ -62,12 +64,11 @@ export async function publishCourse(context: AdminContext, itemId: string, input
     removedLessons,
     attachments,
     lessonCount: lessons.length,
-    readingSec: 0,
-    sampleFormats: [],
     durationSec: calculateTotalDurationSec(lessons),
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
   };
-  const indexResult = await indexItem(context, course, { guideFile: input.guideFile });
+  const sample = await cutSample(context.objectStore, course);
+  const indexResult = await indexItem(context, { ...course, sample }, { guideFile: input.guideFile });
   return savePublication(context, storedCourse, indexResult, input.sourceHash);
 }

@@ -3,7 +3,6 @@ import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin/admin-inputs';
 import { ApiError } from '@/domain/api/api-error';
 import { calculateTotalDurationSec, type Title } from '@/domain/catalog/catalog';
 import { syncMapSchema, transcriptSchema } from '@/domain/media/timed-text';
-import { estimateReadingSec } from '@/domain/reader/ebook-position';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
@@ -12,8 +11,9 @@ import { storeCover } from './images';
 import { indexItem } from './index-item';
 import { ingestEpub } from './ingest-epub';
 import { savePublication } from './publications';
-import { calculateContentVersion, findStoredItem, getRetainedFields } from './save-item';
+import { calculateContentVersion, findStoredItem, getRetainedFields, INITIAL_LIST_FIELDS } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
+import { cutSample } from '../sample/cut-sample';
 
 const DEFAULT_PRICE = 9.99;
 const DEFAULT_CURRENCY = 'USD';
@@ -81,7 +81,8 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
     narrator: narrator || null,
     ...(await resolveAuthors(context, authors)),
     ...cover,
-    ...getRetainedFields(context, storedTitle, input.minTier),
+    ...getRetainedFields(context, storedTitle, input),
+    ...INITIAL_LIST_FIELDS,
     price: input.price ?? storedTitle?.price ?? DEFAULT_PRICE,
     currency: input.currency ?? storedTitle?.currency ?? DEFAULT_CURRENCY,
     hasEbook: epub !== null,
@@ -93,14 +94,13 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
     syncMapKey: input.syncMapKey ?? null,
     transcriptKey: input.transcriptKey ?? findRetainedTranscriptKey(storedTitle, input),
     lessonCount: 0,
-    readingSec: epub ? Math.round(estimateReadingSec(epub.book.structure)) : 0,
-    sampleFormats: [],
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
   };
   const { item, notices } = await indexItem(context, title, { guideFile: input.guideFile, book: epub?.book });
   notices.unshift(...describeRemovedTranscript(storedTitle, title));
+  const sample = await cutSample(objectStore, title, epub?.book);
   if (epub) await context.versions.saveEbookText(epub.fileKey, epub.book);
   if (storedTitle) await context.versions.saveVersion(storedTitle);
-  return savePublication(context, storedTitle, { item, notices }, input.sourceHash);
+  return savePublication(context, storedTitle, { item: { ...item, sample }, notices }, input.sourceHash);
 }

@@ -6,6 +6,7 @@ import { ApiError } from '@/domain/api/api-error';
 import { type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
+import { deriveListFields } from '../catalog/list-fields';
 
 const CONTENT_VERSION_LENGTH = 16;
 /** A Firestore document holds 1 MiB. The margin covers the difference between its encoding and JSON. */
@@ -15,6 +16,9 @@ const MAX_ITEM_JSON_BYTES = 950_000;
 export function calculateContentVersion(bytesByFileKey: Record<string, number>, coverUrl: string | null): string {
   return hash('sha256', [...Object.keys(bytesByFileKey), coverUrl].join()).slice(0, CONTENT_VERSION_LENGTH);
 }
+
+/** The values of these fields until `saveItem` derives them. */
+export const INITIAL_LIST_FIELDS = { readingSec: 0, sampleFormats: [] };
 
 export function determineOutcome<Value>(storedValue: Value | null, value: Value): PublishOutcome {
   if (!storedValue) return 'created';
@@ -32,18 +36,18 @@ export async function findStoredItem<Kind extends TitleOrCourse['kind']>(
   return catalog.findItem(kind, itemId);
 }
 
-/** A new version keeps its publication date, its listing, its guide and every tier that the editor does not restate. */
+/** A new version keeps its publication date, its listing, its guide and every setting that the editor does not restate. */
 export function getRetainedFields(
   { clock }: AdminContext,
   storedItem: TitleOrCourse | null,
-  minTier: TitleOrCourse['minTier'] = {},
+  { minTier, sample }: { minTier?: TitleOrCourse['minTier']; sample?: boolean },
 ): Pick<TitleOrCourse, 'publishedAt' | 'isListed' | 'minTier' | 'guideHash' | 'isSampleEnabled'> {
   return {
     publishedAt: storedItem?.publishedAt ?? clock.getNowMs(),
     isListed: storedItem?.isListed ?? true,
     minTier: { ...storedItem?.minTier, ...minTier },
     guideHash: storedItem?.guideHash ?? null,
-    isSampleEnabled: storedItem?.isSampleEnabled ?? true,
+    isSampleEnabled: sample ?? storedItem?.isSampleEnabled ?? true,
   };
 }
 
@@ -58,8 +62,9 @@ function assertItemSize(item: TitleOrCourse): void {
 export async function saveItem(
   { catalog, outlines }: AdminContext,
   storedItem: TitleOrCourse | null,
-  item: TitleOrCourse,
+  changedItem: TitleOrCourse,
 ): Promise<ItemResult> {
+  const item = deriveListFields(changedItem);
   assertItemSize(item);
   const outcome = determineOutcome(storedItem, titleOrCourseSchema.parse(item));
   if (outcome !== 'unchanged') await catalog.saveItems([item], [await outlines.buildOutline(item)]);

@@ -1,14 +1,17 @@
 import { hash } from 'node:crypto';
 
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { ApiError } from '@/domain/api/api-error';
 import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog/catalog';
+import type { Sample } from '@/domain/sample/sample';
 
-import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-index';
+import { catalogEntrySchema, CatalogIndex } from './catalog-index';
+import { addListFields, deriveListFields, type StoredEntry } from './list-fields';
 import type { ItemOutline } from './outline';
 import { writeOutlines } from './outline-storage';
+import { logError } from '../log-error';
 
 /** An entry is about 600 bytes and a document holds 1 MiB, so 64 shards hold about 100,000 items. */
 const SHARD_COUNT = 64;
@@ -16,10 +19,19 @@ const SHARD_COUNT = 64;
 /** Holds the `revision` of the newest change. */
 const STATE_PATH = 'catalog/state';
 
-const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
+/** The number of items that one call of `updateItems` should have, to stay far below a transaction's 10 MiB. */
+export const UPDATE_BATCH_SIZE = 50;
+
+export const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
 
 /** Entries are JSON strings: Firestore decodes one string much faster than a nested map. */
 const shardSchema = z.object({ revision: z.int(), entryJsonById: z.record(z.string(), z.string()) });
+
+export type ItemReference = Pick<TitleOrCourse, 'kind' | 'id'>;
+
+function parseItem(snapshot: DocumentSnapshot): TitleOrCourse {
+  return deriveListFields(titleOrCourseSchema.parse(snapshot.data()));
+}
 
 function getShardId(itemId: string): string {
   return String(hash('sha256', itemId, 'buffer').readUInt8() % SHARD_COUNT);
@@ -31,27 +43,18 @@ function getShardId(itemId: string): string {
  */
 export class CatalogRepository {
   private index = new CatalogIndex([]);
+  /** The ebooks whose stored entry has no `readingSec`, because an earlier release wrote it. */
+  private readonly outdatedTitleIds = new Set<string>();
+  private isUpgrading = false;
 
   constructor(private readonly firestore: Firestore) {}
 
+  /** While any entry is outdated, a call first rewrites one batch of them. */
   async loadIndex(): Promise<CatalogIndex> {
-    const revision: number = (await this.firestore.doc(STATE_PATH).get()).get('revision') ?? 0;
-    if (revision <= this.index.revision) return this.index;
-
-    const snapshot = await this.firestore.collection('catalogShards').where('revision', '>', this.index.revision).get();
-    // A concurrent call may have applied newer shards while this query ran.
-    const shards = snapshot.docs
-      .map((document) => shardSchema.parse(document.data()))
-      .filter((shard) => shard.revision > this.index.revision);
-
-    // A revision that changed only the storefront has no shard.
-    const newestRevision = Math.max(revision, ...shards.map((shard) => shard.revision));
-    if (newestRevision > this.index.revision) {
-      const entryJsons = shards.flatMap((shard) => Object.values(shard.entryJsonById));
-      const entries = entryJsons.map((json): CatalogEntry => JSON.parse(json));
-      this.index = this.index.mergeEntries(entries, newestRevision);
-    }
-    return this.index;
+    const index = await this.readIndex();
+    if (this.outdatedTitleIds.size === 0 || this.isUpgrading) return index;
+    await this.upgradeEntries();
+    return this.readIndex();
   }
 
   /** Returns null when no item of that kind has the ID. */
@@ -60,9 +63,7 @@ export class CatalogRepository {
     itemId: string,
   ): Promise<Extract<TitleOrCourse, { kind: Kind }> | null> {
     const snapshot = await this.getItemDocument(kind, itemId).get();
-    return snapshot.exists
-      ? (titleOrCourseSchema.parse(snapshot.data()) as Extract<TitleOrCourse, { kind: Kind }>)
-      : null;
+    return snapshot.exists ? (parseItem(snapshot) as Extract<TitleOrCourse, { kind: Kind }>) : null;
   }
 
   /** Throws a 404 when neither a title nor a course has the ID. */
@@ -84,22 +85,33 @@ export class CatalogRepository {
   async saveItems(items: readonly TitleOrCourse[], outlines: readonly ItemOutline[] = []): Promise<void> {
     await this.commitRevision((transaction, revision) => {
       writeOutlines(this.firestore, transaction, outlines, revision);
-      for (const item of items) {
-        const entryJsonById = { [item.id]: JSON.stringify(catalogEntrySchema.parse(item)) };
-        const shardDocument = this.firestore.collection('catalogShards').doc(getShardId(item.id));
-        transaction.set(shardDocument, { revision, entryJsonById }, { merge: true });
-        transaction.set(this.getItemDocument(item.kind, item.id), item);
-      }
+      this.writeItems(transaction, items, revision);
+    });
+  }
+
+  /** Applies `update` to the stored items and rewrites their list entries, in one transaction. Outlines stay as they are. */
+  async updateItems(references: readonly ItemReference[], update = (item: TitleOrCourse) => item): Promise<void> {
+    await this.commitRevision(async (transaction, revision) => {
+      const snapshots = await transaction.getAll(...references.map(({ kind, id }) => this.getItemDocument(kind, id)));
+      this.writeItems(transaction, snapshots.map(parseItem).map(update), revision);
+    });
+  }
+
+  /** Leaves the list entry and the revision as they are. A version that was published meanwhile keeps its own sample. */
+  async saveMissingSample({ kind, id }: ItemReference, sample: Sample | null): Promise<void> {
+    const document = this.getItemDocument(kind, id);
+    await this.firestore.runTransaction(async (transaction) => {
+      if ((await transaction.get(document)).get('sample') === undefined) transaction.update(document, { sample });
     });
   }
 
   /** Runs `writeChanges` in a transaction that increments the revision, which makes every instance load a new index. */
-  async commitRevision(writeChanges: (transaction: Transaction, revision: number) => void): Promise<void> {
+  async commitRevision(writeChanges: (transaction: Transaction, revision: number) => unknown): Promise<void> {
     const stateDocument = this.firestore.doc(STATE_PATH);
     await this.firestore.runTransaction(async (transaction) => {
       const revision: number = ((await transaction.get(stateDocument)).get('revision') ?? 0) + 1;
+      await writeChanges(transaction, revision);
       transaction.set(stateDocument, { revision });
-      writeChanges(transaction, revision);
     });
   }
 
@@ -118,6 +130,49 @@ export class CatalogRepository {
 
   async saveAuthor(author: Author): Promise<void> {
     await this.firestore.collection('authors').doc(author.id).set(author);
+  }
+
+  private async readIndex(): Promise<CatalogIndex> {
+    const revision: number = (await this.firestore.doc(STATE_PATH).get()).get('revision') ?? 0;
+    if (revision <= this.index.revision) return this.index;
+
+    const snapshot = await this.firestore.collection('catalogShards').where('revision', '>', this.index.revision).get();
+    // A concurrent call may have applied newer shards while this query ran.
+    const shards = snapshot.docs
+      .map((document) => shardSchema.parse(document.data()))
+      .filter((shard) => shard.revision > this.index.revision);
+
+    // A revision that changed only the storefront has no shard.
+    const newestRevision = Math.max(revision, ...shards.map((shard) => shard.revision));
+    if (newestRevision > this.index.revision) {
+      const entryJsons = shards.flatMap((shard) => Object.values(shard.entryJsonById));
+      const entries = entryJsons.map((json): StoredEntry => JSON.parse(json));
+      for (const { id, hasEbook, readingSec } of entries) {
+        if (hasEbook && readingSec === undefined) this.outdatedTitleIds.add(id);
+        else this.outdatedTitleIds.delete(id);
+      }
+      this.index = this.index.mergeEntries(entries.map(addListFields), newestRevision);
+    }
+    return this.index;
+  }
+
+  /** A batch leaves `outdatedTitleIds` before it is tried, so a failure is not repeated on every request. */
+  private async upgradeEntries(): Promise<void> {
+    const titleIds = [...this.outdatedTitleIds].slice(0, UPDATE_BATCH_SIZE);
+    for (const titleId of titleIds) this.outdatedTitleIds.delete(titleId);
+    const references = titleIds.map((id): ItemReference => ({ kind: 'title', id }));
+    this.isUpgrading = true;
+    await this.updateItems(references).catch((error: unknown) => logError('upgrading list entries failed', error));
+    this.isUpgrading = false;
+  }
+
+  private writeItems(transaction: Transaction, items: readonly TitleOrCourse[], revision: number): void {
+    for (const item of items.map(deriveListFields)) {
+      const entryJsonById = { [item.id]: JSON.stringify(catalogEntrySchema.parse(item)) };
+      const shardDocument = this.firestore.collection('catalogShards').doc(getShardId(item.id));
+      transaction.set(shardDocument, { revision, entryJsonById }, { merge: true });
+      transaction.set(this.getItemDocument(item.kind, item.id), item);
+    }
   }
 
   private getItemDocument(kind: TitleOrCourse['kind'], itemId: string): DocumentReference {

@@ -19,6 +19,7 @@ import type { OutlineRepository } from './outline-repository';
 import { AuthorSearch } from './search/author-search';
 import { CatalogSearch, type SearchResult } from './search/catalog-search';
 import { createRoute, type Route } from '../http/route';
+import type { SampleRepository } from '../sample/sample-repository';
 import { matchSituationPage } from '../storefront/match-situation-page';
 import type { StorefrontRepository } from '../storefront/storefront-repository';
 
@@ -26,12 +27,13 @@ const MAX_FACET_COUNT = 100;
 const MAX_NEWEST_ITEM_COUNT = 12;
 
 interface CatalogSources {
-  catalog: Pick<CatalogRepository, 'loadIndex' | 'getItem' | 'findAuthor'>;
+  catalog: Pick<CatalogRepository, 'loadIndex' | 'findAuthor'>;
   outlines: Pick<OutlineRepository, 'loadOutlines'>;
+  samples: Pick<SampleRepository, 'loadItem'>;
   storefronts: Pick<StorefrontRepository, 'loadStorefront'>;
 }
 
-export function createCatalogRoutes({ catalog, outlines, storefronts }: CatalogSources): Route[] {
+export function createCatalogRoutes({ catalog, outlines, samples, storefronts }: CatalogSources): Route[] {
   // Each is rebuilt by the first search after its input changes.
   let catalogSearch: CatalogSearch | undefined;
   let authorSearch: AuthorSearch | undefined;
@@ -84,7 +86,7 @@ export function createCatalogRoutes({ catalog, outlines, storefronts }: CatalogS
       return { items: entries.slice(0, MAX_NEWEST_ITEM_COUNT) };
     }),
 
-    createRoute(getItemEndpoint, ({ params }) => catalog.getItem(params.itemId)),
+    createRoute(getItemEndpoint, ({ params }) => samples.loadItem(params.itemId)),
 
     createRoute(listTopicsEndpoint, async () => ({
       topics: (await catalog.loadIndex()).listTopics().slice(0, MAX_FACET_COUNT),

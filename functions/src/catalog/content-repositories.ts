@@ -2,6 +2,7 @@ import { CatalogRepository } from './catalog-repository';
 import { OutlineRepository } from './outline-repository';
 import { VersionRepository } from '../anchors/version-repository';
 import { type IndexDependencies, IndexRepository } from '../companion/indexing/index-repository';
+import { SampleRepository } from '../sample/sample-repository';
 import { StorefrontRepository } from '../storefront/storefront-repository';
 
 /** Each holds data in memory, so the routes of one API share one set. */
@@ -9,6 +10,7 @@ export interface ContentRepositories {
   catalog: CatalogRepository;
   indexes: IndexRepository;
   outlines: OutlineRepository;
+  samples: SampleRepository;
   storefronts: StorefrontRepository;
   versions: VersionRepository;
 }
@@ -17,6 +19,14 @@ export function createContentRepositories(dependencies: IndexDependencies): Cont
   const catalog = new CatalogRepository(dependencies.firestore);
   const indexes = new IndexRepository(dependencies, catalog);
   const outlines = new OutlineRepository(dependencies, catalog, indexes);
+  const samples = new SampleRepository(dependencies, catalog);
   const storefronts = new StorefrontRepository(dependencies.firestore, catalog);
-  return { catalog, indexes, outlines, storefronts, versions: new VersionRepository(dependencies.objectStore) };
+  return {
+    catalog,
+    indexes,
+    outlines,
+    samples,
+    storefronts,
+    versions: new VersionRepository(dependencies.objectStore),
+  };
 }

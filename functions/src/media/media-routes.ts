@@ -2,7 +2,7 @@ import { ApiError } from '@/domain/api/api-error';
 import { canAccessFormat, type Entitlements } from '@/domain/billing/entitlements';
 import type { ContentFormat } from '@/domain/billing/plans';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
-import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC, parseFileKey } from '@/domain/media/media';
+import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC, parseFileKey, type SignedUrl } from '@/domain/media/media';
 
 import { readEntitlements } from '../account/user-document';
 import type { CatalogRepository } from '../catalog/catalog-repository';
@@ -19,8 +19,14 @@ export function assertAccess(entitlements: Entitlements, item: TitleOrCourse, fo
   }
 }
 
+export async function signMediaUrl({ objectStore, clock }: ServerDependencies, fileKey: string): Promise<SignedUrl> {
+  return {
+    url: await objectStore.createDownloadUrl(fileKey, MEDIA_URL_LIFETIME_SEC),
+    expiresAt: clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000,
+  };
+}
+
 export function createMediaRoutes(dependencies: ServerDependencies, catalog: CatalogRepository): Route[] {
-  const { objectStore, clock } = dependencies;
   return [
     createRoute(createMediaUrlEndpoint, async ({ member, body: { fileKey } }) => {
       const keyParts = parseFileKey(fileKey);
@@ -31,11 +37,7 @@ export function createMediaRoutes(dependencies: ServerDependencies, catalog: Cat
         readEntitlements(dependencies, member.uid),
       ]);
       assertAccess(entitlements, item, keyParts.format);
-
-      return {
-        url: await objectStore.createDownloadUrl(fileKey, MEDIA_URL_LIFETIME_SEC),
-        expiresAt: clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000,
-      };
+      return signMediaUrl(dependencies, fileKey);
     }),
   ];
 }
