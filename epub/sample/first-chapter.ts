@@ -10,7 +10,7 @@ const PART_NAME_PATTERN = /^(part|book|volume)\b/i;
 
 /** A shorter entry is a title page, an epigraph or a dedication. */
 const MIN_CHAPTER_WORD_COUNT = 100;
-/** A part's own text below this count is its title page, and a nested entry below it is a verse and not a chapter. */
+/** A part's own text below this count is its title page, and nested entries that average less are verses. */
 const PAGE_WORD_COUNT = 300;
 
 interface FirstChapter {
@@ -34,13 +34,14 @@ function countProseWords(book: Book, startIndex: number, endIndex: number): numb
 /** Whether the entries nested in `entry` are chapters, and not the subsections or verses of one chapter. */
 function hasNestedChapters(book: Book, entry: EbookChapter): boolean {
   const { chapters } = book.structure;
-  const child = chapters[entry.index + 1];
-  if (!child || child.depth <= entry.depth || CHAPTER_NAME_PATTERN.test(entry.name)) return false;
-  if (CHAPTER_NAME_PATTERN.test(child.name)) return true;
+  const endIndex = findSectionEndIndex(chapters, entry);
+  const children = chapters.slice(entry.index + 1, endIndex).filter(({ depth }) => depth === entry.depth + 1);
+  if (children.length === 0 || CHAPTER_NAME_PATTERN.test(entry.name)) return false;
+  if (children.some(({ name }) => CHAPTER_NAME_PATTERN.test(name))) return true;
 
   const isPart =
-    PART_NAME_PATTERN.test(entry.name) || countProseWords(book, entry.index, child.index) < PAGE_WORD_COUNT;
-  return isPart && countProseWords(book, child.index, findSectionEndIndex(chapters, child)) >= PAGE_WORD_COUNT;
+    PART_NAME_PATTERN.test(entry.name) || countProseWords(book, entry.index, entry.index + 1) < PAGE_WORD_COUNT;
+  return isPart && countProseWords(book, entry.index + 1, endIndex) / children.length >= PAGE_WORD_COUNT;
 }
 
 /** Finds the first entry of the main text that is real reading. Returns null for a book without prose. */

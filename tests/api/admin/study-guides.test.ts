@@ -231,7 +231,7 @@ describe('paid text', () => {
     );
 
     expect(new Set(paidKeys.map((key) => key.split('/')[0]))).toEqual(
-      new Set(['companion', 'guides', 'sources', 'texts']),
+      new Set(['companion', 'guides', 'samples', 'sources', 'texts']),
     );
     expect(new Set(results.map(({ status }) => status))).toEqual(new Set(['rejected']));
   });

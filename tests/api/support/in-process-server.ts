@@ -52,10 +52,14 @@ export function createInProcessServer(
     'media.test': createMediaApp(mediaSettings, clock),
   };
 
+  const pendingResponses = new Set<Promise<Response>>();
+
   /** Dispatches to the in-process app of the URL's host. No request leaves the process. */
-  const fetchInProcess = wrapFetch(async (url, init) =>
-    appByHost[new URL(url).host as keyof typeof appByHost].request(url, init),
-  );
+  const fetchInProcess = wrapFetch((url, init) => {
+    const response = Promise.resolve(appByHost[new URL(url).host as keyof typeof appByHost].request(url, init));
+    pendingResponses.add(response);
+    return response.finally(() => pendingResponses.delete(response));
+  });
 
   return {
     dependencies,
@@ -65,6 +69,8 @@ export function createInProcessServer(
     fetch: (url: string, init: RequestInit = {}) => fetchInProcess(url, init),
 
     async closeServer() {
+      // A test device's background request can outlast its test.
+      await Promise.allSettled(pendingResponses);
       await firestore.terminate();
       rmSync(mediaSettings.directory, { recursive: true });
     },

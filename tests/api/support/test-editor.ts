@@ -3,6 +3,7 @@ import type { FetchFunction } from '@/domain/api/endpoint-request';
 import { courseSchema, titleSchema } from '@/domain/catalog/catalog';
 import { getItemEndpoint, searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
+import { createSampleUrlEndpoint } from '@/domain/sample/sample-files';
 import { type EditorFiles, publishFiles } from '@/tests/support/editor-files';
 
 import { createTestServer, type TestMember } from './test-server';
@@ -32,6 +33,12 @@ export async function createTestEditor(server = createTestServer()) {
 
     async downloadFile(fileKey: string | null | undefined, member: TestMember = account) {
       const { url } = await server.sendRequest(createMediaUrlEndpoint, { body: { fileKey: fileKey! } }, member);
+      return server.fetch(url);
+    },
+
+    /** Fetches a file as a guest. */
+    async downloadSampleFile(fileKey: string | null | undefined) {
+      const { url } = await server.sendRequest(createSampleUrlEndpoint, { body: { fileKey: fileKey! } });
       return server.fetch(url);
     },
   };
