@@ -15,6 +15,8 @@ export function getFunctionsBuildOptions(sourceDirectory: string): BuildOptions 
     target: 'node20',
     mainFields: ['module', 'main'],
     external: Object.keys(functionsPackage.dependencies),
+    // `import()` of an external CommonJS package would parse it twice, once to find its exports.
+    supported: { 'dynamic-import': false },
     sourcemap: true,
   };
 }

@@ -4,7 +4,7 @@ import type { Message, Prompt, Reply, ScopeSelection } from '@/domain/companion/
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { createOutline } from '@/functions/src/catalog/outline';
 import { buildIndex } from '@/functions/src/companion/indexing/build-index';
-import type { ItemText } from '@/functions/src/companion/indexing/item-text';
+import { extractGuideText, type ItemText } from '@/functions/src/companion/indexing/item-text';
 import { createTitleSketch } from '@/functions/src/companion/indexing/term-sketch';
 import { composeReply } from '@/functions/src/companion/replies/compose-reply';
 import { createReplyContext, NEW_LEARNER, type ReplySources } from '@/functions/src/companion/replies/reply-context';
@@ -17,6 +17,9 @@ const EMPTY_TEXT: ItemText = { chapters: [], sentences: [], guide: null };
 export function createMemorySources(entries: readonly { item: TitleOrCourse; text?: ItemText }[]): ReplySources {
   const items = entries.map(({ item, text = EMPTY_TEXT }) => ({ ...item, index: buildIndex(text) }));
   const indexById = new Map(items.map(({ id, index, topics }) => [id, new TitleIndex(index, topics)]));
+  const guideIndexById = new Map(
+    items.map(({ id, index, topics }) => [id, new TitleIndex(buildIndex(extractGuideText(index)), topics)]),
+  );
   const sketchById = new Map(items.map(({ id, index }) => [id, createTitleSketch(index)]));
   return {
     catalog: new CatalogIndex(entries.map(({ item }) => item)),
@@ -25,7 +28,8 @@ export function createMemorySources(entries: readonly { item: TitleOrCourse; tex
     learner: NEW_LEARNER,
     library: {
       loadIndex: async ({ id }) => indexById.get(id)!,
-      rankTitles: (titles, question) => rankTitles(titles, sketchById, question),
+      loadGuideIndex: async ({ id }) => guideIndexById.get(id)!,
+      rankTitles: async (titles, question) => rankTitles(titles, sketchById, question),
     },
   };
 }

@@ -82,7 +82,7 @@ export class FakeServer {
     const guideRoutes = createGuideRoutes({
       catalog: { loadIndex: async () => new CatalogIndex(this.items) },
       indexes: {
-        loadIndex: async ({ id }) => ({
+        loadGuideIndex: async ({ id }) => ({
           chapters: this.items.filter((item) => item.id === id).flatMap(listSections),
           guide: this.guideByItemId[id] ?? null,
         }),

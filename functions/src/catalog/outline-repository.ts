@@ -29,11 +29,11 @@ export class OutlineRepository {
   constructor(
     private readonly dependencies: Pick<ServerDependencies, 'firestore' | 'clock'>,
     private readonly catalog: Pick<CatalogRepository, 'getItem' | 'saveRebuiltOutlines'>,
-    private readonly indexes: Pick<IndexRepository, 'loadIndex'>,
+    private readonly indexes: Pick<IndexRepository, 'loadGuideIndex'>,
   ) {}
 
   async buildOutline(item: TitleOrCourse): Promise<ItemOutline> {
-    return createOutline(item, item.guideHash ? (await this.indexes.loadIndex(item)).guide : null);
+    return createOutline(item, item.guideHash ? (await this.indexes.loadGuideIndex(item)).guide : null);
   }
 
   /**

@@ -45,11 +45,7 @@ export function createCompanionRoutes(dependencies: ServerDependencies, reposito
 
   async function loadSources(member: Member, learner = NEW_LEARNER): Promise<ReplySources> {
     const access = await loadAccess(member);
-    const [outlines] = await Promise.all([
-      repositories.outlines.loadOutlines(access.catalog),
-      library.refreshSketches(access.catalog),
-    ]);
-    return { ...access, library, outlines, learner };
+    return { ...access, library, learner, outlines: await repositories.outlines.loadOutlines(access.catalog) };
   }
 
   async function askQuestion({

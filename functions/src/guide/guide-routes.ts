@@ -17,7 +17,7 @@ const MAX_CACHED_IDEA_COUNT = 5000;
 
 interface GuideSources {
   catalog: Pick<CatalogRepository, 'loadIndex'>;
-  indexes: { loadIndex(item: CatalogEntry): Promise<Pick<ItemText, 'chapters' | 'guide'>> };
+  indexes: { loadGuideIndex(item: CatalogEntry): Promise<Pick<ItemText, 'chapters' | 'guide'>> };
   readEntitlements(uid: string): Promise<Entitlements>;
 }
 
@@ -27,7 +27,7 @@ export function createGuideRoutes({ catalog, indexes, readEntitlements }: GuideS
     sizeCalculation: (citations) => citations.length + 1,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _staleCitations, { context: item }) =>
-      listIdeaCitations(item, await indexes.loadIndex(item)),
+      listIdeaCitations(item, await indexes.loadGuideIndex(item)),
   });
 
   async function getEntry(itemId: string): Promise<CatalogEntry> {

@@ -1,5 +1,6 @@
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { createContentRepositories } from '@/functions/src/catalog/content-repositories';
+import { getGuideIndexKey } from '@/functions/src/companion/indexing/index-storage';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { buildEpub } from '@/tests/support/epub-builder';
 import { buildGuideFile, GUIDED_CHAPTERS } from '@/tests/support/study-guide-builder';
@@ -46,7 +47,7 @@ describe('a catalog of release 1.0', () => {
   test('has a sketch for the course, which had none', async () => {
     const { indexes, catalogIndex } = await startInstance(server);
 
-    expect((await indexes.loadSketches(catalogIndex)).has('coaching')).toBe(true);
+    expect((await indexes.loadSketches(catalogIndex.listAllEntries())).has('coaching')).toBe(true);
   });
 
   test('has its lessons found by name', async () => {
@@ -69,7 +70,7 @@ describe('a catalog of release 1.0', () => {
     for (const key of await objectStore.listKeys('content/coaching/')) await objectStore.deleteObject(key);
     const { indexes, catalogIndex } = await startInstance(server);
 
-    const sketches = await indexes.loadSketches(catalogIndex);
+    const sketches = await indexes.loadSketches(catalogIndex.listAllEntries());
 
     expect([...sketches.keys()]).toEqual(['handing-over']);
   });
@@ -107,6 +108,15 @@ describe('after a change of format', () => {
     await deleteIndexes();
 
     expect(await loadIndex(server, 'guided')).toEqual(expectedIndex);
+  });
+
+  test('a guide index that is missing beside its whole index is derived from it', async () => {
+    const { indexes, catalog } = await startInstance(server);
+    const item = await catalog.getItem('guided');
+    const expectedIndex = await indexes.loadGuideIndex(item);
+    await server.dependencies.objectStore.deleteObject(getGuideIndexKey(item));
+
+    expect(await indexes.loadGuideIndex(item)).toEqual(expectedIndex);
   });
 
   test("the rebuilt outline has the guide's situations", async () => {

@@ -3,11 +3,11 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { buildIndex, type StoredIndex } from './build-index';
-import { getIndexKey, getSketchCollection, type IndexedItem } from './index-storage';
-import { createItemText, type ItemText } from './item-text';
+import { getGuideIndexKey, getIndexKey, getSketchCollection, type IndexedItem } from './index-storage';
+import { createItemText, extractGuideText, type ItemText } from './item-text';
 import { readPublishedGuide, readPublishedText } from './published-text';
 import { createTitleSketch, type TitleSketch } from './term-sketch';
-import type { CatalogEntry, CatalogIndex } from '../../catalog/catalog-index';
+import type { CatalogEntry } from '../../catalog/catalog-index';
 import type { CatalogRepository } from '../../catalog/catalog-repository';
 import type { ServerDependencies } from '../../dependencies';
 import { logError } from '../../log-error';
@@ -47,35 +47,58 @@ export class IndexRepository {
   /** Must run before `item` is saved, so that no member waits for its index. */
   async saveIndex(item: IndexedItem, text: ItemText): Promise<StoredIndex> {
     const index = buildIndex(text);
-    await this.dependencies.objectStore.writeObject(getIndexKey(item), JSON.stringify(index), 'application/json');
+    await Promise.all([this.writeIndex(getIndexKey(item), index), this.saveGuideIndex(item, text)]);
     await this.saveSketch(item, index);
     return index;
   }
 
   /** Does not cache the result. */
   async loadIndex(item: IndexedItem): Promise<StoredIndex> {
-    return (await this.readIndex(item)) ?? this.rebuildMutex.runExclusive(() => this.rebuildIndex(item.id));
+    return (
+      (await this.readIndex(getIndexKey(item))) ?? this.rebuildMutex.runExclusive(() => this.rebuildIndex(item.id))
+    );
   }
 
-  /** A sketch of an older format stays in use until it is rebuilt. Concurrent calls share one read. */
-  loadSketches(catalog: CatalogIndex): Promise<ReadonlyMap<string, TitleSketch>> {
+  /** Loads the guide with only the paragraphs that it quotes, so its size does not depend on the book's. */
+  async loadGuideIndex(item: IndexedItem): Promise<StoredIndex> {
+    return (await this.readIndex(getGuideIndexKey(item))) ?? this.saveGuideIndex(item, await this.loadIndex(item));
+  }
+
+  /**
+   * Reads nothing while each of `entries` has a current sketch in memory. A sketch of an older format stays in use until
+   * it is rebuilt. Concurrent calls share one read.
+   */
+  loadSketches(entries: readonly CatalogEntry[]): Promise<ReadonlyMap<string, TitleSketch>> {
     return this.sketchMutex.runExclusive(async () => {
-      await this.readChangedSketches();
-      await this.rebuildOutdatedSketches(catalog.listAllEntries().filter(mayHaveText));
+      const items = entries.filter((entry) => mayHaveText(entry) && !this.hasCurrentSketch(entry));
+      if (items.length > 0) {
+        await this.readChangedSketches();
+        await this.rebuildOutdatedSketches(items);
+      }
       return this.sketchByItemId;
     });
   }
 
-  private async readIndex(item: IndexedItem): Promise<StoredIndex | null> {
-    const content = await this.dependencies.objectStore.readObject(getIndexKey(item));
+  private async readIndex(key: string): Promise<StoredIndex | null> {
+    const content = await this.dependencies.objectStore.readObject(key);
     return content && JSON.parse(new TextDecoder().decode(content));
+  }
+
+  private writeIndex(key: string, index: StoredIndex): Promise<void> {
+    return this.dependencies.objectStore.writeObject(key, JSON.stringify(index), 'application/json');
+  }
+
+  private async saveGuideIndex(item: IndexedItem, text: ItemText): Promise<StoredIndex> {
+    const index = buildIndex(extractGuideText(text));
+    await this.writeIndex(getGuideIndexKey(item), index);
+    return index;
   }
 
   private async rebuildIndex(itemId: string): Promise<StoredIndex> {
     const { objectStore } = this.dependencies;
     const item = await this.catalog.getItem(itemId);
     // Another request may have rebuilt it while this one waited for `rebuildMutex`.
-    const index = await this.readIndex(item);
+    const index = await this.readIndex(getIndexKey(item));
     if (index) return index;
 
     const [text, guide] = await Promise.all([

@@ -23,6 +23,11 @@ export function getIndexKey({ id, contentVersion, indexVersion = contentVersion 
   return `companion/${id}/${indexVersion}-v${INDEX_FORMAT_VERSION}.json`;
 }
 
+/** The key of the index of `extractGuideText`'s result. */
+export function getGuideIndexKey(item: IndexedItem): string {
+  return getIndexKey(item).replace(/\.json$/, '-guide.json');
+}
+
 /** The key of a `StudyGuide`. It is outside `content/`, so the media route never signs it. */
 export function getGuideKey(itemId: string, guideHash: string): string {
   return `guides/${itemId}/${guideHash}.json`;

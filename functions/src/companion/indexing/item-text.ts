@@ -81,3 +81,21 @@ export function createItemText(text: QuotableText, guide: StudyGuide | null = nu
     guide: guide && anchorGuide(guide, text).anchoredGuide,
   };
 }
+
+/** Whether `quotation` contains `sentence` or is a part of it. */
+export function overlapsQuotation(sentence: Sentence, quotation: Pick<Quotation, 'chapter' | 'snippet'>): boolean {
+  const { chapter, snippet } = quotation;
+  return sentence.chapter === chapter && (snippet.includes(sentence.text) || sentence.text.includes(snippet));
+}
+
+/** Keeps only the paragraphs that `guide` quotes. */
+export function extractGuideText({ chapters, sentences, guide }: ItemText): ItemText {
+  const ideas = guide?.sections.flatMap((section) => section.ideas) ?? [];
+  const quotations = ideas.flatMap(({ quotation, example }) => (example ? [quotation, example] : [quotation]));
+  const paragraphIndexes = new Set(
+    sentences
+      .filter((sentence) => quotations.some((quotation) => overlapsQuotation(sentence, quotation)))
+      .map(({ paragraphIndex }) => paragraphIndex),
+  );
+  return { chapters, guide, sentences: sentences.filter(({ paragraphIndex }) => paragraphIndexes.has(paragraphIndex)) };
+}

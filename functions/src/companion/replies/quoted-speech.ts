@@ -2,7 +2,7 @@ import { calculateSum } from '@/domain/common/math';
 import type { Scope } from '@/domain/companion/companion';
 import type { Quotation } from '@/domain/guide/anchored-guide';
 
-import type { Sentence } from '../indexing/item-text';
+import { overlapsQuotation, type Sentence } from '../indexing/item-text';
 import type { TitleIndex } from '../retrieval/title-index';
 
 /** A quotation that continues in the next paragraph has no closing mark. */
@@ -42,13 +42,10 @@ export function isQuotedSpeech(index: TitleIndex, sentenceIndex: number): boolea
 export function canQuoteInScope(
   scope: Scope,
   index: TitleIndex,
-  { chapter, snippet }: Pick<Quotation, 'chapter' | 'snippet'>,
+  quotation: Pick<Quotation, 'chapter' | 'snippet'>,
 ): boolean {
   if (scope !== 'author') return true;
   return !index.sentences.some(
-    ({ text, ...sentence }, sentenceIndex) =>
-      sentence.chapter === chapter &&
-      (snippet.includes(text) || text.includes(snippet)) &&
-      isQuotedSpeech(index, sentenceIndex),
+    (sentence, sentenceIndex) => overlapsQuotation(sentence, quotation) && isQuotedSpeech(index, sentenceIndex),
   );
 }

@@ -36,7 +36,7 @@ async function searchTitles(
   words: string,
   search: (index: TitleIndex) => SentenceMatch[],
 ): Promise<TitleMatch[]> {
-  const rankedTitles = items.length > 0 ? library.rankTitles(items, words) : [];
+  const rankedTitles = items.length > 0 ? await library.rankTitles(items, words) : [];
   const candidates = [
     ...rankedTitles.filter(({ title }) => canQuoteItem(entitlements, title)).slice(0, MAX_SEARCHED_COUNTS.readable),
     ...rankedTitles.filter(({ title }) => !canQuoteItem(entitlements, title)).slice(0, MAX_SEARCHED_COUNTS.locked),

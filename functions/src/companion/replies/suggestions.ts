@@ -31,13 +31,14 @@ function selectSituationStarters(sections: readonly GuidedSection[], count: numb
 /** For a scope without study guides: tries the questions that fit it best, and keeps those that word search answers. */
 async function selectQuestionStarters(context: ReplyContext): Promise<Starter[]> {
   const titles = context.items.filter((item) => canQuoteItem(context.entitlements, item));
-  const candidates = suggestedQuestions
-    .flatMap((text) =>
-      context.library
-        .rankTitles(titles, text)
-        .slice(0, 1)
-        .map((ranked) => ({ text, ...ranked })),
-    )
+  const bestMatches = await Promise.all(
+    suggestedQuestions.map(async (text) => {
+      const [ranked] = await context.library.rankTitles(titles, text);
+      return ranked ? [{ text, ...ranked }] : [];
+    }),
+  );
+  const candidates = bestMatches
+    .flat()
     .sort((left, right) => right.score - left.score)
     .slice(0, MAX_ATTEMPT_COUNT);
 

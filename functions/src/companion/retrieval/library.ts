@@ -2,37 +2,45 @@ import { LRUCache } from 'lru-cache';
 
 import { rankTitles, type RankedTitle } from './rank-titles';
 import { TitleIndex } from './title-index';
-import type { CatalogEntry, CatalogIndex } from '../../catalog/catalog-index';
+import type { CatalogEntry } from '../../catalog/catalog-index';
+import type { StoredIndex } from '../indexing/build-index';
 import type { IndexRepository } from '../indexing/index-repository';
-import { getIndexKey } from '../indexing/index-storage';
-import type { TitleSketch } from '../indexing/term-sketch';
+import { getGuideIndexKey, getIndexKey } from '../indexing/index-storage';
 
 /** A sentence takes about 1.5 KB of memory with its share of the index. */
 const MAX_CACHED_SENTENCE_COUNT = 40_000;
 
-/** Reads the published indexes. An instance holds every title's sketch, and the text of recently used titles only. */
+/** Reads the published indexes. An instance holds the sketches that it has needed, and recently used indexes only. */
 export class Library {
-  private sketchByTitleId: ReadonlyMap<string, TitleSketch> = new Map();
-  private readonly indexCache = new LRUCache<string, TitleIndex, CatalogEntry>({
+  private readonly indexCache = new LRUCache<string, TitleIndex, () => Promise<TitleIndex>>({
     maxSize: MAX_CACHED_SENTENCE_COUNT,
     sizeCalculation: (index) => index.sentences.length + 1,
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _staleIndex, { context: title }) =>
-      new TitleIndex(await this.indexes.loadIndex(title), title.topics),
+    fetchMethod: (_key, _staleIndex, { context: createIndex }) => createIndex(),
   });
 
-  constructor(private readonly indexes: Pick<IndexRepository, 'loadIndex' | 'loadSketches'>) {}
-
-  async refreshSketches(catalog: CatalogIndex): Promise<void> {
-    this.sketchByTitleId = await this.indexes.loadSketches(catalog);
-  }
+  constructor(private readonly indexes: Pick<IndexRepository, 'loadIndex' | 'loadGuideIndex' | 'loadSketches'>) {}
 
   loadIndex(title: CatalogEntry): Promise<TitleIndex> {
-    return this.indexCache.forceFetch([getIndexKey(title), ...title.topics].join(), { context: title });
+    return this.loadCached(getIndexKey(title), title, () => this.indexes.loadIndex(title));
+  }
+
+  /** Its `sentences` are only those of the paragraphs that the guide quotes. */
+  loadGuideIndex(title: CatalogEntry): Promise<TitleIndex> {
+    return this.loadCached(getGuideIndexKey(title), title, () => this.indexes.loadGuideIndex(title));
   }
 
   /** Orders `titles` by how likely each is to answer `question`, without loading any of them. */
-  rankTitles(titles: readonly CatalogEntry[], question: string): RankedTitle[] {
-    return rankTitles(titles, this.sketchByTitleId, question);
+  async rankTitles(titles: readonly CatalogEntry[], question: string): Promise<RankedTitle[]> {
+    return rankTitles(titles, await this.indexes.loadSketches(titles), question);
+  }
+
+  private loadCached(
+    key: string,
+    { topics }: CatalogEntry,
+    readIndex: () => Promise<StoredIndex>,
+  ): Promise<TitleIndex> {
+    const createIndex = async (): Promise<TitleIndex> => new TitleIndex(await readIndex(), topics);
+    return this.indexCache.forceFetch([key, ...topics].join(), { context: createIndex });
   }
 }

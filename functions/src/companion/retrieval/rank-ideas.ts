@@ -61,13 +61,13 @@ function calculateWordFits(concepts: readonly Concept[], ideas: readonly Anchore
 
 /** Orders the ideas of the best of `sections` by their section's score, their own situations and `message`'s words. */
 export async function rankIdeas(
-  library: Pick<Library, 'loadIndex'>,
+  library: Pick<Library, 'loadGuideIndex'>,
   { classification, sections }: { classification: Classification; sections: readonly SectionMatch[] },
   message: string,
 ): Promise<RankedIdea[]> {
   const ideaLists = await Promise.all(
     sections.slice(0, MAX_SECTION_COUNT).map(async ({ score, section: { item, index: sectionIndex } }) => {
-      const index = await library.loadIndex(item);
+      const index = await library.loadGuideIndex(item);
       const section = index.guide?.sections.find((candidate) => candidate.index === sectionIndex);
       if (!section) return [];
       return section.ideas.map((idea) => ({
