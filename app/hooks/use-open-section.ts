@@ -1,7 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { SectionResult } from '@/domain/catalog/catalog-endpoints';
-import type { Section } from '@/domain/catalog/sections';
+import { getTextFormat, type Section } from '@/domain/catalog/sections';
+import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
+import { isSectionFree } from '@/services/sample/sample-sections';
 
 import { type ContentTarget, useOpenContent } from './use-open-content';
+import type { StackNavigation } from '../navigation/routes';
 
 function convertToContentTarget({ target }: Section): ContentTarget {
   if (target.kind === 'ebook') return { format: 'ebook', params: { cfi: target.cfi } };
@@ -9,8 +14,21 @@ function convertToContentTarget({ target }: Section): ContentTarget {
   return { format: 'course', params: { lessonId: target.lessonId } };
 }
 
-/** Opens a chapter as a visit, which keeps the member's position in its title, or opens a lesson. */
+/**
+ * Opens a chapter as a visit, which keeps the member's position in its title, or opens a lesson. A locked section that
+ * is the item's sample resumes that sample.
+ */
 export function useOpenSection(): (result: SectionResult) => void {
+  const navigation = useNavigation<StackNavigation>();
   const openContent = useOpenContent();
-  return ({ item, section }) => openContent(item, convertToContentTarget(section));
+  const listSampleFormats = useSampleFormats();
+
+  return ({ item, section }) => {
+    const { target } = section;
+    const opensSample = isSectionFree({ item, section }) && listSampleFormats(item).includes(getTextFormat(item));
+    if (!opensSample) openContent(item, convertToContentTarget(section));
+    else if (target.kind === 'lesson') {
+      navigation.navigate('Lesson', { courseId: item.id, lessonId: target.lessonId, isSample: true });
+    } else navigation.navigate(target.kind === 'audio' ? 'Player' : 'Reader', { titleId: item.id, isSample: true });
+  };
 }

@@ -15,6 +15,7 @@ export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackPa
   const { format, isDownload, lessonId, startSec, isVisit, cfi, markedCfiRange, startCfi, audioSec, contentVersion } =
     params;
   const readerTarget = { cfi, markedCfiRange, startCfi, audioSec, contentVersion };
+  const leavePlans = params.isFromSample ? navigation.popTo : navigation.replace;
 
   function startDownload(unlockedItem: TitleOrCourse): void {
     onDownload(unlockedItem);
@@ -26,10 +27,10 @@ export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackPa
     if (!account || !item || !format || !canAccessFormat(account, item, format)) return false;
 
     if (isDownload) startDownload(item);
-    else if (format === 'ebook') navigation.replace('Reader', { titleId: item.id, ...readerTarget });
-    else if (format === 'audio') navigation.replace('Player', { titleId: item.id, startSec, isVisit, contentVersion });
+    else if (format === 'ebook') leavePlans('Reader', { titleId: item.id, ...readerTarget });
+    else if (format === 'audio') leavePlans('Player', { titleId: item.id, startSec, isVisit, contentVersion });
     else if (format === 'course' && lessonId) {
-      navigation.replace('Lesson', { courseId: item.id, lessonId, startSec, isVisit });
+      leavePlans('Lesson', { courseId: item.id, lessonId, startSec, isVisit });
     } else return false;
     return true;
   };

@@ -1,11 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useServices } from '@/contexts/ServicesContext';
 import { hasErrorCode } from '@/domain/api/api-error';
 import type { GatedItem } from '@/domain/billing/entitlements';
 import type { ContentFormat } from '@/domain/billing/plans';
 import { useConfirmPlan } from '@/hooks/billing/use-confirm-plan';
 import { useLockReason } from '@/hooks/billing/use-is-format-locked';
+import { getOpenSample } from '@/services/sample/edition';
 
 import type { StackNavigation } from '../navigation/routes';
 
@@ -18,7 +20,10 @@ export function usePlansRedirect(item: GatedItem, format: ContentFormat, error?:
   const { params } = useRoute();
   const getLockReason = useLockReason();
   const confirmPlan = useConfirmPlan();
-  const lockReason = hasErrorCode(error, 'entitlement_required') ? 'notInPlan' : getLockReason(item, format);
+  // A guest gets here only by a route with `isSample`, whose item may have no sample.
+  const isGuestRefused = useServices().uid === null && !getOpenSample(item);
+  const isRefused = isGuestRefused || hasErrorCode(error, 'entitlement_required');
+  const lockReason = isRefused ? 'notInPlan' : getLockReason(item, format);
   const isLocked = lockReason !== null;
 
   const leaveScreen = useEffectEvent(() => {

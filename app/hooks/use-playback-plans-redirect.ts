@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { usePlaybackError } from '@/hooks/playback/use-playback';
-import type { PlaybackSource } from '@/services/playback/playback-source';
+import { getSourceFormat, type PlaybackSource } from '@/services/playback/playback-source';
 
 import { usePlansRedirect } from './use-plans-redirect';
 
@@ -10,7 +10,7 @@ import { usePlansRedirect } from './use-plans-redirect';
 export function usePlaybackPlansRedirect(source: PlaybackSource, loadError?: unknown): boolean {
   const { playback } = useServices();
   const error = usePlaybackError(source);
-  const isLocked = usePlansRedirect(source.item, source.itemType === 'audio' ? 'audio' : 'course', error ?? loadError);
+  const isLocked = usePlansRedirect(source.item, getSourceFormat(source), error ?? loadError);
 
   useEffect(() => {
     if (isLocked && error) playback.stopPlayback();

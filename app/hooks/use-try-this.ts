@@ -1,4 +1,5 @@
 import { useOpenCommitmentSheet } from '@/contexts/CommitmentSheetContext';
+import { useAccountAction } from '@/hooks/sample/use-account-action';
 import type { Suggestion } from '@/services/practice/suggestions';
 
 import { useMemberAction } from './use-member-action';
@@ -8,5 +9,5 @@ import { useMemberAction } from './use-member-action';
  * signs in first. Another sheet or dialog must close for it to appear.
  */
 export function useTryThis(): (suggestion: Suggestion) => void {
-  return useMemberAction(useOpenCommitmentSheet());
+  return useAccountAction('tryThis', useMemberAction(useOpenCommitmentSheet()));
 }

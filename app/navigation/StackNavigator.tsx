@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ContentLayout } from './ContentLayout';
 import type { StackParamList } from './routes';
 import { MemberLayout, PublicLayout } from './screen-layouts';
 import { TabNavigator } from './TabNavigator';
@@ -51,10 +52,12 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Plans" component={PlansScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="SignIn" component={SignInScreen} options={MODAL_OPTIONS} />
       </Stack.Group>
-      <Stack.Group screenLayout={({ children }) => <MemberLayout>{children}</MemberLayout>}>
+      <Stack.Group screenLayout={({ children }) => <ContentLayout>{children}</ContentLayout>}>
         <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Player" component={PlayerScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Lesson" component={LessonScreen} options={EDGE_SWIPE_OPTIONS} />
+      </Stack.Group>
+      <Stack.Group screenLayout={({ children }) => <MemberLayout>{children}</MemberLayout>}>
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="Journal" component={JournalScreen} />
         <Stack.Screen name="FollowUp" component={FollowUpScreen} options={MODAL_OPTIONS} />

@@ -4,9 +4,9 @@ import { type ReactElement, useEffect } from 'react';
 import { MiniPlayer } from '@/components/playback/MiniPlayer';
 import { TabBar, type TabBarItem } from '@/components/ui/TabBar';
 import { useServices } from '@/contexts/ServicesContext';
-import type { PlaybackSource } from '@/services/playback/playback-source';
 
 import type { StackScreenProps, TabParamList } from './routes';
+import { useOpenPlayer } from '../hooks/use-open-player';
 import { CatalogScreen } from '../tabs/CatalogScreen';
 import { CompanionScreen } from '../tabs/CompanionScreen';
 import { HomeScreen } from '../tabs/HomeScreen';
@@ -24,6 +24,7 @@ const TAB_ICONS = {
 } as const;
 
 function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const openPlayer = useOpenPlayer();
   const items = state.routes.map(({ name, params }, index): TabBarItem => {
     const isSelected = index === state.index;
     const icon = TAB_ICONS[name as keyof TabParamList];
@@ -35,14 +36,9 @@ function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
     };
   });
 
-  function openSource({ itemId, courseId }: PlaybackSource): void {
-    if (courseId === null) navigation.navigate('Player', { titleId: itemId, keepsPlaybackState: true });
-    else navigation.navigate('Lesson', { courseId, lessonId: itemId });
-  }
-
   return (
     <>
-      <MiniPlayer onOpen={openSource} />
+      <MiniPlayer onOpen={openPlayer} />
       <TabBar items={items} />
     </>
   );

@@ -18,10 +18,17 @@ export type TabParamList = {
 };
 
 /** What the member asked for when a lock opened Plans, so that a purchase continues with it. */
-interface LockedRequest extends RoutePosition {
+export interface LockedRequest extends RoutePosition {
+  /** The sample's screen is below Plans, and a purchase returns to it. */
+  isFromSample?: boolean;
   isDownload?: boolean;
   lessonId?: string;
   isVisit?: boolean;
+}
+
+interface SampleRequest {
+  /** Opens the item's sample, also for a guest, unless the account includes the format. */
+  isSample?: boolean;
 }
 
 export type StackParamList = {
@@ -32,7 +39,7 @@ export type StackParamList = {
    * Without a target it resumes. `cfi` visits a position, and `markedCfiRange` also marks that passage. `startCfi`
    * moves the reading position, and `audioSec` moves it to the sentence narrated at those whole-book seconds.
    */
-  Reader: { titleId: string } & Omit<RoutePosition, 'startSec'>;
+  Reader: { titleId: string } & Omit<RoutePosition, 'startSec'> & SampleRequest;
   /**
    * Plays from `startSec`, or resumes. With `isVisit`, `startSec` leaves the stored position alone.
    * `keepsPlaybackState` only shows the loaded title, playing or paused.
@@ -40,9 +47,10 @@ export type StackParamList = {
   Player: { titleId: string; isVisit?: boolean; keepsPlaybackState?: boolean } & Pick<
     RoutePosition,
     'startSec' | 'contentVersion'
-  >;
+  > &
+    SampleRequest;
   Course: { courseId: string };
-  Lesson: { courseId: string; lessonId: string; startSec?: number; isVisit?: boolean };
+  Lesson: { courseId: string; lessonId: string; startSec?: number; isVisit?: boolean } & SampleRequest;
   Assessment: undefined;
   AssessmentResult: { pathwayId: string };
   PastSeasons: undefined;

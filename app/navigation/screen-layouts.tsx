@@ -15,7 +15,7 @@ interface LayoutProps {
   children: ReactNode;
 }
 
-function SignInRequired(): ReactElement {
+export function SignInRequired(): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   return (
     <Screen>

@@ -25,9 +25,12 @@ import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 import { useLoadedSource } from '@/hooks/playback/use-playback';
+import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
 
 import { useDownloadActions } from '../hooks/use-download-actions';
 import { useOpenContent } from '../hooks/use-open-content';
+import { useOpenPlayer } from '../hooks/use-open-player';
+import { useOpenSample } from '../hooks/use-open-sample';
 import type { StackScreenProps } from '../navigation/routes';
 
 type Props = StackScreenProps<'Course'>;
@@ -37,6 +40,8 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
   const isFormatLocked = useIsFormatLocked();
   const openContent = useOpenContent();
   const isAvailable = useIsItemAvailable()(course);
+  const openSample = useOpenSample();
+  const sampleLessonId = useSampleFormats()(course).includes('course') ? course.sample?.course?.lessonId : undefined;
 
   const { nextLesson, isStarted, completedAt, completedLessonIds } = progress;
   const completionMessage = nextLesson
@@ -45,6 +50,8 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
   const attachments = [...course.attachments, ...course.lessons.flatMap((lesson) => lesson.attachments)];
   const openLesson = (lesson: Lesson): void =>
     openContent(course, { format: 'course', params: { lessonId: lesson.id } });
+  const openLessonRow = (lesson: Lesson): void =>
+    lesson.id === sampleLessonId ? openSample(course) : openLesson(lesson);
   const openWorksheetPlans = (): void => navigation.navigate('Plans', { itemId: course.id, format: 'worksheet' });
 
   return (
@@ -52,9 +59,11 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
       <CourseHeader course={course} progress={progress} />
       <UnlistedBanner item={course} />
       {completedAt !== null && <Banner icon="trophy" title="Course complete" message={completionMessage} />}
+      {sampleLessonId && <Button icon="play" label="Free sample: lesson 1" onPress={() => openSample(course)} />}
       {nextLesson && isAvailable && (
         <Button
-          icon={isFormatLocked(course, 'course') ? 'lock-closed' : 'play'}
+          variant={sampleLessonId ? 'secondary' : 'primary'}
+          icon={sampleLessonId || isFormatLocked(course, 'course') ? 'lock-closed' : 'play'}
           label={isStarted ? `Continue lesson ${course.lessons.indexOf(nextLesson) + 1}` : 'Start course'}
           onPress={() => openLesson(nextLesson)}
         />
@@ -65,7 +74,8 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
           course={course}
           courseModule={courseModule}
           progress={progress}
-          onOpenLesson={openLesson}
+          sampleLessonId={sampleLessonId}
+          onOpenLesson={openLessonRow}
         />
       ))}
       {attachments.length > 0 && isAvailable && (
@@ -100,6 +110,7 @@ export function CourseScreen({ navigation, route }: Props): ReactElement {
   const isNarrationLoaded = useLoadedSource()?.courseId === courseId;
   const isItemAvailable = useIsItemAvailable();
   const downloadActions = useDownloadActions();
+  const openPlayer = useOpenPlayer();
 
   return (
     <Screen>
@@ -112,9 +123,7 @@ export function CourseScreen({ navigation, route }: Props): ReactElement {
         {error && <ErrorState error={error} onRetry={refetch} />}
         {!course && !error && <CourseSkeleton />}
       </ScrollContent>
-      {isNarrationLoaded && (
-        <MiniPlayer onOpen={({ itemId }) => navigation.navigate('Lesson', { courseId, lessonId: itemId })} />
-      )}
+      {isNarrationLoaded && <MiniPlayer onOpen={openPlayer} />}
     </Screen>
   );
 }

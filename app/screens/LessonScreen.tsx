@@ -23,9 +23,12 @@ import { useLessonFiles } from '@/hooks/course/use-lesson-files';
 import { createLessonSource } from '@/services/playback/playback-source';
 import { isPlaybackActive, selectSourceState } from '@/services/playback/playback-state';
 import { playRequestedPosition } from '@/services/playback/requested-position';
+import { getOpenSample } from '@/services/sample/edition';
 
 import { useConsumeStartPosition } from '../hooks/use-consume-start-position';
+import { useEdition } from '../hooks/use-edition';
 import { usePlaybackPlansRedirect } from '../hooks/use-playback-plans-redirect';
+import { useSampleEndListener, useSampleExits } from '../hooks/use-sample-exits';
 import type { StackScreenProps } from '../navigation/routes';
 
 type Props = StackScreenProps<'Lesson'>;
@@ -49,8 +52,15 @@ function LessonContent({
   useEffect(() => startPlayback(), [startSec]);
   useConsumeStartPosition(source);
 
+  const { openSampleEnd } = useSampleExits(course, 'course');
+  useSampleEndListener(source, () => {
+    const nextLesson = course.lessons[course.lessons.indexOf(lesson) + 1];
+    if (nextLesson) openSampleEnd({ lessonId: nextLesson.id });
+  });
+
   /** The narration continues, from `nextLesson`'s stored position, only for a member who is listening. */
   function openLesson(nextLesson: Lesson): void {
+    if (getOpenSample(course)) return openSampleEnd({ lessonId: nextLesson.id });
     const status = selectSourceState(playback.store.getState(), source)?.status ?? 'idle';
     if (isPlaybackActive(status) || status === 'finished') playback.playSource(createLessonSource(course, nextLesson));
     navigation.setParams({ lessonId: nextLesson.id, startSec: undefined });
@@ -61,7 +71,7 @@ function LessonContent({
     <>
       <ScreenHeader
         title={lesson.name}
-        subtitle={`Lesson ${course.lessons.indexOf(lesson) + 1} of ${course.lessons.length} · ${course.name}`}
+        subtitle={`Lesson ${course.lessons.indexOf(lesson) + 1} of ${course.lessons.length} · ${getOpenSample(course) ? 'Free sample' : course.name}`}
         onBack={navigation.goBack}
         actions={
           <WorksheetsButton
@@ -104,7 +114,8 @@ function LessonContent({
 
 export function LessonScreen({ navigation, route }: Props): ReactElement {
   const { courseId, lessonId } = route.params;
-  const { item: course, error, refetch } = useItemOfKind('course', courseId);
+  const { item, error, refetch } = useItemOfKind('course', courseId);
+  const course = useEdition(item, 'course', route.params.isSample && lessonId === item?.sample?.course?.lessonId);
   const lesson = course?.lessons.find(({ id }) => id === lessonId);
 
   return (

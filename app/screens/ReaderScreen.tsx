@@ -17,7 +17,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/contexts/ServicesContext';
-import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { CatalogItem, Title } from '@/domain/catalog/catalog';
 import { useAnchoredTitle } from '@/hooks/anchors/use-anchored-title';
 import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 import { useSyncMap } from '@/hooks/playback/use-sync-map';
@@ -26,18 +26,23 @@ import { useNarration } from '@/hooks/reader/use-narration';
 import { useIsBookOpen, useReaderSession } from '@/hooks/reader/use-reader-session';
 import { useReadingActivity } from '@/hooks/reader/use-reading-activity';
 import { useRequestedTarget } from '@/hooks/reader/use-requested-target';
+import { useAccountAction } from '@/hooks/sample/use-account-action';
 import { type EbookTitle, isEbookTitle } from '@/services/reader/reading-position';
+import { getOpenSample, getWholeItem } from '@/services/sample/edition';
 
 import { useConsumeReaderJump } from '../hooks/use-consume-start-position';
+import { useEdition } from '../hooks/use-edition';
 import { useItemActions } from '../hooks/use-item-actions';
 import { useOpenContent } from '../hooks/use-open-content';
 import { usePlansRedirect } from '../hooks/use-plans-redirect';
+import { useLockedTargetExit } from '../hooks/use-sample-exits';
 import type { StackScreenProps } from '../navigation/routes';
 
 type ReaderScreenProps = StackScreenProps<'Reader'>;
 
 function BookReader({ title, navigation, route }: ReaderScreenProps & { title: EbookTitle }): ReactElement | null {
   const session = useReaderSession(title);
+  useLockedTargetExit(session);
   useRequestedTarget(session, route.params);
 
   const isOpen = useIsBookOpen(session);
@@ -50,22 +55,25 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
   const { isPlaying, loadSyncMap, toggleReadAlong } = useNarration(session, isReading);
   const controls = useControlsVisibility(session, isPlaying);
 
-  const openContent = useOpenContent();
+  const openContent = useAccountAction('openContent', useOpenContent());
   const { onOpenItem, onSavedChange } = useItemActions();
   const isFormatLocked = useIsFormatLocked();
+  const askAboutPassage = useAccountAction('ask', (passage: string) =>
+    navigation.popTo('Tabs', { screen: 'Companion', params: { scope: 'book', scopeId: title.id, passage } }),
+  );
   const error = useStore(session.loader.store, (state) => state.error);
   if (usePlansRedirect(title, 'ebook', error)) return null;
+
+  const isSampleNarrated = getOpenSample(title)?.audio ? true : undefined;
 
   async function listenFromHere(): Promise<void> {
     const syncMap = await loadSyncMap();
     if (!navigation.isFocused()) return;
     const startSec = session.readAlong.findStartSec(syncMap);
     if (startSec === undefined) playback.continueFromVisit();
-    openContent(title, { format: 'audio', params: { startSec, contentVersion: title.contentVersion } });
-  }
-
-  function askAboutPassage(passage: string): void {
-    navigation.popTo('Tabs', { screen: 'Companion', params: { scope: 'book', scopeId: title.id, passage } });
+    const params = { startSec, contentVersion: title.contentVersion };
+    if (isSampleNarrated) navigation.navigate('Player', { ...params, titleId: title.id, isSample: true });
+    else openContent(getWholeItem<Title>(title), { format: 'audio', params });
   }
 
   function openNextItem(item: CatalogItem): void {
@@ -89,7 +97,9 @@ function BookReader({ title, navigation, route }: ReaderScreenProps & { title: E
             isLocked={isFormatLocked(title, 'audio')}
             onToggleReadAlong={toggleReadAlong}
             onListen={listenFromHere}
-            onOpenPlayer={() => navigation.navigate('Player', { titleId: title.id, keepsPlaybackState: true })}
+            onOpenPlayer={() =>
+              navigation.navigate('Player', { titleId: title.id, keepsPlaybackState: true, isSample: isSampleNarrated })
+            }
           />
         )}
       </ReaderFooter>
@@ -104,12 +114,13 @@ function TitleReader(props: ReaderScreenProps & { title: EbookTitle }): ReactEle
   const { title, navigation, route } = props;
   const { isLoading, isFetched } = useSyncMap(title);
   if (route.params.audioSec !== undefined && isLoading && !isFetched) return <HeaderBar onBack={navigation.goBack} />;
-  return <BookReader key={`${title.id}:${title.contentVersion}`} {...props} />;
+  return <BookReader key={`${title.id}:${title.contentVersion}:${title.epubKey}`} {...props} />;
 }
 
 export function ReaderScreen({ navigation, route }: ReaderScreenProps): ReactElement {
   const { titleId } = route.params;
-  const { title, params, error, refetch } = useAnchoredTitle('ebook', route.params);
+  const { title: wholeTitle, params, error, refetch } = useAnchoredTitle('ebook', route.params);
+  const title = useEdition(wholeTitle, 'ebook', route.params.isSample);
 
   return (
     <ReaderSurface isFocused={useIsFocused()}>

@@ -6,6 +6,7 @@ import { useCourseProgress } from '@/hooks/course/use-course-progress';
 import { useLessonCompletion } from '@/hooks/course/use-lesson-completion';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { createLessonSource } from '@/services/playback/playback-source';
+import { getOpenSample } from '@/services/sample/edition';
 
 import { Button } from '../ui/Button';
 import { Celebration } from '../ui/Celebration';
@@ -42,7 +43,11 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
   }
 
   const { icon, ...forwardAction } = nextLesson
-    ? ({ icon: 'arrow-forward', label: 'Next lesson', onPress: () => onOpenLesson(nextLesson) } as const)
+    ? ({
+        icon: getOpenSample(course) ? 'lock-closed' : 'arrow-forward',
+        label: 'Next lesson',
+        onPress: () => onOpenLesson(nextLesson),
+      } as const)
     : ({ icon: 'school-outline', label: 'See course', onPress: onOpenCourse } as const);
   return (
     <Row gap="lg">

@@ -5,6 +5,7 @@ import { formatDuration } from '@/domain/common/format';
 import { usePlayingItemId } from '@/hooks/playback/use-playback';
 import type { CourseProgress } from '@/services/course/course-progress';
 
+import { LockIcon } from '../sample/LockIcon';
 import { Badge } from '../ui/Badge';
 import { ExpandableCard } from '../ui/ExpandableCard';
 import { ListRow } from '../ui/ListRow';
@@ -14,6 +15,8 @@ interface ModuleCardProps {
   course: Course;
   courseModule: CourseModule;
   progress: CourseProgress;
+  /** Set while only this lesson is unlocked. */
+  sampleLessonId?: string;
   onOpenLesson(lesson: Lesson): void;
 }
 
@@ -21,6 +24,7 @@ export function ModuleCard({
   course,
   courseModule,
   progress: { completedLessonIds, nextLesson },
+  sampleLessonId,
   onOpenLesson,
 }: ModuleCardProps): ReactElement {
   const playingItemId = usePlayingItemId();
@@ -38,11 +42,14 @@ export function ModuleCard({
       {lessons.map((lesson) => {
         const isDone = completedLessonIds.has(lesson.id);
         const isPlaying = lesson.id === playingItemId;
+        const isLocked = sampleLessonId !== undefined && lesson.id !== sampleLessonId;
         const durationText = formatDuration(lesson.durationSec);
         return (
           <ListRow
             key={lesson.id}
-            aria-label={`${lesson.name}, ${isDone ? 'complete' : durationText}${isPlaying ? ', playing' : ''}`}
+            aria-label={[lesson.name, isDone ? 'complete' : durationText, isPlaying && 'playing', isLocked && 'locked']
+              .filter(Boolean)
+              .join(', ')}
             leading={
               <StepMarker
                 isDone={isDone}
@@ -52,7 +59,7 @@ export function ModuleCard({
             }
             label={lesson.name}
             value={isPlaying ? undefined : durationText}
-            accessory={isPlaying ? <Badge icon="volume-high" label="Playing" /> : null}
+            accessory={isPlaying ? <Badge icon="volume-high" label="Playing" /> : isLocked && <LockIcon />}
             onPress={() => onOpenLesson(lesson)}
           />
         );

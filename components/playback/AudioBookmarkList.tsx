@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 
 import type { Bookmark } from '@/domain/sync/records';
 import { useAudioBookmarks } from '@/hooks/playback/use-audio-bookmarks';
-import { formatTrackTime, parsePosition, type PlaybackSource } from '@/services/playback/playback-source';
+import {
+  formatTrackTime,
+  getWholeSource,
+  parsePosition,
+  type PlaybackSource,
+} from '@/services/playback/playback-source';
 
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -23,7 +28,7 @@ export function AudioBookmarkList({ source, onSelect }: AudioBookmarkListProps):
         icon="bookmark"
         label={bookmark.chapterName}
         description={bookmark.excerpt || undefined}
-        value={formatTrackTime(source, positionSec)}
+        value={formatTrackTime(getWholeSource(source), positionSec)}
         accessory={null}
         onPress={() => onSelect(positionSec)}
       />

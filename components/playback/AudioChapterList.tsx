@@ -4,8 +4,15 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { formatTimecode } from '@/domain/common/format';
 import { useCurrentTrack } from '@/hooks/playback/use-playback';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
-import { getTrack, type PlaybackSource, type Track } from '@/services/playback/playback-source';
+import {
+  getTrack,
+  getWholeSource,
+  isPositionLocked,
+  type PlaybackSource,
+  type Track,
+} from '@/services/playback/playback-source';
 
+import { LockIcon } from '../sample/LockIcon';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -19,6 +26,7 @@ interface ChapterRowProps {
   track: Track;
   index: number;
   isCurrent: boolean;
+  isLocked: boolean;
   onPress(): void;
 }
 
@@ -27,12 +35,12 @@ interface AudioChapterListProps {
   onSelect(positionSec: number): void;
 }
 
-function ChapterRow({ track, index, isCurrent, onPress }: ChapterRowProps): ReactElement {
+function ChapterRow({ track, index, isCurrent, isLocked, onPress }: ChapterRowProps): ReactElement {
   const styles = useStyles();
   const duration = formatTimecode(track.durationSec);
   return (
     <Touchable
-      aria-label={`${track.name}, ${isCurrent ? 'now playing' : duration}`}
+      aria-label={`${track.name}, ${isCurrent ? 'now playing' : duration}${isLocked ? ', locked' : ''}`}
       style={[styles.row, isCurrent && styles.currentRow]}
       onPress={onPress}
     >
@@ -54,6 +62,7 @@ function ChapterRow({ track, index, isCurrent, onPress }: ChapterRowProps): Reac
           {track.name}
         </Text>
       </Column>
+      {isLocked && <LockIcon />}
       <Text variant="caption" color="secondaryText">
         {duration}
       </Text>
@@ -63,18 +72,26 @@ function ChapterRow({ track, index, isCurrent, onPress }: ChapterRowProps): Reac
 
 export function AudioChapterList({ source, onSelect }: AudioChapterListProps): ReactElement {
   const currentIndex = useCurrentTrack(source).index;
+  const wholeSource = getWholeSource(source);
+
+  function renderRow(index: number): ReactElement {
+    const track = getTrack(wholeSource, index);
+    return (
+      <ChapterRow
+        track={track}
+        index={index}
+        isCurrent={index === currentIndex}
+        isLocked={isPositionLocked(source, track.startSec)}
+        onPress={() => onSelect(track.startSec)}
+      />
+    );
+  }
+
   return (
     <VirtualList
-      data={source.tracks}
+      data={wholeSource.tracks}
       initialScrollIndex={Math.max(0, currentIndex - LEADING_ROW_COUNT)}
-      renderItem={({ item, index }) => (
-        <ChapterRow
-          track={item}
-          index={index}
-          isCurrent={index === currentIndex}
-          onPress={() => onSelect(getTrack(source, index).startSec)}
-        />
-      )}
+      renderItem={({ index }) => renderRow(index)}
     />
   );
 }

@@ -25,9 +25,17 @@ interface AudiobookPlayerProps {
   hasStartPosition: boolean;
   onMinimize(): void;
   onRead(): void;
+  /** The member chose a position outside a sample. */
+  onLocked(positionSec: number): void;
 }
 
-export function AudiobookPlayer({ title, hasStartPosition, onMinimize, onRead }: AudiobookPlayerProps): ReactElement {
+export function AudiobookPlayer({
+  title,
+  hasStartPosition,
+  onMinimize,
+  onRead,
+  onLocked,
+}: AudiobookPlayerProps): ReactElement {
   const source = createAudiobookSource(title);
   const { data: syncMap } = useSyncMap(title);
   const isCompact = useIsPlayerCompact();
@@ -55,7 +63,7 @@ export function AudiobookPlayer({ title, hasStartPosition, onMinimize, onRead }:
           trailing={<ChapterSkipButton source={source} direction="next" />}
         />
         <Column gap="sm">
-          <PlayerActions title={title} />
+          <PlayerActions title={title} onLocked={onLocked} />
           {title.hasEbook && (
             <Button
               variant="secondary"

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { PlaybackSource } from '@/services/playback/playback-source';
+import { isPositionLocked, type PlaybackSource } from '@/services/playback/playback-source';
 
 import { AudioBookmarkList } from './AudioBookmarkList';
 import { AudioChapterList } from './AudioChapterList';
@@ -16,17 +16,19 @@ const SECTION_OPTIONS = [
 
 interface ChaptersSheetProps {
   source: PlaybackSource;
+  onLocked(positionSec: number): void;
   onClose(): void;
 }
 
-export function ChaptersSheet({ source, onClose }: ChaptersSheetProps): ReactElement {
+export function ChaptersSheet({ source, onLocked, onClose }: ChaptersSheetProps): ReactElement {
   const { playback } = useServices();
   const [section, setSection] = useState('chapters');
   const List = section === 'chapters' ? AudioChapterList : AudioBookmarkList;
 
   function selectPosition(positionSec: number): void {
     onClose();
-    if (section === 'bookmarks') playback.visitPosition(source, positionSec);
+    if (isPositionLocked(source, positionSec)) onLocked(positionSec);
+    else if (section === 'bookmarks') playback.visitPosition(source, positionSec);
     else playback.seekToPosition(source, positionSec);
   }
 

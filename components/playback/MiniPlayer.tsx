@@ -18,7 +18,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function ProgressLine({ source }: { source: PlaybackSource }): ReactElement {
-  const percent = usePlaybackPosition(source, (positionSec) => Math.round((positionSec / source.durationSec) * 100));
+  const { startSec, durationSec } = source;
+  const percent = usePlaybackPosition(source, (sec) => Math.round(((sec - startSec) / (durationSec - startSec)) * 100));
   return <View style={[useStyles().progress, { width: `${percent}%` }]} />;
 }
 

@@ -23,8 +23,13 @@ function SleepTimerAction({ onPress }: { onPress(): void }): ReactElement {
   return <ActionBarItem isActive icon="moon" label={label} aria-label={`Sleep timer, ${label}`} onPress={onPress} />;
 }
 
+interface PlayerActionsProps {
+  title: Title;
+  onLocked(positionSec: number): void;
+}
+
 /** Speed, sleep timer, chapters and Highlight, with their sheets. */
-export function PlayerActions({ title }: { title: Title }): ReactElement {
+export function PlayerActions({ title, onLocked }: PlayerActionsProps): ReactElement {
   const source = createAudiobookSource(title);
   const rateText = formatRate(usePlaybackRate(source));
   const highlightSentence = useHighlightSentence(title, useSyncMap(title).data);
@@ -50,7 +55,7 @@ export function PlayerActions({ title }: { title: Title }): ReactElement {
           <ActionBarItem icon="color-wand-outline" label="Highlight" onPress={highlightSentence} />
         )}
       </ActionBar>
-      {OpenSheet && <OpenSheet source={source} onClose={() => setSheetName(null)} />}
+      {OpenSheet && <OpenSheet source={source} onLocked={onLocked} onClose={() => setSheetName(null)} />}
     </>
   );
 }

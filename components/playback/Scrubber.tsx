@@ -5,7 +5,7 @@ import { SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatDuration, formatTimecode } from '@/domain/common/format';
 import { useCurrentTrack, usePlaybackPosition, usePlaybackRate } from '@/hooks/playback/use-playback';
-import type { PlaybackSource } from '@/services/playback/playback-source';
+import { isAudiobookSample, type PlaybackSource } from '@/services/playback/playback-source';
 
 import { Slider } from '../ui/Slider';
 import { Column, Row } from '../ui/Stack';
@@ -75,7 +75,7 @@ export function Scrubber({ source, isInline }: ScrubberProps): ReactElement {
       {slider}
       <Row gap="sm" justify="space-between" style={styles.times}>
         {elapsedLabel}
-        <TimeLabel>{`${formatDuration((source.durationSec - startSec - offsetSec) / rate)} left in book`}</TimeLabel>
+        <TimeLabel>{`${formatDuration((source.durationSec - startSec - offsetSec) / rate)} left in ${isAudiobookSample(source) ? 'sample' : 'book'}`}</TimeLabel>
         {remainingLabel}
       </Row>
     </Column>

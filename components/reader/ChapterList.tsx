@@ -4,6 +4,7 @@ import { SPACING } from '@/constants/layout';
 import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
 import { convertOffsetToPercent, findEbookChapter } from '@/domain/reader/ebook-position';
 
+import { LockIcon } from '../sample/LockIcon';
 import { ListRow } from '../ui/ListRow';
 import { VirtualList } from '../ui/VirtualList';
 
@@ -14,10 +15,11 @@ const LEADING_ROW_COUNT = 4;
 interface ChapterListProps {
   ebook: EbookStructure;
   currentOffset: number;
+  isLocked(chapter: EbookChapter): boolean;
   onOpenChapter(chapter: EbookChapter): void;
 }
 
-export function ChapterList({ ebook, currentOffset, onOpenChapter }: ChapterListProps): ReactElement {
+export function ChapterList({ ebook, currentOffset, isLocked, onOpenChapter }: ChapterListProps): ReactElement {
   const currentIndex = findEbookChapter(ebook, currentOffset)?.index ?? -1;
 
   function renderChapter({ item: chapter }: { item: EbookChapter }): ReactElement {
@@ -29,7 +31,8 @@ export function ChapterList({ ebook, currentOffset, onOpenChapter }: ChapterList
         description={isCurrent ? 'Reading now' : undefined}
         value={chapter.isMainText ? `${Math.floor(convertOffsetToPercent(ebook, chapter.startOffset))}%` : undefined}
         color={isCurrent ? 'accent' : inactiveColor}
-        accessory={null}
+        accessory={isLocked(chapter) && <LockIcon />}
+        {...(isLocked(chapter) && { 'aria-label': `${chapter.name}, locked` })}
         style={{ paddingLeft: Math.min(chapter.depth, MAX_INDENT_DEPTH) * SPACING.lg }}
         onPress={() => onOpenChapter(chapter)}
       />

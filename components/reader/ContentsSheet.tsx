@@ -8,6 +8,7 @@ import { useTitleHighlights } from '@/hooks/reader/use-page-highlights';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { convertRecordToTarget, type EbookTitle, formatPosition } from '@/services/reader/reading-position';
+import { isTargetLocked } from '@/services/sample/sample-text';
 
 import { ChapterList } from './ChapterList';
 import { PassageRow } from './PassageRow';
@@ -96,6 +97,7 @@ export function ContentsSheet({ session, onClose }: { session: ReaderSession; on
         <ChapterList
           ebook={title.ebook}
           currentOffset={location?.offset ?? 0}
+          isLocked={({ cfi }) => isTargetLocked(title, { cfi }, 'jump')}
           onOpenChapter={({ cfi, startOffset }) => openTarget({ cfi, offset: startOffset }, 'jump')}
         />
       )}

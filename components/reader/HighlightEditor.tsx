@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Highlight } from '@/domain/sync/records';
 import { useAndroidBack } from '@/hooks/device/use-android-back';
-import { useHighlightMenu } from '@/hooks/reader/use-highlight-menu';
+import { type MenuSubject, useHighlightMenu } from '@/hooks/reader/use-highlight-menu';
+import { useAccountAction } from '@/hooks/sample/use-account-action';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { HighlightMenu } from './HighlightMenu';
@@ -20,6 +21,10 @@ export function HighlightEditor({ session, isFocused, onAsk }: HighlightEditorPr
   const { shareSheet, toasts } = useServices();
   const { subject, closeMenu, checkLength, saveHighlight, deleteHighlight } = useHighlightMenu(session);
   const [annotatedHighlight, setAnnotatedHighlight] = useState<Highlight>();
+  const applyColor = useAccountAction('highlight', saveHighlight);
+  const openNote = useAccountAction('note', (annotated: MenuSubject) =>
+    setAnnotatedHighlight(saveHighlight(annotated, {})),
+  );
   useAndroidBack(isFocused && subject !== null, closeMenu);
 
   if (annotatedHighlight) {
@@ -43,8 +48,8 @@ export function HighlightEditor({ session, isFocused, onAsk }: HighlightEditorPr
     <HighlightMenu
       bounds={subject.bounds}
       currentColor={subject.highlightId === null ? null : subject.fields.color}
-      onPickColor={(color) => checkLength(subject) && runAction(() => saveHighlight(subject, { color }))}
-      onNote={() => checkLength(subject) && runAction(() => setAnnotatedHighlight(saveHighlight(subject, {})))}
+      onPickColor={(color) => checkLength(subject) && runAction(() => applyColor(subject, { color }))}
+      onNote={() => checkLength(subject) && runAction(() => openNote(subject))}
       onDelete={() => runAction(() => deleteHighlight(subject))}
       onAsk={() => runAction(() => onAsk(subject.text))}
       onCopy={() => runAction(() => copyText(subject.text))}

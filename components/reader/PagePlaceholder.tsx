@@ -10,15 +10,7 @@ import { Column } from '../ui/Stack';
 
 const LINE_WIDTHS = ['100%', '96%', '100%', '92%', '58%', '100%', '94%', '100%', '97%', '100%', '40%'] as const;
 
-/** The loading and error states of the page. */
-export function PagePlaceholder({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
-  if (error) {
-    return (
-      <ScrollContent>
-        <ErrorState error={error} onRetry={onRetry} />
-      </ScrollContent>
-    );
-  }
+export function PageSkeleton(): ReactElement {
   return (
     <Column fill style={styles.page}>
       <Skeleton>
@@ -31,6 +23,18 @@ export function PagePlaceholder({ error, onRetry }: { error: unknown; onRetry():
       </Skeleton>
     </Column>
   );
+}
+
+/** The loading and error states of the page. */
+export function PagePlaceholder({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+  if (error) {
+    return (
+      <ScrollContent>
+        <ErrorState error={error} onRetry={onRetry} />
+      </ScrollContent>
+    );
+  }
+  return <PageSkeleton />;
 }
 
 const styles = StyleSheet.create({

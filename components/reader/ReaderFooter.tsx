@@ -10,6 +10,8 @@ import { useIsSliderLocked } from '@/hooks/reader/use-is-slider-locked';
 import { useReaderLocation } from '@/hooks/reader/use-reader-session';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { estimateChapterRemainingSec, getChapterName, getLocationPercent } from '@/services/reader/reading-position';
+import { getOpenSample } from '@/services/sample/edition';
+import { getReadableText } from '@/services/sample/sample-text';
 
 import { CollapsedBar, FooterBar } from './ReaderBar';
 import { ReaderVisitBar, ReturnControls } from './ReturnControls';
@@ -31,7 +33,7 @@ interface ReaderFooterProps extends ControlsVisibility {
 
 export function ReaderFooter({ session, areControlsShown, onShowControls, children }: ReaderFooterProps): ReactElement {
   const { title, page, position } = session;
-  const { ebook } = title;
+  const ebook = getReadableText(title);
   const location = useReaderLocation(session);
   const isVisiting = useStore(position.store, (state) => state.isVisiting);
   const isSliderLocked = useIsSliderLocked(session);
@@ -39,9 +41,10 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
   if (!location) return <FooterBar />;
 
   const percent = Math.floor(getLocationPercent(ebook, location));
-  const remainingText = `${formatDuration(estimateChapterRemainingSec(ebook, location.offset))} left in chapter`;
+  const percentUnit = getOpenSample(title) ? '% of sample' : '%';
+  const remainingText = `${formatDuration(estimateChapterRemainingSec(title.ebook, location.offset))} left in chapter`;
   if (!areControlsShown) {
-    const text = `${percent}% · ${remainingText}`;
+    const text = `${percent}${percentUnit} · ${remainingText}`;
     if (!isVisiting) return <CollapsedBar bar="footer" text={text} onPress={onShowControls} />;
     return (
       <FooterBar>
@@ -70,7 +73,7 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
           maximumValue={100}
           step={1}
           value={percent}
-          valueText={`${percent}%`}
+          valueText={`${percent}${percentUnit}`}
           style={[styles.slider, isSliderLocked && styles.locked]}
           onSlidingStart={setDraggedPercent}
           onValueChange={(value) => setDraggedPercent((current) => (current === null ? null : value))}
@@ -87,7 +90,11 @@ export function ReaderFooter({ session, areControlsShown, onShowControls, childr
             page.sendCommand({ type: 'turnPage', isForward: nativeEvent.actionName === 'nextPage' })
           }
         >
-          <Text isCompact variant="captionStrong">{`${draggedPercent ?? percent}%`}</Text>
+          <Text
+            isCompact
+            variant="captionStrong"
+            numberOfLines={1}
+          >{`${draggedPercent ?? percent}${percentUnit}`}</Text>
           <Text isCompact variant="footnote" color="secondaryText" numberOfLines={1}>
             {draggedPercent === null ? statusText : getChapterName(ebook, getOffset(draggedPercent))}
           </Text>

@@ -6,6 +6,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { convertOffsetToPercent } from '@/domain/reader/ebook-position';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { isAfterMainText } from '@/services/reader/reading-position';
+import { getReadableText } from '@/services/sample/sample-text';
 
 import { VisitButtons } from '../progress/VisitButtons';
 import { Icon } from '../ui/Icon';
@@ -20,7 +21,7 @@ interface SessionProps {
 /** Returns "62%", or null when there is no position to return to. */
 function useReturnPercentText({ title, position }: ReaderSession): string | null {
   const returnTarget = useStore(position.store, (state) => state.returnTarget);
-  return returnTarget && `${Math.floor(convertOffsetToPercent(title.ebook, returnTarget.offset))}%`;
+  return returnTarget && `${Math.floor(convertOffsetToPercent(getReadableText(title), returnTarget.offset))}%`;
 }
 
 function useCanContinue({ title, position }: ReaderSession): boolean {

@@ -7,6 +7,7 @@ import type { BookSearch } from '@/hooks/reader/use-book-search';
 import { useReaderTheme } from '@/hooks/reader/use-reader-theme';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { formatPosition, getChapterName } from '@/services/reader/reading-position';
+import { getOpenSample } from '@/services/sample/edition';
 
 import { PassageRow } from './PassageRow';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
@@ -27,6 +28,11 @@ const NO_MATCHES: EmptyStateProps = {
   title: 'Not in this book',
   message: 'Check the spelling, or try fewer words.',
 };
+const NO_SAMPLE_MATCHES: EmptyStateProps = {
+  icon: 'search',
+  title: 'Not in this sample',
+  message: 'Search covers the whole book once you unlock it.',
+};
 
 interface SearchSheetProps {
   session: ReaderSession;
@@ -34,9 +40,9 @@ interface SearchSheetProps {
   onClose(): void;
 }
 
-function EmptyResults({ text, matches }: BookSearch): ReactElement {
+function EmptyResults({ text, matches, isSample }: BookSearch & { isSample: boolean }): ReactElement {
   if (text.trim() === '') return <EmptyState {...PROMPT} />;
-  if (matches) return <EmptyState {...NO_MATCHES} />;
+  if (matches) return <EmptyState {...(isSample ? NO_SAMPLE_MATCHES : NO_MATCHES)} />;
   return (
     <Skeleton gap="md">
       <SkeletonBlock width="40%" />
@@ -48,6 +54,7 @@ function EmptyResults({ text, matches }: BookSearch): ReactElement {
 
 export function SearchSheet({ session, search, onClose }: SearchSheetProps): ReactElement {
   const { ebook } = session.title;
+  const isSample = getOpenSample(session.title) !== null;
   const { text, setText, matches = [] } = search;
   const { colors } = useReaderTheme();
 
@@ -68,13 +75,13 @@ export function SearchSheet({ session, search, onClose }: SearchSheetProps): Rea
         />
         {matches.length > 0 && (
           <Text role="status" variant="caption" color="secondaryText">
-            {`${matches.length === MAX_SEARCH_MATCH_COUNT ? 'The first ' : ''}${formatCount(matches.length, 'result')}`}
+            {`${matches.length === MAX_SEARCH_MATCH_COUNT ? 'The first ' : ''}${formatCount(matches.length, 'result')}${isSample ? ' in this sample' : ''}`}
           </Text>
         )}
       </FixedContent>
       <VirtualList
         data={matches}
-        ListEmptyComponent={<EmptyResults {...search} />}
+        ListEmptyComponent={<EmptyResults {...search} isSample={isSample} />}
         renderItem={({ item: match }) => (
           <PassageRow
             caption={formatPosition(convertOffsetToPercent(ebook, match.offset), getChapterName(ebook, match.offset))}

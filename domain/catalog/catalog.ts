@@ -32,6 +32,8 @@ export const catalogItemSchema = z.object({
   readingSec: z.number().default(0),
   /** The formats that anyone may sample. Empty for an unlisted item, and when the editor turned the sample off. */
   sampleFormats: z.array(sampleFormatSchema).default([]),
+  /** `sample.sectionIndex`, so that a list knows which section is free. Null until a sample has been cut. */
+  sampleSectionIndex: z.int().nullable().default(null),
   /** 0 for a title. */
   lessonCount: z.int(),
   minTier: z.partialRecord(contentFormatSchema, planSchema),

@@ -1,6 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { playSuccessHaptic } from '@/services/feedback/haptics';
 import { convertToLocation, type PlaybackSource } from '@/services/playback/playback-source';
+import { hasProgressBeyondSample } from '@/services/sample/edition';
 
 import { useClearCompletion } from '../progress/use-clear-completion';
 
@@ -17,7 +18,9 @@ export function useLessonCompletion(source: PlaybackSource): LessonCompletionAct
   return {
     markAsComplete() {
       // Saving the position makes this the course's most recent lesson, also for a member who only read it.
-      records.saveProgress(convertToLocation(source, playback.getPosition(source)));
+      if (!hasProgressBeyondSample(source.item, records.store.getState().progress)) {
+        records.saveProgress(convertToLocation(source, playback.getPosition(source)));
+      }
       records.setCompleted(source, true);
       playSuccessHaptic();
     },

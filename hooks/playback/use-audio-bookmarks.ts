@@ -11,6 +11,7 @@ import {
   type PlaybackSource,
 } from '@/services/playback/playback-source';
 
+import { useAccountAction } from '../sample/use-account-action';
 import { useAddRecord } from '../sync/use-add-record';
 import { useRecords } from '../sync/use-records';
 
@@ -27,7 +28,7 @@ export function useAudioBookmarks(source: PlaybackSource): Bookmark[] {
 /** Returns the action that bookmarks the current position of `source`. */
 export function useAddBookmark(source: PlaybackSource, sentences: readonly TimedSentence[]): () => void {
   const { playback, toasts } = useServices();
-  const addRecord = useAddRecord();
+  const addRecord = useAccountAction('bookmark', useAddRecord());
   const bookmarkPositionsSec = useAudioBookmarks(source).map((bookmark) => parsePosition(source, bookmark));
 
   return () => {

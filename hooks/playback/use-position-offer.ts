@@ -21,22 +21,22 @@ interface NewerEbookProgress {
   audioProgress: Progress | undefined;
 }
 
-function useNewerEbookProgress(itemId: string): NewerEbookProgress | null {
+function useNewerEbookProgress({ item, itemId }: PlaybackSource): NewerEbookProgress | null {
   const { records } = useServices();
   const [newerProgress, setNewerProgress] = useState<NewerEbookProgress | null>(null);
   useEffect(
     () =>
-      subscribeToNewerProgress(records, { itemId, itemType: 'audio' }, (progress) => {
+      subscribeToNewerProgress(records, { item, itemId, itemType: 'audio' }, (progress) => {
         const audioProgress = records.getProgress('audio', itemId);
         setNewerProgress(progress.itemType === 'ebook' ? { ebookProgress: progress, audioProgress } : null);
       }),
-    [records, itemId],
+    [records, item, itemId],
   );
   return newerProgress;
 }
 
 function useEbookOffer(source: PlaybackSource, syncMap: SyncMap = []): PositionOffer | null {
-  const newerProgress = useNewerEbookProgress(source.itemId);
+  const newerProgress = useNewerEbookProgress(source);
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed || !newerProgress) return null;
 

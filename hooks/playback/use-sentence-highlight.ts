@@ -7,6 +7,7 @@ import { findMarkerChapter } from '@/domain/reader/sync-map';
 import { MAX_HIGHLIGHT_TEXT_LENGTH, MAX_LABEL_LENGTH } from '@/domain/sync/records';
 import { createAudiobookSource } from '@/services/playback/playback-source';
 
+import { useAccountAction } from '../sample/use-account-action';
 import { useAddRecord } from '../sync/use-add-record';
 import { useRecords } from '../sync/use-records';
 
@@ -23,7 +24,7 @@ export function useIsSentenceHighlighted(titleId: string): (marker: SyncMarker) 
 /** Returns the action that saves the sentence just heard as an ordinary text highlight. */
 export function useHighlightSentence(title: Title, syncMap: SyncMap = []): () => void {
   const { playback, toasts } = useServices();
-  const addRecord = useAddRecord();
+  const addRecord = useAccountAction('highlight', useAddRecord());
   const isHighlighted = useIsSentenceHighlighted(title.id);
 
   function findSpokenMarker(): SyncMarker | undefined {

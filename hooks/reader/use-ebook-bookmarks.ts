@@ -6,7 +6,9 @@ import { isCfiVisible } from '@/domain/reader/cfi';
 import type { Bookmark } from '@/domain/sync/records';
 import type { ReaderSession } from '@/services/reader/reader-session';
 import { getChapterName, getLocationPercent } from '@/services/reader/reading-position';
+import type { NewRecord } from '@/services/sync/record-service';
 
+import { useAccountAction } from '../sample/use-account-action';
 import { useRecords } from '../sync/use-records';
 
 export function useEbookBookmarks(titleId: string): Bookmark[] {
@@ -24,10 +26,12 @@ export function usePageBookmark({ title, position }: ReaderSession): { isBookmar
     bookmarks.find((candidate) => location && isCfiVisible(candidate.position, location)),
   );
 
+  const addRecord = useAccountAction('bookmark', (fields: NewRecord) => records.addRecord(fields));
+
   function addBookmark(): void {
     const { location } = position.store.getState();
     if (!location) return;
-    records.addRecord({
+    addRecord({
       kind: 'bookmark',
       itemId: title.id,
       itemType: 'ebook',

@@ -17,7 +17,7 @@ import { usePageEvents } from './use-reader-session';
 import { useDeleteWithUndo } from '../sync/use-delete-with-undo';
 
 /** Selected text, or a tapped highlight. */
-interface MenuSubject {
+export interface MenuSubject {
   /** Null for text that is not highlighted yet. */
   highlightId: string | null;
   /** The selected or tapped words. */

@@ -3,6 +3,7 @@ import { isOfOtherVersion } from './record-anchors';
 import type { PlaybackService } from '../playback/playback-service';
 import { createAudiobookSource } from '../playback/playback-source';
 import { isPlaybackActive } from '../playback/playback-state';
+import { getOpenSample, getWholeItem } from '../sample/edition';
 import type { RecordService } from '../sync/record-service';
 
 interface PlaybackVersionDependencies {
@@ -30,13 +31,16 @@ export function followOpenVersion({ openVersions, playback, records }: PlaybackV
 
   function updateLoadedSource(): void {
     const state = playback.store.getState();
-    const title = state.status !== 'idle' && state.source.item.kind === 'title' ? state.source.item : undefined;
+    const item = state.status === 'idle' ? undefined : getWholeItem(state.source.item);
+    const title = item?.kind === 'title' ? item : undefined;
     const isActive = isPlaybackActive(state.status);
     openVersions.setPlayingTitle(isActive ? title : undefined);
 
     if (state.status !== 'idle') {
-      unloadedTitleId = title && !isActive && isOutdated(title.id, title.contentVersion) ? title.id : null;
-      if (unloadedTitleId) playback.stopPlayback();
+      const shouldUnload = title !== undefined && !isActive && isOutdated(title.id, title.contentVersion);
+      // A sample is not restored, because the server moves positions only in a format that the plan includes.
+      unloadedTitleId = shouldUnload && !getOpenSample(state.source.item) ? title.id : null;
+      if (shouldUnload) playback.stopPlayback();
     }
     previousProgressById = records.store.getState().progress;
 

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { canAccessFormat } from '@/domain/billing/entitlements';
 import { parseFileKey } from '@/domain/media/media';
+import { parseSampleKey } from '@/domain/sample/sample-files';
 
 import type { MediaStore } from './media-store';
 import { trimCache } from './trim-cache';
@@ -115,6 +116,8 @@ export class ContentFiles {
 
   /** Whether the stored entitlements cover `fileKey`, so that a cached copy may be opened without the server. */
   private isEntitledOffline(fileKey: string): boolean {
+    if (parseSampleKey(fileKey)) return true;
+
     const { downloads, itemCache } = this.dependencies;
     const entitlements = downloads.getOfflineEntitlements();
     const keyParts = parseFileKey(fileKey);

@@ -1,10 +1,11 @@
 import { createMediaUrlEndpoint, type SignedUrl } from '@/domain/media/media';
+import { createSampleUrlEndpoint, parseSampleKey } from '@/domain/sample/sample-files';
 
 import type { ApiClient } from '../api/api-client';
 import type { FilePath } from '../files/file-store';
 import type { FileTransfer, FileTransferOptions } from '../files/transfer-file';
 
-/** The catalog's private files. Both methods throw `ApiError` for a refusal and `NetworkError` when offline. */
+/** The catalog's files and samples. Both methods throw `ApiError` for a refusal and `NetworkError` when offline. */
 export interface MediaStore {
   getSignedUrl(fileKey: string): Promise<SignedUrl>;
   /** Resolves to the path of the fetched file, which the caller moves to its destination. */
@@ -15,7 +16,9 @@ export type MediaStoreFactory = (dependencies: { api: ApiClient; transferFile: F
 
 export const createMediaStore: MediaStoreFactory = ({ api, transferFile }) => {
   function getSignedUrl(fileKey: string): Promise<SignedUrl> {
-    return api.sendRequest(createMediaUrlEndpoint, { body: { fileKey } });
+    return api.sendRequest(parseSampleKey(fileKey) ? createSampleUrlEndpoint : createMediaUrlEndpoint, {
+      body: { fileKey },
+    });
   }
 
   return {

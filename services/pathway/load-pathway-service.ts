@@ -63,7 +63,7 @@ async function adoptGuestSeasons(guestTable: RecordTable, table: RecordTable, no
     ...pastSeasons.map((season) => ({ ...season.pathway, archive: buildArchive(season, {}) })),
     { ...currentPathway, needsConfirmation: true, createdAt: getNextCreationTime(guestPathways, nowMs) },
   ];
-  if (await table.importRecords(pathways)) await guestTable.deleteAllRows();
+  if (await table.importRecords(pathways)) await guestTable.deleteRowsOfKinds(['pathway']);
 }
 
 /** For a member it also takes over the guest's seasons and answers, so that no later account sees them. */

@@ -1,17 +1,23 @@
 import { z } from 'zod';
-
-import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { shallow } from 'zustand/shallow';
 
 import type { PlaybackService } from './playback-service';
-import { createAudiobookSource, createLessonSource, type PlaybackSource } from './playback-source';
+import { findSource, type PlaybackSource } from './playback-source';
 import type { ItemCache } from '../catalog/item-cache';
 import type { DownloadService } from '../downloads/download-service';
+import { createSampleEdition, getOpenSample } from '../sample/edition';
 import { loadPersistedStore } from '../storage/persisted-store';
 import type { StorageNamespace } from '../storage/storage-namespace';
 
+const STORAGE_NAME = 'lastPlaybackSource';
+
 /** `itemId` is null when no unfinished source is loaded. */
-const sourceIdsSchema = z.object({ itemId: z.string().nullable(), courseId: z.string().nullable() });
-const NO_SOURCE_IDS = { itemId: null, courseId: null };
+const sourceIdsSchema = z.object({
+  itemId: z.string().nullable(),
+  courseId: z.string().nullable(),
+  isSample: z.boolean().default(false),
+});
+const NO_SOURCE_IDS = { itemId: null, courseId: null, isSample: false };
 
 interface LastSourceDependencies {
   downloads: DownloadService;
@@ -20,10 +26,8 @@ interface LastSourceDependencies {
   storage: StorageNamespace;
 }
 
-function findSource(item: TitleOrCourse, itemId: string): PlaybackSource | undefined {
-  if (item.kind === 'title') return item.hasAudio ? createAudiobookSource(item) : undefined;
-  const lesson = item.lessons.find(({ id }) => id === itemId);
-  return lesson && createLessonSource(item, lesson);
+function getSourceIds({ item, itemId, courseId }: PlaybackSource): z.infer<typeof sourceIdsSchema> {
+  return { itemId, courseId, isSample: getOpenSample(item) !== null };
 }
 
 /**
@@ -32,18 +36,23 @@ function findSource(item: TitleOrCourse, itemId: string): PlaybackSource | undef
  */
 export async function persistLastSource(dependencies: LastSourceDependencies): Promise<() => void> {
   const { downloads, itemCache, playback, storage } = dependencies;
-  const store = await loadPersistedStore(storage, 'lastPlaybackSource', sourceIdsSchema, NO_SOURCE_IDS);
+  const store = await loadPersistedStore(storage, STORAGE_NAME, sourceIdsSchema, NO_SOURCE_IDS);
   const storedIds = store.getState();
 
   if (storedIds.itemId !== null) {
     const catalogItemId = storedIds.courseId ?? storedIds.itemId;
     const item = downloads.getDownloadedItem(catalogItemId) ?? itemCache.detailStore.getState().get(catalogItemId);
-    const source = item && findSource(item, storedIds.itemId);
+    const source = item && findSource(storedIds.isSample ? createSampleEdition(item) : item, storedIds.itemId);
     if (source) playback.restoreSource(source);
   }
 
   return playback.store.subscribe((state) => {
-    const { itemId, courseId } = state.status === 'idle' || state.status === 'finished' ? NO_SOURCE_IDS : state.source;
-    if (itemId !== store.getState().itemId) store.setState({ itemId, courseId });
+    const sourceIds =
+      state.status === 'idle' || state.status === 'finished' ? NO_SOURCE_IDS : getSourceIds(state.source);
+    if (!shallow(sourceIds, store.getState())) store.setState(sourceIds);
   });
+}
+
+export async function deleteLastSource(storage: StorageNamespace): Promise<void> {
+  await storage.deleteValue(STORAGE_NAME);
 }

@@ -4,7 +4,7 @@ import type { Progress } from '@/domain/sync/records';
 
 import type { AudioEngine } from './audio-engine';
 import { DEFAULT_RATE, isLongJump, rateSchema } from './playback-settings';
-import { getResumePosition, getStoredPosition, type PlaybackSource } from './playback-source';
+import { getResumePosition, getStoredPosition, type PlaybackSource, selectPlayablePosition } from './playback-source';
 import { isPlaybackActive, type PlaybackState, selectSourceState, type SourcePosition } from './playback-state';
 import { PlaybackVisit } from './playback-visit';
 import { ProgressRecorder } from './progress-recorder';
@@ -95,12 +95,12 @@ export class PlaybackService {
 
     this.prepareSource(source);
     const requestedSec = startSec ?? this.getPosition(source);
-    const position = { source, positionSec: requestedSec < source.durationSec ? requestedSec : 0 };
+    const position = { source, positionSec: selectPlayablePosition(source, requestedSec) };
     if (startSec === undefined) {
       if (!state || state.status === 'finished') this.progress.setBaseline(position.positionSec);
       return this.player.resumeAtPosition(position);
     }
-    if (this.getListeningPosition(source) > 0) this.offerUndo(position);
+    if (this.getListeningPosition(source) > source.startSec) this.offerUndo(position);
     this.visit.endVisit();
     this.player.saveAndMove(position, true);
   }
@@ -110,14 +110,14 @@ export class PlaybackService {
     this.player.flushRecords();
     this.prepareSource(source);
     this.visit.startVisit();
-    this.player.moveToPosition({ source, positionSec: startSec < source.durationSec ? startSec : 0 }, true);
+    this.player.moveToPosition({ source, positionSec: selectPlayablePosition(source, startSec) }, true);
   }
 
   /** Makes the visited position the stored one. */
   continueFromVisit(): void {
     const state = this.store.getState();
     if (state.status === 'idle' || !this.visit.isVisiting()) return;
-    if (this.getListeningPosition(state.source) > 0) this.offerUndo(state);
+    if (this.getListeningPosition(state.source) > state.source.startSec) this.offerUndo(state);
     this.visit.endVisit();
     this.progress.savePosition(state);
     if (!isPlaybackActive(state.status)) this.progress.recordPause(state);
@@ -161,7 +161,7 @@ export class PlaybackService {
 
   /** Keeps playing or stays paused. A long jump ends a visit. For a source that is not loaded it only stores. */
   seekToPosition(source: PlaybackSource, positionSec: number): void {
-    const position = { source, positionSec: clampNumber(positionSec, 0, source.durationSec) };
+    const position = { source, positionSec: clampNumber(positionSec, source.startSec, source.durationSec) };
     const isWithinVisit = this.isVisiting(source) && !isLongJump(this.getPosition(source), position.positionSec);
     if (!isWithinVisit) {
       this.offerUndo(position);

@@ -13,6 +13,7 @@ import type { Progress } from '@/domain/sync/records';
 
 import { convertToBookPosition, convertToChapterPosition } from './audio-position';
 import { isOfOtherVersion } from '../anchors/record-anchors';
+import { type Edition, getOpenSample, isBeyondSample } from '../sample/edition';
 
 /** One audio file: a chapter of an audiobook, or a lesson's narration. */
 export type Track = Pick<AudioChapter, 'name' | 'audioKey' | 'durationSec'>;
@@ -21,8 +22,11 @@ export type Track = Pick<AudioChapter, 'name' | 'audioKey' | 'durationSec'>;
 export interface PlaybackSource extends Pick<Progress, 'itemId' | 'courseId'> {
   itemType: 'audio' | 'lesson';
   /** The title, or the lesson's course. */
-  item: TitleOrCourse;
+  item: Edition;
   tracks: readonly Track[];
+  /** The first second that plays. Only a sample that follows other tracks starts after 0. */
+  startSec: number;
+  /** The last second that plays. */
   durationSec: number;
   /** The file key of the sync map or the transcript. */
   timedTextKey: string | null;
@@ -36,13 +40,67 @@ export interface LocatedTrack extends Track {
 export function createAudiobookSource(title: Title): PlaybackSource {
   const { audioChapters: tracks, syncMapKey: timedTextKey } = title;
   const durationSec = calculateTotalDurationSec(tracks);
-  return { itemType: 'audio', itemId: title.id, courseId: null, item: title, tracks, durationSec, timedTextKey };
+  const startSec = getOpenSample(title)?.audio?.startSec ?? 0;
+  return {
+    itemType: 'audio',
+    itemId: title.id,
+    courseId: null,
+    item: title,
+    tracks,
+    startSec,
+    durationSec,
+    timedTextKey,
+  };
 }
 
 export function createLessonSource(course: Course, lesson: Lesson): PlaybackSource {
   const { id, name, narrationKey, transcriptKey: timedTextKey, durationSec } = lesson;
   const tracks = [{ name, audioKey: narrationKey, durationSec }];
-  return { itemType: 'lesson', itemId: id, courseId: course.id, item: course, tracks, durationSec, timedTextKey };
+  return {
+    itemType: 'lesson',
+    itemId: id,
+    courseId: course.id,
+    item: course,
+    tracks,
+    startSec: 0,
+    durationSec,
+    timedTextKey,
+  };
+}
+
+/** `itemId` names the title itself, or a lesson of the course. */
+export function findSource(item: TitleOrCourse, itemId: string): PlaybackSource | undefined {
+  if (item.kind === 'title') return item.audioChapters.length > 0 ? createAudiobookSource(item) : undefined;
+  const lesson = item.lessons.find(({ id }) => id === itemId);
+  return lesson && createLessonSource(item, lesson);
+}
+
+export function getSourceFormat({ itemType }: PlaybackSource): 'audio' | 'course' {
+  return itemType === 'audio' ? 'audio' : 'course';
+}
+
+/** False for a sample lesson, which is the whole lesson. */
+export function isAudiobookSample({ item, itemType }: PlaybackSource): boolean {
+  return itemType === 'audio' && getOpenSample(item) !== null;
+}
+
+/** Returns the audiobook or the lesson that a sample is taken from, and any other source unchanged. */
+export function getWholeSource(source: PlaybackSource): PlaybackSource {
+  const { wholeItem } = source.item;
+  return (wholeItem && findSource(wholeItem, source.itemId)) ?? source;
+}
+
+function isPlayable({ startSec, durationSec }: PlaybackSource, positionSec: number): boolean {
+  return positionSec >= startSec && positionSec < durationSec;
+}
+
+export function isPositionLocked(source: PlaybackSource, positionSec: number): boolean {
+  return isAudiobookSample(source) && !isPlayable(source, positionSec);
+}
+
+/** Returns the start of `source` for a position that does not play, such as its end. */
+export function selectPlayablePosition(source: PlaybackSource, positionSec: number): number {
+  return isPlayable(source, positionSec) ? positionSec : source.startSec;
 }
 
 export function isSameSource(left: PlaybackSource, right: Pick<Progress, 'itemType' | 'itemId'>): boolean {
@@ -66,10 +124,11 @@ export function getTrackRemainingSec(source: PlaybackSource, positionSec: number
 
 /** Returns the fields that locate a progress record or a bookmark. */
 export function convertToLocation(
-  { item, itemId, itemType, courseId, durationSec }: PlaybackSource,
+  source: PlaybackSource,
   positionSec: number,
 ): Pick<Progress, 'itemId' | 'itemType' | 'courseId' | 'position' | 'percent' | 'contentVersion'> {
-  const percent = clampNumber((positionSec / durationSec) * 100, 0, 100);
+  const { item, itemId, itemType, courseId } = source;
+  const percent = clampNumber((positionSec / getWholeSource(source).durationSec) * 100, 0, 100);
   const contentVersion = itemType === 'audio' ? item.contentVersion : undefined;
   return { itemId, itemType, courseId, position: String(positionSec), percent, contentVersion };
 }
@@ -79,20 +138,21 @@ export function parsePosition(
   source: PlaybackSource,
   location: Pick<Progress, 'position' | 'percent' | 'contentVersion'>,
 ): number {
-  if (isOfOtherVersion(location, source.item)) return (location.percent / 100) * source.durationSec;
-  return clampNumber(Number(location.position) || 0, 0, source.durationSec);
+  const { durationSec } = getWholeSource(source);
+  if (isOfOtherVersion(location, source.item)) return (location.percent / 100) * durationSec;
+  return clampNumber(Number(location.position) || 0, 0, durationSec);
 }
 
 /** As `parsePosition`, but a record at 100 percent is at the end, whatever its `position`. */
 export function getStoredPosition(source: PlaybackSource, progress: Progress | undefined): number {
-  if (!progress) return 0;
-  return progress.percent >= 100 ? source.durationSec : parsePosition(source, progress);
+  if (!progress || isBeyondSample(source.item, progress)) return source.startSec;
+  if (progress.percent >= 100) return source.durationSec;
+  return clampNumber(parsePosition(source, progress), source.startSec, source.durationSec);
 }
 
 /** A source that was played to its end starts again. */
 export function getResumePosition(source: PlaybackSource, progress: Progress | undefined): number {
-  const positionSec = getStoredPosition(source, progress);
-  return positionSec < source.durationSec ? positionSec : 0;
+  return selectPlayablePosition(source, getStoredPosition(source, progress));
 }
 
 /** The line under a track's name. */

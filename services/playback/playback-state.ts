@@ -1,4 +1,5 @@
 import { isSameSource, type PlaybackSource } from './playback-source';
+import { getOpenSample } from '../sample/edition';
 
 export interface SourcePosition {
   source: PlaybackSource;
@@ -16,7 +17,8 @@ export function isPlaybackActive(status: PlaybackStatus): boolean {
   return status === 'playing' || status === 'buffering';
 }
 
-/** Returns null unless `source` is the loaded one. */
+/** Returns null unless `source` is the loaded one. A sample and its whole item are different sources. */
 export function selectSourceState(state: PlaybackState, source: PlaybackSource): LoadedState | null {
-  return state.status !== 'idle' && isSameSource(state.source, source) ? state : null;
+  if (state.status === 'idle' || !isSameSource(state.source, source)) return null;
+  return Boolean(getOpenSample(state.source.item)) === Boolean(getOpenSample(source.item)) ? state : null;
 }

@@ -1,4 +1,4 @@
-import { convertToLocation } from './playback-source';
+import { convertToLocation, isAudiobookSample } from './playback-source';
 import type { SourcePosition } from './playback-state';
 import type { PlaybackVisit } from './playback-visit';
 import { MAX_REWIND_SEC } from './rewind-rules';
@@ -72,8 +72,12 @@ export class ProgressRecorder {
 
   /** Also for a source that is not loaded. */
   writeProgress({ source, positionSec }: SourcePosition): void {
-    const completed = positionSec >= source.durationSec;
-    this.dependencies.progressWriter.saveProgress({ ...convertToLocation(source, positionSec), completed });
+    const completed = positionSec >= source.durationSec && !isAudiobookSample(source);
+    this.dependencies.progressWriter.saveProgress({
+      ...convertToLocation(source, positionSec),
+      completed,
+      edition: source.item,
+    });
   }
 
   private getDistanceSec({ positionSec }: SourcePosition): number {

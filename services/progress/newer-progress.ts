@@ -1,16 +1,17 @@
 import { hasPosition, type Progress } from '@/domain/sync/records';
 
 import { findNewestTitleProgress } from './progress-summary';
+import { type Edition, isBeyondSample } from '../sample/edition';
 import type { RecordService } from '../sync/record-service';
 
 /**
  * Calls `listener` with each record that is newer than this device's position in the given format: that format's
  * progress from another device, or the progress of the title's other format, which may already be the newest.
- * Returns the function that unsubscribes.
+ * Progress beyond a sample edition is left out. Returns the function that unsubscribes.
  */
 export function subscribeToNewerProgress(
   records: RecordService,
-  { itemId, itemType }: Pick<Progress, 'itemId' | 'itemType'>,
+  { item, itemId, itemType }: Pick<Progress, 'itemId' | 'itemType'> & { item: Edition },
   listener: (progress: Progress) => void,
 ): () => void {
   function findOtherFormatProgress(): Progress | undefined {
@@ -18,8 +19,12 @@ export function subscribeToNewerProgress(
     return newest && newest.itemType !== itemType && hasPosition(newest) ? newest : undefined;
   }
 
+  function reportProgress(progress: Progress): void {
+    if (!isBeyondSample(item, progress)) listener(progress);
+  }
+
   const initialProgress = findOtherFormatProgress();
-  if (initialProgress) listener(initialProgress);
+  if (initialProgress) reportProgress(initialProgress);
 
   return records.store.subscribe((_state, previous) => {
     const ownFormatProgress = records.getProgress(itemType, itemId);
@@ -28,7 +33,7 @@ export function subscribeToNewerProgress(
         ? ownFormatProgress
         : undefined;
     for (const progress of [remoteProgress, findOtherFormatProgress()]) {
-      if (progress && progress.updatedAt !== previous.progress.get(progress.id)?.updatedAt) listener(progress);
+      if (progress && progress.updatedAt !== previous.progress.get(progress.id)?.updatedAt) reportProgress(progress);
     }
   });
 }

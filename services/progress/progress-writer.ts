@@ -1,5 +1,9 @@
+import { type Edition, getOpenSample, hasProgressBeyondSample } from '../sample/edition';
 import type { ProgressUpdate, RecordService } from '../sync/record-service';
 import type { SyncService } from '../sync/sync-service';
+
+/** `edition` is the title or course in which the position was reached. */
+type EditionUpdate = ProgressUpdate & { edition: Edition };
 
 interface ProgressWriterDependencies {
   records: RecordService;
@@ -12,7 +16,7 @@ interface ProgressWriterDependencies {
  */
 export class ProgressWriter {
   private isPullInFlight = false;
-  private deferredUpdate: ProgressUpdate | null = null;
+  private deferredUpdate: EditionUpdate | null = null;
 
   constructor(private readonly dependencies: ProgressWriterDependencies) {}
 
@@ -28,12 +32,12 @@ export class ProgressWriter {
   }
 
   /** Writes `update` at once, also during the pull. */
-  saveProgress(update: ProgressUpdate): void {
+  saveProgress(update: EditionUpdate): void {
     this.deferUpdate(update);
     this.saveDeferredUpdate();
   }
 
-  saveProgressAfterPull(update: ProgressUpdate): void {
+  saveProgressAfterPull(update: EditionUpdate): void {
     this.deferUpdate(update);
     if (!this.isPullInFlight) this.saveDeferredUpdate();
   }
@@ -44,12 +48,23 @@ export class ProgressWriter {
     void this.dependencies.sync.flushPendingRecords();
   }
 
-  private deferUpdate(update: ProgressUpdate): void {
+  private deferUpdate(update: EditionUpdate): void {
     this.deferredUpdate = { ...update, completed: update.completed || this.deferredUpdate?.completed };
   }
 
   private saveDeferredUpdate(): void {
-    if (this.deferredUpdate) this.dependencies.records.saveProgress(this.deferredUpdate);
+    if (!this.deferredUpdate) return;
+    const { edition, ...update } = this.deferredUpdate;
+    if (this.canWrite(edition)) this.dependencies.records.saveProgress(update);
     this.deferredUpdate = null;
+  }
+
+  /** A sample never replaces a position beyond it, which is unknown until the first sync is done. */
+  private canWrite(edition: Edition): boolean {
+    const { records, sync } = this.dependencies;
+    if (!getOpenSample(edition)) return true;
+    return (
+      sync.store.getState().firstSync === 'done' && !hasProgressBeyondSample(edition, records.store.getState().progress)
+    );
   }
 }

@@ -13,7 +13,6 @@ import type { Progress } from '@/domain/sync/records';
 import type { PageConnection } from './page-connection';
 import { ReaderVisit } from './reader-visit';
 import {
-  convertRecordToTarget,
   type EbookTitle,
   getLocationPercent,
   isAfterMainText,
@@ -24,6 +23,8 @@ import {
 } from './reading-position';
 import { subscribeToNewerProgress } from '../progress/newer-progress';
 import type { ProgressWriter } from '../progress/progress-writer';
+import { getOpenSample } from '../sample/edition';
+import { findOpeningPosition, isTargetLocked } from '../sample/sample-text';
 import type { ReadonlyStore } from '../storage/readonly-store';
 import type { RecordService } from '../sync/record-service';
 
@@ -48,6 +49,8 @@ interface PositionState {
   /** A newer position from the audiobook or from another device. */
   offeredProgress: Progress | null;
   isEndShown: boolean;
+  /** Where the member tried to go outside a sample: a target, or past its last page. */
+  lockedTarget: ReaderTarget | 'sampleEnd' | null;
 }
 
 /** Decides where the Reader goes and which of its locations become the reading position. */
@@ -58,6 +61,7 @@ export class PositionTracker {
     returnTarget: null,
     offeredProgress: null,
     isEndShown: false,
+    lockedTarget: null,
   }));
   readonly store: ReadonlyStore<PositionState> = this.state;
 
@@ -71,10 +75,7 @@ export class PositionTracker {
 
   constructor(private readonly dependencies: PositionTrackerDependencies) {
     const { records, title } = dependencies;
-    const progress = records.getProgress('ebook', title.id);
-    this.readingPosition = progress
-      ? convertRecordToTarget(title, progress)
-      : { offset: title.ebook.mainTextStartOffset };
+    this.readingPosition = findOpeningPosition(title, records.getProgress('ebook', title.id));
     this.navigation = { target: this.readingPosition, cause: 'resume' };
   }
 
@@ -84,7 +85,7 @@ export class PositionTracker {
     const unsubscribeFromPage = page.subscribeToEvents((event) => this.handleEvent(event));
     const unsubscribeFromRecords = subscribeToNewerProgress(
       records,
-      { itemId: title.id, itemType: 'ebook' },
+      { item: title, itemId: title.id, itemType: 'ebook' },
       (progress) => this.handleNewerProgress(progress),
     );
     return () => {
@@ -117,6 +118,7 @@ export class PositionTracker {
 
   /** A `visit` keeps the reading position. A `jump` moves it and can be undone. */
   goToTarget(target: ReaderTarget, cause: 'visit' | 'jump'): void {
+    if (isTargetLocked(this.dependencies.title, target, cause)) return this.state.setState({ lockedTarget: target });
     if (cause === 'jump') this.prepareJump(target);
     this.isLastMoveBySlider = false;
     this.dismissOffer();
@@ -153,7 +155,7 @@ export class PositionTracker {
   }
 
   dismissEnd(): void {
-    this.state.setState({ isEndShown: false });
+    this.state.setState({ isEndShown: false, lockedTarget: null });
   }
 
   private prepareJump(target: ReaderTarget): void {
@@ -177,7 +179,7 @@ export class PositionTracker {
     if (progress.itemType === 'audio' || this.hasLocalMove) return this.state.setState({ offeredProgress: progress });
 
     this.dismissOffer();
-    this.readingPosition = convertRecordToTarget(this.dependencies.title, progress);
+    this.readingPosition = findOpeningPosition(this.dependencies.title, progress);
     if (this.visit || this.navigation.cause === 'visit') this.setReturnTarget(this.readingPosition);
     else this.sendNavigation({ target: this.readingPosition, cause: 'resume' });
   }
@@ -250,6 +252,9 @@ export class PositionTracker {
   private handleBookEnd(): void {
     const { title, records } = this.dependencies;
     const { location } = this.store.getState();
+    if (location && getOpenSample(title) && !isAfterMainText(title.ebook, location)) {
+      return this.state.setState({ lockedTarget: 'sampleEnd' });
+    }
     if (!location || this.visit) return;
     if (isLastMainTextPage(title.ebook, location)) this.showEnd(location);
     else if (records.getProgress('ebook', title.id)?.completed) this.state.setState({ isEndShown: true });
@@ -268,6 +273,7 @@ export class PositionTracker {
     if (this.store.getState().offeredProgress?.itemType === 'audio') this.dismissOffer();
     const percent = getLocationPercent(title.ebook, location);
     progressWriter.saveProgressAfterPull({
+      edition: title,
       itemId: title.id,
       itemType: 'ebook',
       contentVersion: title.contentVersion,

@@ -1,6 +1,6 @@
 import type { EbookStructure, Title } from '@/domain/catalog/catalog';
 import { formatPercent } from '@/domain/common/format';
-import { calculateSum } from '@/domain/common/math';
+import { calculateSum, clampNumber } from '@/domain/common/math';
 import { truncateText } from '@/domain/common/text';
 import { findSentenceIndex, type SyncMap } from '@/domain/media/timed-text';
 import { isCfiVisible } from '@/domain/reader/cfi';
@@ -15,10 +15,11 @@ import { findMarkerAtCfi } from '@/domain/reader/sync-map';
 import { MAX_LABEL_LENGTH, type Progress } from '@/domain/sync/records';
 
 import { isOfOtherVersion } from '../anchors/record-anchors';
+import { type Edition, getOpenSample } from '../sample/edition';
 
 const LONG_JUMP_CHARACTER_COUNT = 500;
 
-export type EbookTitle = Title & { epubKey: string; ebook: EbookStructure };
+export type EbookTitle = Edition<Title> & { epubKey: string; ebook: EbookStructure };
 
 /** `cfi` is absent at the start of an unread book. */
 export interface ReadingPosition {
@@ -76,7 +77,9 @@ export function convertAudioToTarget(title: EbookTitle, syncMap: SyncMap, positi
     Math.min(100, (positionSec / Math.max(1, title.durationSec)) * 100),
   );
   const marker = syncMap[Math.max(0, findSentenceIndex(syncMap, positionSec))];
-  return marker ? { cfi: marker.cfiRange, offset, isMarked: true } : { offset };
+  if (marker) return { cfi: marker.cfiRange, offset, isMarked: true };
+  const sample = getOpenSample(title)?.ebook;
+  return { offset: sample ? clampNumber(offset, sample.startOffset, sample.endOffset - 1) : offset };
 }
 
 /** The inverse of `convertAudioToTarget`. */

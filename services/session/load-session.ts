@@ -34,6 +34,8 @@ import { LearningTimeService } from '../progress/learning-time-service';
 import { createReaderSession } from '../reader/reader-session';
 import { loadReminderService } from '../reminder/reminder-service';
 import { loadKeyIdeaCache } from '../review/key-idea-cache';
+import { GuestProgress } from '../sample/guest-progress';
+import { replaceUnlockedSample } from '../sample/unlocked-sample';
 import { RecordService } from '../sync/record-service';
 import { RecordTable } from '../sync/record-table';
 import { SyncService } from '../sync/sync-service';
@@ -72,6 +74,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     table.loadRows(),
   ]);
   const sync = new SyncService({ api, clock, deviceStatus, logger, serverClock, table });
+  const guestProgress = new GuestProgress({ guestStorage, sync, table });
   const { progress } = table.store.getState();
   itemCache.deleteDetailsExcept([...selectContinueLearningIds(progress.values()), ...listStartedCourseIds(progress)]);
   keyIdeas.deleteKeyIdeasExcept([...getFinishedTitleIds(progress.values()), ...listCompletionCandidateIds(progress)]);
@@ -81,6 +84,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     registerCleanup(() => queryClient.removeQueries({ queryKey: queryKeys.getMemberKey() }));
     registerCleanup(account.startRefreshing());
     registerCleanup(sync.startSyncing());
+    await guestProgress.adoptRecords();
   }
 
   // Files
@@ -177,6 +181,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   registerCleanup(failStalledStreams({ clock, deviceStatus, playback }));
   registerCleanup(resumeOnReconnection({ clock, deviceStatus, playback }));
   registerCleanup(retryOnAccountChange(account, playback));
+  registerCleanup(replaceUnlockedSample(account, playback));
   registerCleanup(remoteAudioPosition.startFollowing());
   registerCleanup(await reminders.startScheduling());
   registerCleanup(pathways.startFollowingRecords());
@@ -199,6 +204,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
       createReaderSession({ contentFiles, deviceStatus, fileStore, logger, playback, records, sync }, title),
     downloads,
     drafts,
+    guestProgress,
     itemCache,
     keyIdeas,
     learningTime,

@@ -29,6 +29,7 @@ import type { ReaderSettingsService } from '../reader/reader-settings-service';
 import type { EbookTitle } from '../reader/reading-position';
 import type { ReminderService } from '../reminder/reminder-service';
 import type { KeyIdeaCache } from '../review/key-idea-cache';
+import type { GuestProgress } from '../sample/guest-progress';
 import type { RecordService } from '../sync/record-service';
 import type { ServerClock } from '../sync/server-clock';
 import type { SyncService } from '../sync/sync-service';
@@ -75,6 +76,7 @@ export interface SessionServices {
   createReaderSession(title: EbookTitle): ReaderSession;
   downloads: DownloadService;
   drafts: DraftService;
+  guestProgress: GuestProgress;
   itemCache: ItemCache;
   keyIdeas: KeyIdeaCache;
   learningTime: LearningTimeService;

@@ -85,8 +85,9 @@ export class RecordShards {
     return isWritten;
   }
 
-  async deleteShards(): Promise<void> {
-    await Promise.all([...this.rowsByShardName.keys()].map((name) => this.storage.deleteValue(SHARD_PREFIX + name)));
+  async deleteShards(kinds: readonly string[]): Promise<void> {
+    const names = [...this.rowsByShardName.keys()].filter((name) => kinds.some((kind) => name.startsWith(`${kind}:`)));
+    await Promise.all(names.map((name) => this.storage.deleteValue(SHARD_PREFIX + name)));
   }
 
   private indexRow(row: RecordRow, shardName: string): void {

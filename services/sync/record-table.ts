@@ -96,9 +96,9 @@ export class RecordTable {
     return this.shards.writeDirtyShards();
   }
 
-  /** Deletes every stored row. The table is not used afterwards. */
-  deleteAllRows(): Promise<void> {
-    return this.shards.deleteShards();
+  /** Deletes the stored rows of `kinds`. The table is not used afterwards. */
+  deleteRowsOfKinds(kinds: readonly RecordKind[]): Promise<void> {
+    return this.shards.deleteShards(kinds);
   }
 
   /** The stored cursor never passes records that failed to be stored. */

@@ -19,6 +19,7 @@ const ITEM_DEFAULTS = {
   isSampleEnabled: true,
   sample: null,
   sampleFormats: [],
+  sampleSectionIndex: null,
 };
 
 /** A title in both formats, with three chapters of 1,000 characters and 60 seconds each. */
@@ -126,7 +127,7 @@ export function buildTitleWithSample(overrides: Partial<Title> = {}): Title {
     course: null,
     bytesByFileKey: { [epubKey]: 1000, [audioKey]: 1000 },
   };
-  return buildTitle({ sample, sampleFormats: ['ebook', 'audio'], ...overrides });
+  return buildTitle({ sample, sampleFormats: ['ebook', 'audio'], sampleSectionIndex: 0, ...overrides });
 }
 
 /** A course whose sample is its first lesson. */
@@ -145,7 +146,7 @@ export function buildCourseWithSample(overrides: Partial<Course> = {}): Course {
     course: { lessonId: `${id}-lesson-1`, ...fileKeys },
     bytesByFileKey: Object.fromEntries(Object.values(fileKeys).map((key) => [key, 1000])),
   };
-  return buildCourse({ sample, sampleFormats: ['course'], ...overrides });
+  return buildCourse({ sample, sampleFormats: ['course'], sampleSectionIndex: 0, ...overrides });
 }
 
 export function buildAccount(overrides: Partial<Account> = {}): Account {

@@ -6,6 +6,7 @@ import type { Author, TitleOrCourse } from '@/domain/catalog/catalog';
 import { listSections } from '@/domain/catalog/sections';
 import type { AnchoredGuide } from '@/domain/guide/anchored-guide';
 import { createMediaUrlEndpoint, MEDIA_URL_LIFETIME_SEC } from '@/domain/media/media';
+import { createSampleUrlEndpoint } from '@/domain/sample/sample-files';
 import type { StorefrontDefinition } from '@/domain/storefront/storefront-definition';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { syncEndpoint } from '@/domain/sync/sync';
@@ -54,11 +55,13 @@ export class FakeServer {
       deletedUids: body.uids.filter((uid) => this.deletedUids.includes(uid)),
     }));
     this.setHandler(syncEndpoint, ({ uid, body }) => syncRecords(this.getSyncStore(uid), body, this.clock.getNowMs()));
-    this.setHandler(createMediaUrlEndpoint, ({ body }) => {
-      const expiresAt = this.clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000;
-      return { url: `https://media.test/${body.fileKey}?expiresAt=${expiresAt}`, expiresAt };
-    });
     this.setHandler(getStorefrontEndpoint, () => this.loadStorefront().storefront);
+    for (const endpoint of [createMediaUrlEndpoint, createSampleUrlEndpoint]) {
+      this.setHandler(endpoint, ({ body }) => {
+        const expiresAt = this.clock.getNowMs() + MEDIA_URL_LIFETIME_SEC * 1000;
+        return { url: `https://media.test/${body.fileKey}?expiresAt=${expiresAt}`, expiresAt };
+      });
+    }
 
     const catalogRoutes = createCatalogRoutes({
       storefronts: { loadStorefront: async () => this.loadStorefront() },

@@ -18,7 +18,7 @@ export function calculateContentVersion(bytesByFileKey: Record<string, number>, 
 }
 
 /** The values of these fields until `saveItem` derives them. */
-export const INITIAL_LIST_FIELDS = { readingSec: 0, sampleFormats: [] };
+export const INITIAL_LIST_FIELDS = { readingSec: 0, sampleFormats: [], sampleSectionIndex: null };
 
 export function determineOutcome<Value>(storedValue: Value | null, value: Value): PublishOutcome {
   if (!storedValue) return 'created';

@@ -6,7 +6,8 @@ import type { CatalogEntry } from './catalog-index';
 
 /** An entry in `catalogShards`. One that an earlier release wrote lacks the derived fields. */
 export type StoredEntry =
-  CatalogEntry | (Omit<CatalogEntry, 'readingSec' | 'sampleFormats'> & { readingSec?: undefined });
+  | CatalogEntry
+  | (Omit<CatalogEntry, 'readingSec' | 'sampleFormats' | 'sampleSectionIndex'> & { readingSec?: undefined });
 
 /** The formats that the sample of an item is expected to have before it is cut. */
 function listItemFormats({
@@ -26,10 +27,16 @@ function listSampleFormats(item: TitleOrCourse): SampleFormat[] {
 /** Sets the fields of the list entry that follow from other fields of `item`. */
 export function deriveListFields<Item extends TitleOrCourse>(item: Item): Item {
   const readingSec = item.kind === 'title' && item.ebook ? Math.round(estimateReadingSec(item.ebook)) : 0;
-  return { ...item, readingSec, sampleFormats: listSampleFormats(item) };
+  const sampleSectionIndex = item.sample?.sectionIndex ?? null;
+  return { ...item, readingSec, sampleFormats: listSampleFormats(item), sampleSectionIndex };
 }
 
 export function addListFields(entry: StoredEntry): CatalogEntry {
   if (entry.readingSec !== undefined) return entry;
-  return { ...entry, readingSec: 0, sampleFormats: entry.isListed ? listItemFormats(entry) : [] };
+  return {
+    ...entry,
+    readingSec: 0,
+    sampleFormats: entry.isListed ? listItemFormats(entry) : [],
+    sampleSectionIndex: null,
+  };
 }

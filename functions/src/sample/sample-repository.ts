@@ -51,7 +51,10 @@ export class SampleRepository {
     await this.catalog.saveMissingSample(item, await cutSample(this.dependencies.objectStore, item));
     const cutItem = await this.catalog.getItem(item.id);
     // A new revision makes every instance rebuild its search index, so an entry that is still right is left alone.
-    if (!isDeepStrictEqual(cutItem.sampleFormats, item.sampleFormats)) await this.catalog.updateItems([item]);
+    const isEntryRight =
+      isDeepStrictEqual(cutItem.sampleFormats, item.sampleFormats) &&
+      cutItem.sampleSectionIndex === item.sampleSectionIndex;
+    if (!isEntryRight) await this.catalog.updateItems([item]);
     return cutItem;
   }
 

@@ -2,6 +2,7 @@ import { moveAnchorsEndpoint } from '@/domain/anchors/anchor';
 import { ApiError } from '@/domain/api/api-error';
 import { createAudiobookSource } from '@/services/playback/playback-source';
 import { subscribeToNewerProgress } from '@/services/progress/newer-progress';
+import { buildTitle } from '@/tests/support/catalog-builders';
 import { requestDownload } from '@/tests/support/download-helpers';
 import { buildCfi, buildCfiRange } from '@/tests/support/fake-reader-page';
 import { FakeServer } from '@/tests/support/fake-server';
@@ -49,7 +50,7 @@ function getReadingPosition({ services } = device) {
 
 function listenForNewerProgress() {
   const listener = jest.fn();
-  subscribeToNewerProgress(device.services.records, READING, listener);
+  subscribeToNewerProgress(device.services.records, { ...READING, item: buildTitle() }, listener);
   return listener;
 }
 

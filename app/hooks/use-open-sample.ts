@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import type { SampleFormat } from '@/domain/sample/sample';
+import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
+
+import type { StackNavigation } from '../navigation/routes';
+
+/** Resumes an item's sample, without an account. `format` defaults to the first one of `useSampleFormats`. */
+export function useOpenSample(): (item: TitleOrCourse, format?: SampleFormat) => void {
+  const navigation = useNavigation<StackNavigation>();
+  const listSampleFormats = useSampleFormats();
+
+  return (item, format = listSampleFormats(item)[0]) => {
+    const lessonId = item.sample?.course?.lessonId;
+    if (lessonId) navigation.navigate('Lesson', { courseId: item.id, lessonId, isSample: true });
+    else navigation.navigate(format === 'audio' ? 'Player' : 'Reader', { titleId: item.id, isSample: true });
+  };
+}
