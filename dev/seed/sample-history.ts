@@ -1,3 +1,4 @@
+import { buildIdeaCardId } from '@/domain/review/review';
 import type { HighlightColor } from '@/domain/sync/records';
 
 /** Minutes of learning per day, from today backwards. */
@@ -21,4 +22,11 @@ export const SAVED_ITEM_IDS = ['decide-by-friday', 'steady-under-load', 'better-
 export const SEASONS = [
   { daysAgo: 41, answerValues: [1, 0, 1, 0, 1, 1, 1, 1, 1, 2, 2, 1] },
   { daysAgo: 12, answerValues: [1, 0, 1, 1, 2, 3, 0, 2, 1, 3, 2, 2] },
+];
+
+/** The review cards that are due today: two key ideas and the first highlight. */
+export const DUE_CARD_IDS = [
+  buildIdeaCardId('say-the-hard-thing', 'open-with-the-point'),
+  buildIdeaCardId('the-quiet-hour', 'keep-one-regular-hour'),
+  'sample-0',
 ];

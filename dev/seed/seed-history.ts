@@ -19,8 +19,9 @@ import {
   type PlaybackSource,
 } from '@/services/playback/playback-source';
 import { getLocalDate, shiftDate } from '@/services/progress/local-date';
+import { calculateNextSchedule } from '@/services/review/schedule';
 
-import { DAILY_MINUTES, HIGHLIGHTS, SAVED_ITEM_IDS, SEASONS } from './sample-history';
+import { DAILY_MINUTES, DUE_CARD_IDS, HIGHLIGHTS, SAVED_ITEM_IDS, SEASONS } from './sample-history';
 import { getDevUrls } from '../addresses';
 
 function createVersion(daysAgo: number): Version {
@@ -86,6 +87,13 @@ function buildHighlights(title: Title, syncMap: SyncMap): MemberRecord[] {
   });
 }
 
+/** A first Got it makes a card due three days later. */
+function buildDueReview(cardId: string): MemberRecord {
+  const daysAgo = 3;
+  const schedule = calculateNextSchedule(null, 'good', shiftDate(getLocalDate(Date.now()), -daysAgo));
+  return { ...createVersion(daysAgo), kind: 'review', id: cardId, schedule, retiredDate: null };
+}
+
 async function buildRecords(options: RequestOptions): Promise<MemberRecord[]> {
   const fetchItem = (itemId: string): Promise<unknown> =>
     sendEndpointRequest(getItemEndpoint, { params: { itemId } }, options);
@@ -109,6 +117,7 @@ async function buildRecords(options: RequestOptions): Promise<MemberRecord[]> {
       .map((lesson, index) => buildProgress(createLessonSource(course, lesson), 100, 3 - index)),
     ...buildSessions(currentTitle.id),
     ...buildHighlights(currentTitle, syncMap),
+    ...DUE_CARD_IDS.map(buildDueReview),
     ...SAVED_ITEM_IDS.map((id, index): MemberRecord => ({
       ...createDeletableVersion(index),
       kind: 'savedTitle',

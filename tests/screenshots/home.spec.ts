@@ -1,8 +1,10 @@
 import { seedHistory } from '@/dev/seed/seed-history';
+import { getLocalDate } from '@/services/progress/local-date';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
-import { createMember, launchAsMember } from '@/tests/e2e/support/members';
+import { createMember, launchAsMember, saveServerRecords } from '@/tests/e2e/support/members';
 import { waitForPlayback } from '@/tests/e2e/support/playback';
+import { buildProgress, buildSession } from '@/tests/support/record-builders';
 
 import { captureState } from './support/capture-state';
 
@@ -36,8 +38,22 @@ test('Home and Progress of a returning member', async ({ page }) => {
   await getButton(page, 'Minimize').click();
   await captureState(page, 'home');
 
+  await getHeading(page, 'New from authors you follow').scrollIntoViewIfNeeded();
+  await captureState(page, 'home-scrolled');
+
   await getButton(page, /-day streak$/).click();
   await captureState(page, 'progress');
+});
+
+test('Home with one title to continue, and a long name', async ({ page }) => {
+  const member = await createMember({ plan: 'strategist', displayName: 'Maximiliana Featherstonehaugh' });
+  await saveServerRecords(member, [
+    buildProgress({ itemId: 'your-first-team' }),
+    buildSession({ localDate: getLocalDate(Date.now()), seconds: 40_000 }),
+  ]);
+  await launchAsMember(page, member);
+  await getButton(page, /^Continue Your First Team/).waitFor();
+  await captureState(page, 'home-continue');
 });
 
 test('Streak reminder', async ({ page }) => {
