@@ -26,6 +26,7 @@ export function MemberHeader({ onOpenProgress, onOpenProfile }: MemberHeaderProp
 
   return (
     <TabHeader
+      isSingleLine
       title={firstName || 'Welcome'}
       overline={
         <Text isCompact variant="caption" color="secondaryText">

@@ -5,9 +5,11 @@ import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
 import { useDueCommitment } from '@/hooks/practice/use-commitments';
 import { useProgressSummary } from '@/hooks/progress/use-progress-summary';
 import { useDailyReview } from '@/hooks/review/use-daily-review';
+import { useFirstSync } from '@/hooks/sync/use-first-sync';
 
 import { buildCommitmentTask, buildContinueTask, buildReviewTask } from './today-tasks';
 import { TodayCard } from './TodayCard';
+import { ErrorBanner } from '../ui/ErrorBanner';
 
 interface TodayProps {
   resumableItem: TitleOrCourse | undefined;
@@ -19,7 +21,8 @@ interface TodayProps {
 /** Collects the day's tasks from what the device holds, so it waits for no request. */
 export function Today({ resumableItem, onFollowUp, onReview, onResume }: TodayProps): ReactElement {
   const commitment = useDueCommitment();
-  const { cards } = useDailyReview();
+  const { cards, doneCount, failure } = useDailyReview();
+  const firstSync = useFirstSync();
   const summary = useProgressSummary(resumableItem);
   const { itemById } = useItemSummaries(commitment ? [commitment.source.itemId] : []);
 
@@ -29,5 +32,12 @@ export function Today({ resumableItem, onFollowUp, onReview, onResume }: TodayPr
     cards.length > 0 && buildReviewTask(cards, onReview),
     resumableItem && summary && buildContinueTask(resumableItem, summary, () => onResume(resumableItem)),
   ];
-  return <TodayCard tasks={tasks.filter((task) => !!task)} />;
+  // A failed first sync has its own banner.
+  const isReviewMissing = firstSync.isDone && cards.length + doneCount === 0;
+  return (
+    <>
+      <TodayCard tasks={tasks.filter((task) => !!task)} />
+      {isReviewMissing && failure && <ErrorBanner title="Your daily review didn’t load" {...failure} />}
+    </>
+  );
 }

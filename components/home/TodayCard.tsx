@@ -17,7 +17,7 @@ import { Touchable } from '../ui/Touchable';
 
 function LeadTask({ task: { lead, icon, accessibilityLabel, onPress } }: { task: TodayTask }): ReactElement {
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <Row gap="lg" align="flex-start">
         <Column fill gap="sm">
           <Text variant="label" color="accent">
@@ -26,15 +26,24 @@ function LeadTask({ task: { lead, icon, accessibilityLabel, onPress } }: { task:
           <Text role="heading" variant="title" numberOfLines={4}>
             {lead.headline}
           </Text>
-          {lead.percent !== undefined && <ProgressBar label={`Progress in ${lead.headline}`} percent={lead.percent} />}
-          {lead.caption !== undefined && (
+          {lead.subtitle ? (
             <Text variant="caption" color="secondaryText" numberOfLines={2}>
-              {lead.caption}
+              {lead.subtitle}
             </Text>
-          )}
+          ) : null}
         </Column>
         {lead.item ? <Cover item={lead.item} width={COVER_WIDTHS.md + SPACING.xs} /> : <IconCircle icon={icon} />}
       </Row>
+      {lead.progress && (
+        <Row gap="md">
+          <Column fill>
+            <ProgressBar label={`Progress in ${lead.headline}`} percent={lead.progress.percent} />
+          </Column>
+          <Text variant="caption" color="secondaryText">
+            {lead.progress.statusText}
+          </Text>
+        </Row>
+      )}
       <Button label={lead.buttonLabel} aria-label={accessibilityLabel ?? lead.buttonLabel} onPress={onPress} />
     </Column>
   );
@@ -54,7 +63,7 @@ function TaskRow({ task, hasDivider }: { task: TodayTask; hasDivider: boolean })
         <Text variant="bodyStrong" numberOfLines={1}>
           {label}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
           {description}
         </Text>
       </Column>

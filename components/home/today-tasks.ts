@@ -15,8 +15,8 @@ export interface TodayTask {
   lead: {
     label: string;
     headline: string;
-    caption?: string;
-    percent?: number;
+    subtitle?: string;
+    progress?: { percent: number; statusText: string };
     item?: CatalogItem;
     buttonLabel: string;
   };
@@ -34,7 +34,7 @@ export function buildCommitmentTask(
 ): TodayTask {
   return {
     id: 'commitment',
-    icon: 'flag',
+    icon: 'flag-outline',
     lead: { label: 'Commitment due', headline: action, item, buttonLabel: 'How did it go?' },
     row: { label: 'How did it go?', description: action },
     onPress,
@@ -50,11 +50,11 @@ export function buildReviewTask(cards: readonly ReviewCard[], onPress: () => voi
   const duration = formatDuration(cards.length * ESTIMATED_CARD_SEC);
   return {
     id: 'review',
-    icon: 'albums',
+    icon: 'albums-outline',
     lead: {
       label: 'Daily review',
       headline: `${contents} to revisit`,
-      caption: `About ${duration}`,
+      subtitle: `About ${duration}`,
       buttonLabel: 'Start review',
     },
     row: { label: 'Daily review', description: `${contents} · ${duration}` },
@@ -71,8 +71,8 @@ export function buildContinueTask(item: CatalogItem, summary: ProgressSummary, o
     lead: {
       label: 'Continue learning',
       headline: item.name,
-      caption: [sectionName, statusText].filter(Boolean).join(' · '),
-      percent,
+      subtitle: sectionName,
+      progress: { percent, statusText },
       item,
       buttonLabel: 'Continue',
     },

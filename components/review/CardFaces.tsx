@@ -16,6 +16,9 @@ import { GuideLabel } from '../companion/GuideLabel';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
+/** A longer question at the `title` size pushes the quotation off a phone's screen. */
+const MAX_LARGE_QUESTION_LENGTH = 60;
+
 interface QuestionFaceProps {
   citation: IdeaCitation;
   item: CatalogItem | undefined;
@@ -48,6 +51,7 @@ export function QuestionFace({ citation: { idea }, item }: QuestionFaceProps): R
 export function IdeaFace({ citation }: { citation: IdeaCitation }): ReactElement {
   const styles = useStyles();
   const { question, headline, explanation, isAiDrafted } = citation.idea;
+  const isQuestionSmall = useIsNarrowWindow() || question.length > MAX_LARGE_QUESTION_LENGTH;
   useAnnouncement(`${headline}. ${explanation}`);
   return (
     <Column gap="lg" style={styles.face}>
@@ -55,7 +59,7 @@ export function IdeaFace({ citation }: { citation: IdeaCitation }): ReactElement
         <Text variant="label" color="secondaryText">
           Do you remember?
         </Text>
-        <Text role="heading" variant={useIsNarrowWindow() ? 'smallTitle' : 'title'}>
+        <Text role="heading" variant={isQuestionSmall ? 'smallTitle' : 'title'}>
           {question}
         </Text>
       </Column>

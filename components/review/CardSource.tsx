@@ -19,19 +19,18 @@ interface CardSourceProps {
 
 /** The link to a card's passage. */
 export function CardSource({ item, sectionName, onPress }: CardSourceProps): ReactElement {
+  const [heading, ...origin] = [sectionName, item?.name, item && formatAuthorNames(item)].filter(Boolean);
   return (
     <Touchable aria-label={`Open the passage in ${item?.name ?? sectionName}`} onPress={onPress}>
       <Row gap="md" style={styles.row}>
         {item && <Cover item={item} width={COVER_WIDTHS.xs + SPACING.xs} />}
         <Column fill>
           <Text variant="captionStrong" numberOfLines={2}>
-            {sectionName}
+            {heading}
           </Text>
-          {item && (
-            <Text variant="caption" color="secondaryText" numberOfLines={2}>
-              {item.name} · {formatAuthorNames(item)}
-            </Text>
-          )}
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            {origin.join(' · ')}
+          </Text>
         </Column>
         <Icon name="chevron-forward" size="sm" color="tertiaryText" />
       </Row>

@@ -8,8 +8,8 @@ import { FixedContent } from './FixedContent';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-/** In a narrow window, a longer title would wrap at the `largeTitle` size. */
-const MAX_LARGE_TITLE_LENGTH = 12;
+/** By window width. A longer title does not fit one line at the `largeTitle` size. */
+const MAX_LARGE_TITLE_LENGTHS = { standard: { narrow: 12, wide: Infinity }, singleLine: { narrow: 5, wide: 7 } };
 
 interface TabHeaderProps {
   title: string;
@@ -17,17 +17,25 @@ interface TabHeaderProps {
   overline?: ReactNode;
   /** Controls at the right edge. */
   actions?: ReactNode;
+  /** For a one-word title beside wide `actions`, which a second line would break in the middle. */
+  isSingleLine?: boolean;
 }
 
 /** The header of a tab screen. */
-export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactElement {
-  const isTitleSmall = useIsNarrowWindow() && title.length > MAX_LARGE_TITLE_LENGTH;
+export function TabHeader({ title, overline, actions, isSingleLine }: TabHeaderProps): ReactElement {
+  const maxLengths = isSingleLine ? MAX_LARGE_TITLE_LENGTHS.singleLine : MAX_LARGE_TITLE_LENGTHS.standard;
+  const isTitleSmall = title.length > maxLengths[useIsNarrowWindow() ? 'narrow' : 'wide'];
   return (
     <FixedContent>
       <Row gap="sm" style={styles.row}>
         <Column fill>
           {overline}
-          <Text isCompact role="heading" variant={isTitleSmall ? 'title' : 'largeTitle'} numberOfLines={2}>
+          <Text
+            isCompact
+            role="heading"
+            variant={isTitleSmall ? 'title' : 'largeTitle'}
+            numberOfLines={isSingleLine ? 1 : 2}
+          >
             {title}
           </Text>
         </Column>

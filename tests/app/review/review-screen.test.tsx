@@ -176,7 +176,10 @@ test('names the next review when no card is due', async () => {
   expect(await screen.findByText('Your next review is in 4 days.')).toBeOnTheScreen();
 });
 
-describe('after a failed request for the ideas', () => {
+describe.each([
+  { name: 'the review', path: 'review', errorText: 'That didn’t load', loadedText: 'Question 1' },
+  { name: 'Home', path: '', errorText: 'Your daily review didn’t load', loadedText: '2 ideas to revisit' },
+])('$name, after a failed request for the ideas', ({ path, errorText, loadedText }) => {
   beforeEach(async () => {
     const device = createReviewDevice(2);
     const handleRequest = device.server.handleRequest.bind(device.server);
@@ -185,20 +188,20 @@ describe('after a failed request for the ideas', () => {
       .mockImplementation(async (url, init) =>
         url.endsWith('/ideas') ? new Response('', { status: 503 }) : handleRequest(url, init),
       );
-    await renderApp('review', device);
-    await screen.findByText('That didn’t load');
+    await renderApp(path, device);
+    await screen.findByText(errorText);
     requestSpy.mockRestore();
   });
 
-  test('Retry shows the first card', async () => {
+  test('loads when Retry is pressed', async () => {
     await pressControl('Retry');
 
-    expect(await screen.findByText('Question 1')).toBeOnTheScreen();
+    expect(await screen.findByText(loadedText)).toBeOnTheScreen();
   });
 
-  test('the review loads by itself', async () => {
+  test('loads by itself', async () => {
     await act(() => jest.advanceTimersByTimeAsync(2000));
 
-    expect(await screen.findByText('Question 1')).toBeOnTheScreen();
+    expect(await screen.findByText(loadedText)).toBeOnTheScreen();
   });
 });
