@@ -20,8 +20,8 @@ const recordRowSchema = z.object({
 });
 export type RecordRow = z.infer<typeof recordRowSchema>;
 
-/** A corrupt row is null, and does not affect the rest of its shard. */
-const shardSchema = z.array(recordRowSchema.nullable().catch(null));
+/** A corrupt row is null, and does not affect the rest of its shard. Compiled, because a launch parses every row. */
+const shardSchema = z.compile(z.array(recordRowSchema.nullable().catch(null)));
 
 /** Shards keep both the number of storage keys and the size of one write small, however long the history is. */
 function selectShardName(record: RawRecord): string {
