@@ -25,7 +25,9 @@ import { ProgressScreen } from '../screens/ProgressScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
 import { ReminderScreen } from '../screens/ReminderScreen';
 import { ReviewScreen } from '../screens/ReviewScreen';
+import { ShelfScreen } from '../screens/ShelfScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { SituationScreen } from '../screens/SituationScreen';
 import { SubscriptionScreen } from '../screens/SubscriptionScreen';
 import { TitleDetailScreen } from '../screens/TitleDetailScreen';
 
@@ -44,6 +46,8 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="TitleDetail" component={TitleDetailScreen} />
         <Stack.Screen name="Author" component={AuthorScreen} />
+        <Stack.Screen name="Shelf" component={ShelfScreen} />
+        <Stack.Screen name="Situation" component={SituationScreen} />
         <Stack.Screen name="Course" component={CourseScreen} />
         <Stack.Screen name="Assessment" component={AssessmentScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="AssessmentResult" component={AssessmentResultScreen} options={MODAL_OPTIONS} />

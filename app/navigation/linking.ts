@@ -30,6 +30,8 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
       },
       TitleDetail: 'titles/:titleId',
       Author: 'authors/:authorId',
+      Shelf: 'shelves/:shelfId',
+      Situation: 'situations/:pageId',
       Reader: { path: 'titles/:titleId/read', parse: { audioSec: parseSeconds } },
       Player: { path: 'titles/:titleId/listen', parse: { startSec: parseSeconds } },
       Course: 'courses/:courseId',

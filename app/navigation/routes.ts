@@ -35,6 +35,9 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TitleDetail: { titleId: string };
   Author: { authorId: string };
+  Shelf: { shelfId: string };
+  /** `stepId` opens that step above the page. */
+  Situation: { pageId: string; stepId?: string };
   /**
    * Without a target it resumes. `cfi` visits a position, and `markedCfiRange` also marks that passage. `startCfi`
    * moves the reading position, and `audioSec` moves it to the sentence narrated at those whole-book seconds.

@@ -3,24 +3,44 @@ import { type ReactElement, useState } from 'react';
 import { CatalogFilterBar, NO_FILTERS } from '@/components/catalog/CatalogFilterBar';
 import { CatalogResults } from '@/components/catalog/CatalogResults';
 import { GroupedResultRow } from '@/components/catalog/GroupedResultRow';
+import { CatalogShelves } from '@/components/storefront/CatalogShelves';
+import { SituationResult } from '@/components/storefront/SituationResult';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FixedContent } from '@/components/ui/FixedContent';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { useDebouncedText } from '@/hooks/api/use-debounced-text';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
 
 import { useItemActions } from '../hooks/use-item-actions';
 import { useOpenSection } from '../hooks/use-open-section';
+import { useRefetchOnFocus } from '../hooks/use-refetch-on-focus';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>): ReactElement {
   const filters = route.params ?? NO_FILTERS;
   const [text, setText] = useState('');
-  const search = useCatalogSearch({ ...filters, text: useDebouncedText(text) || undefined });
+  const query = { ...filters, text: useDebouncedText(text) || undefined };
+  const search = useCatalogSearch(query);
   const itemActions = useItemActions();
   const openSection = useOpenSection();
+  useRefetchOnFocus(getStorefrontEndpoint);
+  useRefetchOnFocus(searchCatalogEndpoint);
+
+  function renderHeader(): ReactElement | undefined {
+    const { error, isFetchNextPageError, situationPage } = search;
+    if (error && !isFetchNextPageError) return undefined;
+    if (!Object.values(query).some(Boolean)) {
+      const openShelf = (shelfId: string): void => navigation.navigate('Shelf', { shelfId });
+      return <CatalogShelves onOpenItem={itemActions.onOpenItem} onOpenShelf={openShelf} />;
+    }
+    if (!situationPage) return undefined;
+    const openPage = (): void => navigation.navigate('Situation', { pageId: situationPage.id });
+    return <SituationResult page={situationPage} onPress={openPage} />;
+  }
 
   function clearSearch(): void {
     setText('');
@@ -41,6 +61,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
       </FixedContent>
       <CatalogResults
         search={search}
+        header={renderHeader()}
         renderRow={(item) => (
           <GroupedResultRow item={item} search={search} onOpenSection={openSection} {...itemActions} />
         )}

@@ -9,22 +9,26 @@ import { AssessmentPrompt } from '@/components/home/AssessmentPrompt';
 import { ContinueLearning } from '@/components/home/ContinueLearning';
 import { GuestHeader } from '@/components/home/GuestHeader';
 import { MemberHeader } from '@/components/home/MemberHeader';
-import { NewestItems } from '@/components/home/NewestItems';
 import { Today } from '@/components/home/Today';
 import { SeasonOffer } from '@/components/pathway/SeasonOffer';
 import { SeasonRecommendation } from '@/components/pathway/SeasonRecommendation';
+import { HomeShelves } from '@/components/storefront/HomeShelves';
+import { SituationGrid } from '@/components/storefront/SituationGrid';
 import { Entrance } from '@/components/ui/Entrance';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/contexts/ServicesContext';
+import { listNewestByAuthorsEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { useResumableItem } from '@/hooks/home/use-resumable-item';
 import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway';
 import { useContinueLearningIds } from '@/hooks/progress/use-continue-learning-ids';
 import { useFirstSync } from '@/hooks/sync/use-first-sync';
 
 import { useItemActions } from '../hooks/use-item-actions';
+import { useRefetchOnFocus } from '../hooks/use-refetch-on-focus';
 import { useResumeItem } from '../hooks/use-resume-item';
 import type { TabScreenProps } from '../navigation/routes';
 
@@ -37,11 +41,15 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const { status: season } = usePathwayStatus(pathway);
   const resumeItem = useResumeItem();
   const { onOpenItem } = useItemActions();
+  useRefetchOnFocus(getStorefrontEndpoint);
+  useRefetchOnFocus(listNewestByAuthorsEndpoint);
 
   const hasProgress = continueIds.length > 0;
   const otherContinueIds = continueIds.filter((itemId) => itemId !== resumableItem?.id);
   const currentStep = season?.steps[season.currentIndex];
   const shownItemIds = currentStep ? [...continueIds, currentStep.itemId] : continueIds;
+  const startsFromSituations = uid === null || !hasProgress;
+  const openPage = (pageId: string): void => navigation.navigate('Situation', { pageId });
   const startAssessment = (): void => navigation.navigate('Assessment');
 
   return (
@@ -72,6 +80,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
             <ContinueLearning itemIds={otherContinueIds} onResume={resumeItem} />
           </Entrance>
         )}
+        {startsFromSituations && <SituationGrid isLeading onOpenPage={openPage} />}
         <Entrance index={2}>
           {pathway ? (
             <Section
@@ -90,13 +99,15 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           )}
         </Entrance>
         <FollowedAuthorsSection excludedItemIds={shownItemIds} onOpenItem={onOpenItem} />
+        {!startsFromSituations && <SituationGrid onOpenPage={openPage} />}
         <Entrance index={3}>
-          <Section
-            title={firstSync.isDone && !hasProgress ? 'Start your first title' : 'New in the library'}
-            action={{ label: 'See all', onPress: () => navigation.navigate('Catalog') }}
-          >
-            <NewestItems onOpenItem={onOpenItem} />
-          </Section>
+          <HomeShelves
+            isFirstTitle={firstSync.isDone && !hasProgress}
+            excludedItemIds={shownItemIds}
+            onOpenItem={onOpenItem}
+            onOpenShelf={(shelfId) => navigation.navigate('Shelf', { shelfId })}
+            onOpenCatalog={() => navigation.navigate('Catalog')}
+          />
         </Entrance>
       </ScrollContent>
     </Screen>

@@ -9,6 +9,8 @@ import { ItemCarousel } from './ItemCarousel';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { Section } from '../ui/Section';
 
+const REFETCH_INTERVAL_MS = 5 * 60_000;
+
 interface FollowedAuthorsSectionProps {
   excludedItemIds: readonly string[];
   onOpenItem(item: CatalogItem): void;
@@ -24,7 +26,7 @@ export function FollowedAuthorsSection({
   const { data, error, refetch } = useEndpointQuery(
     listNewestByAuthorsEndpoint,
     { body: { authorIds } },
-    { enabled: follows.length > 0 },
+    { enabled: follows.length > 0, staleTime: 0, refetchInterval: REFETCH_INTERVAL_MS },
   );
   if (!data && error) {
     return <ErrorBanner title="Followed authors didn’t load" error={error} onRetry={refetch} />;

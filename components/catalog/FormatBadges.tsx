@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 
 import { getMinTier } from '@/domain/billing/entitlements';
 import type { CatalogItem } from '@/domain/catalog/catalog';
+import { formatItemLength } from '@/domain/catalog/item-length';
 import { formatCount, formatDuration } from '@/domain/common/format';
 import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
+/** An item's formats and their locks, followed by the time that it takes. */
 export function FormatBadges({ item }: { item: CatalogItem }): ReactElement {
   const isFormatLocked = useIsFormatLocked();
   const lessonsLabel = formatCount(item.lessonCount, 'lesson');
@@ -18,7 +21,7 @@ export function FormatBadges({ item }: { item: CatalogItem }): ReactElement {
         format: 'audio',
         isAvailable: item.hasAudio,
         icon: 'headset',
-        label: formatDuration(item.durationSec),
+        label: item.hasEbook ? formatDuration(item.durationSec) : 'Audio',
         lockedLabel: 'Audio',
       },
       {
@@ -41,6 +44,9 @@ export function FormatBadges({ item }: { item: CatalogItem }): ReactElement {
         ),
       )}
       {badges.every(({ format }) => getMinTier(item, format) === 'none') && <Badge icon="gift" label="Free" />}
+      <Text variant="footnote" color="secondaryText">
+        {item.kind === 'course' ? formatDuration(item.durationSec) : formatItemLength(item)}
+      </Text>
     </Row>
   );
 }

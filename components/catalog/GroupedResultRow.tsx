@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { SectionResult } from '@/domain/catalog/catalog-endpoints';
 import type { CatalogSearch } from '@/hooks/catalog/use-catalog-search';
 
 import { type ItemActions, ItemRow } from './ItemRow';
 import { SectionResultRow } from './SectionResultRow';
-import { Text } from '../ui/Text';
+import { GroupHeading } from '../ui/GroupHeading';
 
 /** The chapters and lessons follow this many titles, so that a long list does not push them out of reach. */
 const LEADING_ITEM_COUNT = 3;
@@ -17,14 +15,6 @@ interface GroupedResultRowProps extends ItemActions {
   item: CatalogItem;
   search: Pick<CatalogSearch, 'items' | 'sections'>;
   onOpenSection(result: SectionResult): void;
-}
-
-function GroupHeading({ children }: { children: string }): ReactElement {
-  return (
-    <Text role="heading" variant="label" color="secondaryText" style={styles.heading}>
-      {children}
-    </Text>
-  );
 }
 
 /** A row of the catalog list. When a search also found sections, it adds the headings and sections that adjoin it. */
@@ -51,5 +41,3 @@ export function GroupedResultRow({ item, search, onOpenSection, ...itemActions }
     </>
   );
 }
-
-const styles = StyleSheet.create({ heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs } });

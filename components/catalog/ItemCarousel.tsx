@@ -12,10 +12,12 @@ import { Touchable } from '../ui/Touchable';
 
 interface ItemCarouselProps {
   items: readonly CatalogItem[];
+  /** The line under an item's name; by default its byline. */
+  formatCaption?(item: CatalogItem): string;
   onOpenItem(item: CatalogItem): void;
 }
 
-export function ItemCarousel({ items, onOpenItem }: ItemCarouselProps): ReactElement {
+export function ItemCarousel({ items, formatCaption = formatByline, onOpenItem }: ItemCarouselProps): ReactElement {
   return (
     <HorizontalScroll hasShadows gap="lg">
       {items.map((item) => (
@@ -26,7 +28,7 @@ export function ItemCarousel({ items, onOpenItem }: ItemCarouselProps): ReactEle
               {item.name}
             </Text>
             <Text variant="footnote" color="secondaryText" numberOfLines={1}>
-              {formatByline(item)}
+              {formatCaption(item)}
             </Text>
           </Column>
         </Touchable>

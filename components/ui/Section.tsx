@@ -9,7 +9,7 @@ import { TextButton } from './TextButton';
 
 interface SectionProps {
   title: string;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; 'aria-label'?: string; onPress(): void };
   children: ReactNode;
 }
 

@@ -92,6 +92,14 @@ const followSchema = deletableRecordSchema.extend({
 });
 export type Follow = z.infer<typeof followSchema>;
 
+/** A chapter of a situation page that was read or heard to its end. `id` equals the step's ID. */
+const stepCompletionSchema = recordEnvelopeSchema.extend({
+  kind: z.literal('stepCompletion'),
+  titleId: idSchema,
+  sectionName: z.string().max(MAX_LABEL_LENGTH),
+  completedAt: timestampSchema,
+});
+
 /** Everything that a member creates on a device and that syncs between devices. A new kind is one more entry. */
 export const memberRecordSchema = z.discriminatedUnion('kind', [
   progressSchema,
@@ -100,6 +108,7 @@ export const memberRecordSchema = z.discriminatedUnion('kind', [
   bookmarkSchema,
   savedTitleSchema,
   followSchema,
+  stepCompletionSchema,
   commitmentSchema,
   pathwaySchema,
   reviewSchema,

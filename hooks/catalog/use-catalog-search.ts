@@ -4,12 +4,14 @@ import { useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { type CatalogFilters, searchCatalogEndpoint, type SectionResult } from '@/domain/catalog/catalog-endpoints';
+import type { SituationPage } from '@/domain/storefront/storefront';
 
 export interface CatalogSearch {
   /** Undefined until the first page has loaded. */
   items: CatalogItem[] | undefined;
   /** The chapters and lessons that match the search text. */
   sections: SectionResult[];
+  situationPage: SituationPage | undefined;
   totalCount: number;
   error: Error | null;
   /** True when `error` is that of a later page, so `items` is still valid. */
@@ -38,6 +40,7 @@ export function useCatalogSearch(filters: CatalogFilters): CatalogSearch {
   return {
     items,
     sections: data?.pages[0]?.sections ?? [],
+    situationPage: data?.pages[0]?.situationPage,
     totalCount: data?.pages[0]?.totalCount ?? 0,
     error,
     isFetchNextPageError,

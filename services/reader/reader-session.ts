@@ -9,6 +9,7 @@ import type { Logger } from '../logging/logger';
 import type { ContentFiles } from '../media/content-files';
 import type { PlaybackService } from '../playback/playback-service';
 import { ProgressWriter } from '../progress/progress-writer';
+import type { StepTracker } from '../storefront/step-tracker';
 import type { RecordService } from '../sync/record-service';
 import type { SyncService } from '../sync/sync-service';
 
@@ -19,6 +20,7 @@ interface ReaderSessionDependencies {
   logger: Logger;
   playback: PlaybackService;
   records: RecordService;
+  stepTracker: StepTracker;
   sync: SyncService;
 }
 
@@ -34,7 +36,7 @@ export interface ReaderSession {
 }
 
 export function createReaderSession(dependencies: ReaderSessionDependencies, title: EbookTitle): ReaderSession {
-  const { contentFiles, deviceStatus, fileStore, logger, playback, records, sync } = dependencies;
+  const { contentFiles, deviceStatus, fileStore, logger, playback, records, stepTracker, sync } = dependencies;
   const page = new PageConnection(logger);
   const progressWriter = new ProgressWriter({ records, sync });
   const position = new PositionTracker({ title, page, progressWriter, records });
@@ -52,6 +54,7 @@ export function createReaderSession(dependencies: ReaderSessionDependencies, tit
       position.startTracking(),
       loader.startLoading(),
       readAlong.subscribeToEvents(),
+      stepTracker.startTrackingReader(title, page),
       subscribeToBackground(deviceStatus, () => progressWriter.flushProgress()),
     ];
     void progressWriter.pullProgress();

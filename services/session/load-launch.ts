@@ -9,6 +9,7 @@ import { loadAppearanceService } from '../device/appearance';
 import { ToastService } from '../feedback/toast-service';
 import { loadReaderSettingsService } from '../reader/reader-settings-service';
 import { StorageNamespace } from '../storage/storage-namespace';
+import { loadStorefrontCache } from '../storefront/storefront-cache';
 import { loadServerClock } from '../sync/server-clock';
 
 /** What every session of one launch shares. */
@@ -40,11 +41,12 @@ export async function loadLaunch(adapters: Adapters): Promise<Launch> {
   }
 
   const deviceStorage = createStorage('device');
-  const [deviceId, appearance, readerSettings, serverClock] = await Promise.all([
+  const [deviceId, appearance, readerSettings, serverClock, storefrontCache] = await Promise.all([
     loadDeviceId(deviceStorage, createId),
     loadAppearanceService(deviceStorage, setNativeTheme),
     loadReaderSettingsService(deviceStorage),
     loadServerClock(deviceStorage, clock),
+    loadStorefrontCache(deviceStorage),
   ]);
 
   return {
@@ -59,6 +61,7 @@ export async function loadLaunch(adapters: Adapters): Promise<Launch> {
       queryClient: createQueryClient(deviceStatus),
       readerSettings,
       serverClock,
+      storefrontCache,
       toasts,
     },
   };

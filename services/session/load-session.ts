@@ -36,6 +36,7 @@ import { loadReminderService } from '../reminder/reminder-service';
 import { loadKeyIdeaCache } from '../review/key-idea-cache';
 import { GuestProgress } from '../sample/guest-progress';
 import { replaceUnlockedSample } from '../sample/unlocked-sample';
+import { StepTracker } from '../storefront/step-tracker';
 import { RecordService } from '../sync/record-service';
 import { RecordTable } from '../sync/record-table';
 import { SyncService } from '../sync/sync-service';
@@ -54,7 +55,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   const { adapters, deviceId, deviceStorage, storedAccounts } = launch;
   const { apiUrl, audioEngine, auth, clock, createBillingService, createId, createMediaStore } = adapters;
   const { deviceStatus, fetch, fileStore, logger, passkeyClient, push, shareSheet } = adapters;
-  const { queryClient, serverClock, toasts } = launch.services;
+  const { queryClient, serverClock, storefrontCache, toasts } = launch.services;
   const { uid, registerCleanup, onSessionExpired } = session;
   const sessionEnd = new Promise<void>((resolve) => registerCleanup(resolve));
 
@@ -175,6 +176,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     loadReminderService({ clock, deviceStatus, logger, push, records, storage }),
   ]);
   const remoteAudioPosition = new RemotePosition({ playback, records });
+  const stepTracker = new StepTracker({ playback, records, serverClock, storefrontCache });
   registerCleanup(playback.subscribeToEvents());
   registerCleanup(await persistLastSource({ downloads, itemCache, playback, storage }));
   registerCleanup(followOpenVersion({ openVersions, playback, records }));
@@ -184,6 +186,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   registerCleanup(replaceUnlockedSample(account, playback));
   registerCleanup(remoteAudioPosition.startFollowing());
   registerCleanup(await reminders.startScheduling());
+  registerCleanup(stepTracker.startTracking());
   registerCleanup(pathways.startFollowingRecords());
   if (uid !== null) {
     registerCleanup(settlement.startSettling());
@@ -201,7 +204,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     companion: await loadCompanionService(storage),
     contentFiles,
     createReaderSession: (title) =>
-      createReaderSession({ contentFiles, deviceStatus, fileStore, logger, playback, records, sync }, title),
+      createReaderSession({ contentFiles, deviceStatus, fileStore, logger, playback, records, stepTracker, sync }, title),
     downloads,
     drafts,
     guestProgress,
@@ -218,6 +221,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     remoteAudioPosition,
     settlement,
     signIn: new SignInService({ account, api, auth, passkeyClient, playback, signUpName, sync, toasts, uid }),
+    stepTracker,
     sync,
   };
 }

@@ -30,6 +30,8 @@ import type { EbookTitle } from '../reader/reading-position';
 import type { ReminderService } from '../reminder/reminder-service';
 import type { KeyIdeaCache } from '../review/key-idea-cache';
 import type { GuestProgress } from '../sample/guest-progress';
+import type { StepTracker } from '../storefront/step-tracker';
+import type { StorefrontCache } from '../storefront/storefront-cache';
 import type { RecordService } from '../sync/record-service';
 import type { ServerClock } from '../sync/server-clock';
 import type { SyncService } from '../sync/sync-service';
@@ -59,6 +61,7 @@ export interface LaunchServices {
   queryClient: QueryClient;
   readerSettings: ReaderSettingsService;
   serverClock: ServerClock;
+  storefrontCache: StorefrontCache;
   toasts: ToastService;
 }
 
@@ -90,6 +93,7 @@ export interface SessionServices {
   remoteAudioPosition: RemotePosition;
   settlement: SettlementService;
   signIn: SignInService;
+  stepTracker: StepTracker;
   sync: SyncService;
 }
 

@@ -5,6 +5,7 @@ import { listPasskeysEndpoint } from '@/domain/auth/passkeys';
 import { catalogItemSchema } from '@/domain/catalog/catalog';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { listSuggestionsEndpoint, listThreadsEndpoint } from '@/domain/companion/companion-endpoints';
+import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { createUnavailableBillingService } from '@/services/billing/unavailable-billing-service';
 
 import { buildCourse, buildTitle } from '../support/catalog-builders';
@@ -13,6 +14,7 @@ import { matchPath } from '../support/fake-server';
 import { flushPromises } from '../support/flush-promises';
 import { buildBookmark, buildFollow, buildHighlight, buildProgress, buildSavedTitle } from '../support/record-builders';
 import { pressControl, renderApp } from '../support/render-app';
+import { buildStorefrontDefinition } from '../support/storefront-builder';
 import { TestDevice } from '../support/test-device';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -62,6 +64,7 @@ describe.each(FAILURE_CASES)('$name, after status 503', (failureCase) => {
   const { path, sheetButton, errorText = SCREEN_ERROR, loadedText } = failureCase;
 
   beforeEach(async () => {
+    if (failureCase.endpoint === getStorefrontEndpoint) device.server.storefront = buildStorefrontDefinition();
     const endOutage = startOutage(failureCase);
     await renderApp(path, device);
     if (sheetButton) await pressControl(sheetButton);

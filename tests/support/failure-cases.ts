@@ -13,6 +13,7 @@ import {
 } from '@/domain/catalog/catalog-endpoints';
 import { listSuggestionsEndpoint, listThreadsEndpoint } from '@/domain/companion/companion-endpoints';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
+import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { syncEndpoint } from '@/domain/sync/sync';
 
 import { buildTitle } from './catalog-builders';
@@ -65,6 +66,22 @@ export const FAILURE_CASES: FailureCase[] = [
     errorText: 'The catalog didn’t load',
     loadedText: 'Unrelated Title',
   },
+  {
+    name: 'Home, storefront',
+    path: '',
+    endpoint: getStorefrontEndpoint,
+    errorText: 'The catalog didn’t load',
+    loadedText: 'What’s on your plate?',
+  },
+  {
+    name: 'Catalog, storefront',
+    path: 'catalog',
+    endpoint: getStorefrontEndpoint,
+    errorText: 'The shelves didn’t load',
+    loadedText: 'All titles',
+  },
+  { name: 'Situation', path: 'situations/too-busy', endpoint: getStorefrontEndpoint, loadedText: 'Too busy to lead' },
+  { name: 'Shelf', path: 'shelves/basics', endpoint: getStorefrontEndpoint, loadedText: 'The basics' },
   {
     name: 'Home, first sync',
     path: '',

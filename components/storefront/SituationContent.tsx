@@ -1,0 +1,62 @@
+import { Fragment, type ReactElement } from 'react';
+
+import { formatPageLength, type SituationPage, type SituationStep } from '@/domain/storefront/storefront';
+import { useDoneStepIds } from '@/hooks/storefront/use-done-step-ids';
+import { useFirstSync } from '@/hooks/sync/use-first-sync';
+import { listPageItems } from '@/services/storefront/select-covers';
+import { findNextStep } from '@/services/storefront/step-progress';
+
+import { CollectionHeader } from './CollectionHeader';
+import { StepButton } from './StepButton';
+import { StepRow } from './StepRow';
+import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
+import { FixedContent } from '../ui/FixedContent';
+import { GroupHeading } from '../ui/GroupHeading';
+import { ScrollContent } from '../ui/ScrollContent';
+import { Column } from '../ui/Stack';
+
+interface SituationContentProps {
+  page: SituationPage;
+  onOpenStep(step: SituationStep): void;
+}
+
+export function SituationContent({ page, onOpenStep }: SituationContentProps): ReactElement {
+  const { name, steps } = page;
+  const { failure } = useFirstSync();
+  const doneStepIds = useDoneStepIds(page);
+  const nextStep = findNextStep(page, doneStepIds);
+  const isStarted = doneStepIds.length > 0;
+  const description = isStarted ? `${formatPageLength(page)} · ${doneStepIds.length} done` : formatPageLength(page);
+
+  return (
+    <>
+      <ScrollContent gap="sm">
+        <CollectionHeader items={listPageItems(page)} name={name} description={description} />
+        {failure && <ErrorBanner title="Your progress didn’t load" {...failure} />}
+        {!nextStep && (
+          <Banner icon="trophy" title="Every step is done" message="Pick one idea and try it this week." />
+        )}
+        <Column>
+          {steps.map((step, index) => (
+            <Fragment key={step.id}>
+              {step.groupName !== steps[index - 1]?.groupName && <GroupHeading>{step.groupName}</GroupHeading>}
+              <StepRow
+                step={step}
+                number={index + 1}
+                isDone={doneStepIds.includes(step.id)}
+                isCurrent={step === nextStep}
+                onPress={() => onOpenStep(step)}
+              />
+            </Fragment>
+          ))}
+        </Column>
+      </ScrollContent>
+      {nextStep && (
+        <FixedContent>
+          <StepButton page={page} step={nextStep} onPress={() => onOpenStep(nextStep)} />
+        </FixedContent>
+      )}
+    </>
+  );
+}
