@@ -28,7 +28,12 @@ function PageOffer({ pageId, itemId }: { pageId: string; itemId: string }): Reac
 
   if (!page || endedStepId === null || !isFocused) return null;
   return (
-    <StepEndSheet page={page} endedStepId={endedStepId} onContinue={returnToPage} onClose={() => setEndedStepId(null)} />
+    <StepEndSheet
+      page={page}
+      endedStepId={endedStepId}
+      onContinue={returnToPage}
+      onClose={() => setEndedStepId(null)}
+    />
   );
 }
 

@@ -41,7 +41,12 @@ export function CatalogShelves({ onOpenItem, onOpenShelf }: CatalogShelvesProps)
   const itemLists = shelves.map((shelf) => shelf.items);
   const coverLists = selectCovers(itemLists, SHELF_COVER_COUNT, featured ? [featured.item] : []);
   const cards = shelves.map((shelf, index) => (
-    <ShelfCard key={shelf.id} shelf={shelf} coverItems={coverLists[index] ?? []} onPress={() => onOpenShelf(shelf.id)} />
+    <ShelfCard
+      key={shelf.id}
+      shelf={shelf}
+      coverItems={coverLists[index] ?? []}
+      onPress={() => onOpenShelf(shelf.id)}
+    />
   ));
   return (
     <Column gap="sm" style={styles.container}>

@@ -19,7 +19,11 @@ interface CollectionPlaceholderProps {
 }
 
 /** The loading, failed and removed states of a situation page or a shelf. */
-export function CollectionPlaceholder({ result, removedTitle, onOpenCatalog }: CollectionPlaceholderProps): ReactElement {
+export function CollectionPlaceholder({
+  result,
+  removedTitle,
+  onOpenCatalog,
+}: CollectionPlaceholderProps): ReactElement {
   const { isLoading, error, refetch } = result;
   return (
     <ScrollContent>

@@ -34,9 +34,7 @@ export function SituationContent({ page, onOpenStep }: SituationContentProps): R
       <ScrollContent gap="sm">
         <CollectionHeader items={listPageItems(page)} name={name} description={description} />
         {failure && <ErrorBanner title="Your progress didn’t load" {...failure} />}
-        {!nextStep && (
-          <Banner icon="trophy" title="Every step is done" message="Pick one idea and try it this week." />
-        )}
+        {!nextStep && <Banner icon="trophy" title="Every step is done" message="Pick one idea and try it this week." />}
         <Column>
           {steps.map((step, index) => (
             <Fragment key={step.id}>

@@ -9,7 +9,11 @@ import type { CatalogItem } from '@/domain/catalog/catalog';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 /** A pressable surface in the tint of the cover of `item`. */
-export function TintedCard({ item, style, ...props }: TouchableProps & { item: CatalogItem | undefined }): ReactElement {
+export function TintedCard({
+  item,
+  style,
+  ...props
+}: TouchableProps & { item: CatalogItem | undefined }): ReactElement {
   const palette = usePalette();
   const backgroundColor = item ? getCoverTint(item.coverColor, palette) : palette.controlFill;
   return <Touchable style={[styles.card, { backgroundColor }, style]} {...props} />;

@@ -204,7 +204,10 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     companion: await loadCompanionService(storage),
     contentFiles,
     createReaderSession: (title) =>
-      createReaderSession({ contentFiles, deviceStatus, fileStore, logger, playback, records, stepTracker, sync }, title),
+      createReaderSession(
+        { contentFiles, deviceStatus, fileStore, logger, playback, records, stepTracker, sync },
+        title,
+      ),
     downloads,
     drafts,
     guestProgress,

@@ -1,7 +1,7 @@
+import { truncateText } from '@/domain/common/text';
 import type { ReaderEvent, ReaderLocation } from '@/domain/reader/reader-protocol';
 import type { SituationStep } from '@/domain/storefront/storefront';
 import { MAX_LABEL_LENGTH } from '@/domain/sync/records';
-import { truncateText } from '@/domain/common/text';
 
 import { listDoneStepIds, type StepRecords } from './step-progress';
 import { findSectionEndOffset, findSectionEndSec } from './step-ranges';
@@ -57,7 +57,8 @@ export class StepTracker {
       if (event.type === 'endReached') {
         this.handlePageTurn(title, previous, { startOffset: previous.endOffset, endOffset: previous.endOffset });
       } else if (event.type === 'locationChanged' && (event.cause === 'turn' || event.cause === 'narration')) {
-        const isForwardTurn = event.location.startOffset > previous.startOffset && !isLongJump(previous, event.location);
+        const isForwardTurn =
+          event.location.startOffset > previous.startOffset && !isLongJump(previous, event.location);
         if (isForwardTurn) this.handlePageTurn(title, previous, event.location);
       }
     });
@@ -107,7 +108,13 @@ export class StepTracker {
     const { records, serverClock } = this.dependencies;
     if (records.store.getState().stepCompletion.has(id)) return;
     const sectionName = truncateText(section.name, MAX_LABEL_LENGTH);
-    records.saveRecord({ kind: 'stepCompletion', id, titleId: item.id, sectionName, completedAt: serverClock.getNowMs() });
+    records.saveRecord({
+      kind: 'stepCompletion',
+      id,
+      titleId: item.id,
+      sectionName,
+      completedAt: serverClock.getNowMs(),
+    });
   }
 
   private notifyListeners(step: SituationStep): void {
