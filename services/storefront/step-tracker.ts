@@ -80,7 +80,8 @@ export class StepTracker {
   private handlePlayback(state: PlaybackState, previous: PlaybackState): void {
     if (state.status === 'idle') return;
     const from = selectSourceState(previous, state.source);
-    if (from?.status !== 'playing' || state.positionSec - from.positionSec > SKIP_SEC.forward) return;
+    const isListening = from?.status === 'playing' || state.status === 'finished';
+    if (!from || !isListening || state.positionSec - from.positionSec > SKIP_SEC.forward) return;
 
     for (const step of this.listSteps(state.source.item.id)) {
       const endSec = findSectionEndSec(state.source, step.section);

@@ -10,12 +10,11 @@ import { captureState } from './support/capture-state';
 
 test('Home of a guest', async ({ page }) => {
   await page.goto('/');
-  await getButton(page, /Imani Thornbury/)
-    .first()
-    .waitFor();
+  await getHeading(page, 'What’s on your plate?').waitFor();
   await captureState(page, 'home-guest');
 
   await page.route('**/v1/**', (route) => route.abort());
+  await page.evaluate(() => localStorage.clear());
   await page.reload();
   await getButton(page, 'Retry').waitFor();
   await captureState(page, 'home-guest-offline');

@@ -96,8 +96,8 @@ describe('in the Reader, where chapter 1 ends at offset 1000', () => {
   });
 
   test('a step that was read offline reaches a second device after a restart', async () => {
-    await device.updateStatus({ isOnline: false });
     await visitOffset(900);
+    await device.updateStatus({ isOnline: false });
     device.readerPage.turnPage();
     await flushPromises();
     await device.launchApp();
