@@ -14,6 +14,7 @@ import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { useDebouncedText } from '@/hooks/api/use-debounced-text';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
+import { useStorefront } from '@/hooks/storefront/use-storefront';
 
 import { useItemActions } from '../hooks/use-item-actions';
 import { useOpenSection } from '../hooks/use-open-section';
@@ -25,6 +26,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
   const [text, setText] = useState('');
   const query = { ...filters, text: useDebouncedText(text) || undefined };
   const search = useCatalogSearch(query);
+  const storefrontResult = useStorefront();
   const itemActions = useItemActions();
   const openSection = useOpenSection();
   useRefetchOnFocus(getStorefrontEndpoint);
@@ -35,7 +37,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
     if (error && !isFetchNextPageError) return undefined;
     if (!Object.values(query).some(Boolean)) {
       const openShelf = (shelfId: string): void => navigation.navigate('Shelf', { shelfId });
-      return <CatalogShelves onOpenItem={itemActions.onOpenItem} onOpenShelf={openShelf} />;
+      return <CatalogShelves result={storefrontResult} onOpenItem={itemActions.onOpenItem} onOpenShelf={openShelf} />;
     }
     if (!situationPage) return undefined;
     const openPage = (): void => navigation.navigate('Situation', { pageId: situationPage.id });
@@ -72,7 +74,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
         emptyState={
           <EmptyState
             icon="search-outline"
-            title="Nothing matches"
+            title={search.situationPage ? 'No titles match' : 'Nothing matches'}
             message="Describe it in other words, or use fewer filters."
             action={{ label: 'Show everything', onPress: clearSearch }}
           />

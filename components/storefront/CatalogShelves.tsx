@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { COVER_ASPECT_RATIO, COVER_WIDTHS, SPACING } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import { useStorefront } from '@/hooks/storefront/use-storefront';
+import type { Storefront } from '@/domain/storefront/storefront';
+import type { StorefrontResult } from '@/hooks/storefront/use-storefront';
 import { selectCovers } from '@/services/storefront/select-covers';
 
 import { CardGrid } from './CardGrid';
@@ -19,13 +20,14 @@ const SHELF_COVER_COUNT = 3;
 const FEATURED_CARD_HEIGHT = COVER_WIDTHS.lg / COVER_ASPECT_RATIO + 2 * SPACING.md;
 
 interface CatalogShelvesProps {
+  result: StorefrontResult<Storefront>;
   onOpenItem(item: CatalogItem): void;
   onOpenShelf(shelfId: string): void;
 }
 
 /** The featured title and the shelves above the unfiltered catalog list. It is absent when there are none. */
-export function CatalogShelves({ onOpenItem, onOpenShelf }: CatalogShelvesProps): ReactElement | null {
-  const { part: storefront, error, refetch } = useStorefront();
+export function CatalogShelves({ result, onOpenItem, onOpenShelf }: CatalogShelvesProps): ReactElement | null {
+  const { part: storefront, error, refetch } = result;
   if (error) return <ErrorBanner title="The shelves didn’t load" error={error} onRetry={refetch} />;
   if (!storefront) {
     return (

@@ -130,7 +130,7 @@ describe('Catalog', () => {
 
   test('a search offers the matching situation page', async () => {
     await renderAsGuest('catalog');
-    await fireEvent.changeText(screen.getByLabelText('Search the catalog'), 'delegation');
+    await fireEvent.changeText(screen.getByLabelText('Search the catalog'), 'too busy');
 
     await pressControl(/Too busy to lead/);
 
