@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { SectionResult } from '@/domain/catalog/catalog-endpoints';
-import { getTextFormat, type Section } from '@/domain/catalog/sections';
+import { getTextFormat } from '@/domain/catalog/sections';
 import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
 import { isSectionFree } from '@/services/sample/sample-sections';
 
 import { type ContentTarget, useOpenContent } from './use-open-content';
 import type { StackNavigation } from '../navigation/routes';
 
-function convertToContentTarget({ target }: Section): ContentTarget {
-  if (target.kind === 'ebook') return { format: 'ebook', params: { cfi: target.cfi } };
-  if (target.kind === 'audio') return { format: 'audio', params: { startSec: target.startSec, isVisit: true } };
+function convertToContentTarget({ item: { contentVersion }, section: { target } }: SectionResult): ContentTarget {
+  if (target.kind === 'ebook') return { format: 'ebook', params: { cfi: target.cfi, contentVersion } };
+  if (target.kind === 'audio') {
+    return { format: 'audio', params: { startSec: target.startSec, isVisit: true, contentVersion } };
+  }
   return { format: 'course', params: { lessonId: target.lessonId } };
 }
 
@@ -26,7 +28,7 @@ export function useOpenSection(): (result: SectionResult) => void {
   return ({ item, section }) => {
     const { target } = section;
     const opensSample = isSectionFree({ item, section }) && listSampleFormats(item).includes(getTextFormat(item));
-    if (!opensSample) openContent(item, convertToContentTarget(section));
+    if (!opensSample) openContent(item, convertToContentTarget({ item, section }));
     else if (target.kind === 'lesson') {
       navigation.navigate('Lesson', { courseId: item.id, lessonId: target.lessonId, isSample: true });
     } else navigation.navigate(target.kind === 'audio' ? 'Player' : 'Reader', { titleId: item.id, isSample: true });

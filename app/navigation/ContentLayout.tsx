@@ -9,6 +9,7 @@ import { type DeferredAction, DeferredActionContext } from '@/contexts/DeferredA
 import { useServices } from '@/contexts/ServicesContext';
 import { useAccount, useAccountQuery } from '@/hooks/account/use-account';
 
+import { NextStepOffer } from './NextStepOffer';
 import type { StackNavigation, StackScreenProps } from './routes';
 import { PublicLayout, SignInRequired } from './screen-layouts';
 import { useMemberAction } from '../hooks/use-member-action';
@@ -36,7 +37,8 @@ function useIsSignInSettling(isSample: boolean): boolean {
  */
 export function ContentLayout({ children }: { children: ReactNode }): ReactElement {
   const { uid } = useServices();
-  const { isSample = false } = useRoute<StackScreenProps<'Reader' | 'Player' | 'Lesson'>['route']>().params;
+  const { params } = useRoute<StackScreenProps<'Reader' | 'Player' | 'Lesson'>['route']>();
+  const { isSample = false } = params;
   const isFocused = useIsFocused();
   const isSettling = useIsSignInSettling(isSample);
   const [mountedUid, setMountedUid] = useState<string | null>();
@@ -51,6 +53,7 @@ export function ContentLayout({ children }: { children: ReactNode }): ReactEleme
     return (
       <DeferredActionContext key={uid} value={{ dueAction, deferAction, clearAction: () => setDueAction(null) }}>
         {children}
+        <NextStepOffer itemId={'courseId' in params ? params.courseId : params.titleId} />
       </DeferredActionContext>
     );
   }

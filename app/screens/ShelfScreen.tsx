@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ItemRow } from '@/components/catalog/ItemRow';
-import { CollectionHeader } from '@/components/storefront/CollectionHeader';
+import { CollectionHeader, CollectionTitle } from '@/components/storefront/CollectionHeader';
 import { CollectionPlaceholder } from '@/components/storefront/CollectionPlaceholder';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
 import { useShelf } from '@/hooks/storefront/use-storefront';
@@ -19,10 +18,10 @@ export function ShelfScreen({ navigation, route }: StackScreenProps<'Shelf'>): R
 
   return (
     <Screen tintColor={shelf?.items[0]?.coverColor}>
-      <ScreenHeader onBack={navigation.goBack} />
+      <CollectionHeader items={shelf?.items ?? []} onBack={navigation.goBack} />
       {shelf ? (
         <ScrollContent>
-          <CollectionHeader items={shelf.items} name={shelf.name} description={shelf.description} />
+          <CollectionTitle name={shelf.name} description={shelf.description} />
           <Column>
             {shelf.items.map((item) => (
               <ItemRow key={item.id} item={item} {...itemActions} />

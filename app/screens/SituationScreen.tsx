@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
+import { CollectionHeader } from '@/components/storefront/CollectionHeader';
 import { CollectionPlaceholder } from '@/components/storefront/CollectionPlaceholder';
 import { SituationContent } from '@/components/storefront/SituationContent';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useSituationPage } from '@/hooks/storefront/use-storefront';
+import { listPageItems } from '@/services/storefront/select-covers';
 
 import { useOpenSection } from '../hooks/use-open-section';
 import type { StackScreenProps } from '../navigation/routes';
@@ -14,6 +15,7 @@ export function SituationScreen({ navigation, route }: StackScreenProps<'Situati
   const { pageId, stepId } = route.params;
   const result = useSituationPage(pageId);
   const page = result.part;
+  const items = page ? listPageItems(page) : [];
   const isFocused = useIsFocused();
   const openSection = useOpenSection();
 
@@ -27,8 +29,8 @@ export function SituationScreen({ navigation, route }: StackScreenProps<'Situati
   }, [isFocused, stepId]);
 
   return (
-    <Screen tintColor={page?.steps[0]?.item.coverColor}>
-      <ScreenHeader onBack={navigation.goBack} />
+    <Screen tintColor={items[0]?.coverColor}>
+      <CollectionHeader items={items} onBack={navigation.goBack} />
       {page ? (
         <SituationContent page={page} onOpenStep={openSection} />
       ) : (

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { SPACING } from '@/constants/layout';
 import type { StorefrontResult } from '@/hooks/storefront/use-storefront';
 
-import { CoverSkeleton } from '../catalog/CoverSkeleton';
 import { ItemRowsSkeleton } from '../catalog/ItemRowsSkeleton';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -32,7 +31,6 @@ export function CollectionPlaceholder({
         <>
           <Skeleton>
             <Column gap="md" align="center">
-              <CoverSkeleton size="md" />
               <SkeletonBlock width="75%" height={SPACING.xxxl} />
               <SkeletonBlock width="40%" />
             </Column>

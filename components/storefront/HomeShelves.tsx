@@ -53,7 +53,7 @@ export function HomeShelves({
     );
   }
   return (
-    <Column>
+    <Column gap="xs">
       {isFirstTitle && (
         <Text variant="label" color="secondaryText">
           {FIRST_TITLE_LABEL}

@@ -3,10 +3,9 @@ import { Fragment, type ReactElement } from 'react';
 import { formatPageLength, type SituationPage, type SituationStep } from '@/domain/storefront/storefront';
 import { useDoneStepIds } from '@/hooks/storefront/use-done-step-ids';
 import { useFirstSync } from '@/hooks/sync/use-first-sync';
-import { listPageItems } from '@/services/storefront/select-covers';
 import { findNextStep } from '@/services/storefront/step-progress';
 
-import { CollectionHeader } from './CollectionHeader';
+import { CollectionTitle } from './CollectionHeader';
 import { StepButton } from './StepButton';
 import { StepRow } from './StepRow';
 import { Banner } from '../ui/Banner';
@@ -31,8 +30,8 @@ export function SituationContent({ page, onOpenStep }: SituationContentProps): R
 
   return (
     <>
-      <ScrollContent gap="sm">
-        <CollectionHeader items={listPageItems(page)} name={name} description={description} />
+      <ScrollContent gap="md">
+        <CollectionTitle name={name} description={description} />
         {failure && <ErrorBanner title="Your progress didn’t load" {...failure} />}
         {!nextStep && <Banner icon="trophy" title="Every step is done" message="Pick one idea and try it this week." />}
         <Column>

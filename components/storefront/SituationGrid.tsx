@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useStorefront } from '@/hooks/storefront/use-storefront';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { listPageItems, selectCovers } from '@/services/storefront/select-covers';
 
 import { CardGrid } from './CardGrid';
-import { SituationTile } from './SituationTile';
+import { MIN_TILE_HEIGHT, SituationTile } from './SituationTile';
 import { Entrance } from '../ui/Entrance';
 import { Section } from '../ui/Section';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
@@ -14,7 +15,7 @@ import { Text } from '../ui/Text';
 const HEADING = 'What’s on your plate?';
 const EXPAND_LABEL = 'More situations';
 const TILE_COVER_COUNT = 2;
-const SKELETON = { headingHeight: 36, tileHeight: 138, tileCount: 4 } as const;
+const SKELETON = { headingHeight: 36, tileCount: 4 } as const;
 
 interface SituationGridProps {
   /** True when the grid leads the screen, under a large heading. */
@@ -24,7 +25,7 @@ interface SituationGridProps {
 
 function GridSkeleton(): ReactElement {
   const tiles = Array.from({ length: SKELETON.tileCount }, (_, index) => (
-    <SkeletonBlock key={index} height={SKELETON.tileHeight} radius="card" />
+    <SkeletonBlock key={index} height={MIN_TILE_HEIGHT} radius="card" />
   ));
   return (
     <Skeleton gap="md">
@@ -37,6 +38,7 @@ function GridSkeleton(): ReactElement {
 /** Home's tiles of situation pages. `HomeShelves` shows the error of their shared request. */
 export function SituationGrid({ isLeading, onOpenPage }: SituationGridProps): ReactElement | null {
   const { part: storefront, isLoading } = useStorefront();
+  const isNarrowWindow = useIsNarrowWindow();
   if (isLoading && isLeading) return <GridSkeleton />;
   if (!storefront?.situationPages.length) return null;
 
@@ -51,7 +53,7 @@ export function SituationGrid({ isLeading, onOpenPage }: SituationGridProps): Re
   return (
     <Entrance>
       <Column gap="md">
-        <Text role="heading" variant="largeTitle">
+        <Text role="heading" variant={isNarrowWindow ? 'title' : 'largeTitle'}>
           {HEADING}
         </Text>
         {grid}

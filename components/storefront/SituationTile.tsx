@@ -12,6 +12,8 @@ import { TintedCard } from './TintedCard';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
+export const MIN_TILE_HEIGHT = 138;
+
 interface SituationTileProps {
   page: SituationPage;
   coverItems: readonly CatalogItem[];
@@ -25,9 +27,15 @@ function formatStatus(page: SituationPage, doneCount: number): string {
 
 export function SituationTile({ page, coverItems, onPress }: SituationTileProps): ReactElement {
   const status = formatStatus(page, useDoneStepIds(page).length);
-  const coverWidth = useIsNarrowWindow() ? COVER_WIDTHS.xs : COVER_WIDTHS.sm;
+  const isNarrowWindow = useIsNarrowWindow();
+  const coverWidth = isNarrowWindow ? COVER_WIDTHS.xs : COVER_WIDTHS.sm;
   return (
-    <TintedCard item={coverItems[0]} aria-label={`${page.shortName}, ${status}`} style={styles.tile} onPress={onPress}>
+    <TintedCard
+      item={coverItems[0]}
+      aria-label={`${page.shortName}, ${status}`}
+      style={[styles.tile, !isNarrowWindow && styles.tallTile]}
+      onPress={onPress}
+    >
       <Text isCompact variant="smallTitle" numberOfLines={3}>
         {page.shortName}
       </Text>
@@ -43,4 +51,5 @@ export function SituationTile({ page, coverItems, onPress }: SituationTileProps)
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.md },
+  tallTile: { minHeight: MIN_TILE_HEIGHT },
 });

@@ -5,6 +5,7 @@ import { COVER_WIDTHS, SPACING } from '@/constants/layout';
 import { formatDuration } from '@/domain/common/format';
 import type { SituationStep } from '@/domain/storefront/storefront';
 import { useStepAccess } from '@/hooks/storefront/use-step-access';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Cover } from '../catalog/Cover';
 import { Badge } from '../ui/Badge';
@@ -27,6 +28,7 @@ interface StepRowProps {
 export function StepRow({ step, number, isDone, isCurrent, onPress }: StepRowProps): ReactElement {
   const { item, section } = step;
   const access = useStepAccess()(step);
+  const isNarrowWindow = useIsNarrowWindow();
   const caption = `${formatDuration(section.durationSec)} ${LABEL_BY_TARGET_KIND[section.target.kind]} · ${item.name}`;
   const label = [`Step ${number}: ${section.name}`, caption, access !== 'unlocked' && access, isDone && 'done'];
 
@@ -43,7 +45,7 @@ export function StepRow({ step, number, isDone, isCurrent, onPress }: StepRowPro
       </Column>
       {access === 'free' && <Badge label="Free" />}
       {access === 'locked' && <Icon name="lock-closed" size="sm" color="goldText" />}
-      <Cover item={item} width={COVER_WIDTHS.xs} />
+      {!isNarrowWindow && <Cover item={item} width={COVER_WIDTHS.xs} />}
     </Touchable>
   );
 }

@@ -9,7 +9,7 @@ shelves:
     items: [your-first-team, better-one-to-ones, hire-for-the-work, small-promises]
   - id: way-home
     name: For the way home
-    description: Short audiobooks that end before your stop, and leave you with one thing to do tomorrow.
+    description: All narrated, and all short enough to end before your stop.
     items: [steady-under-load, the-quiet-hour, hand-it-over]
   - id: direction
     name: Setting a direction

@@ -16,7 +16,7 @@ interface GuestProgressDependencies {
   table: RecordTable;
 }
 
-/** Moves the positions and the learning time of a guest's samples into the account that signs in. */
+/** Moves the positions, the learning time and the completed steps of a guest's samples into the account that signs in. */
 export class GuestProgress {
   private readonly state = createStore(() => ({ isAdopting: false }));
   /** While `isAdopting`, an adopted position can still change. */
@@ -31,13 +31,15 @@ export class GuestProgress {
     await Promise.all([guestTable.loadRows(), deleteLastSource(guestStorage)]);
     const positions = [...guestTable.store.getState().progress.values()];
     const sessions = [...guestTable.store.getState().session.values()];
-    if (positions.length + sessions.length === 0) return;
+    const stepCompletions = [...guestTable.store.getState().stepCompletion.values()];
+    if (positions.length + sessions.length + stepCompletions.length === 0) return;
 
     const isStored = await table.importRecords([
       ...sessions,
+      ...stepCompletions,
       ...positions.map((record) => this.backdateRecord(record)),
     ]);
-    if (isStored) await guestTable.deleteRowsOfKinds(['progress', 'session']);
+    if (isStored) await guestTable.deleteRowsOfKinds(['progress', 'session', 'stepCompletion']);
     void this.restoreDates(positions);
   }
 

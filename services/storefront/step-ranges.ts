@@ -1,7 +1,7 @@
 import { calculateTotalDurationSec, type EbookStructure } from '@/domain/catalog/catalog';
 import { findSectionEndIndex, type Section } from '@/domain/catalog/sections';
 
-import type { PlaybackSource } from '../playback/playback-source';
+import { getWholeSource, type PlaybackSource } from '../playback/playback-source';
 
 /** A visit of an audiobook returns before it reports its last second, so a chapter counts as ended this much earlier. */
 const CHAPTER_END_MARGIN_SEC = 2;
@@ -18,13 +18,13 @@ export function findSectionEndOffset({ chapters, mainTextEndOffset }: EbookStruc
   return chapters[findSectionEndIndex(chapters, chapter)]?.startOffset ?? mainTextEndOffset;
 }
 
-/** Returns the second of `source` at which `section` has been heard, or null when `source` does not hold all of it. */
+/** Returns the second of `source` at which `section` has been heard, or null when `source` lacks it. */
 export function findSectionEndSec(source: PlaybackSource, section: Section): number | null {
   const { target } = section;
   if (target.kind === 'lesson') return target.lessonId === source.itemId ? source.durationSec : null;
 
-  const { item } = source;
-  const chapters = item.kind === 'title' ? item.audioChapters : [];
+  // A sample's last track can be a part of its chapter.
+  const chapters = getWholeSource(source).tracks;
   const index = findChapterIndex(chapters, section);
   return index < 0 ? null : calculateTotalDurationSec(chapters.slice(0, index + 1)) - CHAPTER_END_MARGIN_SEC;
 }

@@ -79,10 +79,14 @@ test('Home and Catalog without a storefront', async ({ page }) => {
     route.fulfill({ response: await route.fetch(), json: { featured: null, shelves: [], situationPages: [] } }),
   );
   await page.goto('/');
-  await getButton(page, /Imani Thornbury/).first().waitFor();
+  await getButton(page, /Imani Thornbury/)
+    .first()
+    .waitFor();
   await captureState(page, 'home-no-shelves');
 
   await page.goto('/catalog');
-  await getButton(page, /^Save /).first().waitFor();
+  await getButton(page, /^Save /)
+    .first()
+    .waitFor();
   await captureState(page, 'catalog-no-shelves');
 });

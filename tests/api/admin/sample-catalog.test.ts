@@ -6,6 +6,7 @@ import { publishSampleCatalog } from '@/dev/seed/publish-sample-catalog';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { formatPageDuration } from '@/domain/storefront/storefront';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
+import { isSectionFree } from '@/services/sample/sample-sections';
 import { writeEditorFiles } from '@/tests/support/editor-files';
 
 import { createTestEditor, type TestEditor } from '../support/test-editor';
@@ -43,6 +44,12 @@ describe('the sample storefront', () => {
     expect(situationPages.map(formatPageDuration)).toEqual(
       Array(8).fill(expect.stringMatching(/^(1[5-9]|2[0-5]) min$/)),
     );
+  });
+
+  test('starts every page with a free sample', async () => {
+    const { situationPages } = await getStorefront();
+
+    expect(situationPages.filter(({ steps }) => !isSectionFree(steps[0]!))).toEqual([]);
   });
 
   test.each([

@@ -6,8 +6,10 @@ import { buildCourse, buildTitle } from '../../support/catalog-builders';
 import { FakeServer, MEMBER_UID } from '../../support/fake-server';
 import { flushPromises } from '../../support/flush-promises';
 import { pressControl, renderApp } from '../../support/render-app';
+import { createSampleDevice } from '../../support/sample-device';
 import { buildStorefrontDefinition } from '../../support/storefront-builder';
 import { TestDevice } from '../../support/test-device';
+import { signIn, turnPastLastPage } from '../sample/sample-steps';
 
 const PAGE_PATH = 'situations/too-busy';
 const COURSE = buildCourse();
@@ -97,7 +99,7 @@ describe('at the end of step 1', () => {
 
     await pressControl('Start step 2');
 
-    expect(await screen.findByText('Lesson 2 of 4')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Lesson 2 of 4/)).toBeOnTheScreen();
   });
 
   test('a next step outside the plan opens Plans', async () => {
@@ -112,6 +114,7 @@ describe('at the end of step 1', () => {
     await readFirstStep('strategist');
 
     await pressControl('Stay here');
+    await pressControl(/left in chapter$/);
     await pressControl('Back');
 
     expect((await getStepLabels())[0]).toBe('Step 1: Chapter 1, 1 min read · Handing Over, done');
@@ -126,4 +129,26 @@ test('completing the last open step finishes the page', async () => {
   await pressControl('Mark complete');
 
   expect(await screen.findByText(/^You finished “Too busy to lead”/)).toBeOnTheScreen();
+});
+
+describe('when a guest has read the sample of step 1 and closed Plans', () => {
+  beforeEach(async () => {
+    device = createSampleDevice(null);
+    device.server.storefront = buildStorefrontDefinition();
+    await renderApp(PAGE_PATH, device);
+    await pressControl('Start step 1');
+    await screen.findByRole('button', { name: 'Contents' });
+    await turnPastLastPage(device);
+    await pressControl('Close');
+  });
+
+  test('the next step is offered', async () => {
+    expect(await screen.findByRole('button', { name: 'Unlock step 2' })).toBeOnTheScreen();
+  });
+
+  test('the step is done in the account that signs in', async () => {
+    await signIn(device);
+
+    expect(device.server.getSyncStore().getRecords('stepCompletion')).toMatchObject([{ sectionName: 'Chapter 1' }]);
+  });
 });

@@ -3,7 +3,9 @@ import { buildTitle } from '@/tests/support/catalog-builders';
 
 function selectCoverIds(idLists: string[][], shownIds: string[] = []) {
   const buildItems = (ids: string[]) => ids.map((id) => buildTitle({ id }));
-  return selectCovers(idLists.map(buildItems), 2, buildItems(shownIds)).map((items) => items.map(({ id }) => id).join(''));
+  return selectCovers(idLists.map(buildItems), 2, buildItems(shownIds)).map((items) =>
+    items.map(({ id }) => id).join(''),
+  );
 }
 
 test('skips a cover that an earlier list has', () => {
