@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import { useReadingList } from '@/hooks/library/use-reading-list';
 import { useCurrentDate } from '@/hooks/progress/use-current-date';
 import { useCoverGrid } from '@/hooks/theme/use-cover-grid';
@@ -44,7 +46,7 @@ export function ReadingSection({ actions }: { actions: LibraryActions }): ReactE
 
   function renderRow({ group, isFirst, entries }: GridRow): ReactElement {
     const covers = (
-      <Row gap="lg" align="flex-start">
+      <Row gap="lg" align="flex-start" style={!isFirst && styles.laterRow}>
         {entries.map((entry) => (
           <ReadingCover
             key={entry.item.id}
@@ -87,3 +89,5 @@ export function ReadingSection({ actions }: { actions: LibraryActions }): ReactE
     />
   );
 }
+
+const styles = StyleSheet.create({ laterRow: { paddingTop: SPACING.sm } });
