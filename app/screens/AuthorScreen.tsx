@@ -4,6 +4,7 @@ import { AuthorProfile } from '@/components/catalog/AuthorProfile';
 import { AuthorSkeleton } from '@/components/catalog/AuthorSkeleton';
 import { CatalogResults } from '@/components/catalog/CatalogResults';
 import { ItemRow } from '@/components/catalog/ItemRow';
+import { AuthorQuotation } from '@/components/guide/AuthorQuotation';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -55,6 +56,7 @@ export function AuthorScreen({ navigation, route }: StackScreenProps<'Author'>):
               author={author}
               items={search.items}
               totalItemCount={search.totalCount}
+              quotation={<AuthorQuotation authorId={authorId} onOpenItem={itemActions.onOpenItem} />}
               onFollowingChange={(isFollowing) => setFollowing(author, isFollowing)}
               onAsk={() =>
                 navigation.popTo('Tabs', { screen: 'Companion', params: { scope: 'author', scopeId: authorId } })

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AUTHOR_PHOTO_SIZE } from '@/constants/author';
@@ -18,6 +18,7 @@ interface AuthorProfileProps {
   /** The pages of the author's items that have loaded. */
   items: readonly CatalogItem[] | undefined;
   totalItemCount: number;
+  quotation: ReactNode;
   onFollowingChange(isFollowing: boolean): void;
   onAsk(): void;
 }
@@ -26,6 +27,7 @@ export function AuthorProfile({
   author,
   items,
   totalItemCount,
+  quotation,
   onFollowingChange,
   onAsk,
 }: AuthorProfileProps): ReactElement {
@@ -57,6 +59,7 @@ export function AuthorProfile({
         <Button fill={isSideBySide} icon="sparkles" label="Ask" onPress={onAsk} />
       </ButtonGroup>
       {author.bio !== '' && <Text color="secondaryText">{author.bio}</Text>}
+      {quotation}
       <Text role="heading" variant="heading" style={styles.listHeading}>
         Titles
       </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIZES } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -10,21 +10,26 @@ import { TextButton } from './TextButton';
 interface SectionProps {
   title: string;
   action?: { label: string; 'aria-label'?: string; onPress(): void };
+  /** A label at the end of the header, which wraps below a `title` that leaves it no room. */
+  accessory?: ReactNode;
   children: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps): ReactElement {
+export function Section({ title, action, accessory, children }: SectionProps): ReactElement {
   return (
     <Column>
-      <Row gap="md" justify="space-between" style={styles.header}>
+      <Row wrap={Boolean(accessory)} justify="space-between" style={styles.header}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
         {action && <TextButton isSmall {...action} />}
+        {accessory}
       </Row>
       {children}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: SIZES.touchTarget } });
+const styles = StyleSheet.create({
+  header: { minHeight: SIZES.touchTarget, columnGap: SPACING.md, alignContent: 'center' },
+});

@@ -77,6 +77,15 @@ export const getItemEndpoint = {
   response: titleOrCourseSchema,
 } satisfies Endpoint;
 
+export const listRelatedItemsEndpoint = {
+  method: 'get',
+  path: '/v1/catalog/{itemId}/related',
+  access: 'public',
+  summary: 'List the listed items that share situations, topics or authors with an item, closest first',
+  request: z.object({ params: z.object({ itemId: idSchema }) }),
+  response: itemListSchema,
+} satisfies Endpoint;
+
 export const listTopicsEndpoint = {
   method: 'get',
   path: '/v1/topics',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../api/endpoint';
+import { catalogItemSchema } from '../catalog/catalog';
 import { idSchema } from '../common/primitives';
 import { citationSchema, citedIdeaSchema } from '../companion/companion';
 
@@ -36,4 +37,13 @@ export const listSampleIdeasEndpoint = {
   summary: 'List the key ideas that belong to the free sample of an item',
   request: itemRequestSchema,
   response: itemIdeasSchema,
+} satisfies Endpoint;
+
+export const getAuthorQuotationEndpoint = {
+  method: 'get',
+  path: '/v1/authors/{authorId}/quotation',
+  access: 'public',
+  summary: 'Get a passage in the author’s own words from the key ideas of their free samples',
+  request: z.object({ params: z.object({ authorId: idSchema }) }),
+  response: z.object({ quotation: z.object({ snippet: z.string(), item: catalogItemSchema }).nullable() }),
 } satisfies Endpoint;

@@ -13,6 +13,7 @@ import { createPasswordResetRoutes } from './auth/password-reset-routes';
 import { createBillingRoutes } from './billing/billing-routes';
 import { createCatalogRoutes } from './catalog/catalog-routes';
 import { createContentRepositories } from './catalog/content-repositories';
+import { createRelatedItemsRoute } from './catalog/related-items';
 import { createCompanionRoutes } from './companion/companion-routes';
 import type { ServerDependencies } from './dependencies';
 import { createGuideRoutes } from './guide/guide-routes';
@@ -32,6 +33,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createAnchorRoutes(dependencies, repositories),
     ...createAssociationRoutes(dependencies.accountSettings),
     ...createCatalogRoutes(repositories),
+    createRelatedItemsRoute(repositories),
     ...createGuideRoutes({ ...repositories, readEntitlements: (uid) => readEntitlements(dependencies, uid) }),
     ...createMediaRoutes(dependencies, catalog),
     ...createStorefrontRoutes(repositories),

@@ -13,6 +13,8 @@ import { syncEndpoint } from '@/domain/sync/sync';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { createCatalogRoutes } from '@/functions/src/catalog/catalog-routes';
 import { createOutline } from '@/functions/src/catalog/outline';
+import { createRelatedItemsRoute } from '@/functions/src/catalog/related-items';
+import { buildIndex } from '@/functions/src/companion/indexing/build-index';
 import { createGuideRoutes } from '@/functions/src/guide/guide-routes';
 import { createStoredStorefront } from '@/functions/src/storefront/check-storefront';
 import { resolveStorefront } from '@/functions/src/storefront/resolve-storefront';
@@ -38,7 +40,6 @@ export class FakeServer {
   account: Partial<Account> = {};
   deletedUids: string[] = [];
   items: TitleOrCourse[] = [buildTitle()];
-  /** Served only for an item that has an `indexVersion`. */
   guideByItemId: Record<string, AnchoredGuide> = {};
   storefront: StorefrontDefinition = { shelves: [], situationPages: [] };
   authors: Author[] = [{ id: 'ada-stone', name: 'Ada Stone', bio: 'Ada writes about delegation.', photoUrl: null }];
@@ -63,36 +64,43 @@ export class FakeServer {
       });
     }
 
-    const catalogRoutes = createCatalogRoutes({
+    const loadIndex = async () => new CatalogIndex(this.items);
+    const getItem = async (itemId: string) =>
+      this.items.find(({ id }) => id === itemId) ??
+      Promise.reject(new ApiError(404, 'not_found', `no item has itemId "${itemId}"`));
+    const catalogSources = {
+      samples: { loadItem: getItem },
       storefronts: { loadStorefront: async () => this.loadStorefront() },
       outlines: { loadOutlines: async () => new Map(this.items.map((item) => [item.id, createOutline(item, null)])) },
       catalog: {
-        loadIndex: async () => new CatalogIndex(this.items),
-        findAuthor: async (authorId) => this.authors.find(({ id }) => id === authorId) ?? null,
+        loadIndex,
+        loadIndexWithItem: loadIndex,
+        findAuthor: async (authorId: string) => this.authors.find(({ id }) => id === authorId) ?? null,
       },
-      samples: {
-        loadItem: async (itemId) =>
-          this.items.find(({ id }) => id === itemId) ??
-          Promise.reject(new ApiError(404, 'not_found', `no item has itemId "${itemId}"`)),
-      },
-    });
-    for (const route of catalogRoutes) {
-      this.setHandler(route.endpoint, (request) =>
-        route.handleRequest({ ...request, member: null, headers: new Headers() }),
-      );
-    }
-
+    };
     const guideRoutes = createGuideRoutes({
-      catalog: { loadIndex: async () => new CatalogIndex(this.items) },
-      indexes: {
-        loadGuideIndex: async ({ id }) => ({
-          chapters: this.items.filter((item) => item.id === id).flatMap(listSections),
-          guide: this.guideByItemId[id] ?? null,
+      catalog: {
+        loadIndex,
+        getItem: async (itemId) => ({
+          ...(await getItem(itemId)),
+          guideHash: this.guideByItemId[itemId] ? 'hash' : null,
         }),
+      },
+      indexes: {
+        loadGuideIndex: async ({ id }) =>
+          buildIndex({
+            chapters: listSections(await getItem(id)),
+            sentences: [],
+            guide: this.guideByItemId[id] ?? null,
+          }),
       },
       readEntitlements: async () => buildAccount(this.account),
     });
-    for (const route of guideRoutes) {
+    for (const route of [
+      ...createCatalogRoutes(catalogSources),
+      createRelatedItemsRoute(catalogSources),
+      ...guideRoutes,
+    ]) {
       this.setHandler(route.endpoint, (request) => {
         const member = { uid: request.uid, email: '', emailVerified: true, authenticatedAt: 0 };
         return route.handleRequest({ ...request, member, headers: new Headers() });

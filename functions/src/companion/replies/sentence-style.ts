@@ -12,7 +12,7 @@ const PAST_TENSE_PATTERN =
   /\b(was|were|had|did|went|came|took|told|gave|saw|began|became|asked|seemed|appeared|felt|spent|(must|would|could|might) have|that (morning|day|night|evening)|(I|we|he|she|they|who) (\w+[^e]ed|said|wrote|held|made|sent|found|thought|knew|kept|left))\b/i;
 
 /** True when the sentence continues or refers to the one before it. */
-export function dependsOnContext({ text, isStartCut }: Sentence): boolean {
+export function dependsOnContext({ text, isStartCut }: Pick<Sentence, 'text' | 'isStartCut'>): boolean {
   return (
     isStartCut ||
     /^\p{Ll}/u.test(text) ||
