@@ -7,6 +7,7 @@ import { CourseHeader } from '@/components/course/CourseHeader';
 import { CourseSkeleton } from '@/components/course/CourseSkeleton';
 import { ModuleCard } from '@/components/course/ModuleCard';
 import { DownloadButton } from '@/components/downloads/DownloadButton';
+import { KeyIdeas } from '@/components/guide/KeyIdeas';
 import { MiniPlayer } from '@/components/playback/MiniPlayer';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
@@ -28,6 +29,7 @@ import { useLoadedSource } from '@/hooks/playback/use-playback';
 import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
 
 import { useDownloadActions } from '../hooks/use-download-actions';
+import { useKeyIdeaActions } from '../hooks/use-key-idea-actions';
 import { useOpenContent } from '../hooks/use-open-content';
 import { useOpenPlayer } from '../hooks/use-open-player';
 import { useOpenSample } from '../hooks/use-open-sample';
@@ -37,6 +39,7 @@ type Props = StackScreenProps<'Course'>;
 
 function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { course: Course }): ReactElement {
   const progress = useCourseProgress(course);
+  const keyIdeaActions = useKeyIdeaActions(course);
   const isFormatLocked = useIsFormatLocked();
   const openContent = useOpenContent();
   const isAvailable = useIsItemAvailable()(course);
@@ -87,6 +90,7 @@ function CourseContent({ course, navigation }: Pick<Props, 'navigation'> & { cou
           </Card>
         </Section>
       )}
+      {course.guideHash !== null && isAvailable && <KeyIdeas itemId={course.id} actions={keyIdeaActions} />}
       <ItemAbout
         item={course}
         onOpenTopic={(topic) => navigation.popTo('Tabs', { screen: 'Catalog', params: { topic } })}

@@ -1,14 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { FormatButtons } from '@/components/catalog/FormatButtons';
 import { ItemAbout } from '@/components/catalog/ItemAbout';
 import { MarkFinishedButton } from '@/components/catalog/MarkFinishedButton';
+import { RelatedItems } from '@/components/catalog/RelatedItems';
+import { TitleBar } from '@/components/catalog/TitleBar';
 import { TitleChapters } from '@/components/catalog/TitleChapters';
 import { TitleHero } from '@/components/catalog/TitleHero';
 import { TitleProgress } from '@/components/catalog/TitleProgress';
 import { TitleSkeleton } from '@/components/catalog/TitleSkeleton';
 import { UnlistedBanner } from '@/components/catalog/UnlistedBanner';
 import { DownloadAction } from '@/components/downloads/DownloadAction';
+import { KeyIdeas } from '@/components/guide/KeyIdeas';
 import { ActionBar, ActionBarItem } from '@/components/ui/ActionBar';
 import { Entrance } from '@/components/ui/Entrance';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -16,8 +19,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import { formatAuthorNames, type Title } from '@/domain/catalog/catalog';
+import { type CatalogItem, formatAuthorNames, type Title } from '@/domain/catalog/catalog';
 import { useBuyLabel } from '@/hooks/billing/use-products';
 import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
@@ -27,16 +31,21 @@ import { findStartCfi, type TitleChapter } from '@/services/catalog/title-chapte
 
 import { useDownloadActions } from '../hooks/use-download-actions';
 import { useItemActions } from '../hooks/use-item-actions';
+import { useKeyIdeaActions } from '../hooks/use-key-idea-actions';
 import { useOpenContent } from '../hooks/use-open-content';
 import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';
+
+/** The scroll offset at which the hero's cover has left the screen. */
+const TITLE_BAR_OFFSET = COVER_WIDTHS.hero / COVER_ASPECT_RATIO;
 
 type Props = StackScreenProps<'TitleDetail'>;
 
 function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title: Title }): ReactElement {
   const { uid } = useServices();
   const isSaved = useIsSaved(title.id);
-  const { onSavedChange } = useItemActions();
+  const { onSavedChange, onOpenItem } = useItemActions();
+  const keyIdeaActions = useKeyIdeaActions(title);
   const buyLabel = useBuyLabel(title.id);
   const downloadActions = useDownloadActions();
   const openContent = useOpenContent();
@@ -52,6 +61,12 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   function restartTitle(format: 'ebook' | 'audio'): void {
     if (format === 'ebook') openContent(title, { format, params: { startCfi: findStartCfi(title), contentVersion } });
     else openContent(title, { format, params: { startSec: 0, contentVersion } });
+  }
+
+  function openRelatedItem(item: CatalogItem): void {
+    // `navigate` would reuse this screen, and Back would then skip this title.
+    if (item.kind === 'title') navigation.push('TitleDetail', { titleId: item.id });
+    else onOpenItem(item);
   }
 
   function openCompanion(): void {
@@ -94,8 +109,10 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
         item={title}
         onOpenTopic={(topic) => navigation.popTo('Tabs', { screen: 'Catalog', params: { topic } })}
       />
+      {title.guideHash !== null && isAvailable && <KeyIdeas itemId={title.id} actions={keyIdeaActions} />}
       <TitleChapters title={title} onOpenChapter={openChapter} />
       {uid !== null && <MarkFinishedButton title={title} />}
+      <RelatedItems itemId={title.id} onOpenItem={openRelatedItem} />
     </>
   );
 }
@@ -103,6 +120,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
 export function TitleDetailScreen({ navigation, route }: Props): ReactElement {
   const { shareSheet } = useServices();
   const { item: title, error, refetch } = useItemOfKind('title', route.params.titleId);
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
   const openCatalog = (): void => navigation.popTo('Tabs', { screen: 'Catalog' });
 
   function shareTitle({ id, name, authors }: Title): void {
@@ -116,8 +134,10 @@ export function TitleDetailScreen({ navigation, route }: Props): ReactElement {
       <ScreenHeader
         onBack={navigation.goBack}
         actions={title && <IconButton icon="share-outline" label="Share" onPress={() => shareTitle(title)} />}
-      />
-      <ScrollContent>
+      >
+        {title && isHeroHidden && <TitleBar title={title} />}
+      </ScreenHeader>
+      <ScrollContent onScroll={({ nativeEvent }) => setIsHeroHidden(nativeEvent.contentOffset.y > TITLE_BAR_OFFSET)}>
         {title && <TitleContent title={title} navigation={navigation} />}
         {error && (
           <ErrorState

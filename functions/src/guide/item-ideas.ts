@@ -9,9 +9,10 @@ import type { TitleIndex } from '../companion/retrieval/title-index';
 
 const SAMPLE_IDEA_COUNT = 2;
 
-export function listIdeaCitations(item: TitleOrCourse, index: TitleIndex): IdeaCitation[] {
+export function listIdeaCitations(item: TitleOrCourse, index: Pick<TitleIndex, 'chapters' | 'guide'>): IdeaCitation[] {
   const isAiDrafted = index.guide?.draftedBy === 'ai';
-  return index.ideas.map(({ id, isKey, headline, explanation, action, question, quotation }) => ({
+  const ideas = index.guide?.sections.flatMap((section) => section.ideas) ?? [];
+  return ideas.map(({ id, isKey, headline, explanation, action, question, quotation }) => ({
     ...createQuotationCitation(item, index, quotation),
     idea: { id, isKey, headline, explanation, action, question, isAiDrafted },
   }));

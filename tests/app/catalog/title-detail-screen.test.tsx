@@ -74,3 +74,15 @@ describe('a guest who taps Save', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });
 });
+
+test('Back from a related title returns to the first one', async () => {
+  const device = new TestDevice();
+  device.server.items = [buildTitle(), buildTitle({ id: 'sequel', name: 'The Sequel' })];
+  await renderApp(TITLE_PATH, device);
+  await pressControl(/The Sequel/);
+  await screen.findByRole('heading', { name: 'The Sequel' });
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Handing Over' })).toBeOnTheScreen();
+});

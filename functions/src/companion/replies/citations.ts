@@ -45,7 +45,11 @@ export function expandPassage(index: TitleIndex, passage: Passage): Passage {
   return expandedPassage ? expandPassage(index, expandedPassage) : passage;
 }
 
-export function createQuotationCitation(item: CatalogEntry, index: TitleIndex, quotation: Quotation): Citation {
+export function createQuotationCitation(
+  item: CatalogEntry,
+  index: Pick<TitleIndex, 'chapters'>,
+  quotation: Quotation,
+): Citation {
   const target = index.chapters[quotation.chapter]?.target;
   return {
     ...quotation,
