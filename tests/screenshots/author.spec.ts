@@ -8,6 +8,7 @@ test('Author', async ({ page }) => {
   await launchAsMember(page, await createMember({ plan: 'strategist' }), '/authors/imani-thornbury');
   await getButton(page, 'Follow').click();
   await getButton(page, 'Save Hand It Over').waitFor();
+  await page.getByRole('link', { name: /From / }).waitFor();
   await captureState(page, 'author');
 });
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { purchaseStatusSchema } from '@/domain/billing/billing';
 import { openActionLink } from '@/tests/e2e/support/action-links';
+import { answerQuestions } from '@/tests/e2e/support/assessment';
 import { setPurchaseOutcome } from '@/tests/e2e/support/billing';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
@@ -42,6 +43,16 @@ test('Plans, for a guest', async ({ page }) => {
   await page.goto(LOCKED_AUDIO_PATH);
   await page.getByRole('progressbar').waitFor();
   await captureState(page, 'plans-loading');
+});
+
+test('Plans, at the end of a sample', async ({ page }) => {
+  await page.goto('/assessment');
+  await answerQuestions(page);
+  await page.goto('/plans?itemId=say-the-hard-thing&format=ebook&reason=sampleEnd&nextSectionIndex=2');
+  await captureWithText(page, 'Pathway steps', 'plans-sample-end');
+
+  await getButton(page, /^Get /).click();
+  await captureWithText(page, 'Create an account', 'plans-sign-up');
 });
 
 test('Plans, without a store', async ({ page }) => {

@@ -1,5 +1,5 @@
-import { listRelatedItemsEndpoint } from '@/domain/catalog/catalog-endpoints';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { listRelatedItemsEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { createOutline } from '@/functions/src/catalog/outline';
 
 import { buildTitle } from '../../support/catalog-builders';

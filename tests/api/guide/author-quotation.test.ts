@@ -50,7 +50,7 @@ test('is absent when each free passage depends on the text before it', async () 
   expect(await getSnippet()).toBeUndefined();
 });
 
-test.each([{ isListed: false }, { isSampleEnabled: false }])('is absent for a title with %j', async (body) => {
+test.each([{ isListed: false }, { sample: false }])('is absent for a title with %j', async (body) => {
   await publishTitle();
 
   await editor.client.sendRequest(updateTitleEndpoint, { params, body });

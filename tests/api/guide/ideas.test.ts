@@ -14,8 +14,8 @@ let editor: TestEditor;
 const listIdeas = (member: TestMember) => editor.server.sendRequest(listIdeasEndpoint, { params }, member);
 const listSampleIdeas = () => editor.server.sendRequest(listSampleIdeasEndpoint, { params });
 const getIdeaIds = ({ citations }: ItemIdeas) => citations.map(({ idea }) => idea.id);
-const setListing = (isListed: boolean) =>
-  editor.client.sendRequest(updateTitleEndpoint, { params, body: { isListed } });
+const updateTitle = (body: { isListed?: boolean; sample?: boolean }) =>
+  editor.client.sendRequest(updateTitleEndpoint, { params, body });
 
 async function createBuyer() {
   const member = await editor.server.createMember();
@@ -33,7 +33,7 @@ beforeAll(async () => {
   });
 });
 
-beforeEach(() => setListing(true));
+beforeEach(() => updateTitle({ isListed: true, sample: true }));
 
 test('a member whose plan includes the text gets every idea', async () => {
   const ideas = await listIdeas(await editor.server.createMember({ plan: 'explorer' }));
@@ -69,21 +69,21 @@ describe.each([
     expect(JSON.stringify(await requestIdeas())).not.toMatch(new RegExp(GUIDE_QUOTATIONS.slice(2).join('|')));
   });
 
-  test('gets no guide text of an unlisted title', async () => {
-    await setListing(false);
+  test.each([{ isListed: false }, { sample: false }])('gets no guide text of a title with %j', async (body) => {
+    await updateTitle(body);
 
     expect(JSON.stringify(await requestIdeas())).not.toContain(GUIDE_WORD);
   });
 });
 
 test('a subscriber gets no idea of an unlisted title', async () => {
-  await setListing(false);
+  await updateTitle({ isListed: false });
 
   expect(getIdeaIds(await listIdeas(await editor.server.createMember({ plan: 'visionary' })))).toEqual([]);
 });
 
 test('a buyer keeps the ideas of an unlisted title', async () => {
-  await setListing(false);
+  await updateTitle({ isListed: false });
 
   expect((await listIdeas(await createBuyer())).citations).toHaveLength(5);
 });
