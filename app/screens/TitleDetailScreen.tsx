@@ -33,6 +33,7 @@ import { useDownloadActions } from '../hooks/use-download-actions';
 import { useItemActions } from '../hooks/use-item-actions';
 import { useKeyIdeaActions } from '../hooks/use-key-idea-actions';
 import { useOpenContent } from '../hooks/use-open-content';
+import { useOpenSample } from '../hooks/use-open-sample';
 import { createDeepLink } from '../navigation/linking';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -49,6 +50,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
   const buyLabel = useBuyLabel(title.id);
   const downloadActions = useDownloadActions();
   const openContent = useOpenContent();
+  const openSample = useOpenSample();
   const isAvailable = useIsItemAvailable()(title);
   const isNarrowWindow = useIsNarrowWindow();
   const { contentVersion } = title;
@@ -80,7 +82,11 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
       </Entrance>
       <UnlistedBanner item={title} />
       <TitleProgress title={title} onRestart={isAvailable ? restartTitle : undefined} />
-      <FormatButtons title={title} onOpenFormat={(format) => openContent(title, { format })} />
+      <FormatButtons
+        title={title}
+        onOpenSample={(format) => openSample(title, format)}
+        onOpenFormat={(format) => openContent(title, { format })}
+      />
       <ActionBar>
         {(title.hasEbook || title.transcriptKey !== null) && isAvailable && (
           <ActionBarItem
@@ -110,7 +116,7 @@ function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title
         onOpenTopic={(topic) => navigation.popTo('Tabs', { screen: 'Catalog', params: { topic } })}
       />
       {title.guideHash !== null && isAvailable && <KeyIdeas itemId={title.id} actions={keyIdeaActions} />}
-      <TitleChapters title={title} onOpenChapter={openChapter} />
+      <TitleChapters title={title} onOpenChapter={openChapter} onOpenSample={() => openSample(title)} />
       {uid !== null && <MarkFinishedButton title={title} />}
       <RelatedItems itemId={title.id} onOpenItem={openRelatedItem} />
     </>

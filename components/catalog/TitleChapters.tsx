@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Title } from '@/domain/catalog/catalog';
+import { getTextFormat } from '@/domain/catalog/sections';
 import { formatDuration } from '@/domain/common/format';
-import { listTitleChapters, type TitleChapter } from '@/services/catalog/title-chapters';
+import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
+import { isSampleChapter, listTitleChapters, type TitleChapter } from '@/services/catalog/title-chapters';
 
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -14,21 +16,31 @@ const PREVIEW_CHAPTER_COUNT = 6;
 interface TitleChaptersProps {
   title: Title;
   onOpenChapter(chapter: TitleChapter): void;
+  onOpenSample(): void;
 }
 
-export function TitleChapters({ title, onOpenChapter }: TitleChaptersProps): ReactElement {
+export function TitleChapters({ title, onOpenChapter, onOpenSample }: TitleChaptersProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const chapters = listTitleChapters(title);
+  const hasSample = useSampleFormats()(title).includes(getTextFormat(title));
   const seeAllAction =
     chapters.length > PREVIEW_CHAPTER_COUNT ? { label: 'See all', onPress: () => setIsSheetOpen(true) } : undefined;
 
   function renderRow(chapter: TitleChapter, index: number): ReactElement {
+    const isSample = hasSample && isSampleChapter(title, chapter);
+    const duration = formatDuration(chapter.durationSec);
     function handlePress(): void {
       setIsSheetOpen(false);
-      onOpenChapter(chapter);
+      if (isSample) onOpenSample();
+      else onOpenChapter(chapter);
     }
     return (
-      <ListRow key={index} label={chapter.name} value={formatDuration(chapter.durationSec)} onPress={handlePress} />
+      <ListRow
+        key={index}
+        label={chapter.name}
+        value={isSample ? `Free · ${duration}` : duration}
+        onPress={handlePress}
+      />
     );
   }
 

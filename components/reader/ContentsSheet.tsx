@@ -95,10 +95,11 @@ export function ContentsSheet({ session, onClose }: { session: ReaderSession; on
       </FixedContent>
       {listName === 'chapters' && (
         <ChapterList
-          ebook={title.ebook}
+          title={title}
           currentOffset={location?.offset ?? 0}
           isLocked={({ cfi }) => isTargetLocked(title, { cfi }, 'jump')}
           onOpenChapter={({ cfi, startOffset }) => openTarget({ cfi, offset: startOffset }, 'jump')}
+          onOpenPassage={(cfi) => openTarget({ cfi })}
         />
       )}
       {listName === 'bookmarks' && <BookmarkList title={title} onVisit={openTarget} />}

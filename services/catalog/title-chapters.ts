@@ -29,3 +29,9 @@ export function listTitleChapters({ ebook, audioChapters }: Title): TitleChapter
 export function findStartCfi({ ebook }: Title): string | undefined {
   return ebook?.chapters.find((chapter) => chapter.isMainText)?.cfi;
 }
+
+export function isSampleChapter({ ebook, sample }: Title, chapter: TitleChapter): boolean {
+  if (!sample) return false;
+  if ('cfi' in chapter) return chapter.cfi === ebook?.chapters[sample.sectionIndex]?.cfi;
+  return chapter.startSec === sample.audio?.startSec;
+}

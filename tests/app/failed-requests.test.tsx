@@ -14,6 +14,7 @@ import { matchPath } from '../support/fake-server';
 import { flushPromises } from '../support/flush-promises';
 import { buildBookmark, buildFollow, buildHighlight, buildProgress, buildSavedTitle } from '../support/record-builders';
 import { pressControl, renderApp } from '../support/render-app';
+import { buildGuide, buildIdea } from '../support/review-device';
 import { buildStorefrontDefinition } from '../support/storefront-builder';
 import { TestDevice } from '../support/test-device';
 
@@ -33,9 +34,10 @@ beforeEach(() => {
   server.items = [
     buildTitle({ syncMapKey: SYNC_MAP_KEY }),
     buildTitle({ id: 'unrelated', name: 'Unrelated Title', authors: [{ id: 'other', name: 'Other Author' }] }),
-    buildTitle({ id: 'sequel', name: 'The Sequel' }),
+    buildTitle({ id: 'sequel', name: 'The Sequel', guideHash: 'hash' }),
     COURSE,
   ];
+  server.guideByItemId.sequel = buildGuide([buildIdea(1)]);
   server.setHandler(listPasskeysEndpoint, () => ({ passkeys: [] }));
   server.setHandler(listSuggestionsEndpoint, () => ({ starters: [], situations: [] }));
   server.setHandler(listThreadsEndpoint, () => ({ threads: [] }));

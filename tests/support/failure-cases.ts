@@ -13,6 +13,7 @@ import {
   searchCatalogEndpoint,
 } from '@/domain/catalog/catalog-endpoints';
 import { listSuggestionsEndpoint, listThreadsEndpoint } from '@/domain/companion/companion-endpoints';
+import { getAuthorQuotationEndpoint, listIdeasEndpoint } from '@/domain/guide/guide-endpoints';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { syncEndpoint } from '@/domain/sync/sync';
@@ -115,7 +116,7 @@ export const FAILURE_CASES: FailureCase[] = [
   { name: 'Title Detail', path: 'titles/test-title', endpoint: getItemEndpoint, loadedText: TITLE_NAME },
   {
     name: 'Title Detail, key ideas',
-    path: 'titles/guided',
+    path: 'titles/sequel',
     endpoint: listIdeasEndpoint,
     errorText: 'The key ideas didn’t load',
     loadedText: 'Headline 1',

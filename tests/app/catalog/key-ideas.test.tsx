@@ -1,5 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { ApiError } from '@/domain/api/api-error';
+import { listIdeasEndpoint } from '@/domain/guide/guide-endpoints';
+
 import { buildCourse, buildTitle } from '../../support/catalog-builders';
 import { MEMBER_UID } from '../../support/fake-server';
 import { pressControl, renderApp } from '../../support/render-app';
@@ -77,6 +80,25 @@ describe('a subscriber', () => {
 
     await screen.findByRole('button', { name: 'Contents' });
     expect(device.readerPage.offset).toBe(1000);
+  });
+
+  test('visits a chapter’s first key idea from Contents', async () => {
+    await renderApp(`${TITLE_PATH}/read`, device);
+    await pressControl('Contents');
+
+    await pressControl(/Headline 1/, 'link');
+
+    expect(device.readerPage.offset).toBe(1000);
+  });
+
+  test('keeps Contents, and can retry, when the ideas fail to load', async () => {
+    device.server.setHandler(listIdeasEndpoint, () => Promise.reject(new ApiError(503, 'unavailable', 'overloaded')));
+    await renderApp(`${TITLE_PATH}/read`, device);
+
+    await pressControl('Contents');
+
+    expect(await screen.findByText('Key ideas didn’t load. Retry')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Chapter 3/ })).toBeOnTheScreen();
   });
 
   test('sees the key ideas of a course', async () => {

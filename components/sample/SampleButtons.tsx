@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import type { Title } from '@/domain/catalog/catalog';
+import { listSections } from '@/domain/catalog/sections';
+import type { SampleFormat } from '@/domain/sample/sample';
+
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Stack';
+
+interface SampleButtonsProps {
+  title: Title;
+  /** Not empty. */
+  formats: readonly SampleFormat[];
+  onOpenSample(format: SampleFormat): void;
+}
+
+/** Leads Title Detail for someone who may not read the title. */
+export function SampleButtons({ title, formats, onOpenSample }: SampleButtonsProps): ReactElement {
+  const hasEbook = formats.includes('ebook');
+  const number = listSections(title).find(({ index }) => index === title.sample?.sectionIndex)?.number;
+  return (
+    <Row gap="md">
+      <Button
+        fill
+        icon={hasEbook ? 'book' : 'headset'}
+        label={number ? `Free sample: chapter ${number}` : 'Free sample'}
+        onPress={() => onOpenSample(hasEbook ? 'ebook' : 'audio')}
+      />
+      {hasEbook && formats.includes('audio') && (
+        <IconButton icon="headset" label="Hear the free sample" onPress={() => onOpenSample('audio')} />
+      )}
+    </Row>
+  );
+}
