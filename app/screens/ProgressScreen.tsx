@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { DailyGoalCard } from '@/components/progress/DailyGoalCard';
+import { JournalSection } from '@/components/practice/JournalSection';
+import { StatisticsCard } from '@/components/progress/StatisticsCard';
 import { StatisticsSkeleton } from '@/components/progress/StatisticsSkeleton';
-import { StatisticTile } from '@/components/progress/StatisticTile';
 import { WeeklyChart } from '@/components/progress/WeeklyChart';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Row } from '@/components/ui/Stack';
 import { useFinishedIds } from '@/hooks/progress/use-finished-ids';
 import { useLearningStatistics } from '@/hooks/progress/use-learning-statistics';
 import { useFirstSync } from '@/hooks/sync/use-first-sync';
-import { formatHours } from '@/services/progress/learning-statistics';
 
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -37,17 +35,17 @@ export function ProgressScreen({ navigation }: StackScreenProps<'Progress'>): Re
     <Screen>
       <ScreenHeader title="Progress" onBack={navigation.goBack} />
       <ScrollContent gap="md">
-        <Row gap="md" align="stretch">
-          <StatisticTile label="Day streak" value={statistics.streakDayCount} icon="flame" iconColor="goldText" />
-          <StatisticTile label="Hours learned" value={formatHours(statistics.durationSecByDate.values())} icon="time" />
-        </Row>
-        <Row gap="md" align="stretch">
-          <StatisticTile label="Titles finished" value={titleIds.length} icon="book" />
-          <StatisticTile label="Courses completed" value={isLoading || error ? '–' : courseIds.length} icon="school" />
-        </Row>
+        <StatisticsCard
+          statistics={statistics}
+          titleCount={titleIds.length}
+          courseCount={isLoading || error ? null : courseIds.length}
+        />
         {error && <ErrorBanner title="Your courses didn’t load" error={error} onRetry={refetch} />}
         <WeeklyChart statistics={statistics} />
-        <DailyGoalCard statistics={statistics} />
+        <JournalSection
+          onOpenCommitment={({ id }) => navigation.navigate('FollowUp', { commitmentId: id })}
+          onOpenJournal={() => navigation.navigate('Journal')}
+        />
       </ScrollContent>
     </Screen>
   );

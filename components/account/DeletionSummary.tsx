@@ -20,7 +20,7 @@ export function DeletionSummary({ onManageSubscription }: { onManageSubscription
         <Text color="secondaryText">Deleting your account permanently removes:</Text>
       </Column>
       <RowGroup>
-        <ListRow icon="book-outline" label="Progress, highlights and notes" />
+        <ListRow icon="book-outline" label="Progress, highlights, notes and journal" />
         <ListRow icon="trail-sign-outline" label="Pathways, streaks and conversations" />
         <ListRow icon="bag-handle-outline" label="Your plan and the titles you bought" />
         <ListRow icon="person-outline" label="Profile, passkeys and downloads" />

@@ -6,6 +6,7 @@ import { useNextItem } from '@/hooks/catalog/use-next-item';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 
 import { type ItemActions, ItemRow } from './ItemRow';
+import { TryThisCard } from '../practice/TryThisCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Celebration } from '../ui/Celebration';
@@ -19,16 +20,24 @@ interface FinishedTitleProps extends ItemActions {
   /** Leads back into the title. */
   returnAction: { label: string; onPress(): void };
   onDone(): void;
+  /** Called before the Try this sheet opens. */
+  onTry?(): void;
 }
 
 /** Celebrates the end of an ebook or audiobook, and suggests what is next. */
-export function FinishedTitle({ title, returnAction, onDone, ...itemActions }: FinishedTitleProps): ReactElement {
+export function FinishedTitle({
+  title,
+  returnAction,
+  onDone,
+  onTry,
+  ...itemActions
+}: FinishedTitleProps): ReactElement {
   const suggestion = useNextItem(title);
   useAnnouncement(`You finished ${title.name}`);
 
   return (
     <>
-      <ScrollContent gap="xxl" contentContainerStyle={styles.content}>
+      <ScrollContent gap="lg" contentContainerStyle={styles.content}>
         <Column gap="sm">
           <Celebration />
           <Text variant="label" color="goldText" align="center">
@@ -41,6 +50,7 @@ export function FinishedTitle({ title, returnAction, onDone, ...itemActions }: F
             {formatAuthorNames(title)}
           </Text>
         </Column>
+        <TryThisCard title={title} onPress={onTry} />
         {suggestion && (
           <Card gap="xs">
             <Text variant="label" color="accent">

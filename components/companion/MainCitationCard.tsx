@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
+import { useOpenCommitmentSheet } from '@/contexts/CommitmentSheetContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { formatTimecode } from '@/domain/common/format';
 import type { Citation } from '@/domain/companion/companion';
+import { suggestFromIdea } from '@/services/practice/suggestions';
 
 import { CitationContent } from './CitationContent';
 import { GuideLabel } from './GuideLabel';
@@ -22,6 +26,7 @@ interface MainCitationCardProps {
 /** The idea that an answer leads with. Without a study guide it is the passage alone. */
 export function MainCitationCard({ citation, item, actions }: MainCitationCardProps): ReactElement {
   const { idea, cfiRange, startSec } = citation;
+  const openCommitmentSheet = useOpenCommitmentSheet();
   return (
     <Card gap="md">
       {idea && (
@@ -36,11 +41,12 @@ export function MainCitationCard({ citation, item, actions }: MainCitationCardPr
       <Touchable role="link" onPress={() => openCitation(actions, item, citation)}>
         <CitationContent citation={citation} item={item} />
       </Touchable>
-      <Row gap="sm" align="stretch">
+      <Row wrap gap="sm" align="stretch">
         {cfiRange !== null && (
           <Button
-            fill
             isSmall
+            variant="secondary"
+            style={styles.button}
             icon="book-outline"
             label="Read"
             onPress={() => actions.onRead(item, cfiRange, citation.contentVersion)}
@@ -48,15 +54,25 @@ export function MainCitationCard({ citation, item, actions }: MainCitationCardPr
         )}
         {startSec !== null && (
           <Button
-            fill
             isSmall
-            variant={cfiRange === null ? 'primary' : 'secondary'}
+            variant="secondary"
+            style={styles.button}
             icon="headset-outline"
             label={cfiRange === null ? `Listen from ${formatTimecode(startSec)}` : 'Listen'}
             onPress={() => actions.onListen(item, citation)}
           />
         )}
+        <Button
+          isSmall
+          isAdvancing
+          icon="flag"
+          label="Try this"
+          style={styles.button}
+          onPress={() => openCommitmentSheet(suggestFromIdea(item, citation))}
+        />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: SPACING.sm } });

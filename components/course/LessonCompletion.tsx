@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { useOpenCommitmentSheet } from '@/contexts/CommitmentSheetContext';
 import type { Course, Lesson } from '@/domain/catalog/catalog';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 import { useLessonCompletion } from '@/hooks/course/use-lesson-completion';
+import { useItemSuggestion } from '@/hooks/practice/use-item-suggestion';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { createLessonSource } from '@/services/playback/playback-source';
 import { getOpenSample } from '@/services/sample/edition';
@@ -11,8 +12,8 @@ import { getOpenSample } from '@/services/sample/edition';
 import { Button } from '../ui/Button';
 import { Celebration } from '../ui/Celebration';
 import { Dialog } from '../ui/Dialog';
+import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
-import { TextButton } from '../ui/TextButton';
 
 interface LessonCompletionProps {
   course: Course;
@@ -21,12 +22,14 @@ interface LessonCompletionProps {
   onOpenCourse(): void;
 }
 
-/** "Mark complete", then "Next lesson". Completing the course here, also by listening, opens a dialog. */
+/** "Mark complete", then "Try this" and "Next lesson". Completing the course here, also by listening, opens a dialog. */
 export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }: LessonCompletionProps): ReactElement {
   const { completedLessonIds, completedAt, nextLesson: incompleteLesson } = useCourseProgress(course);
   const { markAsComplete, markAsUnfinished } = useLessonCompletion(createLessonSource(course, lesson));
   const isComplete = completedAt !== null;
   const [isCelebrationDue, setIsCelebrationDue] = useState(!isComplete);
+  const { isLoading, getSuggestion } = useItemSuggestion(course, lesson);
+  const openCommitmentSheet = useOpenCommitmentSheet();
   const isNarrowWindow = useIsNarrowWindow();
   const nextLesson = course.lessons[course.lessons.indexOf(lesson) + 1] ?? incompleteLesson;
 
@@ -42,6 +45,12 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
     );
   }
 
+  function startCommitment(): void {
+    if (isComplete) setIsCelebrationDue(false);
+    openCommitmentSheet(getSuggestion());
+  }
+
+  const tryAction = { isAdvancing: true, isLoading, onPress: startCommitment };
   const { icon, ...forwardAction } = nextLesson
     ? ({
         icon: getOpenSample(course) ? 'lock-closed' : 'arrow-forward',
@@ -50,14 +59,28 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
       } as const)
     : ({ icon: 'school-outline', label: 'See course', onPress: onOpenCourse } as const);
   return (
-    <Row gap="lg">
-      <TextButton isSmall isAdvancing label="Mark as unfinished" style={styles.unfinish} onPress={markAsUnfinished} />
-      <Button fill isAdvancing icon={isNarrowWindow ? undefined : icon} {...forwardAction} />
+    <Row gap="sm">
+      <IconButton
+        isAdvancing
+        icon="checkmark-circle"
+        color="accent"
+        label="Mark as unfinished"
+        onPress={markAsUnfinished}
+      />
+      <Button
+        variant="secondary"
+        isSmall={isNarrowWindow}
+        icon={isNarrowWindow ? undefined : 'flag'}
+        label="Try this"
+        {...tryAction}
+      />
+      <Button fill isAdvancing isSmall={isNarrowWindow} icon={isNarrowWindow ? undefined : icon} {...forwardAction} />
       {isCelebrationDue && isComplete && (
         <Dialog
           illustration={<Celebration icon="school" />}
           title="Course complete"
           message={`You finished ${course.name}. Pick one idea from it and try it this week.`}
+          action={{ icon: 'flag', label: 'Try an idea', ...tryAction }}
           closeLabel="Done"
           onClose={() => setIsCelebrationDue(false)}
           onUndo={markAsUnfinished}
@@ -66,5 +89,3 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ unfinish: { maxWidth: '45%' } });

@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { useOpenCommitmentSheet } from '@/contexts/CommitmentSheetContext';
 import type { Highlight } from '@/domain/sync/records';
 import { useNoteDraft } from '@/hooks/library/use-note-editor';
 import { useDeleteWithUndo } from '@/hooks/sync/use-delete-with-undo';
+import { suggestFromHighlight } from '@/services/practice/suggestions';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
@@ -33,6 +35,7 @@ export const HighlightCard = memo(function HighlightCard({
   onShare,
 }: HighlightCardProps): ReactElement {
   const deleteWithUndo = useDeleteWithUndo();
+  const openCommitmentSheet = useOpenCommitmentSheet();
   const [noteDraft] = useNoteDraft(highlight);
   return (
     <Card padding="none">
@@ -55,6 +58,9 @@ export const HighlightCard = memo(function HighlightCard({
             </Text>
           </Row>
         ) : null}
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {[titleName, highlight.chapterName].filter(Boolean).join(' · ')}
+        </Text>
       </Touchable>
       {noteDraft !== '' && (
         <Row style={styles.draftLink}>
@@ -62,11 +68,15 @@ export const HighlightCard = memo(function HighlightCard({
         </Row>
       )}
       <Row style={styles.footer}>
-        <Column fill>
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {[titleName, highlight.chapterName].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
+        <Row fill gap="xs">
+          <Icon name="flag" size="sm" color="accent" />
+          <TextButton
+            isSmall
+            isAdvancing
+            label="Try this"
+            onPress={() => openCommitmentSheet(suggestFromHighlight(highlight, titleName))}
+          />
+        </Row>
         <IconButton
           variant="plain"
           icon="create-outline"

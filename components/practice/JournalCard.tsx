@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import type { Commitment } from '@/domain/practice/commitment';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
 import { useCurrentDate } from '@/hooks/progress/use-current-date';
+import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
 import { JournalRow } from './JournalRow';
-import { RowGroup } from '../account/RowGroup';
+import { Card } from '../ui/Card';
 
 interface JournalCardProps {
   commitments: readonly Commitment[];
@@ -15,18 +18,25 @@ interface JournalCardProps {
 /** A few commitments in one card. It is not virtualized. */
 export function JournalCard({ commitments, onOpen }: JournalCardProps): ReactElement {
   const { itemById } = useItemSummaries(commitments.map(({ source }) => source.itemId));
+  const styles = useStyles();
   const currentDate = useCurrentDate();
   return (
-    <RowGroup>
-      {commitments.map((commitment) => (
-        <JournalRow
-          key={commitment.id}
-          commitment={commitment}
-          item={itemById.get(commitment.source.itemId)}
-          currentDate={currentDate}
-          onOpen={onOpen}
-        />
+    <Card padding="xs" style={styles.card}>
+      {commitments.map((commitment, index) => (
+        <View key={commitment.id} style={index > 0 && styles.divided}>
+          <JournalRow
+            commitment={commitment}
+            item={itemById.get(commitment.source.itemId)}
+            currentDate={currentDate}
+            onOpen={onOpen}
+          />
+        </View>
       ))}
-    </RowGroup>
+    </Card>
   );
 }
+
+const useStyles = createStylesHook((palette) => ({
+  card: { paddingHorizontal: SPACING.lg },
+  divided: { borderTopWidth: 1, borderTopColor: palette.cardBorder },
+}));

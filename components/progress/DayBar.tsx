@@ -9,9 +9,9 @@ import type { DayTotal } from '@/services/progress/learning-statistics';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const BAR_WIDTH = 28;
+const BAR_WIDTH = 26;
 const MIN_BAR_HEIGHT = 6;
-export const MAX_BAR_HEIGHT = 130;
+export const MAX_BAR_HEIGHT = 76;
 
 interface DayBarProps {
   day: DayTotal;

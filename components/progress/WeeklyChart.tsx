@@ -10,6 +10,7 @@ import type { LearningStatistics } from '@/hooks/progress/use-learning-statistic
 import { formatHours, getWeekTotals } from '@/services/progress/learning-statistics';
 import { getMondayDate, shiftDate } from '@/services/progress/local-date';
 
+import { DailyGoal } from './DailyGoal';
 import { DayBar, MAX_BAR_HEIGHT } from './DayBar';
 import { Figure } from './Figure';
 import { Card } from '../ui/Card';
@@ -24,11 +25,8 @@ function getWeekName(mondayDate: LocalDate, weekOffset: number): string {
   return ['This week', 'Last week'][weekOffset] ?? `Week of ${format(parseISO(mondayDate), 'PP')}`;
 }
 
-export function WeeklyChart({
-  statistics: { currentDate, durationSecByDate },
-}: {
-  statistics: LearningStatistics;
-}): ReactElement {
+export function WeeklyChart({ statistics }: { statistics: LearningStatistics }): ReactElement {
+  const { currentDate, durationSecByDate } = statistics;
   const [weekOffset, setWeekOffset] = useState(0);
   const mondayDate = shiftDate(getMondayDate(currentDate), -weekOffset * daysInWeek);
   const week = getWeekTotals(durationSecByDate, mondayDate);
@@ -76,6 +74,7 @@ export function WeeklyChart({
           ))}
         </Row>
       </Column>
+      <DailyGoal statistics={statistics} />
     </Card>
   );
 }

@@ -20,7 +20,12 @@ export function EndOfBook({ session: { title, position }, ...actions }: EndOfBoo
   const closeSheet = (): void => position.dismissEnd();
   return (
     <Sheet isTitleHidden title="Finished" height="full" onClose={closeSheet}>
-      <FinishedTitle title={title} returnAction={{ label: 'Keep reading', onPress: closeSheet }} {...actions} />
+      <FinishedTitle
+        title={title}
+        returnAction={{ label: 'Keep reading', onPress: closeSheet }}
+        onTry={closeSheet}
+        {...actions}
+      />
     </Sheet>
   );
 }

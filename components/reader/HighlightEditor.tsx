@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
+import { useOpenCommitmentSheet } from '@/contexts/CommitmentSheetContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Highlight } from '@/domain/sync/records';
 import { useAndroidBack } from '@/hooks/device/use-android-back';
 import { type MenuSubject, useHighlightMenu } from '@/hooks/reader/use-highlight-menu';
 import { useAccountAction } from '@/hooks/sample/use-account-action';
+import { suggestFromHighlight } from '@/services/practice/suggestions';
 import type { ReaderSession } from '@/services/reader/reader-session';
 
 import { HighlightMenu } from './HighlightMenu';
@@ -19,6 +21,7 @@ interface HighlightEditorProps {
 /** The Highlight menu over the page, and the note sheet that it opens. A note's draft needs a saved highlight. */
 export function HighlightEditor({ session, isFocused, onAsk }: HighlightEditorProps): ReactElement | null {
   const { shareSheet, toasts } = useServices();
+  const openCommitmentSheet = useOpenCommitmentSheet();
   const { subject, closeMenu, checkLength, saveHighlight, deleteHighlight } = useHighlightMenu(session);
   const [annotatedHighlight, setAnnotatedHighlight] = useState<Highlight>();
   const applyColor = useAccountAction('highlight', saveHighlight);
@@ -53,6 +56,7 @@ export function HighlightEditor({ session, isFocused, onAsk }: HighlightEditorPr
       onDelete={() => runAction(() => deleteHighlight(subject))}
       onAsk={() => runAction(() => onAsk(subject.text))}
       onCopy={() => runAction(() => copyText(subject.text))}
+      onTry={() => runAction(() => openCommitmentSheet(suggestFromHighlight(subject.fields, session.title.name)))}
       onClose={closeMenu}
     />
   );

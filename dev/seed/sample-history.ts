@@ -1,4 +1,5 @@
 import { buildIdeaCardId } from '@/domain/review/review';
+import type { Commitment } from '@/domain/practice/commitment';
 import type { HighlightColor } from '@/domain/sync/records';
 
 /** Minutes of learning per day, from today backwards. */
@@ -14,6 +15,38 @@ export const HIGHLIGHTS: { textPrefix: string; color: HighlightColor; note: stri
   { textPrefix: 'Choose three people outside the team', color: 'green', note: 'Finance, Sales and the night shift.' },
   { textPrefix: 'You will be tempted to agree', color: 'pink', note: null },
   { textPrefix: 'A manager is measured by', color: 'yellow', note: null },
+];
+
+/** Each takes its passage and action from the item's key idea at `ideaIndex`. */
+export const COMMITMENTS: (Pick<Commitment, 'outcome' | 'note'> & {
+  itemId: string;
+  ideaIndex: number;
+  daysAgo: number;
+})[] = [
+  { itemId: 'say-the-hard-thing', ideaIndex: 2, daysAgo: 0, outcome: null, note: '' },
+  {
+    itemId: 'feedback-that-lands',
+    ideaIndex: 0,
+    daysAgo: 3,
+    outcome: 'mixed',
+    note: 'I had the facts, but rushed on before he could answer.',
+  },
+  { itemId: 'the-quiet-hour', ideaIndex: 0, daysAgo: 6, outcome: 'well', note: 'Nobody came to get me.' },
+  {
+    itemId: 'your-first-team',
+    ideaIndex: 0,
+    daysAgo: 10,
+    outcome: 'well',
+    note: 'Easier than I feared. Do it sooner next time.',
+  },
+  { itemId: 'the-quiet-hour', ideaIndex: 1, daysAgo: 18, outcome: 'skipped', note: '' },
+  {
+    itemId: 'say-the-hard-thing',
+    ideaIndex: 0,
+    daysAgo: 28,
+    outcome: 'well',
+    note: 'She had been waiting for me to bring it up.',
+  },
 ];
 
 export const SAVED_ITEM_IDS = ['decide-by-friday', 'steady-under-load', 'better-one-to-ones'];

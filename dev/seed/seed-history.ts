@@ -3,11 +3,13 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { type RequestOptions, sendEndpointRequest } from '@/domain/api/endpoint-request';
 import { courseSchema, type Title, titleSchema } from '@/domain/catalog/catalog';
 import { getItemEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { listIdeasEndpoint } from '@/domain/guide/guide-endpoints';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { type SyncMap, syncMapSchema } from '@/domain/media/timed-text';
 import { QUESTIONS } from '@/domain/pathway/assessment-questions';
 import type { Pathway } from '@/domain/pathway/pathway';
 import { scoreAssessmentEndpoint } from '@/domain/pathway/pathway-endpoints';
+import type { Commitment } from '@/domain/practice/commitment';
 import type { Version } from '@/domain/sync/record-envelope';
 import { buildProgressId, type MemberRecord, type Progress } from '@/domain/sync/records';
 import { syncEndpoint } from '@/domain/sync/sync';
@@ -18,10 +20,11 @@ import {
   createLessonSource,
   type PlaybackSource,
 } from '@/services/playback/playback-source';
+import { suggestFromIdea } from '@/services/practice/suggestions';
 import { getLocalDate, shiftDate } from '@/services/progress/local-date';
 import { calculateNextSchedule } from '@/services/review/schedule';
 
-import { DAILY_MINUTES, DUE_CARD_IDS, HIGHLIGHTS, SAVED_ITEM_IDS, SEASONS } from './sample-history';
+import { COMMITMENTS, DAILY_MINUTES, DUE_CARD_IDS, HIGHLIGHTS, SAVED_ITEM_IDS, SEASONS } from './sample-history';
 import { getDevUrls } from '../addresses';
 
 function createVersion(daysAgo: number): Version {
@@ -154,14 +157,38 @@ async function buildPathway(
   };
 }
 
-/** Gives an account six weeks of learning, highlights and two seasons, unless it already has records. */
+async function buildCommitment(
+  { itemId, ideaIndex, daysAgo, outcome, note }: (typeof COMMITMENTS)[number],
+  options: RequestOptions,
+): Promise<Commitment> {
+  const item = await sendEndpointRequest(getItemEndpoint, { params: { itemId } }, options);
+  const { citations } = await sendEndpointRequest(listIdeasEndpoint, { params: { itemId } }, options);
+  const citation = citations.filter(({ idea }) => idea.isKey)[ideaIndex];
+  if (!citation) throw new Error(`itemId "${itemId}" has no key idea at ideaIndex ${ideaIndex}`);
+  const { source, action } = suggestFromIdea(item, citation);
+  return {
+    ...createDeletableVersion(daysAgo + 1),
+    kind: 'commitment',
+    id: `sample-${daysAgo}`,
+    source,
+    action,
+    localDate: shiftDate(getLocalDate(Date.now()), -daysAgo),
+    reminderMinute: null,
+    promptedDate: null,
+    outcome,
+    note,
+  };
+}
+
+/** Gives an account six weeks of learning, highlights, a journal and two seasons, unless it already has records. */
 export async function seedHistory(idToken: string): Promise<void> {
   const options = { fetch, baseUrl: getDevUrls().api, idToken };
   const { cursor } = await sendEndpointRequest(syncEndpoint, { body: { cursor: 0, records: [] } }, options);
   if (cursor > 0) return;
 
   const pathways = await Promise.all(SEASONS.map((season) => buildPathway(season, options)));
-  const records = [...pathways, ...(await buildRecords(options))];
+  const commitments = await Promise.all(COMMITMENTS.map((commitment) => buildCommitment(commitment, options)));
+  const records = [...pathways, ...commitments, ...(await buildRecords(options))];
   const { results } = await sendEndpointRequest(syncEndpoint, { body: { cursor, records } }, options);
   const refusal = results.find(({ status }) => status !== 'merged');
   if (refusal) throw new Error(`the server refused a sample record: ${JSON.stringify(refusal)}`);

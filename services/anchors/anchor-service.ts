@@ -4,7 +4,7 @@ import { buildProgressId } from '@/domain/sync/records';
 import { loadMoveCache, type MoveCache } from './move-cache';
 import { MovedRecords, type PendingMove } from './moved-records';
 import type { OpenVersions } from './open-versions';
-import { type AnchoredRecord, getRecordAnchor, getTitleId } from './record-anchors';
+import { getRecordAnchor, getTitleId } from './record-anchors';
 import type { AccountService } from '../account/account-service';
 import type { ApiClient } from '../api/api-client';
 import { getRetryDelayMs, isTransientError } from '../api/retry-policy';
@@ -81,7 +81,7 @@ export class AnchorService {
   /** Returns the anchor of the bookmark or highlight at `position`, whose percent or text can identify its version. */
   findRecordAnchor(titleId: string, { position, contentVersion }: Anchor): Anchor | undefined {
     const { bookmark, highlight } = this.dependencies.table.store.getState();
-    const records: AnchoredRecord[] = [...bookmark.values(), ...highlight.values()];
+    const records = [...bookmark.values(), ...highlight.values()];
     return records
       .filter((record) => getTitleId(record) === titleId && record.contentVersion === contentVersion)
       .flatMap((record) => getRecordAnchor(record) ?? [])

@@ -92,9 +92,8 @@ export class MovedRecords {
     const { moves, openVersions } = this.dependencies;
     const id = getTitleId(record);
     const contentVersion = openVersions.store.getState().get(id);
-    if (contentVersion === undefined || contentVersion === record.contentVersion) return record;
     const anchor = getRecordAnchor(record);
-    if (!anchor) return record;
+    if (!anchor || contentVersion === undefined || contentVersion === anchor.contentVersion) return record;
 
     const title = { id, contentVersion };
     const move = moves.findMove(title, anchor);

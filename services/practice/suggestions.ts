@@ -1,7 +1,9 @@
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { truncateText } from '@/domain/common/text';
 import type { Citation } from '@/domain/companion/companion';
+import type { IdeaCitation } from '@/domain/guide/guide-endpoints';
 import {
+  type Commitment,
   type CommitmentSource,
   MAX_ACTION_LENGTH,
   MAX_SOURCE_NAME_LENGTH,
@@ -54,8 +56,24 @@ export function suggestFromIdea(item: NamedItem, citedIdea: CitedIdea): Suggesti
   return { ...buildSuggestion(source, idea?.action), guide: idea && { isAiDrafted: idea.isAiDrafted } };
 }
 
+/** Suggests the first of `citations` that no commitment quotes yet, key ideas first, or else the first of all. */
+export function selectSuggestion(
+  item: NamedItem,
+  citations: readonly IdeaCitation[],
+  commitments: readonly Commitment[],
+): Suggestion | undefined {
+  const quotedPassages = new Set(commitments.map(({ source }) => source.passage));
+  const suggestions = [...citations]
+    .sort((left, right) => Number(right.idea.isKey) - Number(left.idea.isKey))
+    .map((citation) => suggestFromIdea(item, citation));
+  return suggestions.find(({ source }) => !quotedPassages.has(source.passage)) ?? suggestions[0];
+}
+
 /** The highlight's note is the action. `titleName` is absent while the device lacks the title's list entry. */
-export function suggestFromHighlight(highlight: Highlight, titleName = ''): Suggestion {
+export function suggestFromHighlight(
+  highlight: Pick<Highlight, 'titleId' | 'chapterName' | 'text' | 'cfiRange' | 'contentVersion' | 'note'>,
+  titleName = '',
+): Suggestion {
   const { titleId, chapterName, text, cfiRange, contentVersion, note } = highlight;
   const location = { format: 'ebook', cfiRange, contentVersion } as const;
   return buildSuggestion(
