@@ -13,6 +13,7 @@ export class FakePushService implements PushService {
   scheduledTimesMs: readonly number[] = [];
   commitmentReminders: readonly CommitmentReminder[] = [];
   readonly calls: (keyof PushService)[] = [];
+  private launchTap: { commitmentId?: string } | null = null;
   private readonly tapListeners = new Set<ReminderTapListener>();
 
   async getPermission(): Promise<PushPermission> {
@@ -46,10 +47,14 @@ export class FakePushService implements PushService {
 
   subscribeToReminderTaps(listener: ReminderTapListener): () => void {
     this.tapListeners.add(listener);
+    if (this.launchTap) listener(this.launchTap.commitmentId);
+    this.launchTap = null;
     return () => this.tapListeners.delete(listener);
   }
 
+  /** A tap before the app subscribes is the one that launched it. */
   tapReminder(commitmentId?: string): void {
+    if (this.tapListeners.size === 0) this.launchTap = { commitmentId };
     for (const listener of this.tapListeners) listener(commitmentId);
   }
 }

@@ -6,8 +6,9 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -16,6 +17,10 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const notifications = jest.mocked(Notifications);
+
+function buildRequest(identifier: string, data = {}) {
+  return { identifier, content: { data } } as Notifications.NotificationRequest;
+}
 
 afterEach(() => jest.clearAllMocks());
 
@@ -38,10 +43,29 @@ test('schedules a date trigger on the reminder channel for each time', async () 
   ]);
 });
 
-test('an empty schedule cancels the earlier reminders', async () => {
-  await nativePushService.scheduleStreakReminder([]);
+test('a commitment reminder holds fixed text and the commitment’s ID', async () => {
+  await nativePushService.scheduleCommitmentReminders([{ commitmentId: 'commitment-1', timeMs: 1000 }]);
 
-  expect(notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    content: {
+      title: 'Today’s the day',
+      body: 'You planned to try something. Open Cairnway to see it.',
+      data: { commitmentId: 'commitment-1' },
+    },
+    trigger: { type: 'date', date: 1000, channelId: 'commitment-reminders' },
+  });
+});
+
+test.each([
+  ['scheduleStreakReminder', 'streak'],
+  ['scheduleCommitmentReminders', 'commitment'],
+] as const)('%s with an empty list cancels only the %s reminders', async (methodName, expectedIdentifier) => {
+  const requests = [buildRequest('streak'), buildRequest('commitment', { commitmentId: 'commitment-1' })];
+  notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce(requests);
+
+  await nativePushService[methodName]([]);
+
+  expect(notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([[expectedIdentifier]]);
 });
 
 test('returns the device token', async () => {
@@ -57,10 +81,11 @@ test('returns null when the device has no token', async () => {
 });
 
 test('reports the tap that launched the app', () => {
-  notifications.getLastNotificationResponse.mockReturnValue({} as Notifications.NotificationResponse);
+  const notification = { request: buildRequest('reminder', { commitmentId: 'commitment-1' }) };
+  notifications.getLastNotificationResponse.mockReturnValue({ notification } as Notifications.NotificationResponse);
   const listener = jest.fn();
 
   nativePushService.subscribeToReminderTaps(listener);
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener.mock.calls).toEqual([['commitment-1']]);
 });

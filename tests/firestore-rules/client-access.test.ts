@@ -29,6 +29,7 @@ const DOCUMENT_PATHS = [
   'users/owner/companionUsage/current',
   'users/owner/pathways/pathway',
   'users/owner/records/record',
+  'users/owner/records/commitment:commitment-1',
   'users/owner/sync/state',
 ];
 const PERMISSION_DENIED = { code: 'permission-denied' };

@@ -94,6 +94,8 @@ export const FAILURE_CASES: FailureCase[] = [
   { name: 'Daily review', path: 'review', endpoint: syncEndpoint, loadedText: 'You highlighted' },
   { name: 'Progress', path: 'progress', endpoint: syncEndpoint, loadedText: 'Day streak' },
   { name: 'Library, first sync', path: 'library', endpoint: syncEndpoint, loadedText: TITLE_NAME },
+  { name: 'Journal', path: 'journal', endpoint: syncEndpoint, loadedText: 'Nothing tried yet' },
+  { name: 'Follow-up', path: 'journal/unknown', endpoint: syncEndpoint, loadedText: 'This commitment is gone' },
   { name: 'Pathway', path: 'pathway', endpoint: syncEndpoint, loadedText: 'Take the assessment' },
   { name: 'Assessment result', path: 'seasons/unknown/result', endpoint: syncEndpoint, loadedText: 'No result here' },
   { name: 'Past seasons', path: 'seasons', endpoint: syncEndpoint, loadedText: 'No past seasons yet' },

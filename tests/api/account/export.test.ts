@@ -1,7 +1,7 @@
 import { exportAccountEndpoint } from '@/domain/account/account-endpoints';
 import { syncEndpoint } from '@/domain/sync/sync';
 
-import { buildHighlight } from '../../support/record-builders';
+import { buildCommitment, buildHighlight } from '../../support/record-builders';
 import { addPasskey } from '../support/test-authenticator';
 import { createTestServer, type TestMember } from '../support/test-server';
 
@@ -27,6 +27,13 @@ test('includes synced records', async () => {
   await server.sendRequest(syncEndpoint, { body: { cursor: 0, records: [highlight] } }, member);
 
   expect(Object.values((await exportAccount()).documents)).toContainEqual(expect.objectContaining(highlight));
+});
+
+test('includes a commitment with its passage and note', async () => {
+  const commitment = buildCommitment({ outcome: 'well', note: 'Sam was ready.' });
+  await server.sendRequest(syncEndpoint, { body: { cursor: 0, records: [commitment] } }, member);
+
+  expect(Object.values((await exportAccount()).documents)).toContainEqual(expect.objectContaining(commitment));
 });
 
 test('includes any subcollection, also under a parent without fields', async () => {

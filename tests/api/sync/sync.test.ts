@@ -2,6 +2,7 @@ import { syncEndpoint } from '@/domain/sync/sync';
 
 import {
   buildBookmark,
+  buildCommitment,
   buildFollow,
   buildHighlight,
   buildProgress,
@@ -184,19 +185,19 @@ describe('with documents that another release stored', () => {
 });
 
 describe('ownership', () => {
-  test('another member does not receive the records', async () => {
-    await sendSync([buildHighlight()]);
+  describe.each([buildHighlight(), buildCommitment()])('of a $kind', (record) => {
+    beforeEach(() => sendSync([record]));
 
-    expect((await sendSync([], 0, await server.createMember())).changes).toEqual([]);
-  });
+    test('another member does not receive it', async () => {
+      expect((await sendSync([], 0, await server.createMember())).changes).toEqual([]);
+    });
 
-  test('another member who sends the same record ID and userId does not change the record', async () => {
-    await sendSync([buildHighlight()]);
+    test('another member who sends the same record ID and userId does not change it', async () => {
+      const deletion = { ...record, deletedAt: 2000, updatedAt: 2000, userId: member.uid };
+      await sendSync([deletion], 0, await server.createMember());
 
-    const deletion = { ...buildHighlight({ deletedAt: 2000, updatedAt: 2000 }), userId: member.uid };
-    await sendSync([deletion], 0, await server.createMember());
-
-    expect((await sendSync([])).changes).toEqual([buildHighlight()]);
+      expect((await sendSync([])).changes).toEqual([record]);
+    });
   });
 
   test.each(['plan', 'editor', 'uid'])('refuses a body that carries "%s"', async (fieldName) => {

@@ -8,6 +8,7 @@ import type { MemoryRecordRepository } from '@/tests/support/memory-record-repos
 import { buildPathway } from '@/tests/support/pathway-builders';
 import {
   buildBookmark,
+  buildCommitment,
   buildFollow,
   buildHighlight,
   buildProgress,
@@ -27,6 +28,7 @@ export const INITIAL_RECORDS: RawRecord[] = [
     buildProgress({ itemId: id }),
     buildSession({ id }),
     buildBookmark({ id }),
+    buildCommitment({ id }),
     buildSavedTitle({ titleId: id }),
     buildFollow({ authorId: id }),
   ]),
@@ -63,6 +65,14 @@ function createReviewEdit(id: string, changes: Partial<Review>): Action {
     key: `review:${id}`,
     initialValues: { schedule: null, retiredDate: null },
     expectedValues: changes,
+  };
+}
+
+function createCommitmentEdit(id: string, changes: object): Action {
+  return {
+    runAction: (records) => records.updateRecord(buildCommitment({ id }), changes),
+    key: `commitment:${id}`,
+    expectedValues: { ...changes },
   };
 }
 
@@ -103,6 +113,10 @@ const ACTION_FACTORIES: ((input: ActionInput) => Action)[] = [
   ({ id, isSet }) => createToggle(isSet ? buildHighlight({ id }) : buildBookmark({ id }), true),
   ({ id, value }) => createReviewEdit(id, { schedule: buildSchedule({ stability: value + 1 }) }),
   ({ id, isSet }) => createReviewEdit(id, { retiredDate: isSet ? '2027-03-01' : null }),
+  ({ id, value }) => createCommitmentEdit(id, { action: `Action ${value}` }),
+  ({ id, value }) => createCommitmentEdit(id, { localDate: `2027-03-1${value % 10}`, reminderMinute: value }),
+  ({ id, value, isSet }) => createCommitmentEdit(id, { outcome: isSet ? 'well' : 'mixed', note: String(value) }),
+  ({ id }) => createToggle(buildCommitment({ id }), true),
   ({ id, isSet }) => createToggle(buildSavedTitle({ titleId: id }), isSet),
   ({ id, isSet }) => createToggle(buildFollow({ authorId: id }), isSet),
   ({ id, isSet }) => ({
