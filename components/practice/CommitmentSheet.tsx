@@ -51,7 +51,7 @@ export function CommitmentSheet({ subject, onClose }: CommitmentSheetProps): Rea
   return (
     <Sheet
       title={isNew ? 'Try this' : 'Edit commitment'}
-      gap="lg"
+      gap={isNarrowWindow ? 'md' : 'lg'}
       footer={footer}
       onClose={() => (action.isChanged ? setIsConfirmingDiscard(true) : onClose())}
     >
@@ -90,4 +90,4 @@ export function CommitmentSheet({ subject, onClose }: CommitmentSheetProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 2 * SIZES.control, maxHeight: 3 * SIZES.control } });
+const styles = StyleSheet.create({ input: { minHeight: 1.75 * SIZES.control, maxHeight: 3 * SIZES.control } });

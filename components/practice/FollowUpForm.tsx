@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { COVER_WIDTHS, SIZES } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog/catalog';
@@ -32,9 +33,11 @@ export function FollowUpForm({ commitment, item, onOpenSource, onAsk, onDone }: 
   const { action, localDate, source } = commitment;
   const { currentDate, outcome, note, noteError, newDate, ...followUp } = useFollowUp(commitment);
   const isNarrowWindow = useIsNarrowWindow();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isUpcoming = outcome === null && localDate > currentDate;
-  const hasNoteField = outcome === 'well' || outcome === 'mixed' || note.isChanged || note.text !== '';
-  const buttonProps = { isAdvancing: true, disabled: outcome === null || noteError !== undefined };
+  const wasTried = outcome === 'well' || outcome === 'mixed';
+  const hasNoteField = wasTried || note.isChanged || note.text !== '';
+  const buttonProps = { isAdvancing: true, disabled: noteError !== undefined };
 
   function saveAndClose(): void {
     followUp.saveOutcome();
@@ -50,6 +53,23 @@ export function FollowUpForm({ commitment, item, onOpenSource, onAsk, onDone }: 
     followUp.rescheduleCommitment();
     onDone();
   }
+
+  const buttons = (
+    <Column gap="xs">
+      {outcome === 'skipped' && (
+        <>
+          <Button
+            label={`Move to ${formatDayInSentence(newDate, currentDate)}`}
+            onPress={rescheduleAndClose}
+            {...buttonProps}
+          />
+          <TextButton label="Let it go" onPress={saveAndClose} {...buttonProps} />
+        </>
+      )}
+      {wasTried && <Button label="Save to journal" onPress={saveAndClose} {...buttonProps} />}
+      {outcome === 'mixed' && <TextButton label="Save and ask the companion" onPress={saveAndAsk} {...buttonProps} />}
+    </Column>
+  );
 
   return (
     <>
@@ -78,23 +98,11 @@ export function FollowUpForm({ commitment, item, onOpenSource, onAsk, onDone }: 
             onChangeText={note.setText}
           />
         )}
+        {/* The keyboard covers the bottom of the screen. */}
+        {isKeyboardVisible && buttons}
         <SourceCard source={source} item={item} onPress={onOpenSource} />
       </ScrollContent>
-      <FixedContent gap="xs">
-        {outcome === 'skipped' ? (
-          <>
-            <Button
-              label={`Move to ${formatDayInSentence(newDate, currentDate)}`}
-              onPress={rescheduleAndClose}
-              {...buttonProps}
-            />
-            <TextButton label="Let it go" onPress={saveAndClose} {...buttonProps} />
-          </>
-        ) : (
-          <Button label="Save to journal" onPress={saveAndClose} {...buttonProps} />
-        )}
-        {outcome === 'mixed' && <TextButton label="Save and ask the companion" onPress={saveAndAsk} {...buttonProps} />}
-      </FixedContent>
+      {!isKeyboardVisible && <FixedContent>{buttons}</FixedContent>}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
 import type { Commitment } from '@/domain/practice/commitment';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
 import { useCurrentDate } from '@/hooks/progress/use-current-date';
@@ -21,7 +20,7 @@ export function JournalCard({ commitments, onOpen }: JournalCardProps): ReactEle
   const styles = useStyles();
   const currentDate = useCurrentDate();
   return (
-    <Card padding="xs" style={styles.card}>
+    <Card padding="none">
       {commitments.map((commitment, index) => (
         <View key={commitment.id} style={index > 0 && styles.divided}>
           <JournalRow
@@ -37,6 +36,5 @@ export function JournalCard({ commitments, onOpen }: JournalCardProps): ReactEle
 }
 
 const useStyles = createStylesHook((palette) => ({
-  card: { paddingHorizontal: SPACING.lg },
   divided: { borderTopWidth: 1, borderTopColor: palette.cardBorder },
 }));

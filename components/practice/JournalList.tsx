@@ -1,7 +1,5 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
 import { formatCount } from '@/domain/common/format';
 import type { Commitment } from '@/domain/practice/commitment';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
@@ -78,7 +76,7 @@ export function JournalList({ onOpenCommitment, onAskCompanion }: JournalListPro
         failure={failure}
         emptyState={commitments.length > 0 ? NO_MATCHES_STATE : { ...EMPTY_JOURNAL, action: askAction }}
         renderRow={(commitment) => (
-          <Card padding="xs" style={styles.card}>
+          <Card padding="none">
             <JournalRow
               commitment={commitment}
               item={itemById.get(commitment.source.itemId)}
@@ -91,5 +89,3 @@ export function JournalList({ onOpenCommitment, onAskCompanion }: JournalListPro
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingHorizontal: SPACING.lg } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { RADII, SIZES } from '@/constants/layout';
 import { type Outcome, outcomeSchema } from '@/domain/practice/commitment';
 
 import { OUTCOME_ICONS } from './outcome-icons';
@@ -48,10 +48,9 @@ export function OutcomePicker({ value, onChange }: OutcomePickerProps): ReactEle
 
 const styles = StyleSheet.create({
   option: {
-    minHeight: SIZES.control,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
+    minHeight: SIZES.control,
     borderRadius: RADII.control,
   },
 });

@@ -36,7 +36,7 @@ export function SourceCard({ source, item, maxLineCount, onPress }: SourceCardPr
           <Text variant="captionStrong" numberOfLines={2}>
             {heading}
           </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
             {origin.join(' · ')}
           </Text>
         </Column>

@@ -82,7 +82,7 @@ export function Sheet({
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { gap: SPACING[gap] }]}
+            contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter, { gap: SPACING[gap] }]}
           >
             {children}
           </ScrollView>
@@ -112,6 +112,7 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADII.round,
     backgroundColor: palette.tertiaryText,
   },
-  footer: { gap: SPACING.md, paddingHorizontal: SIZES.screenMargin, paddingBottom: SPACING.lg },
+  contentAboveFooter: { paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.md, paddingHorizontal: SIZES.screenMargin, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   content: { paddingHorizontal: SIZES.screenMargin, paddingBottom: SPACING.xl },
 }));

@@ -23,7 +23,7 @@ export const COMMITMENTS: (Pick<Commitment, 'outcome' | 'note'> & {
   ideaIndex: number;
   daysAgo: number;
 })[] = [
-  { itemId: 'say-the-hard-thing', ideaIndex: 2, daysAgo: 0, outcome: null, note: '' },
+  { itemId: 'say-the-hard-thing', ideaIndex: 3, daysAgo: 0, outcome: null, note: '' },
   {
     itemId: 'feedback-that-lands',
     ideaIndex: 0,

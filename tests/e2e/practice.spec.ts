@@ -100,7 +100,7 @@ test.describe('committing', { tag: '@practice' }, () => {
   test('from the end of an ebook', async ({ page }) => {
     const member = await launchReader(page, 'say-the-hard-thing');
     await slideToPercent(page, 100);
-    await page.getByText('100%').waitFor();
+    await page.getByText('100%', { exact: true }).waitFor();
     await tapEdge(page, 'right');
 
     await commitWithDefaults(page);
