@@ -5,6 +5,7 @@ import type { Course, Lesson } from '@/domain/catalog/catalog';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 import { useLessonCompletion } from '@/hooks/course/use-lesson-completion';
 import { useItemSuggestion } from '@/hooks/practice/use-item-suggestion';
+import { useAccountAction } from '@/hooks/sample/use-account-action';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { createLessonSource } from '@/services/playback/playback-source';
 import { getOpenSample } from '@/services/sample/edition';
@@ -29,7 +30,7 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
   const isComplete = completedAt !== null;
   const [isCelebrationDue, setIsCelebrationDue] = useState(!isComplete);
   const { isLoading, getSuggestion } = useItemSuggestion(course, lesson);
-  const openCommitmentSheet = useOpenCommitmentSheet();
+  const openCommitmentSheet = useAccountAction('tryThis', useOpenCommitmentSheet());
   const isNarrowWindow = useIsNarrowWindow();
   const nextLesson = course.lessons[course.lessons.indexOf(lesson) + 1] ?? incompleteLesson;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import type { Commitment } from '@/domain/practice/commitment';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
 import { useCurrentDate } from '@/hooks/progress/use-current-date';
@@ -20,9 +21,9 @@ export function JournalCard({ commitments, onOpen }: JournalCardProps): ReactEle
   const styles = useStyles();
   const currentDate = useCurrentDate();
   return (
-    <Card padding="none">
+    <Card padding="xs">
       {commitments.map((commitment, index) => (
-        <View key={commitment.id} style={index > 0 && styles.divided}>
+        <View key={commitment.id} style={[styles.row, index > 0 && styles.divided]}>
           <JournalRow
             commitment={commitment}
             item={itemById.get(commitment.source.itemId)}
@@ -36,5 +37,6 @@ export function JournalCard({ commitments, onOpen }: JournalCardProps): ReactEle
 }
 
 const useStyles = createStylesHook((palette) => ({
+  row: { marginHorizontal: SPACING.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.cardBorder },
 }));

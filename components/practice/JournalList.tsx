@@ -1,5 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import { formatCount } from '@/domain/common/format';
 import type { Commitment } from '@/domain/practice/commitment';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
@@ -76,16 +78,20 @@ export function JournalList({ onOpenCommitment, onAskCompanion }: JournalListPro
         failure={failure}
         emptyState={commitments.length > 0 ? NO_MATCHES_STATE : { ...EMPTY_JOURNAL, action: askAction }}
         renderRow={(commitment) => (
-          <Card padding="none">
-            <JournalRow
-              commitment={commitment}
-              item={itemById.get(commitment.source.itemId)}
-              currentDate={currentDate}
-              onOpen={onOpenCommitment}
-            />
+          <Card padding="xs">
+            <Column style={styles.row}>
+              <JournalRow
+                commitment={commitment}
+                item={itemById.get(commitment.source.itemId)}
+                currentDate={currentDate}
+                onOpen={onOpenCommitment}
+              />
+            </Column>
           </Card>
         )}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginHorizontal: SPACING.md } });

@@ -1,5 +1,5 @@
-import { buildIdeaCardId } from '@/domain/review/review';
 import type { Commitment } from '@/domain/practice/commitment';
+import { buildIdeaCardId } from '@/domain/review/review';
 import type { HighlightColor } from '@/domain/sync/records';
 
 /** Minutes of learning per day, from today backwards. */
