@@ -10,7 +10,7 @@ import { findSources } from './sources/find-sources';
 
 const USAGE = `Usage: npm run publish:catalog -- [--dry-run] [--force] <path>...
 
-  <path>     An EPUB, an M4B, a study guide, a rules file, storefront.yaml, an author, title or course directory, or a directory of these
+  <path>     An EPUB, an M4B, a study guide, a rules file, topics.yaml, storefront.yaml, an author, title or course directory, or a directory of these
   --dry-run  Check the files without a server or a login
   --force    Process files again although they are unchanged`;
 

@@ -108,6 +108,11 @@ function describeTitle(book: Book | undefined, audiobook: Audiobook | undefined)
   return details;
 }
 
+function describeSubjects(book: Book | undefined): string[] {
+  const subjects = book?.metadata.topics ?? [];
+  return subjects.length > 0 ? [`suggested topics: ${subjects.join(', ')} (only those in topics.yaml are used)`] : [];
+}
+
 export async function prepareTitle(
   { filePaths }: Source,
   workspace: Workspace,
@@ -144,6 +149,7 @@ export async function prepareTitle(
     name,
     details: [
       ...describeTitle(book, audiobook),
+      ...(fields.topics ? [] : describeSubjects(book)),
       ...transcriptSummary.details,
       ...guideSummary.details,
       ...describeFiles(plannedChapters, unusedPaths),

@@ -11,6 +11,7 @@ import { prepareGuide } from './prepare-guide';
 import { prepareRules } from './prepare-rules';
 import { prepareStorefront } from './prepare-storefront';
 import { prepareTitle } from './prepare-title';
+import { prepareTopics } from './prepare-topics';
 import type { Publication, SubmitResult } from './publication';
 import { hashBlob, Workspace } from './workspace';
 import type { AdminClient } from '../command/admin-client';
@@ -19,6 +20,7 @@ import type { Source } from '../sources/find-sources';
 import { runWithFileContext } from '../sources/read-file';
 
 const PREPARE_BY_KIND = {
+  topics: prepareTopics,
   author: prepareAuthor,
   title: prepareTitle,
   course: prepareCourse,

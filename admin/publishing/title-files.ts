@@ -11,6 +11,7 @@ const USED_FILE_TYPES: FileType[] = [
   'authorYaml',
   'guideYaml',
   'rulesYaml',
+  'topicsYaml',
 ];
 
 interface TitleFiles {

@@ -17,6 +17,7 @@ const FILE_NAME_PATTERNS = {
   transcript: /^transcript(\.(vtt|txt))+$/i,
   rulesYaml: /^pathway-rules\.ya?ml(\.txt)?$/i,
   storefrontYaml: /^storefront\.ya?ml(\.txt)?$/i,
+  topicsYaml: /^topics\.ya?ml(\.txt)?$/i,
   yaml: /\.ya?ml(\.txt)?$/i,
 };
 

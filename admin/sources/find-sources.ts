@@ -4,13 +4,13 @@ import path from 'node:path';
 import { type FileType, filterFiles, hasFileType } from './file-names';
 import { listDirectory, listFilesRecursively } from './list-directory';
 
-/** In publishing order: items name their authors, and guides, rules and the storefront name items. */
-const SOURCE_KINDS = ['author', 'title', 'course', 'guide', 'rules', 'storefront'] as const;
+/** In publishing order: items name their topics and authors, and guides, rules and the storefront name items. */
+const SOURCE_KINDS = ['topics', 'author', 'title', 'course', 'guide', 'rules', 'storefront'] as const;
 
 const AUDIO_DIRECTORY_PATTERN =
   /^((audio(book)?|mp3)([ _-]?files)?|chapters|mp3s|narration|tracks|(cd|dis[ck]|part)[ _-]*\d+\b.*)$/i;
 
-/** The files of one author, title, course, study guide, rule set or storefront. */
+/** The files of one topic list, author, title, course, study guide, rule set or storefront. */
 export interface Source {
   kind: (typeof SOURCE_KINDS)[number];
   /** Its directory, or its only file. */
@@ -19,6 +19,7 @@ export interface Source {
 }
 
 function createFileSource(filePath: string): Source {
+  if (hasFileType(filePath, 'topicsYaml')) return { kind: 'topics', path: filePath, filePaths: [filePath] };
   if (hasFileType(filePath, 'storefrontYaml')) return { kind: 'storefront', path: filePath, filePaths: [filePath] };
   return { kind: hasFileType(filePath, 'yaml') ? 'rules' : 'title', path: filePath, filePaths: [filePath] };
 }
@@ -47,7 +48,7 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
   // Apple Books exports this. It becomes a source so that it is reported and not skipped.
   if (hasFileType(directory, 'epub')) return [{ kind: 'title', path: directory, filePaths: [] }];
 
-  const sources = filterFiles(filePaths, 'rulesYaml', 'storefrontYaml').map(createFileSource);
+  const sources = filterFiles(filePaths, 'rulesYaml', 'storefrontYaml', 'topicsYaml').map(createFileSource);
   if (hasFile('authorYaml')) sources.push({ kind: 'author', path: directory, filePaths });
 
   const guideSources = filterFiles(filePaths, 'guideYaml').map((guidePath) => createGuideSource(guidePath, filePaths));

@@ -15,7 +15,7 @@ import {
 import { listSourceDirectories, readMetadata, SOURCE_DIRECTORY } from './source-files';
 
 /** Committed in the editors' directory format already. */
-const COPIED_PATHS = ['authors', 'courses', 'pathway-rules.yaml', 'storefront.yaml'];
+const COPIED_PATHS = ['authors', 'courses', 'pathway-rules.yaml', 'storefront.yaml', 'topics.yaml'];
 /** The manuscripts of these titles are only narration scripts. */
 export const AUDIO_ONLY_TITLE_IDS = ['steady-under-load'];
 

@@ -31,6 +31,7 @@ export const contentKeySchema = hashedKeySchema
   .describe('content/<itemId>/<audio, course or worksheet>/<SHA-256>.<extension>');
 
 export const nameSchema = z.string().trim().normalize().min(1).max(MAX_NAME_LENGTH);
+export const topicSchema = nameSchema.max(40);
 const descriptionSchema = z.string().trim().max(MAX_SYNOPSIS_LENGTH);
 
 function createMinTierSchema(format: ContentFormat): z.ZodOptional<z.ZodType<Plan, string>> {
@@ -46,7 +47,7 @@ const itemFieldsSchema = z.strictObject({
   name: nameSchema,
   authors: z.array(nameSchema).min(1).max(MAX_AUTHOR_COUNT).describe('Names. An unknown name creates an author.'),
   synopsis: descriptionSchema,
-  topics: z.array(nameSchema.max(40)).max(12),
+  topics: z.array(topicSchema).max(12).describe('From the topic list, once one is published.'),
   sample: z.boolean().describe('False turns the free sample off.'),
 });
 

@@ -54,7 +54,9 @@ const itemDetailSchema = catalogItemSchema.extend({
   contentVersion: z.string(),
   /** Names the stored study guide, which only the server reads. */
   guideHash: z.string().nullable().default(null),
-  /** The editor's switch. */
+  /** Former topics and the EPUB's subjects. Each becomes a topic when the editor lists it. */
+  hiddenTopics: z.array(z.string()).default([]),
+  /** The editor's switch for the sample. */
   isSampleEnabled: z.boolean().default(true),
   /** Null when the item has none. Absent from an item that an earlier release stored, until the server cuts it. */
   sample: sampleSchema.nullable().optional(),

@@ -11,6 +11,7 @@ import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createPathwayRulesRoutes } from './pathway/rules-routes';
 import { createStorefrontAdminRoutes } from './storefront/storefront-routes';
+import { createTopicRoutes } from './topic/topic-routes';
 
 const MAX_ADMIN_BODY_BYTES = 5_000_000;
 
@@ -20,6 +21,7 @@ export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
     ...createItemRoutes(context),
     ...createGuideRoutes(context),
     ...createAuthorRoutes(context),
+    ...createTopicRoutes(context),
     ...createPathwayRulesRoutes(context),
     ...createStorefrontAdminRoutes(context),
     ...createReportRoutes(context),

@@ -9,6 +9,7 @@ const ITEM_DEFAULTS = {
   authors: [{ id: 'ada-stone', name: 'Ada Stone' }],
   synopsis: 'How to hand work over and keep it handed over.',
   topics: ['Delegation'],
+  hiddenTopics: [],
   coverUrl: null,
   coverColor: '#1F3A5F',
   minTier: {},

@@ -20,12 +20,13 @@ import { publishTitle } from './publish-title';
 import { saveItem } from './save-item';
 import { createUploadUrls } from './uploaded-files';
 import { createRoute, type Route } from '../http/route';
+import { resolveTopics } from '../topic/item-topics';
 
 async function updateItem(
   context: AdminContext,
   kind: TitleOrCourse['kind'],
   itemId: string,
-  { authors, minTier, sample, ...changes }: (TitleFields | CourseFields) & { isListed?: boolean },
+  { authors, topics, minTier, sample, ...changes }: (TitleFields | CourseFields) & { isListed?: boolean },
 ): Promise<ItemResult> {
   const storedItem = await context.catalog.findItem(kind, itemId);
   if (!storedItem) throw new ApiError(404, 'not_found', `no ${kind} has itemId "${itemId}"`);
@@ -33,6 +34,7 @@ async function updateItem(
   return saveItem(context, storedItem, {
     ...storedItem,
     ...changes,
+    ...(topics && (await resolveTopics(context.firestore, topics))),
     ...(authors && (await resolveAuthors(context, authors))),
     minTier: { ...storedItem.minTier, ...minTier },
     isSampleEnabled: sample ?? storedItem.isSampleEnabled,

@@ -13,6 +13,7 @@ import { savePublication } from './publications';
 import { calculateContentVersion, findStoredItem, getRetainedFields, INITIAL_LIST_FIELDS } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
 import { cutSample } from '../sample/cut-sample';
+import { resolveTopics } from '../topic/item-topics';
 
 async function verifyCourseFiles(
   { objectStore }: AdminContext,
@@ -32,7 +33,8 @@ async function verifyCourseFiles(
 }
 
 export async function publishCourse(context: AdminContext, itemId: string, input: CourseInput): Promise<ItemResult> {
-  const { name, authors, synopsis = '', topics = [], attachments, coverKey } = input;
+  const { name, authors, synopsis = '', attachments, coverKey } = input;
+  const itemTopics = await resolveTopics(context.firestore, input.topics);
   const storedCourse = await findStoredItem(context, 'course', itemId);
   const { modules, lessons, removedLessons } = buildCourseOutline(
     itemId,
@@ -52,7 +54,7 @@ export async function publishCourse(context: AdminContext, itemId: string, input
     kind: 'course',
     name,
     synopsis,
-    topics: [...new Set(topics)],
+    ...itemTopics,
     ...(await resolveAuthors(context, authors)),
     ...cover,
     ...getRetainedFields(context, storedCourse, input),

@@ -3,6 +3,7 @@ import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin/admin-inputs';
 import { ApiError } from '@/domain/api/api-error';
 import { calculateTotalDurationSec, type Title } from '@/domain/catalog/catalog';
 import { syncMapSchema, transcriptSchema } from '@/domain/media/timed-text';
+import type { Sample } from '@/domain/sample/sample';
 
 import type { AdminContext } from './admin-context';
 import { resolveAuthors } from './authors';
@@ -14,6 +15,7 @@ import { savePublication } from './publications';
 import { calculateContentVersion, findStoredItem, getRetainedFields, INITIAL_LIST_FIELDS } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
 import { cutSample } from '../sample/cut-sample';
+import { resolveTopics } from '../topic/item-topics';
 
 const DEFAULT_PRICE = 9.99;
 const DEFAULT_CURRENCY = 'USD';
@@ -52,14 +54,23 @@ function describeRemovedTranscript(storedTitle: Title | null, title: Title): str
   return isRemoved ? ['transcript: removed, because the audio has changed; publish the title with a new one'] : [];
 }
 
+function describeMissingSample({ isSampleEnabled, hasEbook, hasAudio }: Title, sample: Sample | null): string[] {
+  if (!isSampleEnabled) return [];
+  if (hasEbook && !sample) return ['no ebook sample: not one sentence of a chapter fits within its limit'];
+  return hasAudio && !sample?.audio
+    ? ['no audio sample: the first chapter must be narrated near the start of an M4A of at most 200 MB']
+    : [];
+}
+
 export async function publishTitle(context: AdminContext, itemId: string, input: TitleInput): Promise<ItemResult> {
   const { objectStore } = context;
   const bytesByFileKey = await verifyAudioFiles(context, itemId, input);
   const epub = input.epubKey ? await ingestEpub(objectStore, itemId, input.epubKey) : null;
   if (epub) bytesByFileKey[epub.fileKey] = epub.byteCount;
 
-  const { name, authors, synopsis = '', topics = [], narrator } = { ...epub?.book.metadata, ...input };
+  const { name, authors, synopsis = '', narrator } = { ...epub?.book.metadata, ...input };
   if (!name || !authors) throw new ApiError(400, 'invalid_request', 'name and authors are required');
+  const itemTopics = await resolveTopics(context.firestore, input.topics, epub?.book.metadata.topics);
 
   const coverImage = input.coverKey ? await readUpload(objectStore, input.coverKey, MAX_IMAGE_BYTES) : epub?.coverImage;
   const cover = await storeCover(objectStore, itemId, coverImage ?? null);
@@ -77,7 +88,7 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
     kind: 'title',
     name,
     synopsis,
-    topics: [...new Set(topics)],
+    ...itemTopics,
     narrator: narrator || null,
     ...(await resolveAuthors(context, authors)),
     ...cover,
@@ -100,6 +111,7 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
   const { item, notices } = await indexItem(context, title, { guideFile: input.guideFile, book: epub?.book });
   notices.unshift(...describeRemovedTranscript(storedTitle, title));
   const sample = await cutSample(objectStore, title, epub?.book);
+  notices.push(...describeMissingSample(title, sample));
   if (epub) await context.versions.saveEbookText(epub.fileKey, epub.book);
   if (storedTitle) await context.versions.saveVersion(storedTitle);
   return savePublication(context, storedTitle, { item: { ...item, sample }, notices }, input.sourceHash);

@@ -4,7 +4,14 @@ import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from
 import { z } from 'zod';
 
 import { ApiError } from '@/domain/api/api-error';
-import { type Author, authorSchema, type TitleOrCourse, titleOrCourseSchema } from '@/domain/catalog/catalog';
+import {
+  type Author,
+  authorSchema,
+  catalogItemSchema,
+  type TitleOrCourse,
+  titleOrCourseSchema,
+  titleSchema,
+} from '@/domain/catalog/catalog';
 import type { Sample } from '@/domain/sample/sample';
 
 import { catalogEntrySchema, CatalogIndex } from './catalog-index';
@@ -22,12 +29,16 @@ const STATE_PATH = 'catalog/state';
 /** The number of items that one call of `updateItems` should have, to stay far below a transaction's 10 MiB. */
 export const UPDATE_BATCH_SIZE = 50;
 
-export const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
+const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
 
 /** Entries are JSON strings: Firestore decodes one string much faster than a nested map. */
 const shardSchema = z.object({ revision: z.int(), entryJsonById: z.record(z.string(), z.string()) });
 
-export type ItemReference = Pick<TitleOrCourse, 'kind' | 'id'>;
+const itemTopicsSchema = titleSchema
+  .pick({ id: true, topics: true, hiddenTopics: true })
+  .extend({ kind: catalogItemSchema.shape.kind });
+
+type ItemReference = Pick<TitleOrCourse, 'kind' | 'id'>;
 
 function parseItem(snapshot: DocumentSnapshot): TitleOrCourse {
   return deriveListFields(titleOrCourseSchema.parse(snapshot.data()));
@@ -81,6 +92,20 @@ export class CatalogRepository {
   async findTitleIdsByWordCount(wordCount: number): Promise<string[]> {
     const query = this.firestore.collection(COLLECTION_BY_KIND.title).where('ebook.wordCount', '==', wordCount);
     return (await query.select().get()).docs.map((document) => document.id);
+  }
+
+  /** Costs one read for each title and course. */
+  async listItemTopics(): Promise<z.infer<typeof itemTopicsSchema>[]> {
+    const fieldNames = Object.keys(itemTopicsSchema.shape);
+    const snapshots = await Promise.all(
+      Object.values(COLLECTION_BY_KIND).map((name) =>
+        this.firestore
+          .collection(name)
+          .select(...fieldNames)
+          .get(),
+      ),
+    );
+    return snapshots.flatMap(({ docs }) => docs.map((document) => itemTopicsSchema.parse(document.data())));
   }
 
   /**

@@ -8,6 +8,7 @@ import { writeSampleEpub } from '@/epub/sample/write-sample-epub';
 import { type AudioRange, findAlignedRange, findUnalignedRange } from './audio-range';
 import { SampleFiles } from './sample-files';
 import { trimAudio } from './trim-audio';
+import { logError } from '../log-error';
 import type { ObjectStore } from '../storage/object-store';
 import { readPublishedFile, readPublishedJson } from '../storage/published-files';
 
@@ -21,11 +22,17 @@ interface CutContext {
   files: SampleFiles;
 }
 
+/** Resolves to null for a file that cannot be trimmed, which must not cost the title its ebook sample. */
 async function storeAudioFile({ objectStore, files }: CutContext, range: AudioRange): Promise<string | null> {
   const { chapter, startSec, endSec, isWholeChapter } = range;
   if (isWholeChapter) return files.copyFile(chapter.audioKey);
-  const content = await trimAudio(await readPublishedFile(objectStore, chapter.audioKey), endSec - startSec);
-  return content && files.writeFile(content, '.m4a', `${chapter.audioKey}:${endSec - startSec}`);
+
+  const content = await readPublishedFile(objectStore, chapter.audioKey);
+  const trimmedContent = await trimAudio(content, endSec - startSec).catch((error: unknown) => {
+    logError(`trimming audioKey "${chapter.audioKey}" failed`, error);
+    return null;
+  });
+  return trimmedContent && files.writeFile(trimmedContent, '.m4a', `${chapter.audioKey}:${endSec - startSec}`);
 }
 
 async function cutAudio(context: CutContext, title: Title, range: AudioRange | null): Promise<AudioSample | null> {

@@ -1,19 +1,12 @@
 import { hash } from 'node:crypto';
 import { extname } from 'node:path';
 
+import { getMimeType } from 'hono/utils/mime';
+
 import { buildSampleKey } from '@/domain/sample/sample-files';
 
 import type { ObjectStore } from '../storage/object-store';
 import { readPublishedFile } from '../storage/published-files';
-
-const CONTENT_TYPE_BY_EXTENSION: Record<string, string> = {
-  '.epub': 'application/epub+zip',
-  '.json': 'application/json',
-  '.m4a': 'audio/mp4',
-  '.jpg': 'image/jpeg',
-  '.png': 'image/png',
-  '.webp': 'image/webp',
-};
 
 /** Stores the files of one item's sample. Each method resolves to the new file's key. */
 export class SampleFiles {
@@ -27,7 +20,7 @@ export class SampleFiles {
   /** The key is the hash of `identity`, which replaces `content` for a file whose bytes hold its creation time. */
   async writeFile(content: Uint8Array, extension: string, identity: Uint8Array | string = content): Promise<string> {
     const fileKey = buildSampleKey(this.itemId, hash('sha256', identity) + extension);
-    const contentType = CONTENT_TYPE_BY_EXTENSION[extension] ?? 'application/octet-stream';
+    const contentType = extension === '.m4a' ? 'audio/mp4' : (getMimeType(fileKey) ?? 'application/octet-stream');
     await this.objectStore.writeObject(fileKey, content, contentType);
     this.bytesByFileKey[fileKey] = content.length;
     return fileKey;

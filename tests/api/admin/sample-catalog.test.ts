@@ -27,12 +27,12 @@ beforeAll(async () => {
   firstResults = await publishSampleDirectory();
 });
 
-test('one run publishes the 5 authors, 12 titles, 2 courses, the rules and the storefront', () => {
-  expect(formatSummary(firstResults)).toBe('Summary: 21 created');
+test('one run publishes the topics, the 5 authors, 12 titles, 2 courses, the rules and the storefront', () => {
+  expect(formatSummary(firstResults)).toBe('Summary: 22 created');
 });
 
 test('a second run changes nothing', async () => {
-  expect(formatSummary(await publishSampleDirectory())).toBe('Summary: 21 unchanged');
+  expect(formatSummary(await publishSampleDirectory())).toBe('Summary: 22 unchanged');
 });
 
 describe('the sample storefront', () => {

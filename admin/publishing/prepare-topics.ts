@@ -1,0 +1,16 @@
+import { formatCount } from '@/domain/common/format';
+import { publishTopicListEndpoint, topicListSchema } from '@/domain/topic/topic-list';
+
+import { prepareRequest, type Publication } from './publication';
+import type { Source } from '../sources/find-sources';
+import { readYamlFile, TEXT_SCALARS } from '../sources/read-yaml';
+
+export async function prepareTopics(source: Source): Promise<Publication> {
+  const body = await readYamlFile(source.path, topicListSchema, TEXT_SCALARS);
+  return {
+    id: 'topics',
+    name: 'Topics',
+    details: [formatCount(body.topics.length, 'topic')],
+    submitRequest: prepareRequest(publishTopicListEndpoint, { body }),
+  };
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { publishOutcomeSchema } from '../admin/admin-endpoints';
+import { topicSchema } from '../admin/admin-inputs';
+import type { Endpoint } from '../api/endpoint';
+import { emptyObjectSchema } from '../common/primitives';
+
+/** As many as the topic filter shows. */
+const MAX_TOPIC_COUNT = 100;
+
+/** Returns the spelling that `topicList` has for `name`, ignoring case. */
+export function findListedTopic(topicList: readonly string[], name: string): string | undefined {
+  return topicList.find((topic) => topic.toLowerCase() === name.toLowerCase());
+}
+
+export const topicListSchema = z.strictObject({
+  topics: z
+    .array(topicSchema)
+    .max(MAX_TOPIC_COUNT)
+    .superRefine((topics, context) => {
+      const repeatedTopic = topics.find((topic, index) => findListedTopic(topics.slice(0, index), topic));
+      if (repeatedTopic) context.addIssue(`"${repeatedTopic}" is listed twice`);
+    }),
+});
+
+export const getTopicListEndpoint = {
+  method: 'get',
+  path: '/v1/topic-list',
+  access: 'editor',
+  summary: 'Get the topics that items may have; null until a list is published',
+  request: emptyObjectSchema,
+  response: z.object({ topics: z.array(z.string()).nullable() }),
+} satisfies Endpoint;
+
+export const publishTopicListEndpoint = {
+  method: 'put',
+  path: '/v1/topic-list',
+  access: 'editor',
+  summary: 'Replace the list of topics, and apply it to every published item',
+  request: z.object({ body: topicListSchema }),
+  response: z.object({ outcome: publishOutcomeSchema, notices: z.array(z.string()) }),
+} satisfies Endpoint;
