@@ -48,8 +48,8 @@ function hasNestedChapters(book: Book, entry: EbookChapter): boolean {
 export function findFirstChapter(book: Book): FirstChapter | null {
   const { chapters, wordCount } = book.structure;
   const mainChapters = chapters.filter(({ isMainText }) => isMainText);
-  // In a book of very short chapters, half of the average length is enough.
-  const sufficientWordCount = Math.max(1, wordCount / mainChapters.length / 2);
+  // In a book of very short chapters, a quarter of the average length is enough.
+  const sufficientWordCount = Math.max(1, wordCount / mainChapters.length / 4);
 
   for (const chapter of mainChapters) {
     const isContainer = hasNestedChapters(book, chapter);

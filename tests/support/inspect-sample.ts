@@ -1,11 +1,13 @@
 import { posix } from 'node:path';
 
+import type { Element } from '@xmldom/xmldom';
 import { strFromU8, unzipSync } from 'fflate';
 
 import type { EbookSample } from '@/domain/sample/sample';
 import { resolveHref } from '@/epub/href';
 import { type Book, readEpub } from '@/epub/read-epub';
 import { createLinkResolver, locateElement } from '@/epub/sections';
+import { isNoteElement } from '@/epub/text-blocks';
 import type { OffsetRange } from '@/epub/text-index';
 import { countWords } from '@/epub/word-count';
 import { findClosestElement, findElements, getSemanticTypes } from '@/epub/xml';
@@ -18,6 +20,11 @@ function containsOffset({ startOffset, endOffset }: OffsetRange, offset: number)
   return offset >= startOffset && offset < endOffset;
 }
 
+function isNote(element: Element) {
+  const isListedNote = element.localName === 'li' && findClosestElement(element, isNoteElement) !== null;
+  return isListedNote || getSemanticTypes(element).some((type) => /^(foot|end|rear)note$/.test(type));
+}
+
 /** The notes of the whole book that a link within `range` points into. */
 function listReferencedNotes({ sections }: Book, range: SampleOffsets): OffsetRange[] {
   const resolveLink = createLinkResolver(sections);
@@ -26,9 +33,7 @@ function listReferencedNotes({ sections }: Book, range: SampleOffsets): OffsetRa
       .filter((link) => containsOffset(range, locateElement(section, link).startOffset))
       .flatMap((link) => {
         const target = resolveLink(resolveHref(link.getAttribute('href') ?? '', section.item.path));
-        const note = findClosestElement(target?.element ?? null, (element) =>
-          getSemanticTypes(element).some((type) => /^(foot|end|rear)note$/.test(type)),
-        );
+        const note = findClosestElement(target?.element ?? null, isNote);
         return target && note ? locateElement(target.section, note) : [];
       }),
   );
@@ -37,7 +42,8 @@ function listReferencedNotes({ sections }: Book, range: SampleOffsets): OffsetRa
 /** Unpacks a sample EPUB and compares it with the whole book. Every list is empty for a correct sample. */
 export async function inspectSample(bookEpub: Uint8Array, sampleEpub: Uint8Array, range: SampleOffsets) {
   const [book, sampleBook] = [await readEpub(bookEpub), await readEpub(sampleEpub)];
-  const allowedRanges = [range, ...listReferencedNotes(book, range)];
+  const notes = listReferencedNotes(book, range);
+  const allowedRanges = [range, ...notes];
   const extraWords = sampleBook.sections.flatMap(({ body }, index) =>
     [...(body.textContent ?? '').matchAll(/\S+/g)]
       .filter((word) => {
@@ -61,14 +67,19 @@ export async function inspectSample(bookEpub: Uint8Array, sampleEpub: Uint8Array
   const textByCfi = new Map(
     sampleBook.paragraphs.flatMap(({ sentences }) => sentences).map(({ cfiRange, text }) => [cfiRange, text]),
   );
-  const movedSentences = sentences.filter(({ cfiRange, text }) => textByCfi.get(cfiRange) !== text);
+  const noteSentences = book.paragraphs
+    .flatMap((paragraph) => paragraph.sentences)
+    .filter(({ startOffset }) => notes.some((note) => containsOffset(note, startOffset)));
+  const missingSentences = [...sentences, ...noteSentences].filter(
+    ({ cfiRange, text }) => textByCfi.get(cfiRange) !== text,
+  );
 
   return {
-    faults: { extraWords, extraFiles, movedSentences },
+    faults: { extraWords, extraFiles, missingSentences },
     sentences,
     wordCount: countWords(sentences),
     maxWordCount: Math.min(5000, book.structure.wordCount / 3),
   };
 }
 
-export const NO_SAMPLE_FAULTS = { extraWords: [], extraFiles: [], movedSentences: [] };
+export const NO_SAMPLE_FAULTS = { extraWords: [], extraFiles: [], missingSentences: [] };
