@@ -16,7 +16,10 @@ import {
 const FIRST_WORDS = 'By the time two colleagues';
 
 test.describe('a guest', { tag: '@sample' }, () => {
-  test('reads within three taps, buys, and is at the same sentence of the whole book', async ({ page, secondDevice }) => {
+  test('reads within three taps, buys, and is at the same sentence of the whole book', async ({
+    page,
+    secondDevice,
+  }) => {
     await page.goto('/');
     await getButton(page, /^A hard conversation/).click();
     await pressSlowly(page, 'Start step 1');

@@ -1,5 +1,6 @@
 import { getAccountEndpoint } from '@/domain/account/account';
 
+import { captureState } from './support/capture-state';
 import { getButton, getHeading, pressSlowly } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
 import { submitSignIn } from '../e2e/support/forms';
@@ -7,7 +8,6 @@ import { createMember } from '../e2e/support/members';
 import { waitForPlayback } from '../e2e/support/playback';
 import { searchBook, waitForBook } from '../e2e/support/reader';
 import { PLAYER_SAMPLE_PATH, playToSampleEnd, READER_SAMPLE_PATH, readToSampleEnd } from '../e2e/support/sample';
-import { captureState } from './support/capture-state';
 
 test('Reader sample', async ({ page }) => {
   await page.goto(READER_SAMPLE_PATH);
