@@ -43,7 +43,7 @@ export function useLockedTargetExit({ title, position }: ReaderSession): void {
   const openPlans = useEffectEvent(() => {
     const { lockedTarget } = position.store.getState();
     if (!lockedTarget) return;
-    position.dismissEnd();
+    position.clearLockedTarget();
     if (lockedTarget === 'sampleEnd') openSampleEnd();
     else openLockedPart({ startCfi: lockedTarget.cfi, contentVersion: title.contentVersion });
   });

@@ -6,6 +6,7 @@ import type { SectionResult } from '@/domain/catalog/catalog-endpoints';
 import { getTextFormat } from '@/domain/catalog/sections';
 import { formatDuration } from '@/domain/common/format';
 import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
+import { isSectionFree } from '@/services/sample/sample-sections';
 
 import { Cover } from './Cover';
 import { Icon } from '../ui/Icon';
@@ -28,7 +29,7 @@ function formatSource({ item, section }: SectionResult): string {
 export function SectionResultRow({ result, onPress }: SectionResultRowProps): ReactElement {
   const { item, section } = result;
   const format = getTextFormat(item);
-  const isLocked = useIsFormatLocked()(item, format);
+  const isLocked = useIsFormatLocked()(item, format) && !isSectionFree(result);
   const source = formatSource(result);
   const duration = formatDuration(section.durationSec);
   const label = [section.name, source, duration, isLocked && 'locked'].filter(Boolean).join(', ');

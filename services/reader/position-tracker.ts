@@ -155,7 +155,11 @@ export class PositionTracker {
   }
 
   dismissEnd(): void {
-    this.state.setState({ isEndShown: false, lockedTarget: null });
+    this.state.setState({ isEndShown: false });
+  }
+
+  clearLockedTarget(): void {
+    this.state.setState({ lockedTarget: null });
   }
 
   private prepareJump(target: ReaderTarget): void {

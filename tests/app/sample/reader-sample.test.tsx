@@ -82,6 +82,15 @@ describe('a guest', () => {
     expect(await screen.findByText('40% of sample')).toBeOnTheScreen();
   });
 
+  test('opens the sample with Retry after a failed request', async () => {
+    device.fileStore.failureFractionByKey.set('samples/test-title/book.epub', 0);
+    await renderApp(READER_SAMPLE_PATH, device);
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('0% of sample')).toBeOnTheScreen();
+  });
+
   test('cannot slide beyond the sample', async () => {
     await openReaderSample(device);
 
