@@ -169,3 +169,22 @@ describe('a tapped reminder', () => {
     expect(screen.getByText('This commitment is gone')).toBeOnTheScreen();
   });
 });
+
+describe('Home, after the date has passed', () => {
+  beforeEach(async () => {
+    device.server.clock.nowMs = new Date('2027-03-04T12:00').getTime();
+    await renderApp('', device);
+  });
+
+  test('asks how it went', () => {
+    expect(screen.getByRole('button', { name: /^How did it go/ })).toBeOnTheScreen();
+  });
+
+  test('does not ask again on the next day', async () => {
+    device.server.clock.nowMs = new Date('2027-03-05T12:00').getTime();
+
+    await restartApp('', device);
+
+    expect(screen.queryByRole('button', { name: /^How did it go/ })).toBeNull();
+  });
+});

@@ -7,9 +7,11 @@ import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { buildHighlight } from '@/tests/support/record-builders';
 import { pressControl, renderApp, restartApp } from '@/tests/support/render-app';
+import { createSampleDevice } from '@/tests/support/sample-device';
 import type { TestDevice } from '@/tests/support/test-device';
 
 import { CITATION, createCompanionDevice, sendQuestion, setReply } from '../companion/companion-device';
+import { signIn } from '../sample/sample-steps';
 
 const HIGHLIGHTS_PATH = 'library?section=highlights';
 const IDEA = { id: 'idea', headline: 'Name it', explanation: 'Why.', action: 'Name one outcome.', isAiDrafted: true };
@@ -207,4 +209,17 @@ describe('from the end of a lesson', () => {
 
     expect(listCommitments()).toMatchObject([{ action: 'Ask Sam first.', source: { location: { lessonId } } }]);
   });
+});
+
+test('a guest who completes a sample lesson reaches the sheet after signing in', async () => {
+  const guestDevice = await renderApp(
+    'courses/test-course/lessons/test-course-lesson-1?isSample=true',
+    createSampleDevice(null),
+  );
+  await pressControl('Mark complete');
+  await pressControl('Try this');
+
+  await signIn(guestDevice);
+
+  expect(await screen.findByRole('button', { name: 'Commit for tomorrow' })).toBeOnTheScreen();
 });
