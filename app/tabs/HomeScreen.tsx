@@ -22,6 +22,7 @@ import { Section } from '@/components/ui/Section';
 import { useServices } from '@/contexts/ServicesContext';
 import { listNewestByAuthorsEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
+import { useFollowedAuthorItems } from '@/hooks/catalog/use-followed-author-items';
 import { useResumableItem } from '@/hooks/home/use-resumable-item';
 import { useCurrentPathway, usePathwayStatus } from '@/hooks/pathway/use-pathway';
 import { useContinueLearningIds } from '@/hooks/progress/use-continue-learning-ids';
@@ -48,6 +49,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const otherContinueIds = continueIds.filter((itemId) => itemId !== resumableItem?.id);
   const currentStep = season?.steps[season.currentIndex];
   const shownItemIds = currentStep ? [...continueIds, currentStep.itemId] : continueIds;
+  const followed = useFollowedAuthorItems(shownItemIds);
   const startsFromSituations = uid === null || !hasProgress;
   const openPage = (pageId: string): void => navigation.navigate('Situation', { pageId });
   const startAssessment = (): void => navigation.navigate('Assessment');
@@ -98,12 +100,12 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
             firstSync.isDone && <AssessmentPrompt onStart={startAssessment} />
           )}
         </Entrance>
-        <FollowedAuthorsSection excludedItemIds={shownItemIds} onOpenItem={onOpenItem} />
+        <FollowedAuthorsSection {...followed} onOpenItem={onOpenItem} />
         {!startsFromSituations && <SituationGrid onOpenPage={openPage} />}
         <Entrance index={3}>
           <HomeShelves
             isFirstTitle={firstSync.isDone && !hasProgress}
-            excludedItemIds={shownItemIds}
+            excludedItemIds={[...shownItemIds, ...followed.items.map(({ id }) => id)]}
             onOpenItem={onOpenItem}
             onOpenShelf={(shelfId) => navigation.navigate('Shelf', { shelfId })}
             onOpenCatalog={() => navigation.navigate('Catalog')}

@@ -5,7 +5,13 @@ import { shiftDate } from '@/services/progress/local-date';
 
 import { buildTitle } from '../../support/catalog-builders';
 import { FakeServer } from '../../support/fake-server';
-import { buildCommitment, buildHighlight, buildProgress, buildSession } from '../../support/record-builders';
+import {
+  buildCommitment,
+  buildFollow,
+  buildHighlight,
+  buildProgress,
+  buildSession,
+} from '../../support/record-builders';
 import { pressControl, renderApp, restartApp } from '../../support/render-app';
 import { TestDevice } from '../../support/test-device';
 
@@ -137,4 +143,14 @@ test.each([
   await renderApp('', device);
 
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('leaves a title in progress out of the followed authors’ row', async () => {
+  const device = createReturningDevice();
+  device.server.getSyncStore().saveRecords([buildFollow()]);
+
+  await renderApp('', device);
+  await screen.findByRole('button', { name: /^Continue Handing Over/ });
+
+  expect(screen.queryByText('New from authors you follow')).toBeNull();
 });
