@@ -34,6 +34,7 @@ export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactE
 
   const [card] = cards;
   const item = card && itemById.get(card.itemId);
+  const suggestion = card && suggestFromCard(card, item);
   const cardCount = doneCount + cards.length;
   if (card && !hasShownCard) setHasShownCard(true);
 
@@ -51,17 +52,18 @@ export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactE
           )
         }
       />
-      {card ? (
+      {card && suggestion ? (
         <>
           <ReviewProgress cardNumber={doneCount + 1} cardCount={cardCount} />
           <ReviewCardView
             key={card.id}
             card={card}
+            source={suggestion.source}
             item={item}
             hasNextCard={cards.length > 1}
             isFocused={isFocused}
-            onOpenPassage={() => openSource(suggestFromCard(card, item).source)}
-            onTryThis={() => tryThis(suggestFromCard(card, item))}
+            onOpenPassage={() => openSource(suggestion.source)}
+            onTryThis={() => tryThis(suggestion)}
           />
         </>
       ) : (

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { COVER_WIDTHS, RADII, SPACING } from '@/constants/layout';
-import { type CatalogItem, formatAuthorNames } from '@/domain/catalog/catalog';
+import { RADII, SPACING } from '@/constants/layout';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { CommitmentSource } from '@/domain/practice/commitment';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 
-import { SourceCover } from './SourceCover';
-import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Stack';
+import { SourceRow } from './SourceRow';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -21,8 +20,6 @@ interface SourceCardProps {
 /** A commitment's passage above the chapter, lesson or title that it comes from. */
 export function SourceCard({ source, item, maxLineCount, onPress }: SourceCardProps): ReactElement {
   const styles = useStyles();
-  const names = [source.sectionName, item?.name ?? source.itemName, item && formatAuthorNames(item)];
-  const [heading, ...origin] = names.filter(Boolean);
   const content = (
     <Column gap="md" style={styles.card}>
       {source.passage !== '' && (
@@ -30,18 +27,7 @@ export function SourceCard({ source, item, maxLineCount, onPress }: SourceCardPr
           “{source.passage}”
         </Text>
       )}
-      <Row gap="md">
-        <SourceCover source={source} item={item} width={COVER_WIDTHS.xs} />
-        <Column fill>
-          <Text variant="captionStrong" numberOfLines={2}>
-            {heading}
-          </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            {origin.join(' · ')}
-          </Text>
-        </Column>
-        {onPress && <Icon name="chevron-forward" size="sm" color="secondaryText" />}
-      </Row>
+      <SourceRow source={source} item={item} hasChevron={onPress !== undefined} />
     </Column>
   );
   if (!onPress) return content;

@@ -3,19 +3,21 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import type { CatalogItem } from '@/domain/catalog/catalog';
+import type { CommitmentSource } from '@/domain/practice/commitment';
 import { useCardActions } from '@/hooks/review/use-card-actions';
 import { useReviewTime } from '@/hooks/review/use-review-time';
 import type { ReviewCard } from '@/services/review/daily-review';
 
 import { HighlightFace, IdeaFace, QuestionFace } from './CardFaces';
-import { CardSource } from './CardSource';
 import { CardStack } from './CardStack';
+import { SourceRow } from '../practice/SourceRow';
 import { Button } from '../ui/Button';
 import { FixedContent } from '../ui/FixedContent';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+import { Touchable } from '../ui/Touchable';
 
 const ANSWER_BUTTONS = [
   { answer: 'again', label: 'Again', variant: 'secondary' },
@@ -24,6 +26,7 @@ const ANSWER_BUTTONS = [
 
 interface ReviewCardViewProps {
   card: ReviewCard;
+  source: CommitmentSource;
   /** Undefined until the device has fetched it. */
   item: CatalogItem | undefined;
   hasNextCard: boolean;
@@ -35,6 +38,7 @@ interface ReviewCardViewProps {
 /** One card and its buttons. Give it `card.id` as its key, so that each idea starts with its question. */
 export function ReviewCardView({
   card,
+  source,
   item,
   hasNextCard,
   isFocused,
@@ -44,7 +48,6 @@ export function ReviewCardView({
   const [isRevealed, setIsRevealed] = useState(card.kind === 'highlight');
   const { describeInterval, answerCard, retireCard } = useCardActions(card.id);
   useReviewTime(isFocused, isRevealed);
-  const { chapterName } = card.kind === 'idea' ? card.citation : card.highlight;
 
   return (
     <>
@@ -57,7 +60,14 @@ export function ReviewCardView({
             ) : (
               <QuestionFace citation={card.citation} item={item} />
             ))}
-          {isRevealed && <CardSource item={item} sectionName={chapterName} onPress={onOpenPassage} />}
+          {isRevealed && (
+            <Touchable
+              aria-label={`Open the passage in ${source.itemName || source.sectionName}`}
+              onPress={onOpenPassage}
+            >
+              <SourceRow hasChevron source={source} item={item} />
+            </Touchable>
+          )}
         </CardStack>
       </ScrollContent>
       <FixedContent gap="none" style={styles.footer}>

@@ -10,7 +10,7 @@ const scheduleSchema = z.object({
   stability: z.number().min(0.001).max(36_500),
   difficulty: z.number().min(1).max(10),
 });
-export type Schedule = z.infer<typeof scheduleSchema>;
+export type ReviewSchedule = z.infer<typeof scheduleSchema>;
 
 /** The state of one card, without its text. `id` is a highlight's ID, or the result of `buildIdeaCardId`. */
 export const reviewSchema = recordEnvelopeSchema.extend({

@@ -5,7 +5,7 @@ import { highlightColorSchema, type MemberRecord, memberRecordSchema } from './r
 import { parseKnownValues } from '../common/parse-known-values';
 
 const displayColorSchema = highlightColorSchema.catch('yellow');
-/** A launch parses every stored record, and `z.compile` halves that time. */
+/** A launch parses every stored record, and `z.compile` halves that time. Without `new Function` it returns its input. */
 const compiledRecordSchema = z.compile(memberRecordSchema);
 
 /** Returns what this release can show of `record`, or undefined when it cannot show it at all. */

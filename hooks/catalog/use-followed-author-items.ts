@@ -4,6 +4,8 @@ import { listNewestByAuthorsEndpoint, MAX_LOOKUP_ID_COUNT } from '@/domain/catal
 import { useEndpointQuery } from '../api/use-endpoint-query';
 import { useNewestRecords } from '../library/use-newest-records';
 
+const REFETCH_INTERVAL_MS = 5 * 60_000;
+
 export interface FollowedAuthorItems {
   items: CatalogItem[];
   /** Set only when `items` is empty because of it. */
@@ -18,7 +20,7 @@ export function useFollowedAuthorItems(excludedItemIds: readonly string[]): Foll
   const { data, error, refetch } = useEndpointQuery(
     listNewestByAuthorsEndpoint,
     { body: { authorIds } },
-    { enabled: follows.length > 0 },
+    { enabled: follows.length > 0, staleTime: 0, refetchInterval: REFETCH_INTERVAL_MS },
   );
   return {
     items: data?.items.filter(({ id }) => !excludedItemIds.includes(id)) ?? [],

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/domain/common/primitives';
 import type { IdeaCitation } from '@/domain/guide/guide-endpoints';
-import { buildIdeaCardId, type Review, type Schedule } from '@/domain/review/review';
+import { buildIdeaCardId, type Review, type ReviewSchedule } from '@/domain/review/review';
 import type { Highlight } from '@/domain/sync/records';
 
 import { shiftDate } from '../progress/local-date';
@@ -23,7 +23,7 @@ export interface DailyReview {
 
 interface ScheduledCard {
   card: ReviewCard;
-  schedule: Schedule;
+  schedule: ReviewSchedule;
 }
 
 /** Returns the key ideas in the order of `citations`, and then the highlights, newest first. */

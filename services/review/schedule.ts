@@ -1,8 +1,9 @@
+import { daysInWeek } from 'date-fns/constants';
 import { createEmptyCard, fsrs, Rating, State } from 'ts-fsrs';
 
 import { formatCount } from '@/domain/common/format';
 import type { LocalDate } from '@/domain/common/primitives';
-import type { Schedule } from '@/domain/review/review';
+import type { ReviewSchedule } from '@/domain/review/review';
 
 import { countDaysBetween, shiftDate } from '../progress/local-date';
 
@@ -10,14 +11,17 @@ export type Answer = 'again' | 'good';
 
 const RATING_BY_ANSWER = { again: Rating.Again, good: Rating.Good } as const;
 const MAX_INTERVAL_DAY_COUNT = 365;
-const DAYS_IN_WEEK = 7;
 const DAYS_IN_MONTH = 30;
 
 /** Without `enable_short_term`, every interval is a whole number of days, so no card returns on the same date. */
 const scheduler = fsrs({ enable_short_term: false, maximum_interval: MAX_INTERVAL_DAY_COUNT });
 
 /** `schedule` is null for a card's first answer. */
-export function calculateNextSchedule(schedule: Schedule | null, answer: Answer, currentDate: LocalDate): Schedule {
+export function calculateNextSchedule(
+  schedule: ReviewSchedule | null,
+  answer: Answer,
+  currentDate: LocalDate,
+): ReviewSchedule {
   const memoryState = schedule && {
     state: State.Review,
     stability: schedule.stability,
@@ -38,7 +42,7 @@ export function calculateNextSchedule(schedule: Schedule | null, answer: Answer,
 export function formatInterval(currentDate: LocalDate, date: LocalDate): string {
   const dayCount = countDaysBetween(currentDate, date);
   if (dayCount === 1) return 'tomorrow';
-  if (dayCount < 2 * DAYS_IN_WEEK) return `in ${formatCount(dayCount, 'day')}`;
-  if (dayCount < 2 * DAYS_IN_MONTH) return `in ${formatCount(Math.round(dayCount / DAYS_IN_WEEK), 'week')}`;
+  if (dayCount < 2 * daysInWeek) return `in ${formatCount(dayCount, 'day')}`;
+  if (dayCount < 2 * DAYS_IN_MONTH) return `in ${formatCount(Math.round(dayCount / daysInWeek), 'week')}`;
   return `in ${formatCount(Math.round(dayCount / DAYS_IN_MONTH), 'month')}`;
 }

@@ -89,7 +89,7 @@ export const FAILURE_CASES: FailureCase[] = [
     path: '',
     endpoint: syncEndpoint,
     errorText: 'Your progress didn’t load',
-    loadedText: /Continue learning/,
+    loadedText: /^Continue/,
   },
   { name: 'Daily review', path: 'review', endpoint: syncEndpoint, loadedText: 'You highlighted' },
   { name: 'Progress', path: 'progress', endpoint: syncEndpoint, loadedText: 'Day streak' },

@@ -1,5 +1,5 @@
 import type { Commitment, CommitmentSource } from '@/domain/practice/commitment';
-import type { Review, Schedule } from '@/domain/review/review';
+import type { Review, ReviewSchedule } from '@/domain/review/review';
 import {
   type Bookmark,
   buildProgressId,
@@ -112,7 +112,7 @@ export function buildFollow(overrides: Partial<Follow> = {}): Follow {
   return { ...DELETABLE_DEFAULTS, kind: 'follow', id: authorId, authorId, authorName: 'Ada Stone', ...overrides };
 }
 
-export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
+export function buildSchedule(overrides: Partial<ReviewSchedule> = {}): ReviewSchedule {
   return { reviewedDate: '2027-02-26', dueDate: '2027-03-01', stability: 2.3, difficulty: 2.1, ...overrides };
 }
 

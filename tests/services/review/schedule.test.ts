@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { reviewSchema, type Schedule } from '@/domain/review/review';
+import { reviewSchema, type ReviewSchedule } from '@/domain/review/review';
 import { calculateNextSchedule, formatInterval } from '@/services/review/schedule';
 import { buildSchedule } from '@/tests/support/record-builders';
 
@@ -19,7 +19,7 @@ test('a second Got it lengthens the interval to two weeks', () => {
 test('any series of answers gives valid schedules with a later due date', () => {
   const answersArbitrary = fc.array(fc.constantFrom('again' as const, 'good' as const), { maxLength: 60, size: 'max' });
   const property = fc.property(answersArbitrary, (answers) => {
-    let schedule: Schedule | null = null;
+    let schedule: ReviewSchedule | null = null;
     for (const answer of answers) {
       schedule = reviewSchema.shape.schedule
         .unwrap()
