@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { listRelatedItemsEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { formatItemLength } from '@/domain/catalog/item-length';
 import { useEndpointQuery } from '@/hooks/api/use-endpoint-query';
 
 import { ItemCarousel } from './ItemCarousel';
@@ -20,7 +21,7 @@ export function RelatedItems({ itemId, onOpenItem }: RelatedItemsProps): ReactEl
 
   return (
     <Section title="Related titles">
-      <ItemCarousel items={data.items} onOpenItem={onOpenItem} />
+      <ItemCarousel items={data.items} formatCaption={formatItemLength} onOpenItem={onOpenItem} />
     </Section>
   );
 }
