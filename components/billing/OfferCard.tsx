@@ -40,7 +40,7 @@ function OfferSummary({ offer }: { offer: Offer }): ReactElement {
 export function OfferCard({ offer, isSelected, onSelect }: OfferCardProps): ReactElement {
   if (!offer.product) {
     return (
-      <Card style={styles.card}>
+      <Card padding="md" style={styles.card}>
         <OfferSummary offer={offer} />
       </Card>
     );
@@ -48,7 +48,7 @@ export function OfferCard({ offer, isSelected, onSelect }: OfferCardProps): Reac
 
   return (
     <Touchable role="radio" aria-checked={isSelected} aria-label={describeOffer(offer)} onPress={onSelect}>
-      <Card outline={isSelected ? 'gold' : undefined} style={styles.card}>
+      <Card padding="md" outline={isSelected ? 'gold' : undefined} style={styles.card}>
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
           color={isSelected ? 'goldText' : 'tertiaryText'}
@@ -60,6 +60,6 @@ export function OfferCard({ offer, isSelected, onSelect }: OfferCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   heading: { columnGap: SPACING.sm },
 });

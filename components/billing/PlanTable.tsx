@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/layout';
+import { formatPrice } from '@/domain/billing/products';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { describeOffer, formatShortCharge, type Offer, OFFER_STATUS_LABELS } from '@/services/billing/offers';
@@ -13,7 +14,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** Holds a label of two lines. The columns are laid out separately, so all rows need the same fixed height. */
-const ROW_HEIGHT = 40;
+const ROW_HEIGHT = 44;
 const LABEL_COLUMN_FLEX = 1.25;
 
 interface PlanTableProps {
@@ -39,7 +40,7 @@ function PlanHeader({ offer, isSelected }: { offer: Offer; isSelected: boolean }
       </Text>
       {product && (
         <Text variant="footnote" color="secondaryText" align="center">
-          {formatShortCharge(product.price, planPeriod)}
+          {isNarrowWindow ? formatPrice(product.price) : formatShortCharge(product.price, planPeriod)}
         </Text>
       )}
       {statusLabel && (

@@ -58,8 +58,8 @@ export function AuthorProfile({
         />
         <Button fill={isSideBySide} icon="sparkles" label="Ask" onPress={onAsk} />
       </ButtonGroup>
-      {author.bio !== '' && <Text color="secondaryText">{author.bio}</Text>}
       {quotation}
+      {author.bio !== '' && <Text color="secondaryText">{author.bio}</Text>}
       <Text role="heading" variant="heading" style={styles.listHeading}>
         Titles
       </Text>

@@ -11,6 +11,8 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const MAX_PASSAGE_LINE_COUNT = 3;
+
 interface NumberedRowProps {
   number: number;
   isLocked?: boolean;
@@ -46,10 +48,14 @@ export function KeyIdeaRow({ number, citation, onOpenPassage, onTryThis }: KeyId
           <Text role="heading" variant="smallTitle">
             {idea.headline}
           </Text>
-          <Text color="secondaryText">{idea.explanation}</Text>
+          <Text variant="caption" color="secondaryText">
+            {idea.explanation}
+          </Text>
         </Column>
         <Touchable role="link" style={styles.passage} onPress={onOpenPassage}>
-          <Text variant="quotation">{formatQuotation(citation)}</Text>
+          <Text variant="quotation" numberOfLines={MAX_PASSAGE_LINE_COUNT}>
+            {formatQuotation(citation)}
+          </Text>
           <Row gap="xs">
             <Text variant="captionStrong" color="accent" numberOfLines={2}>
               {chapterName}

@@ -7,9 +7,9 @@ import { useItemIdeas } from '@/hooks/guide/use-item-ideas';
 
 import { KeyIdeaRow, NumberedRow } from './KeyIdeaRow';
 import { GuideLabel } from '../companion/GuideLabel';
+import { LockIcon } from '../sample/LockIcon';
 import { Card } from '../ui/Card';
 import { ErrorBanner } from '../ui/ErrorBanner';
-import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
@@ -33,42 +33,44 @@ function KeyIdeaList({ ideas, actions }: { ideas: ItemIdeas; actions: KeyIdeaAct
   const hiddenCount = totalCount - visibleCitations.length - (firstLockedIdea ? 1 : 0);
 
   return (
-    <Card style={styles.card}>
-      {visibleCitations.map((citation, index) => (
-        <KeyIdeaRow
-          key={citation.idea.id}
-          number={index + 1}
-          citation={citation}
-          onOpenPassage={() => actions.onOpenPassage(citation)}
-          onTryThis={() => actions.onTryThis(citation)}
-        />
-      ))}
-      {firstLockedIdea && (
-        <NumberedRow isLocked number={citations.length + 1}>
-          <Column fill>
-            <Text variant="smallTitle" color="secondaryText" numberOfLines={2}>
-              From “{firstLockedIdea.chapterName}”
-            </Text>
-          </Column>
-          <Icon name="lock-closed" size="sm" color="goldText" />
-        </NumberedRow>
-      )}
-      <Row wrap justify="space-between" style={styles.footer}>
-        <Text variant="caption" color="secondaryText">
-          {hiddenCount > 0 ? `And ${hiddenCount} more` : `${totalCount} in all`}
-        </Text>
-        {firstLockedIdea && (
-          <TextButton isSmall color="goldText" label={`Unlock all ${totalCount}`} onPress={actions.onUnlock} />
-        )}
-        {citations.length > COLLAPSED_IDEA_COUNT && (
-          <TextButton
-            isSmall
-            label={isExpanded ? 'Show fewer' : `Show all ${totalCount}`}
-            aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
+    <Card padding="none">
+      <Column style={styles.list}>
+        {visibleCitations.map((citation, index) => (
+          <KeyIdeaRow
+            key={citation.idea.id}
+            number={index + 1}
+            citation={citation}
+            onOpenPassage={() => actions.onOpenPassage(citation)}
+            onTryThis={() => actions.onTryThis(citation)}
           />
+        ))}
+        {firstLockedIdea && (
+          <NumberedRow isLocked number={citations.length + 1}>
+            <Row fill gap="sm" justify="space-between">
+              <Text variant="smallTitle" color="secondaryText" numberOfLines={2}>
+                From “{firstLockedIdea.chapterName}”
+              </Text>
+              <LockIcon />
+            </Row>
+          </NumberedRow>
         )}
-      </Row>
+        <Row wrap justify="space-between" style={styles.footer}>
+          <Text variant="caption" color="secondaryText">
+            {hiddenCount > 0 ? `And ${hiddenCount} more` : `${totalCount} in all`}
+          </Text>
+          {firstLockedIdea && (
+            <TextButton isSmall color="goldText" label={`Unlock all ${totalCount}`} onPress={actions.onUnlock} />
+          )}
+          {citations.length > COLLAPSED_IDEA_COUNT && (
+            <TextButton
+              isSmall
+              label={isExpanded ? 'Show fewer' : `Show all ${totalCount}`}
+              aria-expanded={isExpanded}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </Row>
+      </Column>
     </Card>
   );
 }
@@ -94,6 +96,6 @@ export function KeyIdeas({ itemId, actions }: { itemId: string; actions: KeyIdea
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.none },
-  footer: { minHeight: SIZES.control, columnGap: SPACING.md },
+  list: { paddingHorizontal: SPACING.lg },
+  footer: { minHeight: SIZES.control, alignContent: 'center', columnGap: SPACING.md },
 });

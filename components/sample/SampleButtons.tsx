@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Title } from '@/domain/catalog/catalog';
 import { listSections } from '@/domain/catalog/sections';
 import type { SampleFormat } from '@/domain/sample/sample';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -17,6 +18,7 @@ interface SampleButtonsProps {
 
 /** Leads Title Detail for someone who may not read the title. */
 export function SampleButtons({ title, formats, onOpenSample }: SampleButtonsProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   const hasEbook = formats.includes('ebook');
   const number = listSections(title).find(({ index }) => index === title.sample?.sectionIndex)?.number;
   return (
@@ -24,7 +26,7 @@ export function SampleButtons({ title, formats, onOpenSample }: SampleButtonsPro
       <Button
         fill
         icon={hasEbook ? 'book' : 'headset'}
-        label={number ? `Free sample: chapter ${number}` : 'Free sample'}
+        label={number && !isNarrowWindow ? `Free sample: chapter ${number}` : 'Free sample'}
         onPress={() => onOpenSample(hasEbook ? 'ebook' : 'audio')}
       />
       {hasEbook && formats.includes('audio') && (

@@ -16,7 +16,7 @@ test('a guest goes from the assessment through sign-up and payment to the first 
   await answerQuestions(page);
   await getButton(page, 'Start reading').click();
   await submitSignUp(page, 'Noor', email);
-  await getButton(page, /^Get Explorer/).click();
+  await getButton(page, /^Get Strategist/).click();
   await getHeading(page, 'Verify your email to buy').waitFor();
   await expect(() => openActionLink(email, 'VERIFY_EMAIL')).toPass();
 

@@ -48,8 +48,8 @@ test('Plans, for a guest', async ({ page }) => {
 test('Plans, at the end of a sample', async ({ page }) => {
   await page.goto('/assessment');
   await answerQuestions(page);
-  await getButton(page, 'See your pathway').waitFor();
-  await page.goto('/plans?itemId=say-the-hard-thing&format=ebook&reason=sampleEnd&nextSectionIndex=2');
+  await page.getByRole('group', { name: 'Current: step 1' }).waitFor();
+  await page.goto('/plans?itemId=hand-it-over&format=ebook&reason=sampleEnd&nextSectionIndex=2');
   await captureWithText(page, 'Pathway steps', 'plans-sample-end');
 
   await getButton(page, /^Get /).click();
