@@ -25,8 +25,8 @@ const FIRST_TEXT_BY_FILE: Record<string, string> = {
   'books/the-new-state.epub': 'Politics must have a',
   'books/the-prince.epub': 'All states, all powers,',
   'books/up-from-slavery.epub': 'I was born a',
-  'books/wealth-of-nations.epub': 'The greatest improvement in',
-  'epub-conformance/epub2-ncx-alice.epub': 'Alice was beginning to',
+  'books/wealth-of-nations.epub': 'The greatest improvement',
+  'epub-conformance/epub2-ncx-alice.epub': 'was beginning to get very tired',
 };
 
 async function downloadSampleFile(fileKey: string) {
