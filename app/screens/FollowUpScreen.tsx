@@ -41,7 +41,7 @@ function LoadedFollowUp({ commitment, navigation }: { commitment: Commitment; na
   );
 
   return (
-    <Screen isForm tintColor={item?.coverColor}>
+    <Screen tintColor={item?.coverColor}>
       <ScreenHeader backButton="close" actions={actions} onBack={navigation.goBack} />
       <FollowUpForm
         commitment={commitment}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
@@ -35,6 +36,7 @@ import type { TabScreenProps } from '../navigation/routes';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { uid } = useServices();
+  const isFocused = useIsFocused();
   const firstSync = useFirstSync();
   const continueIds = useContinueLearningIds();
   const resumableItem = useResumableItem(continueIds);
@@ -72,6 +74,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         {firstSync.failure && <ErrorBanner title="Your progress didn’t load" {...firstSync.failure} />}
         {firstSync.isLoading && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
         <Today
+          isFocused={isFocused}
           resumableItem={resumableItem}
           onFollowUp={(commitmentId) => navigation.navigate('FollowUp', { commitmentId })}
           onReview={() => navigation.navigate('Review')}

@@ -12,6 +12,7 @@ import { TodayCard } from './TodayCard';
 import { ErrorBanner } from '../ui/ErrorBanner';
 
 interface TodayProps {
+  isFocused: boolean;
   resumableItem: TitleOrCourse | undefined;
   onFollowUp(commitmentId: string): void;
   onReview(): void;
@@ -19,8 +20,8 @@ interface TodayProps {
 }
 
 /** Collects the day's tasks from what the device holds, so it waits for no request. */
-export function Today({ resumableItem, onFollowUp, onReview, onResume }: TodayProps): ReactElement {
-  const commitment = useDueCommitment();
+export function Today({ isFocused, resumableItem, onFollowUp, onReview, onResume }: TodayProps): ReactElement {
+  const commitment = useDueCommitment(isFocused);
   const { cards, doneCount, failure } = useDailyReview();
   const firstSync = useFirstSync();
   const summary = useProgressSummary(resumableItem);

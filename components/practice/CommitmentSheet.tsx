@@ -56,7 +56,9 @@ export function CommitmentSheet({ subject, onClose }: CommitmentSheetProps): Rea
       onClose={() => (action.isChanged ? setIsConfirmingDiscard(true) : onClose())}
     >
       {/* Above a small phone's keyboard there is room for the field alone. */}
-      {!isKeyboardVisible && <SourceCard source={source} item={item} maxLineCount={isNarrowWindow ? 2 : 4} />}
+      {!isKeyboardVisible && (
+        <SourceCard source={source} item={item} maxLineCount={isNarrowWindow ? 2 : 4} isPassageOnly={isNarrowWindow} />
+      )}
       <Column gap="sm">
         <TextField
           multiline

@@ -14,11 +14,13 @@ interface SourceCardProps {
   source: CommitmentSource;
   item: CatalogItem | undefined;
   maxLineCount?: number;
+  /** Leaves out the cover and the names, unless there is no passage. */
+  isPassageOnly?: boolean;
   onPress?(): void;
 }
 
 /** A commitment's passage above the chapter, lesson or title that it comes from. */
-export function SourceCard({ source, item, maxLineCount, onPress }: SourceCardProps): ReactElement {
+export function SourceCard({ source, item, maxLineCount, isPassageOnly, onPress }: SourceCardProps): ReactElement {
   const styles = useStyles();
   const content = (
     <Column gap="md" style={styles.card}>
@@ -27,7 +29,9 @@ export function SourceCard({ source, item, maxLineCount, onPress }: SourceCardPr
           “{source.passage}”
         </Text>
       )}
-      <SourceRow source={source} item={item} hasChevron={onPress !== undefined} />
+      {(!isPassageOnly || source.passage === '') && (
+        <SourceRow source={source} item={item} hasChevron={onPress !== undefined} />
+      )}
     </Column>
   );
   if (!onPress) return content;

@@ -14,8 +14,11 @@ export function useCommitments(): readonly Commitment[] {
   return useMemo(() => sortCommitments(commitments), [commitments]);
 }
 
-/** The commitment to ask about today. One whose date has passed gets its `promptedDate`, so it is returned on one date only. */
-export function useDueCommitment(): Commitment | undefined {
+/**
+ * The commitment to ask about today. While the caller's screen `isFocused`, one whose date has passed gets its
+ * `promptedDate`, after which it is returned on that date only.
+ */
+export function useDueCommitment(isFocused: boolean): Commitment | undefined {
   const { records, deviceStatus } = useServices();
   const isForeground = useStore(deviceStatus, (status) => status.isForeground);
   const commitments = useRecords('commitment');
@@ -23,9 +26,9 @@ export function useDueCommitment(): Commitment | undefined {
   const commitment = useMemo(() => findDueCommitment(commitments, currentDate), [commitments, currentDate]);
 
   useEffect(() => {
-    if (!isForeground || !commitment || commitment.localDate === currentDate) return;
+    if (!isFocused || !isForeground || !commitment || commitment.localDate === currentDate) return;
     if (commitment.promptedDate !== currentDate) records.updateRecord(commitment, { promptedDate: currentDate });
-  }, [commitment, currentDate, isForeground, records]);
+  }, [commitment, currentDate, isFocused, isForeground, records]);
 
   return commitment;
 }

@@ -170,21 +170,72 @@ describe('a tapped reminder', () => {
   });
 });
 
-describe('Home, after the date has passed', () => {
-  beforeEach(async () => {
-    device.server.clock.nowMs = new Date('2027-03-04T12:00').getTime();
-    await renderApp('', device);
-  });
+describe('Home', () => {
+  const EARLIER_ACTION = 'Ask Priya for her view.';
 
-  test('asks how it went', () => {
-    expect(screen.getByRole('button', { name: /^How did it go/ })).toBeOnTheScreen();
+  function setDate(localDate: string) {
+    device.server.clock.nowMs = new Date(`${localDate}T12:00`).getTime();
+  }
+
+  function saveEarlierCommitment(localDate: string) {
+    const commitment = buildCommitment({ id: 'earlier', action: EARLIER_ACTION, localDate, createdAt: 0 });
+    device.server.getSyncStore().saveRecords([commitment]);
+  }
+
+  test('asks about a commitment whose date has passed', async () => {
+    setDate('2027-03-04');
+
+    await renderApp('', device);
+
+    expect(screen.getByText(ACTION)).toBeOnTheScreen();
   });
 
   test('does not ask again on the next day', async () => {
-    device.server.clock.nowMs = new Date('2027-03-05T12:00').getTime();
+    setDate('2027-03-04');
+    await renderApp('', device);
+    setDate('2027-03-05');
 
     await restartApp('', device);
 
-    expect(screen.queryByRole('button', { name: /^How did it go/ })).toBeNull();
+    expect(screen.queryByText(ACTION)).toBeNull();
+  });
+
+  test('still asks after a day on which another screen covered it', async () => {
+    setDate('2027-03-04');
+    await renderApp('profile', device);
+    setDate('2027-03-05');
+
+    await restartApp('', device);
+
+    expect(screen.getByText(ACTION)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['are for today', '2027-03-01'],
+    ['have passed', '2027-03-04'],
+  ])(
+    'asks about the second of two commitments that %s once the first is answered',
+    async (_description, currentDate) => {
+      saveEarlierCommitment('2027-03-01');
+      setDate(currentDate);
+      await renderApp('', device);
+      await pressControl('How did it go?');
+      await pressControl('It went well', 'radio');
+
+      await pressControl('Save to journal');
+
+      expect(await screen.findByText(EARLIER_ACTION)).toBeOnTheScreen();
+    },
+  );
+
+  test('asks about the second of two passed commitments on the day after the first went unanswered', async () => {
+    saveEarlierCommitment('2027-02-27');
+    setDate('2027-03-04');
+    await renderApp('', device);
+    setDate('2027-03-05');
+
+    await restartApp('', device);
+
+    expect(screen.getByText(EARLIER_ACTION)).toBeOnTheScreen();
   });
 });
