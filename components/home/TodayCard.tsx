@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { COVER_WIDTHS, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 
 import type { TodayTask } from './today-tasks';
 import { Cover } from '../catalog/Cover';
@@ -16,14 +17,16 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function LeadTask({ task: { lead, icon, accessibilityLabel, onPress } }: { task: TodayTask }): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
+  const coverWidth = isNarrowWindow ? COVER_WIDTHS.sm : COVER_WIDTHS.md + SPACING.xs;
   return (
     <Column gap="md">
-      <Row gap="lg" align="flex-start">
+      <Row gap={isNarrowWindow ? 'sm' : 'lg'} align="flex-start">
         <Column fill gap="sm">
           <Text variant="label" color="accent">
             Today · {lead.label}
           </Text>
-          <Text role="heading" variant="title" numberOfLines={4}>
+          <Text role="heading" variant={isNarrowWindow ? 'smallTitle' : 'title'} numberOfLines={4}>
             {lead.headline}
           </Text>
           {lead.subtitle ? (
@@ -32,7 +35,7 @@ function LeadTask({ task: { lead, icon, accessibilityLabel, onPress } }: { task:
             </Text>
           ) : null}
         </Column>
-        {lead.item ? <Cover item={lead.item} width={COVER_WIDTHS.md + SPACING.xs} /> : <IconCircle icon={icon} />}
+        {lead.item ? <Cover item={lead.item} width={coverWidth} /> : <IconCircle icon={icon} />}
       </Row>
       {lead.progress && (
         <Row gap="md">

@@ -57,7 +57,7 @@ export function buildReviewTask(cards: readonly ReviewCard[], onPress: () => voi
       subtitle: `About ${duration}`,
       buttonLabel: 'Start review',
     },
-    row: { label: 'Daily review', description: `${contents} · ${duration}` },
+    row: { label: 'Daily review', description: `${formatCount(cards.length, 'card')} · ${duration}` },
     onPress,
   };
 }

@@ -100,7 +100,7 @@ describe('the Today card', () => {
   test('opens the daily review below a commitment', async () => {
     await renderHome(buildCommitment({ localDate: '2027-03-01' }), buildHighlight());
 
-    await pressControl('Daily review, 1 highlight · 1 min');
+    await pressControl('Daily review, 1 card · 1 min');
 
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
   });
