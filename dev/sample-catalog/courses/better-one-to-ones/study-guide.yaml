@@ -103,8 +103,8 @@ sections:
     summary: >-
       Beneath the status report lie friction and energy. Pick one item and ask what makes it hard and how it is
       affecting the person.
-    situations: [shallow-one-to-ones, unmotivated-report, retention]
-    relatedSituations: [overworking-report, low-morale]
+    situations: [shallow-one-to-ones, unmotivated-report, retention, low-morale]
+    relatedSituations: [overworking-report]
     ideas:
       - id: go-down-a-level
         key: true
@@ -221,7 +221,7 @@ sections:
       Once a quarter, spend the meeting on the person’s future. Start from days they enjoyed, find one real assignment
       and be honest about what you can offer.
     situations: [develop-people, retention, not-ready-for-promotion]
-    relatedSituations: [unmotivated-report]
+    relatedSituations: [unmotivated-report, low-morale]
     ideas:
       - id: start-from-their-best-days
         key: true
@@ -239,7 +239,7 @@ sections:
           Book a conversation about next year with the person you would be sorriest to lose.
         question: >-
           What should you ask in place of “Where do you see yourself in five years?”
-        situations: [develop-people, retention, unmotivated-report]
+        situations: [develop-people, retention, unmotivated-report, low-morale]
       - id: find-one-real-assignment
         key: true
         headline: Find one real assignment

@@ -43,8 +43,8 @@ sections:
     summary: >-
       Before giving feedback, check that the person knew what you wanted and was able to do it, and that the lapse has a
       real cost.
-    situations: [underperformer, distracted-report]
-    relatedSituations: [unclear-expectations, careless-work, train-junior, word-complaint]
+    situations: [distracted-report]
+    relatedSituations: [unclear-expectations, careless-work, train-junior, word-complaint, underperformer]
     ideas:
       - id: check-that-you-said-it
         key: true
@@ -97,8 +97,9 @@ sections:
     summary: >-
       Give the fact, the cost, a question and a request, within two days. Listen to the answer before you settle on the
       remedy.
-    situations: [open-conversation]
-    relatedSituations: [word-complaint, abrasive-report, distracted-report, careless-work, negative-attitude]
+    situations: [open-conversation, distracted-report, abrasive-report]
+    relatedSituations:
+      [word-complaint, careless-work, negative-attitude, underperformer, defiant-report, meeting-disruption]
     ideas:
       - id: fact-cost-question-request
         key: true
@@ -116,7 +117,8 @@ sections:
           Say your fact, cost and question aloud against a clock, and trim them to thirty seconds.
         question: >-
           What are the four lines of everyday feedback?
-        situations: [open-conversation, word-complaint, abrasive-report, distracted-report]
+        situations:
+          [open-conversation, word-complaint, abrasive-report, distracted-report, defiant-report, meeting-disruption]
       - id: ask-before-the-remedy
         headline: Hear their side before the remedy
         explanation: >-
@@ -133,7 +135,7 @@ sections:
           After stating the fact and the cost, ask “What’s been happening at your end?” and listen.
         question: >-
           In a feedback conversation, why must your question come before your request?
-        situations: [open-conversation, careless-work, negative-attitude]
+        situations: [open-conversation, careless-work, negative-attitude, underperformer]
       - id: request-something-specific
         headline: Ask for something they can do
         explanation: >-
@@ -204,7 +206,7 @@ sections:
       Be there for the first attempt and praise it exactly. Treat one slip lightly, name a pattern plainly and say when
       the matter is closed.
     situations: [after-conversation, recognition]
-    relatedSituations: [low-morale, chasing-commitments]
+    relatedSituations: [low-morale, chasing-commitments, underperformer, decide-to-dismiss]
     ideas:
       - id: notice-the-first-attempt
         key: true
@@ -254,7 +256,7 @@ sections:
           Tell someone who fixed a problem a while ago that the matter is finished.
         question: >-
           Someone has acted on your feedback three or four times running. What do you tell them?
-        situations: [after-conversation, chasing-commitments]
+        situations: [after-conversation, chasing-commitments, underperformer, decide-to-dismiss]
   - name: Ask for your own
     summary: >-
       Ask a question narrow enough to be safe, receive the answer without explaining yourself, and respond within a week.

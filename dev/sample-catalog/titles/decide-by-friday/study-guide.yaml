@@ -10,7 +10,7 @@ sections:
       Put a weekly price on waiting, judge how much thought the choice deserves, and name the question, the decider and
       the date.
     situations: [stalled-decision]
-    relatedSituations: [need-more-data, pitch-upward, meeting-no-decision, two-option-deadlock]
+    relatedSituations: [need-more-data, pitch-upward, meeting-no-decision, two-option-deadlock, cofounder-conflict]
     ideas:
       - id: price-the-delay
         key: true
@@ -55,7 +55,7 @@ sections:
           Write the question, the decider and the date for one stuck decision, and send them to everyone concerned.
         question: >-
           Which three lines get a stalled decision moving?
-        situations: [stalled-decision, meeting-no-decision, two-option-deadlock]
+        situations: [stalled-decision, meeting-no-decision, two-option-deadlock, cofounder-conflict]
   - name: 'Tuesday: Find the Third Option'
     summary: >-
       A long deadlock suggests that both options are poor. Set the favourite aside to find others, then rank your

@@ -9,7 +9,7 @@ sections:
       Keeping a task looks efficient until you count a year of it. It also keeps from your team the work they could
       learn from.
     situations: [do-it-myself]
-    relatedSituations: [new-manager, cannot-be-away, choose-handover, retention]
+    relatedSituations: [new-manager, cannot-be-away, choose-handover]
     ideas:
       - id: count-a-year-of-it
         key: true
@@ -43,13 +43,13 @@ sections:
           Name three of your routine tasks to the team and ask who would like to learn one.
         question: >-
           Apart from your own time, what does it cost to keep a task that bores you?
-        situations: [do-it-myself, choose-handover, retention]
+        situations: [do-it-myself, choose-handover]
   - name: Choose What Goes
     summary: >-
       List last week’s work, keep what only a manager should do, and give one whole, recurring job to someone who is
       nearly ready for it.
     situations: [choose-handover]
-    relatedSituations: [do-it-myself, develop-people]
+    relatedSituations: [do-it-myself, develop-people, key-person]
     ideas:
       - id: hand-over-a-whole-job
         key: true
@@ -80,13 +80,13 @@ sections:
           Name the person who would grow most from one of your tasks, and agree what leaves their week to make room.
         question: >-
           Who should get a task you are delegating, if your most reliable person is the obvious choice?
-        situations: [choose-handover, develop-people]
+        situations: [choose-handover, develop-people, key-person]
   - name: The Five-Line Brief
     summary: >-
       A good handover states the purpose, the result, the date, the limits and the first check. It says plainly who
       decides what.
     situations: [unclear-brief, authority-limits]
-    relatedSituations: [redo-work, outsourced-work, no-initiative]
+    relatedSituations: [redo-work, outsourced-work, no-initiative, micromanaging]
     ideas:
       - id: brief-in-five-lines
         key: true
@@ -119,7 +119,7 @@ sections:
           For each task you have delegated, tell its owner whether it is “ask first”, “tell me after” or “all yours”.
         question: >-
           What are the three levels of authority you can give with a delegated task?
-        situations: [authority-limits, no-initiative]
+        situations: [authority-limits, no-initiative, micromanaging]
       - id: ask-for-the-first-step
         headline: Ask what they will do first
         explanation: >-
@@ -179,7 +179,7 @@ sections:
       Separate real errors from differences of style, and send errors back to their owner. Answer for the result
       yourself, and stop checking once the work is sound.
     situations: [redo-work]
-    relatedSituations: [micromanaging, careless-work, report-mistake, unclear-brief]
+    relatedSituations: [micromanaging, careless-work, report-mistake, unclear-brief, train-junior]
     ideas:
       - id: correct-only-what-is-wrong
         key: true
@@ -212,7 +212,7 @@ sections:
           Return the next faulty piece of work with the gap described and a time for the corrected version.
         question: >-
           You find an error in delegated work and could quietly fix it. What should you do?
-        situations: [redo-work, careless-work, report-mistake, unclear-brief]
+        situations: [redo-work, careless-work, report-mistake, unclear-brief, train-junior]
       - id: know-when-checking-ends
         headline: Know when the checking ends
         explanation: >-

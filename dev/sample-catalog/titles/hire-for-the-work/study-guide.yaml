@@ -9,8 +9,8 @@ sections:
     summary: >-
       A charming interview led to a poor hire. Define the job by its results, require only what you cannot quickly
       teach, and advertise it honestly.
-    situations: [define-role, bad-hire]
-    relatedSituations: [screen-applicants, first-hire]
+    situations: [define-role, bad-hire, screen-applicants]
+    relatedSituations: [first-hire, work-sample, choose-candidate]
     ideas:
       - id: distrust-the-easy-conversation
         headline: Distrust the easy conversation
@@ -27,7 +27,7 @@ sections:
           Write down what your last interview actually tested, and compare it with an ordinary day in the job.
         question: >-
           An interview felt effortless and you loved the candidate. What have you really learned?
-        situations: [bad-hire]
+        situations: [bad-hire, work-sample]
       - id: start-from-three-results
         key: true
         headline: Start from three results
@@ -45,7 +45,7 @@ sections:
           Write three results that would delight you after six months, and the few skills they need on day one.
         question: >-
           What should you write down before drafting a job advertisement?
-        situations: [define-role, screen-applicants, first-hire]
+        situations: [define-role, screen-applicants, first-hire, choose-candidate]
       - id: advertise-the-worst-part
         headline: Advertise the worst part
         explanation: >-
@@ -66,7 +66,7 @@ sections:
       Build a short exercise from the real job, mark it without names, and see what each candidate does with one piece
       of feedback.
     situations: [work-sample, bad-hire]
-    relatedSituations: [screen-applicants, interview-questions]
+    relatedSituations: [screen-applicants, interview-questions, outsourced-work, choose-candidate, define-role]
     ideas:
       - id: sample-the-real-job
         key: true
@@ -84,7 +84,7 @@ sections:
           Turn one task from last month into a forty-five-minute exercise that needs no inside knowledge.
         question: >-
           How do you find out whether a candidate can do the job as well as describe it?
-        situations: [work-sample, bad-hire]
+        situations: [work-sample, bad-hire, outsourced-work, define-role]
       - id: mark-without-names
         headline: Set the standard, then mark blind
         explanation: >-
@@ -100,7 +100,7 @@ sections:
           Have two colleagues try your exercise, and write a marking guide from their answers.
         question: >-
           What should you do with a work sample before any candidate sees it?
-        situations: [work-sample, screen-applicants]
+        situations: [work-sample, screen-applicants, choose-candidate]
       - id: ask-for-a-second-draft
         key: true
         headline: Ask for a second draft
@@ -122,7 +122,7 @@ sections:
       Ask every candidate the same questions about things that really happened. Follow up until you reach their own
       part, and write down their words.
     situations: [interview-questions]
-    relatedSituations: [choose-candidate, bad-hire]
+    relatedSituations: [choose-candidate, bad-hire, work-sample]
     ideas:
       - id: ask-everyone-the-same
         headline: Ask everyone the same questions
@@ -153,7 +153,7 @@ sections:
           Follow each interview answer with “What was your own part?” and “What did you do then?”
         question: >-
           In an interview, how do you tell who did the work from who stood near it?
-        situations: [interview-questions, bad-hire]
+        situations: [interview-questions, bad-hire, work-sample]
       - id: record-their-words
         headline: Write down their words
         explanation: >-
@@ -175,7 +175,7 @@ sections:
       Interviewers score alone, discuss only their differences and hold each candidate against the job. One purposeful
       reference call tests the remaining worry.
     situations: [choose-candidate, references, screen-applicants]
-    relatedSituations: []
+    relatedSituations: [interview-questions, bad-hire]
     ideas:
       - id: score-before-you-confer
         key: true
@@ -193,7 +193,7 @@ sections:
           Ask your panel to write their scores within the hour, before anyone shares a reaction.
         question: >-
           The candidate has just left the room. What must interviewers do before they talk?
-        situations: [choose-candidate]
+        situations: [choose-candidate, interview-questions]
       - id: tie-doubts-to-evidence
         headline: Make every doubt show its evidence
         explanation: >-
@@ -224,7 +224,7 @@ sections:
           Before ranking your finalists, mark whether each can do every essential part of the job.
         question: >-
           None of your finalists quite meets the standard. Should you hire the best of them?
-        situations: [choose-candidate]
+        situations: [choose-candidate, bad-hire]
       - id: ask-referees-for-advice
         headline: Ask referees for advice
         explanation: >-

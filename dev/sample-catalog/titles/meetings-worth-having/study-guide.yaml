@@ -120,7 +120,7 @@ sections:
       A decision meeting starts from one page, read in silence, and a clear statement of who chooses. Everyone writes
       their view before the senior person speaks.
     situations: [meeting-no-decision, silent-room]
-    relatedSituations: [unconfident-report, meeting-disruption, remote-team]
+    relatedSituations: [unconfident-report, meeting-disruption, remote-team, stalled-decision]
     ideas:
       - id: start-from-one-page
         headline: Start with a page and a decider
@@ -136,7 +136,7 @@ sections:
           Open your next decision meeting with seven minutes of silent reading, then say who will choose.
         question: >-
           What must be clear at the start of a meeting that is meant to reach a decision?
-        situations: [meeting-no-decision]
+        situations: [meeting-no-decision, stalled-decision]
       - id: write-first-speak-last
         key: true
         headline: Have them write, and speak last
@@ -269,7 +269,7 @@ sections:
       Stop early so that owners can say their tasks aloud, send the notes at once, and give every recurring meeting an
       end date.
     situations: [action-items]
-    relatedSituations: [chasing-commitments, poor-communication, meeting-no-decision, too-many-meetings]
+    relatedSituations: [chasing-commitments, poor-communication, meeting-no-decision, too-many-meetings, no-authority]
     ideas:
       - id: owners-say-it-aloud
         key: true
@@ -285,7 +285,7 @@ sections:
           Set a timer for five minutes before your next meeting ends, and ask each owner for their task and date.
         question: >-
           At the end of a meeting, how do you know that a task has really been accepted?
-        situations: [action-items, chasing-commitments]
+        situations: [action-items, chasing-commitments, no-authority]
       - id: send-notes-before-standing
         headline: Get the news to those who missed it
         explanation: >-

@@ -51,7 +51,15 @@ sections:
       alone and what comes first.
     situations: [coaching-questions]
     relatedSituations:
-      [quick-coaching, negative-attitude, answer-queue, task-bounces-back, no-initiative, unconfident-report]
+      [
+        quick-coaching,
+        negative-attitude,
+        answer-queue,
+        task-bounces-back,
+        no-initiative,
+        unconfident-report,
+        train-junior,
+      ]
     ideas:
       - id: find-the-hard-part
         key: true
@@ -68,7 +76,7 @@ sections:
           Meet the next problem with “What have you tried so far?” and then “Which part is the hard part?”
         question: >-
           Someone brings you a tangled problem. What do you ask before you start helping?
-        situations: [coaching-questions, quick-coaching, negative-attitude]
+        situations: [coaching-questions, quick-coaching, negative-attitude, train-junior]
       - id: ask-what-they-would-do
         key: true
         headline: Ask what they would do without you
@@ -142,8 +150,7 @@ sections:
     summary: >-
       Give a straight answer when the matter is urgent, factual, new to the person or already decided. When the trouble
       is personal and serious, stop coaching and find help.
-    situations: [ask-or-tell, personal-trouble]
-    relatedSituations: [train-junior]
+    situations: [ask-or-tell, personal-trouble, train-junior]
     ideas:
       - id: know-when-to-tell
         key: true

@@ -10,7 +10,7 @@ sections:
       Hints go unread and delay makes the subject harder. Once you are complaining to others, it is time to speak to the
       person or let it go.
     situations: [avoiding-conversation, peer-friction]
-    relatedSituations: [people-pleasing, gossip, team-conflict]
+    relatedSituations: [people-pleasing, gossip, team-conflict, cofounder-conflict]
     ideas:
       - id: assume-they-do-not-know
         key: true
@@ -29,7 +29,7 @@ sections:
           Write down the words you have actually said to the person. If there are none, ask for ten minutes.
         question: >-
           You have dropped hints about a problem for months. What should you assume?
-        situations: [avoiding-conversation, peer-friction, people-pleasing]
+        situations: [avoiding-conversation, peer-friction, people-pleasing, cofounder-conflict]
       - id: raise-it-or-drop-it
         headline: Raise it or let it go
         explanation: >-
@@ -45,13 +45,22 @@ sections:
           Count the people you have complained to about one colleague. If it is two or more, arrange the conversation.
         question: >-
           How can you tell that an irritation with a colleague now calls for a conversation?
-        situations: [avoiding-conversation, peer-friction, gossip, team-conflict]
+        situations: [avoiding-conversation, peer-friction, gossip, team-conflict, cofounder-conflict]
   - name: One Sentence
     summary: >-
       Boil the grievance down to one thing you saw and what it cost. Know what you are asking for, and find your own
       share of the problem.
-    situations: [word-complaint, abrasive-report]
-    relatedSituations: [peer-friction, underperformer, open-conversation, avoiding-conversation]
+    situations: [word-complaint, abrasive-report, peer-friction]
+    relatedSituations:
+      [
+        underperformer,
+        open-conversation,
+        avoiding-conversation,
+        cofounder-conflict,
+        team-conflict,
+        negative-attitude,
+        bypassed,
+      ]
     ideas:
       - id: describe-what-they-did
         key: true
@@ -68,7 +77,16 @@ sections:
           Write your complaint as one sentence: the occasion, what they did and what followed.
         question: >-
           How do you word a complaint so that it cannot become an argument about motives?
-        situations: [word-complaint, abrasive-report, peer-friction, underperformer]
+        situations:
+          [
+            word-complaint,
+            abrasive-report,
+            peer-friction,
+            underperformer,
+            cofounder-conflict,
+            team-conflict,
+            negative-attitude,
+          ]
       - id: know-your-request
         key: true
         headline: Know what you are asking for
@@ -84,7 +102,7 @@ sections:
           Finish the sentence “Next time, I’d like you to” with something they could do next week.
         question: >-
           What must you know before you begin a hard conversation?
-        situations: [word-complaint, open-conversation, avoiding-conversation]
+        situations: [word-complaint, open-conversation, avoiding-conversation, bypassed]
       - id: find-your-share
         headline: Find your own share
         explanation: >-
@@ -97,12 +115,13 @@ sections:
           Write down one way you have added to the problem, and plan to say it early.
         question: >-
           Which piece of preparation for a hard conversation concerns your own conduct?
-        situations: [peer-friction, word-complaint]
+        situations: [peer-friction, word-complaint, cofounder-conflict]
   - name: The First Thirty Seconds
     summary: >-
       Name the subject when you ask to talk, reach the point at once, and then keep quiet without taking any of it back.
-    situations: [open-conversation, abrasive-report]
-    relatedSituations: [avoiding-conversation, word-complaint, peer-friction, people-pleasing]
+    situations: [open-conversation, abrasive-report, defiant-report]
+    relatedSituations:
+      [avoiding-conversation, word-complaint, peer-friction, people-pleasing, cofounder-conflict, decide-to-dismiss]
     ideas:
       - id: open-with-the-point
         key: true
@@ -121,7 +140,16 @@ sections:
           Say what you saw in the first thirty seconds, then wait.
         question: >-
           How soon in a hard conversation should you say the hard thing?
-        situations: [open-conversation, abrasive-report, avoiding-conversation, word-complaint]
+        situations:
+          [
+            open-conversation,
+            abrasive-report,
+            avoiding-conversation,
+            word-complaint,
+            cofounder-conflict,
+            defiant-report,
+            decide-to-dismiss,
+          ]
       - id: name-the-subject-when-asking
         headline: Name the subject when you ask
         explanation: >-

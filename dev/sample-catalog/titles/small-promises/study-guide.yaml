@@ -86,7 +86,7 @@ sections:
       Unreliable people are often kind ones who hate to refuse. Three answers are enough: yes with a date, a smaller
       yes, or a prompt no.
     situations: [overpromising, people-pleasing]
-    relatedSituations: [will-miss-date, secrets, not-ready-for-promotion]
+    relatedSituations: [will-miss-date, secrets, not-ready-for-promotion, scope-creep, boss-overloads]
     ideas:
       - id: quote-for-an-ordinary-week
         headline: Give a date that survives a bad day
@@ -104,7 +104,7 @@ sections:
           Replace every “soon” this week with a date you could meet even if something went wrong.
         question: >-
           What kind of week should you have in mind when you promise a date?
-        situations: [overpromising, will-miss-date]
+        situations: [overpromising, will-miss-date, boss-overloads]
       - id: promise-your-own-actions
         key: true
         headline: Promise only your own actions
@@ -138,7 +138,7 @@ sections:
           Find one request you have no real plan to meet, and tell the person plainly today.
         question: >-
           Why is a prompt no kinder than a yes you will not keep?
-        situations: [people-pleasing, overpromising]
+        situations: [people-pleasing, overpromising, scope-creep]
   - name: Before It Is Due
     summary: >-
       Warn people as soon as a promise is at risk, offer what you can, and choose the new date with care. Notice whom
@@ -198,7 +198,7 @@ sections:
     summary: >-
       A team stops chasing when people are free to say no and kept promises are noticed. That kind of trust grows slowly.
     situations: [chasing-commitments]
-    relatedSituations: [action-items]
+    relatedSituations: [action-items, hidden-bad-news, no-authority]
     ideas:
       - id: make-no-a-safe-answer
         key: true
@@ -214,7 +214,7 @@ sections:
           With your next request, ask “When could you have it done?” and “What would that push aside?”
         question: >-
           People agree to your deadlines and then miss them. How should you ask differently?
-        situations: [chasing-commitments]
+        situations: [chasing-commitments, hidden-bad-news, no-authority]
       - id: ask-on-the-day
         headline: Ask on the day, never before
         explanation: >-

@@ -64,8 +64,8 @@ sections:
     summary: >-
       A workaround shows where your design is wrong. Go and look, and find out which kind of resistance you face before
       you respond.
-    situations: [change-resistance, defiant-report]
-    relatedSituations: [introduce-change, negative-attitude]
+    situations: [change-resistance, introduce-change]
+    relatedSituations: [negative-attitude, defiant-report]
     ideas:
       - id: study-the-workaround
         key: true
@@ -119,7 +119,7 @@ sections:
       You will tire of the change just as others start to believe in it. Keep turning up, remove small obstacles and
       repeat the same message with fresh evidence.
     situations: [change-momentum]
-    relatedSituations: [make-change-stick, introduce-change, set-vision]
+    relatedSituations: [make-change-stick, introduce-change, set-vision, change-resistance]
     ideas:
       - id: outlast-your-boredom
         key: true
@@ -152,7 +152,7 @@ sections:
           Find one person for whom the change has worked, and ask them to tell another team.
         question: >-
           You are tired of explaining a change. What should stay the same, and what should vary?
-        situations: [change-momentum, introduce-change, set-vision]
+        situations: [change-momentum, introduce-change, set-vision, change-resistance]
   - name: 'Week Twenty-Eight: Whether to Stop'
     summary: >-
       Ignore what is already spent and look beneath the average. Stop where the idea was properly tried and failed, and

@@ -49,8 +49,8 @@ sections:
     summary: >-
       Choose one regular hour on four days a week. Unblock people beforehand, and tell them when you will answer and how
       to reach you.
-    situations: [schedule-focus, inbox-overload]
-    relatedSituations: [fragmented-day, habit-lapse]
+    situations: [schedule-focus, inbox-overload, fragmented-day]
+    relatedSituations: [habit-lapse, interrupting-team]
     ideas:
       - id: keep-one-regular-hour
         key: true
@@ -101,7 +101,7 @@ sections:
           Tell your team when your messages will be off, when you will reply and how to reach you if it cannot wait.
         question: >-
           What do colleagues need to know before you switch off your messages?
-        situations: [inbox-overload, schedule-focus]
+        situations: [inbox-overload, schedule-focus, interrupting-team]
   - name: The First Ten Minutes
     summary: >-
       Choose the task the day before and write it as a question. Expect ten restless minutes, describe what you are

@@ -103,7 +103,16 @@ sections:
       and put the list to your boss as a trade.
     situations: [stop-list]
     relatedSituations:
-      [no-focus, set-vision, tempting-exception, own-priorities, team-overload, boss-overloads, pitch-upward]
+      [
+        no-focus,
+        set-vision,
+        tempting-exception,
+        own-priorities,
+        team-overload,
+        boss-overloads,
+        pitch-upward,
+        scope-creep,
+      ]
     ideas:
       - id: write-refusals-that-cost
         key: true
@@ -153,7 +162,7 @@ sections:
           Take your boss two options, each with its cost and date, and say which you recommend.
         question: >-
           How do you win your boss’s agreement to stop some of your team’s work?
-        situations: [boss-overloads, pitch-upward, stop-list]
+        situations: [boss-overloads, pitch-upward, stop-list, scope-creep]
   - name: Getting Out Decently
     summary: >-
       Leave customers openly and help them find another supplier. Tell your own people first, honour their work, and

@@ -10,7 +10,7 @@ sections:
       The job has changed from doing the work to enabling it. Learn the four things you owe your team and what to say on
       the first day.
     situations: [new-manager]
-    relatedSituations: [do-it-myself, self-doubt, manager-or-specialist, inherited-team]
+    relatedSituations: [do-it-myself, self-doubt, manager-or-specialist, inherited-team, low-morale]
     ideas:
       - id: measure-the-team
         key: true
@@ -44,7 +44,7 @@ sections:
           Take one person through the four things you owe them, and act on the first you could not swear to.
         question: >-
           Which four things does a manager owe each person on the team?
-        situations: [new-manager, self-doubt]
+        situations: [new-manager, self-doubt, low-morale]
       - id: expect-to-miss-the-craft
         headline: Expect to miss your old job
         explanation: >-
@@ -82,8 +82,8 @@ sections:
     summary: >-
       Shelve your list of changes for thirty days. Meet each person, watch the work, then report back and begin with one
       quick, useful change.
-    situations: [inherited-team, low-morale]
-    relatedSituations: [new-manager, earn-trust]
+    situations: [inherited-team]
+    relatedSituations: [new-manager, earn-trust, low-morale, managing-expert]
     ideas:
       - id: wait-thirty-days
         key: true
@@ -116,7 +116,7 @@ sections:
           Book forty-five minutes with each person and send the same five questions the day before.
         question: >-
           During your first round of conversations with a team, what should you avoid doing?
-        situations: [inherited-team, low-morale]
+        situations: [inherited-team, low-morale, managing-expert]
       - id: watch-the-work
         headline: Sit beside the work
         explanation: >-
@@ -155,7 +155,7 @@ sections:
       Promotion changes old relationships, and it falls to you to say so. The friend, the disappointed rival and the
       expert each need a private conversation.
     situations: [former-peers, passed-over-rival, managing-expert, favouritism]
-    relatedSituations: [family-at-work, defiant-report, not-ready-for-promotion, self-doubt]
+    relatedSituations: [family-at-work, defiant-report, not-ready-for-promotion, self-doubt, new-manager]
     ideas:
       - id: name-the-change
         key: true
@@ -173,7 +173,7 @@ sections:
           Tell your closest friend on the team what will have to be different, and what will stay the same.
         question: >-
           You now manage former peers. Who should mention that the relationship has changed?
-        situations: [former-peers, family-at-work]
+        situations: [former-peers, family-at-work, new-manager]
       - id: test-your-favours
         headline: Test your favours for fairness
         explanation: >-
@@ -224,9 +224,8 @@ sections:
     summary: >-
       Give the team one goal that settles trade-offs, teach standards through real examples, balance your measures and
       say your unwritten rules aloud.
-    situations: [unclear-expectations, metric-gaming, team-conflict]
-    relatedSituations:
-      [set-vision, train-junior, careless-work, onboarding, unclear-brief, poor-communication, company-culture]
+    situations: [unclear-expectations, metric-gaming, team-conflict, set-vision]
+    relatedSituations: [train-junior, careless-work, onboarding, unclear-brief, poor-communication, company-culture]
     ideas:
       - id: say-which-goal-wins
         key: true
@@ -296,7 +295,8 @@ sections:
       How you receive one mistake decides whether you hear of the next. Look for causes, admit your own errors, and be
       careful and truthful with secrets.
     situations: [hidden-bad-news, report-mistake, own-mistake, secrets]
-    relatedSituations: [company-culture, careless-work, retrospective, lost-temper, self-doubt, gossip]
+    relatedSituations:
+      [company-culture, careless-work, retrospective, lost-temper, self-doubt, gossip, poor-communication]
     ideas:
       - id: thank-the-messenger
         key: true
@@ -312,7 +312,7 @@ sections:
           Learn your first line for bad news, “Thank you for telling me straight away”, and use it this week.
         question: >-
           Someone confesses a serious mistake. What are your first words?
-        situations: [hidden-bad-news, report-mistake, company-culture]
+        situations: [hidden-bad-news, report-mistake, company-culture, poor-communication]
       - id: find-what-made-it-easy
         headline: Ask what made the mistake easy
         explanation: >-
@@ -364,7 +364,7 @@ sections:
       Raise poor work early and in private, look for its cause, and agree a dated plan. Say clearly when the problem is
       over, or when the job is at risk.
     situations: [underperformer, personal-trouble, decide-to-dismiss, unmotivated-report, careless-work]
-    relatedSituations: [distracted-report, avoiding-conversation, train-junior, chasing-commitments]
+    relatedSituations: [distracted-report, avoiding-conversation, train-junior, chasing-commitments, defiant-report]
     ideas:
       - id: talk-after-three-worries
         key: true
@@ -431,13 +431,14 @@ sections:
           Send a short note stating the gap, what each of you will do and the date of the review.
         question: >-
           Months of real help have not improved someone’s work. What must you now tell them?
-        situations: [decide-to-dismiss, underperformer, chasing-commitments]
+        situations: [decide-to-dismiss, underperformer, chasing-commitments, defiant-report]
   - name: Your Other Team
     summary: >-
       Your team depends on your relationships with your boss and your peers. Keep your manager informed, state the price
       of extra work, and carry decisions honestly.
-    situations: [managing-up, boss-overloads, carry-decision, pitch-upward]
-    relatedSituations: [bad-boss, team-overload, scope-creep, peer-friction, no-authority, self-doubt]
+    situations: [managing-up, boss-overloads, carry-decision, pitch-upward, scope-creep]
+    relatedSituations:
+      [bad-boss, team-overload, peer-friction, no-authority, self-doubt, bypassed, late-project, will-miss-date]
     ideas:
       - id: keep-your-boss-informed
         headline: Learn what worries your boss
@@ -454,7 +455,7 @@ sections:
           Ask your manager what they have promised upwards, and send your first short Friday note.
         question: >-
           What are the four parts of a useful weekly note to your manager?
-        situations: [managing-up, pitch-upward, bad-boss]
+        situations: [managing-up, pitch-upward, bad-boss, bypassed]
       - id: answer-with-the-price
         headline: Answer with the price
         explanation: >-
@@ -471,7 +472,7 @@ sections:
           Meet the next extra demand with two options, the cost of each and your recommendation.
         question: >-
           Your boss hands down more than the team can do. How do you reply?
-        situations: [boss-overloads, team-overload, scope-creep]
+        situations: [boss-overloads, team-overload, scope-creep, late-project, will-miss-date]
       - id: carry-the-decision
         headline: Carry the decision fairly
         explanation: >-
@@ -510,7 +511,8 @@ sections:
       Share the knowledge and permission that pile up in your absence, train a second person for every essential task,
       and ask how you are doing.
     situations: [cannot-be-away, key-person, develop-people, get-feedback]
-    relatedSituations: [authority-limits, answer-queue, fast-growth, resignation, retention]
+    relatedSituations:
+      [authority-limits, answer-queue, fast-growth, resignation, retention, no-initiative, do-it-myself]
     ideas:
       - id: turn-answers-into-rules
         key: true
@@ -528,7 +530,7 @@ sections:
           Write down one rule you apply in your head, and tell the team to use it without asking.
         question: >-
           Decisions pile up whenever you are away. What do you do with the ones that recur?
-        situations: [cannot-be-away, authority-limits, answer-queue, fast-growth]
+        situations: [cannot-be-away, authority-limits, answer-queue, fast-growth, no-initiative, do-it-myself]
       - id: two-people-for-everything
         headline: Have two people for every task
         explanation: >-
