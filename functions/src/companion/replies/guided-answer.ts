@@ -10,11 +10,13 @@ import { selectGreedily } from './select-greedily';
 import { createLockedReply, createReply, MAX_SOURCE_COUNT, NOTHING_MORE_REPLY } from './standard-replies';
 import type { NamedMatch, SectionMatch } from '../retrieval/match-situation';
 import { type RankedIdea, rankIdeas } from '../retrieval/rank-ideas';
+import { calculateNovelty } from '../situations/rank-sections';
+import type { Classification } from '../situations/situation-model';
 
 /** The least score that a section needs, as a share of the best section's. */
-const MIN_SCORE_RATIO = { quoted: 0.1, locked: 0.65 } as const;
+const MIN_SCORE_RATIO = { quoted: 0.05, locked: 0.65 } as const;
 /** An idea after the first must be about the situation itself, not only in a section that is. */
-const MIN_SITUATION_FIT = 0.05;
+const MIN_SITUATION_FIT = 0.04;
 const SAME_ITEM_FACTOR = 0.8;
 const MAX_LOCKED_ITEM_COUNT = 2;
 
@@ -35,12 +37,19 @@ export function splitByAccess(
   };
 }
 
-/** Takes at most one idea from a section, and prefers different items. */
-function selectIdeas(main: RankedIdea, candidates: readonly RankedIdea[]): RankedIdea[] {
+/** Takes at most one idea from a section, and prefers other items and other probable situations than those shown. */
+function selectIdeas(
+  classification: Classification,
+  main: RankedIdea,
+  candidates: readonly RankedIdea[],
+): RankedIdea[] {
   const others = selectGreedily(candidates, MAX_SOURCE_COUNT - 1, (candidate, selected) => {
     const shown = [main, ...selected];
-    if (shown.some(({ section }) => section === candidate.section)) return 0;
-    return candidate.score * SAME_ITEM_FACTOR ** shown.filter(({ item }) => item === candidate.item).length;
+    const shownSections = shown.map(({ section }) => section);
+    if (shownSections.includes(candidate.section)) return 0;
+    const sameItemCount = shown.filter(({ item }) => item === candidate.item).length;
+    const novelty = calculateNovelty(classification, candidate.section, shownSections);
+    return candidate.score * novelty * SAME_ITEM_FACTOR ** sameItemCount;
   });
   return [main, ...others];
 }
@@ -93,7 +102,7 @@ export async function composeGuidedAnswer(
     : (unseenIdeas.find(({ section }) => section === best.section) ?? best);
   if (!main) return { ...NOTHING_MORE_REPLY, followUps: description.followUps };
 
-  const ideas = selectIdeas(main, unseenIdeas);
+  const ideas = selectIdeas(match.classification, main, unseenIdeas);
   const { example, quotation } = main.idea;
   const hasExample = example !== null && isUnseen(example) && canQuoteInScope(context.scope, main.index, example);
   const hasMore = unseenIdeas.some((candidate) => !ideas.includes(candidate));

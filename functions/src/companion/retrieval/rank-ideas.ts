@@ -8,6 +8,7 @@ import type { TitleIndex } from './title-index';
 import type { CatalogEntry } from '../../catalog/catalog-index';
 import { splitWords } from '../language/terms';
 import { extractIndexTerms } from '../language/thesaurus';
+import { selectCoveringSections } from '../situations/rank-sections';
 import type { Classification } from '../situations/situation-model';
 
 /** Bounds the indexes that one question loads, whatever the size of the catalog. */
@@ -41,8 +42,9 @@ function calculateSituationFit(classification: Classification, idea: AnchoredIde
   return Math.min(1, calculateSum(probabilities) / Math.max(...classification.values()));
 }
 
-function extractIdeaTerms({ headline, explanation, quotation, question }: AnchoredIdea): string[] {
-  return extractIndexTerms(splitWords([headline, explanation, quotation.snippet, question].join(' ')));
+function extractIdeaTerms({ headline, explanation, quotation, example, action, question }: AnchoredIdea): string[] {
+  const texts = [headline, explanation, quotation.snippet, example?.snippet ?? '', action, question];
+  return extractIndexTerms(splitWords(texts.join(' ')));
 }
 
 /** Returns a fit from 0 to 1 for each of `ideas`. A concept counts less the more of the ideas contain it. */
@@ -66,19 +68,21 @@ export async function rankIdeas(
   message: string,
 ): Promise<RankedIdea[]> {
   const ideaLists = await Promise.all(
-    sections.slice(0, MAX_SECTION_COUNT).map(async ({ score, section: { item, index: sectionIndex } }) => {
-      const index = await library.loadGuideIndex(item);
-      const section = index.guide?.sections.find((candidate) => candidate.index === sectionIndex);
-      if (!section) return [];
-      return section.ideas.map((idea) => ({
-        item,
-        index,
-        section,
-        idea,
-        score,
-        situationFit: calculateSituationFit(classification, idea, section),
-      }));
-    }),
+    selectCoveringSections(classification, sections, MAX_SECTION_COUNT).map(
+      async ({ score, section: { item, index: sectionIndex } }) => {
+        const index = await library.loadGuideIndex(item);
+        const section = index.guide?.sections.find((candidate) => candidate.index === sectionIndex);
+        if (!section) return [];
+        return section.ideas.map((idea) => ({
+          item,
+          index,
+          section,
+          idea,
+          score,
+          situationFit: calculateSituationFit(classification, idea, section),
+        }));
+      },
+    ),
   );
   const candidates = ideaLists.flat();
   const wordFits = calculateWordFits(

@@ -4,9 +4,9 @@ import type { Classification } from './situation-model';
 import { findSituation, FOLLOW_UP_CLASS_ID } from './taxonomy';
 
 /** The prior weight of a class that is unrelated to the previous message. It lets a clear message change the topic. */
-const UNRELATED_WEIGHT = 0.1;
+const UNRELATED_WEIGHT = 0.02;
 /** The weight that a situation passes to those of its group and of its `nextIds`. */
-const NEIGHBOUR_WEIGHT = 0.4;
+const NEIGHBOUR_WEIGHT = 0.2;
 
 function calculatePriorWeight(classId: string, previous: Classification): number {
   const group = findSituation(classId)?.group;

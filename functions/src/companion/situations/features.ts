@@ -1,10 +1,14 @@
 import { stem } from 'porter2';
 
+import { calculateSum } from '@/domain/common/math';
+
 import type { SparseVector } from './linear-model';
 import { EMBEDDING_LENGTH } from './sentence-encoder';
 
 const TOKEN_PATTERN = /[\p{L}\p{N}]+|[.?!]/gu;
 const BIGRAM_WEIGHT = 0.6;
+/** A story tends to open with its subject. */
+const FIRST_SENTENCE_WEIGHT = 2;
 
 export interface VocabularyEntry {
   index: number;
@@ -65,14 +69,14 @@ export function createTermVector({ stems, bigrams }: Terms, vocabulary: Vocabula
   ];
 }
 
-/** Returns the normalized mean of `sentenceEmbeddings`, minus `meanEmbedding`. */
-export function createEmbeddingVector(
-  sentenceEmbeddings: readonly ArrayLike<number>[],
-  meanEmbedding: readonly number[] = [],
-): SparseVector {
-  const sum = Array.from({ length: EMBEDDING_LENGTH }, (_, index): [number, number] => [
-    index,
-    sentenceEmbeddings.reduce((total, embedding) => total + (embedding[index] ?? 0), 0),
+/** Returns the normalized mean of the embeddings of `text`'s sentences, in which a longer sentence weighs more. */
+export function createEmbeddingVector(text: string, sentenceEmbeddings: readonly ArrayLike<number>[]): SparseVector {
+  const weights = splitSentences(text).map(
+    (sentence, index) => Math.sqrt(sentence.length) * (index === 0 ? FIRST_SENTENCE_WEIGHT : 1),
+  );
+  const sum = Array.from({ length: EMBEDDING_LENGTH }, (_, featureIndex): [number, number] => [
+    featureIndex,
+    calculateSum(sentenceEmbeddings.map((embedding, index) => (weights[index] ?? 0) * (embedding[featureIndex] ?? 0))),
   ]);
-  return scaleVector(sum, 1).map(([index, value]) => [index, value - (meanEmbedding[index] ?? 0)]);
+  return scaleVector(sum, 1);
 }

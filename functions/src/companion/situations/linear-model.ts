@@ -1,47 +1,51 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { calculateSum, clampNumber } from '@/domain/common/math';
+import { calculateSum } from '@/domain/common/math';
 
-/** Weights are stored as signed bytes in this unit. */
-const WEIGHT_STEP = 0.2;
 const MAX_STORED_WEIGHT = 127;
 
 export type SparseVector = [featureIndex: number, value: number][];
 
-/** A softmax regression. The weight of a feature for a class is at `featureIndex * classCount + classIndex`. */
-export interface LinearModel {
-  classCount: number;
-  weights: Float32Array;
+export interface StoredLinearModel {
+  /** Gzipped signed bytes in base64. A feature's weight for a class is at `featureIndex * classCount + classIndex`. */
+  weights: string;
+  /** The weight that a byte of 1 stands for. */
+  weightStep: number;
+  /** One for each class. */
+  biases: number[];
 }
 
-export function calculateLogits({ classCount, weights }: LinearModel, vector: SparseVector): Float64Array {
-  const logits = new Float64Array(classCount);
-  for (const [featureIndex, value] of vector) {
-    const offset = featureIndex * classCount;
-    for (let classIndex = 0; classIndex < classCount; classIndex += 1) {
-      logits[classIndex] = (logits[classIndex] ?? 0) + value * (weights[offset + classIndex] ?? 0);
-    }
+/** `weightRows` has a row for each feature and a column for each class. */
+export function encodeLinearModel(weightRows: readonly number[][], biases: number[]): StoredLinearModel {
+  const weights = weightRows.flat();
+  const weightStep = weights.reduce((maximum, weight) => Math.max(maximum, Math.abs(weight)), 0) / MAX_STORED_WEIGHT;
+  const bytes = Int8Array.from(weights, (weight) => Math.round(weight / weightStep));
+  return { weights: gzipSync(bytes).toString('base64'), weightStep, biases };
+}
+
+export class LinearModel {
+  private readonly weights: Int8Array;
+
+  constructor(private readonly stored: StoredLinearModel) {
+    this.weights = new Int8Array(gunzipSync(Buffer.from(stored.weights, 'base64')));
   }
-  return logits;
+
+  /** Returns, for each class, the product of `vector` and its weights, plus `biasFactor` times its bias. */
+  calculateLogits(vector: SparseVector, biasFactor = 1): number[] {
+    const { biases, weightStep } = this.stored;
+    return biases.map((bias, classIndex) => {
+      let product = 0;
+      for (const [featureIndex, value] of vector) {
+        product += value * (this.weights[featureIndex * biases.length + classIndex] ?? 0);
+      }
+      return weightStep * product + biasFactor * bias;
+    });
+  }
 }
 
-export function calculateSoftmax(logits: Float64Array): Float64Array {
+export function calculateSoftmax(logits: readonly number[]): number[] {
   const maxLogit = Math.max(...logits);
   const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));
-  const total = calculateSum([...exponentials]);
+  const total = calculateSum(exponentials);
   return exponentials.map((value) => value / total);
-}
-
-export function encodeWeights(weights: Float32Array): string {
-  const bytes = Int8Array.from(weights, (weight) =>
-    clampNumber(Math.round(weight / WEIGHT_STEP), -MAX_STORED_WEIGHT, MAX_STORED_WEIGHT),
-  );
-  return gzipSync(bytes).toString('base64');
-}
-
-export function decodeWeights(base64: string): Float32Array {
-  const weights = new Float32Array(new Int8Array(gunzipSync(Buffer.from(base64, 'base64'))));
-  // `map` takes five times as long for these millions of weights, and an instance's first answer waits for them.
-  for (let index = 0; index < weights.length; index += 1) weights[index] = (weights[index] ?? 0) * WEIGHT_STEP;
-  return weights;
 }

@@ -1,12 +1,14 @@
-import { calculateSum } from '@/domain/common/math';
+import { calculateSum, findMinimum } from '@/domain/common/math';
 
 import type { Classification } from './situation-model';
 import { findSituation, type Situation, SITUATIONS } from './taxonomy';
 
 // The weights and thresholds come from held-out training messages and the sample catalog's tags.
 const RELATED_TAG_WEIGHT = 0.5;
-const COVERAGE_THRESHOLD = { base: 0.05, slope: 0.7, maximum: 0.55 };
-/** At this probability or above, the first situation was the labelled one for 80% of those messages. */
+const COVERAGE_THRESHOLD = { base: 0.03, slope: 0.9, maximum: 0.68 };
+/** The chance that a section helps with a situation that it is mainly about. */
+const HELP_PROBABILITY = 0.8;
+/** At this probability or above, the first situation was the labelled one for 90% of those messages. */
 export const CONFIDENT_PROBABILITY = 0.6;
 
 export interface TaggedSection {
@@ -54,6 +56,46 @@ export function rankSections<Section extends TaggedSection>(
       return tags[0] && score > 0 ? { section, score, situationId: tags[0].situationId } : [];
     })
     .sort((left, right) => right.score - left.score);
+}
+
+/** Returns the probability of each situation that remains if `section` does not help. It is not normalized. */
+function discountSituations(classification: Classification, section: TaggedSection): Classification {
+  const discounted = new Map(classification);
+  for (const [situationId, weight] of listWeightedTags(section)) {
+    discounted.set(situationId, (classification.get(situationId) ?? 0) * (1 - HELP_PROBABILITY * weight));
+  }
+  return discounted;
+}
+
+function calculateScore(classification: Classification, section: TaggedSection): number {
+  return calculateSum(
+    listWeightedTags(section).map(([situationId, weight]) => weight * (classification.get(situationId) ?? 0)),
+  );
+}
+
+/** From 0 to 1: the share of `section`'s score that comes from situations which `shownSections` leave unanswered. */
+export function calculateNovelty(
+  classification: Classification,
+  section: TaggedSection,
+  shownSections: readonly TaggedSection[],
+): number {
+  const remaining = shownSections.reduce(discountSituations, classification);
+  return calculateScore(remaining, section) / calculateScore(classification, section);
+}
+
+/** Greedily selects the `maxCount` of `candidates` that make it most probable that at least one of them helps. */
+export function selectCoveringSections<Section extends TaggedSection>(
+  classification: Classification,
+  candidates: readonly RankedSection<Section>[],
+  maxCount: number,
+): RankedSection<Section>[] {
+  const best = findMinimum(candidates, ({ section }) => -calculateScore(classification, section));
+  if (!best || maxCount === 0) return [];
+  const otherCandidates = candidates.filter((candidate) => candidate !== best);
+  return [
+    best,
+    ...selectCoveringSections(discountSituations(classification, best.section), otherCandidates, maxCount - 1),
+  ];
 }
 
 /**

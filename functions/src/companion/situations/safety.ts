@@ -5,7 +5,7 @@ import type { Classification } from './situation-model';
 import { findSituation, type Situation } from './taxonomy';
 
 /** Far below one half, because a management tip in reply to such a message is the worse error. */
-const MIN_SAFETY_PROBABILITY = 0.2;
+const MIN_SAFETY_PROBABILITY = 0.12;
 
 /** Wording that counts whatever else the message says. In a long story, the classifier can follow the other topics. */
 const PATTERN_BY_SITUATION_ID = {

@@ -1,8 +1,10 @@
-import { createEmbeddingVector, createTermVector, extractTerms, type Vocabulary } from './features';
-import { calculateLogits, calculateSoftmax, decodeWeights, type LinearModel } from './linear-model';
+import { calculateSum } from '@/domain/common/math';
 
-/** The weight of the embedding head's logits against the term head's, from cross-validation. */
-const EMBEDDING_HEAD_WEIGHT = 0.63;
+import { createEmbeddingVector, createTermVector, extractTerms, type Vocabulary } from './features';
+import { calculateSoftmax, LinearModel, type StoredLinearModel } from './linear-model';
+
+/** These minimize the log loss on held-out messages. */
+const LOGIT_WEIGHTS = { term: 1.2, embedding: 0.2, prior: 0.7 };
 
 /** The probability of each situation ID, of `off-topic` and of `follow-up`. */
 export type Classification = ReadonlyMap<string, number>;
@@ -12,41 +14,49 @@ export interface StoredModel {
   /** Identifies the messages, features, settings and encoder from which the weights were trained. */
   inputHash: string;
   classIds: string[];
+  /** The number of training messages of each class, which is its prior. */
+  messageCounts: number[];
   terms: string[];
   inverseDocumentFrequencies: number[];
-  meanEmbedding: number[];
-  termWeights: string;
-  embeddingWeights: string;
+  termHead: StoredLinearModel;
+  embeddingHead: StoredLinearModel;
 }
 
-/** Two softmax regressions whose logits are added: one on a message's terms and one on its embedding. */
+/** Adds the logits of naive Bayes on a message's terms and of a linear discriminant on its embedding. */
 export class SituationModel {
   private readonly vocabulary: Vocabulary;
   private readonly termHead: LinearModel;
   private readonly embeddingHead: LinearModel;
 
   constructor(private readonly stored: StoredModel) {
-    const classCount = stored.classIds.length;
     this.vocabulary = new Map(
       stored.terms.map((term, index) => [
         term,
         { index, inverseDocumentFrequency: stored.inverseDocumentFrequencies[index] ?? 0 },
       ]),
     );
-    this.termHead = { classCount, weights: decodeWeights(stored.termWeights) };
-    this.embeddingHead = { classCount, weights: decodeWeights(stored.embeddingWeights) };
+    this.termHead = new LinearModel(stored.termHead);
+    this.embeddingHead = new LinearModel(stored.embeddingHead);
   }
 
   /** With no `sentenceEmbeddings`, only the term head is used. */
   classifyText(text: string, sentenceEmbeddings: readonly ArrayLike<number>[] = []): Classification {
-    const { classIds, meanEmbedding } = this.stored;
-    const embeddingVector =
-      sentenceEmbeddings.length > 0 ? createEmbeddingVector(sentenceEmbeddings, meanEmbedding) : [];
-    const embeddingLogits = calculateLogits(this.embeddingHead, embeddingVector);
-    const logits = calculateLogits(this.termHead, createTermVector(extractTerms(text), this.vocabulary)).map(
-      (logit, index) => logit + EMBEDDING_HEAD_WEIGHT * (embeddingLogits[index] ?? 0),
+    const { classIds, messageCounts } = this.stored;
+    const termVector = createTermVector(extractTerms(text), this.vocabulary);
+    // A bias of the term head is the log probability of a term that the class lacks, so it applies once per term.
+    const termLogits = this.termHead.calculateLogits(termVector, calculateSum(termVector.map(([, value]) => value)));
+    const embeddingLogits =
+      sentenceEmbeddings.length > 0
+        ? this.embeddingHead.calculateLogits(createEmbeddingVector(text, sentenceEmbeddings))
+        : [];
+    const probabilities = calculateSoftmax(
+      termLogits.map(
+        (termLogit, index) =>
+          LOGIT_WEIGHTS.term * termLogit +
+          LOGIT_WEIGHTS.embedding * (embeddingLogits[index] ?? 0) +
+          LOGIT_WEIGHTS.prior * Math.log(messageCounts[index] ?? 1),
+      ),
     );
-    const probabilities = calculateSoftmax(logits);
     return new Map(classIds.map((classId, index) => [classId, probabilities[index] ?? 0]));
   }
 }

@@ -1,4 +1,9 @@
-import { isMessageCovered, rankSections } from '@/functions/src/companion/situations/rank-sections';
+import {
+  calculateNovelty,
+  isMessageCovered,
+  rankSections,
+  selectCoveringSections,
+} from '@/functions/src/companion/situations/rank-sections';
 import { SITUATIONS } from '@/functions/src/companion/situations/taxonomy';
 
 function buildSection(situations: string[], relatedSituations: string[] = []) {
@@ -26,6 +31,36 @@ describe('rankSections', () => {
 
   test('omits a section without a probable tag', () => {
     expect(rankSections(buildClassification({ pricing: 1 }), [buildSection(['standup'])])).toEqual([]);
+  });
+});
+
+describe('selectCoveringSections', () => {
+  const sections = [buildSection(['standup']), buildSection(['standup']), buildSection(['brainstorm'])];
+
+  function selectSituationIds(probabilityById: Record<string, number>) {
+    const classification = buildClassification(probabilityById);
+    const selected = selectCoveringSections(classification, rankSections(classification, sections), 2);
+    return selected.map(({ situationId }) => situationId);
+  }
+
+  test('adds the second situation when the first is uncertain', () => {
+    expect(selectSituationIds({ standup: 0.6, brainstorm: 0.4 })).toEqual(['standup', 'brainstorm']);
+  });
+
+  test('repeats the first situation when it is nearly certain', () => {
+    expect(selectSituationIds({ standup: 0.95, brainstorm: 0.05 })).toEqual(['standup', 'standup']);
+  });
+});
+
+describe('calculateNovelty', () => {
+  const classification = buildClassification({ standup: 0.5, brainstorm: 0.5 });
+
+  test('returns 1 for a section that shares no tag with those shown', () => {
+    expect(calculateNovelty(classification, buildSection(['brainstorm']), [buildSection(['standup'])])).toBe(1);
+  });
+
+  test('discounts a section whose situation has been shown', () => {
+    expect(calculateNovelty(classification, buildSection(['standup']), [buildSection(['standup'])])).toBeCloseTo(0.2);
   });
 });
 

@@ -41,3 +41,11 @@ test('a trained model prefers the class whose message had the stem', () => {
 
   expect(model.classifyText('raising a price').get('pricing')).toBeGreaterThan(0.7);
 });
+
+test('a trained model prefers the class with the nearer embedding when no term is known', () => {
+  const model = new SituationModel(
+    trainSituationModel(MESSAGES, (text) => [text.includes('prices') ? [1, 0] : [0, 1]]),
+  );
+
+  expect(model.classifyText('huddle', [[0.2, 0.8]]).get('standup')).toBeGreaterThan(0.7);
+});
