@@ -206,7 +206,7 @@ sections:
       Be there for the first attempt and praise it exactly. Treat one slip lightly, name a pattern plainly and say when
       the matter is closed.
     situations: [after-conversation, recognition]
-    relatedSituations: [low-morale, chasing-commitments, underperformer, decide-to-dismiss]
+    relatedSituations: [low-morale, chasing-commitments, underperformer]
     ideas:
       - id: notice-the-first-attempt
         key: true
@@ -256,7 +256,7 @@ sections:
           Tell someone who fixed a problem a while ago that the matter is finished.
         question: >-
           Someone has acted on your feedback three or four times running. What do you tell them?
-        situations: [after-conversation, chasing-commitments, underperformer, decide-to-dismiss]
+        situations: [after-conversation, chasing-commitments, underperformer]
   - name: Ask for your own
     summary: >-
       Ask a question narrow enough to be safe, receive the answer without explaining yourself, and respond within a week.
