@@ -2,9 +2,12 @@ import { useIsFocused, useNavigation, useNavigationState } from '@react-navigati
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { StepEndSheet } from '@/components/storefront/StepEndSheet';
+import { useOpenCommitmentSheet } from '@/contexts/CommitmentSheetContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { SituationStep } from '@/domain/storefront/storefront';
+import { useAccountAction } from '@/hooks/sample/use-account-action';
 import { useSituationPage } from '@/hooks/storefront/use-storefront';
+import type { Suggestion } from '@/services/practice/suggestions';
 
 import type { StackNavigation, StackParamList } from './routes';
 
@@ -13,26 +16,33 @@ function PageOffer({ pageId, itemId }: { pageId: string; itemId: string }): Reac
   const isFocused = useIsFocused();
   const { playback, stepTracker } = useServices();
   const { part: page } = useSituationPage(pageId);
-  const [endedStepId, setEndedStepId] = useState<string | null>(null);
+  const [endedStep, setEndedStep] = useState<SituationStep | null>(null);
+  const openCommitmentSheet = useAccountAction('tryStep', useOpenCommitmentSheet());
 
   const handleStepEnd = useEffectEvent((step: SituationStep) => {
-    if (step.item.id === itemId && page?.steps.some(({ id }) => id === step.id)) setEndedStepId(step.id);
+    if (step.item.id === itemId && page?.steps.some(({ id }) => id === step.id)) setEndedStep(step);
   });
   useEffect(() => stepTracker.subscribeToStepEnd((step) => handleStepEnd(step)), [stepTracker]);
 
   function returnToPage(nextStep?: SituationStep): void {
-    setEndedStepId(null);
+    setEndedStep(null);
     playback.pausePlayback();
     navigation.popTo('Situation', { pageId, stepId: nextStep?.id });
   }
 
-  if (!page || endedStepId === null || !isFocused) return null;
+  function startCommitment(suggestion: Suggestion): void {
+    setEndedStep(null);
+    openCommitmentSheet(suggestion);
+  }
+
+  if (!page || endedStep === null || !isFocused) return null;
   return (
     <StepEndSheet
       page={page}
-      endedStepId={endedStepId}
+      endedStep={endedStep}
       onContinue={returnToPage}
-      onClose={() => setEndedStepId(null)}
+      onTryThis={startCommitment}
+      onClose={() => setEndedStep(null)}
     />
   );
 }

@@ -1,14 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
+import { MiniPlayer } from '@/components/playback/MiniPlayer';
 import { CollectionHeader } from '@/components/storefront/CollectionHeader';
 import { CollectionPlaceholder } from '@/components/storefront/CollectionPlaceholder';
 import { SituationContent } from '@/components/storefront/SituationContent';
 import { Screen } from '@/components/ui/Screen';
+import { useLoadedSource } from '@/hooks/playback/use-playback';
 import { useSituationPage } from '@/hooks/storefront/use-storefront';
 import { listPageItems } from '@/services/storefront/select-covers';
 
+import { useOpenPlayer } from '../hooks/use-open-player';
 import { useOpenSection } from '../hooks/use-open-section';
+import { useTryThis } from '../hooks/use-try-this';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function SituationScreen({ navigation, route }: StackScreenProps<'Situation'>): ReactElement {
@@ -18,6 +22,9 @@ export function SituationScreen({ navigation, route }: StackScreenProps<'Situati
   const items = page ? listPageItems(page) : [];
   const isFocused = useIsFocused();
   const openSection = useOpenSection();
+  const openPlayer = useOpenPlayer();
+  const tryThis = useTryThis();
+  const loadedItemId = useLoadedSource()?.item.id;
 
   const openRequestedStep = useEffectEvent(() => {
     navigation.setParams({ stepId: undefined });
@@ -32,7 +39,7 @@ export function SituationScreen({ navigation, route }: StackScreenProps<'Situati
     <Screen tintColor={items[0]?.coverColor}>
       <CollectionHeader items={items} onBack={navigation.goBack} />
       {page ? (
-        <SituationContent page={page} onOpenStep={openSection} />
+        <SituationContent page={page} onOpenStep={openSection} onTryThis={tryThis} />
       ) : (
         <CollectionPlaceholder
           result={result}
@@ -40,6 +47,7 @@ export function SituationScreen({ navigation, route }: StackScreenProps<'Situati
           onOpenCatalog={() => navigation.popTo('Tabs', { screen: 'Catalog' })}
         />
       )}
+      {items.some(({ id }) => id === loadedItemId) && <MiniPlayer onOpen={openPlayer} />}
     </Screen>
   );
 }

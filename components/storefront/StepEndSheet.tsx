@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import type { SituationPage, SituationStep } from '@/domain/storefront/storefront';
 import { useDoneStepIds } from '@/hooks/storefront/use-done-step-ids';
+import type { Suggestion } from '@/services/practice/suggestions';
 import { findNextStep } from '@/services/storefront/step-progress';
 
 import { StepButton } from './StepButton';
 import { StepRow } from './StepRow';
-import { Button } from '../ui/Button';
+import { TryStepButton } from './TryStepButton';
 import { Celebration } from '../ui/Celebration';
 import { CenteredMessage } from '../ui/CenteredMessage';
 import { GroupHeading } from '../ui/GroupHeading';
@@ -18,17 +19,17 @@ import { TextButton } from '../ui/TextButton';
 
 interface StepEndSheetProps {
   page: SituationPage;
-  endedStepId: string;
+  endedStep: SituationStep;
   /** Returns to the page, which then opens `nextStep`. */
   onContinue(nextStep?: SituationStep): void;
+  onTryThis(suggestion: Suggestion): void;
   onClose(): void;
 }
 
-export function StepEndSheet({ page, endedStepId, onContinue, onClose }: StepEndSheetProps): ReactElement {
+export function StepEndSheet({ page, endedStep, onContinue, onTryThis, onClose }: StepEndSheetProps): ReactElement {
   const { name, steps } = page;
   const doneStepIds = useDoneStepIds(page);
-  const nextStep = findNextStep(page, doneStepIds, endedStepId);
-  const closeButton = <TextButton label="Stay here" onPress={onClose} />;
+  const nextStep = findNextStep(page, doneStepIds, endedStep.id);
 
   if (!nextStep) {
     const title = 'Every step is done';
@@ -37,15 +38,15 @@ export function StepEndSheet({ page, endedStepId, onContinue, onClose }: StepEnd
         <CenteredMessage
           illustration={<Celebration icon="trophy" />}
           title={title}
-          message={`You finished “${name}”. Pick one idea and try it this week.`}
+          message={`You finished “${name}”. Take one idea into your week.`}
         />
-        <Button isAdvancing label="See all steps" onPress={() => onContinue()} />
-        {closeButton}
+        <TryStepButton step={endedStep} onTryThis={onTryThis} />
+        <TextButton isAdvancing label="See all steps" onPress={() => onContinue()} />
       </Sheet>
     );
   }
 
-  const endedNumber = steps.findIndex(({ id }) => id === endedStepId) + 1;
+  const endedNumber = steps.findIndex(({ id }) => id === endedStep.id) + 1;
   const openNextStep = (): void => onContinue(nextStep);
   return (
     <Sheet title={`Step ${endedNumber} of ${steps.length} done`} gap="sm" onClose={onClose}>
@@ -56,7 +57,7 @@ export function StepEndSheet({ page, endedStepId, onContinue, onClose }: StepEnd
         <StepRow isCurrent isDone={false} step={nextStep} number={steps.indexOf(nextStep) + 1} onPress={openNextStep} />
       </Column>
       <StepButton page={page} step={nextStep} onPress={openNextStep} />
-      {closeButton}
+      <TextButton label="Stay here" onPress={onClose} />
     </Sheet>
   );
 }

@@ -14,6 +14,9 @@ import { type EbookTitle, isLongJump } from '../reader/reading-position';
 import type { RecordService } from '../sync/record-service';
 import type { ServerClock } from '../sync/server-clock';
 
+/** A page's `endOffset` stops at its last visible character, before the white space that precedes the next section. */
+const END_MARGIN_CHARACTER_COUNT = 80;
+
 interface StepTrackerDependencies {
   playback: PlaybackService;
   records: RecordService;
@@ -55,7 +58,7 @@ export class StepTracker {
       if (!previous) return;
 
       if (event.type === 'endReached') {
-        this.handlePageTurn(title, previous, { startOffset: previous.endOffset, endOffset: previous.endOffset });
+        this.handlePageTurn(title, previous, null);
       } else if (event.type === 'locationChanged' && (event.cause === 'turn' || event.cause === 'narration')) {
         const isForwardTurn =
           event.location.startOffset > previous.startOffset && !isLongJump(previous, event.location);
@@ -64,16 +67,14 @@ export class StepTracker {
     });
   }
 
-  private handlePageTurn(
-    title: EbookTitle,
-    from: ReaderLocation,
-    to: Pick<ReaderLocation, 'startOffset' | 'endOffset'>,
-  ): void {
+  /** `to` is null for a turn on the last page of the book or the sample. */
+  private handlePageTurn(title: EbookTitle, from: ReaderLocation, to: ReaderLocation | null): void {
     for (const step of this.listSteps(title.id)) {
       const endOffset = findSectionEndOffset(title.ebook, step.section);
       if (endOffset === null || endOffset <= from.startOffset) continue;
-      if (endOffset <= to.endOffset) this.saveCompletion(step);
-      if (endOffset <= to.startOffset) this.notifyListeners(step);
+      if (endOffset > (to ?? from).endOffset + END_MARGIN_CHARACTER_COUNT) continue;
+      this.saveCompletion(step);
+      if (!to || endOffset <= to.startOffset) this.notifyListeners(step);
     }
   }
 

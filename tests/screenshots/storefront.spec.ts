@@ -2,6 +2,7 @@ import type { Storefront } from '@/domain/storefront/storefront';
 import { getButton, getHeading, pressSlowly } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember } from '@/tests/e2e/support/members';
+import { waitForPlayback } from '@/tests/e2e/support/playback';
 import { waitForBook } from '@/tests/e2e/support/reader';
 import { turnPagesUntilVisible } from '@/tests/e2e/support/storefront';
 
@@ -35,6 +36,14 @@ test('Situation in progress', async ({ page }) => {
   await page.goto('/situations/doing-it-all');
   await getButton(page, 'Start step 2').waitFor();
   await captureState(page, 'situation-started');
+});
+
+test('Situation with a step playing', async ({ page }) => {
+  await launchAsMember(page, await createMember({ plan: 'strategist' }), '/situations/running-on-empty');
+  await getButton(page, 'Start step 1').click();
+  await waitForPlayback(page);
+  await pressSlowly(page, 'Minimize');
+  await captureState(page, 'situation-playing');
 });
 
 test('Situation, finished', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Plan } from '@/domain/billing/plans';
 
@@ -13,6 +13,7 @@ import { signIn, turnPastLastPage } from '../sample/sample-steps';
 
 const PAGE_PATH = 'situations/too-busy';
 const COURSE = buildCourse();
+const AUDIOBOOK = buildTitle({ hasEbook: false, ebook: null, epubKey: null });
 
 let device: TestDevice;
 
@@ -79,12 +80,21 @@ test('a chapter that is read without a situation page offers no next step', asyn
 });
 
 test('the Player offers the next step at the end of a chapter', async () => {
-  await renderApp(PAGE_PATH, createDevice('strategist', buildTitle({ hasEbook: false, ebook: null, epubKey: null })));
+  await renderApp(PAGE_PATH, createDevice('strategist', AUDIOBOOK));
   await pressControl('Start step 1');
 
   await act(() => device.audioEngine.advanceTime(59));
 
   expect(await screen.findByText('Step 1 of 3 done')).toBeOnTheScreen();
+});
+
+test('the page shows the mini player for a step that is playing', async () => {
+  await renderApp(PAGE_PATH, createDevice('strategist', AUDIOBOOK));
+  await pressControl('Start step 1');
+
+  await pressControl('Minimize');
+
+  expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });
 
 describe('at the end of step 1', () => {
@@ -121,14 +131,32 @@ describe('at the end of step 1', () => {
   });
 });
 
-test('completing the last open step finishes the page', async () => {
-  await renderApp(PAGE_PATH, createDevice('strategist'));
-  await act(async () => device.services.records.setCompleted({ itemId: 'test-title', itemType: 'ebook' }, true));
-  await pressControl('Start step 2');
+describe('after the last open step', () => {
+  beforeEach(async () => {
+    await renderApp(PAGE_PATH, createDevice('strategist'));
+    await act(async () => device.services.records.setCompleted({ itemId: 'test-title', itemType: 'ebook' }, true));
+    await pressControl('Start step 2');
+    await pressControl('Mark complete');
+  });
 
-  await pressControl('Mark complete');
+  test('a sheet says that the page is finished', async () => {
+    expect(await screen.findByText(/^You finished “Too busy to lead”/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/^You finished “Too busy to lead”/)).toBeOnTheScreen();
+  test('the sheet leads to Try this', async () => {
+    // The Lesson beneath the sheet has a button of the same name.
+    await fireEvent.press((await screen.findAllByRole('button', { name: 'Try this' })).at(-1)!);
+
+    expect(await screen.findByLabelText('What will you do?')).toBeOnTheScreen();
+  });
+
+  test('the page leads to Try this', async () => {
+    await pressControl('See all steps');
+
+    await pressControl('Try this');
+
+    expect(await screen.findByLabelText('What will you do?')).toBeOnTheScreen();
+  });
 });
 
 describe('when a guest has read the sample of step 1 and closed Plans', () => {

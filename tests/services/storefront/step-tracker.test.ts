@@ -2,6 +2,7 @@ import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints'
 import { createAudiobookSource, createLessonSource } from '@/services/playback/playback-source';
 import { listDoneStepIds } from '@/services/storefront/step-progress';
 import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
+import { buildCfi } from '@/tests/support/fake-reader-page';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { buildStorefrontDefinition } from '@/tests/support/storefront-builder';
 import { TestDevice } from '@/tests/support/test-device';
@@ -93,6 +94,17 @@ describe('in the Reader, where chapter 1 ends at offset 1000', () => {
     device.readerPage.postEvent({ type: 'endReached' });
 
     expect(endedNames).toEqual(['Chapter 3']);
+  });
+
+  test('a last page whose text stops just before the next chapter ends the step', async () => {
+    await visitOffset(900);
+    const cfi = buildCfi(900);
+    const location = { cfi, startCfi: cfi, endCfi: cfi, excerpt: '', offset: 900, startOffset: 900, endOffset: 995 };
+    device.readerPage.postEvent({ type: 'locationChanged', location, cause: 'reflow' });
+
+    device.readerPage.postEvent({ type: 'endReached' });
+
+    expect(endedNames).toEqual(['Chapter 1']);
   });
 
   test('a step that was read offline reaches a second device after a restart', async () => {
