@@ -67,7 +67,8 @@ export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactE
         }
         actions={<IconButton icon="refresh" label="Retake the assessment" onPress={startAssessment} />}
       />
-      <ScrollContent gap="md">
+      {/* The key scrolls to the top, where a new season has its result and an ended one its summary. */}
+      <ScrollContent key={`${pathway.id}:${status?.currentIndex === -1}`} gap="md">
         <SeasonOffer />
         <PathwayContent
           pathway={pathway}

@@ -29,7 +29,7 @@ export function ResultSummary({ result, onPress }: { result: AssessmentResult; o
           </Text>
           <Row>
             <Text variant="captionStrong" color="accent">
-              {isNarrow ? 'All six' : 'All six habits'}
+              See all
             </Text>
             <Icon name="chevron-forward" size="sm" color="accent" />
           </Row>

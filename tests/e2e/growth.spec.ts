@@ -43,6 +43,17 @@ test('finishing the last step shows what was tried', { tag: '@practice' }, async
   await expect(page.getByText('Hand over the rota.')).toBeVisible();
 });
 
+test('skipping the last step scrolls to the end of the season', async ({ page }) => {
+  const member = await createMember({ plan: 'visionary' });
+  await seedHistory(member.idToken);
+  await launchAsMember(page, member, '/pathway');
+  await getButton(page, 'Skip').waitFor();
+
+  while (await getButton(page, 'Skip').isVisible()) await pressSlowly(page, 'Skip');
+
+  await expect(getHeading(page, 'No steps left')).toBeInViewport();
+});
+
 test('Library resumes a title in progress', async ({ page }) => {
   const member = await createMember({ plan: 'strategist' });
   await saveServerRecords(member, [buildProgress({ itemId: 'hand-it-over' })]);
