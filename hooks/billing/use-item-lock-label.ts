@@ -1,18 +1,14 @@
 import { getMinTier } from '@/domain/billing/entitlements';
-import { type ContentFormat, PLAN_NAMES, PLANS } from '@/domain/billing/plans';
+import { PLAN_NAMES, PLANS } from '@/domain/billing/plans';
 import type { CatalogItem } from '@/domain/catalog/catalog';
+import { listMainFormats } from '@/domain/catalog/item-formats';
 
 import { useLockReason } from './use-is-format-locked';
-
-function listFormats({ kind, hasEbook, hasAudio }: CatalogItem): ContentFormat[] {
-  if (kind === 'course') return ['course'];
-  return (['ebook', 'audio'] as const).filter((format) => (format === 'ebook' ? hasEbook : hasAudio));
-}
 
 /** Says what unlocks `item`, such as "Needs Explorer". Null when the member can open one of its formats. */
 export function useItemLockLabel(item: CatalogItem): string | null {
   const getLockReason = useLockReason();
-  const formats = listFormats(item);
+  const formats = listMainFormats(item);
   const lockReasons = formats.map((format) => getLockReason(item, format));
   if (lockReasons.includes(null)) return null;
   if (lockReasons.includes('planUnconfirmed')) return 'Go online to unlock';

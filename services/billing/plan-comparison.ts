@@ -9,7 +9,7 @@ import {
   type Plan,
   PLANS,
 } from '@/domain/billing/plans';
-import { getTextFormat } from '@/domain/catalog/sections';
+import { listMainFormats } from '@/domain/catalog/item-formats';
 import { getDailyQuestionLimit } from '@/domain/companion/companion';
 
 import type { PathwayStep } from '../pathway/pathway-status';
@@ -43,10 +43,8 @@ function capitalizeText(text: string): string {
 /** Counts the steps that `plan` and the purchased titles open in at least one format. */
 function countUnlockedSteps({ entitlements, pathwaySteps }: PathwayAccess, plan: Plan): number {
   const planEntitlements = { ...entitlements, plan };
-  return pathwaySteps.filter(
-    ({ item }) =>
-      canAccessFormat(planEntitlements, item, getTextFormat(item)) ||
-      (item.kind === 'title' && item.hasAudio && canAccessFormat(planEntitlements, item, 'audio')),
+  return pathwaySteps.filter(({ item }) =>
+    listMainFormats(item).some((format) => canAccessFormat(planEntitlements, item, format)),
   ).length;
 }
 

@@ -1,6 +1,7 @@
-import type { CatalogItem, TitleOrCourse } from '@/domain/catalog/catalog';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { listMainFormats } from '@/domain/catalog/item-formats';
 import { estimateReadingSec } from '@/domain/reader/ebook-position';
-import { isSampleAllowed, type SampleFormat, sampleFormatSchema } from '@/domain/sample/sample';
+import { isSampleAllowed, type SampleFormat } from '@/domain/sample/sample';
 
 import type { CatalogEntry } from './catalog-index';
 
@@ -9,19 +10,9 @@ export type StoredEntry =
   | CatalogEntry
   | (Omit<CatalogEntry, 'readingSec' | 'sampleFormats' | 'sampleSectionIndex'> & { readingSec?: undefined });
 
-/** The formats that the sample of an item is expected to have before it is cut. */
-function listItemFormats({
-  kind,
-  hasEbook,
-  hasAudio,
-}: Pick<CatalogItem, 'kind' | 'hasEbook' | 'hasAudio'>): SampleFormat[] {
-  const hasFormat = { ebook: hasEbook, audio: hasAudio, course: kind === 'course' };
-  return sampleFormatSchema.options.filter((format) => hasFormat[format]);
-}
-
 function listSampleFormats(item: TitleOrCourse): SampleFormat[] {
   if (!isSampleAllowed(item)) return [];
-  return listItemFormats(item).filter((format) => item.sample === undefined || item.sample?.[format]);
+  return listMainFormats(item).filter((format) => item.sample === undefined || item.sample?.[format]);
 }
 
 /** Sets the fields of the list entry that follow from other fields of `item`. */
@@ -36,7 +27,7 @@ export function addListFields(entry: StoredEntry): CatalogEntry {
   return {
     ...entry,
     readingSec: 0,
-    sampleFormats: entry.isListed ? listItemFormats(entry) : [],
+    sampleFormats: entry.isListed ? listMainFormats(entry) : [],
     sampleSectionIndex: null,
   };
 }
