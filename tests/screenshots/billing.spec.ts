@@ -49,7 +49,7 @@ test('Plans, at the end of a sample', async ({ page }) => {
   await page.goto('/assessment');
   await answerQuestions(page);
   await page.getByRole('group', { name: 'Current: step 1' }).waitFor();
-  await page.goto('/plans?itemId=hand-it-over&format=ebook&reason=sampleEnd&nextSectionIndex=2');
+  await page.goto('/plans?itemId=hand-it-over&format=ebook&reason=sampleEnd&nextSectionIndex=1');
   await captureWithText(page, 'Pathway steps', 'plans-sample-end');
 
   await getButton(page, /^Get /).click();
