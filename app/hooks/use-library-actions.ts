@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { LibraryActions } from '@/components/library/library-actions';
+import { useServices } from '@/contexts/ServicesContext';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { Bookmark } from '@/domain/sync/records';
+import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
+import { getErrorMessage } from '@/services/api/error-messages';
 
 import { useDownloadActions } from './use-download-actions';
 import { useItemActions } from './use-item-actions';
@@ -22,7 +26,21 @@ function getBookmarkTarget({ itemType, itemId, position, contentVersion }: Bookm
 
 export function useLibraryActions(): LibraryActions {
   const navigation = useNavigation<TabScreenProps<'Library'>['navigation']>();
+  const { itemCache, toasts } = useServices();
   const openContent = useOpenContent();
+  const resumeItem = useResumeItem();
+  const listSampleFormats = useSampleFormats();
+
+  /** Only an item's detail says whether the position is within its sample. */
+  async function resumeFormat(item: CatalogItem, format: 'ebook' | 'audio'): Promise<void> {
+    if (!listSampleFormats(item).includes(format)) return openContent(item, { format });
+    try {
+      const detail = itemCache.detailStore.getState().get(item.id) ?? (await itemCache.fetchDetail(item.id));
+      if (navigation.isFocused()) resumeItem(detail);
+    } catch (error) {
+      toasts.showError(getErrorMessage(error));
+    }
+  }
 
   return {
     ...useDownloadActions(),
@@ -34,6 +52,7 @@ export function useLibraryActions(): LibraryActions {
     onOpenHighlight: ({ titleId, cfiRange, contentVersion }) =>
       navigation.navigate('Reader', { titleId, cfi: cfiRange, contentVersion }),
     onOpenItem: useItemActions().onOpenItem,
-    onResumeItem: useResumeItem(),
+    onResumeFormat: resumeFormat,
+    onResumeItem: resumeItem,
   };
 }

@@ -6,6 +6,7 @@ import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
 import { isSectionFree } from '@/services/sample/sample-sections';
 
 import { type ContentTarget, useOpenContent } from './use-open-content';
+import { navigateToSample } from './use-open-sample';
 import type { StackNavigation } from '../navigation/routes';
 
 function convertToContentTarget({ item: { contentVersion }, section: { target } }: SectionResult): ContentTarget {
@@ -27,10 +28,11 @@ export function useOpenSection(): (result: SectionResult) => void {
 
   return ({ item, section }) => {
     const { target } = section;
-    const opensSample = isSectionFree({ item, section }) && listSampleFormats(item).includes(getTextFormat(item));
-    if (!opensSample) openContent(item, convertToContentTarget({ item, section }));
-    else if (target.kind === 'lesson') {
-      navigation.navigate('Lesson', { courseId: item.id, lessonId: target.lessonId, isSample: true });
-    } else navigation.navigate(target.kind === 'audio' ? 'Player' : 'Reader', { titleId: item.id, isSample: true });
+    const format = getTextFormat(item);
+    if (isSectionFree({ item, section }) && listSampleFormats(item).includes(format)) {
+      navigateToSample(navigation, item.id, format, target.kind === 'lesson' ? target.lessonId : undefined);
+    } else {
+      openContent(item, convertToContentTarget({ item, section }));
+    }
   };
 }

@@ -4,7 +4,7 @@ import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
 import { calculateCourseProgress } from '@/services/course/course-progress';
 import { summarizeProgress } from '@/services/progress/progress-summary';
-import { createSampleEdition, hasProgressBeyondSample } from '@/services/sample/edition';
+import { canResumeSample } from '@/services/sample/can-resume-sample';
 
 import { useItemActions } from './use-item-actions';
 import { useOpenContent } from './use-open-content';
@@ -29,10 +29,7 @@ export function useResumeItem(): (item: TitleOrCourse) => void {
 
     const lesson = item.kind === 'course' ? calculateCourseProgress(item, progressById).nextLesson : undefined;
     const format = summary.itemType === 'lesson' ? 'course' : summary.itemType;
-    const isInSample =
-      lesson?.id === item.sample?.course?.lessonId && !hasProgressBeyondSample(createSampleEdition(item), progressById);
-
-    if (isInSample && listSampleFormats(item).includes(format)) openSample(item, format);
+    if (listSampleFormats(item).includes(format) && canResumeSample(item, progressById)) openSample(item, format);
     else if (lesson) openContent(item, { format: 'course', params: { lessonId: lesson.id } });
     else openContent(item, { format: format === 'audio' ? 'audio' : 'ebook' });
   };

@@ -39,7 +39,7 @@ export function ReadingCover({ entry, width, currentDate, actions }: ReadingCove
   function openEntry(): void {
     if (!isResumable) actions.onOpenItem(item);
     else if (entry.itemType === 'lesson') actions.onResumeItem(entry.item);
-    else actions.onOpenFormat(item, entry.itemType);
+    else actions.onResumeFormat(item, entry.itemType);
   }
 
   return (

@@ -10,5 +10,7 @@ export interface LibraryActions extends DownloadActions {
   onOpenFormat(item: CatalogItem, format: 'ebook' | 'audio'): void;
   onOpenHighlight(highlight: Highlight): void;
   onOpenItem(item: CatalogItem): void;
+  /** For a title of which the device may hold only the list entry. */
+  onResumeFormat(item: CatalogItem, format: 'ebook' | 'audio'): void;
   onResumeItem(item: TitleOrCourse): void;
 }

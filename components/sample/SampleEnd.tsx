@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { COVER_WIDTHS } from '@/constants/layout';
 import type { Title } from '@/domain/catalog/catalog';
 import { formatDuration } from '@/domain/common/format';
+import { useIsPlayerCompact } from '@/hooks/theme/use-is-player-compact';
 import { getTrackAtPosition, createAudiobookSource } from '@/services/playback/playback-source';
 
 import { Cover } from '../catalog/Cover';
@@ -24,11 +25,12 @@ interface SampleEndProps {
 /** What the Player shows once an audiobook's sample has ended. */
 export function SampleEnd({ title, endSec, onContinue, onRestart }: SampleEndProps): ReactElement {
   const { name, startSec } = getTrackAtPosition(createAudiobookSource(title), endSec);
+  const isCompact = useIsPlayerCompact();
   return (
     <>
       <ScrollContent gap="xl" contentContainerStyle={styles.content}>
         <Column align="center">
-          <Cover item={title} width={COVER_WIDTHS.xl} />
+          <Cover item={title} width={isCompact ? COVER_WIDTHS.xl : COVER_WIDTHS.hero} />
         </Column>
         <Column gap="sm">
           <Text variant="label" color="goldText" align="center">

@@ -47,6 +47,22 @@ test.describe('a guest', { tag: '@sample' }, () => {
     await expectVisibleText(page).toBe(lastPageText);
   });
 
+  test('gets Plans and then the next step, one at a time, at the end of a situation’s sample', async ({ page }) => {
+    await page.goto('/');
+    await getButton(page, /^A hard conversation/).click();
+    await pressSlowly(page, 'Start step 1');
+    await waitForBook(page);
+    const lastPageText = await readToSampleEnd(page);
+    await expect(page.getByRole('dialog')).toBeHidden();
+
+    await pressSlowly(page, 'Close');
+    await expect(page.getByRole('dialog')).toContainText('Step 1 of');
+    await pressSlowly(page, 'Stay here');
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expectVisibleText(page).toBe(lastPageText);
+  });
+
   test('keeps the page through a relaunch', async ({ page }) => {
     await page.goto(READER_SAMPLE_PATH);
     await waitForBook(page);

@@ -74,3 +74,21 @@ test('a member gets Plans for a position beyond the sample from Home', async () 
 
   expect(await screen.findByText('Read Handing Over')).toBeOnTheScreen();
 });
+
+test('a member resumes a position within the sample from Library', async () => {
+  storePosition(600);
+  await renderApp('library', device);
+
+  await pressControl(/^Continue Handing Over/);
+
+  expect(await screen.findByText('60% of sample')).toBeOnTheScreen();
+});
+
+test('a member who has heard the whole sample gets Plans from Home', async () => {
+  device.server.getSyncStore().saveRecords([buildProgress({ position: '60', percent: 100 / 3, contentVersion: 'v1' })]);
+  await renderApp('', device);
+
+  await pressControl(/^(Continue|Resume).*Handing Over/);
+
+  expect(await screen.findByText('Listen to Handing Over')).toBeOnTheScreen();
+});
