@@ -12,7 +12,6 @@ import {
   titleOrCourseSchema,
   titleSchema,
 } from '@/domain/catalog/catalog';
-import type { Sample } from '@/domain/sample/sample';
 
 import { catalogEntrySchema, CatalogIndex } from './catalog-index';
 import { addListFields, deriveListFields, type StoredEntry } from './list-fields';
@@ -124,14 +123,6 @@ export class CatalogRepository {
     await this.commitRevision(async (transaction, revision) => {
       const snapshots = await transaction.getAll(...references.map(({ kind, id }) => this.getItemDocument(kind, id)));
       this.writeItems(transaction, snapshots.map(parseItem).map(update), revision);
-    });
-  }
-
-  /** Leaves the list entry and the revision as they are. A version that was published meanwhile keeps its own sample. */
-  async saveMissingSample({ kind, id }: ItemReference, sample: Sample | null): Promise<void> {
-    const document = this.getItemDocument(kind, id);
-    await this.firestore.runTransaction(async (transaction) => {
-      if ((await transaction.get(document)).get('sample') === undefined) transaction.update(document, { sample });
     });
   }
 

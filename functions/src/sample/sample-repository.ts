@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
@@ -25,7 +23,7 @@ export class SampleRepository {
 
   constructor(
     private readonly dependencies: Pick<ServerDependencies, 'firestore' | 'objectStore' | 'clock'>,
-    private readonly catalog: Pick<CatalogRepository, 'getItem' | 'saveMissingSample' | 'updateItems'>,
+    private readonly catalog: Pick<CatalogRepository, 'getItem' | 'updateItems'>,
   ) {}
 
   /** Returns the item as anyone may see it: `sample` is null unless its files can be fetched now. Throws a 404. */
@@ -48,14 +46,10 @@ export class SampleRepository {
   }
 
   private async storeSample(item: TitleOrCourse): Promise<TitleOrCourse> {
-    await this.catalog.saveMissingSample(item, await cutSample(this.dependencies.objectStore, item));
-    const cutItem = await this.catalog.getItem(item.id);
-    // A new revision makes every instance rebuild its search index, so an entry that is still right is left alone.
-    const isEntryRight =
-      isDeepStrictEqual(cutItem.sampleFormats, item.sampleFormats) &&
-      cutItem.sampleSectionIndex === item.sampleSectionIndex;
-    if (!isEntryRight) await this.catalog.updateItems([item]);
-    return cutItem;
+    const sample = await cutSample(this.dependencies.objectStore, item);
+    // A version that was published during the cut has its own `sample`.
+    await this.catalog.updateItems([item], (stored) => (stored.sample === undefined ? { ...stored, sample } : stored));
+    return this.catalog.getItem(item.id);
   }
 
   /** Records the attempt before the work, so that neither other instances nor a crash can repeat it before `retryAt`. */
