@@ -58,10 +58,10 @@ export const HighlightCard = memo(function HighlightCard({
             </Text>
           </Row>
         ) : null}
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
-          {[titleName, highlight.chapterName].filter(Boolean).join(' · ')}
-        </Text>
       </Touchable>
+      <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.source}>
+        {[titleName, highlight.chapterName].filter(Boolean).join(' · ')}
+      </Text>
       {noteDraft !== '' && (
         <Row style={styles.draftLink}>
           <TextButton isSmall color="goldText" label="Finish your unsaved note" onPress={() => onEditNote(highlight)} />
@@ -106,6 +106,7 @@ export const HighlightCard = memo(function HighlightCard({
 const styles = StyleSheet.create({
   link: { minHeight: SIZES.touchTarget, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   colorBar: { width: SPACING.xs, borderRadius: RADII.round },
+  source: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   draftLink: { paddingHorizontal: SPACING.lg },
   footer: { padding: SPACING.xs, paddingLeft: SPACING.lg },
 });
