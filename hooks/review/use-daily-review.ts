@@ -7,7 +7,6 @@ import { type DailyReview, listCards, selectDailyReview } from '@/services/revie
 import { useKeyIdeas } from './use-key-ideas';
 import { useCurrentDate } from '../progress/use-current-date';
 import { type FirstSync, useFirstSync } from '../sync/use-first-sync';
-import { useRecords } from '../sync/use-records';
 
 /** While `isLoading` or `failure` is set, cards may be missing. */
 export type DailyReviewResult = DailyReview & Pick<FirstSync, 'isLoading' | 'failure'>;
@@ -16,10 +15,11 @@ export type DailyReviewResult = DailyReview & Pick<FirstSync, 'isLoading' | 'fai
 export function useDailyReview(): DailyReviewResult {
   const firstSync = useFirstSync();
   const { citations, isLoading, error, refetch } = useKeyIdeas();
-  const highlights = useRecords('highlight');
-  const reviewById = useStore(useServices().records.store, (state) => state.review);
+  const { records } = useServices();
+  const highlightById = useStore(records.store, (state) => state.highlight);
+  const reviewById = useStore(records.store, (state) => state.review);
   const currentDate = useCurrentDate();
-  const allCards = useMemo(() => listCards(citations, highlights), [citations, highlights]);
+  const allCards = useMemo(() => listCards(citations, highlightById), [citations, highlightById]);
   const review = useMemo(
     () => selectDailyReview(allCards, reviewById, currentDate),
     [allCards, reviewById, currentDate],

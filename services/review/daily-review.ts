@@ -21,30 +21,35 @@ export interface DailyReview {
   nextDate: LocalDate | null;
 }
 
+type HighlightById = ReadonlyMap<string, Highlight>;
+
 interface ScheduledCard {
   card: ReviewCard;
   schedule: ReviewSchedule;
 }
 
+/** Home and the review share the sorted cards until a highlight changes, which replaces the map that is their key. */
+const highlightCardsCache = new WeakMap<HighlightById, ReviewCard[]>();
+
+function listHighlightCards(highlightById: HighlightById): ReviewCard[] {
+  const cards =
+    highlightCardsCache.get(highlightById) ??
+    [...highlightById.values()]
+      .sort((left, right) => right.createdAt - left.createdAt || compareText(left.id, right.id))
+      .map((highlight): ReviewCard => ({ kind: 'highlight', id: highlight.id, itemId: highlight.titleId, highlight }));
+  highlightCardsCache.set(highlightById, cards);
+  return cards;
+}
+
 /** Returns the key ideas in the order of `citations`, and then the highlights, newest first. */
-export function listCards(citations: readonly IdeaCitation[], highlights: readonly Highlight[]): ReviewCard[] {
-  const newestFirst = [...highlights].sort(
-    (left, right) => right.createdAt - left.createdAt || compareText(left.id, right.id),
-  );
-  return [
-    ...citations.map((citation): ReviewCard => ({
-      kind: 'idea',
-      id: buildIdeaCardId(citation.titleId, citation.idea.id),
-      itemId: citation.titleId,
-      citation,
-    })),
-    ...newestFirst.map((highlight): ReviewCard => ({
-      kind: 'highlight',
-      id: highlight.id,
-      itemId: highlight.titleId,
-      highlight,
-    })),
-  ];
+export function listCards(citations: readonly IdeaCitation[], highlightById: HighlightById): ReviewCard[] {
+  const ideaCards = citations.map((citation): ReviewCard => ({
+    kind: 'idea',
+    id: buildIdeaCardId(citation.titleId, citation.idea.id),
+    itemId: citation.titleId,
+    citation,
+  }));
+  return ideaCards.concat(listHighlightCards(highlightById));
 }
 
 /** Unlike `localeCompare`, it gives the same order on every device. */

@@ -13,8 +13,9 @@ function selectReview({ ideaCount = 0, highlightCount = 0, reviews = [] as Revie
   const highlights = Array.from({ length: highlightCount }, (_, index) =>
     buildHighlight({ id: `h${index + 1}`, createdAt: 1000 - index }),
   );
+  const highlightById = new Map(highlights.reverse().map((highlight) => [highlight.id, highlight]));
   const reviewById = new Map(reviews.map((review) => [review.id, review]));
-  const review = selectDailyReview(listCards(citations, highlights.reverse()), reviewById, TODAY);
+  const review = selectDailyReview(listCards(citations, highlightById), reviewById, TODAY);
   return { ...review, cardIds: review.cards.map(({ id }) => id.replace('test-title:', '')) };
 }
 
