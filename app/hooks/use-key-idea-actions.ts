@@ -7,16 +7,10 @@ import type { Citation } from '@/domain/companion/companion';
 import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
 import { suggestFromIdea } from '@/services/practice/suggestions';
 
-import { type ContentTarget, useOpenContent } from './use-open-content';
+import { useOpenContent } from './use-open-content';
 import { useTryThis } from './use-try-this';
+import { convertCitationToTarget, navigateToContent } from '../navigation/content-target';
 import type { StackNavigation } from '../navigation/routes';
-
-function convertToContentTarget({ cfiRange, lessonId, startSec, contentVersion }: Citation): ContentTarget {
-  if (cfiRange !== null) return { format: 'ebook', params: { markedCfiRange: cfiRange, contentVersion } };
-  const params = { startSec: startSec ?? 0, isVisit: true };
-  if (lessonId === undefined) return { format: 'audio', params: { ...params, contentVersion } };
-  return { format: 'course', params: { ...params, lessonId } };
-}
 
 /** False for every passage of a section that the sample holds only in part. */
 function isInSample({ sample }: TitleOrCourse, { chapter }: Citation): boolean {
@@ -31,13 +25,11 @@ export function useKeyIdeaActions(item: TitleOrCourse): KeyIdeaActions {
   const sampleFormats = useSampleFormats()(item);
 
   function openPassage(citation: Citation): void {
-    const target = convertToContentTarget(citation);
+    const target = convertCitationToTarget(citation);
     const { format, params } = target;
     if (!sampleFormats.includes(format)) openContent(item, target);
-    else if (!isInSample(item, citation)) navigation.navigate('Plans', { ...params, itemId: item.id, format });
-    else if (format === 'ebook') navigation.navigate('Reader', { ...params, titleId: item.id, isSample: true });
-    else if (format === 'audio') navigation.navigate('Player', { ...params, titleId: item.id, isSample: true });
-    else navigation.navigate('Lesson', { ...params, courseId: item.id, isSample: true });
+    else if (isInSample(item, citation)) navigateToContent(navigation, item.id, target, { isSample: true });
+    else navigation.navigate('Plans', { ...params, itemId: item.id, format });
   }
 
   return {

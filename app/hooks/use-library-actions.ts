@@ -9,8 +9,9 @@ import { getErrorMessage } from '@/services/api/error-messages';
 
 import { useDownloadActions } from './use-download-actions';
 import { useItemActions } from './use-item-actions';
-import { type ContentTarget, useOpenContent } from './use-open-content';
+import { useOpenContent } from './use-open-content';
 import { useResumeItem } from './use-resume-item';
+import type { ContentTarget } from '../navigation/content-target';
 import type { TabScreenProps } from '../navigation/routes';
 
 function getBookmarkTarget({ itemType, itemId, position, contentVersion }: Bookmark): ContentTarget {

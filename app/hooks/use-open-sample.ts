@@ -4,6 +4,7 @@ import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { SampleFormat } from '@/domain/sample/sample';
 import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
 
+import { type ContentTarget, navigateToContent } from '../navigation/content-target';
 import type { StackNavigation } from '../navigation/routes';
 
 /** A course needs its `lessonId`. */
@@ -13,8 +14,10 @@ export function navigateToSample(
   format: SampleFormat | undefined,
   lessonId?: string,
 ): void {
-  if (lessonId) navigation.navigate('Lesson', { courseId: itemId, lessonId, isSample: true });
-  else navigation.navigate(format === 'audio' ? 'Player' : 'Reader', { titleId: itemId, isSample: true });
+  const target: ContentTarget = lessonId
+    ? { format: 'course', params: { lessonId } }
+    : { format: format === 'audio' ? 'audio' : 'ebook' };
+  navigateToContent(navigation, itemId, target, { isSample: true });
 }
 
 /** Resumes an item's sample, without an account. `format` defaults to the first one of `useSampleFormats`. */

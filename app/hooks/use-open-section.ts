@@ -5,8 +5,9 @@ import { getTextFormat } from '@/domain/catalog/sections';
 import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
 import { isSectionFree } from '@/services/sample/sample-sections';
 
-import { type ContentTarget, useOpenContent } from './use-open-content';
+import { useOpenContent } from './use-open-content';
 import { navigateToSample } from './use-open-sample';
+import type { ContentTarget } from '../navigation/content-target';
 import type { StackNavigation } from '../navigation/routes';
 
 function convertToContentTarget({ item: { contentVersion }, section: { target } }: SectionResult): ContentTarget {

@@ -22,6 +22,7 @@ import { useUsage } from '@/hooks/companion/use-usage';
 
 import { useItemActions } from '../hooks/use-item-actions';
 import { useOpenContent } from '../hooks/use-open-content';
+import { convertCitationToTarget } from '../navigation/content-target';
 import type { TabScreenProps } from '../navigation/routes';
 
 type CompanionScreenProps = TabScreenProps<'Companion'>;
@@ -31,13 +32,9 @@ function useNavigationActions(navigation: CompanionScreenProps['navigation']): N
   const openContent = useOpenContent();
   return {
     onOpenItem: useItemActions().onOpenItem,
-    onRead: (title, markedCfiRange, contentVersion) =>
-      openContent(title, { format: 'ebook', params: { markedCfiRange, contentVersion } }),
-    onListen(item, { lessonId, startSec, contentVersion }) {
-      const params = { startSec: startSec ?? 0, isVisit: true };
-      if (lessonId === undefined) openContent(item, { format: 'audio', params: { ...params, contentVersion } });
-      else openContent(item, { format: 'course', params: { ...params, lessonId } });
-    },
+    onRead: (title, cfiRange, contentVersion) =>
+      openContent(title, convertCitationToTarget({ cfiRange, contentVersion })),
+    onListen: (item, citation) => openContent(item, convertCitationToTarget({ ...citation, cfiRange: null })),
     onUnlock: (item) => navigation.navigate('Plans', { itemId: item.id, format: getTextFormat(item) }),
     onPathAdopted: () => navigation.navigate('Pathway'),
   };

@@ -74,7 +74,6 @@ export class FakeServer {
       outlines: { loadOutlines: async () => new Map(this.items.map((item) => [item.id, createOutline(item, null)])) },
       catalog: {
         loadIndex,
-        loadIndexWithItem: loadIndex,
         findAuthor: async (authorId: string) => this.authors.find(({ id }) => id === authorId) ?? null,
       },
     };

@@ -67,11 +67,6 @@ export class CatalogRepository {
     return this.readIndex();
   }
 
-  /** Reads nothing when the index in memory has `itemId`, so the result is as recent as the last `loadIndex` call. */
-  async loadIndexWithItem(itemId: string): Promise<CatalogIndex> {
-    return this.index.getEntries([itemId]).length > 0 ? this.index : this.loadIndex();
-  }
-
   /** Returns null when no item of that kind has the ID. */
   async findItem<Kind extends TitleOrCourse['kind']>(
     kind: Kind,

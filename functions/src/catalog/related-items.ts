@@ -10,7 +10,7 @@ const MAX_RELATED_ITEM_COUNT = 8;
 const WEIGHTS = { situations: 3, topics: 2, authors: 1 };
 
 interface RelatedItemSources {
-  catalog: Pick<CatalogRepository, 'loadIndexWithItem'>;
+  catalog: Pick<CatalogRepository, 'loadIndex'>;
   outlines: Pick<OutlineRepository, 'loadOutlines'>;
 }
 
@@ -20,7 +20,7 @@ function calculateSharedRatio(values: readonly string[], otherValues: readonly s
 }
 
 /** Returns the `candidates` that share the most with `item`. Equal scores keep the order of `candidates`. */
-export function selectRelatedItems(
+function selectRelatedItems(
   item: CatalogEntry,
   candidates: readonly CatalogEntry[],
   outlines: OutlineMap,
@@ -45,7 +45,7 @@ export function selectRelatedItems(
 
 export function createRelatedItemsRoute({ catalog, outlines }: RelatedItemSources): Route {
   return createRoute(listRelatedItemsEndpoint, async ({ params: { itemId } }) => {
-    const index = await catalog.loadIndexWithItem(itemId);
+    const index = await catalog.loadIndex();
     const [item] = index.getEntries([itemId]);
     if (!item) throw new ApiError(404, 'not_found', `no title or course has itemId "${itemId}"`);
     return { items: selectRelatedItems(item, index.listedEntries, await outlines.loadOutlines(index)) };
