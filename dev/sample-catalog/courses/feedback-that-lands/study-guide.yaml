@@ -44,7 +44,8 @@ sections:
       Before giving feedback, check that the person knew what you wanted and was able to do it, and that the lapse has a
       real cost.
     situations: [distracted-report]
-    relatedSituations: [unclear-expectations, careless-work, train-junior, word-complaint, underperformer]
+    relatedSituations:
+      [unclear-expectations, careless-work, train-junior, word-complaint, underperformer, unclear-brief]
     ideas:
       - id: check-that-you-said-it
         key: true
@@ -61,7 +62,7 @@ sections:
           Recall when you stated the standard. If you cannot, state it this week with the reason.
         question: >-
           You are about to criticise someone for missing a standard you never stated. What do you do?
-        situations: [unclear-expectations, underperformer, distracted-report]
+        situations: [unclear-expectations, underperformer, distracted-report, unclear-brief]
       - id: imagine-your-best-person
         headline: Picture your best person there
         explanation: >-

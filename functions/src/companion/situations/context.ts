@@ -3,6 +3,7 @@ import { calculateSum } from '@/domain/common/math';
 import type { Classification } from './situation-model';
 import { findSituation, FOLLOW_UP_CLASS_ID } from './taxonomy';
 
+// Both weights are a compromise, chosen by hand, between held-out follow-ups that keep the topic and that change it.
 /** The prior weight of a class that is unrelated to the previous message. It lets a clear message change the topic. */
 const UNRELATED_WEIGHT = 0.02;
 /** The weight that a situation passes to those of its group and of its `nextIds`. */

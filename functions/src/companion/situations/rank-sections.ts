@@ -6,7 +6,7 @@ import { findSituation, type Situation, SITUATIONS } from './taxonomy';
 // The weights and thresholds come from held-out training messages and the sample catalog's tags.
 const RELATED_TAG_WEIGHT = 0.5;
 const COVERAGE_THRESHOLD = { base: 0.03, slope: 0.9, maximum: 0.68 };
-/** The chance that a section helps with a situation that it is mainly about. */
+/** The assumed chance that a section helps with its main situation. From 0.7 to 1 did alike on held-out messages. */
 const HELP_PROBABILITY = 0.8;
 /** At this probability or above, the first situation was the labelled one for 90% of those messages. */
 export const CONFIDENT_PROBABILITY = 0.6;
@@ -83,14 +83,29 @@ export function calculateNovelty(
   return calculateScore(remaining, section) / calculateScore(classification, section);
 }
 
-/** Greedily selects the `maxCount` of `candidates` that make it most probable that at least one of them helps. */
-export function selectCoveringSections<Section extends TaggedSection>(
-  classification: Classification,
-  candidates: readonly RankedSection<Section>[],
+/** Keeps the first `maxCount` of `rankedSections` for each `situationId`. */
+function limitPerSituation<Section>(
+  rankedSections: readonly RankedSection<Section>[],
   maxCount: number,
 ): RankedSection<Section>[] {
+  const countById = new Map<string, number>();
+  return rankedSections.filter(({ situationId }) => {
+    const count = countById.get(situationId) ?? 0;
+    countById.set(situationId, count + 1);
+    return count < maxCount;
+  });
+}
+
+/** Greedily selects the `maxCount` of `rankedSections` that make it most probable that at least one of them helps. */
+export function selectCoveringSections<Section extends TaggedSection>(
+  classification: Classification,
+  rankedSections: readonly RankedSection<Section>[],
+  maxCount: number,
+): RankedSection<Section>[] {
+  // The limit keeps the rescoring independent of the size of the catalog.
+  const candidates = limitPerSituation(rankedSections, maxCount);
   const best = findMinimum(candidates, ({ section }) => -calculateScore(classification, section));
-  if (!best || maxCount === 0) return [];
+  if (!best) return [];
   const otherCandidates = candidates.filter((candidate) => candidate !== best);
   return [
     best,

@@ -4,7 +4,10 @@ import { rankSituations } from './rank-sections';
 import type { Classification } from './situation-model';
 import { findSituation, type Situation } from './taxonomy';
 
-/** Far below one half, because a management tip in reply to such a message is the worse error. */
+/**
+ * Far below one half, because a management tip in reply to such a message is the worse error. In
+ * cross-validation it finds 85% of such messages and refers 1% of the others.
+ */
 const MIN_SAFETY_PROBABILITY = 0.12;
 
 /** Wording that counts whatever else the message says. In a long story, the classifier can follow the other topics. */

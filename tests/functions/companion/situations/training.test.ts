@@ -6,6 +6,7 @@ import {
   OFF_TOPIC_CLASS_ID,
   SITUATIONS,
 } from '@/functions/src/companion/situations/taxonomy';
+import { augmentWithBackgrounds } from '@/functions/training/backgrounds';
 import { calculateInputHash, trainSituationModel } from '@/functions/training/train-situation-model';
 import { readTrainingMessages } from '@/functions/training/training-messages';
 
@@ -48,4 +49,16 @@ test('a trained model prefers the class with the nearer embedding when no term i
   );
 
   expect(model.classifyText('huddle', [[0.2, 0.8]]).get('standup')).toBeGreaterThan(0.7);
+});
+
+describe('augmentWithBackgrounds', () => {
+  test('adds a copy of a story with background sentences', () => {
+    const story = 'He is late again today. '.repeat(4).trim();
+
+    expect(augmentWithBackgrounds([story])).toEqual([story, expect.stringContaining('today. We are a bootstrapped')]);
+  });
+
+  test('adds no copy of a short message', () => {
+    expect(augmentWithBackgrounds(['He is late.'])).toEqual(['He is late.']);
+  });
 });
