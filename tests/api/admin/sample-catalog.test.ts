@@ -55,6 +55,7 @@ describe('the sample storefront', () => {
   test.each([
     ['difficult conversation', 'hard-conversation'],
     ['delegation', 'doing-it-all'],
+    ['I do everything myself', 'doing-it-all'],
     ['indecisive', 'stuck-decision'],
     ['too many meetings', 'no-time-to-think'],
     ['new manager', 'newly-in-charge'],
