@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useOpenCommitmentSheet } from '@/contexts/CommitmentSheetContext';
 import type { Course, Lesson } from '@/domain/catalog/catalog';
+import { listSections } from '@/domain/catalog/sections';
 import { useCourseProgress } from '@/hooks/course/use-course-progress';
 import { useLessonCompletion } from '@/hooks/course/use-lesson-completion';
 import { useItemSuggestion } from '@/hooks/practice/use-item-suggestion';
@@ -29,7 +30,8 @@ export function LessonCompletion({ course, lesson, onOpenLesson, onOpenCourse }:
   const { markAsComplete, markAsUnfinished } = useLessonCompletion(createLessonSource(course, lesson));
   const isComplete = completedAt !== null;
   const [isCelebrationDue, setIsCelebrationDue] = useState(!isComplete);
-  const { isLoading, getSuggestion } = useItemSuggestion(course, lesson);
+  const section = listSections(course)[course.lessons.indexOf(lesson)];
+  const { isLoading, getSuggestion } = useItemSuggestion(course, section);
   const openCommitmentSheet = useAccountAction('tryThis', useOpenCommitmentSheet());
   const isNarrowWindow = useIsNarrowWindow();
   const nextLesson = course.lessons[course.lessons.indexOf(lesson) + 1] ?? incompleteLesson;
