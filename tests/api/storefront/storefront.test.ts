@@ -17,7 +17,7 @@ situationPages:
   - id: too-busy
     name: Too busy to lead
     shortName: Too busy
-    situations: [do-it-myself]
+    situations: [do-it-myself, micromanaging]
     groups:
       - name: First
         steps:
@@ -178,7 +178,7 @@ describe('with a published storefront', () => {
   });
 
   test.each([
-    [{ text: 'do it myself' }, 'too-busy'],
+    [{ text: 'micromanaging' }, 'too-busy'],
     [{ text: 'busy' }, 'too-busy'],
     [{ text: 'busy', format: 'course' }, undefined],
     [{ text: 'salary bands' }, undefined],
