@@ -33,13 +33,15 @@ export class LinearModel {
   /** Returns, for each class, the product of `vector` and its weights, plus `biasFactor` times its bias. */
   calculateLogits(vector: SparseVector, biasFactor = 1): number[] {
     const { biases, weightStep } = this.stored;
-    return biases.map((bias, classIndex) => {
-      let product = 0;
-      for (const [featureIndex, value] of vector) {
-        product += value * (this.weights[featureIndex * biases.length + classIndex] ?? 0);
+    const classCount = biases.length;
+    const products = new Float64Array(classCount);
+    for (const [featureIndex, value] of vector) {
+      const offset = featureIndex * classCount;
+      for (let classIndex = 0; classIndex < classCount; classIndex += 1) {
+        products[classIndex] = (products[classIndex] ?? 0) + value * (this.weights[offset + classIndex] ?? 0);
       }
-      return weightStep * product + biasFactor * bias;
-    });
+    }
+    return biases.map((bias, classIndex) => weightStep * (products[classIndex] ?? 0) + biasFactor * bias);
   }
 }
 
