@@ -15,7 +15,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** Holds a label of two lines. The columns are laid out separately, so all rows need the same fixed height. */
 const ROW_HEIGHT = 44;
-const LABEL_COLUMN_FLEX = 1.25;
+const LABEL_COLUMN_FLEX = 1.35;
 
 interface PlanTableProps {
   offers: readonly Offer[];

@@ -108,6 +108,17 @@ test.describe('committing', { tag: '@practice' }, () => {
     await expectCommitments(member).toMatchObject([{ action: GUIDE_ACTION, source: { itemId: 'say-the-hard-thing' } }]);
   });
 
+  test('from a title that is marked as finished', async ({ page }) => {
+    const member = await createMember({ plan: 'explorer' });
+    await launchAsMember(page, member, '/titles/hand-it-over');
+    await getButton(page, 'Mark as finished').click();
+
+    await pressSlowly(page, 'Try an idea');
+    await pressSlowly(page, 'Commit for tomorrow');
+
+    await expectCommitments(member).toMatchObject([{ action: GUIDE_ACTION, source: { itemId: 'hand-it-over' } }]);
+  });
+
   test('from the end of an audiobook', async ({ page }) => {
     const member = await createMember({ plan: 'strategist' });
     await launchAsMember(page, member, '/titles/steady-under-load');
