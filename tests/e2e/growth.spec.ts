@@ -36,8 +36,9 @@ test('finishing the last step shows what was tried', { tag: '@practice' }, async
   await launchAsMember(page, member, '/titles/hand-it-over');
   await getButton(page, 'Mark as finished').click();
   await getButton(page, 'Mark as unfinished').waitFor();
+  await getButton(page, 'Back').click();
 
-  await page.goto('/pathway');
+  await selectTab(page, 'Pathway');
 
   await expect(getHeading(page, 'Season complete')).toBeVisible();
   await expect(page.getByText('Hand over the rota.')).toBeVisible();
