@@ -8,7 +8,7 @@ import { isContentWord, isRequestWord, splitSearchWords } from '../catalog/searc
 import { getTerm } from '../companion/language/terms';
 
 /** The least total probability of a page's `situations`. A query that consists of words of its names adds 1. */
-const MIN_SCORE = 0.4;
+const MIN_SCORE = 0.5;
 
 /** Returns the page that best matches the search `text`, if any does. */
 export function matchSituationPage(

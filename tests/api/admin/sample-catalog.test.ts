@@ -65,6 +65,7 @@ describe('the sample storefront', () => {
     ['Imani Thornbury', undefined],
     ['small promises', undefined],
     ['fundraising', undefined],
+    ['resume tips', undefined],
   ])('the search "%s" offers the page %s', async (text, expectedId) => {
     const { situationPage } = await editor.server.sendRequest(searchCatalogEndpoint, { query: { text } });
 

@@ -17,7 +17,7 @@ situationPages:
   - id: too-busy
     name: Too busy to lead
     shortName: Too busy
-    situations: [do-it-myself, micromanaging]
+    situations: [do-it-myself]
     groups:
       - name: First
         steps:
@@ -178,7 +178,7 @@ describe('with a published storefront', () => {
   });
 
   test.each([
-    [{ text: 'micromanaging' }, 'too-busy'],
+    [{ text: 'I do everything myself' }, 'too-busy'],
     [{ text: 'busy' }, 'too-busy'],
     [{ text: 'busy', format: 'course' }, undefined],
     [{ text: 'salary bands' }, undefined],

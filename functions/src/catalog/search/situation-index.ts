@@ -9,7 +9,7 @@ const MIN_PROBABILITY = 0.03;
 /** A section needs this share of the best section's score. */
 const MIN_SCORE_SHARE = 0.4;
 /** From this probability of one class, a query that the catalog does not cover is about something else. */
-const OTHER_SUBJECT_PROBABILITY = 0.3;
+const OTHER_SUBJECT_PROBABILITY = 0.5;
 
 export interface SituationMatch {
   /** Empty unless the catalog's guides cover the query's situation. */
