@@ -53,7 +53,7 @@ export function SeasonEndCard({ pathway, status, actions, onStartAssessment }: S
   return (
     <Card gap="xl">
       <Column gap="md">
-        {isComplete && <Celebration />}
+        {isComplete && <Celebration isSilent />}
         <Text role="heading" variant="title" align="center">
           {isComplete ? 'Season complete' : 'No steps left'}
         </Text>

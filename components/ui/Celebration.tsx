@@ -21,8 +21,14 @@ const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => {
   return { cx: SIZE / 2 + distance * Math.cos(angle), cy: SIZE / 2 + distance * Math.sin(angle), isOuter };
 });
 
+interface CelebrationProps {
+  icon?: IconName;
+  /** Omits the haptic, for a lasting state whose screen is mounted again at each launch. */
+  isSilent?: boolean;
+}
+
 /** The emblem for a finished title, course, season or purchase: it bursts once, with a success haptic. */
-export function Celebration({ icon = 'trophy' }: { icon?: IconName }): ReactElement {
+export function Celebration({ icon = 'trophy', isSilent }: CelebrationProps): ReactElement {
   const palette = usePalette();
   const progress = useEntranceProgress(DURATIONS_MS.celebration);
   const particlesStyle = useAnimatedStyle(() => ({
@@ -33,7 +39,9 @@ export function Celebration({ icon = 'trophy' }: { icon?: IconName }): ReactElem
     transform: [{ scale: interpolate(progress.get(), [0, 0.7, 1], [0.5, 1.12, 1]) }],
   }));
 
-  useEffect(playSuccessHaptic, []);
+  useEffect(() => {
+    if (!isSilent) playSuccessHaptic();
+  }, [isSilent]);
 
   return (
     <View aria-hidden style={styles.container}>

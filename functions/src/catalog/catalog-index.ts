@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { catalogItemSchema } from '@/domain/catalog/catalog';
 import type { CatalogFilters, Facet } from '@/domain/catalog/catalog-endpoints';
+import { listMainFormats } from '@/domain/catalog/item-formats';
 
 export const catalogEntrySchema = catalogItemSchema.extend({
   contentVersion: z.string(),
@@ -9,9 +10,8 @@ export const catalogEntrySchema = catalogItemSchema.extend({
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 
 export function matchesFilters(entry: CatalogEntry, { format, topic, authorId }: CatalogFilters): boolean {
-  const hasFormat = { ebook: entry.hasEbook, audio: entry.hasAudio, course: entry.kind === 'course' };
   return (
-    (!format || hasFormat[format]) &&
+    (!format || listMainFormats(entry).includes(format)) &&
     (!topic || entry.topics.includes(topic)) &&
     (!authorId || entry.authors.some((author) => author.id === authorId))
   );
