@@ -15,7 +15,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** Holds a label of two lines. The columns are laid out separately, so all rows need the same fixed height. */
 const ROW_HEIGHT = 44;
-const LABEL_COLUMN_FLEX = 1.35;
+const LABEL_COLUMN_FLEX = 1.25;
 
 interface PlanTableProps {
   offers: readonly Offer[];
@@ -87,7 +87,7 @@ export function PlanTable({ offers, selectedOffer, onSelect }: PlanTableProps): 
     <Row align="stretch">
       <Column aria-hidden justify="flex-end" style={styles.labels}>
         {offers[0]?.features.map(({ label }) => (
-          <View key={label} style={rowStyle}>
+          <View key={label} style={[rowStyle, styles.label]}>
             <Text variant={labelVariant} color="secondaryText">
               {label}
             </Text>
@@ -101,6 +101,7 @@ export function PlanTable({ offers, selectedOffer, onSelect }: PlanTableProps): 
 
 const useStyles = createStylesHook((palette) => ({
   labels: { flex: LABEL_COLUMN_FLEX },
+  label: { paddingRight: SPACING.sm },
   column: { flex: 1 },
   selection: {
     position: 'absolute',
