@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { createStore } from 'zustand/vanilla';
 
 import { FakePushService } from '@/dev/push.fake';
@@ -23,6 +21,14 @@ import { MemoryStorage } from './memory-storage';
 
 const runningDevices = new Set<TestDevice>();
 afterEach(() => runningDevices.forEach((device) => device.killApp()));
+
+let idCount = 0;
+
+/** IDs break ties between equal timestamps, which the fake clock makes common, so random ones would make results vary. */
+function createSequentialId() {
+  idCount += 1;
+  return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
+}
 
 /** A phone that runs the real services on in-memory adapters. Its storage survives `killApp` and `launchApp`. */
 export class TestDevice {
@@ -92,7 +98,7 @@ export class TestDevice {
       audioEngine: this.audioEngine,
       auth: this.auth,
       clock: { getNowMs: () => this.server.clock.getNowMs() + this.clockSkewMs },
-      createId: randomUUID,
+      createId: createSequentialId,
       deviceStatus: this.status,
       createBillingService: this.billing.createBillingService,
       createMediaStore,

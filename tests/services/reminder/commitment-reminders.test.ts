@@ -43,6 +43,7 @@ test.each<[string, Partial<Commitment>]>([
 test('follows a new date from another device', async () => {
   await flushPromises();
   const otherDevice = await new TestDevice(device.server).launchApp();
+  device.server.clock.advanceTime(1000);
   otherDevice.services.records.updateRecord(COMMITMENT, { localDate: '2027-03-05' });
   await flushPromises();
 
