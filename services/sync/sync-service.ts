@@ -148,7 +148,9 @@ export class SyncService {
     }
 
     serverClock.updateOffset(response.serverTime, this.lastSentAt);
-    await table.saveRows(reconcileRows(table, records, response, serverClock.getOffsetMs()));
+    // A lower offset could date a refused write before the one that it replaced, which would then win.
+    const maxOffsetMs = response.serverTime - this.lastSentAt;
+    await table.saveRows(reconcileRows(table, records, response, maxOffsetMs));
     await table.saveSyncState({ cursor: response.cursor, isFirstSyncDone: isFirstSyncDone || !response.hasMore });
     if (!isFirstSyncDone && !response.hasMore) this.state.setState({ firstSync: 'done', error: null });
 

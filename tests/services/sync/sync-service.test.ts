@@ -156,6 +156,23 @@ describe('a device whose clock is one hour fast saves 30%, and another saves 35%
   });
 });
 
+test('a write after the clock is set forward wins over the previous one, although the response is slow', async () => {
+  savePercent(deviceA, 30);
+  await syncDevices(deviceA);
+  server.setHandler(syncEndpoint, async ({ uid, body }) => {
+    const response = await syncRecords(server.getSyncStore(uid), body, server.clock.getNowMs());
+    server.clock.advanceTime(2000);
+    return response;
+  });
+  server.clock.advanceTime(1000);
+  deviceA.clockSkewMs = MINUTE_MS;
+
+  savePercent(deviceA, 35);
+  await syncDevices(deviceA);
+
+  expect(server.getSyncStore().getRecords('progress')).toMatchObject([{ percent: 35 }]);
+});
+
 test('a highlight deleted on one device is not restored by a later offline edit on another', async () => {
   server.getSyncStore().saveRecords([buildHighlight()]);
   await syncDevices(deviceA, deviceB);
