@@ -6,9 +6,12 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Holds the press for long enough that it is not the second tap of a double tap on the previous button. */
+/**
+ * Holds the press for long enough that it is not the second tap of a double tap on the previous button. The factor
+ * covers `page.clock`, whose `timeStamp` can lag behind real time.
+ */
 export function pressSlowly(page: Page, name: string | RegExp) {
-  return getButton(page, name).click({ delay: DOUBLE_TAP_INTERVAL_MS });
+  return getButton(page, name).click({ delay: 2 * DOUBLE_TAP_INTERVAL_MS });
 }
 
 export function getHeading(page: Page, name: string | RegExp) {
