@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 
+import { Mutex } from 'async-mutex';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { LRUCache } from 'lru-cache';
 
 import { ApiError } from '@/domain/api/api-error';
 import type { EndTimes } from '@/domain/billing/end-times';
@@ -37,11 +39,13 @@ function getRecordId(store: string, transactionId: string): string {
 
 /** Stores transactions, and keeps the grants in `users/{uid}` equal to what those transactions give. */
 export class TransactionRepository {
+  private readonly mutexByRecordId = new LRUCache<string, Mutex>({ max: 1000, memoMethod: () => new Mutex() });
+
   constructor(private readonly firestore: Firestore) {}
 
   /** Applies a webhook's event. Returns null, having written nothing, when the transaction belongs to no account. */
   saveEvent(store: string, event: StoreEvent): Promise<TransactionRecord | null> {
-    return this.firestore.runTransaction(async (transaction) => {
+    return this.runQueuedTransaction(getRecordId(store, event.transactionId), async (transaction) => {
       const change = await this.prepareChange(transaction, store, event);
       return change.ownerUid ? this.writeChange(transaction, change, change.ownerUid) : null;
     });
@@ -49,7 +53,7 @@ export class TransactionRepository {
 
   /** Applies the event of a receipt that `uid` submitted. Throws a 409 when the transaction is another account's. */
   claimEvent(uid: string, store: string, event: StoreEvent): Promise<TransactionState> {
-    return this.firestore.runTransaction(async (transaction) => {
+    return this.runQueuedTransaction(getRecordId(store, event.transactionId), async (transaction) => {
       const change = await this.prepareChange(transaction, store, event);
       if ((change.ownerUid ?? uid) === uid) return this.writeChange(transaction, change, uid);
 
@@ -63,11 +67,19 @@ export class TransactionRepository {
   /** Sets `notifiedOutcome` only if it still has the value in `record`, and returns whether it did. */
   swapNotifiedOutcome(record: TransactionRecord, notifiedOutcome: string | null): Promise<boolean> {
     const document = getRecordCollection(this.firestore, record.userId).doc(record.id);
-    return this.firestore.runTransaction(async (transaction) => {
+    return this.runQueuedTransaction(record.id, async (transaction) => {
       const isUnchanged = (await transaction.get(document)).get('notifiedOutcome') === record.notifiedOutcome;
       if (isUnchanged) transaction.update(document, { notifiedOutcome });
       return isUnchanged;
     });
+  }
+
+  /** A receipt and its webhook arrive together and would time out on each other's locks, so they queue by `recordId`. */
+  private runQueuedTransaction<Result>(
+    recordId: string,
+    update: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.mutexByRecordId.memo(recordId).runExclusive(() => this.firestore.runTransaction(update));
   }
 
   private async findTokenUid(transaction: Transaction, { accountToken }: StoreEvent): Promise<string | undefined> {
