@@ -13,16 +13,16 @@ const ALLOWED_IMPORTS = {
   domain: [],
   epub: ['domain'],
   reader: ['epub', 'domain'],
-  functions: ['epub', 'domain'],
-  admin: ['epub', 'domain'],
+  publishing: ['epub', 'domain'],
+  functions: ['publishing', 'epub', 'domain'],
+  admin: ['publishing', 'epub', 'domain'],
+  'admin-site': ['constants', 'domain'],
 };
 const DIRECTORIES = [...Object.keys(ALLOWED_IMPORTS), 'dev', 'tests', 'benchmarks'];
 
 const EXCEPTIONS_BY_SOURCE = {
   // The app loads the bundled reader page as a string.
   reader: ['generated'],
-  // A dry run checks a study guide's situations without a server.
-  functions: ['src/companion/situations/taxonomy.ts'],
 };
 
 const importZones = Object.entries(ALLOWED_IMPORTS).flatMap(([target, allowedDirectories]) =>

@@ -66,7 +66,17 @@ module.exports = {
   // The default leaves one core unused, which halves the speed of a two-core machine.
   maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
-    createNodeProject('unit', ['admin', 'constants', 'dev', 'domain', 'epub', 'functions', 'reader', 'services']),
+    createNodeProject('unit', [
+      'admin',
+      'constants',
+      'dev',
+      'domain',
+      'epub',
+      'functions',
+      'publishing',
+      'reader',
+      'services',
+    ]),
     createPlatformProject('ios'),
     createPlatformProject('android'),
     createNodeProject('api', ['api', 'firestore-rules']),

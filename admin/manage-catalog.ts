@@ -6,9 +6,9 @@ import {
 } from '@/domain/admin/admin-endpoints';
 import { formatAuthorNames } from '@/domain/catalog/catalog';
 import { listReportsEndpoint } from '@/domain/companion/companion-endpoints';
-import { SITUATIONS } from '@/functions/src/companion/situations/taxonomy';
+import { SITUATIONS } from '@/domain/situations/taxonomy';
+import { AdminClient } from '@/publishing/admin-client';
 
-import { AdminClient } from './command/admin-client';
 import { runCommand } from './command/run-command';
 import { signInEditor } from './command/sign-in-editor';
 

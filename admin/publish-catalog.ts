@@ -1,12 +1,13 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { AdminClient } from './command/admin-client';
+import { AdminClient } from '@/publishing/admin-client';
+import { publishSources } from '@/publishing/pipeline/publish-sources';
+import { formatResult, formatSummary } from '@/publishing/pipeline/report';
+import { findSources } from '@/publishing/sources/find-sources';
+
 import { runCommand } from './command/run-command';
 import { signInEditor } from './command/sign-in-editor';
-import { publishSources } from './publishing/publish-sources';
-import { formatResult, formatSummary } from './publishing/report';
-import { findSources } from './sources/find-sources';
 
 const USAGE = `Usage: npm run publish:catalog -- [--dry-run] [--force] <path>...
 

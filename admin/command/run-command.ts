@@ -1,6 +1,4 @@
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
+import { getErrorMessage } from '@/domain/common/error-message';
 
 /** Runs a command's main function. An error becomes its message on stderr and exit code 1. */
 export function runCommand(runMain: () => Promise<void>): void {

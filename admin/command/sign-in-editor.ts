@@ -2,8 +2,9 @@ import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { z } from 'zod';
 
-import type { AdminConnection } from './admin-client';
-import { getErrorMessage } from './run-command';
+import { getErrorMessage } from '@/domain/common/error-message';
+import type { AdminConnection } from '@/publishing/admin-client';
+
 import { loadSettings } from './settings';
 
 const editorSettingsSchema = z.object({

@@ -2,11 +2,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { AdminClient } from '@/admin/command/admin-client';
-import { publishSources } from '@/admin/publishing/publish-sources';
-import { formatSummary } from '@/admin/publishing/report';
-import { findSources } from '@/admin/sources/find-sources';
 import { getStorefrontDefinitionEndpoint } from '@/domain/storefront/storefront-endpoints';
+import { AdminClient } from '@/publishing/admin-client';
+import { publishSources } from '@/publishing/pipeline/publish-sources';
+import { formatSummary } from '@/publishing/pipeline/report';
+import { findSources } from '@/publishing/sources/find-sources';
 
 import { requestIdToken } from './create-login';
 import { getDevUrls } from '../addresses';

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseWebVtt } from '@/admin/sources/transcripts';
 import { buildSampleCatalog } from '@/dev/sample-catalog/build-sample-catalog';
 import { syncMapSchema, type TimedSentence } from '@/domain/media/timed-text';
 import { readEpub } from '@/epub/read-epub';
+import { parseWebVtt } from '@/publishing/sources/transcripts';
 import { createTestEditor } from '@/tests/api/support/test-editor';
 import { buildCourseFiles, type EditorFiles, writeEditorFiles } from '@/tests/support/editor-files';
 

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { alignBook } from '@/admin/alignment/align-book';
-import { alignTranscript } from '@/admin/alignment/align-transcript';
-import { runFfmpeg } from '@/admin/audio/ffmpeg';
+import { alignBook } from '@/publishing/alignment/align-book';
+import { alignTranscript } from '@/publishing/alignment/align-transcript';
+import { runFfmpeg } from '@/publishing/audio/ffmpeg';
 import { writeEditorFiles } from '@/tests/support/editor-files';
 import {
   buildNarration,

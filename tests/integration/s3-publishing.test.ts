@@ -1,7 +1,7 @@
-import type { SourceResult } from '@/admin/publishing/publish-sources';
 import { parseSettings } from '@/domain/common/validation';
 import { readEpub } from '@/epub/read-epub';
 import { createS3ObjectStore, s3SettingsSchema } from '@/functions/src/storage/s3-object-store';
+import type { SourceResult } from '@/publishing/pipeline/publish-sources';
 import { createTestEditor, type TestEditor } from '@/tests/api/support/test-editor';
 import { createTestServer } from '@/tests/api/support/test-server';
 import { buildPng, SILENT_M4A } from '@/tests/support/editor-files';

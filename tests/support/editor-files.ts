@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { type PublishOptions, publishSources } from '@/admin/publishing/publish-sources';
-import { findSources } from '@/admin/sources/find-sources';
+import { type PublishOptions, publishSources } from '@/publishing/pipeline/publish-sources';
+import { findSources } from '@/publishing/sources/find-sources';
 
 /** File contents by relative path. */
 export type EditorFiles = Record<string, string | Uint8Array>;

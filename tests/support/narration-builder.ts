@@ -1,5 +1,5 @@
-import { synthesizeSpeech } from '@/admin/alignment/flite';
-import { SAMPLE_RATE_HZ } from '@/admin/alignment/mel-spectrum';
+import { synthesizeSpeech } from '@/publishing/alignment/flite';
+import { SAMPLE_RATE_HZ } from '@/publishing/alignment/mel-spectrum';
 
 export const FRONT_MATTER = [
   'Copyright 2027 by Harbour Press.',

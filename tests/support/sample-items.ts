@@ -2,9 +2,6 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { courseYamlSchema } from '@/admin/sources/metadata-schemas';
-import { readYamlFile, TEXT_SCALARS } from '@/admin/sources/read-yaml';
-import { parseWebVtt } from '@/admin/sources/transcripts';
 import { AUDIO_ONLY_TITLE_IDS, buildSampleEpub } from '@/dev/sample-catalog/build-sample-catalog';
 import { readChapters } from '@/dev/sample-catalog/manuscript';
 import { getNarrationDirectory, joinNarrations, readNarrations } from '@/dev/sample-catalog/narration';
@@ -15,11 +12,14 @@ import { listSections } from '@/domain/catalog/sections';
 import { parseGuideFile } from '@/domain/guide/guide-file';
 import { createAudiobookText, createCourseText, type QuotableText } from '@/domain/guide/quotable-text';
 import { GUIDE_FILE_NAME } from '@/domain/guide/study-guide';
+import { SITUATIONS } from '@/domain/situations/taxonomy';
 import { createBookText } from '@/epub/book-text';
 import { readEpub } from '@/epub/read-epub';
 import { createOutline, type ItemOutline } from '@/functions/src/catalog/outline';
 import { createItemText, type ItemText } from '@/functions/src/companion/indexing/item-text';
-import { SITUATIONS } from '@/functions/src/companion/situations/taxonomy';
+import { courseYamlSchema } from '@/publishing/sources/metadata-schemas';
+import { readYamlFile, TEXT_SCALARS } from '@/publishing/sources/read-yaml';
+import { parseWebVtt } from '@/publishing/sources/transcripts';
 
 import { buildCourse, buildTitle } from './catalog-builders';
 

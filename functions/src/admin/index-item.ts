@@ -4,13 +4,13 @@ import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { AnchoredGuide } from '@/domain/guide/anchored-guide';
 import type { QuotableText } from '@/domain/guide/quotable-text';
 import type { StudyGuide } from '@/domain/guide/study-guide';
+import { SITUATIONS } from '@/domain/situations/taxonomy';
 import type { Book } from '@/epub/read-epub';
 
 import type { AdminContext } from './admin-context';
 import { calculateIndexVersion, getGuideKey } from '../companion/indexing/index-storage';
 import { createItemText } from '../companion/indexing/item-text';
 import { readPublishedGuide, readPublishedText } from '../companion/indexing/published-text';
-import { SITUATIONS } from '../companion/situations/taxonomy';
 
 export interface IndexResult {
   item: TitleOrCourse;

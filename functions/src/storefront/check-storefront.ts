@@ -2,11 +2,11 @@ import { ApiError } from '@/domain/api/api-error';
 import type { Section } from '@/domain/catalog/sections';
 import { describeUnknownSituation } from '@/domain/guide/check-guide';
 import { findMostSimilar } from '@/domain/guide/similarity';
+import { findSituation, SITUATIONS } from '@/domain/situations/taxonomy';
 import type { PageDefinition, StepDefinition, StorefrontDefinition } from '@/domain/storefront/storefront-definition';
 
 import { listStepDefinitions, type StoredStorefront, type StorefrontCatalog } from './resolve-storefront';
 import { createSectionReference, createStepId, findSectionsByName, formatSectionPath } from './step-sections';
-import { findSituation, SITUATIONS } from '../companion/situations/taxonomy';
 
 function checkItemId(itemId: string, { index }: StorefrontCatalog): string[] {
   if (index.getEntries([itemId]).length > 0) return [];

@@ -1,11 +1,11 @@
-import { publishSources, type SourceResult } from '@/admin/publishing/publish-sources';
-import { formatSummary } from '@/admin/publishing/report';
-import { findSources } from '@/admin/sources/find-sources';
 import { buildSampleCatalog } from '@/dev/sample-catalog/build-sample-catalog';
 import { publishSampleCatalog } from '@/dev/seed/publish-sample-catalog';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { formatPageDuration } from '@/domain/storefront/storefront';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
+import { publishSources, type SourceResult } from '@/publishing/pipeline/publish-sources';
+import { formatSummary } from '@/publishing/pipeline/report';
+import { findSources } from '@/publishing/sources/find-sources';
 import { isSectionFree } from '@/services/sample/sample-sections';
 import { writeEditorFiles } from '@/tests/support/editor-files';
 

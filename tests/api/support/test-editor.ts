@@ -1,9 +1,9 @@
-import { AdminClient } from '@/admin/command/admin-client';
 import type { FetchFunction } from '@/domain/api/endpoint-request';
 import { courseSchema, titleSchema } from '@/domain/catalog/catalog';
 import { getItemEndpoint, searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { createSampleUrlEndpoint } from '@/domain/sample/sample-files';
+import { AdminClient } from '@/publishing/admin-client';
 import { type EditorFiles, publishFiles } from '@/tests/support/editor-files';
 
 import { createTestServer, type TestMember } from './test-server';

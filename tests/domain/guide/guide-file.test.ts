@@ -1,7 +1,7 @@
 import { parseGuideFile } from '@/domain/guide/guide-file';
+import { SITUATIONS } from '@/domain/situations/taxonomy';
 import { createBookText } from '@/epub/book-text';
 import { readEpub } from '@/epub/read-epub';
-import { SITUATIONS } from '@/functions/src/companion/situations/taxonomy';
 import { buildChapter } from '@/tests/support/companion-books';
 import { buildEpub } from '@/tests/support/epub-builder';
 import { buildGuideFile, GUIDE_QUOTATIONS } from '@/tests/support/study-guide-builder';

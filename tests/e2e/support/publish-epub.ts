@@ -2,12 +2,12 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { publishSources } from '@/admin/publishing/publish-sources';
-import { findSources } from '@/admin/sources/find-sources';
 import { connectTestEditor } from '@/dev/seed/publish-sample-catalog';
 import { updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
 import { titleSchema } from '@/domain/catalog/catalog';
 import { getItemEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { publishSources } from '@/publishing/pipeline/publish-sources';
+import { findSources } from '@/publishing/sources/find-sources';
 
 import { sendApiRequest } from './members';
 

@@ -1,9 +1,9 @@
 import type { CatalogFilters } from '@/domain/catalog/catalog-endpoints';
+import { findSituation } from '@/domain/situations/taxonomy';
 import { CatalogIndex } from '@/functions/src/catalog/catalog-index';
 import { AuthorSearch } from '@/functions/src/catalog/search/author-search';
 import { CatalogSearch } from '@/functions/src/catalog/search/catalog-search';
 import subjects from '@/functions/src/catalog/search/subjects.json';
-import { findSituation } from '@/functions/src/companion/situations/taxonomy';
 import { loadSampleItems } from '@/tests/support/sample-items';
 
 let catalogSearch: CatalogSearch;

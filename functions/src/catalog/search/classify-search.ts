@@ -1,9 +1,10 @@
+import { SITUATIONS } from '@/domain/situations/taxonomy';
+
 import { joinSearchWords, splitSearchWords } from './search-words';
 import subjects from './subjects.json';
 import { STOP_WORDS } from '../../companion/language/terms';
 import { classifyQuery } from '../../companion/situations/classifier';
 import type { Classification } from '../../companion/situations/situation-model';
-import { SITUATIONS } from '../../companion/situations/taxonomy';
 
 /** The probability that a subject gets when it is the whole query. The classifier supplies the remainder. */
 const SUBJECT_PROBABILITY = 0.8;

@@ -5,11 +5,11 @@ import {
   type Reply,
   type SituationPrompt,
 } from '@/domain/companion/companion';
+import { findSituation, type Situation } from '@/domain/situations/taxonomy';
 
 import { type ParsedMessage, parseMessage } from './parse-message';
 import { splitWords } from '../language/terms';
 import { hasTopic, isContentWord } from '../retrieval/concepts';
-import { findSituation, type Situation } from '../situations/taxonomy';
 
 /** A member's message, with its reply if it has one. */
 interface Turn extends ParsedMessage {

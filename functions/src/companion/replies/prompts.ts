@@ -1,9 +1,9 @@
 import type { Prompt, SituationPrompt } from '@/domain/companion/companion';
+import { findSituation, type Situation } from '@/domain/situations/taxonomy';
 
 import { COMMON_SITUATION_IDS } from './common-situations';
 import type { SituationMatch } from '../retrieval/match-situation';
 import { rankSituations } from '../situations/rank-sections';
-import { findSituation, type Situation } from '../situations/taxonomy';
 
 export const MORE_PROMPT: Prompt = { text: 'Tell me more' };
 export const EXAMPLE_PROMPT: Prompt = { text: 'Show an example' };

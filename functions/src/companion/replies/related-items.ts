@@ -1,3 +1,5 @@
+import { findSituation } from '@/domain/situations/taxonomy';
+
 import { formatChapterName } from './chapters';
 import type { CompanionRequest } from './parse-request';
 import type { ReplyContext } from './reply-context';
@@ -8,7 +10,6 @@ import { calculateLabelCoverage, extractConcepts } from '../retrieval/concepts';
 import { listGuidedSections } from '../retrieval/guided-sections';
 import { findItemsForGoal } from '../retrieval/match-goal';
 import { isCovered, matchSituation, type SituationMatch } from '../retrieval/match-situation';
-import { findSituation } from '../situations/taxonomy';
 
 const MIN_SECTION_SCORE_RATIO = 0.25;
 const MIN_LABEL_COVERAGE = 0.5;

@@ -1,4 +1,5 @@
 import type { Suggestions } from '@/domain/companion/companion';
+import { findSituation, SITUATIONS } from '@/domain/situations/taxonomy';
 
 import { COMMON_SITUATION_IDS, COMMON_TEXT_BY_SITUATION_ID } from './common-situations';
 import { canQuoteItem, type ReplyContext } from './reply-context';
@@ -6,7 +7,6 @@ import { selectGreedily } from './select-greedily';
 import suggestedQuestions from './suggested-questions.json';
 import { type GuidedSection, listCoveredIds, listGuidedSections } from '../retrieval/guided-sections';
 import { searchTitle } from '../retrieval/search-title';
-import { findSituation, SITUATIONS } from '../situations/taxonomy';
 
 type Starter = Suggestions['starters'][number];
 

@@ -1,8 +1,8 @@
 import type { Goal } from '@/domain/pathway/assessment-questions';
+import { findSituation } from '@/domain/situations/taxonomy';
 
 import type { GuidedSection } from './guided-sections';
 import type { CatalogEntry } from '../../catalog/catalog-index';
-import { findSituation } from '../situations/taxonomy';
 
 const SITUATION_GROUP_BY_GOAL: Record<Goal, string> = {
   feedback: 'conversations',

@@ -1,3 +1,5 @@
+import { findSituation, type Situation } from '@/domain/situations/taxonomy';
+
 import { type GuidedSection, listCoveredIds } from './guided-sections';
 import {
   CONFIDENT_PROBABILITY,
@@ -7,7 +9,6 @@ import {
   rankSituations,
 } from '../situations/rank-sections';
 import type { Classification } from '../situations/situation-model';
-import { findSituation, type Situation } from '../situations/taxonomy';
 
 /** The classifier has seen no questions about old books, and gives some of them `CONFIDENT_PROBABILITY` by accident. */
 const UNMISTAKABLE_PROBABILITY = 0.88;

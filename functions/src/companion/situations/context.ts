@@ -1,7 +1,7 @@
 import { calculateSum } from '@/domain/common/math';
+import { findSituation, FOLLOW_UP_CLASS_ID } from '@/domain/situations/taxonomy';
 
 import type { Classification } from './situation-model';
-import { findSituation, FOLLOW_UP_CLASS_ID } from './taxonomy';
 
 // Both weights are a compromise, chosen by hand, between held-out follow-ups that keep the topic and that change it.
 /** The prior weight of a class that is unrelated to the previous message. It lets a clear message change the topic. */

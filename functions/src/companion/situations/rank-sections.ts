@@ -1,7 +1,7 @@
 import { calculateSum, findMinimum } from '@/domain/common/math';
+import { findSituation, type Situation, SITUATIONS } from '@/domain/situations/taxonomy';
 
 import type { Classification } from './situation-model';
-import { findSituation, type Situation, SITUATIONS } from './taxonomy';
 
 // The weights and thresholds come from held-out training messages and the sample catalog's tags.
 const RELATED_TAG_WEIGHT = 0.5;

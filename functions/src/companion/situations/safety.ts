@@ -1,8 +1,8 @@
 import { calculateSum } from '@/domain/common/math';
+import { findSituation, type Situation } from '@/domain/situations/taxonomy';
 
 import { rankSituations } from './rank-sections';
 import type { Classification } from './situation-model';
-import { findSituation, type Situation } from './taxonomy';
 
 /**
  * Far below one half, because a management tip in reply to such a message is the worse error. In

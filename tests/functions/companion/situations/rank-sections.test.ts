@@ -1,10 +1,10 @@
+import { SITUATIONS } from '@/domain/situations/taxonomy';
 import {
   calculateNovelty,
   isMessageCovered,
   rankSections,
   selectCoveringSections,
 } from '@/functions/src/companion/situations/rank-sections';
-import { SITUATIONS } from '@/functions/src/companion/situations/taxonomy';
 
 function buildSection(situations: string[], relatedSituations: string[] = []) {
   return { situations, relatedSituations };

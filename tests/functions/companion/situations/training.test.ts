@@ -1,11 +1,6 @@
+import { findSituation, FOLLOW_UP_CLASS_ID, OFF_TOPIC_CLASS_ID, SITUATIONS } from '@/domain/situations/taxonomy';
 import storedModel from '@/functions/src/companion/situations/model.json';
 import { SituationModel } from '@/functions/src/companion/situations/situation-model';
-import {
-  findSituation,
-  FOLLOW_UP_CLASS_ID,
-  OFF_TOPIC_CLASS_ID,
-  SITUATIONS,
-} from '@/functions/src/companion/situations/taxonomy';
 import { augmentWithBackgrounds } from '@/functions/training/backgrounds';
 import { calculateInputHash, trainSituationModel } from '@/functions/training/train-situation-model';
 import { readTrainingMessages } from '@/functions/training/training-messages';

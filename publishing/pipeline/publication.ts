@@ -1,0 +1,39 @@
+import type { ItemResult, PublishOutcome } from '@/domain/admin/admin-endpoints';
+import { createSlug } from '@/domain/admin/admin-ids';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
+import { formatValidationError } from '@/domain/common/validation';
+
+import type { AdminClient } from '../admin-client';
+
+export interface SubmitResult {
+  outcome: PublishOutcome;
+  item?: ItemResult['item'];
+  notices?: string[];
+}
+
+/** An item whose files are checked and converted, and whose uploads are in its workspace. */
+export interface Publication {
+  id: string;
+  name: string;
+  /** Lines for the summary. */
+  details: string[];
+  /** Further lines for a dry run, on what only the server can check. */
+  dryRunDetails?: string[];
+  /** Makes the item visible to members, once its files are uploaded. */
+  submitRequest(client: AdminClient): Promise<SubmitResult>;
+}
+
+/** The author is part of the ID because different books share names such as "Essays". */
+export function createItemId(name: string, authors: readonly string[]): string {
+  return `${createSlug(name, 54)}-${createSlug(authors[0] ?? '', 25)}`;
+}
+
+/** Validates a request now, so that a dry run reports what the server would refuse, and returns its sender. */
+export function prepareRequest<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+): (client: AdminClient) => Promise<EndpointResponse<E>> {
+  const { error } = endpoint.request.safeParse(input);
+  if (error) throw new Error(formatValidationError(error));
+  return (client) => client.sendRequest(endpoint, input);
+}
