@@ -50,7 +50,7 @@ runCommand(async () => {
   const results = await publishSources(sources, {
     client: isDryRun ? null : await connectClient(),
     isForced: values.force,
-    onProgress: (index, message) => showStatus(`${formatPosition(index)} ${message}…`),
+    onProgress: (index, { message }) => showStatus(`${formatPosition(index)} ${message}…`),
     onResult(index, result) {
       showStatus('');
       console.log(`${formatPosition(index)} ${formatResult(result)}`);

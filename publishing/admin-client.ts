@@ -7,6 +7,8 @@ import { NetworkError } from '@/domain/api/api-error';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
 import { type FetchFunction, sendEndpointRequest } from '@/domain/api/endpoint-request';
 
+import type { PublishProgress } from './progress';
+
 const UPLOAD_CONCURRENCY = 4;
 /** S3 answers some valid requests with status 500 or 503, and expects the client to repeat them. */
 const UPLOAD_RETRY_DELAYS_MS = [200, 600, 1800];
@@ -29,7 +31,8 @@ export class AdminClient {
   /** Uploads the files that the object store does not have yet. */
   async uploadFiles(
     blobByFileKey: ReadonlyMap<string, Blob>,
-    reportProgress: (message: string) => void,
+    reportProgress: (progress: PublishProgress) => void,
+    signal?: AbortSignal,
   ): Promise<void> {
     const fileKeys = [...blobByFileKey.keys()];
     const { urlByFileKey } = await this.sendRequest(createUploadUrlsEndpoint, { body: { fileKeys } });
@@ -37,27 +40,28 @@ export class AdminClient {
     await pMap(
       uploads,
       ([fileKey, url], index) => {
-        reportProgress(`uploading file ${index + 1} of ${uploads.length}`);
-        return this.putBlobWithRetries(url, blobByFileKey.get(fileKey));
+        const message = `uploading file ${index + 1} of ${uploads.length}`;
+        reportProgress({ step: 'uploading', message, fraction: index / uploads.length });
+        return this.putBlobWithRetries(url, blobByFileKey.get(fileKey), signal);
       },
       { concurrency: UPLOAD_CONCURRENCY },
     );
   }
 
-  private async putBlobWithRetries(url: string, body: Blob | undefined): Promise<void> {
+  private async putBlobWithRetries(url: string, body: Blob | undefined, signal?: AbortSignal): Promise<void> {
     for (const delayMs of UPLOAD_RETRY_DELAYS_MS) {
       try {
-        return await this.putBlob(url, body);
+        return await this.putBlob(url, body, signal);
       } catch {
-        await setTimeout(delayMs);
+        await setTimeout(delayMs, undefined, { signal });
       }
     }
-    return this.putBlob(url, body);
+    return this.putBlob(url, body, signal);
   }
 
-  private async putBlob(url: string, body: Blob | undefined): Promise<void> {
+  private async putBlob(url: string, body: Blob | undefined, signal?: AbortSignal): Promise<void> {
     const { origin } = new URL(url);
-    const response = await this.connection.fetch(url, { method: 'PUT', body }).catch((cause: unknown) => {
+    const response = await this.connection.fetch(url, { method: 'PUT', body, signal }).catch((cause: unknown) => {
       throw new NetworkError(`upload to ${origin} received no response`, { cause });
     });
     if (!response.ok) throw new Error(`upload to ${origin} failed with status ${response.status}`);

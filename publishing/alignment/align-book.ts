@@ -11,8 +11,9 @@ interface BookAlignment {
 export async function alignBook(
   chapters: readonly (readonly string[])[],
   files: readonly NarrationFile[],
+  signal?: AbortSignal,
 ): Promise<BookAlignment> {
-  const alignments = await alignChapters(chapters, await readNarration(files));
+  const alignments = await alignChapters(chapters, await readNarration(files, signal), signal);
   return { chapters: alignments, chapterIndexByFile: findFirstChapters(alignments, files) };
 }
 

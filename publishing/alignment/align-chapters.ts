@@ -24,9 +24,10 @@ export interface ChapterAlignment {
 export async function alignChapters(
   chapters: readonly (readonly string[])[],
   features: Features,
+  signal?: AbortSignal,
 ): Promise<ChapterAlignment[]> {
   const { speechFlags } = features;
-  const matchedChapters = discardChanceMatches(await matchChapters(chapters, features), speechFlags.length);
+  const matchedChapters = discardChanceMatches(await matchChapters(chapters, features, signal), speechFlags.length);
   const sentences = snapToPauses(interpolateSentences(matchedChapters.flat(), speechFlags), speechFlags);
   return chapters.map((_, index) => summarizeChapter(sentences.filter((sentence) => sentence.chapterIndex === index)));
 }
@@ -34,11 +35,12 @@ export async function alignChapters(
 async function matchChapters(
   chapters: readonly (readonly string[])[],
   features: Features,
+  signal?: AbortSignal,
 ): Promise<LocatedSentence[][]> {
   const { unitByState, statesBySentence } = await buildTextStates(chapters.flat());
-  const search = findAnchors(await trainInitialModels(), features, unitByState);
-  const path = search ? tracePath({ model: search.model, features, unitByState }, search.anchors) : [];
-  const framesBySentence = matchSentences(path, statesBySentence);
+  const search = await findAnchors(await trainInitialModels(), features, unitByState, signal);
+  const path = search ? tracePath({ model: search.model, features, unitByState }, search.anchors, signal) : [];
+  const framesBySentence = await matchSentences(path, statesBySentence);
 
   let sentenceIndex = 0;
   return chapters.map((texts, chapterIndex) =>

@@ -13,8 +13,9 @@ interface TranscriptAlignment {
 export async function alignTranscript(
   sentences: readonly string[],
   files: readonly NarrationFile[],
+  signal?: AbortSignal,
 ): Promise<TranscriptAlignment> {
-  const [chapter] = await alignChapters([sentences], await readNarration(files));
+  const [chapter] = await alignChapters([sentences], await readNarration(files, signal), signal);
   if (!chapter) throw new Error('alignChapters returned no alignment for 1 chapter');
 
   let previousEndSec = 0;

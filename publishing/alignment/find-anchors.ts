@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { AcousticModel } from './acoustic-model';
 import type { Features } from './features';
 import { divideRangeEqually, type IndexRange } from './index-range';
@@ -23,11 +25,12 @@ interface AudioWindow {
  * Passes alternate in direction, so windows missed while the search was widening are reached from the other side.
  * Returns undefined when the audio does not match the text.
  */
-export function findAnchors(
+export async function findAnchors(
   initialModels: readonly AcousticModel[],
   features: Features,
   unitByState: Uint8Array,
-): { anchors: Anchor[]; model: AcousticModel } | undefined {
+  signal?: AbortSignal,
+): Promise<{ anchors: Anchor[]; model: AcousticModel } | undefined> {
   const windows = splitIntoWindows(features.speechFlags.length);
   const listMatches = (): WindowMatch[] => selectReliableMatches(windows.flatMap((window) => window.match ?? []));
 
@@ -39,8 +42,8 @@ export function findAnchors(
       unitByState,
     };
     const confirmedAnchors = selectConfirmedAnchors(listMatches());
-    if (passIndex % 2 === 0) matchWindows(input, windows, 0, confirmedAnchors);
-    else matchWindows(input, windows.toReversed(), unitByState.length, confirmedAnchors);
+    if (passIndex % 2 === 0) await matchWindows(input, windows, 0, confirmedAnchors, signal);
+    else await matchWindows(input, windows.toReversed(), unitByState.length, confirmedAnchors, signal);
   }
 
   const matches = listMatches();
@@ -55,15 +58,18 @@ function splitIntoWindows(frameCount: number): AudioWindow[] {
 }
 
 /** Sets `match` on each window that lacks one and is found near the previous match. */
-function matchWindows(
+async function matchWindows(
   input: AlignmentInput,
   windows: AudioWindow[],
   initialState: number,
   confirmedAnchors: readonly Anchor[],
-): void {
+  signal?: AbortSignal,
+): Promise<void> {
   let centerState = initialState;
   let missCount = 0;
   for (const [index, window] of windows.entries()) {
+    // Yields to the event loop, where `signal` can be aborted.
+    await setImmediate(undefined, { signal });
     const radius = getSearchRadius(missCount);
     const nearbyStates = { start: centerState - radius, end: centerState + radius };
     const states = restrictToAnchors(nearbyStates, window.frames, confirmedAnchors);

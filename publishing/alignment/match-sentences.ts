@@ -8,17 +8,19 @@ const MIN_SENTENCE_SCORE = -6;
 /** About two seconds of correct speech. A few words can score less than this on any audio. */
 const MIN_RUN_SCORE = 60;
 
+type NarrationPath = AsyncIterable<NarrationStep> | Iterable<NarrationStep>;
+
 interface SentenceSpan {
   frames: IndexRange;
   score: number;
 }
 
 /** Returns the frames in which `path` speaks each sentence, or undefined where it skips one or fits it poorly. */
-export function matchSentences(
-  path: Iterable<NarrationStep>,
+export async function matchSentences(
+  path: NarrationPath,
   statesBySentence: readonly IndexRange[],
-): (IndexRange | undefined)[] {
-  const spans = groupBySentence(path, statesBySentence);
+): Promise<(IndexRange | undefined)[]> {
+  const spans = await groupBySentence(path, statesBySentence);
   for (const { start, end } of findRuns(spans, (span) => span !== undefined)) {
     const runScore = calculateSum(spans.slice(start, end).map((span) => span?.score ?? 0));
     if (runScore < MIN_RUN_SCORE) spans.fill(undefined, start, end);
@@ -26,13 +28,13 @@ export function matchSentences(
   return spans.map((span) => (span && span.score >= MIN_SENTENCE_SCORE ? span.frames : undefined));
 }
 
-function groupBySentence(
-  path: Iterable<NarrationStep>,
+async function groupBySentence(
+  path: NarrationPath,
   statesBySentence: readonly IndexRange[],
-): (SentenceSpan | undefined)[] {
+): Promise<(SentenceSpan | undefined)[]> {
   const spans = statesBySentence.map((): SentenceSpan | undefined => undefined);
   let sentenceIndex = 0;
-  for (const { frameIndex, state, score } of path) {
+  for await (const { frameIndex, state, score } of path) {
     while (state >= (statesBySentence[sentenceIndex]?.end ?? Infinity)) sentenceIndex += 1;
     const isFiller = state < (statesBySentence[sentenceIndex]?.start ?? Infinity);
     if (isFiller) continue;

@@ -19,22 +19,29 @@ export interface NarrationFile {
 }
 
 /** Returns the features of `files` played one after another. Only two blocks of samples are in memory at a time. */
-export async function readNarration(files: readonly NarrationFile[]): Promise<Features> {
+export async function readNarration(files: readonly NarrationFile[], signal?: AbortSignal): Promise<Features> {
   const countFrames = (fileCount: number): number =>
     Math.floor(calculateSum(files.slice(0, fileCount).map((file) => file.durationSec)) * FRAME_RATE_HZ);
 
   const features = createFeatures(countFrames(files.length));
   for (const [index, file] of files.entries()) {
     const frames = { start: countFrames(index), end: countFrames(index + 1) };
-    await decodeAudio(file.path, (pcmStream) => storeFeatures(pcmStream, features, frames));
+    await decodeAudio(file.path, (pcmStream) => storeFeatures(pcmStream, features, frames), signal);
   }
   return features;
 }
 
 /** Passes the file to `consumePcm` as a stream of mono 16-bit samples. */
-async function decodeAudio(path: string, consumePcm: (pcmStream: Readable) => Promise<void>): Promise<void> {
+async function decodeAudio(
+  path: string,
+  consumePcm: (pcmStream: Readable) => Promise<void>,
+  signal?: AbortSignal,
+): Promise<void> {
   const outputOptions = ['-vn', '-ac', '1', '-ar', String(SAMPLE_RATE_HZ), '-f', 's16le'];
-  const ffmpeg = spawn('ffmpeg', ['-nostdin', '-v', 'error', '-i', `file:${path}`, ...outputOptions, 'pipe:']);
+  const ffmpeg = spawn('ffmpeg', ['-nostdin', '-v', 'error', '-i', `file:${path}`, ...outputOptions, 'pipe:'], {
+    signal,
+    killSignal: 'SIGKILL',
+  });
   const [errorOutput] = await Promise.all([text(ffmpeg.stderr), consumePcm(ffmpeg.stdout), waitUntilClosed(ffmpeg)]);
   if (ffmpeg.exitCode !== 0) {
     throw new Error(`ffmpeg cannot decode "${path}": ${errorOutput.trim().split('\n').at(-1)}`);
@@ -45,6 +52,7 @@ async function waitUntilClosed(ffmpeg: ChildProcess): Promise<void> {
   try {
     await once(ffmpeg, 'close');
   } catch (cause) {
+    if (ffmpeg.killed) throw cause;
     throw new Error('ffmpeg cannot be started; install it on the PATH to align audio', { cause });
   }
 }

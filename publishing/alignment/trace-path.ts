@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { scoreFrame } from './frame-scores';
 import { type IndexRange, listIndexes } from './index-range';
 import type { AlignmentInput, Anchor } from './match-window';
@@ -13,10 +15,15 @@ export interface NarrationStep extends PathStep {
 }
 
 /** Yields the best path through the whole narration, searching between each two anchors in turn. */
-export function* tracePath(input: AlignmentInput, anchors: readonly Anchor[]): Generator<NarrationStep> {
+export async function* tracePath(
+  input: AlignmentInput,
+  anchors: readonly Anchor[],
+  signal?: AbortSignal,
+): AsyncGenerator<NarrationStep> {
   const lastAnchor = { frameIndex: input.features.speechFlags.length, state: input.unitByState.length - 1 };
   let previousAnchor = { frameIndex: 0, state: 0 };
   for (const anchor of [...anchors, lastAnchor]) {
+    await setImmediate(undefined, { signal });
     yield* traceSegment(input, previousAnchor, anchor);
     previousAnchor = anchor;
   }

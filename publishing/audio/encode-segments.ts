@@ -34,7 +34,7 @@ export async function encodeSegment(
   const outputPath = path.join(workspace.temporaryDirectory, `${randomUUID()}.m4a`);
   const rangeOptions = isWholeFile ? [] : ['-ss', String(startSec), '-t', String(durationSec)];
   return runWithFileContext(file.path, async () => {
-    await runFfmpeg([...rangeOptions, '-i', `file:${file.path}`, ...OUTPUT_OPTIONS, outputPath]);
+    await runFfmpeg([...rangeOptions, '-i', `file:${file.path}`, ...OUTPUT_OPTIONS, outputPath], workspace.signal);
     const output = await readAudioFile(outputPath);
     if (durationSec - output.durationSec > MAX_DURATION_DIFFERENCE_SEC) {
       throw new Error(`file is damaged: only ${output.durationSec} s of ${durationSec} s can be decoded`);
@@ -54,7 +54,8 @@ export async function encodeChapters<Chapter extends AudioSegment>(
   return pMap(
     chapters,
     async (chapter, index) => {
-      workspace.reportProgress(`preparing audio chapter ${index + 1} of ${chapters.length}`);
+      const message = `preparing audio chapter ${index + 1} of ${chapters.length}`;
+      workspace.reportProgress({ step: 'encoding', message, fraction: index / chapters.length });
       return { ...chapter, ...(await encodeSegment(chapter, workspace)) };
     },
     { concurrency: availableParallelism() },

@@ -80,5 +80,10 @@ function createSyncMap(book: Book, segments: readonly OverlaySegment[]): SyncMap
 export async function createOverlayAudiobook(book: Book, workspace: Workspace): Promise<Audiobook> {
   const chapters = await encodeChapters(await planOverlaySegments(book, workspace), workspace);
   const syncMap = createSyncMap(book, chapters);
-  return { chapters, syncMap, details: [`${formatCount(syncMap.length, 'sentence')} timed by Media Overlays`] };
+  return {
+    chapters,
+    syncMap,
+    doubts: [],
+    details: [`${formatCount(syncMap.length, 'sentence')} timed by Media Overlays`],
+  };
 }

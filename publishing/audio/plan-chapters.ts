@@ -45,12 +45,14 @@ async function planFileChapters(file: AudioFile): Promise<PlannedChapter[]> {
 }
 
 /** Divides audio files, given in name order, into chapters: at their chapter marks, or else one per file. */
-export async function planChapters(filePaths: readonly string[]): Promise<PlannedChapter[]> {
+export async function planChapters(filePaths: readonly string[], isOrdered: boolean): Promise<PlannedChapter[]> {
   const [m4bPath] = filterFiles(filePaths, 'm4b');
   if (m4bPath && filePaths.length > 1) {
     throw new Error(`${path.basename(m4bPath)}: an M4B is a whole book, so it must be the directory's only audio file`);
   }
   const files = await pMap(filePaths, readAudioFile, { concurrency: READ_CONCURRENCY });
   assertNoDuplicateFiles(files);
-  return (await pMap(sortAudioFiles(files), planFileChapters, { concurrency: READ_CONCURRENCY })).flat();
+  return (
+    await pMap(isOrdered ? files : sortAudioFiles(files), planFileChapters, { concurrency: READ_CONCURRENCY })
+  ).flat();
 }

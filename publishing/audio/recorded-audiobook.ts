@@ -23,6 +23,7 @@ interface TextChapter {
 interface AlignmentResult extends Omit<Audiobook, 'chapters'> {
   /** For each audio file, the ebook chapter that it starts in. */
   ebookChapterNames: (string | undefined)[];
+  confidences: (number | undefined)[];
 }
 
 /** Groups sentences by chapter. Notes are omitted, as narrators skip them, and subsections join their chapter. */
@@ -58,19 +59,21 @@ async function alignWithBook(
   workspace: Workspace,
 ): Promise<AlignmentResult> {
   await assertFfmpegInstalled();
-  workspace.reportProgress('aligning the narration with the text');
+  workspace.reportProgress({ step: 'aligning', message: 'aligning the narration with the text' });
   const textChapters = listTextChapters(book);
   const sentenceTexts = textChapters.map(({ sentences }) => sentences.map((sentence) => sentence.text));
-  const { chapters: alignments, chapterIndexByFile } = await alignBook(sentenceTexts, files);
+  const { chapters: alignments, chapterIndexByFile } = await alignBook(sentenceTexts, files, workspace.signal);
 
   const markerLists: SyncMap[] = [];
   const details: string[] = [];
   const unreadChapterNames: string[] = [];
+  const doubts: string[] = [];
   for (const [index, { name, isMainText, sentences }] of textChapters.entries()) {
     const alignment = alignments[index];
     if (alignment?.sentenceTimes.some(Boolean)) {
       markerLists.push(createMarkers(sentences, alignment));
       details.push(describeAlignment(name, alignment));
+      if (alignment.isApproximate) doubts.push(`The narration matches little of "${name}".`);
     } else if (isMainText) {
       unreadChapterNames.push(name);
     }
@@ -80,7 +83,10 @@ async function alignWithBook(
   const ebookChapterNames = chapterIndexByFile.map((index) =>
     index === undefined ? undefined : textChapters[index]?.name,
   );
-  return { syncMap: markerLists.flat(), details, ebookChapterNames };
+  const confidences = chapterIndexByFile.map((index) =>
+    index === undefined ? undefined : alignments[index]?.confidence,
+  );
+  return { syncMap: markerLists.flat(), details, doubts, confidences, ebookChapterNames };
 }
 
 /** Encodes separately recorded audio and, when the title has an ebook, aligns it with the text. */
@@ -91,6 +97,16 @@ export async function createRecordedAudiobook(
 ): Promise<Audiobook> {
   const files = await encodeChapters(plannedChapters, workspace);
   const alignment = book && (await alignWithBook(book, files, workspace));
-  const candidates = files.map((file, index) => ({ ...file, ebookChapterName: alignment?.ebookChapterNames[index] }));
-  return { chapters: nameChapters(candidates), syncMap: alignment?.syncMap ?? [], details: alignment?.details ?? [] };
+  const candidates = files.map((file, index) => ({
+    ...file,
+    sourcePath: file.file.path,
+    confidence: alignment?.confidences[index],
+    ebookChapterName: alignment?.ebookChapterNames[index],
+  }));
+  return {
+    chapters: nameChapters(candidates),
+    syncMap: alignment?.syncMap ?? [],
+    doubts: alignment?.doubts ?? [],
+    details: alignment?.details ?? [],
+  };
 }

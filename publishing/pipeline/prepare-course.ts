@@ -11,7 +11,7 @@ import { getPathKey } from '@/epub/archive';
 import { describeAlignment, describeNarration } from './details';
 import { prepareItemGuide } from './prepare-guide';
 import { prepareTranscript } from './prepare-transcript';
-import { createItemId, prepareRequest, type Publication } from './publication';
+import { createItemId, prepareRequest, type PrepareOptions, type Publication } from './publication';
 import { type Destination, getExtension, type Workspace } from './workspace';
 import { createSegment, readAudioFile } from '../audio/audio-file';
 import { encodeSegment } from '../audio/encode-segments';
@@ -57,12 +57,16 @@ async function prepareAttachment(
 
 async function prepareLesson(context: CourseContext, lesson: LessonYaml): Promise<LessonInput> {
   const { itemId, source, workspace, details } = context;
-  workspace.reportProgress(`preparing lesson "${lesson.name}"`);
+  workspace.reportProgress({ step: 'encoding', message: `preparing lesson "${lesson.name}"` });
 
   const slide = await convertSlide(resolveCourseFile(source, lesson.slide));
   const audioFile = await readAudioFile(resolveCourseFile(source, lesson.narration));
   const narration = await encodeSegment(createSegment(audioFile), workspace);
-  const { transcript, alignment } = await prepareTranscript(resolveCourseFile(source, lesson.transcript), [narration]);
+  const { transcript, alignment } = await prepareTranscript(
+    resolveCourseFile(source, lesson.transcript),
+    [narration],
+    workspace.signal,
+  );
   context.transcripts.push(transcript);
   if (alignment) details.push(describeAlignment(lesson.name, alignment));
 
@@ -78,7 +82,11 @@ async function prepareLesson(context: CourseContext, lesson: LessonYaml): Promis
   };
 }
 
-export async function prepareCourse(source: Source, workspace: Workspace, sourceHash: string): Promise<Publication> {
+export async function prepareCourse(
+  source: Source,
+  workspace: Workspace,
+  { sourceHash }: PrepareOptions,
+): Promise<Publication> {
   const yamlPath = getSingleFile(source.filePaths, 'courseYaml');
   const { id: declaredId, ...fields } = await readYamlFile(yamlPath, courseYamlSchema, TEXT_SCALARS);
   const itemId = declaredId ?? createItemId(fields.name, fields.authors);
@@ -109,6 +117,7 @@ export async function prepareCourse(source: Source, workspace: Workspace, source
   return {
     id: itemId,
     name: fields.name,
+    content: { hasCover: coverKey !== undefined, ebookChapterNames: [], audioChapters: [], doubts: [] },
     details: [`course: ${describeNarration(allLessons, 'lesson')}`, ...context.details, ...guide.details],
     submitRequest: prepareRequest(publishCourseEndpoint, { params: { itemId }, body }),
   };

@@ -13,8 +13,8 @@ import { type Book, readEpub } from '@/epub/read-epub';
 import { describeAlignment, describeNames, describeNarration } from './details';
 import { prepareItemGuide } from './prepare-guide';
 import { prepareTranscript } from './prepare-transcript';
-import { createItemId, prepareRequest, type Publication } from './publication';
-import { classifyTitleFiles } from './title-files';
+import { createItemId, prepareRequest, type PrepareOptions, type Publication } from './publication';
+import { applyAudioOrder, classifyTitleFiles, getRelativePath } from './title-files';
 import type { Destination, Workspace } from './workspace';
 import { readEmbeddedCover } from '../audio/audio-file';
 import type { Audiobook } from '../audio/audiobook';
@@ -76,8 +76,8 @@ async function prepareTitleTranscript(
   workspace: Workspace,
 ): Promise<{ transcript: Transcript; transcriptKey?: string; details: string[] }> {
   if (!transcriptPath) return { transcript: [], details: [] };
-  workspace.reportProgress('reading the transcript');
-  const { transcript, alignment } = await prepareTranscript(transcriptPath, audioFiles);
+  workspace.reportProgress({ step: 'aligning', message: 'reading the transcript' });
+  const { transcript, alignment } = await prepareTranscript(transcriptPath, audioFiles, workspace.signal);
   const details = [`transcript: ${formatCount(transcript.length, 'sentence')}`];
   if (alignment) details.push(describeAlignment('transcript', alignment));
   return { transcript, transcriptKey: await workspace.addJson('source', transcript), details };
@@ -114,15 +114,19 @@ function describeSubjects(book: Book | undefined): string[] {
 }
 
 export async function prepareTitle(
-  { filePaths }: Source,
+  source: Source,
   workspace: Workspace,
-  sourceHash: string,
+  { sourceHash, audioOrder }: PrepareOptions,
 ): Promise<Publication> {
+  const { filePaths } = source;
   const { yamlPath, coverPath, epubPath, audioPaths, transcriptPath, unusedPaths } = classifyTitleFiles(filePaths);
   const { id: declaredId, ...fields } = yamlPath ? await readYamlFile(yamlPath, titleYamlSchema, TEXT_SCALARS) : {};
   let coverKey = coverPath && (await workspace.addSourceImage(coverPath));
   const { book, epubKey } = epubPath ? await prepareEbook(epubPath, coverPath !== undefined, workspace) : {};
-  const plannedChapters = await planChapters(audioPaths);
+  const plannedChapters = await planChapters(
+    audioOrder ? applyAudioOrder(source, audioPaths, audioOrder) : audioPaths,
+    audioOrder !== undefined,
+  );
   if (!coverKey && !book?.coverPath) coverKey = await addAudioCover(audioPaths[0], workspace);
 
   const { album, title, artist } = plannedChapters[0]?.file.tags ?? {};
@@ -147,6 +151,17 @@ export async function prepareTitle(
   return {
     id: itemId,
     name,
+    content: {
+      hasCover: Boolean(coverKey ?? book?.coverPath),
+      ebookChapterNames: book?.structure.chapters.map((chapter) => chapter.name) ?? [],
+      audioChapters: audioFiles.map(({ name, durationSec, sourcePath, confidence }) => ({
+        name,
+        durationSec,
+        sourceFile: sourcePath ? getRelativePath(source, sourcePath) : null,
+        confidence: confidence ?? null,
+      })),
+      doubts: audiobook?.doubts ?? [],
+    },
     details: [
       ...describeTitle(book, audiobook),
       ...(fields.topics ? [] : describeSubjects(book)),

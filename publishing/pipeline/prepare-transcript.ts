@@ -26,20 +26,28 @@ function convertTimedText(text: string, narration: readonly NarrationFile[]): Pr
   return { transcript };
 }
 
-async function alignPlainText(text: string, narration: readonly NarrationFile[]): Promise<PreparedTranscript> {
+async function alignPlainText(
+  text: string,
+  narration: readonly NarrationFile[],
+  signal?: AbortSignal,
+): Promise<PreparedTranscript> {
   const sentences = splitPlainTranscript(text);
   if (sentences.length === 0) throw new Error('transcript has no text');
   await assertFfmpegInstalled();
-  const { transcript, ...alignment } = await alignTranscript(sentences, narration);
+  const { transcript, ...alignment } = await alignTranscript(sentences, narration, signal);
   return { transcript, alignment };
 }
 
 /** The times count from the start of the first file of `narration`. */
-export function prepareTranscript(filePath: string, narration: readonly NarrationFile[]): Promise<PreparedTranscript> {
+export function prepareTranscript(
+  filePath: string,
+  narration: readonly NarrationFile[],
+  signal?: AbortSignal,
+): Promise<PreparedTranscript> {
   return runWithFileContext(filePath, async () => {
     const extension = getExtension(filePath);
     if (extension === 'vtt') return convertTimedText(await readTextFile(filePath), narration);
-    if (extension === 'txt') return alignPlainText(await readTextFile(filePath), narration);
+    if (extension === 'txt') return alignPlainText(await readTextFile(filePath), narration, signal);
     throw new Error('a transcript must be a .vtt or a .txt file');
   });
 }

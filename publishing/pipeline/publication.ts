@@ -11,10 +11,35 @@ export interface SubmitResult {
   notices?: string[];
 }
 
+export interface PrepareOptions {
+  sourceHash: string;
+  audioOrder?: readonly string[];
+}
+
+export interface AudioChapterSummary {
+  name: string;
+  durationSec: number;
+  /** Relative to the source's directory, with "/" as the separator. Null for the EPUB's own narration. */
+  sourceFile: string | null;
+  /** The share of its text, from 0 to 1, that was matched to speech. Null when it has no aligned text. */
+  confidence: number | null;
+}
+
+/** What an editor reviews before listing a title or a course. */
+export interface ItemContent {
+  hasCover: boolean;
+  ebookChapterNames: string[];
+  audioChapters: AudioChapterSummary[];
+  /** Why the order or the alignment may be wrong, in an editor's words. An item with any is never listed by publishing. */
+  doubts: string[];
+}
+
 /** An item whose files are checked and converted, and whose uploads are in its workspace. */
 export interface Publication {
   id: string;
   name: string;
+  /** Present for a title and a course. */
+  content?: ItemContent;
   /** Lines for the summary. */
   details: string[];
   /** Further lines for a dry run, on what only the server can check. */

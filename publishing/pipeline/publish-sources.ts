@@ -13,9 +13,10 @@ import { prepareRules } from './prepare-rules';
 import { prepareStorefront } from './prepare-storefront';
 import { prepareTitle } from './prepare-title';
 import { prepareTopics } from './prepare-topics';
-import type { Publication, SubmitResult } from './publication';
+import type { ItemContent, Publication, SubmitResult } from './publication';
 import { hashBlob, Workspace } from './workspace';
 import type { AdminClient } from '../admin-client';
+import type { PublishProgress } from '../progress';
 import type { Source } from '../sources/find-sources';
 import { runWithFileContext } from '../sources/read-file';
 
@@ -34,12 +35,18 @@ export interface PublishOptions {
   client: AdminClient | null;
   /** Whether to process files that are unchanged since they were published. */
   isForced?: boolean;
-  onProgress?(sourceIndex: number, message: string): void;
+  /** The `sourceFile` of each audio file of a title, in playing order. It replaces the order that the files imply. */
+  audioOrder?: readonly string[];
+  /** Stops ffmpeg, alignment and uploads. `publishSources` then rejects with its reason. */
+  signal?: AbortSignal;
+  onProgress?(sourceIndex: number, progress: PublishProgress): void;
   onResult?(sourceIndex: number, result: SourceResult): void;
 }
 
 interface SuccessResult extends Pick<Publication, 'id' | 'name' | 'details'> {
   outcome: PublishOutcome | 'valid';
+  /** Present for a title and a course. */
+  item?: ItemContent;
 }
 
 export type SourceResult = { source: Source } & (SuccessResult | { outcome: 'failed'; message: string });
@@ -49,13 +56,14 @@ interface PublishRun extends PublishOptions {
   sourceByItemId: Map<string, Source>;
 }
 
-async function calculateSourceHash(source: Source): Promise<string> {
+async function calculateSourceHash(source: Source, { audioOrder = [], signal }: PublishOptions): Promise<string> {
   const entries: string[][] = [];
   for (const filePath of source.filePaths) {
+    signal?.throwIfAborted();
     const fileHash = await runWithFileContext(filePath, async () => hashBlob(await openAsBlob(filePath)));
     entries.push([path.relative(source.path, filePath), fileHash]);
   }
-  return hashBlob(new Blob([JSON.stringify([source.kind, entries])]));
+  return hashBlob(new Blob([JSON.stringify([source.kind, entries, ...audioOrder])]));
 }
 
 /** Two sources with one ID would replace each other on every run. */
@@ -79,23 +87,30 @@ async function findUnchangedResult(run: PublishRun, sourceHash: string): Promise
 }
 
 async function publishSource(run: PublishRun, source: Source, workspace: Workspace): Promise<SuccessResult> {
-  workspace.reportProgress('checking the files');
-  const sourceHash = await calculateSourceHash(source);
+  workspace.reportProgress({ step: 'checking', message: 'checking the files' });
+  const sourceHash = await calculateSourceHash(source, run);
   const unchangedResult = await findUnchangedResult(run, sourceHash);
   if (unchangedResult) {
     reserveItemId(run, source, unchangedResult.id);
     return unchangedResult;
   }
 
-  const publication = await PREPARE_BY_KIND[source.kind](source, workspace, sourceHash);
-  const { id, name, details, dryRunDetails = [], submitRequest } = publication;
+  const publication = await PREPARE_BY_KIND[source.kind](source, workspace, { sourceHash, audioOrder: run.audioOrder });
+  const { id, name, content, details, dryRunDetails = [], submitRequest } = publication;
   reserveItemId(run, source, id);
-  if (!run.client) return { outcome: 'valid', id, name, details: [...details, ...dryRunDetails] };
+  if (!run.client) return { outcome: 'valid', id, name, item: content, details: [...details, ...dryRunDetails] };
 
-  await run.client.uploadFiles(workspace.blobByFileKey, workspace.reportProgress);
-  workspace.reportProgress('publishing');
+  await run.client.uploadFiles(workspace.blobByFileKey, workspace.reportProgress, run.signal);
+  run.signal?.throwIfAborted();
+  workspace.reportProgress({ step: 'indexing', message: 'publishing' });
   const { outcome, item, notices = [] } = await submitRequest(run.client);
-  return { outcome, id, name: item?.name ?? name, details: [...details, ...notices, ...describeListing(item)] };
+  return {
+    outcome,
+    id,
+    name: item?.name ?? name,
+    item: content,
+    details: [...details, ...notices, ...describeListing(item)],
+  };
 }
 
 /** Publishes each source in turn. A failure becomes that source's result and does not stop the others. */
@@ -104,12 +119,17 @@ export async function publishSources(sources: readonly Source[], options: Publis
   const results: SourceResult[] = [];
   for (const [index, source] of sources.entries()) {
     const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'cairnway-publish-'));
-    const workspace = new Workspace(temporaryDirectory, (message) => options.onProgress?.(index, message));
+    const workspace = new Workspace(
+      temporaryDirectory,
+      (progress) => options.onProgress?.(index, progress),
+      options.signal,
+    );
     const result: SourceResult = await publishSource(run, source, workspace).then(
       (success) => ({ ...success, source }),
       (error: unknown) => ({ outcome: 'failed', message: getErrorMessage(error), source }),
     );
     await rm(temporaryDirectory, { recursive: true, force: true, maxRetries: 3 });
+    if (result.outcome === 'failed') options.signal?.throwIfAborted();
     options.onResult?.(index, result);
     results.push(result);
   }

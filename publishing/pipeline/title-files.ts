@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { type FileType, filterFiles, findSingleFile, hasFileType } from '../sources/file-names';
+import type { Source } from '../sources/find-sources';
 
 const USED_FILE_TYPES: FileType[] = [
   'epub',
@@ -23,6 +24,25 @@ interface TitleFiles {
   transcriptPath: string | undefined;
   /** Listed in the summary, where an editor notices a misnamed cover or metadata file. */
   unusedPaths: string[];
+}
+
+/** Returns the form in which `audioOrder` and the result name a file of a source. */
+export function getRelativePath(source: Source, filePath: string): string {
+  const directory = filePath === source.path ? path.dirname(filePath) : source.path;
+  return path.relative(directory, filePath).replaceAll(path.sep, '/');
+}
+
+/** Throws unless `audioOrder` names each of `audioPaths` once. */
+export function applyAudioOrder(
+  source: Source,
+  audioPaths: readonly string[],
+  audioOrder: readonly string[],
+): string[] {
+  const getIndex = (audioPath: string): number => audioOrder.indexOf(getRelativePath(source, audioPath));
+  if (audioOrder.length !== audioPaths.length || audioPaths.some((audioPath) => getIndex(audioPath) < 0)) {
+    throw new Error(`audioOrder must name each of the ${audioPaths.length} audio files once`);
+  }
+  return audioPaths.toSorted((left, right) => getIndex(left) - getIndex(right));
 }
 
 /** Sorts a title's files by role. Throws when they have no content, or when publishing would omit some of it. */

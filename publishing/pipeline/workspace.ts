@@ -7,6 +7,7 @@ import { getMimeType } from 'hono/utils/mime';
 import { SOURCE_KEY_PREFIX } from '@/domain/admin/admin-inputs';
 import { buildFileKey, type FileKeyParts } from '@/domain/media/media';
 
+import type { PublishProgress } from '../progress';
 import { readImage } from '../sources/read-image';
 
 /** Where a file goes: to the server as a source to convert, or straight to the members entitled to a format. */
@@ -28,7 +29,8 @@ export class Workspace {
 
   constructor(
     readonly temporaryDirectory: string,
-    readonly reportProgress: (message: string) => void,
+    readonly reportProgress: (progress: PublishProgress) => void,
+    readonly signal?: AbortSignal,
   ) {}
 
   async addBlob(destination: Destination, blob: Blob, extension: string): Promise<string> {
