@@ -4,13 +4,13 @@ import { slugSchema } from './admin-ids';
 import {
   authorInputSchema,
   contentKeySchema,
-  courseFieldsSchema,
   courseInputSchema,
+  courseUpdateSchema,
   guideFileSchema,
   sha256Schema,
   sourceKeySchema,
-  titleFieldsSchema,
   titleInputSchema,
+  titleUpdateSchema,
 } from './admin-inputs';
 import type { Endpoint } from '../api/endpoint';
 import { authorSchema, catalogItemSchema } from '../catalog/catalog';
@@ -18,7 +18,6 @@ import { emptyObjectSchema, idSchema } from '../common/primitives';
 
 const itemParamsSchema = z.object({ itemId: slugSchema });
 const authorParamsSchema = z.object({ authorId: slugSchema });
-const listingShape = { isListed: z.boolean().optional() };
 
 const adminItemSchema = catalogItemSchema.extend({ contentVersion: z.string() });
 
@@ -50,7 +49,7 @@ export const listAdminItemsEndpoint = {
   method: 'get',
   path: '/v1/items',
   access: 'editor',
-  summary: 'List every title and course by name, including unlisted ones',
+  summary: 'List every title and course by name, including drafts and unlisted ones',
   request: emptyObjectSchema,
   response: z.object({ items: z.array(adminItemSchema) }),
 } satisfies Endpoint;
@@ -77,8 +76,8 @@ export const updateTitleEndpoint = {
   method: 'patch',
   path: '/v1/titles/{itemId}',
   access: 'editor',
-  summary: "Change a title's metadata, or unlist or relist it",
-  request: z.object({ params: itemParamsSchema, body: titleFieldsSchema.extend(listingShape) }),
+  summary: "Change a title's metadata or cover, or list or unlist it",
+  request: z.object({ params: itemParamsSchema, body: titleUpdateSchema }),
   response: itemResultSchema,
 } satisfies Endpoint;
 
@@ -95,8 +94,8 @@ export const updateCourseEndpoint = {
   method: 'patch',
   path: '/v1/courses/{itemId}',
   access: 'editor',
-  summary: "Change a course's metadata, or unlist or relist it",
-  request: z.object({ params: itemParamsSchema, body: courseFieldsSchema.extend(listingShape) }),
+  summary: "Change a course's metadata or cover, or list or unlist it",
+  request: z.object({ params: itemParamsSchema, body: courseUpdateSchema }),
   response: itemResultSchema,
 } satisfies Endpoint;
 

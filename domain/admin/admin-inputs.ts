@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { slugSchema } from './admin-ids';
+import { expectedRevisionShape, revisionSchema } from './revision';
 import { type ContentFormat, DEFAULT_MIN_TIERS, isPlanAtLeast, type Plan, planSchema } from '../billing/plans';
 import { calculateTotalDurationSec } from '../catalog/catalog';
 import { parseFileKey } from '../media/media';
@@ -62,14 +63,27 @@ export const titleFieldsSchema = itemFieldsSchema
     minTier: z.strictObject({ ebook: createMinTierSchema('ebook'), audio: createMinTierSchema('audio') }),
   })
   .partial();
-export type TitleFields = z.infer<typeof titleFieldsSchema>;
 
 export const courseFieldsSchema = itemFieldsSchema
   .extend({
     minTier: z.strictObject({ course: createMinTierSchema('course'), worksheet: createMinTierSchema('worksheet') }),
   })
   .partial();
-export type CourseFields = z.infer<typeof courseFieldsSchema>;
+
+const updateShape = {
+  ...expectedRevisionShape,
+  coverKey: sourceKeySchema.nullable().optional().describe('Null removes the cover.'),
+  isListed: z.boolean().optional().describe('True also releases a draft. False leaves a draft as it is.'),
+};
+
+export const titleUpdateSchema = titleFieldsSchema.extend({
+  ...updateShape,
+  narrator: nameSchema.nullable().optional(),
+});
+export type TitleUpdate = z.infer<typeof titleUpdateSchema>;
+
+export const courseUpdateSchema = courseFieldsSchema.extend(updateShape);
+export type CourseUpdate = z.infer<typeof courseUpdateSchema>;
 
 /** Returns a message naming the limit that the chapters exceed, or null. */
 export function findExceededAudioLimit(chapters: readonly { durationSec: number }[]): string | null {
@@ -96,6 +110,15 @@ export const guideFileSchema = z
   .describe('The content of a study-guide.yaml.');
 
 const publicationShape = {
+  isDraft: z
+    .boolean()
+    .optional()
+    .describe('True makes a new item a draft, and refuses a released one. A stored item keeps its status.'),
+  keepsDetails: z
+    .boolean()
+    .optional()
+    .describe("True keeps a stored item's metadata, tiers, price and sample, and its cover unless coverKey is given."),
+  expectedFilesRevision: revisionSchema.optional().describe('As expectedRevision, for the filesRevision of the item.'),
   isIdDerived: z
     .boolean()
     .optional()

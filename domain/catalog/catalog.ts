@@ -40,6 +40,8 @@ export const catalogItemSchema = z.object({
   publishedAt: timestampSchema,
   /** An unlisted item is absent from search and recommendations. Its buyers keep it. */
   isListed: z.boolean().default(true),
+  /** True until an editor first lists the item. Only the admin API returns a draft, whose `isListed` is false. */
+  isDraft: z.boolean().optional(),
   /** Absent from the entries that release 1.0 stored on a device. */
   contentVersion: z.string().optional(),
   /** Names the companion's index, so it also changes with the study guide. Where it is absent, `contentVersion` does. */

@@ -4,6 +4,7 @@ import type { AdminDependencies } from './admin/admin-context';
 import { createAuthorRoutes } from './admin/author-routes';
 import { createGuideRoutes } from './admin/guide-routes';
 import { createItemRoutes } from './admin/item-routes';
+import { createItemRowRoutes } from './admin/item-row-routes';
 import { createOpenApiRoute } from './admin/openapi-route';
 import { createContentRepositories } from './catalog/content-repositories';
 import { createReportRoutes } from './companion/report-routes';
@@ -16,9 +17,10 @@ import { createTopicRoutes } from './topic/topic-routes';
 const MAX_ADMIN_BODY_BYTES = 5_000_000;
 
 export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
-  const context = { ...dependencies, ...createContentRepositories(dependencies) };
+  const context = { ...dependencies, ...createContentRepositories(dependencies, 'editors') };
   return [
     ...createItemRoutes(context),
+    ...createItemRowRoutes(context),
     ...createGuideRoutes(context),
     ...createAuthorRoutes(context),
     ...createTopicRoutes(context),

@@ -1,45 +1,26 @@
 import {
   createUploadUrlsEndpoint,
   findPublicationEndpoint,
-  type ItemResult,
   listAdminItemsEndpoint,
   publishCourseEndpoint,
   publishTitleEndpoint,
   updateCourseEndpoint,
   updateTitleEndpoint,
 } from '@/domain/admin/admin-endpoints';
-import type { CourseFields, TitleFields } from '@/domain/admin/admin-inputs';
-import { ApiError } from '@/domain/api/api-error';
-import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { deleteDraftEndpoint, getEditableItemEndpoint, setListingEndpoint } from '@/domain/admin/item-endpoints';
+import { getItemStatus } from '@/domain/admin/item-status';
 
 import type { AdminContext } from './admin-context';
-import { resolveAuthors } from './authors';
+import { deleteDraft } from './delete-draft';
+import { getItemDetails, getItemFiles } from './item-content';
+import { setListing } from './listing';
 import { findItemBySourceHash } from './publications';
 import { publishCourse } from './publish-course';
 import { publishTitle } from './publish-title';
-import { saveItem } from './save-item';
+import { calculateRevision } from './revision';
+import { updateItem } from './update-item';
 import { createUploadUrls } from './uploaded-files';
 import { createRoute, type Route } from '../http/route';
-import { resolveTopics } from '../topic/item-topics';
-
-async function updateItem(
-  context: AdminContext,
-  kind: TitleOrCourse['kind'],
-  itemId: string,
-  { authors, topics, minTier, sample, ...changes }: (TitleFields | CourseFields) & { isListed?: boolean },
-): Promise<ItemResult> {
-  const storedItem = await context.catalog.findItem(kind, itemId);
-  if (!storedItem) throw new ApiError(404, 'not_found', `no ${kind} has itemId "${itemId}"`);
-
-  return saveItem(context, storedItem, {
-    ...storedItem,
-    ...changes,
-    ...(topics && (await resolveTopics(context.firestore, topics))),
-    ...(authors && (await resolveAuthors(context, authors))),
-    minTier: { ...storedItem.minTier, ...minTier },
-    isSampleEnabled: sample ?? storedItem.isSampleEnabled,
-  });
-}
 
 export function createItemRoutes(context: AdminContext): Route[] {
   return [
@@ -50,6 +31,25 @@ export function createItemRoutes(context: AdminContext): Route[] {
     createRoute(listAdminItemsEndpoint, async () => {
       const entries = (await context.catalog.loadIndex()).listAllEntries();
       return { items: entries.sort((left, right) => left.name.localeCompare(right.name)) };
+    }),
+
+    createRoute(getEditableItemEndpoint, async ({ params }) => {
+      const item = await context.catalog.getItem(params.itemId);
+      return {
+        item,
+        status: getItemStatus(item),
+        revision: calculateRevision(getItemDetails(item)),
+        filesRevision: calculateRevision(getItemFiles(item)),
+      };
+    }),
+
+    createRoute(setListingEndpoint, async ({ body }) => ({
+      changedItemIds: await setListing(context, body.itemIds, body.isListed),
+    })),
+
+    createRoute(deleteDraftEndpoint, async ({ params }) => {
+      await deleteDraft(context, params.itemId);
+      return {};
     }),
 
     createRoute(findPublicationEndpoint, async ({ params }) => ({

@@ -8,6 +8,10 @@ import { saveItem } from './save-item';
 /** Each document has an item's ID and the `sourceHash` that its current version was published with. */
 const PUBLICATIONS_COLLECTION = 'publications';
 
+export async function deletePublication({ firestore }: AdminContext, itemId: string): Promise<void> {
+  await firestore.collection(PUBLICATIONS_COLLECTION).doc(itemId).delete();
+}
+
 export async function savePublication(
   context: AdminContext,
   storedItem: TitleOrCourse | null,
@@ -15,10 +19,9 @@ export async function savePublication(
   sourceHash?: string,
 ): Promise<ItemResult> {
   // Deleted first, so that an interruption cannot leave the old hash describing the new version.
-  const publicationDocument = context.firestore.collection(PUBLICATIONS_COLLECTION).doc(item.id);
-  await publicationDocument.delete();
+  await deletePublication(context, item.id);
   const result = await saveItem(context, storedItem, item);
-  if (sourceHash) await publicationDocument.set({ sourceHash });
+  if (sourceHash) await context.firestore.collection(PUBLICATIONS_COLLECTION).doc(item.id).set({ sourceHash });
   return { ...result, notices };
 }
 

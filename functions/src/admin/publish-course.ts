@@ -10,6 +10,7 @@ import { assertNotDuplicate } from './duplicate-items';
 import { storeCover } from './images';
 import { indexItem } from './index-item';
 import { savePublication } from './publications';
+import { retainDetails } from './retain-details';
 import { calculateContentVersion, findStoredItem, getRetainedFields, INITIAL_LIST_FIELDS } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
 import { cutSample } from '../sample/cut-sample';
@@ -35,7 +36,7 @@ async function verifyCourseFiles(
 export async function publishCourse(context: AdminContext, itemId: string, input: CourseInput): Promise<ItemResult> {
   const { name, authors, synopsis = '', attachments, coverKey } = input;
   const itemTopics = await resolveTopics(context.firestore, input.topics);
-  const storedCourse = await findStoredItem(context, 'course', itemId);
+  const storedCourse = await findStoredItem(context, 'course', itemId, input);
   const { modules, lessons, removedLessons } = buildCourseOutline(
     itemId,
     input,
@@ -49,7 +50,7 @@ export async function publishCourse(context: AdminContext, itemId: string, input
   const coverImage = coverKey ? await readUpload(context.objectStore, coverKey, MAX_IMAGE_BYTES) : null;
   const cover = await storeCover(context.objectStore, itemId, coverImage);
 
-  const course: Course = {
+  const fileCourse: Course = {
     id: itemId,
     kind: 'course',
     name,
@@ -70,7 +71,13 @@ export async function publishCourse(context: AdminContext, itemId: string, input
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
   };
+  const { item: course, notices: correctionNotices } = await retainDetails(context, storedCourse, fileCourse, input);
   const sample = await cutSample(context.objectStore, course);
-  const indexResult = await indexItem(context, { ...course, sample }, { guideFile: input.guideFile });
-  return savePublication(context, storedCourse, indexResult, input.sourceHash);
+  const { item, notices } = await indexItem(context, { ...course, sample }, { guideFile: input.guideFile });
+  return savePublication(
+    context,
+    storedCourse,
+    { item, notices: [...correctionNotices, ...notices] },
+    input.sourceHash,
+  );
 }

@@ -12,6 +12,7 @@ import { storeCover } from './images';
 import { indexItem } from './index-item';
 import { ingestEpub } from './ingest-epub';
 import { savePublication } from './publications';
+import { retainDetails } from './retain-details';
 import { calculateContentVersion, findStoredItem, getRetainedFields, INITIAL_LIST_FIELDS } from './save-item';
 import { assertTimedTextFile, measureContentFiles, readUpload } from './uploaded-files';
 import { cutSample } from '../sample/cut-sample';
@@ -76,14 +77,14 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
   const cover = await storeCover(objectStore, itemId, coverImage ?? null);
 
   // Read after the slow steps, so that a change made meanwhile is retained.
-  const storedTitle = await findStoredItem(context, 'title', itemId);
+  const storedTitle = await findStoredItem(context, 'title', itemId, input);
   assertNoFormatRemoved(storedTitle, input);
   if (!storedTitle && input.isIdDerived) {
     const tracks = input.audioChapters;
     await assertNotDuplicate(context, { kind: 'title', id: itemId, name, authors, tracks, book: epub?.book });
   }
 
-  const title: Title = {
+  const fileTitle: Title = {
     id: itemId,
     kind: 'title',
     name,
@@ -108,8 +109,9 @@ export async function publishTitle(context: AdminContext, itemId: string, input:
     bytesByFileKey,
     contentVersion: calculateContentVersion(bytesByFileKey, cover.coverUrl),
   };
+  const { item: title, notices: correctionNotices } = await retainDetails(context, storedTitle, fileTitle, input);
   const { item, notices } = await indexItem(context, title, { guideFile: input.guideFile, book: epub?.book });
-  notices.unshift(...describeRemovedTranscript(storedTitle, title));
+  notices.unshift(...correctionNotices, ...describeRemovedTranscript(storedTitle, title));
   const sample = await cutSample(objectStore, title, epub?.book);
   notices.push(...describeMissingSample(title, sample));
   if (epub) await context.versions.saveEbookText(epub.fileKey, epub.book);

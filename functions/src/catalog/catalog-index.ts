@@ -27,7 +27,7 @@ function countFacets(values: readonly Pick<Facet, 'id' | 'name'>[]): Facet[] {
   );
 }
 
-function compareNewestFirst(left: CatalogEntry, right: CatalogEntry): number {
+export function compareNewestFirst(left: CatalogEntry, right: CatalogEntry): number {
   return right.publishedAt - left.publishedAt || left.id.localeCompare(right.id);
 }
 
@@ -59,10 +59,6 @@ export class CatalogIndex {
   ) {
     this.entryById = new Map(entries.map((entry) => [entry.id, entry]));
     this.listedEntries = [...this.entryById.values()].filter((entry) => entry.isListed).sort(compareNewestFirst);
-  }
-
-  mergeEntries(changedEntries: readonly CatalogEntry[], revision: number): CatalogIndex {
-    return new CatalogIndex([...this.entryById.values(), ...changedEntries], revision);
   }
 
   /** Includes unlisted items and omits unknown IDs. */

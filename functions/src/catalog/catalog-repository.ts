@@ -1,8 +1,16 @@
 import { hash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
-import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  FieldValue,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { REVISION_CONFLICT_CODE } from '@/domain/admin/revision';
 import { ApiError } from '@/domain/api/api-error';
 import {
   type Author,
@@ -13,10 +21,10 @@ import {
   titleSchema,
 } from '@/domain/catalog/catalog';
 
-import { catalogEntrySchema, CatalogIndex } from './catalog-index';
+import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-index';
 import { addListFields, deriveListFields, type StoredEntry } from './list-fields';
 import type { ItemOutline } from './outline';
-import { writeOutlines } from './outline-storage';
+import { deleteOutline, writeOutlines } from './outline-storage';
 import { logError } from '../log-error';
 
 /** An entry is about 600 bytes and a document holds 1 MiB, so 64 shards hold about 100,000 items. */
@@ -37,10 +45,17 @@ const itemTopicsSchema = titleSchema
   .pick({ id: true, topics: true, hiddenTopics: true })
   .extend({ kind: catalogItemSchema.shape.kind });
 
+/** A repository for members behaves as if no draft, and no author of only drafts, were stored. */
+export type CatalogAudience = 'members' | 'editors';
+
 type ItemReference = Pick<TitleOrCourse, 'kind' | 'id'>;
 
 function parseItem(snapshot: DocumentSnapshot): TitleOrCourse {
   return deriveListFields(titleOrCourseSchema.parse(snapshot.data()));
+}
+
+function collectAuthorIds(entries: readonly CatalogEntry[]): Set<string> {
+  return new Set(entries.flatMap(({ authors }) => authors.map(({ id }) => id)));
 }
 
 function getShardId(itemId: string): string {
@@ -53,11 +68,17 @@ function getShardId(itemId: string): string {
  */
 export class CatalogRepository {
   private index = new CatalogIndex([]);
+  /** Includes drafts. */
+  private readonly entriesByShardId = new Map<string, CatalogEntry[]>();
+  private hiddenAuthorIds: ReadonlySet<string> = new Set();
   /** The ebooks whose stored entry has no `readingSec`, because an earlier release wrote it. */
   private readonly outdatedTitleIds = new Set<string>();
   private isUpgrading = false;
 
-  constructor(private readonly firestore: Firestore) {}
+  constructor(
+    private readonly firestore: Firestore,
+    private readonly audience: CatalogAudience = 'members',
+  ) {}
 
   /** While any entry is outdated, a call first rewrites one batch of them. */
   async loadIndex(): Promise<CatalogIndex> {
@@ -73,7 +94,8 @@ export class CatalogRepository {
     itemId: string,
   ): Promise<Extract<TitleOrCourse, { kind: Kind }> | null> {
     const snapshot = await this.getItemDocument(kind, itemId).get();
-    return snapshot.exists ? (parseItem(snapshot) as Extract<TitleOrCourse, { kind: Kind }>) : null;
+    const item = snapshot.exists ? (parseItem(snapshot) as Extract<TitleOrCourse, { kind: Kind }>) : null;
+    return item && this.isVisible(item) ? item : null;
   }
 
   /** Throws a 404 when neither a title nor a course has the ID. */
@@ -113,11 +135,37 @@ export class CatalogRepository {
     });
   }
 
+  /** As `saveItems`, but throws a 409 when the stored document is neither `storedItem` nor already `item`. */
+  async replaceItem(storedItem: TitleOrCourse | null, item: TitleOrCourse, outline: ItemOutline): Promise<void> {
+    await this.commitRevision(async (transaction, revision) => {
+      await this.assertStoredItem(transaction, item, [storedItem, item]);
+      writeOutlines(this.firestore, transaction, [outline], revision);
+      this.writeItems(transaction, [item], revision);
+    });
+  }
+
+  /** Throws a 409 when the stored document is no longer `item`. */
+  async deleteItem(item: TitleOrCourse): Promise<void> {
+    await this.commitRevision(async (transaction, revision) => {
+      await this.assertStoredItem(transaction, item, [item, null]);
+      deleteOutline(this.firestore, transaction, item.id);
+      this.writeEntry(transaction, item.id, FieldValue.delete(), revision);
+      transaction.delete(this.getItemDocument(item.kind, item.id));
+    });
+  }
+
   /** Applies `update` to the stored items and rewrites their list entries, in one transaction. Outlines stay as they are. */
   async updateItems(references: readonly ItemReference[], update = (item: TitleOrCourse) => item): Promise<void> {
     await this.commitRevision(async (transaction, revision) => {
       const snapshots = await transaction.getAll(...references.map(({ kind, id }) => this.getItemDocument(kind, id)));
-      this.writeItems(transaction, snapshots.map(parseItem).map(update), revision);
+      this.writeItems(
+        transaction,
+        snapshots
+          .filter(({ exists }) => exists)
+          .map(parseItem)
+          .map(update),
+        revision,
+      );
     });
   }
 
@@ -140,12 +188,27 @@ export class CatalogRepository {
   }
 
   async findAuthor(authorId: string): Promise<Author | null> {
-    const snapshot = await this.firestore.collection('authors').doc(authorId).get();
-    return snapshot.exists ? authorSchema.parse(snapshot.data()) : null;
+    const [snapshot] = await Promise.all([this.firestore.collection('authors').doc(authorId).get(), this.readIndex()]);
+    return snapshot.exists && !this.hiddenAuthorIds.has(authorId) ? authorSchema.parse(snapshot.data()) : null;
   }
 
   async saveAuthor(author: Author): Promise<void> {
     await this.firestore.collection('authors').doc(author.id).set(author);
+  }
+
+  private isVisible({ isDraft }: Pick<CatalogEntry, 'isDraft'>): boolean {
+    return !isDraft || this.audience === 'editors';
+  }
+
+  private async assertStoredItem(
+    transaction: Transaction,
+    { kind, id }: ItemReference,
+    expectedItems: readonly (TitleOrCourse | null)[],
+  ): Promise<void> {
+    const snapshot = await transaction.get(this.getItemDocument(kind, id));
+    const storedItem = snapshot.exists ? parseItem(snapshot) : null;
+    if (expectedItems.some((item) => isDeepStrictEqual(item, storedItem))) return;
+    throw new ApiError(409, REVISION_CONFLICT_CODE, `itemId "${id}" was changed meanwhile; repeat the request`);
   }
 
   private async readIndex(): Promise<CatalogIndex> {
@@ -155,21 +218,29 @@ export class CatalogRepository {
     const snapshot = await this.firestore.collection('catalogShards').where('revision', '>', this.index.revision).get();
     // A concurrent call may have applied newer shards while this query ran.
     const shards = snapshot.docs
-      .map((document) => shardSchema.parse(document.data()))
+      .map((document) => ({ id: document.id, ...shardSchema.parse(document.data()) }))
       .filter((shard) => shard.revision > this.index.revision);
 
     // A revision that changed only the storefront has no shard.
     const newestRevision = Math.max(revision, ...shards.map((shard) => shard.revision));
     if (newestRevision > this.index.revision) {
-      const entryJsons = shards.flatMap((shard) => Object.values(shard.entryJsonById));
-      const entries = entryJsons.map((json): StoredEntry => JSON.parse(json));
-      for (const { id, hasEbook, readingSec } of entries) {
-        if (hasEbook && readingSec === undefined) this.outdatedTitleIds.add(id);
-        else this.outdatedTitleIds.delete(id);
-      }
-      this.index = this.index.mergeEntries(entries.map(addListFields), newestRevision);
+      for (const { id, entryJsonById } of shards) this.applyShard(id, Object.values(entryJsonById));
+      const entries = [...this.entriesByShardId.values()].flat();
+      const visibleEntries = entries.filter((entry) => this.isVisible(entry));
+      const visibleAuthorIds = collectAuthorIds(visibleEntries);
+      this.hiddenAuthorIds = new Set([...collectAuthorIds(entries)].filter((id) => !visibleAuthorIds.has(id)));
+      this.index = new CatalogIndex(visibleEntries, newestRevision);
     }
     return this.index;
+  }
+
+  private applyShard(shardId: string, entryJsons: readonly string[]): void {
+    const entries = entryJsons.map((json): StoredEntry => JSON.parse(json));
+    for (const { id, hasEbook, readingSec } of entries) {
+      if (hasEbook && readingSec === undefined) this.outdatedTitleIds.add(id);
+      else this.outdatedTitleIds.delete(id);
+    }
+    this.entriesByShardId.set(shardId, entries.map(addListFields));
   }
 
   /** A batch leaves `outdatedTitleIds` before it is tried, so a failure is not repeated on every request. */
@@ -184,11 +255,14 @@ export class CatalogRepository {
 
   private writeItems(transaction: Transaction, items: readonly TitleOrCourse[], revision: number): void {
     for (const item of items.map(deriveListFields)) {
-      const entryJsonById = { [item.id]: JSON.stringify(catalogEntrySchema.parse(item)) };
-      const shardDocument = this.firestore.collection('catalogShards').doc(getShardId(item.id));
-      transaction.set(shardDocument, { revision, entryJsonById }, { merge: true });
+      this.writeEntry(transaction, item.id, JSON.stringify(catalogEntrySchema.parse(item)), revision);
       transaction.set(this.getItemDocument(item.kind, item.id), item);
     }
+  }
+
+  private writeEntry(transaction: Transaction, itemId: string, entryJson: string | FieldValue, revision: number): void {
+    const shardDocument = this.firestore.collection('catalogShards').doc(getShardId(itemId));
+    transaction.set(shardDocument, { revision, entryJsonById: { [itemId]: entryJson } }, { merge: true });
   }
 
   private getItemDocument(kind: TitleOrCourse['kind'], itemId: string): DocumentReference {

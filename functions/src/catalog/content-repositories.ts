@@ -1,4 +1,4 @@
-import { CatalogRepository } from './catalog-repository';
+import { type CatalogAudience, CatalogRepository } from './catalog-repository';
 import { OutlineRepository } from './outline-repository';
 import { VersionRepository } from '../anchors/version-repository';
 import { type IndexDependencies, IndexRepository } from '../companion/indexing/index-repository';
@@ -15,8 +15,11 @@ export interface ContentRepositories {
   versions: VersionRepository;
 }
 
-export function createContentRepositories(dependencies: IndexDependencies): ContentRepositories {
-  const catalog = new CatalogRepository(dependencies.firestore);
+export function createContentRepositories(
+  dependencies: IndexDependencies,
+  audience?: CatalogAudience,
+): ContentRepositories {
+  const catalog = new CatalogRepository(dependencies.firestore, audience);
   const indexes = new IndexRepository(dependencies, catalog);
   const outlines = new OutlineRepository(dependencies, catalog, indexes);
   const samples = new SampleRepository(dependencies, catalog);

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { ItemOutline } from './outline';
@@ -32,6 +32,12 @@ export function writeOutlines(
     const shardDocument = firestore.collection(COLLECTION).doc(getShardId(outline.itemId));
     transaction.set(shardDocument, { revision, outlineById: { [outline.itemId]: storedOutline } }, { merge: true });
   }
+}
+
+/** An instance keeps the outline in memory, where nothing reads it without the item's list entry. */
+export function deleteOutline(firestore: Firestore, transaction: Transaction, itemId: string): void {
+  const shardDocument = firestore.collection(COLLECTION).doc(getShardId(itemId));
+  transaction.set(shardDocument, { outlineById: { [itemId]: FieldValue.delete() } }, { merge: true });
 }
 
 /** Reads the shards that changed after `sinceRevision`. Outlines of another format are omitted. */

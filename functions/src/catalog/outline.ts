@@ -15,6 +15,8 @@ export interface OutlineSection extends Section {
   relatedSituations: string[];
   /** Distinct terms of the guide in alphabetical order, each between spaces. They are matched and never sent. */
   guideTerms: string;
+  /** Absent from a section without a guide, and from an outline that an earlier release stored. */
+  ideaCount?: number;
 }
 
 /** What search and retrieval need of an item without loading its index. It holds no passage of paid text. */
@@ -42,6 +44,7 @@ function createOutlineSection(section: Section, guideSection: AnchoredSection | 
     situations,
     relatedSituations: [...otherIds].filter((id) => !situations.includes(id)),
     guideTerms: extractGuideTerms(guideSection),
+    ideaCount: ideas.length,
   };
 }
 
