@@ -20,3 +20,17 @@ export function getFunctionsBuildOptions(sourceDirectory: string): BuildOptions 
     sourcemap: true,
   };
 }
+
+/** Bundles the editors' site from `entryPath` into `<sourceDirectory>/lib/site`, which the `admin` function serves. */
+export function getSiteBuildOptions(sourceDirectory: string, entryPath: string): BuildOptions {
+  return {
+    entryPoints: { main: entryPath, icon: path.join(__dirname, '../assets/icon.png') },
+    outdir: path.join(sourceDirectory, 'lib/site'),
+    bundle: true,
+    minify: true,
+    target: 'es2022',
+    jsx: 'automatic',
+    loader: { '.png': 'copy', '.woff2': 'file', '.woff': 'file' },
+    sourcemap: true,
+  };
+}

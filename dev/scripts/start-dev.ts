@@ -42,6 +42,7 @@ function printSummary(host: string): void {
 Cairnway is ready.
 
   Browser preview    ${DEV_APP_URL}
+  Editors' site      ${getDevUrls().admin}/
   API                ${getDevUrls(host).api}
   Admin API          ${getDevUrls(host).admin}
   Fake store         ${getDevUrls(host).store}

@@ -7,7 +7,7 @@ import { build, context } from 'esbuild';
 import { sendEndpointRequest } from '@/domain/api/endpoint-request';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { systemClock } from '@/domain/common/clock';
-import { getFunctionsBuildOptions } from '@/functions/build-options';
+import { getFunctionsBuildOptions, getSiteBuildOptions } from '@/functions/build-options';
 
 import { serveApp } from './serve-app';
 import { DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '../addresses';
@@ -25,11 +25,15 @@ interface BackendOptions {
   isPersistent?: boolean;
 }
 
-const FUNCTIONS_BUILD_OPTIONS = getFunctionsBuildOptions(path.join(REPOSITORY_ROOT, 'dev/functions'));
+const FUNCTIONS_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/functions');
+const BUNDLE_OPTIONS = [
+  getFunctionsBuildOptions(FUNCTIONS_DIRECTORY),
+  getSiteBuildOptions(FUNCTIONS_DIRECTORY, path.join(REPOSITORY_ROOT, 'dev/admin-site.ts')),
+];
 
-/** Rebuilds the functions when their source changes; the emulator then reloads them. */
+/** Rebuilds the functions and the editors' site when their source changes; the emulator then reloads the functions. */
 export async function watchFunctions(): Promise<void> {
-  await (await context(FUNCTIONS_BUILD_OPTIONS)).watch();
+  for (const options of BUNDLE_OPTIONS) await (await context(options)).watch();
 }
 
 /** Starts the three emulators, the media server and the mail server, and resolves once the API answers. */
@@ -55,7 +59,7 @@ export async function startBackend({ host = LOOPBACK_HOST, isPersistent = false 
   serveApp(createMediaApp(mediaSettings, systemClock), listenHost, DEV_PORTS.media);
   serveApp(createFakeStoreApp(storeSettings), listenHost, DEV_PORTS.store);
   await startMailServer();
-  await build(FUNCTIONS_BUILD_OPTIONS);
+  await Promise.all(BUNDLE_OPTIONS.map((options) => build(options)));
   await startEmulators({
     names: ['auth', 'firestore', 'functions'],
     listenHost,

@@ -12,6 +12,14 @@ import { createDeletionTrigger, type DeletionTrigger } from './account/deletion-
 import { createAdminApi } from './create-admin-api';
 import { createApi } from './create-api';
 import type { ServerAdapters, ServerDependencies } from './dependencies';
+import { createSiteApp } from './site/create-site-app';
+import type { SiteSettings } from './site/site-settings';
+
+export interface CloudAdapters extends ServerAdapters {
+  siteSettings: SiteSettings;
+}
+
+type HttpApp = Pick<Hono, 'fetch'>;
 
 interface CloudFunctions {
   api: HttpsFunction;
@@ -19,27 +27,32 @@ interface CloudFunctions {
   deleteUserData: DeletionTrigger;
 }
 
-function serveHttpApp(options: HttpsOptions, getApp: () => Hono): HttpsFunction {
+function serveHttpApp(options: HttpsOptions, getApp: () => HttpApp): HttpsFunction {
   const listener = getRequestListener((request) => getApp().fetch(request), { overrideGlobalObjects: false });
   return onRequest({ ...options, cors: false }, listener);
 }
 
 /** `createAdapters` runs when an instance starts, because settings and secrets are absent during deployment. */
-export function createCloudFunctions(createAdapters: () => ServerAdapters, secrets: string[] = []): CloudFunctions {
-  let dependencies: ServerDependencies;
+export function createCloudFunctions(createAdapters: () => CloudAdapters, secrets: string[] = []): CloudFunctions {
+  let dependencies: ServerDependencies & CloudAdapters;
   let api: Hono;
-  let adminApi: Hono;
+  let adminApp: HttpApp | undefined;
 
   onInit(() => {
     const app = initializeApp();
     dependencies = { ...createAdapters(), auth: getAuth(app), firestore: getFirestore(app), clock: systemClock };
     api = createApi(dependencies);
-    adminApi = createAdminApi(dependencies);
   });
+
+  function getAdminApp(): HttpApp {
+    // `__dirname` is the directory of the bundle.
+    adminApp ??= createSiteApp(dependencies.siteSettings, __dirname, createAdminApi(dependencies));
+    return adminApp;
+  }
 
   return {
     api: serveHttpApp({ secrets, memory: '1GiB', timeoutSeconds: 120 }, () => api),
-    admin: serveHttpApp({ secrets, memory: '4GiB', timeoutSeconds: 540, concurrency: 1 }, () => adminApi),
+    admin: serveHttpApp({ secrets, memory: '4GiB', timeoutSeconds: 540, concurrency: 20 }, getAdminApp),
     deleteUserData: createDeletionTrigger(() => dependencies, secrets),
   };
 }

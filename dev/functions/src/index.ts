@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
 import { DEV_ACCOUNT_SETTINGS } from '@/dev/account-settings';
-import { DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '@/dev/addresses';
+import { DEV_API_KEY, DEV_PORTS, getDevUrls, LOOPBACK_HOST } from '@/dev/addresses';
 import { createFakeStoreVerifier } from '@/dev/fake-store/fake-store-verifier';
 import { createDirectoryObjectStore } from '@/dev/media-server/directory-object-store';
 import { systemClock } from '@/domain/common/clock';
 import { parseSettings } from '@/domain/common/validation';
-import { createCloudFunctions } from '@/functions/src/create-cloud-functions';
-import type { ServerAdapters } from '@/functions/src/dependencies';
+import { type CloudAdapters, createCloudFunctions } from '@/functions/src/create-cloud-functions';
 import { minAppVersionSettingsSchema } from '@/functions/src/http/app-version';
 import { createSmtpMailer } from '@/functions/src/mail/smtp-mailer';
 
@@ -18,7 +17,7 @@ const devSettingsSchema = z.object({
   DEV_SIGNING_KEY: z.string(),
 });
 
-function createDevAdapters(): ServerAdapters {
+function createDevAdapters(): CloudAdapters {
   const settings = parseSettings(devSettingsSchema, process.env);
   const urls = getDevUrls(settings.DEV_HOST);
   return {
@@ -27,6 +26,7 @@ function createDevAdapters(): ServerAdapters {
       systemClock,
     ),
     accountSettings: DEV_ACCOUNT_SETTINGS,
+    siteSettings: { firebaseApiKey: DEV_API_KEY, authUrls: [getDevUrls().auth], mediaUrls: [urls.media] },
     minAppVersion: parseSettings(minAppVersionSettingsSchema, process.env),
     receiptVerifiers: [createFakeStoreVerifier(settings.DEV_SIGNING_KEY, urls.store)],
     mailer: createSmtpMailer({

@@ -3,7 +3,7 @@ import { type BrowserContext, expect, type Page, test as baseTest } from '@playw
 /** Chromium logs every refused or unanswered request, and tests cause those on purpose. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource/;
 
-async function prepareContext(context: BrowserContext, consoleErrors: string[]) {
+export async function prepareContext(context: BrowserContext, consoleErrors: string[]) {
   context.on('weberror', (webError) => consoleErrors.push(String(webError.error())));
   context.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) consoleErrors.push(message.text());

@@ -31,6 +31,16 @@ async function findSeriousViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`));
 }
 
+/** Saves `desktop/<stateName>-<theme>.png` of the editors' site for each theme, and checks the state with axe-core. */
+export async function captureSiteState(page: Page, stateName: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(REFLOW_DURATION_MS);
+    await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, 'desktop', `${stateName}-${colorScheme}.png`) });
+    expect.soft(await findSeriousViolations(page), `${stateName}-${colorScheme}`).toEqual([]);
+  }
+}
+
 /** Saves `<device>/<stateName>-<theme>.png` for each device size and theme, and checks the state with axe-core. */
 export async function captureState(page: Page, stateName: string) {
   for (const deviceName of SCREENSHOT_DEVICES.split(',') as DeviceName[]) {

@@ -1,0 +1,3 @@
+import { initializeSiteAuth, startSite } from './start-site';
+
+startSite(initializeSiteAuth());

@@ -1,0 +1,12 @@
+/** In pixels. Style sheets read them as `--site-sidebar-width` and so on. */
+export const SITE_SIZES = {
+  sidebarWidth: 204,
+  sideColumnWidth: 272,
+  minPageWidth: 1120,
+  maxContentWidth: 1440,
+  entryCardWidth: 400,
+  searchFieldWidth: 280,
+  messageWidth: 380,
+  stateIconSize: 56,
+  logoSize: 32,
+} as const;

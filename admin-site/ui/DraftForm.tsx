@@ -1,0 +1,105 @@
+import { Alert, Button, Card, Group, Stack, Text } from '@mantine/core';
+import { modals } from '@mantine/modals';
+import { IconUsers } from '@tabler/icons-react';
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, FormProvider } from 'react-hook-form';
+
+import { ErrorAlert } from './ErrorAlert';
+import classes from './ui.module.css';
+import type { DraftFormState } from '../hooks/use-draft-form';
+
+interface ConflictAlertProps {
+  subject: string;
+  onResolve(preferredSide: 'local' | 'remote'): void;
+}
+
+function ConflictAlert({ subject, onResolve }: ConflictAlertProps): ReactElement {
+  return (
+    <Alert color="gold" icon={<IconUsers aria-hidden />}>
+      <Group justify="space-between">
+        <Text flex={1}>Another editor changed {subject} while you were working. Choose which version to keep.</Text>
+        <Group gap="xs">
+          <Button variant="default" onClick={() => onResolve('remote')}>
+            Use theirs
+          </Button>
+          <Button variant="default" onClick={() => onResolve('local')}>
+            Keep mine
+          </Button>
+        </Group>
+      </Group>
+    </Alert>
+  );
+}
+
+function describeStatus(draft: { hasChanges: boolean; isSaved: boolean }, hasFieldErrors: boolean): string {
+  if (hasFieldErrors) return 'Fix the marked fields, then save.';
+  if (draft.hasChanges) return 'Unsaved changes, kept in this browser';
+  return draft.isSaved ? 'Saved' : 'No changes';
+}
+
+function confirmDiscard(onConfirm: () => void): void {
+  modals.openConfirmModal({
+    title: 'Discard your changes?',
+    children: <Text c="dimmed">The form goes back to what was last saved.</Text>,
+    labels: { confirm: 'Discard changes', cancel: 'Keep editing' },
+    confirmProps: { color: 'danger' },
+    onConfirm,
+  });
+}
+
+interface DraftFormProps<Values extends FieldValues, Output> {
+  draft: DraftFormState<Values, Output>;
+  /** How a conflict names each top-level field, such as `{ synopsis: 'the synopsis' }`. */
+  fieldLabels?: Record<string, string>;
+  saveLabel?: string;
+  children: ReactNode;
+}
+
+/** The form of `useDraftForm`, above a bar with its status, errors, conflict, Discard and Save. */
+export function DraftForm<Values extends FieldValues, Output>({
+  draft,
+  fieldLabels = {},
+  saveLabel = 'Save',
+  children,
+}: DraftFormProps<Values, Output>): ReactElement {
+  const hasConflict = draft.conflictingFields.length > 0;
+  const hasFieldErrors = Object.keys(draft.form.formState.errors).length > 0;
+  const conflictLabels = new Set(draft.conflictingFields.map((field) => fieldLabels[field] ?? 'this'));
+
+  return (
+    <FormProvider {...draft.form}>
+      <form noValidate onSubmit={draft.save}>
+        <Stack>
+          {children}
+          <Card className={classes.saveBar} py="sm">
+            {hasConflict ? (
+              <ConflictAlert
+                subject={new Intl.ListFormat('en').format(conflictLabels)}
+                onResolve={draft.resolveConflict}
+              />
+            ) : (
+              <ErrorAlert error={draft.saveError} />
+            )}
+            <Group gap="xs">
+              <Text role="status" c={hasFieldErrors ? 'danger' : 'dimmed'} flex={1}>
+                {describeStatus(draft, hasFieldErrors)}
+              </Text>
+              {draft.hasChanges && (
+                <Button
+                  variant="default"
+                  disabled={draft.isSaving}
+                  onClick={() => confirmDiscard(draft.discardChanges)}
+                >
+                  Discard
+                </Button>
+              )}
+              <Button type="submit" loading={draft.isSaving} disabled={!draft.hasChanges || hasConflict}>
+                {saveLabel}
+              </Button>
+            </Group>
+          </Card>
+        </Stack>
+      </form>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import { FirebaseError } from 'firebase/app';
+
+import { REVISION_CONFLICT_CODE } from '@/domain/admin/revision';
+import { ApiError, NetworkError } from '@/domain/api/api-error';
+
+const OFFLINE_MESSAGE = 'Cairnway can’t be reached. Check your connection and try again.';
+const CREDENTIALS_MESSAGE = 'That email and password don’t match. Try again, or reset your password.';
+const CONFLICT_MESSAGE = 'Another editor changed this just now. Nothing of yours is lost: check it and try again.';
+const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
+
+/** By the `code` of an `ApiError` or of a Firebase Auth error. */
+const MESSAGE_BY_CODE: Record<string, string> = {
+  'auth/invalid-credential': CREDENTIALS_MESSAGE,
+  'auth/invalid-email': CREDENTIALS_MESSAGE,
+  'auth/network-request-failed': OFFLINE_MESSAGE,
+  'auth/too-many-requests': 'There have been too many attempts. Wait a few minutes and try again.',
+  'auth/user-disabled': 'This account has been disabled. Ask your Cairnway administrator.',
+  'auth/user-not-found': CREDENTIALS_MESSAGE,
+  'auth/wrong-password': CREDENTIALS_MESSAGE,
+  body_too_large: 'This is too large to save. Shorten it and try again.',
+  duplicate_item: 'The catalog already has this title.',
+  file_missing: 'A file didn’t finish uploading. Choose it again.',
+  file_too_large: 'That file is too large. Choose a smaller one.',
+  invalid_file: 'That file can’t be read. Choose another one.',
+  invalid_request: 'Something here can’t be saved as it is. Check each field and try again.',
+  item_changed: CONFLICT_MESSAGE,
+  not_found: 'This is no longer in the catalog.',
+  [REVISION_CONFLICT_CODE]: CONFLICT_MESSAGE,
+  unknown_topic: 'One of these topics is no longer on the topic list. Remove it and try again.',
+};
+
+/** Words an error for an editor, who never sees its `message`. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError) return OFFLINE_MESSAGE;
+  if (error instanceof DOMException && error.name === 'QuotaExceededError') {
+    return 'This browser has no room to keep unsaved changes. Save before you leave the page.';
+  }
+  const hasCode = error instanceof ApiError || error instanceof FirebaseError;
+  return (hasCode ? MESSAGE_BY_CODE[error.code] : undefined) ?? DEFAULT_MESSAGE;
+}

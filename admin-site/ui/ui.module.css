@@ -1,0 +1,30 @@
+.cover {
+  flex-shrink: 0;
+  overflow: hidden;
+  border-radius: 2px 4px 4px 2px;
+  box-shadow: var(--site-card-shadow);
+}
+
+.cover img {
+  display: block;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.statusBadge {
+  flex-shrink: 0;
+}
+
+.statusBadge[data-status='draft'] {
+  border: 1px dashed var(--site-tertiary-text);
+  background: none;
+}
+
+.saveBar {
+  position: sticky;
+  bottom: var(--mantine-spacing-md);
+  z-index: 2;
+  gap: var(--mantine-spacing-sm);
+  border: 1px solid var(--site-card-border);
+}
