@@ -5,12 +5,14 @@ import {
   updateTitleEndpoint,
 } from '@/domain/admin/admin-endpoints';
 import { formatAuthorNames } from '@/domain/catalog/catalog';
-import { listReportsEndpoint } from '@/domain/companion/companion-endpoints';
+import { formatCount } from '@/domain/common/format';
+import { listReportsEndpoint } from '@/domain/companion/insight-endpoints';
 import { SITUATIONS } from '@/domain/situations/taxonomy';
 import { AdminClient } from '@/publishing/admin-client';
 
 import { runCommand } from './command/run-command';
 import { signInEditor } from './command/sign-in-editor';
+import { formatReport } from './format-report';
 
 const USAGE =
   'Usage: npm run manage:catalog -- list | unlist <id> | relist <id> | remove-guide <id> | situations | reports | token';
@@ -46,8 +48,16 @@ function printSituations(): void {
 }
 
 async function printReports(): Promise<void> {
-  const { reports } = await new AdminClient(await signInEditor()).sendRequest(listReportsEndpoint, {});
-  console.log(JSON.stringify(reports, null, 2));
+  const client = new AdminClient(await signInEditor());
+  let cursor: string | undefined;
+  do {
+    const { reports, items, openCount, nextCursor } = await client.sendRequest(listReportsEndpoint, {
+      query: { cursor },
+    });
+    if (!cursor) console.log(formatCount(openCount, 'open report'));
+    for (const report of reports) console.log(`\n${formatReport(report, items)}`);
+    cursor = nextCursor;
+  } while (cursor);
 }
 
 async function printIdToken(): Promise<void> {

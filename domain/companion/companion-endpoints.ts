@@ -6,7 +6,6 @@ import {
   learnerSchema,
   questionTextSchema,
   reportReasonSchema,
-  reportSchema,
   scopeSelectionSchema,
   suggestionsSchema,
   threadSummarySchema,
@@ -93,23 +92,5 @@ export const reportAnswerEndpoint = {
     params: threadParamsSchema.extend({ messageId: idSchema }),
     body: z.strictObject({ reason: reportReasonSchema }),
   }),
-  response: emptyObjectSchema,
-} satisfies Endpoint;
-
-export const listReportsEndpoint = {
-  method: 'get',
-  path: '/v1/companion-reports',
-  access: 'editor',
-  summary: 'List the newest 200 companion answers that members reported',
-  request: emptyObjectSchema,
-  response: z.object({ reports: z.array(reportSchema) }),
-} satisfies Endpoint;
-
-export const deleteReportEndpoint = {
-  method: 'delete',
-  path: '/v1/companion-reports/{reportId}',
-  access: 'editor',
-  summary: 'Delete a report that has been reviewed',
-  request: z.object({ params: z.object({ reportId: idSchema }) }),
   response: emptyObjectSchema,
 } satisfies Endpoint;

@@ -14,7 +14,12 @@ interface AnchorContext extends QuotableText {
 
 type Path = GuideProblem['path'];
 
-function isInSection({ sections }: AnchorContext, section: Section, chapter: number): boolean {
+export function createAnchorContext(text: QuotableText): AnchorContext {
+  return { ...text, finder: new QuotationFinder(text.paragraphs), problems: [] };
+}
+
+/** Whether the section with index `chapter` is `section` or is nested in it. */
+export function isInSection({ sections }: Pick<QuotableText, 'sections'>, section: Section, chapter: number): boolean {
   return chapter >= section.index && chapter < findSectionEndIndex(sections, section);
 }
 
@@ -34,7 +39,8 @@ function describeMissingPassage(context: AnchorContext, section: Section, passag
   return `is not in "${section.name}". Copy it word for word, without omissions.${hint}`;
 }
 
-function anchorPassage(context: AnchorContext, section: Section, passage: string, path: Path): Quotation | null {
+/** Returns null, and adds to `context.problems`, unless `passage` occurs once in `section` and fits a snippet. */
+export function anchorPassage(context: AnchorContext, section: Section, passage: string, path: Path): Quotation | null {
   const reportFault = (fault: string): null => {
     context.problems.push({ path, message: `this ${String(path.at(-1))} ${fault}` });
     return null;
@@ -62,7 +68,7 @@ function anchorIdea(context: AnchorContext, section: Section, idea: GuideIdea, p
 }
 
 /** The quotations choose between sections of one name, and identify a section whose name has changed. */
-function resolveSection(context: AnchorContext, { name, ideas }: GuideSection, path: Path): Section | undefined {
+export function resolveSection(context: AnchorContext, { name, ideas }: GuideSection, path: Path): Section | undefined {
   const mainSections = context.sections.filter(({ isMainText }) => isMainText);
   const namedSections = mainSections.filter(
     (section) => normalizeTypography(section.name) === normalizeTypography(name),
@@ -94,7 +100,7 @@ export function anchorGuide(
     return { anchoredGuide: null, problems: [{ path: [], message }] };
   }
 
-  const context: AnchorContext = { ...text, finder: new QuotationFinder(text.paragraphs), problems: [] };
+  const context = createAnchorContext(text);
   const sectionByIndex = new Map<number, AnchoredSection>();
   for (const [sectionIndex, guideSection] of guide.sections.entries()) {
     const path = ['sections', sectionIndex];

@@ -1,8 +1,9 @@
 import { findMostSimilar } from './similarity';
 import type { GuideProblem, StudyGuide } from './study-guide';
+import { clampNumber } from '../common/math';
 
-const MIN_KEY_IDEA_COUNT = 5;
-const MAX_KEY_IDEA_COUNT = 7;
+export const MIN_KEY_IDEA_COUNT = 5;
+export const MAX_KEY_IDEA_COUNT = 7;
 
 /** The fields of the taxonomy that validation uses. */
 export type KnownSituations = readonly { id: string; label: string }[];
@@ -40,10 +41,13 @@ function findDuplicateIds({ sections }: StudyGuide): GuideProblem[] {
     .map(({ id, path }) => ({ path, message: `an earlier idea also has the id "${id}". Give this one its own.` }));
 }
 
+/** In a guide with fewer than `MIN_KEY_IDEA_COUNT` ideas, each is a key idea. */
 function checkKeyIdeaCount({ sections }: StudyGuide): GuideProblem[] {
-  const keyCount = sections.flatMap(({ ideas }) => ideas).filter(({ key }) => key).length;
-  if (keyCount >= MIN_KEY_IDEA_COUNT && keyCount <= MAX_KEY_IDEA_COUNT) return [];
-  const message = `"key: true" marks ${keyCount} of the ideas. Mark ${MIN_KEY_IDEA_COUNT} to ${MAX_KEY_IDEA_COUNT}.`;
+  const ideas = sections.flatMap((section) => section.ideas);
+  const keyCount = ideas.filter(({ key }) => key).length;
+  if (keyCount >= clampNumber(ideas.length, 1, MIN_KEY_IDEA_COUNT) && keyCount <= MAX_KEY_IDEA_COUNT) return [];
+  const fix = ideas.length < MIN_KEY_IDEA_COUNT ? 'all of them' : `${MIN_KEY_IDEA_COUNT} to ${MAX_KEY_IDEA_COUNT}`;
+  const message = `"key: true" marks ${keyCount} of the ideas. Mark ${fix}.`;
   return [{ path: ['sections'], message }];
 }
 

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { slugSchema } from '../admin/admin-ids';
 
 export const GUIDE_FILE_NAME = 'study-guide.yaml';
-const MAX_SECTION_COUNT = 200;
-const MAX_IDEA_COUNT = 12;
-const MAX_SITUATION_COUNT = 12;
+export const MAX_SECTION_COUNT = 200;
+export const MAX_IDEA_COUNT = 12;
+export const MAX_SITUATION_COUNT = 12;
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -7,7 +7,10 @@ import { createItemRoutes } from './admin/item-routes';
 import { createItemRowRoutes } from './admin/item-row-routes';
 import { createOpenApiRoute } from './admin/openapi-route';
 import { createContentRepositories } from './catalog/content-repositories';
-import { createReportRoutes } from './companion/report-routes';
+import { createInsightRoutes } from './companion/insights/insight-routes';
+import { createReportRoutes } from './companion/insights/report-routes';
+import { createDraftRoutes } from './guide/editing/draft-routes';
+import { createTagRoutes } from './guide/editing/tag-routes';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createPathwayRulesRoutes } from './pathway/rules-routes';
@@ -22,11 +25,14 @@ export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
     ...createItemRoutes(context),
     ...createItemRowRoutes(context),
     ...createGuideRoutes(context),
+    ...createDraftRoutes(context),
+    ...createTagRoutes(context),
     ...createAuthorRoutes(context),
     ...createTopicRoutes(context),
     ...createPathwayRulesRoutes(context),
     ...createStorefrontAdminRoutes(context),
     ...createReportRoutes(context),
+    ...createInsightRoutes(context),
   ];
 }
 

@@ -1,3 +1,5 @@
+import type { DraftIdea, GuideDraft } from '@/domain/guide/guide-draft';
+
 import { buildChapter } from './companion-books';
 
 /** Five sentences, which the five key ideas of `buildGuideFile` quote. */
@@ -43,3 +45,28 @@ export const GUIDED_WEBVTT = [
   'WEBVTT',
   ...GUIDE_QUOTATIONS.map((text, index) => `00:0${index + 1}.000 --> 00:0${index + 2}.000\n${text}`),
 ].join('\n\n');
+
+/** A complete draft for `GUIDED_CHAPTERS`, with one idea. */
+export function buildDraft(ideaOverrides: Partial<DraftIdea> = {}): GuideDraft {
+  const idea = {
+    id: 'name-the-result',
+    key: true,
+    headline: 'Name the result',
+    explanation: 'Describe what done looks like.',
+    quotation: 'Delegate the outcome and leave the method alone.',
+    action: 'Write one result down.',
+    question: 'What does a brief describe?',
+    situations: [],
+    ...ideaOverrides,
+  };
+  const section = {
+    index: 0,
+    name: 'Letting Go',
+    summary: 'How to hand work over.',
+    situations: ['micromanaging'],
+    relatedSituations: [],
+    ideas: [idea],
+    dismissedSuggestions: [],
+  };
+  return { draftedBy: 'editor', summary: 'A book on delegation.', sections: [section] };
+}

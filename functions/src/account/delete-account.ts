@@ -6,12 +6,15 @@ import { getUserDocument } from './user-document';
 import { deleteAllPasskeys } from '../auth/passkey-repository';
 import { deleteSignInCode } from '../auth/sign-in-codes';
 import { deleteBillingData } from '../billing/store-lookups';
+import { deleteOwnReports } from '../companion/insights/report-storage';
 import type { ServerDependencies } from '../dependencies';
 import type { Member, Route } from '../http/route';
 
 async function deleteMemberData({ firestore, objectStore }: ServerDependencies, uid: string): Promise<void> {
   // First, so that a store webhook finds no owner and writes nothing.
   await deleteBillingData(firestore, uid);
+  // Before the user document, which holds the IDs of the reports.
+  await deleteOwnReports(firestore, uid);
   await Promise.all([
     deleteAllAvatars(objectStore, uid),
     deleteAllPasskeys(firestore, uid),

@@ -43,20 +43,29 @@ function describeHiddenPassages(guide: StudyGuide, anchoredGuide: AnchoredGuide 
 }
 
 /**
- * Stores the index of `item`, and returns the item with its `guideHash` and `indexVersion`. A new `guideFile` is refused
- * unless all of it is found in the text. Without one, the guide of `item.guideHash` is anchored again as far as it fits.
+ * Stores the index of `item`, and returns the item with its `guideHash` and `indexVersion`. `newGuide`, or else the guide
+ * of `item.guideHash`, is anchored in `text` as far as it fits.
  */
-export async function indexItem(
+export async function indexText(
   context: AdminContext,
   item: TitleOrCourse,
-  { guideFile, book }: { guideFile?: string; book?: Book },
+  text: QuotableText,
+  newGuide: StudyGuide | null,
 ): Promise<IndexResult> {
-  const text = await readPublishedText(context.objectStore, item, book);
-  const newGuide = guideFile === undefined ? null : await parseNewGuide(guideFile, text);
   const guide = newGuide ?? (await readPublishedGuide(context.objectStore, item));
   const guideHash = newGuide ? await storeGuide(context, item.id, newGuide) : item.guideHash;
 
   const indexedItem = { ...item, guideHash, indexVersion: calculateIndexVersion({ ...item, guideHash }) };
   const index = await context.indexes.saveIndex(indexedItem, createItemText(text, guide));
   return { item: indexedItem, notices: guide ? describeHiddenPassages(guide, index.guide) : [] };
+}
+
+/** Indexes the published text of `item`. A new `guideFile` is refused unless all of it is found in the text. */
+export async function indexItem(
+  context: AdminContext,
+  item: TitleOrCourse,
+  { guideFile, book }: { guideFile?: string; book?: Book },
+): Promise<IndexResult> {
+  const text = await readPublishedText(context.objectStore, item, book);
+  return indexText(context, item, text, guideFile === undefined ? null : await parseNewGuide(guideFile, text));
 }

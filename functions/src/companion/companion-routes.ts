@@ -14,6 +14,7 @@ import {
   reportAnswerEndpoint,
 } from '@/domain/companion/companion-endpoints';
 
+import { QuestionStatistics } from './insights/question-statistics';
 import { composeReply } from './replies/compose-reply';
 import { createReplyContext, NEW_LEARNER, type ReplySources } from './replies/reply-context';
 import { listSuggestions } from './replies/suggestions';
@@ -31,6 +32,7 @@ type AskEndpoint = typeof askQuestionEndpoint;
 
 export function createCompanionRoutes(dependencies: ServerDependencies, repositories: ContentRepositories): Route[] {
   const library = new Library(repositories.indexes);
+  const statistics = new QuestionStatistics(dependencies);
   // Concurrent transactions on one counter time out on its lock, so each member's questions queue first.
   const mutexByUid = new LRUCache<string, Mutex>({ max: 1000, memoMethod: () => new Mutex() });
   const createThreadRepository = ({ uid }: Member): ThreadRepository => new ThreadRepository(dependencies, uid);
@@ -70,7 +72,8 @@ export function createCompanionRoutes(dependencies: ServerDependencies, reposito
       const context = createReplyContext(sources, selection);
       const reply = await composeReply(context, prompt, history);
       const exchange = { messageId, prompt, reply, selection, isCounted, scopeName: context.scopeName };
-      await threads.appendExchange(params.threadId, exchange, plan);
+      const isNew = await threads.appendExchange(params.threadId, exchange, plan);
+      if (isNew && isCounted) statistics.recordQuestion(prompt, history, reply);
     }
 
     const [messages, counter] = await readThreadState();

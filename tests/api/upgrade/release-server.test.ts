@@ -3,7 +3,8 @@ import { exportAccountEndpoint } from '@/domain/account/account-endpoints';
 import { listPasskeysEndpoint } from '@/domain/auth/passkeys';
 import { getSubscriptionEndpoint, listPurchasesEndpoint } from '@/domain/billing/billing';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
-import { askQuestionEndpoint, getThreadEndpoint, listReportsEndpoint } from '@/domain/companion/companion-endpoints';
+import { askQuestionEndpoint, getThreadEndpoint } from '@/domain/companion/companion-endpoints';
+import { listReportsEndpoint } from '@/domain/companion/insight-endpoints';
 import { scoreAssessmentEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { buildAnswers } from '@/tests/support/pathway-builders';
 import { createReleaseDevice } from '@/tests/support/release-fixtures';
@@ -100,7 +101,7 @@ describe('the companion', () => {
   });
 
   test('lists the report', async () => {
-    const { reports } = await editor.client.sendRequest(listReportsEndpoint, {});
+    const { reports } = await editor.client.sendRequest(listReportsEndpoint, { query: { status: 'open' } });
 
     expect(reports).toMatchObject([{ question: 'How does delegation start?', reason: 'irrelevant' }]);
   });

@@ -19,7 +19,7 @@ import {
 import { assertQuestionAllowed, getUsageDocument, parseQuestionCounter, type QuestionCounter } from './usage';
 import { getUserDocument } from '../../account/user-document';
 import type { ServerDependencies } from '../../dependencies';
-import { getReportCollection } from '../report-routes';
+import { getOwnReportCollection, getReportCollection } from '../insights/report-storage';
 
 const MAX_LISTED_THREAD_COUNT = 100;
 const MAX_LISTED_MESSAGE_COUNT = 200;
@@ -38,6 +38,7 @@ export interface Exchange {
 export class ThreadRepository {
   private readonly threads: CollectionReference;
   private readonly usageDocument: DocumentReference;
+  private readonly ownReports: CollectionReference;
 
   constructor(
     private readonly dependencies: Pick<ServerDependencies, 'firestore' | 'clock'>,
@@ -45,6 +46,7 @@ export class ThreadRepository {
   ) {
     this.threads = getUserDocument(dependencies.firestore, uid).collection('companionThreads');
     this.usageDocument = getUsageDocument(dependencies.firestore, uid);
+    this.ownReports = getOwnReportCollection(dependencies.firestore, uid);
   }
 
   async readQuestionCounter(): Promise<QuestionCounter> {
@@ -65,21 +67,21 @@ export class ThreadRepository {
     return snapshot.docs.map((document) => messageSchema.parse(document.data()));
   }
 
-  /** Stores a question with its reply and counts it, in one transaction. A `messageId` that is stored changes nothing. */
-  async appendExchange(threadId: string, exchange: Exchange, plan: Plan): Promise<void> {
+  /** Stores a question with its reply and counts it, in one transaction. Returns false if `messageId` was stored. */
+  async appendExchange(threadId: string, exchange: Exchange, plan: Plan): Promise<boolean> {
     const { messageId, prompt, reply, selection, scopeName, isCounted } = exchange;
     const threadDocument = this.threads.doc(threadId);
     const questionDocument = this.getMessageCollection(threadId).doc(messageId);
     const replyDocument = this.getMessageCollection(threadId).doc();
 
-    await this.dependencies.firestore.runTransaction(async (transaction) => {
+    return this.dependencies.firestore.runTransaction(async (transaction) => {
       const updatedAt = this.dependencies.clock.getNowMs();
       const counter = parseQuestionCounter(await transaction.get(this.usageDocument), updatedAt);
       const [thread, storedQuestion] = await Promise.all([
         transaction.get(threadDocument),
         transaction.get(questionDocument),
       ]);
-      if (storedQuestion.exists) return;
+      if (storedQuestion.exists) return false;
       if (isCounted) assertQuestionAllowed(counter, plan);
       if (thread.exists && (thread.get('scope') !== selection.scope || thread.get('scopeId') !== selection.scopeId)) {
         throw new ApiError(409, 'scope_mismatch', `threadId "${threadId}" has a different scope or scopeId`);
@@ -105,6 +107,7 @@ export class ThreadRepository {
         question: prompt.text,
         isReported: false,
       });
+      return true;
     });
   }
 
@@ -115,7 +118,7 @@ export class ThreadRepository {
     await batch.commit();
   }
 
-  /** The report takes the reply's random ID, so reporting twice makes one report. */
+  /** The report takes the reply's random ID. A repeated request changes nothing, so it cannot reopen the report. */
   async reportReply(threadId: string, messageId: string, reason: ReportReason): Promise<void> {
     const { firestore, clock } = this.dependencies;
     const [thread, message] = await Promise.all([
@@ -125,6 +128,7 @@ export class ThreadRepository {
     if (message.get('role') !== 'assistant') {
       throw new ApiError(404, 'not_found', `threadId "${threadId}" has no reply with messageId "${messageId}"`);
     }
+    if (message.get('isReported')) return;
 
     const report: Report = {
       ...scopeSelectionSchema.parse(thread.data()),
@@ -136,7 +140,8 @@ export class ThreadRepository {
     };
     await firestore
       .batch()
-      .set(getReportCollection(firestore).doc(messageId), report)
+      .set(getReportCollection(firestore, 'open').doc(messageId), report)
+      .set(this.ownReports.doc(messageId), { reason })
       .update(message.ref, { isReported: true })
       .commit();
   }
