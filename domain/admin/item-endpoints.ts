@@ -28,7 +28,7 @@ export type ItemRow = z.infer<typeof itemRowSchema>;
 export const guideCoverageSchema = z.enum(['none', 'partial', 'complete']);
 export type GuideCoverage = z.infer<typeof guideCoverageSchema>;
 
-const itemRowFiltersSchema = z.object({
+export const itemRowFiltersSchema = z.object({
   text: z.string().max(MAX_NAME_LENGTH).optional().describe("Words of the name or of an author's name."),
   status: itemStatusSchema.optional(),
   format: z.enum(['ebook', 'audio', 'course']).optional(),
