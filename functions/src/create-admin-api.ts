@@ -13,6 +13,7 @@ import { createDraftRoutes } from './guide/editing/draft-routes';
 import { createTagRoutes } from './guide/editing/tag-routes';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
+import { createJobRoutes } from './jobs/job-routes';
 import { createPathwayRulesRoutes } from './pathway/rules-routes';
 import { createStorefrontAdminRoutes } from './storefront/storefront-routes';
 import { createTopicRoutes } from './topic/topic-routes';
@@ -27,6 +28,7 @@ export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
     ...createGuideRoutes(context),
     ...createDraftRoutes(context),
     ...createTagRoutes(context),
+    ...createJobRoutes(context),
     ...createAuthorRoutes(context),
     ...createTopicRoutes(context),
     ...createPathwayRulesRoutes(context),

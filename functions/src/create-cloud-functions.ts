@@ -12,6 +12,7 @@ import { createDeletionTrigger, type DeletionTrigger } from './account/deletion-
 import { createAdminApi } from './create-admin-api';
 import { createApi } from './create-api';
 import type { ServerAdapters, ServerDependencies } from './dependencies';
+import { createJobFunction, type JobFunction } from './jobs/job-function';
 import { createSiteApp } from './site/create-site-app';
 import type { SiteSettings } from './site/site-settings';
 
@@ -24,12 +25,18 @@ type HttpApp = Pick<Hono, 'fetch'>;
 interface CloudFunctions {
   api: HttpsFunction;
   admin: HttpsFunction;
+  runPublishingJob: JobFunction;
   deleteUserData: DeletionTrigger;
 }
 
 function serveHttpApp(options: HttpsOptions, getApp: () => HttpApp): HttpsFunction {
   const listener = getRequestListener((request) => getApp().fetch(request), { overrideGlobalObjects: false });
   return onRequest({ ...options, cors: false }, listener);
+}
+
+export function createServerDependencies(adapters: CloudAdapters): ServerDependencies & CloudAdapters {
+  const app = initializeApp();
+  return { ...adapters, auth: getAuth(app), firestore: getFirestore(app), clock: systemClock };
 }
 
 /** `createAdapters` runs when an instance starts, because settings and secrets are absent during deployment. */
@@ -39,8 +46,7 @@ export function createCloudFunctions(createAdapters: () => CloudAdapters, secret
   let adminApp: HttpApp | undefined;
 
   onInit(() => {
-    const app = initializeApp();
-    dependencies = { ...createAdapters(), auth: getAuth(app), firestore: getFirestore(app), clock: systemClock };
+    dependencies = createServerDependencies(createAdapters());
     api = createApi(dependencies);
   });
 
@@ -53,6 +59,7 @@ export function createCloudFunctions(createAdapters: () => CloudAdapters, secret
   return {
     api: serveHttpApp({ secrets, memory: '1GiB', timeoutSeconds: 120 }, () => api),
     admin: serveHttpApp({ secrets, memory: '4GiB', timeoutSeconds: 540, concurrency: 20 }, getAdminApp),
+    runPublishingJob: createJobFunction(() => dependencies, secrets),
     deleteUserData: createDeletionTrigger(() => dependencies, secrets),
   };
 }

@@ -5,6 +5,7 @@ import type { Clock } from '@/domain/common/clock';
 
 import type { AccountSettings } from './account/account-settings';
 import type { ReceiptVerifier } from './billing/receipt-verifier';
+import type { JobRunner } from './jobs/job-runner';
 import type { Mailer } from './mail/mailer';
 import type { ObjectStore } from './storage/object-store';
 
@@ -12,6 +13,7 @@ import type { ObjectStore } from './storage/object-store';
 export interface ServerAdapters {
   objectStore: ObjectStore;
   mailer: Mailer;
+  jobRunner: JobRunner;
   receiptVerifiers: readonly ReceiptVerifier[];
   accountSettings: AccountSettings;
   /** An older app is refused with `update_required`. */

@@ -4,6 +4,7 @@ import { accountSettingsSchema } from './account/account-settings';
 import { createProductionVerifiers } from './billing/production-verifiers';
 import { type CloudAdapters, createCloudFunctions } from './create-cloud-functions';
 import { minAppVersionSettingsSchema } from './http/app-version';
+import { createTaskQueueRunner } from './jobs/job-runner';
 import { createSmtpMailer, smtpSettingsSchema } from './mail/smtp-mailer';
 import { siteSettingsSchema } from './site/site-settings';
 import { createS3ObjectStore, s3SettingsSchema } from './storage/s3-object-store';
@@ -17,8 +18,12 @@ function createProductionAdapters(): CloudAdapters {
     siteSettings: parseSettings(siteSettingsSchema, process.env),
     minAppVersion: parseSettings(minAppVersionSettingsSchema, process.env),
     receiptVerifiers: createProductionVerifiers(process.env),
+    jobRunner: createTaskQueueRunner('runPublishingJob'),
     mailer: createSmtpMailer(parseSettings(smtpSettingsSchema, process.env)),
   };
 }
 
-export const { api, admin, deleteUserData } = createCloudFunctions(createProductionAdapters, SECRET_NAMES);
+export const { api, admin, runPublishingJob, deleteUserData } = createCloudFunctions(
+  createProductionAdapters,
+  SECRET_NAMES,
+);

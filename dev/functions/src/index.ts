@@ -1,3 +1,5 @@
+import { isMainThread, workerData } from 'node:worker_threads';
+
 import { z } from 'zod';
 
 import { DEV_ACCOUNT_SETTINGS } from '@/dev/account-settings';
@@ -6,9 +8,11 @@ import { createFakeStoreVerifier } from '@/dev/fake-store/fake-store-verifier';
 import { createDirectoryObjectStore } from '@/dev/media-server/directory-object-store';
 import { systemClock } from '@/domain/common/clock';
 import { parseSettings } from '@/domain/common/validation';
-import { type CloudAdapters, createCloudFunctions } from '@/functions/src/create-cloud-functions';
+import { type CloudAdapters, createCloudFunctions, createServerDependencies } from '@/functions/src/create-cloud-functions';
 import { minAppVersionSettingsSchema } from '@/functions/src/http/app-version';
 import { createSmtpMailer } from '@/functions/src/mail/smtp-mailer';
+
+import { createWorkerJobRunner } from './worker-job-runner';
 
 /** Set by `startBackend`. */
 const devSettingsSchema = z.object({
@@ -29,6 +33,7 @@ function createDevAdapters(): CloudAdapters {
     siteSettings: { firebaseApiKey: DEV_API_KEY, authUrls: [getDevUrls().auth], mediaUrls: [urls.media] },
     minAppVersion: parseSettings(minAppVersionSettingsSchema, process.env),
     receiptVerifiers: [createFakeStoreVerifier(settings.DEV_SIGNING_KEY, urls.store)],
+    jobRunner: createWorkerJobRunner(__filename),
     mailer: createSmtpMailer({
       host: LOOPBACK_HOST,
       port: DEV_PORTS.smtp,
@@ -39,3 +44,13 @@ function createDevAdapters(): CloudAdapters {
 }
 
 export const { api, admin, deleteUserData } = createCloudFunctions(createDevAdapters);
+
+async function runWorkerJob(jobId: string): Promise<void> {
+  const { runJob } = await import('@/functions/src/jobs/run-job');
+  const dependencies = createServerDependencies(createDevAdapters());
+  await runJob(dependencies, jobId, fetch);
+  await dependencies.firestore.terminate();
+}
+
+// `createWorkerJobRunner` loads this bundle again in a worker thread.
+if (!isMainThread) void runWorkerJob(workerData);

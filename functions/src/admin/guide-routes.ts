@@ -25,7 +25,7 @@ export async function saveIndexedGuide(
 }
 
 /** Without `guideFile`, it removes the guide. */
-async function replaceGuide(context: AdminContext, itemId: string, guideFile?: string): Promise<ItemResult> {
+export async function replaceGuide(context: AdminContext, itemId: string, guideFile?: string): Promise<ItemResult> {
   const sourceItem = await context.catalog.getItem(itemId);
   const { item } = await indexItem(context, { ...sourceItem, guideHash: null }, { guideFile });
   return saveIndexedGuide(context, sourceItem, item);

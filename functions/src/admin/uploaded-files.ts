@@ -9,9 +9,9 @@ import type { ObjectStore } from '../storage/object-store';
 
 const MAX_JSON_FILE_BYTES = 50_000_000;
 /** Long enough to upload the longest audiobook on a slow connection. */
-const UPLOAD_URL_LIFETIME_SEC = 6 * 60 * 60;
+export const UPLOAD_URL_LIFETIME_SEC = 6 * 60 * 60;
 /** An item can have thousands of files, and each concurrent request to the object store opens a connection. */
-const REQUEST_LIMIT = { concurrency: 16 };
+export const REQUEST_LIMIT = { concurrency: 16 };
 
 /** A stored key gets no URL, so a published file cannot be overwritten and an interrupted run resumes. */
 export async function createUploadUrls(

@@ -28,6 +28,7 @@ export function createInProcessServer(
   const { auth } = connectToEmulators();
   const clock = new FakeClock(Date.now());
   const sentMail: MailMessage[] = [];
+  const queuedJobIds: string[] = [];
   // An emulator with imported data copies it into every default database. A named database starts empty.
   const firestore = new Firestore({ projectId: `demo-${randomUUID()}`, databaseId: 'test' });
   const mediaSettings = {
@@ -43,6 +44,7 @@ export function createInProcessServer(
     accountSettings: DEV_ACCOUNT_SETTINGS,
     minAppVersion: '1.0.0',
     receiptVerifiers: [],
+    jobRunner: { enqueueJob: async (jobId) => void queuedJobIds.push(jobId) },
     mailer: { sendMail: async (message) => void sentMail.push(message) },
     ...overrides,
   };
@@ -65,6 +67,7 @@ export function createInProcessServer(
     dependencies,
     clock,
     sentMail,
+    queuedJobIds,
     catalog: new CatalogRepository(firestore),
     fetch: (url: string, init: RequestInit = {}) => fetchInProcess(url, init),
 
