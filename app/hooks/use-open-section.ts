@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { SectionResult } from '@/domain/catalog/catalog-endpoints';
 import { getTextFormat } from '@/domain/catalog/sections';
+import { isSectionFree } from '@/domain/sample/sample-sections';
 import { useSampleFormats } from '@/hooks/sample/use-sample-formats';
-import { isSectionFree } from '@/services/sample/sample-sections';
 
 import { useOpenContent } from './use-open-content';
 import { navigateToSample } from './use-open-sample';

@@ -5,8 +5,8 @@ import { COVER_WIDTHS, SPACING } from '@/constants/layout';
 import type { SectionResult } from '@/domain/catalog/catalog-endpoints';
 import { getTextFormat } from '@/domain/catalog/sections';
 import { formatDuration } from '@/domain/common/format';
+import { isSectionFree } from '@/domain/sample/sample-sections';
 import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
-import { isSectionFree } from '@/services/sample/sample-sections';
 
 import { Cover } from './Cover';
 import { Icon } from '../ui/Icon';

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-export const apiErrorBodySchema = z.object({ code: z.string(), message: z.string() });
+export const apiErrorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fieldPaths: z.array(z.string()).optional().describe('The refused fields of the body, such as "rules.2.itemId".'),
+});
 
 /**
  * A refused or failed API request: thrown by route handlers, sent as `{ code, message }`, and thrown again by clients.
@@ -10,11 +14,13 @@ export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly status: number;
   readonly code: string;
+  readonly fieldPaths?: string[];
 
-  constructor(status: number, code: string, message: string) {
+  constructor(status: number, code: string, message: string, fieldPaths?: string[]) {
     super(message);
     this.status = status;
     this.code = code;
+    this.fieldPaths = fieldPaths;
   }
 }
 

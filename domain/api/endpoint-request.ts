@@ -35,6 +35,7 @@ function createResponseError(response: Response, responseText: string): ApiError
     response.status,
     errorBody?.code ?? 'unexpected_response',
     errorBody?.message ?? `unexpected response with status ${response.status}`,
+    errorBody?.fieldPaths,
   );
 }
 

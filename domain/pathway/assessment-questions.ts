@@ -17,7 +17,7 @@ export const HABITS = ['feedback', 'focus', 'decisions', 'delegation', 'resilien
 export type Habit = (typeof HABITS)[number];
 
 export const roleSchema = z.enum(['contributor', 'manager', 'director', 'founder']);
-type Role = z.infer<typeof roleSchema>;
+export type Role = z.infer<typeof roleSchema>;
 
 export const stageSchema = z.enum(['emerging', 'developing', 'established', 'executive']);
 export type Stage = z.infer<typeof stageSchema>;

@@ -4,6 +4,7 @@ import { answersSchema } from './assessment';
 import { pathwayDraftSchema } from './pathway';
 import { pathwayRulesSchema } from './pathway-rules';
 import { publishOutcomeSchema } from '../admin/admin-endpoints';
+import { expectedRevisionShape, revisionSchema } from '../admin/revision';
 import type { Endpoint } from '../api/endpoint';
 import { emptyObjectSchema, idSchema } from '../common/primitives';
 
@@ -23,8 +24,8 @@ export const publishPathwayRulesEndpoint = {
   path: '/v1/pathway-rules',
   access: 'editor',
   summary: 'Replace the pathway rules',
-  request: z.object({ body: pathwayRulesSchema }),
-  response: z.object({ outcome: publishOutcomeSchema }),
+  request: z.object({ body: pathwayRulesSchema.safeExtend(expectedRevisionShape) }),
+  response: z.object({ outcome: publishOutcomeSchema, revision: revisionSchema }),
 } satisfies Endpoint;
 
 export const getPathwayRulesEndpoint = {
@@ -34,4 +35,13 @@ export const getPathwayRulesEndpoint = {
   summary: 'Get the published pathway rules',
   request: emptyObjectSchema,
   response: pathwayRulesSchema,
+} satisfies Endpoint;
+
+export const getEditableRulesEndpoint = {
+  method: 'get',
+  path: '/v1/pathway-rules/editable',
+  access: 'editor',
+  summary: 'Get the pathway rules with their revision; null before the first publication',
+  request: emptyObjectSchema,
+  response: z.object({ definition: pathwayRulesSchema.nullable(), revision: revisionSchema }),
 } satisfies Endpoint;

@@ -6,7 +6,7 @@ import { MAX_PATHWAY_ITEM_COUNT, type PathwayItem, reasonSchema, seasonNameSchem
 import type { CatalogItem } from '../catalog/catalog';
 import { idSchema } from '../common/primitives';
 
-const MAX_RULE_COUNT = 1000;
+export const MAX_RULE_COUNT = 1000;
 const FALLBACK_REASON = 'You’ve finished our closest matches, so here is something new.';
 
 /** A rule applies when each condition that it has lists one of the member's values. */
@@ -17,7 +17,7 @@ const ruleSchema = z.strictObject({
   roles: z.array(roleSchema).min(1).optional(),
   stages: z.array(stageSchema).min(1).optional(),
 });
-type Rule = z.infer<typeof ruleSchema>;
+export type Rule = z.infer<typeof ruleSchema>;
 
 /** Orders the applicable rules: the main goal, then those for the role or stage alone, then the other goals. */
 function selectRules(rules: readonly Rule[], { goals, role, stage }: LeaderProfile): Rule[] {
@@ -30,13 +30,14 @@ function selectRules(rules: readonly Rule[], { goals, role, stage }: LeaderProfi
   return [...mainGoalRules, ...eligibleRules.filter((rule) => !rule.goals), ...otherGoalRules.flat()];
 }
 
-function findUncoveredProfile(rules: readonly Rule[]): LeaderProfile | undefined {
+/** Lists each combination of one goal, role and stage to which no rule applies. */
+export function listUncoveredProfiles(rules: readonly Rule[]): LeaderProfile[] {
   const profiles = goalSchema.options.flatMap((goal) =>
     roleSchema.options.flatMap((role) =>
       stageSchema.options.map((stage): LeaderProfile => ({ goals: [goal], role, stage })),
     ),
   );
-  return profiles.find((profile) => selectRules(rules, profile).length === 0);
+  return profiles.filter((profile) => selectRules(rules, profile).length === 0);
 }
 
 export const pathwayRulesSchema = z
@@ -47,7 +48,7 @@ export const pathwayRulesSchema = z
     rules: z.array(ruleSchema).max(MAX_RULE_COUNT),
   })
   .superRefine(({ rules }, context) => {
-    const profile = findUncoveredProfile(rules);
+    const [profile] = listUncoveredProfiles(rules);
     if (!profile) return;
     const message = `no rule applies to goal "${profile.goals[0]}", role "${profile.role}" and stage "${profile.stage}"`;
     context.addIssue({ code: 'custom', path: ['rules'], message });

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { slugSchema } from '../admin/admin-ids';
 
-const MAX_SHELF_COUNT = 12;
-const MAX_SHELF_ITEM_COUNT = 24;
-const MAX_PAGE_COUNT = 24;
-const MAX_STEP_COUNT = 12;
-const MAX_SITUATION_COUNT = 20;
+export const MAX_SHELF_COUNT = 12;
+export const MAX_SHELF_ITEM_COUNT = 24;
+export const MAX_PAGE_COUNT = 24;
+export const MAX_STEP_COUNT = 12;
+export const MAX_SITUATION_COUNT = 20;
+export const MAX_SECTION_PATH_LENGTH = 300;
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1).max(maxLength, `is longer than ${maxLength} characters; shorten it`);
@@ -29,7 +30,7 @@ function reportDuplicateIds(entries: readonly { id: string }[], context: z.Refin
   );
 }
 
-const shelfDefinitionSchema = z.strictObject({
+export const shelfDefinitionSchema = z.strictObject({
   id: slugSchema,
   name: createTextSchema(60),
   description: createTextSchema(200),
@@ -37,10 +38,11 @@ const shelfDefinitionSchema = z.strictObject({
     .min(1, 'is empty; add an item ID')
     .superRefine(reportDuplicates),
 });
+export type ShelfDefinition = z.infer<typeof shelfDefinitionSchema>;
 
 const stepDefinitionSchema = z.strictObject({
   item: slugSchema,
-  section: createTextSchema(300).describe(
+  section: createTextSchema(MAX_SECTION_PATH_LENGTH).describe(
     'The name of a chapter or lesson. "Part Two > Summary" selects a nested one.',
   ),
 });
@@ -75,3 +77,10 @@ export const storefrontDefinitionSchema = z.strictObject({
   situationPages: createListSchema(pageDefinitionSchema, MAX_PAGE_COUNT).superRefine(reportDuplicateIds).default([]),
 });
 export type StorefrontDefinition = z.infer<typeof storefrontDefinitionSchema>;
+
+/** The two parts of the storefront that the editors' site saves independently. */
+export const shelvesDefinitionSchema = storefrontDefinitionSchema.pick({ featured: true, shelves: true });
+export type ShelvesDefinition = z.infer<typeof shelvesDefinitionSchema>;
+
+export const pagesDefinitionSchema = storefrontDefinitionSchema.pick({ situationPages: true });
+export type PagesDefinition = z.infer<typeof pagesDefinitionSchema>;

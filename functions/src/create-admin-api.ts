@@ -15,6 +15,7 @@ import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { createJobRoutes } from './jobs/job-routes';
 import { createPathwayRulesRoutes } from './pathway/rules-routes';
+import { createCurationRoutes } from './storefront/curation-routes';
 import { createStorefrontAdminRoutes } from './storefront/storefront-routes';
 import { createTopicRoutes } from './topic/topic-routes';
 
@@ -33,6 +34,7 @@ export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
     ...createTopicRoutes(context),
     ...createPathwayRulesRoutes(context),
     ...createStorefrontAdminRoutes(context),
+    ...createCurationRoutes(context),
     ...createReportRoutes(context),
     ...createInsightRoutes(context),
   ];

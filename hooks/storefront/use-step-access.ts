@@ -1,8 +1,8 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { canAccessFormat, NO_ENTITLEMENTS } from '@/domain/billing/entitlements';
 import { getTextFormat } from '@/domain/catalog/sections';
+import { isSectionFree } from '@/domain/sample/sample-sections';
 import type { SituationStep } from '@/domain/storefront/storefront';
-import { isSectionFree } from '@/services/sample/sample-sections';
 
 import { useIsFormatLocked } from '../billing/use-is-format-locked';
 

@@ -50,8 +50,8 @@ function convertToApiError(error: Error, context: Context): ApiError {
   return new ApiError(500, 'internal', 'internal server error');
 }
 
-function createErrorResponse({ status, code, message }: ApiError): Response {
-  return Response.json({ code, message }, { status });
+function createErrorResponse({ status, code, message, fieldPaths }: ApiError): Response {
+  return Response.json({ code, message, fieldPaths }, { status });
 }
 
 export function createHttpApp({ auth, routes, maxBodyBytes }: HttpAppOptions): Hono {

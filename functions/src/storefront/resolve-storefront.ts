@@ -4,8 +4,8 @@ import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { Section } from '@/domain/catalog/sections';
 import type { SituationStep, Storefront } from '@/domain/storefront/storefront';
 import {
+  type PagesDefinition,
   type StepDefinition,
-  type StorefrontDefinition,
   storefrontDefinitionSchema,
 } from '@/domain/storefront/storefront-definition';
 
@@ -24,7 +24,7 @@ export interface StorefrontCatalog {
   sectionsByItemId: ReadonlyMap<string, readonly Section[]>;
 }
 
-export function listStepDefinitions({ situationPages }: StorefrontDefinition): StepDefinition[] {
+export function listStepDefinitions({ situationPages }: PagesDefinition): StepDefinition[] {
   return situationPages.flatMap((page) => page.groups.flatMap((group) => group.steps));
 }
 

@@ -6,7 +6,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { PublishOutcome } from '@/domain/admin/admin-endpoints';
 import { listSections, type Section } from '@/domain/catalog/sections';
 import type { Storefront } from '@/domain/storefront/storefront';
-import type { StorefrontDefinition } from '@/domain/storefront/storefront-definition';
+import type { PagesDefinition, StorefrontDefinition } from '@/domain/storefront/storefront-definition';
 
 import {
   listStepDefinitions,
@@ -19,7 +19,10 @@ import type { CatalogEntry, CatalogIndex } from '../catalog/catalog-index';
 import type { CatalogRepository } from '../catalog/catalog-repository';
 
 const STOREFRONT_PATH = 'storefront/current';
-const EMPTY_STOREFRONT: StoredStorefront = { definition: { shelves: [], situationPages: [] }, referenceByStepId: {} };
+export const EMPTY_STOREFRONT: StoredStorefront = {
+  definition: { shelves: [], situationPages: [] },
+  referenceByStepId: {},
+};
 
 export interface LoadedStorefront {
   definition: StorefrontDefinition;
@@ -50,7 +53,7 @@ export class StorefrontRepository {
     });
   }
 
-  async loadSections(definition: StorefrontDefinition, index: CatalogIndex): Promise<StorefrontCatalog> {
+  async loadSections(definition: PagesDefinition, index: CatalogIndex): Promise<StorefrontCatalog> {
     const itemIds = new Set(listStepDefinitions(definition).map((step) => step.item));
     const sectionLists = await Promise.all(
       index.getEntries([...itemIds]).map(async (entry) => {
@@ -65,6 +68,15 @@ export class StorefrontRepository {
   async findStoredStorefront(): Promise<StoredStorefront | null> {
     const snapshot = await this.firestore.doc(STOREFRONT_PATH).get();
     return snapshot.exists ? storedStorefrontSchema.parse(snapshot.data()) : null;
+  }
+
+  /** Reads and replaces the storefront in one transaction. */
+  async updateStorefront(update: (stored: StoredStorefront) => StoredStorefront): Promise<void> {
+    const document = this.firestore.doc(STOREFRONT_PATH);
+    await this.catalog.commitRevision(async (transaction) => {
+      const snapshot = await transaction.get(document);
+      transaction.set(document, update(storedStorefrontSchema.parse(snapshot.data() ?? EMPTY_STOREFRONT)));
+    });
   }
 
   async saveStorefront(stored: StoredStorefront): Promise<PublishOutcome> {

@@ -1,21 +1,32 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
 import { ApiError } from '@/domain/api/api-error';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
-import { findListedTopic, topicListSchema } from '@/domain/topic/topic-list';
+import { findListedTopic, topicListSchema, type TopicRename } from '@/domain/topic/topic-list';
 
 export const TOPIC_LIST_PATH = 'catalog/topics';
 
 export type ItemTopics = Pick<TitleOrCourse, 'topics' | 'hiddenTopics'>;
 
 /** Returns null until an editor publishes a list. */
-export async function readTopicList(firestore: Firestore): Promise<string[] | null> {
-  const snapshot = await firestore.doc(TOPIC_LIST_PATH).get();
+export function parseTopicList(snapshot: DocumentSnapshot): string[] | null {
   return snapshot.exists ? topicListSchema.parse(snapshot.data()).topics : null;
 }
 
-export function applyTopicList(topicList: readonly string[], { topics, hiddenTopics }: ItemTopics): ItemTopics {
-  const names = [...topics, ...hiddenTopics];
+export async function readTopicList(firestore: Firestore): Promise<string[] | null> {
+  return parseTopicList(await firestore.doc(TOPIC_LIST_PATH).get());
+}
+
+export function applyTopicList(
+  topicList: readonly string[],
+  { topics, hiddenTopics }: ItemTopics,
+  renames: readonly TopicRename[] = [],
+): ItemTopics {
+  const findNewName = (name: string): string | undefined =>
+    renames.find(({ oldName }) => findListedTopic([oldName], name))?.newName;
+  const names = [...topics, ...hiddenTopics].map(
+    (name) => findListedTopic(topicList, name) ?? findNewName(name) ?? name,
+  );
   return {
     topics: [...new Set(names.flatMap((name) => findListedTopic(topicList, name) ?? []))],
     hiddenTopics: names.filter((name) => !findListedTopic(topicList, name)),

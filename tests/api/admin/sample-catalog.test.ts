@@ -1,12 +1,12 @@
 import { buildSampleCatalog } from '@/dev/sample-catalog/build-sample-catalog';
 import { publishSampleCatalog } from '@/dev/seed/publish-sample-catalog';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { isSectionFree } from '@/domain/sample/sample-sections';
 import { formatPageDuration } from '@/domain/storefront/storefront';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { publishSources, type SourceResult } from '@/publishing/pipeline/publish-sources';
 import { formatSummary } from '@/publishing/pipeline/report';
 import { findSources } from '@/publishing/sources/find-sources';
-import { isSectionFree } from '@/services/sample/sample-sections';
 import { writeEditorFiles } from '@/tests/support/editor-files';
 
 import { createTestEditor, type TestEditor } from '../support/test-editor';

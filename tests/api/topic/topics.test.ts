@@ -1,6 +1,6 @@
 import { updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
 import { listTopicsEndpoint, searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
-import { getTopicListEndpoint } from '@/domain/topic/topic-list';
+import { getEditableTopicsEndpoint, getTopicListEndpoint, publishTopicListEndpoint } from '@/domain/topic/topic-list';
 import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
 import { buildCourseFiles } from '@/tests/support/editor-files';
 import { buildEpub } from '@/tests/support/epub-builder';
@@ -159,6 +159,56 @@ describe('publishing a list', () => {
     await publishTopics('Trust, Focus');
 
     expect(await editor.client.sendRequest(getTopicListEndpoint, {})).toEqual({ topics: ['Trust', 'Focus'] });
+  });
+});
+
+describe('editing the list in the site', () => {
+  const renames = [{ oldName: 'Resilience', newName: 'Grit' }];
+  const getEditableTopics = () => editor.client.sendRequest(getEditableTopicsEndpoint, {});
+  const saveTopics = (topics: string[], expectedRevision: string) =>
+    editor.client.sendRequest(publishTopicListEndpoint, { body: { topics, renames, expectedRevision } });
+
+  beforeEach(() =>
+    editor.server.catalog.saveItems([
+      buildTitle({ id: 'south', topics: ['Resilience', 'Antarctica'] }),
+      buildCourse({ topics: ['resilience'], isListed: false }),
+    ]),
+  );
+
+  test('starts from the topics that items have while no list is published', async () => {
+    expect((await getEditableTopics()).topics).toEqual([
+      { name: 'Antarctica', itemCount: 1 },
+      { name: 'Resilience', itemCount: 2 },
+    ]);
+  });
+
+  test('counts the items of each listed topic', async () => {
+    await publishTopics('Trust, Resilience');
+
+    expect((await getEditableTopics()).topics).toEqual([
+      { name: 'Trust', itemCount: 0 },
+      { name: 'Resilience', itemCount: 2 },
+    ]);
+  });
+
+  test('gives the items of a renamed topic the new name', async () => {
+    await saveTopics(['Antarctica', 'Grit'], (await getEditableTopics()).revision);
+
+    expect(await getTitleTopics()).toEqual(['Grit', 'Antarctica']);
+  });
+
+  test('is refused after the command changed the list', async () => {
+    const { revision } = await getEditableTopics();
+    await publishTopics('Trust');
+
+    await expect(saveTopics(['Grit'], revision)).rejects.toMatchObject({ status: 409, code: 'revision_conflict' });
+  });
+
+  test('accepts a repeated request', async () => {
+    const { revision } = await getEditableTopics();
+    await saveTopics(['Grit'], revision);
+
+    expect(await saveTopics(['Grit'], revision)).toMatchObject({ outcome: 'unchanged' });
   });
 });
 

@@ -1,5 +1,5 @@
 import { listSections } from '@/domain/catalog/sections';
-import { isSectionFree } from '@/services/sample/sample-sections';
+import { isSectionFree } from '@/domain/sample/sample-sections';
 import { buildCourseWithSample, buildTitle, buildTitleWithSample } from '@/tests/support/catalog-builders';
 
 test.each([

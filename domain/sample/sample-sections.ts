@@ -1,5 +1,5 @@
-import type { SectionResult } from '@/domain/catalog/catalog-endpoints';
-import { getTextFormat } from '@/domain/catalog/sections';
+import type { SectionResult } from '../catalog/catalog-endpoints';
+import { getTextFormat } from '../catalog/sections';
 
 /** Whether `section` is the sample of `item`, which opens for everyone. */
 export function isSectionFree({ item, section }: SectionResult): boolean {
