@@ -6,6 +6,7 @@ export const SITE_SIZES = {
   maxContentWidth: 1440,
   entryCardWidth: 400,
   searchFieldWidth: 280,
+  dropdownHeight: 320,
   messageWidth: 380,
   stateIconSize: 56,
   logoSize: 32,

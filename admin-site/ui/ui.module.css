@@ -28,3 +28,9 @@
   gap: var(--mantine-spacing-sm);
   border: 1px solid var(--site-card-border);
 }
+
+.moveButton[aria-disabled='true'] {
+  background: none;
+  cursor: default;
+  opacity: 0.3;
+}
