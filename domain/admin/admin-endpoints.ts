@@ -31,7 +31,7 @@ const itemResultSchema = z.object({
 });
 export type ItemResult = z.infer<typeof itemResultSchema>;
 
-const authorResultSchema = z.object({ outcome: publishOutcomeSchema, author: authorSchema });
+const authorResultSchema = z.object({ outcome: publishOutcomeSchema, author: authorSchema, notices: itemResultSchema.shape.notices });
 export type AuthorResult = z.infer<typeof authorResultSchema>;
 
 export const createUploadUrlsEndpoint = {
@@ -43,6 +43,15 @@ export const createUploadUrlsEndpoint = {
     body: z.strictObject({ fileKeys: z.array(z.union([sourceKeySchema, contentKeySchema])).max(3000) }),
   }),
   response: z.object({ urlByFileKey: z.record(z.string(), z.string()) }),
+} satisfies Endpoint;
+
+export const createDownloadUrlEndpoint = {
+  method: 'get',
+  path: '/v1/download-url',
+  access: 'editor',
+  summary: 'Sign a GET URL for an uploaded or published file',
+  request: z.object({ query: z.object({ fileKey: z.union([sourceKeySchema, contentKeySchema]) }) }),
+  response: z.object({ url: z.string() }),
 } satisfies Endpoint;
 
 export const listAdminItemsEndpoint = {
@@ -123,7 +132,7 @@ export const listAdminAuthorsEndpoint = {
   access: 'editor',
   summary: 'List every author by name',
   request: emptyObjectSchema,
-  response: z.object({ authors: z.array(authorSchema) }),
+  response: z.object({ authors: z.array(authorSchema.extend({ itemCount: z.int() })) }),
 } satisfies Endpoint;
 
 export const publishAuthorEndpoint = {

@@ -16,3 +16,11 @@ export function createSlug(name: string, maxLength = MAX_SLUG_LENGTH): string {
   const slug = words.join('-').replace(/[^a-z0-9-]/g, (character) => character.charCodeAt(0).toString(36));
   return slug.slice(0, maxLength).replace(/-$/, '');
 }
+
+/** As `createSlug`, with a numeric suffix beyond `maxLength` when the slug is in `usedSlugs`. */
+export function createUnusedSlug(name: string, usedSlugs: ReadonlySet<string>, maxLength: number): string {
+  const baseSlug = createSlug(name, maxLength);
+  let slug = baseSlug;
+  for (let suffix = 2; usedSlugs.has(slug); suffix += 1) slug = `${baseSlug}-${suffix}`;
+  return slug;
+}

@@ -1,11 +1,15 @@
-import type { AuthorResult } from '@/domain/admin/admin-endpoints';
 import { createSlug } from '@/domain/admin/admin-ids';
-import type { AuthorInput } from '@/domain/admin/admin-inputs';
+import { ApiError } from '@/domain/api/api-error';
 import { type Author, authorSchema, type TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
-import { storeAuthorPhoto } from './images';
-import { determineOutcome } from './save-item';
+import { type CatalogEntry, matchesFilters } from '../catalog/catalog-index';
+
+export async function getAuthor({ catalog }: AdminContext, authorId: string): Promise<Author> {
+  const author = await catalog.findAuthor(authorId);
+  if (!author) throw new ApiError(404, 'not_found', `no author has authorId "${authorId}"`);
+  return author;
+}
 
 export async function listAuthors({ firestore }: AdminContext): Promise<Author[]> {
   const snapshot = await firestore.collection('authors').orderBy('name').get();
@@ -33,29 +37,15 @@ export async function resolveAuthors(
   return { authors: [...authorById.values()], authorIds: [...authorById.keys()] };
 }
 
-export async function listAuthorItems({ catalog }: AdminContext, authorId: string): Promise<TitleOrCourse[]> {
-  const entries = (await catalog.loadIndex()).listAllEntries();
-  const authorEntries = entries.filter((entry) => entry.authors.some((author) => author.id === authorId));
-  return Promise.all(authorEntries.map((entry) => catalog.getItem(entry.id)));
+/** Includes drafts and unlisted items. */
+export async function listAuthorEntries({ catalog }: AdminContext, authorId: string): Promise<CatalogEntry[]> {
+  return (await catalog.loadIndex()).listAllEntries().filter((entry) => matchesFilters(entry, { authorId }));
 }
 
-async function renameAuthorOnItems(context: AdminContext, { id, name }: Author): Promise<void> {
-  const renamedItems = (await listAuthorItems(context, id))
-    .filter((item) => item.authors.some((author) => author.id === id && author.name !== name))
-    .map((item) => ({ ...item, authors: item.authors.map((author) => (author.id === id ? { id, name } : author)) }));
-  if (renamedItems.length > 0) await context.catalog.saveItems(renamedItems);
-}
-
-export async function publishAuthor(
-  context: AdminContext,
-  id: string,
-  { name, bio, photoKey }: AuthorInput,
-): Promise<AuthorResult> {
-  const photoUrl = photoKey ? await storeAuthorPhoto(context.objectStore, photoKey) : null;
-  const author = { id, name, bio, photoUrl };
-  const outcome = determineOutcome(await context.catalog.findAuthor(id), author);
-  if (outcome !== 'unchanged') await context.catalog.saveAuthor(author);
-  // Also runs for an unchanged author, to complete a rename that was interrupted.
-  await renameAuthorOnItems(context, author);
-  return { outcome, author };
+export async function countItemsByAuthorId({ catalog }: AdminContext): Promise<Map<string, number>> {
+  const countByAuthorId = new Map<string, number>();
+  for (const { id } of (await catalog.loadIndex()).listAllEntries().flatMap(({ authors }) => authors)) {
+    countByAuthorId.set(id, (countByAuthorId.get(id) ?? 0) + 1);
+  }
+  return countByAuthorId;
 }

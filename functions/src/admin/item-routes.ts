@@ -1,4 +1,5 @@
 import {
+  createDownloadUrlEndpoint,
   createUploadUrlsEndpoint,
   findPublicationEndpoint,
   listAdminItemsEndpoint,
@@ -9,6 +10,7 @@ import {
 } from '@/domain/admin/admin-endpoints';
 import { deleteDraftEndpoint, getEditableItemEndpoint, setListingEndpoint } from '@/domain/admin/item-endpoints';
 import { getItemStatus } from '@/domain/admin/item-status';
+import { MEDIA_URL_LIFETIME_SEC } from '@/domain/media/media';
 
 import type { AdminContext } from './admin-context';
 import { deleteDraft } from './delete-draft';
@@ -26,6 +28,10 @@ export function createItemRoutes(context: AdminContext): Route[] {
   return [
     createRoute(createUploadUrlsEndpoint, async ({ body }) => ({
       urlByFileKey: await createUploadUrls(context.objectStore, body.fileKeys),
+    })),
+
+    createRoute(createDownloadUrlEndpoint, async ({ query }) => ({
+      url: await context.objectStore.createDownloadUrl(query.fileKey, MEDIA_URL_LIFETIME_SEC),
     })),
 
     createRoute(listAdminItemsEndpoint, async () => {

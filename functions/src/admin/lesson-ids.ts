@@ -1,4 +1,4 @@
-import { createSlug } from '@/domain/admin/admin-ids';
+import { createUnusedSlug } from '@/domain/admin/admin-ids';
 import { type LessonInput, MAX_LESSON_SLUG_LENGTH } from '@/domain/admin/admin-inputs';
 import { ApiError } from '@/domain/api/api-error';
 
@@ -95,13 +95,6 @@ function describeConflict(
   );
 }
 
-function createUnusedId(name: string, usedIds: ReadonlySet<string>): string {
-  const slug = createSlug(name, MAX_LESSON_SLUG_LENGTH);
-  let id = slug;
-  for (let suffix = 2; usedIds.has(id); suffix += 1) id = `${slug}-${suffix}`;
-  return id;
-}
-
 /** Returns `lessons` with their IDs. Throws a 409 when completion of a published lesson would be orphaned or moved. */
 export function assignLessonIds(request: LessonIdRequest): PublishedLesson[] {
   const { lessons, publishedLessons, removedIds, retiredIds } = request;
@@ -111,7 +104,7 @@ export function assignLessonIds(request: LessonIdRequest): PublishedLesson[] {
   const idByLesson = matchLessons(lessons, keptLessons);
   const usedIds = new Set([...idByLesson.values(), ...keptLessons.map(({ id }) => id), ...removedIds, ...retiredIds]);
   const assignedLessons = lessons.map((lesson) => {
-    const id = idByLesson.get(lesson) ?? createUnusedId(lesson.name, usedIds);
+    const id = idByLesson.get(lesson) ?? createUnusedSlug(lesson.name, usedIds, MAX_LESSON_SLUG_LENGTH);
     usedIds.add(id);
     return { ...lesson, id };
   });

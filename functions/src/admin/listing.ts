@@ -2,7 +2,6 @@ import { ApiError } from '@/domain/api/api-error';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
-import { UPDATE_BATCH_SIZE } from '../catalog/catalog-repository';
 
 type Listing = Pick<TitleOrCourse, 'isDraft' | 'isListed' | 'publishedAt'>;
 
@@ -26,9 +25,6 @@ export async function setListing(
 ): Promise<string[]> {
   const index = await catalog.loadIndex();
   const entries = index.getEntries([...new Set(itemIds)]).filter((entry) => entry.isListed !== isListed);
-  for (let offset = 0; offset < entries.length; offset += UPDATE_BATCH_SIZE) {
-    const batch = entries.slice(offset, offset + UPDATE_BATCH_SIZE);
-    await catalog.updateItems(batch, (item) => applyListing(item, isListed, clock.getNowMs()));
-  }
+  await catalog.updateItems(entries, (item) => applyListing(item, isListed, clock.getNowMs()));
   return entries.map(({ id }) => id);
 }

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 
 import {
   type DocumentReference,
@@ -10,7 +9,6 @@ import {
 } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { REVISION_CONFLICT_CODE } from '@/domain/admin/revision';
 import { ApiError } from '@/domain/api/api-error';
 import {
   type Author,
@@ -21,6 +19,7 @@ import {
   titleSchema,
 } from '@/domain/catalog/catalog';
 
+import { assertDocumentIsOneOf } from './assert-document';
 import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-index';
 import { addListFields, deriveListFields, type StoredEntry } from './list-fields';
 import type { ItemOutline } from './outline';
@@ -33,7 +32,7 @@ const SHARD_COUNT = 64;
 /** Holds the `revision` of the newest change. */
 const STATE_PATH = 'catalog/state';
 
-/** The number of items that one call of `updateItems` should have, to stay far below a transaction's 10 MiB. */
+/** The number of items in one transaction of `updateItems`, to stay far below its limit of 10 MiB. */
 export const UPDATE_BATCH_SIZE = 50;
 
 const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
@@ -52,6 +51,10 @@ type ItemReference = Pick<TitleOrCourse, 'kind' | 'id'>;
 
 function parseItem(snapshot: DocumentSnapshot): TitleOrCourse {
   return deriveListFields(titleOrCourseSchema.parse(snapshot.data()));
+}
+
+function parseAuthor(snapshot: DocumentSnapshot): Author {
+  return authorSchema.parse(snapshot.data());
 }
 
 function collectAuthorIds(entries: readonly CatalogEntry[]): Set<string> {
@@ -138,7 +141,7 @@ export class CatalogRepository {
   /** As `saveItems`, but throws a 409 when the stored document is neither `storedItem` nor already `item`. */
   async replaceItem(storedItem: TitleOrCourse | null, item: TitleOrCourse, outline: ItemOutline): Promise<void> {
     await this.commitRevision(async (transaction, revision) => {
-      await this.assertStoredItem(transaction, item, [storedItem, item]);
+      assertDocumentIsOneOf(await transaction.get(this.getItemDocument(item.kind, item.id)), parseItem, [storedItem, item]);
       writeOutlines(this.firestore, transaction, [outline], revision);
       this.writeItems(transaction, [item], revision);
     });
@@ -147,26 +150,26 @@ export class CatalogRepository {
   /** Throws a 409 when the stored document is no longer `item`. */
   async deleteItem(item: TitleOrCourse): Promise<void> {
     await this.commitRevision(async (transaction, revision) => {
-      await this.assertStoredItem(transaction, item, [item, null]);
+      assertDocumentIsOneOf(await transaction.get(this.getItemDocument(item.kind, item.id)), parseItem, [item, null]);
       deleteOutline(this.firestore, transaction, item.id);
       this.writeEntry(transaction, item.id, FieldValue.delete(), revision);
       transaction.delete(this.getItemDocument(item.kind, item.id));
     });
   }
 
-  /** Applies `update` to the stored items and rewrites their list entries, in one transaction. Outlines stay as they are. */
+  /**
+   * Applies `update` to the stored items and rewrites their list entries, in one transaction for each
+   * `UPDATE_BATCH_SIZE` of them. Outlines stay as they are.
+   */
   async updateItems(references: readonly ItemReference[], update = (item: TitleOrCourse) => item): Promise<void> {
-    await this.commitRevision(async (transaction, revision) => {
-      const snapshots = await transaction.getAll(...references.map(({ kind, id }) => this.getItemDocument(kind, id)));
-      this.writeItems(
-        transaction,
-        snapshots
-          .filter(({ exists }) => exists)
-          .map(parseItem)
-          .map(update),
-        revision,
-      );
-    });
+    const documents = references.map(({ kind, id }) => this.getItemDocument(kind, id));
+    for (let offset = 0; offset < documents.length; offset += UPDATE_BATCH_SIZE) {
+      await this.commitRevision(async (transaction, revision) => {
+        const snapshots = await transaction.getAll(...documents.slice(offset, offset + UPDATE_BATCH_SIZE));
+        const items = snapshots.filter(({ exists }) => exists).map(parseItem);
+        this.writeItems(transaction, items.map(update), revision);
+      });
+    }
   }
 
   /** Runs `writeChanges` in a transaction that increments the revision, which makes every instance load a new index. */
@@ -189,26 +192,24 @@ export class CatalogRepository {
 
   async findAuthor(authorId: string): Promise<Author | null> {
     const [snapshot] = await Promise.all([this.firestore.collection('authors').doc(authorId).get(), this.readIndex()]);
-    return snapshot.exists && !this.hiddenAuthorIds.has(authorId) ? authorSchema.parse(snapshot.data()) : null;
+    return snapshot.exists && !this.hiddenAuthorIds.has(authorId) ? parseAuthor(snapshot) : null;
   }
 
   async saveAuthor(author: Author): Promise<void> {
     await this.firestore.collection('authors').doc(author.id).set(author);
   }
 
-  private isVisible({ isDraft }: Pick<CatalogEntry, 'isDraft'>): boolean {
-    return !isDraft || this.audience === 'editors';
+  /** Throws a 409 when the stored document is neither `storedAuthor` nor already `author`. */
+  async replaceAuthor(storedAuthor: Author | null, author: Author): Promise<void> {
+    const document = this.firestore.collection('authors').doc(author.id);
+    await this.firestore.runTransaction(async (transaction) => {
+      assertDocumentIsOneOf(await transaction.get(document), parseAuthor, [storedAuthor, author]);
+      transaction.set(document, author);
+    });
   }
 
-  private async assertStoredItem(
-    transaction: Transaction,
-    { kind, id }: ItemReference,
-    expectedItems: readonly (TitleOrCourse | null)[],
-  ): Promise<void> {
-    const snapshot = await transaction.get(this.getItemDocument(kind, id));
-    const storedItem = snapshot.exists ? parseItem(snapshot) : null;
-    if (expectedItems.some((item) => isDeepStrictEqual(item, storedItem))) return;
-    throw new ApiError(409, REVISION_CONFLICT_CODE, `itemId "${id}" was changed meanwhile; repeat the request`);
+  private isVisible({ isDraft }: Pick<CatalogEntry, 'isDraft'>): boolean {
+    return !isDraft || this.audience === 'editors';
   }
 
   private async readIndex(): Promise<CatalogIndex> {
