@@ -1,12 +1,51 @@
+import pMap from 'p-map';
+
+import { ApiError } from '@/domain/api/api-error';
+import type { TitleOrCourse } from '@/domain/catalog/catalog';
+import { buildSampleKey } from '@/domain/sample/sample-files';
+
 import type { AdminContext } from './admin-context';
+import { listAuthorEntries } from './authors';
 import { deleteCorrections } from './corrections';
 import { assertDraft } from './listing';
 import { deletePublication } from './publications';
+import { REQUEST_LIMIT } from './uploaded-files';
+import { findPathwayRules } from '../pathway/rules-repository';
+import { listDefinitionItemIds } from '../storefront/resolve-storefront';
+
+/** The storefront and the pathway rules cannot be saved while they name an unknown item. */
+async function assertItemIsUnused({ firestore, storefronts }: AdminContext, itemId: string): Promise<void> {
+  const [storefront, pathwayRules] = await Promise.all([storefronts.findStoredStorefront(), findPathwayRules(firestore)]);
+  const isInStorefront = storefront && listDefinitionItemIds(storefront.definition).includes(itemId);
+  if (!isInStorefront && !pathwayRules?.rules.some((rule) => rule.itemId === itemId)) return;
+  const message = `itemId "${itemId}" is named by the ${isInStorefront ? 'storefront' : 'pathway rules'}; remove it there first`;
+  throw new ApiError(409, 'item_in_use', message);
+}
+
+/** Members can fetch an author who has no item, which would reveal the name from a deleted draft. */
+async function deleteEmptyAuthors(context: AdminContext, { authorIds }: TitleOrCourse): Promise<void> {
+  for (const authorId of authorIds) {
+    const [author, entries] = await Promise.all([context.catalog.findAuthor(authorId), listAuthorEntries(context, authorId)]);
+    if (entries.length === 0 && !author?.bio && !author?.photoUrl) await context.catalog.deleteAuthor(authorId);
+  }
+}
+
+async function deleteItemFiles({ objectStore }: AdminContext, itemId: string): Promise<void> {
+  const prefixes = [`content/${itemId}/`, buildSampleKey(itemId, '')];
+  const fileKeys = await Promise.all(prefixes.map((prefix) => objectStore.listKeys(prefix)));
+  await pMap(fileKeys.flat(), (fileKey) => objectStore.deleteObject(fileKey), REQUEST_LIMIT);
+}
 
 export async function deleteDraft(context: AdminContext, itemId: string): Promise<void> {
   const item = await context.catalog.getItem(itemId);
   assertDraft(item);
+  await assertItemIsUnused(context, itemId);
+
   await deletePublication(context, itemId);
   await context.catalog.deleteItem(item);
-  await deleteCorrections(context.firestore, { kind: 'item', id: itemId });
+  await Promise.all([
+    deleteCorrections(context.firestore, { kind: 'item', id: itemId }),
+    deleteEmptyAuthors(context, item),
+    deleteItemFiles(context, itemId),
+  ]);
 }

@@ -47,7 +47,7 @@ describe('status', () => {
 
   test('a draft is dated when it is first listed', async () => {
     const { publishedAt } = (await getEditableItem(editor, itemId)).item;
-    editor.server.clock.advanceBy(5000);
+    editor.server.clock.advanceTime(5000);
 
     await setListing(editor, [itemId], true);
 

@@ -23,7 +23,7 @@ beforeAll(async () => {
   const guidedEpub = buildEpub({ chapters: GUIDED_CHAPTERS });
   await publishDraft(editor, 'unlisted', { isDraft: false, guideFile: buildGuideFile() }, guidedEpub);
   await setListing(editor, ['unlisted'], false);
-  editor.server.clock.advanceBy(1000);
+  editor.server.clock.advanceTime(1000);
   await editor.publishFiles(await buildCourseFiles());
 });
 
