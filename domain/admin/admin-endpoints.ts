@@ -31,7 +31,11 @@ const itemResultSchema = z.object({
 });
 export type ItemResult = z.infer<typeof itemResultSchema>;
 
-const authorResultSchema = z.object({ outcome: publishOutcomeSchema, author: authorSchema, notices: itemResultSchema.shape.notices });
+const authorResultSchema = z.object({
+  outcome: publishOutcomeSchema,
+  author: authorSchema,
+  notices: itemResultSchema.shape.notices,
+});
 export type AuthorResult = z.infer<typeof authorResultSchema>;
 
 export const createUploadUrlsEndpoint = {

@@ -70,7 +70,12 @@ export async function updateAuthor(context: AdminContext, id: string, update: Au
   if (photoKey !== undefined) author.photoUrl = photoKey && (await storeAuthorPhoto(context.objectStore, photoKey));
 
   await saveAuthor(context, storedAuthor, author);
-  await recordCorrections(context.firestore, { kind: 'author', id }, getAuthorDetails(storedAuthor), getAuthorDetails(author));
+  await recordCorrections(
+    context.firestore,
+    { kind: 'author', id },
+    getAuthorDetails(storedAuthor),
+    getAuthorDetails(author),
+  );
   return author;
 }
 

@@ -26,7 +26,9 @@ export function createAuthorRoutes(context: AdminContext): Route[] {
       return { authors: authors.map((author) => ({ ...author, itemCount: countById.get(author.id) ?? 0 })) };
     }),
 
-    createRoute(getEditableAuthorEndpoint, async ({ params }) => addRevision(await getAuthor(context, params.authorId))),
+    createRoute(getEditableAuthorEndpoint, async ({ params }) =>
+      addRevision(await getAuthor(context, params.authorId)),
+    ),
 
     createRoute(createAuthorEndpoint, async ({ body }) => addRevision(await createAuthor(context, body))),
 

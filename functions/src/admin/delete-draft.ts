@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 
-import { ApiError } from '@/domain/api/api-error';
+import { ApiError, hasErrorCode } from '@/domain/api/api-error';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { buildSampleKey } from '@/domain/sample/sample-files';
 
@@ -10,12 +10,19 @@ import { deleteCorrections } from './corrections';
 import { assertDraft } from './listing';
 import { deletePublication } from './publications';
 import { REQUEST_LIMIT } from './uploaded-files';
-import { findPathwayRules } from '../pathway/rules-repository';
+import { updateDraft } from '../guide/editing/draft-storage';
+import { readPathwayRules } from '../pathway/rules-repository';
 import { listDefinitionItemIds } from '../storefront/resolve-storefront';
 
 /** The storefront and the pathway rules cannot be saved while they name an unknown item. */
 async function assertItemIsUnused({ firestore, storefronts }: AdminContext, itemId: string): Promise<void> {
-  const [storefront, pathwayRules] = await Promise.all([storefronts.findStoredStorefront(), findPathwayRules(firestore)]);
+  const [storefront, pathwayRules] = await Promise.all([
+    storefronts.findStoredStorefront(),
+    readPathwayRules(firestore).catch((error: unknown) => {
+      if (hasErrorCode(error, 'rules_not_published')) return null;
+      throw error;
+    }),
+  ]);
   const isInStorefront = storefront && listDefinitionItemIds(storefront.definition).includes(itemId);
   if (!isInStorefront && !pathwayRules?.rules.some((rule) => rule.itemId === itemId)) return;
   const message = `itemId "${itemId}" is named by the ${isInStorefront ? 'storefront' : 'pathway rules'}; remove it there first`;
@@ -25,7 +32,10 @@ async function assertItemIsUnused({ firestore, storefronts }: AdminContext, item
 /** Members can fetch an author who has no item, which would reveal the name from a deleted draft. */
 async function deleteEmptyAuthors(context: AdminContext, { authorIds }: TitleOrCourse): Promise<void> {
   for (const authorId of authorIds) {
-    const [author, entries] = await Promise.all([context.catalog.findAuthor(authorId), listAuthorEntries(context, authorId)]);
+    const [author, entries] = await Promise.all([
+      context.catalog.findAuthor(authorId),
+      listAuthorEntries(context, authorId),
+    ]);
     if (entries.length === 0 && !author?.bio && !author?.photoUrl) await context.catalog.deleteAuthor(authorId);
   }
 }
@@ -45,6 +55,7 @@ export async function deleteDraft(context: AdminContext, itemId: string): Promis
   await context.catalog.deleteItem(item);
   await Promise.all([
     deleteCorrections(context.firestore, { kind: 'item', id: itemId }),
+    updateDraft(context.firestore, item, () => null),
     deleteEmptyAuthors(context, item),
     deleteItemFiles(context, itemId),
   ]);

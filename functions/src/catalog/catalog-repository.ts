@@ -141,7 +141,10 @@ export class CatalogRepository {
   /** As `saveItems`, but throws a 409 when the stored document is neither `storedItem` nor already `item`. */
   async replaceItem(storedItem: TitleOrCourse | null, item: TitleOrCourse, outline: ItemOutline): Promise<void> {
     await this.commitRevision(async (transaction, revision) => {
-      assertDocumentIsOneOf(await transaction.get(this.getItemDocument(item.kind, item.id)), parseItem, [storedItem, item]);
+      assertDocumentIsOneOf(await transaction.get(this.getItemDocument(item.kind, item.id)), parseItem, [
+        storedItem,
+        item,
+      ]);
       writeOutlines(this.firestore, transaction, [outline], revision);
       this.writeItems(transaction, [item], revision);
     });
@@ -206,6 +209,10 @@ export class CatalogRepository {
       assertDocumentIsOneOf(await transaction.get(document), parseAuthor, [storedAuthor, author]);
       transaction.set(document, author);
     });
+  }
+
+  async deleteAuthor(authorId: string): Promise<void> {
+    await this.firestore.collection('authors').doc(authorId).delete();
   }
 
   private isVisible({ isDraft }: Pick<CatalogEntry, 'isDraft'>): boolean {

@@ -28,6 +28,16 @@ export function listStepDefinitions({ situationPages }: PagesDefinition): StepDe
   return situationPages.flatMap((page) => page.groups.flatMap((group) => group.steps));
 }
 
+export function listDefinitionItemIds(definition: StorefrontDefinition): string[] {
+  const { featured, shelves } = definition;
+  const itemIds = new Set([
+    ...(featured ? [featured.item] : []),
+    ...shelves.flatMap((shelf) => shelf.items),
+    ...listStepDefinitions(definition).map((step) => step.item),
+  ]);
+  return [...itemIds];
+}
+
 /** Omits unlisted items and removed sections, and then each shelf and page that is empty. */
 export function resolveStorefront(
   { definition, referenceByStepId }: StoredStorefront,

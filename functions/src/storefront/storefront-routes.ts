@@ -7,7 +7,7 @@ import {
 
 import { createStoredStorefront } from './check-storefront';
 import {
-  listStepDefinitions,
+  listDefinitionItemIds,
   resolveStorefront,
   type StoredStorefront,
   type StorefrontCatalog,
@@ -16,13 +16,9 @@ import type { ContentRepositories } from '../catalog/content-repositories';
 import { createRoute, type Route } from '../http/route';
 
 function listNotices(stored: StoredStorefront, catalog: StorefrontCatalog): string[] {
-  const { featured, shelves } = stored.definition;
-  const itemIds = new Set([
-    ...(featured ? [featured.item] : []),
-    ...shelves.flatMap((shelf) => shelf.items),
-    ...listStepDefinitions(stored.definition).map((step) => step.item),
-  ]);
-  const unlistedEntries = catalog.index.getEntries([...itemIds]).filter((entry) => !entry.isListed);
+  const unlistedEntries = catalog.index
+    .getEntries(listDefinitionItemIds(stored.definition))
+    .filter((entry) => !entry.isListed);
   return [
     ...resolveStorefront(stored, catalog).situationPages.map((page) => `${page.name}: ${formatPageLength(page)}`),
     ...unlistedEntries.map(({ id }) => `"${id}" is unlisted, so members do not see it until it is relisted`),
