@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 
-import { ApiError, hasErrorCode } from '@/domain/api/api-error';
+import { ApiError } from '@/domain/api/api-error';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { buildSampleKey } from '@/domain/sample/sample-files';
 
@@ -11,17 +11,14 @@ import { assertDraft } from './listing';
 import { deletePublication } from './publications';
 import { REQUEST_LIMIT } from './uploaded-files';
 import { updateDraft } from '../guide/editing/draft-storage';
-import { readPathwayRules } from '../pathway/rules-repository';
+import { findPathwayRules } from '../pathway/rules-repository';
 import { listDefinitionItemIds } from '../storefront/resolve-storefront';
 
 /** The storefront and the pathway rules cannot be saved while they name an unknown item. */
 async function assertItemIsUnused({ firestore, storefronts }: AdminContext, itemId: string): Promise<void> {
   const [storefront, pathwayRules] = await Promise.all([
     storefronts.findStoredStorefront(),
-    readPathwayRules(firestore).catch((error: unknown) => {
-      if (hasErrorCode(error, 'rules_not_published')) return null;
-      throw error;
-    }),
+    findPathwayRules(firestore),
   ]);
   const isInStorefront = storefront && listDefinitionItemIds(storefront.definition).includes(itemId);
   if (!isInStorefront && !pathwayRules?.rules.some((rule) => rule.itemId === itemId)) return;

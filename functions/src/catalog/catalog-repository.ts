@@ -33,7 +33,7 @@ const SHARD_COUNT = 64;
 const STATE_PATH = 'catalog/state';
 
 /** The number of items in one transaction of `updateItems`, to stay far below its limit of 10 MiB. */
-export const UPDATE_BATCH_SIZE = 50;
+const UPDATE_BATCH_SIZE = 50;
 
 const COLLECTION_BY_KIND = { title: 'titles', course: 'courses' } as const;
 

@@ -6,6 +6,7 @@ import type { SituationStep, Storefront } from '@/domain/storefront/storefront';
 import {
   type PagesDefinition,
   type StepDefinition,
+  type StorefrontDefinition,
   storefrontDefinitionSchema,
 } from '@/domain/storefront/storefront-definition';
 

@@ -14,7 +14,6 @@ import type { AdminContext } from '../admin/admin-context';
 import { assertRevision, calculateRevision } from '../admin/revision';
 import { determineOutcome } from '../admin/save-item';
 import type { CatalogEntry } from '../catalog/catalog-index';
-import { UPDATE_BATCH_SIZE } from '../catalog/catalog-repository';
 import { createRoute, type Route } from '../http/route';
 
 const MAX_NOTICE_LENGTH = 300;
@@ -31,10 +30,7 @@ async function applyToItems(
   const items = (await catalog.listItemTopics()).filter(
     (item) => !isDeepStrictEqual(applyTopicList(topicList, item, renames).topics, item.topics),
   );
-  for (let offset = 0; offset < items.length; offset += UPDATE_BATCH_SIZE) {
-    const batch = items.slice(offset, offset + UPDATE_BATCH_SIZE);
-    await catalog.updateItems(batch, (item) => ({ ...item, ...applyTopicList(topicList, item, renames) }));
-  }
+  await catalog.updateItems(items, (item) => ({ ...item, ...applyTopicList(topicList, item, renames) }));
 
   const shownTopics = [...new Set(items.flatMap(({ topics }) => topics))].sort();
   const { hiddenTopics } = applyTopicList(topicList, { topics: shownTopics, hiddenTopics: [] }, renames);
