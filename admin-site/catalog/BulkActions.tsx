@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { ItemRow } from '@/domain/admin/item-endpoints';
 
 import type { ItemActions } from './use-item-actions';
+import { TagSituationButton } from '../guide/TagSituationButton';
 
 export function BulkActions({ rows, actions }: { rows: ItemRow[]; actions: ItemActions }): ReactElement {
   const listedRows = rows.filter((row) => row.status === 'listed');
@@ -28,6 +29,7 @@ export function BulkActions({ rows, actions }: { rows: ItemRow[]; actions: ItemA
       >
         Unlist
       </Button>
+      <TagSituationButton rows={rows} />
     </Group>
   );
 }

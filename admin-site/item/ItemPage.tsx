@@ -9,9 +9,10 @@ import { formatAuthorNames } from '@/domain/catalog/catalog';
 
 import { AccessTab } from './AccessTab';
 import { DetailsTab } from './DetailsTab';
-import { getItemPath, type ItemTabId } from './item-path';
+import { getItemPath, type ItemTabId, TAB_ACTIONS_ID } from './item-path';
 import { useEditableItem } from './use-editable-item';
 import { useItemActions } from '../catalog/use-item-actions';
+import { GuideTab } from '../guide/GuideTab';
 import { Cover } from '../ui/Cover';
 import { EmptyState } from '../ui/EmptyState';
 import { PageHeader } from '../ui/PageHeader';
@@ -21,6 +22,7 @@ import { StatusBadge } from '../ui/StatusBadge';
 const ITEM_TABS: { id: ItemTabId; label: string; Panel: ComponentType<EditableItem> }[] = [
   { id: 'details', label: 'Details', Panel: DetailsTab },
   // Files and Study guide go here.
+  { id: 'guide', label: 'Study guide', Panel: GuideTab },
   { id: 'access', label: 'Access and price', Panel: AccessTab },
 ];
 
@@ -40,6 +42,7 @@ function ItemHeader({ item, status }: EditableItem): ReactElement {
         </>
       }
     >
+      <div id={TAB_ACTIONS_ID} />
       {status === 'listed' ? (
         <Button size="md" variant="default" loading={actions.isPending} onClick={() => actions.unlistItems([item])}>
           Unlist

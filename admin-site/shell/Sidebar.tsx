@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import classes from './shell.module.css';
 import { SidebarLink } from './SidebarLink';
+import { CompanionLink } from '../companion/CompanionLink';
 import { useAccount, useSession } from '../session/SessionContext';
 import { Wordmark } from '../ui/Wordmark';
 
@@ -17,6 +18,7 @@ export function Sidebar(): ReactElement {
       </Box>
       <Stack component="nav" aria-label="Sections" gap={2} flex={1}>
         <SidebarLink to="/" relatedPaths={['/items', '/courses']} label="Catalog" icon={IconBooks} />
+        <CompanionLink />
       </Stack>
       <Group gap="sm" px="xs" wrap="nowrap">
         <Avatar color="accent" ff="heading" aria-hidden>

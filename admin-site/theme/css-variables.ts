@@ -1,5 +1,6 @@
 import type { CSSVariablesResolver } from '@mantine/core';
 
+import { HIGHLIGHT_COLORS } from '@/constants/highlight-colors';
 import { type Palette, PALETTES } from '@/constants/palettes';
 
 import { SITE_SIZES } from './sizes';
@@ -40,6 +41,8 @@ function createPaletteVariables(palette: Palette): CssVariables {
     ...createSiteVariables({
       ...palette,
       dangerTint,
+      highlightFill: `color-mix(in srgb, ${HIGHLIGHT_COLORS.yellow} ${palette.name === 'light' ? 65 : 30}%, transparent)`,
+      phoneFrame: palette.name === 'light' ? palette.primaryText : palette.controlFill,
       pageFill: palette.backgroundGradient[palette.name === 'light' ? 0 : 1],
       sidebarFill: palette.backgroundGradient[2],
       cardFill: `linear-gradient(135deg, ${palette.cardGradient.join(', ')})`,

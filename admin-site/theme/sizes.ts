@@ -1,6 +1,7 @@
 /** In pixels. Style sheets read them as `--site-sidebar-width` and so on. */
 export const SITE_SIZES = {
   sidebarWidth: 204,
+  sectionListWidth: 188,
   sideColumnWidth: 272,
   minPageWidth: 1120,
   maxContentWidth: 1440,

@@ -13,7 +13,7 @@ interface ConflictAlertProps {
   onResolve(preferredSide: 'local' | 'remote'): void;
 }
 
-function ConflictAlert({ subject, onResolve }: ConflictAlertProps): ReactElement {
+export function ConflictAlert({ subject, onResolve }: ConflictAlertProps): ReactElement {
   return (
     <Alert color="gold" icon={<IconUsers aria-hidden />}>
       <Group justify="space-between">

@@ -18,6 +18,7 @@ const MESSAGE_BY_CODE: Record<string, string> = {
   'auth/user-not-found': CREDENTIALS_MESSAGE,
   'auth/wrong-password': CREDENTIALS_MESSAGE,
   body_too_large: 'This is too large to save. Shorten it and try again.',
+  draft_too_large: 'This guide is too long to save. Remove some ideas.',
   duplicate_item: 'The catalog already has this title.',
   file_missing: 'A file didn’t finish uploading. Choose it again.',
   file_too_large: 'That file is too large. Choose a smaller one.',
@@ -26,6 +27,7 @@ const MESSAGE_BY_CODE: Record<string, string> = {
   item_changed: CONFLICT_MESSAGE,
   not_found: 'This is no longer in the catalog.',
   [REVISION_CONFLICT_CODE]: CONFLICT_MESSAGE,
+  too_many_situations: 'That chapter has as many situations as it can hold. Remove one in its study guide first.',
   unknown_topic: 'One of these topics is no longer on the topic list. Remove it and try again.',
 };
 

@@ -34,3 +34,12 @@
   cursor: default;
   opacity: 0.3;
 }
+
+.quotation {
+  margin: 0;
+  padding-left: var(--mantine-spacing-sm);
+  border-left: 2px solid var(--site-accent);
+  font-family: var(--site-book-font);
+  font-size: var(--mantine-font-size-lg);
+  line-height: 1.45;
+}
