@@ -9,6 +9,15 @@ const WIDE_TABLE_CELLS = 'table:has(tr > :nth-child(4)) :is(td, th)';
 /** Elements whose meaning depends on their own font. */
 const FIXED_FONT_ELEMENTS = 'pre, pre *, code, code *, kbd, samp, math, math *, svg *';
 
+/** Every section continues one column, so vertical text becomes horizontal. `SectionFrame` sets `--view-height`. */
+const SCROLL_CSS = `
+    html, body, body * { writing-mode: horizontal-tb !important; }
+    html, body { width: auto !important; height: auto !important; min-height: 0 !important; }
+    html { padding: 12px 6.8% !important; }
+    body { max-width: 700px !important; margin: auto !important; }
+    body::after { content: "· · ·"; display: block; padding-block: 2em; text-align: center; }
+    img, svg, video { max-width: 100%; max-height: var(--view-height) !important; object-fit: contain !important; }`;
+
 function buildFontCss({ body, heading }: NonNullable<PageStyle['fontFamilies']>): string {
   return `
     body, body :where(:not(${FIXED_FONT_ELEMENTS})) {
@@ -51,6 +60,6 @@ export function buildBookCss({ fontFamilies, fontSizePt, lineSpacing, isScrolled
     ${WIDE_TABLE_CELLS} { padding-inline: 0.2em !important; font-size: 0.65rem !important; overflow-wrap: anywhere; }
     ::selection { background-color: ${colors.mark}; }
     ${fontFamilies ? buildFontCss(fontFamilies) : ''}
-    ${isScrolled ? 'body::after { content: "· · ·"; display: block; padding-block: 2em; text-align: center; }' : ''}
+    ${isScrolled ? SCROLL_CSS : ''}
   }`;
 }

@@ -1,6 +1,5 @@
 import { clampNumber } from '@/domain/common/math';
 import type {
-  HighlightOverlap,
   LocationCause,
   NarrationPosition,
   PageHighlight,
@@ -11,32 +10,36 @@ import type {
 import type { Book } from './book';
 import { buildBookCss } from './book-css';
 import { postEvent, postFailure } from './bridge';
-import { Renderer } from './foliate-adapter';
-import { createLocation, findAnchor, getPositionAtOffset, getStartPosition, type SectionPosition } from './location';
-import { MarkLayer } from './mark-layer';
+import { DisplayedSections } from './displayed-sections';
+import { PageRenderer } from './foliate-adapter';
+import {
+  createLocation,
+  findAnchor,
+  getPositionAtOffset,
+  getStartPosition,
+  getVisibleOffsets,
+  type SectionPosition,
+} from './location';
+import type { DisplayedSection, Renderer, VisibleText } from './renderer';
+import { ScrollRenderer } from './scroll-renderer';
 import { Section, type SpineEntry } from './section';
-import { SectionHighlights } from './section-highlights';
 
 /** The length of the longest citation. A longer passage is shown by its first part. */
 const MAX_MEASURED_PASSAGE_LENGTH = 300;
 
-export interface DisplayedSection {
-  section: Section;
-  marks: MarkLayer;
+function hasSameStart({ first: left }: VisibleText, { first: right }: VisibleText): boolean {
+  return left.section === right.section && left.range.compareBoundaryPoints(Range.START_TO_START, right.range) === 0;
 }
 
 /** Displays the book, keeps the reading position through reflows, and reports each change of location. */
 export class BookView {
-  readonly renderer: Renderer;
+  readonly sections = new DisplayedSections();
+  /** Replaced when the member switches between pages and scrolling. */
+  renderer: Renderer;
   isNarrating = false;
 
-  private spokenCfiRange: string | null = null;
-  private displayed: DisplayedSection | null = null;
   private position: SectionPosition | null = null;
-  private visibleRange: Range | null = null;
-  private fontFaces: readonly FontFace[] = [];
-  private highlights: readonly PageHighlight[] = [];
-  private sectionHighlights: SectionHighlights | null = null;
+  private visibleText: VisibleText | null = null;
   /** The renderer drops a navigation that starts during another, so each waits for the previous one. */
   private lastNavigation = Promise.resolve();
   private activeCause: LocationCause | null = null;
@@ -44,43 +47,30 @@ export class BookView {
 
   constructor(
     readonly book: Book,
+    style: PageStyle,
     private readonly onSectionDisplay: (displayed: DisplayedSection) => void,
   ) {
-    this.renderer = new Renderer(book.publication, {
-      onDocumentLoad: (document, sectionIndex) => this.prepareDocument(document, sectionIndex),
-      onVisibleRangeChange: (range, isReflow) => this.updateVisibleRange(range, isReflow),
+    this.renderer = this.createRenderer(style);
+  }
+
+  get isRightToLeft(): boolean {
+    return this.book.publication.dir === 'rtl';
+  }
+
+  setStyle(style: PageStyle): Promise<void> {
+    return this.enqueueNavigation(async () => {
+      if (style.isScrolled === this.renderer.isScrolled) return this.renderer.setCss(buildBookCss(style));
+
+      const { position } = this;
+      this.renderer.destroy();
+      this.renderer = this.createRenderer(style);
+      if (position) await this.showPosition(position.section.entry, 'reflow', (section) => ({ ...position, section }));
     });
   }
 
-  setFontFaces(fontFaces: readonly FontFace[]): void {
-    this.fontFaces = fontFaces;
-    for (const fontFace of fontFaces) this.displayed?.section.document.fonts.add(fontFace);
-  }
-
-  setStyle(style: PageStyle): void {
-    this.renderer.setLayout(buildBookCss(style), style.isScrolled);
-  }
-
   setHighlights(highlights: readonly PageHighlight[]): void {
-    this.highlights = highlights;
-    const highlightsInSection = highlights.filter(({ cfiRange }) => this.isInDisplayedSection(cfiRange));
-    this.sectionHighlights = this.displayed && new SectionHighlights(this.displayed.section, highlightsInSection);
+    this.sections.setHighlights(highlights);
     this.drawNearbyHighlights();
-  }
-
-  findHighlightOverlap(cfiRange: string): HighlightOverlap | undefined {
-    return this.sectionHighlights?.findOverlap(cfiRange);
-  }
-
-  markSpokenSentence(cfiRange: string | null): void {
-    this.spokenCfiRange = cfiRange;
-    // Both marks have the same colour.
-    if (cfiRange) this.displayed?.marks.setMarkedRange('passage', null);
-    this.displayed?.marks.setMarkedRange('sentence', cfiRange && this.isInDisplayedSection(cfiRange) ? cfiRange : null);
-  }
-
-  clearSelection(): void {
-    this.displayed?.section.document.getSelection()?.removeAllRanges();
   }
 
   goToTarget({ cfi = '', offset = 0, isMarked, pageCfi }: ReaderTarget, cause: LocationCause): Promise<void> {
@@ -88,15 +78,13 @@ export class BookView {
       const isCfiShown = await this.showCfi(pageCfi ?? cfi, cause);
       if (!isCfiShown) await this.showOffset(offset, cause);
       else if (!pageCfi) await this.showLargerPart(cfi, cause);
-      const needsMark = isCfiShown && isMarked && cfi !== this.spokenCfiRange;
-      this.displayed?.marks.setMarkedRange('passage', needsMark ? cfi : null);
+      this.sections.markPassage(isCfiShown && isMarked ? cfi : null);
     });
   }
 
   turnPage(isForward: boolean): Promise<void> {
     return this.enqueueNavigation(async () => {
       if (isForward && this.renderer.isAtBookEnd()) return postEvent({ type: 'endReached' });
-      this.renderer.setAnimated(false);
       await this.renderer.turnPage(isForward);
     });
   }
@@ -104,33 +92,39 @@ export class BookView {
   followNarration({ cfiRange, fraction, expectedCfi }: NarrationPosition): Promise<void> {
     return this.enqueueNavigation(async () => {
       if (this.position?.cfi !== expectedCfi) return;
-      if (!this.isInDisplayedSection(cfiRange)) await this.showCfi(cfiRange, 'narration');
-      const section = this.displayed?.section;
+      if (!this.sections.findSection(cfiRange)) await this.showCfi(cfiRange, 'narration');
+      const section = this.sections.findSection(cfiRange);
       const range = section?.resolveCfi(cfiRange);
-      if (!section || !range || !this.visibleRange) return;
+      if (!section || !range || !this.visibleText) return;
 
       const { startOffset, endOffset } = section.getOffsets(range);
       const spokenOffset = section.skipWhiteSpace(startOffset + Math.floor(fraction * (endOffset - startOffset - 1)));
-      const visible = section.getOffsets(this.visibleRange);
+      const sectionOffset = section.entry.startOffset;
+      const visible = getVisibleOffsets(this.visibleText);
       // A sentence that began on the previous page does not turn the page back.
-      if (endOffset <= visible.startOffset || spokenOffset > visible.endOffset) {
-        await this.showOffset(section.entry.startOffset + spokenOffset, 'narration');
+      if (sectionOffset + endOffset <= visible.startOffset || sectionOffset + spokenOffset > visible.endOffset) {
+        await this.showOffset(sectionOffset + spokenOffset, 'narration');
       }
     });
   }
 
+  private createRenderer(style: PageStyle): Renderer {
+    const renderer = new (style.isScrolled ? ScrollRenderer : PageRenderer)(this.book.publication, {
+      onSectionLoad: (document, sectionIndex) => this.addSection(document, sectionIndex),
+      onSectionUnload: (sectionIndex) => this.removeSection(sectionIndex),
+      onVisibleTextChange: (visibleText, isReflow) => this.updateVisibleText(visibleText, isReflow),
+    });
+    renderer.setCss(buildBookCss(style));
+    return renderer;
+  }
+
   private drawNearbyHighlights(): void {
-    if (!this.sectionHighlights || !this.visibleRange) return;
-    this.displayed?.marks.setMarks('highlight', this.sectionHighlights.selectNearRange(this.visibleRange));
+    if (this.visibleText) this.sections.drawNearbyHighlights(getVisibleOffsets(this.visibleText));
   }
 
   private enqueueNavigation(navigate: () => Promise<void>): Promise<void> {
     this.lastNavigation = this.lastNavigation.then(navigate).catch(postFailure);
     return this.lastNavigation;
-  }
-
-  private isInDisplayedSection(cfi: string): boolean {
-    return this.book.findEntryOfCfi(cfi) === this.displayed?.section.entry;
   }
 
   /** Resolves to whether `cfi` names a position in this book. */
@@ -149,14 +143,14 @@ export class BookView {
 
   /** Turns to the next page if most of the range `cfi`, which starts on the visible page, lies beyond its end. */
   private async showLargerPart(cfi: string, cause: LocationCause): Promise<void> {
-    const section = this.displayed?.section;
+    const section = this.sections.findSection(cfi);
     const range = section?.resolveCfi(cfi);
-    if (!section || !range || range.collapsed || !this.visibleRange || this.renderer.isScrolled) return;
+    if (!section || !range || range.collapsed || !this.visibleText || this.renderer.isScrolled) return;
 
     const { startOffset, endOffset } = section.getOffsets(range);
-    const pageEndOffset = section.getOffsets(this.visibleRange).endOffset;
+    const pageEndOffset = getVisibleOffsets(this.visibleText).endOffset;
     const middleOffset = startOffset + Math.min(endOffset - startOffset, MAX_MEASURED_PASSAGE_LENGTH) / 2;
-    if (middleOffset > pageEndOffset) await this.showOffset(section.entry.startOffset + pageEndOffset, cause);
+    if (section.entry.startOffset + middleOffset > pageEndOffset) await this.showOffset(pageEndOffset, cause);
   }
 
   private showOffset(bookOffset: number, cause: LocationCause): Promise<void> {
@@ -172,35 +166,34 @@ export class BookView {
     getPosition: (section: Section) => SectionPosition,
   ): Promise<void> {
     this.activeCause = cause;
-    await this.renderer.showAnchor(entry.index, () => {
-      if (!this.displayed) return 0;
-      this.position = getPosition(this.displayed.section);
-      return findAnchor(this.displayed.section, this.position);
+    await this.renderer.showAnchor(entry.index, (section) => {
+      this.position = getPosition(section);
+      return findAnchor(this.position);
     });
     this.activeCause = null;
   }
 
-  private prepareDocument(document: Document, sectionIndex: number): MarkLayer {
-    const section = new Section(document, this.book.getEntry(sectionIndex));
-    this.displayed = { section, marks: new MarkLayer(section) };
-    this.position = null;
-    this.visibleRange = null;
-    this.setFontFaces(this.fontFaces);
-    this.setHighlights(this.highlights);
-    this.markSpokenSentence(this.spokenCfiRange);
-    this.onSectionDisplay(this.displayed);
-    return this.displayed.marks;
+  private addSection(document: Document, sectionIndex: number): DisplayedSection {
+    const displayed = this.sections.addSection(new Section(document, this.book.getEntry(sectionIndex)));
+    this.onSectionDisplay(displayed);
+    return displayed;
   }
 
-  private updateVisibleRange(range: Range, isReflow: boolean): void {
-    const section = this.displayed?.section;
-    // A new section reflows once with the previous section's anchor before it is given its own.
-    if (!section || (isReflow && !this.position)) return;
+  private removeSection(sectionIndex: number): void {
+    this.sections.removeSection(sectionIndex);
+    if (this.position?.section.entry.index !== sectionIndex) return;
+    this.position = null;
+    this.visibleText = null;
+  }
 
-    const isSamePage = this.visibleRange?.compareBoundaryPoints(Range.START_TO_START, range) === 0;
+  private updateVisibleText(visibleText: VisibleText, isReflow: boolean): void {
+    // A new section reflows once with the previous section's anchor before it is given its own.
+    if (isReflow && !this.position) return;
+
+    const isSamePage = this.visibleText !== null && hasSameStart(this.visibleText, visibleText);
     const cause = this.activeCause ?? (isReflow || isSamePage ? 'reflow' : 'turn');
-    this.visibleRange = range.cloneRange();
-    if (cause === 'turn') this.position = getStartPosition(section, range);
+    this.visibleText = visibleText;
+    if (cause === 'turn') this.position = getStartPosition(visibleText.first.section, visibleText.first.range);
     this.scheduleReport(cause);
   }
 
@@ -211,11 +204,10 @@ export class BookView {
   }
 
   private reportLocation(): void {
-    const { displayed, position, visibleRange, unreportedCause: cause } = this;
+    const { position, visibleText, unreportedCause: cause } = this;
     this.unreportedCause = null;
-    if (!displayed || !position || !visibleRange || !cause) return;
-    const location = createLocation(displayed.section, position, visibleRange, this.renderer.isAtSectionEdge(true));
-    postEvent({ type: 'locationChanged', location, cause });
+    if (!position || !visibleText || !cause) return;
+    postEvent({ type: 'locationChanged', location: createLocation(position, visibleText), cause });
     this.drawNearbyHighlights();
   }
 }

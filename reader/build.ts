@@ -25,6 +25,10 @@ html { background: var(--page-color); }
 html, body { height: 100%; margin: 0; overflow: hidden; -webkit-tap-highlight-color: transparent; }
 foliate-paginator::part(container) { isolation: isolate; scrollbar-width: none; }
 @media (max-width: 700px) { foliate-paginator::part(container) { grid-column: 1 / -1; } }
+.scroller { position: relative; height: 100%; overflow: hidden auto; overflow-anchor: none; isolation: isolate; scrollbar-width: none; }
+.scroller > div { position: relative; }
+.scroller > div:last-child { min-height: 100%; }
+.scroller iframe { display: block; width: 100%; height: 0; border: 0; }
 dialog { display: flex; min-width: 100%; min-height: 100%; padding: 0; border: 0; outline: 0; background: var(--page-color); }
 dialog img { flex: none; margin: auto; background: var(--image-color); }`;
 

@@ -1,118 +1,132 @@
 import { EPUB } from 'foliate-js/epub.js';
-import { type Anchor, Paginator, type PaginatorEventDetails } from 'foliate-js/paginator.js';
+import { Paginator, type PaginatorEventDetails } from 'foliate-js/paginator.js';
 
+import type { Anchor, DisplayedSection, Renderer, RendererListener } from './renderer';
+import type { Section } from './section';
 import type { EntryReader } from './zip-archive';
 
-export type { Anchor };
 export type Publication = EPUB;
 
-const COMMON_ATTRIBUTES = { margin: '12px', 'max-inline-size': '700px' };
-/** A page has half of `gap` at each side, and a scrolling column has all of it. */
-const PAGE_ATTRIBUTES = { ...COMMON_ATTRIBUTES, gap: '12%', flow: 'paginated' };
-const SCROLL_ATTRIBUTES = { ...COMMON_ATTRIBUTES, gap: '6.4%', flow: 'scrolled' };
-const SCROLL_EDGE_TOLERANCE_PX = 2;
+/** A page has half of `gap` at each side. */
+const PAGE_ATTRIBUTES = { margin: '12px', 'max-inline-size': '700px', gap: '12%', flow: 'paginated' };
 
-export function openPublication(readEntry: EntryReader): Promise<Publication> {
+const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
+
+/** A scrolled section's frame is as tall as its content, so a length in `vh` would grow without end. */
+function replaceViewportHeights(css: string): string {
+  return css.replace(/(\d*\.?\d+)vh\b/gi, (_, percent) => `${(Number(percent) * innerHeight) / 100}px`);
+}
+
+export async function openPublication(readEntry: EntryReader): Promise<Publication> {
   // foliate-js decodes paths with `decodeURI`, which leaves the escapes of reserved characters such as "&".
   const readPath: EntryReader = async (path) =>
     (await readEntry(path)) ?? readEntry(path.replace(/%[2-4][\dA-F]/gi, decodeURIComponent));
 
   // The title supplies the chapters and the metadata. Parsing the latter needs `Object.groupBy`, so iOS 17.4.
-  return new EPUB({
+  const publication = await new EPUB({
     loadText: (path) => readPath(path).then((bytes) => bytes && new TextDecoder().decode(bytes)),
     loadBlob: async (path) => new Blob([(await readPath(path)) ?? '']),
     // Sizes serve only foliate-js's own percent, which counts bytes and is not used.
     getSize: () => 0,
   }).init({ sectionsOnly: true });
+
+  publication.transformTarget.addEventListener('data', (event) => {
+    const resource = (event as CustomEvent<{ type: string; data: string | Promise<string> }>).detail;
+    if (resource.type === 'text/css') resource.data = Promise.resolve(resource.data).then(replaceViewportHeights);
+  });
+  return publication;
 }
 
-interface Overlay {
-  element: Element;
-  drawMarks(): void;
+/** Returns the next or the previous section in reading order, or undefined at an end of the book. */
+export function findAdjacentIndex(
+  { sections }: Publication,
+  sectionIndex: number,
+  isForward: boolean,
+): number | undefined {
+  const linearIndexes = [...sections.keys()].filter((index) => sections[index]?.linear !== 'no');
+  return isForward
+    ? linearIndexes.find((index) => index > sectionIndex)
+    : linearIndexes.findLast((index) => index < sectionIndex);
 }
 
-interface RendererListener {
-  /** Called before the document's first layout. Returns the overlay that moves with its text. */
-  onDocumentLoad(document: Document, sectionIndex: number): Overlay;
-  onVisibleRangeChange(range: Range, isReflow: boolean): void;
-}
-
-/** Lays out one section at a time, in pages or as a scrolling column. */
-export class Renderer {
+/** Lays out one section at a time, in pages. */
+export class PageRenderer implements Renderer {
+  readonly isScrolled = false;
   private readonly paginator = new Paginator();
-  private overlay: Overlay | null = null;
-  private sectionIndex = -1;
+  private displayed: DisplayedSection | null = null;
 
   constructor(
     private readonly publication: Publication,
-    listener: RendererListener,
+    private readonly listener: RendererListener,
   ) {
     this.addListener('load', ({ doc, index }) => {
-      this.sectionIndex = index;
-      this.overlay = listener.onDocumentLoad(doc, index);
+      if (this.displayed) listener.onSectionUnload(this.displayed.section.entry.index);
+      this.displayed = listener.onSectionLoad(doc, index);
+      doc.addEventListener('touchend', () => this.animateSwipe());
     });
     this.addListener('create-overlayer', ({ attach }) => {
-      const { overlay } = this;
-      if (overlay) attach({ element: overlay.element, redraw: () => overlay.drawMarks() });
+      const marks = this.displayed?.marks;
+      if (marks) attach({ element: marks.element, redraw: () => marks.drawMarks() });
     });
-    this.addListener('relocate', ({ range, reason }) => {
-      if (this.isShowingContent()) listener.onVisibleRangeChange(range, reason === 'anchor');
-    });
+    this.addListener('relocate', ({ range, reason }) => this.reportVisibleText(range, reason === 'anchor'));
+    this.paginator.addEventListener('touchend', () => this.animateSwipe());
 
+    for (const [name, value] of Object.entries(PAGE_ATTRIBUTES)) this.paginator.setAttribute(name, value);
     this.paginator.open(publication);
     document.body.append(this.paginator);
   }
 
-  get isScrolled(): boolean {
-    return this.paginator.scrolled;
-  }
-
-  /** True for pages of horizontal text, and for scrolled vertical text. */
-  get isAxisHorizontal(): boolean {
-    return this.paginator.scrollProp === 'scrollLeft';
-  }
-
-  get isRightToLeft(): boolean {
-    return this.publication.dir === 'rtl';
-  }
-
-  setLayout(css: string, isScrolled: boolean): void {
+  setCss(css: string): void {
     this.paginator.setStyles(css);
-    for (const [name, value] of Object.entries(isScrolled ? SCROLL_ATTRIBUTES : PAGE_ATTRIBUTES)) {
-      if (this.paginator.getAttribute(name) !== value) this.paginator.setAttribute(name, value);
+  }
+
+  async showAnchor(sectionIndex: number, getAnchor: (section: Section) => Anchor): Promise<void> {
+    await this.paginator.goTo({
+      index: sectionIndex,
+      anchor: () => (this.displayed ? getAnchor(this.displayed.section) : 0),
+    });
+    // foliate-js only logs a section that fails to load.
+    if (this.displayed?.section.entry.index !== sectionIndex) {
+      throw new Error(`sectionIndex ${sectionIndex} failed to load`);
     }
   }
 
-  setAnimated(isAnimated: boolean): void {
-    this.paginator.toggleAttribute('animated', isAnimated);
-  }
-
-  /** `getAnchor` is called once the section's document has loaded. */
-  async showAnchor(sectionIndex: number, getAnchor: () => Anchor): Promise<void> {
-    await this.paginator.goTo({ index: sectionIndex, anchor: getAnchor });
-    // foliate-js only logs a section that fails to load.
-    if (this.sectionIndex !== sectionIndex) throw new Error(`sectionIndex ${sectionIndex} failed to load`);
-  }
-
   turnPage(isForward: boolean): Promise<void> {
+    this.paginator.removeAttribute('animated');
     return isForward ? this.paginator.next() : this.paginator.prev();
   }
 
-  isAtSectionEdge(isForward: boolean): boolean {
-    const { scrolled, start, end, viewSize, page, pages } = this.paginator;
-    if (scrolled) return (isForward ? viewSize - end : start) <= SCROLL_EDGE_TOLERANCE_PX;
-    return isForward ? page >= pages - 2 : page <= 1;
-  }
-
   isAtBookEnd(): boolean {
-    const laterSections = this.publication.sections.slice(this.sectionIndex + 1);
-    return laterSections.every((section) => section.linear === 'no') && this.isAtSectionEdge(true);
+    if (!this.displayed || !this.isOnLastPage()) return false;
+    return findAdjacentIndex(this.publication, this.displayed.section.entry.index, true) === undefined;
   }
 
-  /** False on the blank page between two sections, and while another screen hides the view. */
-  private isShowingContent(): boolean {
-    const { scrolled, page, pages, clientHeight } = this.paginator;
-    return clientHeight > 0 && (scrolled || (page > 0 && page < pages - 1));
+  destroy(): void {
+    this.paginator.remove();
+    if (!this.displayed) return;
+    this.paginator.destroy();
+    this.listener.onSectionUnload(this.displayed.section.entry.index);
+  }
+
+  private animateSwipe(): void {
+    this.paginator.toggleAttribute('animated', !reducedMotionQuery.matches);
+  }
+
+  private isOnLastPage(): boolean {
+    return this.paginator.page >= this.paginator.pages - 2;
+  }
+
+  private reportVisibleText(pageRange: Range, isReflow: boolean): void {
+    const { page, pages, clientHeight } = this.paginator;
+    const section = this.displayed?.section;
+    // The first and the last of `pages` are blank, and `clientHeight` is 0 while another screen hides the view.
+    if (!section || clientHeight === 0 || page <= 0 || page >= pages - 1) return;
+
+    const range = pageRange.cloneRange();
+    const { body } = section.document;
+    if (this.isOnLastPage()) range.setEnd(body, body.childNodes.length);
+    const visible = { section, range };
+    this.listener.onVisibleTextChange({ first: visible, last: visible }, isReflow);
   }
 
   private addListener<Name extends keyof PaginatorEventDetails>(

@@ -4,7 +4,9 @@ declare module 'foliate-js/epub.js' {
     id: string;
     cfi: string;
     linear: string | null;
+    /** Resolves to a `blob:` URL, which `unload` revokes. */
     load(): Promise<string>;
+    unload(): void;
     createDocument(): Promise<Document>;
     resolveHref(href: string): string;
   }
@@ -17,6 +19,8 @@ declare module 'foliate-js/epub.js' {
     });
     sections: SpineSection[];
     dir: string | null;
+    /** Dispatches `data` for each resource, whose `detail.data` a listener can replace. */
+    transformTarget: EventTarget;
     /** `sectionsOnly` comes from the patch in patches/. */
     init(options: { sectionsOnly: boolean }): Promise<this>;
   }
@@ -25,9 +29,6 @@ declare module 'foliate-js/epub.js' {
 declare module 'foliate-js/paginator.js' {
   import type { EPUB } from 'foliate-js/epub.js';
 
-  /** A number is a fraction of the section. */
-  export type Anchor = Range | Element | number;
-
   export interface PaginatorEventDetails {
     load: { doc: Document; index: number };
     relocate: { reason: 'anchor' | 'navigation' | 'page' | 'scroll' | 'snap' | null; range: Range };
@@ -35,18 +36,14 @@ declare module 'foliate-js/paginator.js' {
   }
 
   export class Paginator extends HTMLElement {
-    readonly scrolled: boolean;
-    readonly scrollProp: 'scrollLeft' | 'scrollTop';
     /** The first and the last of `pages` are blank, and lead to the adjacent sections. */
     readonly page: number;
     readonly pages: number;
-    readonly start: number;
-    readonly end: number;
-    readonly viewSize: number;
     open(book: EPUB): void;
-    goTo(target: { index: number; anchor(): Anchor }): Promise<void>;
+    goTo(target: { index: number; anchor(): Range | Element | number }): Promise<void>;
     next(): Promise<void>;
     prev(): Promise<void>;
     setStyles(css: string): void;
+    destroy(): void;
   }
 }

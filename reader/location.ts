@@ -1,15 +1,17 @@
 import type { ReaderLocation } from '@/domain/reader/reader-protocol';
 import { isElementNode } from '@/epub/dom-node';
+import type { OffsetRange } from '@/epub/text-index';
 
-import type { Anchor } from './foliate-adapter';
 import { getTextAfter } from './plain-text';
+import type { Anchor, VisibleText } from './renderer';
 import type { Section } from './section';
 
 const EXCERPT_LENGTH = 140;
-const IMAGE_SELECTOR = 'img, svg';
+export const IMAGE_SELECTOR = 'img, svg';
 
-/** `offset` is relative to the section. */
+/** `offset` is relative to `section`. */
 export interface SectionPosition {
+  section: Section;
   cfi: string;
   offset: number;
 }
@@ -23,47 +25,45 @@ function findLeadingImage({ startContainer }: Range): Element | null {
 }
 
 export function getPositionAtOffset(section: Section, offset: number): SectionPosition {
-  return { cfi: section.createPointCfi(section.skipWhiteSpace(offset)), offset };
+  return { section, cfi: section.createPointCfi(section.skipWhiteSpace(offset)), offset };
 }
 
 export function getStartPosition(section: Section, range: Range): SectionPosition {
   const offset = section.getOffsets(range).startOffset;
   const image = findLeadingImage(range);
-  return image ? { cfi: section.createElementCfi(image), offset } : getPositionAtOffset(section, offset);
+  return image ? { section, cfi: section.createElementCfi(image), offset } : getPositionAtOffset(section, offset);
 }
 
-/** Returns the first rendered content at or after `position`. The renderer ignores an anchor that has no box. */
-export function findAnchor(section: Section, position: SectionPosition): Anchor {
-  const range = section.resolveCfi(position.cfi);
+/** Returns the first rendered content at or after a position. The renderer ignores an anchor that has no box. */
+export function findAnchor({ section, cfi, offset }: SectionPosition): Anchor {
+  const range = section.resolveCfi(cfi);
   const image = range && findLeadingImage(range);
   if (image) return image;
 
-  const startOffset = section.skipWhiteSpace(position.offset);
+  const startOffset = section.skipWhiteSpace(offset);
   if (startOffset === section.skipWhiteSpace(0)) return 0;
-  for (const textRange of section.iterateTextRanges({ startOffset, endOffset: section.text.length })) {
-    if (textRange.getBoundingClientRect().width > 0) return textRange;
-  }
-  return 1;
+  return section.findRenderedText(startOffset) ?? 1;
 }
 
-export function createLocation(
-  section: Section,
-  position: SectionPosition,
-  visibleRange: Range,
-  isAtSectionEnd: boolean,
-): ReaderLocation {
-  const start = getStartPosition(section, visibleRange);
-  const startOffset = section.skipWhiteSpace(start.offset);
-  const endOffset = isAtSectionEnd
-    ? section.text.length
-    : section.skipWhiteSpace(section.getOffsets(visibleRange).endOffset);
+/** The offsets count characters from the start of the book. */
+export function getVisibleOffsets({ first, last }: VisibleText): OffsetRange {
+  return {
+    startOffset: first.section.entry.startOffset + first.section.getOffsets(first.range).startOffset,
+    endOffset: last.section.entry.startOffset + last.section.getOffsets(last.range).endOffset,
+  };
+}
+
+export function createLocation(position: SectionPosition, { first, last }: VisibleText): ReaderLocation {
+  const start = getStartPosition(first.section, first.range);
+  const startOffset = first.section.skipWhiteSpace(start.offset);
+  const endOffset = last.section.skipWhiteSpace(last.section.getOffsets(last.range).endOffset);
   return {
     cfi: position.cfi,
-    offset: section.entry.startOffset + position.offset,
-    excerpt: getTextAfter(section.text, startOffset, EXCERPT_LENGTH),
+    offset: position.section.entry.startOffset + position.offset,
+    excerpt: getTextAfter(first.section.text, startOffset, EXCERPT_LENGTH),
     startCfi: start.cfi,
-    endCfi: section.createPointCfi(endOffset),
-    startOffset: section.entry.startOffset + startOffset,
-    endOffset: section.entry.startOffset + endOffset,
+    endCfi: last.section.createPointCfi(endOffset),
+    startOffset: first.section.entry.startOffset + startOffset,
+    endOffset: last.section.entry.startOffset + endOffset,
   };
 }

@@ -12,12 +12,12 @@ import { listenForSwipes } from './swipes';
 import { listenForKeys, listenForMarginTaps, listenForSectionTaps } from './taps';
 import { openZipArchive } from './zip-archive';
 
-function createInteractiveView(book: Book): BookView {
-  const view = new BookView(book, (displayed) => {
+function createInteractiveView(book: Book, style: PageStyle): BookView {
+  const view = new BookView(book, style, (displayed) => {
     listenForSectionTaps(view, displayed);
     listenForSwipes(view, displayed.section.document);
     listenForKeys(view, displayed.section.document);
-    listenForSelection(displayed.section, (cfiRange) => view.findHighlightOverlap(cfiRange));
+    listenForSelection(displayed.section, (cfiRange) => view.sections.findHighlightOverlap(cfiRange));
   });
   return view;
 }
@@ -35,7 +35,7 @@ export class ReaderPage {
     switch (command.type) {
       case 'setFonts':
         this.fontFaces = command.files.map(createFontFace);
-        return this.view?.setFontFaces(this.fontFaces);
+        return this.view?.sections.setFontFaces(this.fontFaces);
       case 'setStyle':
         return this.setStyle(command.style);
       case 'openBook':
@@ -51,12 +51,12 @@ export class ReaderPage {
       case 'setHighlights':
         return this.view?.setHighlights(command.highlights);
       case 'clearSelection':
-        return this.view?.clearSelection();
+        return this.view?.sections.clearSelection();
       case 'searchBook':
         return this.searchBook(command.query);
       case 'markSpokenSentence':
         if (this.view) this.view.isNarrating = command.cfiRange !== null && !command.isPaused;
-        return this.view?.markSpokenSentence(command.cfiRange);
+        return this.view?.sections.markSpokenSentence(command.cfiRange);
       case 'followNarration':
         return this.view?.followNarration(command.narration);
     }
@@ -67,16 +67,16 @@ export class ReaderPage {
       document.documentElement.style.setProperty(`--${name}-color`, color);
     }
     this.style = style;
-    this.view?.setStyle(style);
+    void this.view?.setStyle(style);
   }
 
   private async openBook(command: Extract<ReaderCommand, { type: 'openBook' }>): Promise<void> {
     this.file = new BookFile(command.fileBytes);
     const book = new Book(await openPublication(await openZipArchive(this.file)), command.sectionCharacterCounts);
     this.search = new BookSearch(book);
-    this.view = createInteractiveView(book);
-    this.view.setFontFaces(this.fontFaces);
-    if (this.style) this.view.setStyle(this.style);
+    if (!this.style) throw new Error('command "setStyle" must precede "openBook"');
+    this.view = createInteractiveView(book, this.style);
+    this.view.sections.setFontFaces(this.fontFaces);
     await this.view.goToTarget(command.target, command.cause);
 
     listenForMarginTaps(this.view);

@@ -1,6 +1,7 @@
 import { collapse, compare, parse, type ParsedCfi } from 'foliate-js/epubcfi.js';
 
 import type { HighlightOverlap, PageHighlight } from '@/domain/reader/reader-protocol';
+import type { OffsetRange } from '@/epub/text-index';
 
 import { extractParagraphs } from './node-text';
 import type { Section } from './section';
@@ -50,12 +51,16 @@ export class SectionHighlights {
     );
   }
 
-  selectNearRange(visibleRange: Range): PageHighlight[] {
-    if (this.entries.length === 0) return [];
-    const { startOffset, endOffset } = this.section.getOffsets(visibleRange);
-    const marginLength = Math.max(MIN_MARGIN_LENGTH, endOffset - startOffset);
-    const windowStart = parse(this.section.createPointCfi(Math.max(0, startOffset - marginLength)));
-    const windowEnd = parse(this.section.createPointCfi(endOffset + marginLength));
+  /** The offsets of `visible` count from the start of the book, and may lie in another section. */
+  selectNearRange(visible: OffsetRange): PageHighlight[] {
+    const { entry, text } = this.section;
+    const marginLength = Math.max(MIN_MARGIN_LENGTH, visible.endOffset - visible.startOffset);
+    const startOffset = visible.startOffset - marginLength - entry.startOffset;
+    const endOffset = visible.endOffset + marginLength - entry.startOffset;
+    if (this.entries.length === 0 || endOffset < 0 || startOffset > text.length) return [];
+
+    const windowStart = parse(this.section.createPointCfi(Math.max(0, startOffset)));
+    const windowEnd = parse(this.section.createPointCfi(endOffset));
 
     return this.entries
       .filter(({ start, end }) => compare(end, windowStart) >= 0 && compare(start, windowEnd) <= 0)

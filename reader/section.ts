@@ -71,6 +71,14 @@ export class Section {
     }
   }
 
+  /** Returns the rest of the first text node at or after `startOffset` that is not hidden. */
+  findRenderedText(startOffset: number): Range | null {
+    for (const range of this.iterateTextRanges({ startOffset, endOffset: this.text.length })) {
+      if (range.getBoundingClientRect().width > 0) return range;
+    }
+    return null;
+  }
+
   createElementCfi(element: Node): string {
     return this.cfiBuilder.createElementCfi(element);
   }

@@ -2,55 +2,34 @@ import type { BookView } from './book-view';
 import { isImageViewerOpen } from './image-viewer';
 import { hasSelection, MAX_PRESS_DISTANCE_PX } from './selection';
 
-/** How far the member scrolls past the edge of a section to enter the adjacent one. */
+/** How far a gesture that starts at the end of the book pulls past it to count as a page turn. */
 const OVERSCROLL_DISTANCE_PX = 48;
 /** Wheel events closer together than this belong to one gesture. */
 const WHEEL_GESTURE_GAP_MS = 150;
 
-const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
-
-/** The renderer scrolls within one section. A gesture that starts at an edge and pulls past it enters the next one. */
-class OverscrollGesture {
-  private readonly startedAtEdge: { start: boolean; end: boolean };
-  private distancePx = 0;
-  private isFinished = false;
-
-  constructor(private readonly view: BookView) {
-    const { renderer } = view;
-    this.startedAtEdge = { start: renderer.isAtSectionEdge(false), end: renderer.isAtSectionEdge(true) };
-  }
-
-  addScrollDistance(deltaX: number, deltaY: number): void {
-    // Vertical text advances to the left.
-    this.distancePx += this.view.renderer.isAxisHorizontal ? -deltaX : deltaY;
-    const isForward = this.distancePx > 0;
-    const isPastEdge = isForward ? this.startedAtEdge.end : this.startedAtEdge.start;
-    if (this.isFinished || !isPastEdge || Math.abs(this.distancePx) < OVERSCROLL_DISTANCE_PX) return;
-    this.isFinished = true;
-    void this.view.turnPage(isForward);
-  }
-}
-
 function listenForWheel(view: BookView, target: Document): void {
-  let gesture: OverscrollGesture | null = null;
+  let gesture = { isAtBookEnd: false, distancePx: 0 };
   let lastEventMs = -Infinity;
-  target.addEventListener('wheel', ({ deltaX, deltaY, timeStamp }) => {
+  target.addEventListener('wheel', ({ deltaY, timeStamp }) => {
     if (!view.renderer.isScrolled || isImageViewerOpen()) return;
-    if (timeStamp - lastEventMs > WHEEL_GESTURE_GAP_MS) gesture = new OverscrollGesture(view);
+    if (timeStamp - lastEventMs > WHEEL_GESTURE_GAP_MS) {
+      gesture = { isAtBookEnd: view.renderer.isAtBookEnd(), distancePx: 0 };
+    }
     lastEventMs = timeStamp;
-    gesture?.addScrollDistance(deltaX, deltaY);
+    gesture.distancePx += deltaY;
+    if (!gesture.isAtBookEnd || gesture.distancePx <= OVERSCROLL_DISTANCE_PX) return;
+    gesture.isAtBookEnd = false;
+    void view.turnPage(true);
   });
 }
 
-/** The renderer moves pages under the finger. This adds what happens at the edges, and keeps taps away from it. */
+/** The renderer moves the text under the finger. This adds a pull past the book's end, and keeps taps away from it. */
 export function listenForSwipes(view: BookView, target: Document): void {
-  const { renderer } = view;
-  let swipe: { start: Touch; overscroll: OverscrollGesture; isAtBookEnd: boolean; hasMoved: boolean } | undefined;
+  let swipe: { start: Touch; isAtBookEnd: boolean; hasMoved: boolean } | undefined;
 
   function handleTouchStart({ changedTouches: [start] }: TouchEvent): void {
-    const overscroll = new OverscrollGesture(view);
     const isOnBook = start && !isImageViewerOpen();
-    swipe = isOnBook ? { start, overscroll, isAtBookEnd: renderer.isAtBookEnd(), hasMoved: false } : undefined;
+    swipe = isOnBook ? { start, isAtBookEnd: view.renderer.isAtBookEnd(), hasMoved: false } : undefined;
   }
 
   function getScrollDelta({ changedTouches: [touch] }: TouchEvent): [deltaX: number, deltaY: number] {
@@ -68,10 +47,9 @@ export function listenForSwipes(view: BookView, target: Document): void {
     if (!swipe?.hasMoved || hasSelection(target)) return event.stopPropagation();
 
     const [deltaX, deltaY] = getScrollDelta(event);
-    const forwardDistancePx = renderer.isRightToLeft ? -deltaX : deltaX;
-    renderer.setAnimated(!reducedMotionQuery.matches);
-    if (renderer.isScrolled) swipe.overscroll.addScrollDistance(deltaX, deltaY);
-    else if (swipe.isAtBookEnd && forwardDistancePx > OVERSCROLL_DISTANCE_PX) void view.turnPage(true);
+    const pageDistancePx = view.isRightToLeft ? -deltaX : deltaX;
+    const forwardDistancePx = view.renderer.isScrolled ? deltaY : pageDistancePx;
+    if (swipe.isAtBookEnd && forwardDistancePx > OVERSCROLL_DISTANCE_PX) void view.turnPage(true);
   }
 
   target.addEventListener('touchstart', handleTouchStart, { capture: true });

@@ -1,14 +1,15 @@
-import type { BookView, DisplayedSection } from './book-view';
+import type { BookView } from './book-view';
 import { postEvent, postFailure } from './bridge';
 import { canEnlargeImage, openImageViewer } from './image-viewer';
 import { createLinkEvent } from './links';
+import type { DisplayedSection } from './renderer';
 import { convertToPagePoint, getVisibleBounds, hasSelection } from './selection';
 
 /** The share of the width, at each side, in which a tap turns the page. In read-along the text itself is the control. */
 const TURN_ZONE_RATIOS = { reading: 0.27, readAlong: 0.1 };
 
 function turnPageToSide(view: BookView, isRightSide: boolean): void {
-  void view.turnPage(isRightSide !== view.renderer.isRightToLeft);
+  void view.turnPage(isRightSide !== view.isRightToLeft);
 }
 
 /** Returns whether the tap at `pageX` turned the page. */
@@ -25,7 +26,7 @@ function handleContentTap(view: BookView, { section, marks }: DisplayedSection, 
   if (highlight) {
     const bounds = getVisibleBounds(section.document, highlight.rects);
     const { id, cfiRange } = highlight.mark;
-    return postEvent({ type: 'highlightTapped', id, bounds, overlap: view.findHighlightOverlap(cfiRange) });
+    return postEvent({ type: 'highlightTapped', id, bounds, overlap: view.sections.findHighlightOverlap(cfiRange) });
   }
   if (handleTurnZoneTap(view, convertToPagePoint(section.document, clientX, clientY).x)) return;
 
@@ -47,7 +48,9 @@ export function listenForSectionTaps(view: BookView, displayed: DisplayedSection
   let hadSelection = false;
 
   section.document.addEventListener('pointerdown', () => {
-    hadSelection = hasSelection(section.document);
+    hadSelection = view.sections.hasSelection();
+    // Each section is a document with a selection of its own.
+    view.sections.clearSelection(section);
   });
   section.document.addEventListener('click', (event) => {
     const link = (event.target as Element).closest('a[*|href], area[href]');

@@ -13,7 +13,8 @@ export function getSectionIndex(cfi: string): number {
 
 /** Whether a position, or any part of a range, is on the visible page. */
 export function isCfiVisible(cfi: string, { startCfi, endCfi }: Pick<ReaderLocation, 'startCfi' | 'endCfi'>): boolean {
-  if (getSectionIndex(cfi) !== getSectionIndex(startCfi)) return false;
+  const sectionIndex = getSectionIndex(cfi);
+  if (sectionIndex < getSectionIndex(startCfi) || sectionIndex > getSectionIndex(endCfi)) return false;
   const startOrder = compare(collapse(cfi), startCfi);
   if (startOrder < 0) return compare(collapse(cfi, true), startCfi) > 0;
   return startOrder === 0 || compare(collapse(cfi), endCfi) < 0;

@@ -15,19 +15,20 @@ export function useTitleHighlights(titleId: string): Highlight[] {
   return useMemo(() => highlights.filter((highlight) => highlight.titleId === titleId), [highlights, titleId]);
 }
 
-/** Draws the highlights of the displayed section. */
+/** Draws the highlights of the visible sections and of the adjacent ones, which a scroll can reveal. */
 export function usePageHighlights(session: ReaderSession): void {
   const { title, page, position } = session;
   const highlights = useTitleHighlights(title.id);
   const isOpen = useIsBookOpen(session);
-  const sectionIndex = useStore(position.store, ({ location }) => getSectionIndex(location?.cfi ?? ''));
+  const firstIndex = useStore(position.store, ({ location }) => getSectionIndex(location?.startCfi ?? '') - 1);
+  const lastIndex = useStore(position.store, ({ location }) => getSectionIndex(location?.endCfi ?? '') + 1);
   const { highlightAlpha } = useReaderTheme();
 
   useEffect(() => {
     if (!isOpen) return;
     const sectionHighlights = highlights
       .filter(({ contentVersion }) => contentVersion === title.contentVersion)
-      .filter(({ cfiRange }) => getSectionIndex(cfiRange) === sectionIndex)
+      .filter(({ cfiRange }) => getSectionIndex(cfiRange) >= firstIndex && getSectionIndex(cfiRange) <= lastIndex)
       .map(({ id, cfiRange, color, note }) => ({
         id,
         cfiRange,
@@ -35,5 +36,5 @@ export function usePageHighlights(session: ReaderSession): void {
         hasNote: note !== null,
       }));
     page.sendCommand({ type: 'setHighlights', highlights: sectionHighlights });
-  }, [title, page, highlights, isOpen, sectionIndex, highlightAlpha]);
+  }, [title, page, highlights, isOpen, firstIndex, lastIndex, highlightAlpha]);
 }

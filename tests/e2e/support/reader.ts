@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Frame, type Page } from '@playwright/test';
 
 import type { ReaderSettings } from '@/services/reader/reader-settings';
 
@@ -7,9 +7,13 @@ import { createMember, launchAsMember } from './members';
 
 const THUMB_WIDTH = 20;
 
-/** The frame of the section that the Reader displays. */
+export function listSectionFrames(page: Page) {
+  return page.frames().filter((frame) => frame.url().startsWith('blob:'));
+}
+
+/** The frame of the section that the Reader displays in pages. In scroll mode it is the one that loaded last. */
 export function getSectionFrame(page: Page) {
-  const frame = page.frames().findLast((candidate) => candidate.url().startsWith('blob:'));
+  const frame = listSectionFrames(page).at(-1);
   if (!frame) throw new Error('the Reader displays no section');
   return frame;
 }
@@ -22,9 +26,8 @@ export async function waitForBook(page: Page) {
   await getPositionSlider(page).waitFor();
 }
 
-/** Measures the words on screen, in reading order, with their centre in the window and the marks drawn behind them. */
-export function getVisibleWords(page: Page) {
-  return getSectionFrame(page).evaluate(() => {
+function measureSectionWords(frame: Frame) {
+  return frame.evaluate(() => {
     const sectionFrame = window.frameElement as Element;
     const origin = sectionFrame.getBoundingClientRect();
     const view = (parent.frameElement as Element).getBoundingClientRect();
@@ -48,15 +51,21 @@ export function getVisibleWords(page: Page) {
         if (!rect) continue;
         const x = origin.x + rect.x + rect.width / 2;
         const y = origin.y + rect.y + rect.height / 2;
-        if (x < 0 || x > view.width || y < 0 || y > view.height) continue;
+        if (x < 0 || x > view.width || y < 0 || y > Math.min(view.height, origin.bottom)) continue;
         const markKinds = boxes
           .filter(({ rect: box }) => x > box.left && x < box.right && y > box.top && y < box.bottom)
           .map(({ kind }) => kind);
         words.push({ text, x: view.x + x, y: view.y + y, width: rect.width, markKinds });
       }
     }
-    return words;
+    return { top: origin.top, words };
   });
+}
+
+/** Measures the words on screen, in reading order, with their centre in the window and the marks drawn behind them. */
+export async function getVisibleWords(page: Page) {
+  const sections = await Promise.all(listSectionFrames(page).map(measureSectionWords));
+  return sections.sort((left, right) => left.top - right.top).flatMap(({ words }) => words);
 }
 
 /** Resolves to the text on screen, or to the part of it that has a mark of `markKind`. It is empty between sections. */
