@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { getStorefrontDefinitionEndpoint } from '@/domain/storefront/storefront-endpoints';
+import { getStorefrontDefinitionEndpoint } from '@/domain/storefront/definition-endpoints';
 import { AdminClient } from '@/publishing/admin-client';
 import { publishSources } from '@/publishing/pipeline/publish-sources';
 import { formatSummary } from '@/publishing/pipeline/report';

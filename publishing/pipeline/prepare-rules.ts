@@ -1,6 +1,6 @@
 import { formatCount } from '@/domain/common/format';
-import { publishPathwayRulesEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { pathwayRulesSchema } from '@/domain/pathway/pathway-rules';
+import { publishPathwayRulesEndpoint } from '@/domain/pathway/rules-endpoints';
 
 import { prepareRequest, type Publication } from './publication';
 import type { Source } from '../sources/find-sources';

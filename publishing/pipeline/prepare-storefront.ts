@@ -1,5 +1,5 @@
+import { publishStorefrontEndpoint } from '@/domain/storefront/definition-endpoints';
 import { storefrontDefinitionSchema } from '@/domain/storefront/storefront-definition';
-import { publishStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 
 import { prepareRequest, type Publication } from './publication';
 import type { Source } from '../sources/find-sources';

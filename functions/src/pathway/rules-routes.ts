@@ -1,10 +1,10 @@
 import { ApiError } from '@/domain/api/api-error';
+import type { PathwayRules } from '@/domain/pathway/pathway-rules';
 import {
   getEditableRulesEndpoint,
   getPathwayRulesEndpoint,
   publishPathwayRulesEndpoint,
-} from '@/domain/pathway/pathway-endpoints';
-import type { PathwayRules } from '@/domain/pathway/pathway-rules';
+} from '@/domain/pathway/rules-endpoints';
 
 import { findPathwayRules, readPathwayRules, savePathwayRules } from './rules-repository';
 import type { AdminContext } from '../admin/admin-context';

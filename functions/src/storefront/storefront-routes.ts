@@ -1,9 +1,6 @@
+import { getStorefrontDefinitionEndpoint, publishStorefrontEndpoint } from '@/domain/storefront/definition-endpoints';
 import { formatPageLength } from '@/domain/storefront/storefront';
-import {
-  getStorefrontDefinitionEndpoint,
-  getStorefrontEndpoint,
-  publishStorefrontEndpoint,
-} from '@/domain/storefront/storefront-endpoints';
+import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 
 import { createStoredStorefront } from './check-storefront';
 import {

@@ -1,6 +1,6 @@
 import { goalSchema } from '@/domain/pathway/assessment-questions';
-import { getEditableRulesEndpoint, publishPathwayRulesEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { pathwayRulesSchema } from '@/domain/pathway/pathway-rules';
+import { getEditableRulesEndpoint, publishPathwayRulesEndpoint } from '@/domain/pathway/rules-endpoints';
 import { buildCourse, buildTitle } from '@/tests/support/catalog-builders';
 
 import { createTestEditor, type TestEditor } from '../support/test-editor';

@@ -1,6 +1,7 @@
 import { goalSchema } from '@/domain/pathway/assessment-questions';
-import { publishPathwayRulesEndpoint, scoreAssessmentEndpoint } from '@/domain/pathway/pathway-endpoints';
+import { scoreAssessmentEndpoint } from '@/domain/pathway/pathway-endpoints';
 import { pathwayRulesSchema } from '@/domain/pathway/pathway-rules';
+import { publishPathwayRulesEndpoint } from '@/domain/pathway/rules-endpoints';
 
 import { buildCourse, buildTitle } from '../../support/catalog-builders';
 import { buildAnswers } from '../../support/pathway-builders';

@@ -1,7 +1,8 @@
 import { firestoreCounts, startCountingFirestoreCalls } from '@/benchmarks/api/firestore-counter';
 import { updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
-import { getStorefrontEndpoint, publishStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
+import { publishStorefrontEndpoint } from '@/domain/storefront/definition-endpoints';
+import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
 import { buildTitle } from '@/tests/support/catalog-builders';
 import { buildCourseFiles } from '@/tests/support/editor-files';
 import { buildEpub } from '@/tests/support/epub-builder';
