@@ -9,6 +9,8 @@ import { CatalogSearch } from './CatalogSearch';
 import { CatalogTable } from './CatalogTable';
 import { useCatalogFilters } from './use-catalog-filters';
 import { type CatalogRows, useCatalogRows } from './use-catalog-rows';
+import { NewTitleButton } from '../jobs/NewTitleButton';
+import { PublishingColumn } from '../jobs/PublishingColumn';
 import { EmptyState } from '../ui/EmptyState';
 import { PageHeader } from '../ui/PageHeader';
 import { QueryView } from '../ui/QueryView';
@@ -54,13 +56,16 @@ export function CatalogPage(): ReactElement {
     <>
       <PageHeader title="Catalog">
         <CatalogSearch text={filters.text ?? ''} onSearch={(text) => updateFilters({ text })} />
+        <NewTitleButton />
       </PageHeader>
       <CatalogFilterBar filters={filters} countByStatus={query.data?.countByStatus} onChange={updateFilters} />
       <div className={classes.columns}>
         <Card padding={0} aria-busy={query.isPlaceholderData}>
           <QueryView query={query}>{(data) => <CatalogResults {...data} />}</QueryView>
         </Card>
-        <Stack component="aside" aria-label="Publishing" className={classes.sideColumn}></Stack>
+        <Stack component="aside" aria-label="Publishing" className={classes.sideColumn}>
+          <PublishingColumn />
+        </Stack>
       </div>
     </>
   );

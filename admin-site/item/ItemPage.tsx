@@ -3,7 +3,7 @@ import { IconBookOff } from '@tabler/icons-react';
 import type { ComponentType, ReactElement } from 'react';
 import { Link, Navigate, useNavigate, useParams } from 'react-router';
 
-import type { EditableItem } from '@/domain/admin/item-endpoints';
+import type { EditableItem, ItemRow } from '@/domain/admin/item-endpoints';
 import { hasErrorCode } from '@/domain/api/api-error';
 import { formatAuthorNames } from '@/domain/catalog/catalog';
 
@@ -12,6 +12,7 @@ import { DetailsTab } from './DetailsTab';
 import { getItemPath, type ItemTabId, TAB_ACTIONS_ID } from './item-path';
 import { useEditableItem } from './use-editable-item';
 import { useItemActions } from '../catalog/use-item-actions';
+import { FilesTab } from '../files/FilesTab';
 import { GuideTab } from '../guide/GuideTab';
 import { Cover } from '../ui/Cover';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,9 +20,9 @@ import { PageHeader } from '../ui/PageHeader';
 import { QueryView } from '../ui/QueryView';
 import { StatusBadge } from '../ui/StatusBadge';
 
-const ITEM_TABS: { id: ItemTabId; label: string; Panel: ComponentType<EditableItem> }[] = [
+const ITEM_TABS: { id: ItemTabId; label: string; kind?: ItemRow['kind']; Panel: ComponentType<EditableItem> }[] = [
   { id: 'details', label: 'Details', Panel: DetailsTab },
-  // Files and Study guide go here.
+  { id: 'files', label: 'Files', kind: 'title', Panel: FilesTab },
   { id: 'guide', label: 'Study guide', Panel: GuideTab },
   { id: 'access', label: 'Access and price', Panel: AccessTab },
 ];
@@ -60,18 +61,19 @@ function ItemTabs(editableItem: EditableItem): ReactElement {
   const { tabId } = useParams();
   const navigate = useNavigate();
   const itemId = editableItem.item.id;
-  if (!ITEM_TABS.some((tab) => tab.id === tabId)) return <Navigate to={getItemPath(itemId)} replace />;
+  const tabs = ITEM_TABS.filter(({ kind }) => !kind || kind === editableItem.item.kind);
+  if (!tabs.some((tab) => tab.id === tabId)) return <Navigate to={getItemPath(itemId)} replace />;
 
   return (
     <Tabs value={tabId} keepMounted={false} onChange={(id) => navigate(getItemPath(itemId, id as ItemTabId))}>
       <Tabs.List mb="md">
-        {ITEM_TABS.map(({ id, label }) => (
+        {tabs.map(({ id, label }) => (
           <Tabs.Tab key={id} value={id}>
             {label}
           </Tabs.Tab>
         ))}
       </Tabs.List>
-      {ITEM_TABS.map(({ id, Panel }) => (
+      {tabs.map(({ id, Panel }) => (
         <Tabs.Panel key={id} value={id}>
           <Panel {...editableItem} />
         </Tabs.Panel>

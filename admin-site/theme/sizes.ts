@@ -9,6 +9,7 @@ export const SITE_SIZES = {
   searchFieldWidth: 280,
   dropdownHeight: 320,
   messageWidth: 380,
+  meterColumnWidth: 132,
   stateIconSize: 56,
   logoSize: 32,
 } as const;

@@ -18,6 +18,7 @@ const MESSAGE_BY_CODE: Record<string, string> = {
   'auth/user-not-found': CREDENTIALS_MESSAGE,
   'auth/wrong-password': CREDENTIALS_MESSAGE,
   body_too_large: 'This is too large to save. Shorten it and try again.',
+  doubtful_version: 'These files need another look, so they can’t go to members.',
   draft_too_large: 'This guide is too long to save. Remove some ideas.',
   duplicate_item: 'The catalog already has this title.',
   file_missing: 'A file didn’t finish uploading. Choose it again.',
@@ -31,8 +32,12 @@ const MESSAGE_BY_CODE: Record<string, string> = {
   unknown_topic: 'One of these topics is no longer on the topic list. Remove it and try again.',
 };
 
-/** Words an error for an editor, who never sees its `message`. */
+/** The only error whose `message` is in an editor's words, and is shown as it is. */
+export class EditorError extends Error {}
+
+/** Words an error for an editor. */
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof EditorError) return error.message;
   if (error instanceof NetworkError) return OFFLINE_MESSAGE;
   if (error instanceof DOMException && error.name === 'QuotaExceededError') {
     return 'This browser has no room to keep unsaved changes. Save before you leave the page.';

@@ -64,27 +64,36 @@ async function putFileWithRetries(request: PutRequest): Promise<void> {
   return putFile(request);
 }
 
+/** Sends each file to its signed URL. A file without one counts as sent, since the object store already has it. */
+export async function putFiles(
+  uploads: readonly { file: File; url: string | undefined }[],
+  { signal, onProgress }: Omit<UploadOptions, 'sendRequest'>,
+): Promise<void> {
+  const totalBytes = calculateSum(uploads.map(({ file }) => file.size));
+  const sentByteCounts = uploads.map(() => 0);
+
+  await pMap(
+    uploads,
+    async ({ file, url }, index) => {
+      function onSent(byteCount: number): void {
+        sentByteCounts[index] = byteCount;
+        onProgress?.(calculateSum(sentByteCounts) / Math.max(1, totalBytes));
+      }
+
+      if (url) await putFileWithRetries({ url, file, signal, onSent });
+      onSent(file.size);
+    },
+    { concurrency: UPLOAD_CONCURRENCY, signal },
+  );
+}
+
 /** Sends the files that the object store lacks by signed URL. Resolves to each file's source key, in order. */
-export async function uploadSourceFiles(
-  files: readonly File[],
-  { sendRequest, signal, onProgress }: UploadOptions,
-): Promise<string[]> {
-  const fileKeys = await pMap(files, createSourceKey, { concurrency: HASH_CONCURRENCY, signal });
-  const { urlByFileKey } = await sendRequest(createUploadUrlsEndpoint, { body: { fileKeys } });
-  const totalBytes = calculateSum(files.map((file) => file.size));
-  const sentByteCounts = files.map(() => 0);
-
-  async function uploadFile(file: File, index: number): Promise<void> {
-    function onSent(byteCount: number): void {
-      sentByteCounts[index] = byteCount;
-      onProgress?.(calculateSum(sentByteCounts) / Math.max(1, totalBytes));
-    }
-
-    const url = urlByFileKey[fileKeys[index] ?? ''];
-    if (url) await putFileWithRetries({ url, file, signal, onSent });
-    onSent(file.size);
-  }
-
-  await pMap(files, uploadFile, { concurrency: UPLOAD_CONCURRENCY, signal });
+export async function uploadSourceFiles(files: readonly File[], options: UploadOptions): Promise<string[]> {
+  const fileKeys = await pMap(files, createSourceKey, { concurrency: HASH_CONCURRENCY, signal: options.signal });
+  const { urlByFileKey } = await options.sendRequest(createUploadUrlsEndpoint, { body: { fileKeys } });
+  await putFiles(
+    files.map((file, index) => ({ file, url: urlByFileKey[fileKeys[index] ?? ''] })),
+    options,
+  );
   return fileKeys;
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
-import { formatBytes } from '@/services/downloads/download-status';
+import { formatBytes } from '@/domain/common/format';
 
 import { DownloadCard } from './DownloadCard';
 import type { LibraryActions } from './library-actions';

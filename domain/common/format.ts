@@ -25,3 +25,11 @@ export function formatCount(count: number, singularNoun: string): string {
 export function formatPercent(percent: number): string {
   return `${Math.floor(percent)}%`;
 }
+
+/** Uses decimal units, as the storage settings of both systems do: "48 KB", "6.2 MB", "171 MB", "1.3 GB". */
+export function formatBytes(bytes: number): string {
+  if (bytes < 999_500) return `${Math.round(bytes / 1e3)} KB`;
+  if (bytes < 9_950_000) return `${(bytes / 1e6).toFixed(1)} MB`;
+  if (bytes < 999_500_000) return `${Math.round(bytes / 1e6)} MB`;
+  return `${(bytes / 1e9).toFixed(1)} GB`;
+}

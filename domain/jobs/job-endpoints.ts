@@ -63,11 +63,8 @@ export const listJobsEndpoint = {
   response: z.object({ jobs: z.array(jobSchema) }),
 } satisfies Endpoint;
 
-const publishedFileShape = { fileKey: z.string(), byteCount: z.int() };
-
 const titleFilesSchema = z.object({
-  ebook: z.object({ ...publishedFileShape, chapterNames: z.array(z.string()), wordCount: z.int() }).nullable(),
-  audioChapters: z.array(chapterSummarySchema.extend(publishedFileShape)),
+  audioChapters: z.array(chapterSummarySchema.extend({ fileKey: z.string() })),
   doubts: z.array(z.string()),
 });
 export type TitleFiles = z.infer<typeof titleFilesSchema>;
@@ -76,7 +73,7 @@ export const getTitleFilesEndpoint = {
   method: 'get',
   path: '/v1/titles/{itemId}/files',
   access: 'editor',
-  summary: "Get a title's files and chapter order, with the alignment confidence that a job measured",
+  summary: "Get a title's audio chapters, with the file names, alignment confidence and doubts that a job recorded",
   request: z.object({ params: z.object({ itemId: slugSchema }) }),
   response: titleFilesSchema,
 } satisfies Endpoint;

@@ -8,6 +8,7 @@ import { calculateSum } from '../common/math';
 /** A job's temporary directory is memory, and holds the files and their encoded copies at once. */
 export const MAX_JOB_BYTES = 4_000_000_000;
 export const MAX_JOB_FILE_COUNT = 2000;
+export const AUDIO_FILE_PATTERN = /\.(aac|aiff?|flac|m4a|m4b|mp3|ogg|opus|wav|wma)$/i;
 const MAX_PATH_LENGTH = 500;
 const MAX_PATH_DEPTH = 8;
 const MAX_FILE_NAME_BYTES = 255;

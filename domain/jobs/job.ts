@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { AUDIO_FILE_PATTERN, type JobInput } from './job-input';
 import { idSchema, timestampSchema } from '../common/primitives';
 
 export const JOB_STEPS = ['downloading', 'checking', 'encoding', 'aligning', 'uploading', 'indexing'] as const;
@@ -32,7 +33,6 @@ export const jobResultSchema = z.object({
   name: z.string(),
   /** Null for a failure, and for a source that is not a title, a course or a study guide. */
   itemId: idSchema.nullable(),
-  coverUrl: z.string().nullable(),
   /** The cause of a failure, or what the editor should know about this version. */
   notes: z.array(z.string()),
   /** Why the order or the alignment may be wrong. A pending version that has any cannot be accepted. */
@@ -45,6 +45,7 @@ export type JobResult = z.infer<typeof jobResultSchema>;
 export const jobSchema = z.object({
   id: z.uuid(),
   name: z.string(),
+  editorUid: z.string(),
   /** The item whose files the job replaces, if the editor named one. */
   itemId: idSchema.nullable(),
   /** A `finished` job has processed every source; `results` has the outcome of each. */
@@ -59,6 +60,20 @@ export const jobSchema = z.object({
   failure: z.string().nullable(),
 });
 export type Job = z.infer<typeof jobSchema>;
+
+export function createUploadingJob(fields: Pick<Job, 'id' | 'editorUid' | 'createdAt'>, input: JobInput): Job {
+  return {
+    ...fields,
+    name: input.name,
+    itemId: input.itemId ?? null,
+    state: 'uploading',
+    fileCount: input.files.length,
+    hasAudio: input.files.some(({ path }) => AUDIO_FILE_PATTERN.test(path)),
+    progress: null,
+    results: [],
+    failure: null,
+  };
+}
 
 export function isJobActive({ state }: Pick<Job, 'state'>): boolean {
   return state === 'queued' || state === 'running';

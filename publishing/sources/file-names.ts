@@ -1,8 +1,10 @@
 import path from 'node:path';
 
+import { AUDIO_FILE_PATTERN } from '@/domain/jobs/job-input';
+
 const FILE_NAME_PATTERNS = {
   epub: /\.epub$/i,
-  audio: /\.(aac|aiff?|flac|m4a|m4b|mp3|ogg|opus|wav|wma)$/i,
+  audio: AUDIO_FILE_PATTERN,
   m4b: /\.m4b$/i,
   drmAudio: /\.(aa|aaxc?|m4p)$/i,
   partialDownload: /\.(crdownload|part)$/i,

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlements } from '@/domain/billing/entitlements';
 import type { ContentFormat } from '@/domain/billing/plans';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
-import { formatCount } from '@/domain/common/format';
+import { formatBytes, formatCount } from '@/domain/common/format';
 
 import type { AccessTime } from './access-clock';
 import { getDownloadAccess } from './download-access';
@@ -49,14 +49,6 @@ const FAILURE_DESCRIPTIONS: Record<DownloadFailure, string> = {
   refused: 'No longer available to you',
   unknown: 'Download failed',
 };
-
-/** Uses decimal units, as the storage settings of both systems do: "48 KB", "6.2 MB", "171 MB", "1.3 GB". */
-export function formatBytes(bytes: number): string {
-  if (bytes < 999_500) return `${Math.round(bytes / 1e3)} KB`;
-  if (bytes < 9_950_000) return `${(bytes / 1e6).toFixed(1)} MB`;
-  if (bytes < 999_500_000) return `${Math.round(bytes / 1e6)} MB`;
-  return `${(bytes / 1e9).toFixed(1)} GB`;
-}
 
 function describeContent(content: DownloadContent): string {
   const names = content.formats.map((format, index) =>

@@ -4,7 +4,7 @@ import { getErrorMessage } from '@/domain/common/error-message';
 /** Replacements for the refusals whose message names an ID or a YAML key. */
 const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   format_removed:
-    'This title already has an ebook or audio that these files lack. Open it, and replace the files on its Files tab.',
+    'This title already has an ebook or audio that these files lack, and buyers own both. Its Files tab replaces one and keeps the other.',
   revision_conflict: 'Another editor has changed its files meanwhile. Open it, and make your change again.',
   already_released: 'It was listed while this ran. Try again, then review the new version.',
   id_in_use: 'A title and a course cannot have the same name and first author.',

@@ -1,9 +1,15 @@
 import { ApiError } from '@/domain/api/api-error';
 import type { EndpointResponse } from '@/domain/api/endpoint';
-import { hasOutcome, isJobActive, isJobRepeatable, type Job, type JobResult } from '@/domain/jobs/job';
+import {
+  createUploadingJob,
+  hasOutcome,
+  isJobActive,
+  isJobRepeatable,
+  type Job,
+  type JobResult,
+} from '@/domain/jobs/job';
 import type { createJobEndpoint } from '@/domain/jobs/job-endpoints';
 import type { JobInput } from '@/domain/jobs/job-input';
-import { hasFileType } from '@/publishing/sources/file-names';
 
 import { describeFailure, rewordMessage } from './editor-messages';
 import { assertJobFilesExist, createJobUploadUrls, deleteJobFiles, loadJobInput, saveJobInput } from './job-files';
@@ -30,6 +36,7 @@ export async function deleteUnneededFiles({ objectStore }: JobContext, job: Job)
 
 export async function createJob(
   context: JobContext,
+  editorUid: string,
   jobId: string,
   input: JobInput,
 ): Promise<EndpointResponse<typeof createJobEndpoint>> {
@@ -37,20 +44,9 @@ export async function createJob(
   for (const expiredJobId of await jobs.listExpiredJobIds()) await deleteJob(context, expiredJobId);
 
   if (!(await jobs.findJob(jobId))) await saveJobInput(objectStore, jobId, input);
-  const job = await jobs.createJob({
-    id: jobId,
-    name: input.name,
-    itemId: input.itemId ?? null,
-    state: 'uploading',
-    createdAt: clock.getNowMs(),
-    fileCount: input.files.length,
-    hasAudio: input.files.some(({ path }) => hasFileType(path, 'audio')),
-    progress: null,
-    results: [],
-    failure: null,
-    attemptCount: 0,
-    heartbeatAt: clock.getNowMs(),
-  });
+  const createdAt = clock.getNowMs();
+  const newJob = createUploadingJob({ id: jobId, editorUid, createdAt }, input);
+  const job = await jobs.createJob({ ...newJob, attemptCount: 0, heartbeatAt: createdAt });
   if (job.state !== 'uploading') return { job, urlByPath: {} };
   return { job, urlByPath: await createJobUploadUrls(objectStore, jobId, await loadJobInput(objectStore, jobId)) };
 }
@@ -90,8 +86,8 @@ export async function cancelJob({ jobs }: JobContext, jobId: string): Promise<Jo
 /** A refusal becomes the result's failure. Any other error is thrown, and leaves the version pending. */
 async function publishPendingResult(context: JobContext, jobId: string, itemId: string): Promise<Partial<JobResult>> {
   try {
-    const { outcome, item, notices } = await publishVersion(context, await loadPendingVersion(context, jobId, itemId));
-    return { outcome, coverUrl: item.coverUrl, notes: notices.map(rewordMessage) };
+    const { outcome, notices } = await publishVersion(context, await loadPendingVersion(context, jobId, itemId));
+    return { outcome, notes: notices.map(rewordMessage) };
   } catch (error) {
     if (!(error instanceof ApiError) || error.status >= 500) throw error;
     return { outcome: 'failed', notes: [describeFailure(error)] };

@@ -18,7 +18,7 @@ export function createJobRoutes(adminContext: AdminContext): Route[] {
   const context = { ...adminContext, jobs: new JobRepository(adminContext.firestore, adminContext.clock) };
   return [
     createRoute(listJobsEndpoint, async () => ({ jobs: await context.jobs.listJobs() })),
-    createRoute(createJobEndpoint, ({ params, body }) => createJob(context, params.jobId, body)),
+    createRoute(createJobEndpoint, ({ member, params, body }) => createJob(context, member.uid, params.jobId, body)),
     createRoute(startJobEndpoint, async ({ params }) => ({ job: await startJob(context, params.jobId) })),
     createRoute(cancelJobEndpoint, async ({ params }) => ({ job: await cancelJob(context, params.jobId) })),
 

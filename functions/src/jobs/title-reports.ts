@@ -38,21 +38,9 @@ export async function getTitleFiles(context: AdminContext, itemId: string): Prom
 
   const storedReport = titleReportSchema.safeParse((await getReportDocument(context, itemId).get()).data()).data;
   const report = storedReport?.fileKeys.join() === listFileKeys(title).join() ? storedReport : undefined;
-  const describeFile = (fileKey: string): { fileKey: string; byteCount: number } => ({
-    fileKey,
-    byteCount: title.bytesByFileKey[fileKey] ?? 0,
-  });
   return {
-    ebook:
-      title.epubKey && title.ebook
-        ? {
-            ...describeFile(title.epubKey),
-            chapterNames: title.ebook.chapters.map((chapter) => chapter.name),
-            wordCount: title.ebook.wordCount,
-          }
-        : null,
     audioChapters: title.audioChapters.map(({ name, durationSec, audioKey }, index) => ({
-      ...describeFile(audioKey),
+      fileKey: audioKey,
       name,
       durationSec,
       fileName: report?.audioChapters[index]?.fileName ?? null,

@@ -88,7 +88,7 @@ test('a draft takes new files without a review', async () => {
 
   await site.publishByJob(buildBookFiles('Second'), params);
 
-  expect((await getFiles()).ebook?.chapterNames).toEqual(['Second']);
+  expect((await site.getEditableItem(TITLE_ID)).item).toMatchObject({ ebook: { chapters: [{ name: 'Second' }] } });
 });
 
 describe('an audiobook', () => {
@@ -103,7 +103,12 @@ describe('an audiobook', () => {
 
   async function reverseChapters() {
     const chapters = (await getFiles()).audioChapters;
-    const files = chapters.map(({ fileKey, byteCount }, index) => ({ path: `${index + 1}.m4a`, fileKey, byteCount }));
+    const { bytesByFileKey } = (await site.getEditableItem(TITLE_ID)).item;
+    const files = chapters.map(({ fileKey }, index) => ({
+      path: `${index + 1}.m4a`,
+      fileKey,
+      byteCount: bytesByFileKey[fileKey]!,
+    }));
     return site.publishByJob({}, { ...params, files, audioOrder: ['2.m4a', '1.m4a'] });
   }
 

@@ -1,4 +1,4 @@
-import { formatBytes } from '@/services/downloads/download-status';
+import { formatBytes } from '@/domain/common/format';
 
 test.each([
   [0, '0 KB'],
