@@ -8,7 +8,6 @@ import { extractGuideText, type ItemText } from '@/functions/src/companion/index
 import { createTitleSketch } from '@/functions/src/companion/indexing/term-sketch';
 import { composeReply } from '@/functions/src/companion/replies/compose-reply';
 import { createReplyContext, NEW_LEARNER, type ReplySources } from '@/functions/src/companion/replies/reply-context';
-import { rankTitles } from '@/functions/src/companion/retrieval/rank-titles';
 import { TitleIndex } from '@/functions/src/companion/retrieval/title-index';
 
 const EMPTY_TEXT: ItemText = { chapters: [], sentences: [], guide: null };
@@ -29,7 +28,7 @@ export function createMemorySources(entries: readonly { item: TitleOrCourse; tex
     library: {
       loadIndex: async ({ id }) => indexById.get(id)!,
       loadGuideIndex: async ({ id }) => guideIndexById.get(id)!,
-      rankTitles: async (titles, question) => rankTitles(titles, sketchById, question),
+      loadSketches: async () => sketchById,
     },
   };
 }

@@ -10,7 +10,7 @@ import type { Library } from '../retrieval/library';
 export const NEW_LEARNER: Learner = { goals: [], finishedItemIds: [] };
 
 export interface ReplySources {
-  library: Pick<Library, 'loadIndex' | 'loadGuideIndex' | 'rankTitles'>;
+  library: Pick<Library, 'loadIndex' | 'loadGuideIndex' | 'loadSketches'>;
   catalog: CatalogIndex;
   outlines: OutlineMap;
   entitlements: Entitlements;

@@ -5,6 +5,7 @@ import { logError } from '../../log-error';
 import { listTopicConcepts } from '../retrieval/concepts';
 import { hasGuide } from '../retrieval/guided-sections';
 import { isCovered, isUnmistakable, type SituationMatch } from '../retrieval/match-situation';
+import { rankTitles } from '../retrieval/rank-titles';
 import {
   isAboutBusinessTerm,
   searchLiterally,
@@ -36,7 +37,8 @@ async function searchTitles(
   words: string,
   search: (index: TitleIndex) => SentenceMatch[],
 ): Promise<TitleMatch[]> {
-  const rankedTitles = items.length > 0 ? await library.rankTitles(items, words) : [];
+  if (items.length === 0) return [];
+  const rankedTitles = rankTitles(items, await library.loadSketches(items), words);
   const candidates = [
     ...rankedTitles.filter(({ title }) => canQuoteItem(entitlements, title)).slice(0, MAX_SEARCHED_COUNTS.readable),
     ...rankedTitles.filter(({ title }) => !canQuoteItem(entitlements, title)).slice(0, MAX_SEARCHED_COUNTS.locked),

@@ -6,6 +6,7 @@ import { canQuoteItem, type ReplyContext } from './reply-context';
 import { selectGreedily } from './select-greedily';
 import suggestedQuestions from './suggested-questions.json';
 import { type GuidedSection, listCoveredIds, listGuidedSections } from '../retrieval/guided-sections';
+import { rankTitles } from '../retrieval/rank-titles';
 import { searchTitle } from '../retrieval/search-title';
 
 type Starter = Suggestions['starters'][number];
@@ -31,14 +32,12 @@ function selectSituationStarters(sections: readonly GuidedSection[], count: numb
 /** For a scope without study guides: tries the questions that fit it best, and keeps those that word search answers. */
 async function selectQuestionStarters(context: ReplyContext): Promise<Starter[]> {
   const titles = context.items.filter((item) => canQuoteItem(context.entitlements, item));
-  const bestMatches = await Promise.all(
-    suggestedQuestions.map(async (text) => {
-      const [ranked] = await context.library.rankTitles(titles, text);
-      return ranked ? [{ text, ...ranked }] : [];
-    }),
-  );
-  const candidates = bestMatches
-    .flat()
+  const sketches = await context.library.loadSketches(titles);
+  const candidates = suggestedQuestions
+    .flatMap((text) => {
+      const [ranked] = rankTitles(titles, sketches, text);
+      return ranked ? { text, ...ranked } : [];
+    })
     .sort((left, right) => right.score - left.score)
     .slice(0, MAX_ATTEMPT_COUNT);
 

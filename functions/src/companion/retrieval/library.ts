@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
 
-import { rankTitles, type RankedTitle } from './rank-titles';
 import { TitleIndex } from './title-index';
 import type { CatalogEntry } from '../../catalog/catalog-index';
 import type { StoredIndex } from '../indexing/build-index';
 import type { IndexRepository } from '../indexing/index-repository';
 import { getGuideIndexKey, getIndexKey } from '../indexing/index-storage';
+import type { TitleSketch } from '../indexing/term-sketch';
 
 /** A sentence takes about 1.5 KB of memory with its share of the index. */
 const MAX_CACHED_SENTENCE_COUNT = 40_000;
@@ -30,9 +30,8 @@ export class Library {
     return this.loadCached(getGuideIndexKey(title), title, () => this.indexes.loadGuideIndex(title));
   }
 
-  /** Orders `titles` by how likely each is to answer `question`, without loading any of them. */
-  async rankTitles(titles: readonly CatalogEntry[], question: string): Promise<RankedTitle[]> {
-    return rankTitles(titles, await this.indexes.loadSketches(titles), question);
+  loadSketches(titles: readonly CatalogEntry[]): Promise<ReadonlyMap<string, TitleSketch>> {
+    return this.indexes.loadSketches(titles);
   }
 
   private loadCached(

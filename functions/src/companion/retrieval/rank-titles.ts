@@ -22,6 +22,7 @@ function createConceptScorer({ similarityByTerm }: Concept): (titleSketch: Title
     }, 0);
 }
 
+/** Orders `titles` by how likely each is to answer `question`, without loading any of their indexes. */
 export function rankTitles(
   titles: readonly CatalogEntry[],
   sketchByTitleId: ReadonlyMap<string, TitleSketch>,
