@@ -39,8 +39,17 @@ function assertSuccess(response: Response): Response {
   throw Object.assign(new Error(`S3 request to "${url}" failed with status ${status}`), { status });
 }
 
+/** Cloudflare R2 omits `Content-Length` from a HEAD that accepts gzip, and rewrites `Accept-Encoding`, so it is not signed. */
+class S3Client extends AwsClient {
+  override async sign(...parameters: Parameters<AwsClient['sign']>): Promise<Request> {
+    const request = await super.sign(...parameters);
+    if (request.method === 'HEAD') request.headers.set('Accept-Encoding', 'identity');
+    return request;
+  }
+}
+
 export function createS3ObjectStore(settings: z.output<typeof s3SettingsSchema>): ObjectStore {
-  const client = new AwsClient({
+  const client = new S3Client({
     service: 's3',
     region: settings.S3_REGION,
     accessKeyId: settings.S3_ACCESS_KEY_ID,
