@@ -17,7 +17,7 @@ export interface ReceiptVerifier {
   /** The `store` of a receipt, and the last segment of the webhook's path. */
   readonly store: string;
   verifyReceipt(receipt: Receipt): Promise<Verification>;
-  /** Returns null for an authentic notification that is not about a transaction. */
+  /** Returns null for an authentic notification that is not about a transaction, or that can never be verified. */
   verifyWebhook(body: unknown, headers: Headers): Promise<Verification | null>;
   getManagementUrl(productId: string): string;
 }

@@ -5,6 +5,8 @@ import type { PlayOptions } from '@/functions/src/billing/google-play/play-verif
 import { createPlayPush, MockPlayApi, ORDER_ID, PURCHASE_TOKEN } from '@/tests/support/mock-play-api';
 import { buildTitleEvent, TITLE_PRODUCT_ID } from '@/tests/support/store-event-builders';
 
+jest.mock('@/functions/src/log-error');
+
 const PRODUCT_NOTIFICATION = { oneTimeProductNotification: { purchaseToken: PURCHASE_TOKEN } };
 const SUBSCRIPTION_NOTIFICATION = { subscriptionNotification: { purchaseToken: PURCHASE_TOKEN } };
 const EXPIRES_AT = Date.parse('2027-04-01T12:00:00Z');
@@ -151,10 +153,10 @@ describe('a subscription', () => {
     });
   });
 
-  test('of a licence tester is rejected', async () => {
+  test('of a licence tester gives no event', async () => {
     play.subscription.testPurchase = {};
 
-    await expect(verifyPush(SUBSCRIPTION_NOTIFICATION)).rejects.toThrow('is a test purchase');
+    expect(await verifyPush(SUBSCRIPTION_NOTIFICATION)).toBeNull();
   });
 
   test('is acknowledged under its product ID', async () => {
@@ -171,10 +173,19 @@ describe('a notification', () => {
     expect(await verifyPush({ testNotification: { version: '1.0' } })).toBeNull();
   });
 
-  test('is rejected for another package', async () => {
-    await expect(verifyPush({ ...PRODUCT_NOTIFICATION, packageName: 'com.example.other' })).rejects.toThrow(
-      'packageName',
-    );
+  test('for an unknown purchase token gives no event', async () => {
+    expect(await verifyPush({ subscriptionNotification: { purchaseToken: 'unknown-token' } })).toBeNull();
+  });
+
+  test('fails with 503 while Google Play refuses the server’s credentials', async () => {
+    const { body, headers } = await createPlayPush(PRODUCT_NOTIFICATION);
+    const verifier = play.createVerifier({ getAccessToken: async () => 'expired' });
+
+    await expect(verifier.verifyWebhook(body, headers)).rejects.toMatchObject({ status: 503 });
+  });
+
+  test('for another package gives no event', async () => {
+    expect(await verifyPush({ ...PRODUCT_NOTIFICATION, packageName: 'com.example.other' })).toBeNull();
   });
 
   test.each([

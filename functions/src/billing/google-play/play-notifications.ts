@@ -29,7 +29,7 @@ const notificationSchema = z.object({
   voidedPurchaseNotification: changeSchema.extend({ orderId: z.string(), productType: z.int() }).optional(),
 });
 
-async function authenticatePush(options: PlayPushOptions, headers: Headers): Promise<void> {
+export async function authenticatePush(options: PlayPushOptions, headers: Headers): Promise<void> {
   const token = headers.get('Authorization')?.replace('Bearer ', '') ?? '';
   const requirements = { algorithms: ['RS256'], issuer: GOOGLE_ISSUERS, audience: options.pushAudience };
   const { payload } = await jwtVerify(token, options.getPushSigningKey, requirements).catch((error: unknown) => {
@@ -41,16 +41,19 @@ async function authenticatePush(options: PlayPushOptions, headers: Headers): Pro
   }
 }
 
-/** Authenticates a real-time developer notification and returns the purchase that it names, if any. */
-export async function readNotification(
-  options: PlayPushOptions,
-  body: unknown,
-  headers: Headers,
-): Promise<PurchaseReference | null> {
-  await authenticatePush(options, headers);
+function parseMessageData(data: string): unknown {
+  try {
+    return JSON.parse(Buffer.from(data, 'base64').toString());
+  } catch {
+    throw new InvalidReceiptError('message.data is not valid JSON');
+  }
+}
+
+/** Returns the purchase that a real-time developer notification names, if any. */
+export function readNotification(options: PlayPushOptions, body: unknown): PurchaseReference | null {
   const notification = parseStoreData(
     notificationSchema.extend({ packageName: z.literal(options.packageName) }),
-    JSON.parse(Buffer.from(parseStoreData(pushBodySchema, body).message.data, 'base64').toString()),
+    parseMessageData(parseStoreData(pushBodySchema, body).message.data),
   );
 
   if (notification.subscriptionNotification) return { ...notification.subscriptionNotification, isSubscription: true };

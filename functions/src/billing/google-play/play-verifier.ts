@@ -1,9 +1,10 @@
 import { findPlanProduct } from '@/domain/billing/products';
 import type { Clock } from '@/domain/common/clock';
 
+import { logError } from '../../log-error';
 import { InvalidReceiptError, type ReceiptVerifier, type Verification } from '../receipt-verifier';
 import { PlayApi, type PlayApiOptions } from './play-api';
-import { type PlayPushOptions, type PurchaseReference, readNotification } from './play-notifications';
+import { authenticatePush, type PlayPushOptions, type PurchaseReference, readNotification } from './play-notifications';
 import {
   convertProductPurchase,
   convertSubscriptionPurchase,
@@ -74,8 +75,16 @@ export function createPlayVerifier(options: PlayOptions): ReceiptVerifier {
       verifyPurchase({ purchaseToken: payload, isSubscription: findPlanProduct(productId) !== undefined }),
 
     async verifyWebhook(body, headers) {
-      const reference = await readNotification(options, body, headers);
-      return reference && verifyPurchase(reference);
+      await authenticatePush(options, headers);
+      try {
+        const reference = readNotification(options, body);
+        return reference && (await verifyPurchase(reference));
+      } catch (error) {
+        if (!(error instanceof InvalidReceiptError)) throw error;
+        // After an error status, Pub/Sub repeats the notification and delays all others of the subscription.
+        logError('ignored an authentic Google Play notification that can never be verified', error);
+        return null;
+      }
     },
   };
 }
