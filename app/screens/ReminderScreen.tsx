@@ -11,6 +11,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/contexts/ServicesContext';
 import { useReminder } from '@/hooks/reminder/use-reminder';
+import { limitReminderMinute } from '@/services/reminder/reminders';
 
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -53,7 +54,10 @@ export function ReminderScreen({ navigation }: StackScreenProps<'Reminder'>): Re
           />
         </RowGroup>
         {isActive && (
-          <ReminderTimeCard minuteOfDay={minuteOfDay} onChange={(minute) => reminders.setReminderTime(minute)} />
+          <ReminderTimeCard
+            minuteOfDay={limitReminderMinute(minuteOfDay)}
+            onChange={(minute) => reminders.setReminderTime(minute)}
+          />
         )}
       </ScrollContent>
 

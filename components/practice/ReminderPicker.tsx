@@ -66,7 +66,7 @@ export function ReminderPicker({ schedule, currentDate, onChange }: ReminderPick
           <Touchable aria-label={`Reminder time, ${timeText}`} onPress={() => void toggleClock()}>
             <Text variant="bodyStrong">Remind me</Text>
             <Text color="secondaryText">
-              {dayText} at{' '}
+              {dayText} around{' '}
               <Text variant="bodyStrong" color={isOn ? 'accent' : 'secondaryText'}>
                 {timeText}
               </Text>

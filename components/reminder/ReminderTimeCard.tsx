@@ -1,7 +1,6 @@
-import { minutesInDay } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
 
-import { formatMinuteOfDay } from '@/services/reminder/reminders';
+import { formatMinuteOfDay, LATEST_REMINDER_MINUTE, limitReminderMinute } from '@/services/reminder/reminders';
 
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -26,7 +25,7 @@ interface ReminderTimeCardProps {
 export function ReminderTimeCard({ minuteOfDay, onChange }: ReminderTimeCardProps): ReactElement {
   const [draggedMinute, setDraggedMinute] = useState<number | null>(null);
   const timeText = formatMinuteOfDay(draggedMinute ?? minuteOfDay);
-  const shiftTime = (minutes: number): void => onChange((minuteOfDay + minutes + minutesInDay) % minutesInDay);
+  const shiftTime = (minutes: number): void => onChange(limitReminderMinute(minuteOfDay + minutes));
 
   function handleSlidingComplete(minute: number): void {
     setDraggedMinute(null);
@@ -36,7 +35,7 @@ export function ReminderTimeCard({ minuteOfDay, onChange }: ReminderTimeCardProp
   return (
     <Card gap="sm">
       <Text variant="label" color="secondaryText" align="center">
-        Remind me at
+        Remind me around
       </Text>
       <Row justify="space-between">
         <IconButton icon="remove" label={`${STEP_MINUTES} minutes earlier`} onPress={() => shiftTime(-STEP_MINUTES)} />
@@ -50,7 +49,7 @@ export function ReminderTimeCard({ minuteOfDay, onChange }: ReminderTimeCardProp
         value={minuteOfDay}
         valueText={timeText}
         minimumValue={0}
-        maximumValue={minutesInDay - STEP_MINUTES}
+        maximumValue={LATEST_REMINDER_MINUTE}
         step={STEP_MINUTES}
         onValueChange={setDraggedMinute}
         onSlidingComplete={handleSlidingComplete}

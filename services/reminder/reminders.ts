@@ -3,6 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
 
+import { clampNumber } from '@/domain/common/math';
 import type { Commitment } from '@/domain/practice/commitment';
 
 import type { CommitmentReminder } from './push-service';
@@ -13,6 +14,13 @@ import { type DurationSecByDate, isStreakDate } from '../progress/streaks';
 const SCHEDULED_DAY_COUNT = 14;
 /** iOS keeps 64 pending notifications per app, and drops the rest. */
 const MAX_COMMITMENT_REMINDER_COUNT = 64 - SCHEDULED_DAY_COUNT;
+
+/** Android may deliver a reminder an hour late, which must still be on its date. */
+export const LATEST_REMINDER_MINUTE = 22 * 60 + 45;
+
+export function limitReminderMinute(minuteOfDay: number): number {
+  return clampNumber(minuteOfDay, 0, LATEST_REMINDER_MINUTE);
+}
 
 /** Returns `minuteOfDay` on the wall clock of the local date that contains `timeMs`. */
 export function getTimeOnDate(timeMs: number | Date, minuteOfDay: number): Date {
@@ -26,7 +34,7 @@ export function getMinuteOfDay(time: Date): number {
 /** Returns the coming reminder times, leaving out any day that already counts toward the streak. */
 export function listReminderTimes(minuteOfDay: number, durationSecByDate: DurationSecByDate, nowMs: number): number[] {
   return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayIndex) =>
-    getTimeOnDate(addDays(nowMs, dayIndex), minuteOfDay).getTime(),
+    getTimeOnDate(addDays(nowMs, dayIndex), limitReminderMinute(minuteOfDay)).getTime(),
   ).filter((timeMs) => timeMs > nowMs && !isStreakDate(durationSecByDate, getLocalDate(timeMs)));
 }
 

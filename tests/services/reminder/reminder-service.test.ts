@@ -26,6 +26,12 @@ test('a time that has passed today starts tomorrow', async () => {
   expect(await getFirstReminder()).toEqual(new Date('2027-03-02T08:00'));
 });
 
+test('a time after 22:45 is scheduled for 22:45', async () => {
+  device.services.reminders.setReminderTime(23 * 60 + 45);
+
+  expect(await getFirstReminder()).toEqual(new Date('2027-03-01T22:45'));
+});
+
 test('drops the reminder of a day that reaches five minutes', async () => {
   device.services.records.saveRecord(buildSession({ localDate: '2027-03-01', seconds: 300 }));
 
