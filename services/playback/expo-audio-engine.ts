@@ -26,7 +26,12 @@ export class ExpoAudioEngine implements AudioEngine {
   private rate = DEFAULT_RATE;
 
   constructor() {
-    void setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
+    // `doNotMix` takes transient focus on Android, which lets another app resume by itself at a pause.
+    void setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'doNotMixPersistent',
+    });
     this.player.addListener('playbackStatusUpdate', (status) => this.handleStatus(status));
   }
 

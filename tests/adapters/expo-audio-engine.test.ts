@@ -42,7 +42,7 @@ test('plays in the background and in silent mode, without mixing', () => {
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
+    interruptionMode: 'doNotMixPersistent',
   });
 });
 
