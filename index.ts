@@ -1,5 +1,4 @@
 import { initializeApp } from 'firebase/app';
-import { z } from 'zod';
 
 import { startApp } from '@/app/start-app';
 import { NativeReaderView } from '@/components/reader/NativeReaderView';
@@ -14,18 +13,12 @@ import { nativeFileStore } from '@/services/files/native-file-store';
 import { consoleLogger } from '@/services/logging/console-logger';
 import { createMediaStore } from '@/services/media/media-store';
 import { nativePushService } from '@/services/reminder/native-push-service';
+import { buildSettingsSchema } from '@/services/session/build-settings';
 import { createDeviceAdapters } from '@/services/session/device-adapters';
 import { nativeShareSheet } from '@/services/share/native-share-sheet';
 
-const settingsSchema = z.object({
-  EXPO_PUBLIC_API_URL: z.url(),
-  EXPO_PUBLIC_APP_STORE_ID: z.string().regex(/^\d*$/).optional(),
-  EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
-  EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
-});
-
 // Expo inlines a setting only where the source names it in full.
-const settings = parseSettings(settingsSchema, {
+const settings = parseSettings(buildSettingsSchema, {
   EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
   EXPO_PUBLIC_APP_STORE_ID: process.env.EXPO_PUBLIC_APP_STORE_ID,
   EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,

@@ -5,7 +5,10 @@ import { assertionSchema, registrationSchema } from '@/domain/auth/passkeys';
 
 import { type PasskeyClient, PasskeyError, type PasskeyFailureReason } from './passkey-client';
 
-/** The library has no error codes common to both platforms: iOS names the failure in `code`, Android in `message`. */
+/**
+ * The library has no error codes common to both platforms: iOS names the failure in `code`, Android in `message`.
+ * Some Android messages hold a class name, which `extraProguardRules` in app.json keeps from R8's renaming.
+ */
 const FAILURE_PATTERNS: [PasskeyFailureReason, RegExp][] = [
   ['cancelled', /User_?Cancelled|NotAllowedError/i],
   ['alreadyRegistered', /InvalidStateError|error 1006/],
