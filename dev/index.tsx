@@ -1,4 +1,5 @@
 import { registerDevMenuItems } from 'expo-dev-client';
+import { NetworkStateType } from 'expo-network';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { Platform } from 'react-native';
@@ -9,6 +10,7 @@ import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import { getStoreUrl } from '@/services/app-update/store-url';
 import { createFirebaseAuthService } from '@/services/auth/firebase-auth-service';
 import { initializeNativeAuth } from '@/services/auth/initialize-native-auth';
+import { createNativeDeviceStatus } from '@/services/device/native-device-status';
 import { setNativeTheme } from '@/services/device/native-theme';
 import { nativeFileStore } from '@/services/files/native-file-store';
 import { consoleLogger } from '@/services/logging/console-logger';
@@ -35,6 +37,8 @@ const firebaseAuth = isBrowser
 connectAuthEmulator(firebaseAuth, urls.auth, { disableWarnings: true });
 
 const deviceAdapters = createDeviceAdapters();
+// A browser reports every connection as `UNKNOWN`, which would hold each download for Wi-Fi.
+if (isBrowser) deviceAdapters.deviceStatus = createNativeDeviceStatus([NetworkStateType.UNKNOWN]);
 const billing = new FakeBilling(urls.store);
 const push = new FakePushService();
 

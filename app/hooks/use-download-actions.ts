@@ -23,7 +23,10 @@ export function useDownloadActions(): DownloadActions {
     try {
       const isQueued = await downloads.requestDownload(item);
       if (!isQueued) openPlans(item, listItemFormats(item)[0]);
-      else if (downloads.isWaitingForWifi()) toasts.showToast({ message: 'This will download on Wi-Fi' });
+      else if (downloads.isWaitingForWifi()) {
+        const action = { label: 'Download anyway', onPress: () => downloads.allowMeteredNetwork(item.id) };
+        toasts.showToast({ message: 'This will download on Wi-Fi', action });
+      }
     } catch (error) {
       toasts.showError(getErrorMessage(error));
     }

@@ -21,7 +21,7 @@ export const STATUS_APPEARANCES: Record<DownloadStatus['kind'], StatusAppearance
     icon: 'wifi-outline',
     color: 'secondaryText',
     shortLabel: 'Waiting',
-    explanation: 'It starts by itself when you’re on Wi-Fi.',
+    explanation: 'It starts by itself when you’re on Wi-Fi. A VPN can hide that you are.',
   },
   downloading: {
     icon: 'arrow-down',

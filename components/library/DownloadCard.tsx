@@ -46,7 +46,7 @@ export function DownloadCard({ item, actions, onOpen, onOpenOptions }: DownloadC
   );
 
   return (
-    <LibraryCard onPress={onOpen} controls={controls} footer={isNarrowWindow && actionButton}>
+    <LibraryCard onPress={onOpen} controls={controls} footer={(isNarrowWindow || isInProgress(status)) && actionButton}>
       <ItemSummary item={item}>
         <DownloadStatusLine status={status} />
       </ItemSummary>

@@ -12,7 +12,7 @@ export function useDownloadStatus(itemId: string): DownloadStatus | null {
   const { deviceStatus, downloads } = useServices();
   const download = useStore(downloads.store, (downloadByItemId) => downloadByItemId.get(itemId));
   const progress = useStore(downloads.progressStore, (state) => (download?.state === 'downloading' ? state : null));
-  const isCellular = useStore(deviceStatus, (status) => status.isCellular);
+  const isMetered = useStore(deviceStatus, (status) => status.isMetered);
   const { isWifiOnly } = useStore(downloads.settingsStore);
   const time = useStore(downloads.lastCheckStore);
   const account = useAccount();
@@ -21,7 +21,7 @@ export function useDownloadStatus(itemId: string): DownloadStatus | null {
 
   return getDownloadStatus(download, {
     entitlements: account ?? NO_ENTITLEMENTS,
-    isWaitingForWifi: isWifiOnly && isCellular,
+    isWaitingForWifi: isWifiOnly && isMetered,
     latestItem: latestItem ?? download.item,
     progress,
     time,

@@ -1,3 +1,4 @@
+import { useServices } from '@/contexts/ServicesContext';
 import type { ContentFormat } from '@/domain/billing/plans';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import type { DownloadStatus } from '@/services/downloads/download-status';
@@ -23,12 +24,15 @@ export function useStatusAction(
   status: DownloadStatus | null,
   { onDownload, onOpenPlans }: DownloadActions,
 ): StatusAction | null {
+  const { downloads } = useServices();
   const confirmPlan = useConfirmPlan();
   const isListed = useLatestItem(item.id).item?.isListed ?? item.isListed;
   const isPurchased = useAccount()?.purchasedTitleIds.includes(item.id);
   const canDownload = isListed || isPurchased;
 
   switch (status?.kind) {
+    case 'waitingForWifi':
+      return { label: 'Download anyway', variant: 'secondary', onPress: () => downloads.allowMeteredNetwork(item.id) };
     case 'failed':
       return canDownload ? { label: 'Retry', variant: 'secondary', onPress: () => onDownload(item) } : null;
     case 'outdated':

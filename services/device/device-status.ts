@@ -2,7 +2,7 @@ import type { ReadonlyStore } from '../storage/readonly-store';
 
 export interface DeviceStatus {
   isOnline: boolean;
-  isCellular: boolean;
+  isMetered: boolean;
   isForeground: boolean;
 }
 

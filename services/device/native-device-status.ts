@@ -4,12 +4,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceStatus } from './device-status';
 
-export function createNativeDeviceStatus(): StoreApi<DeviceStatus> {
-  // The connection counts as cellular until it is known, so a Wi-Fi-only download cannot start early.
-  const store = createStore<DeviceStatus>(() => ({ isOnline: true, isCellular: true, isForeground: true }));
+/** Any other type may be mobile data: iOS reports `UNKNOWN` for every connection through a VPN. */
+const UNMETERED_TYPES = [NetworkStateType.WIFI, NetworkStateType.ETHERNET];
+
+export function createNativeDeviceStatus(unmeteredTypes = UNMETERED_TYPES): StoreApi<DeviceStatus> {
+  // `isMetered` is true until the type is known, so a Wi-Fi-only download cannot start early.
+  const store = createStore<DeviceStatus>(() => ({ isOnline: true, isMetered: true, isForeground: true }));
 
   function applyNetworkState({ isConnected, type }: NetworkState): void {
-    store.setState({ isOnline: isConnected !== false, isCellular: type === NetworkStateType.CELLULAR });
+    const isOnline = isConnected !== false;
+    store.setState({
+      isOnline,
+      isMetered: isOnline && !unmeteredTypes.some((unmeteredType) => unmeteredType === type),
+    });
   }
 
   void getNetworkStateAsync().then(applyNetworkState);

@@ -64,7 +64,7 @@ export class DownloadQueue {
 
   isWaitingForWifi(): boolean {
     const { deviceStatus, settings } = this.dependencies;
-    return settings.getState().isWifiOnly && deviceStatus.getState().isCellular;
+    return settings.getState().isWifiOnly && deviceStatus.getState().isMetered;
   }
 
   private requeueDownloads(isSelected: (download: Download) => boolean): void {
@@ -77,13 +77,16 @@ export class DownloadQueue {
   private advanceQueue(): void {
     const { repository } = this.dependencies;
     if (this.isStopped) return;
-    if (this.isWaitingForWifi()) this.requeueDownloads(({ state }) => state === 'downloading');
+    const isAllowed = (download: Download): boolean => download.allowsMeteredNetwork || !this.isWaitingForWifi();
+    this.requeueDownloads((download) => download.state === 'downloading' && !isAllowed(download));
 
     if (this.activeTransfer) {
       const { itemId, controller } = this.activeTransfer;
       if (repository.getDownload(itemId)?.state !== 'downloading') controller.abort();
-    } else if (!this.isWaitingForWifi()) {
-      const nextDownload = repository.listDownloads().find(({ state }) => state === 'queued');
+    } else {
+      const nextDownload = repository
+        .listDownloads()
+        .find((download) => download.state === 'queued' && isAllowed(download));
       if (nextDownload) void this.transferDownload(nextDownload);
     }
   }

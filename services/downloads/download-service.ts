@@ -133,6 +133,11 @@ export class DownloadService {
     this.settings.setState({ isWifiOnly });
   }
 
+  allowMeteredNetwork(itemId: string): void {
+    const download = this.repository.getDownload(itemId);
+    if (download) this.repository.saveDownload({ ...download, allowsMeteredNetwork: true });
+  }
+
   isWaitingForWifi(): boolean {
     return this.queue.isWaitingForWifi();
   }

@@ -83,7 +83,9 @@ function getCompleteStatus(download: Download, { entitlements, latestItem, time 
 export function getDownloadStatus(download: Download, conditions: DownloadConditions): DownloadStatus {
   if (download.state === 'done') return getCompleteStatus(download, conditions);
   if (download.failure) return { kind: 'failed', description: FAILURE_DESCRIPTIONS[download.failure] };
-  if (conditions.isWaitingForWifi) return { kind: 'waitingForWifi', description: 'Waiting for Wi-Fi' };
+  if (conditions.isWaitingForWifi && !download.allowsMeteredNetwork) {
+    return { kind: 'waitingForWifi', description: 'Waiting for Wi-Fi' };
+  }
   if (!conditions.progress) return { kind: 'queued', description: 'Waiting to download' };
 
   const { receivedBytes, totalBytes } = conditions.progress;

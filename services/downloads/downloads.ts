@@ -19,6 +19,8 @@ export const downloadSchema = downloadContentSchema.extend({
   state: z.enum(['queued', 'downloading', 'done', 'failed']),
   failure: downloadFailureSchema.nullable(),
   requestedAt: timestampSchema,
+  /** Overrides `isWifiOnly` until the download is requested again. */
+  allowsMeteredNetwork: z.boolean().optional(),
   /** The complete version that stays usable until an update is done. */
   previousContent: downloadContentSchema.nullable(),
   /** When each format whose entitlement has lapsed will be removed. */

@@ -45,7 +45,7 @@ test('Downloads', async ({ page }) => {
   await requestDownload(page, 'feedback-that-lands');
   await captureState(page, 'downloads');
 
-  await page.evaluate(() => cairnwayDev.deviceStatus.setState({ isCellular: true }));
+  await page.evaluate(() => cairnwayDev.deviceStatus.setState({ isMetered: true }));
   await overrideAccount(page, { planRenewsAt: 0 });
   await getButton(page, 'Cancel download of Feedback That Lands').click();
   await captureState(page, 'downloads-locked');

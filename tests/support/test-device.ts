@@ -33,7 +33,7 @@ function createSequentialId() {
 /** A phone that runs the real services on in-memory adapters. Its storage survives `killApp` and `launchApp`. */
 export class TestDevice {
   readonly storage = new MemoryStorage();
-  readonly status = createStore(() => ({ isOnline: true, isCellular: false, isForeground: true }));
+  readonly status = createStore(() => ({ isOnline: true, isMetered: false, isForeground: true }));
   readonly push = new FakePushService();
   readonly readerPage = new FakeReaderPage();
   readonly audioEngine: FakeAudioEngine;

@@ -31,12 +31,23 @@ describe('Download on Title Detail', () => {
   });
 
   test('says that it waits for Wi-Fi', async () => {
-    await device.updateStatus({ isCellular: true });
+    await device.updateStatus({ isMetered: true });
     await renderApp(TITLE_PATH, device);
 
     await pressControl('Download');
 
     expect(screen.getByText('This will download on Wi-Fi')).toBeOnTheScreen();
+  });
+
+  test('"Download anyway" starts a download that waits for Wi-Fi', async () => {
+    device.fileStore.stallFractionByKey.set(AUDIO_KEY, 0.4);
+    await device.updateStatus({ isMetered: true });
+    await renderApp(TITLE_PATH, device);
+    await pressControl('Download');
+
+    await pressControl('Download anyway');
+
+    expect(screen.getByText('60%')).toBeOnTheScreen();
   });
 
   test('opens Plans for a member with no format of the title', async () => {

@@ -12,7 +12,7 @@ let queryClient: QueryClient;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
-  deviceStatus = createStore<DeviceStatus>(() => ({ isOnline: true, isCellular: false, isForeground: true }));
+  deviceStatus = createStore<DeviceStatus>(() => ({ isOnline: true, isMetered: false, isForeground: true }));
   queryClient = createQueryClient(deviceStatus);
 });
 

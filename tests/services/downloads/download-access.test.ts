@@ -189,7 +189,7 @@ describe('an update', () => {
   });
 
   test('leaves the previous version usable until it is done', async () => {
-    await device.updateStatus({ isCellular: true });
+    await device.updateStatus({ isMetered: true });
 
     await requestDownload(device);
 
@@ -197,7 +197,7 @@ describe('an update', () => {
   });
 
   test('returns to the previous version when it is cancelled', async () => {
-    await device.updateStatus({ isCellular: true });
+    await device.updateStatus({ isMetered: true });
     await requestDownload(device);
 
     device.services.downloads.cancelDownload('test-title');

@@ -143,7 +143,7 @@ describe('a transfer that stalls after 40% of a file', () => {
   });
 
   test('returns to the queue when Wi-Fi is lost', async () => {
-    await device.updateStatus({ isCellular: true });
+    await device.updateStatus({ isMetered: true });
 
     expect(getDownload(device)?.state).toBe('queued');
   });
@@ -151,7 +151,7 @@ describe('a transfer that stalls after 40% of a file', () => {
 
 describe('on a cellular connection', () => {
   beforeEach(async () => {
-    await device.updateStatus({ isCellular: true });
+    await device.updateStatus({ isMetered: true });
     await requestDownload(device);
   });
 
@@ -160,7 +160,7 @@ describe('on a cellular connection', () => {
   });
 
   test('starts when Wi-Fi returns', async () => {
-    await device.updateStatus({ isCellular: false });
+    await device.updateStatus({ isMetered: false });
 
     expect(getDownload(device)?.state).toBe('done');
   });

@@ -39,7 +39,7 @@ describe('a file that stalls after 400 of its 1,000 bytes', () => {
     ['a failure and a relaunch', () => waitForStallTimeout().then(() => device.launchApp())],
     [
       'a wait for Wi-Fi',
-      () => device.updateStatus({ isCellular: true }).then(() => device.updateStatus({ isCellular: false })),
+      () => device.updateStatus({ isMetered: true }).then(() => device.updateStatus({ isMetered: false })),
     ],
   ];
 
