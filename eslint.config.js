@@ -23,6 +23,8 @@ const DIRECTORIES = [...Object.keys(ALLOWED_IMPORTS), 'dev', 'tests', 'benchmark
 const EXCEPTIONS_BY_SOURCE = {
   // The app loads the bundled reader page as a string.
   reader: ['generated'],
+  // The server's public pages use the app's colours.
+  constants: ['palettes.ts'],
 };
 
 const importZones = Object.entries(ALLOWED_IMPORTS).flatMap(([target, allowedDirectories]) =>

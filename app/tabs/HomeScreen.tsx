@@ -15,6 +15,7 @@ import { SeasonOffer } from '@/components/pathway/SeasonOffer';
 import { SeasonRecommendation } from '@/components/pathway/SeasonRecommendation';
 import { HomeShelves } from '@/components/storefront/HomeShelves';
 import { SituationGrid } from '@/components/storefront/SituationGrid';
+import { StorageLimitBanner } from '@/components/sync/StorageLimitBanner';
 import { Entrance } from '@/components/ui/Entrance';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -69,6 +70,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       <ScrollContent>
         <AccountErrorBanner />
         <UpdateBanner />
+        <StorageLimitBanner />
         <VerifyEmailBanner />
         <SeasonOffer />
         {firstSync.failure && <ErrorBanner title="Your progress didn’t load" {...firstSync.failure} />}

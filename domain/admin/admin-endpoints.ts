@@ -161,7 +161,7 @@ export const getOpenApiDocumentEndpoint = {
   method: 'get',
   path: '/v1/openapi.json',
   access: 'public',
-  summary: 'Get the OpenAPI document of the admin API',
+  summary: 'Get the OpenAPI document of this API',
   request: emptyObjectSchema,
   response: z.record(z.string(), z.unknown()),
 } satisfies Endpoint;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { slugSchema } from './admin-ids';
 import { expectedRevisionShape, revisionSchema } from './revision';
 import { type ContentFormat, DEFAULT_MIN_TIERS, isPlanAtLeast, type Plan, planSchema } from '../billing/plans';
-import { calculateTotalDurationSec } from '../catalog/catalog';
+import { calculateTotalDurationSec, MAX_AUDIO_CHAPTER_COUNT } from '../catalog/catalog';
 import { parseFileKey } from '../media/media';
 
 export const MAX_NAME_LENGTH = 200;
@@ -11,7 +11,6 @@ export const MAX_SYNOPSIS_LENGTH = 5000;
 export const MAX_AUTHOR_COUNT = 20;
 export const MAX_IMAGE_BYTES = 30_000_000;
 export const MAX_LESSON_SLUG_LENGTH = 40;
-const MAX_AUDIO_CHAPTER_COUNT = 500;
 const MAX_AUDIOBOOK_HOURS = 60;
 const MAX_LESSON_COUNT = 200;
 const MAX_GUIDE_FILE_LENGTH = 500_000;
@@ -99,6 +98,7 @@ export function findExceededAudioLimit(chapters: readonly { durationSec: number 
 
 const audioChaptersSchema = z
   .array(z.strictObject({ name: nameSchema, audioKey: contentKeySchema, durationSec: z.number().positive() }))
+  .max(MAX_AUDIO_CHAPTER_COUNT)
   .superRefine((chapters, context) => {
     const message = findExceededAudioLimit(chapters);
     if (message) context.addIssue(message);
@@ -176,8 +176,9 @@ export const courseInputSchema = courseFieldsSchema.required({ name: true, autho
   attachments: attachmentsSchema,
   removedLessons: removedLessonsSchema,
   modules: z
-    .array(z.strictObject({ name: nameSchema, lessons: z.array(lessonInputSchema).min(1) }))
+    .array(z.strictObject({ name: nameSchema, lessons: z.array(lessonInputSchema).min(1).max(MAX_LESSON_COUNT) }))
     .min(1)
+    .max(MAX_LESSON_COUNT)
     .refine(
       (modules) => modules.flatMap((module) => module.lessons).length <= MAX_LESSON_COUNT,
       `a course has at most ${MAX_LESSON_COUNT} lessons`,

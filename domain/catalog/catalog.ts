@@ -5,6 +5,8 @@ import { calculateSum } from '../common/math';
 import { cfiSchema, idSchema, timestampSchema } from '../common/primitives';
 import { sampleFormatSchema, sampleSchema } from '../sample/sample';
 
+export const MAX_AUDIO_CHAPTER_COUNT = 500;
+
 export const authorSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -109,7 +111,7 @@ export const titleSchema = itemDetailSchema.extend({
   currency: z.string(),
   epubKey: z.string().nullable(),
   ebook: ebookStructureSchema.nullable(),
-  audioChapters: z.array(audioChapterSchema),
+  audioChapters: z.array(audioChapterSchema).max(MAX_AUDIO_CHAPTER_COUNT),
   syncMapKey: z.string().nullable(),
   /** The transcript of a title without an ebook, which only the server reads. */
   transcriptKey: z.string().nullable().default(null),

@@ -5,6 +5,7 @@ import { catalogItemSchema } from '../catalog/catalog';
 import { cfiSchema, idSchema, timestampSchema } from '../common/primitives';
 import { truncateText } from '../common/text';
 import { goalSchema } from '../pathway/assessment-questions';
+import { finishedItemIdsSchema } from '../pathway/pathway';
 
 export const MAX_QUESTION_LENGTH = 1000;
 export const MAX_SNIPPET_LENGTH = 300;
@@ -121,7 +122,7 @@ export function isCorrection({ situationId }: Prompt, reply: Reply | undefined):
 /** What a learning path takes into account. The device supplies it, since its records may not have synced yet. */
 export const learnerSchema = z.object({
   goals: z.array(goalSchema).max(goalSchema.options.length),
-  finishedItemIds: z.array(idSchema),
+  finishedItemIds: finishedItemIdsSchema,
 });
 export type Learner = z.infer<typeof learnerSchema>;
 

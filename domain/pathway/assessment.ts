@@ -33,10 +33,15 @@ function listAnswerErrors(answers: readonly Answer[]): string[] {
 }
 
 /** Exactly one valid answer to every question. */
-export const answersSchema = z.array(answerSchema).superRefine((answers, context) => {
-  const [firstError] = listAnswerErrors(answers);
-  if (firstError) context.addIssue(firstError);
-});
+export const MAX_ANSWER_COUNT = 50;
+
+export const answersSchema = z
+  .array(answerSchema)
+  .max(MAX_ANSWER_COUNT)
+  .superRefine((answers, context) => {
+    const [firstError] = listAnswerErrors(answers);
+    if (firstError) context.addIssue(firstError);
+  });
 
 export const leaderProfileSchema = z.object({
   /** The strongest goal first. */

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { answersSchema } from './assessment';
-import { pathwayDraftSchema } from './pathway';
+import { finishedItemIdsSchema, pathwayDraftSchema } from './pathway';
 import type { Endpoint } from '../api/endpoint';
-import { idSchema } from '../common/primitives';
 
 export const scoreAssessmentEndpoint = {
   method: 'post',
@@ -11,7 +10,7 @@ export const scoreAssessmentEndpoint = {
   access: 'public',
   summary: 'Score an assessment and build its pathway, storing nothing',
   request: z.object({
-    body: z.strictObject({ answers: answersSchema, finishedItemIds: z.array(idSchema).default([]) }),
+    body: z.strictObject({ answers: answersSchema, finishedItemIds: finishedItemIdsSchema.default([]) }),
   }),
   response: pathwayDraftSchema,
 } satisfies Endpoint;

@@ -7,15 +7,16 @@ import type { CatalogItem } from '../catalog/catalog';
 import { idSchema } from '../common/primitives';
 
 export const MAX_RULE_COUNT = 1000;
+const MAX_CONDITION_LENGTH = 20;
 const FALLBACK_REASON = 'You’ve finished our closest matches, so here is something new.';
 
 /** A rule applies when each condition that it has lists one of the member's values. */
 const ruleSchema = z.strictObject({
   itemId: idSchema,
   reason: reasonSchema,
-  goals: z.array(goalSchema).min(1).optional(),
-  roles: z.array(roleSchema).min(1).optional(),
-  stages: z.array(stageSchema).min(1).optional(),
+  goals: z.array(goalSchema).min(1).max(MAX_CONDITION_LENGTH).optional(),
+  roles: z.array(roleSchema).min(1).max(MAX_CONDITION_LENGTH).optional(),
+  stages: z.array(stageSchema).min(1).max(MAX_CONDITION_LENGTH).optional(),
 });
 export type Rule = z.infer<typeof ruleSchema>;
 

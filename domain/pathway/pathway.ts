@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
-import { answerSchema, leaderProfileSchema } from './assessment';
+import { answerSchema, MAX_ANSWER_COUNT, leaderProfileSchema } from './assessment';
 import { idSchema, timestampSchema } from '../common/primitives';
 import { recordEnvelopeSchema } from '../sync/record-envelope';
 
 export const MAX_PATHWAY_ITEM_COUNT = 12;
 /** Stored answers are not checked against the current questions, which a later release may change. */
-const MAX_STORED_ANSWER_COUNT = 50;
+const MAX_FINISHED_ITEM_COUNT = 10_000;
+
+export const finishedItemIdsSchema = z.array(idSchema).max(MAX_FINISHED_ITEM_COUNT);
 
 export const seasonNameSchema = z.string().trim().min(1).max(120);
 export const reasonSchema = z.string().trim().min(1).max(400);
@@ -24,7 +26,7 @@ export const pathwayDraftSchema = z.object({
   items: z.array(pathwayItemSchema).min(1).max(MAX_PATHWAY_ITEM_COUNT),
   /** Null for a learning path that the companion built. */
   assessment: leaderProfileSchema
-    .extend({ answers: z.array(answerSchema).max(MAX_STORED_ANSWER_COUNT), takenAt: timestampSchema })
+    .extend({ answers: z.array(answerSchema).max(MAX_ANSWER_COUNT), takenAt: timestampSchema })
     .nullable(),
 });
 export type PathwayDraft = z.infer<typeof pathwayDraftSchema>;

@@ -11,11 +11,12 @@ export type RecordResult =
   | { status: 'merged' }
   /** A write is dated after the server time. The device corrects it and sends the record again. */
   | { status: 'future_timestamp' }
-  | { status: 'invalid'; message: string };
+  /** The device keeps the record pending. A limit is a `code`, because release 1.0 fails on any other `status`. */
+  | { status: 'invalid'; code?: 'limit_exceeded'; message: string };
 
 const syncResponseSchema = z.object({
   /** One `RecordResult` per record of the request, in the same order. A status that is unknown counts as `invalid`. */
-  results: z.array(z.object({ status: z.string(), message: z.string().optional() })),
+  results: z.array(z.object({ status: z.string(), code: z.string().optional(), message: z.string().optional() })),
   /** The records changed after the request's cursor, and the stored version of every record that was merged. */
   changes: z.array(rawRecordSchema),
   cursor: z.int(),

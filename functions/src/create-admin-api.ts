@@ -5,13 +5,15 @@ import { createAuthorRoutes } from './admin/author-routes';
 import { createGuideRoutes } from './admin/guide-routes';
 import { createItemRoutes } from './admin/item-routes';
 import { createItemRowRoutes } from './admin/item-row-routes';
-import { createOpenApiRoute } from './admin/openapi-route';
 import { createContentRepositories } from './catalog/content-repositories';
 import { createInsightRoutes } from './companion/insights/insight-routes';
 import { createReportRoutes } from './companion/insights/report-routes';
 import { createDraftRoutes } from './guide/editing/draft-routes';
 import { createTagRoutes } from './guide/editing/tag-routes';
+import { createHealthRoute } from './health/health-routes';
+import { Authenticator } from './http/authenticate';
 import { createHttpApp } from './http/create-http-app';
+import { createOpenApiRoute } from './http/openapi-route';
 import type { Route } from './http/route';
 import { createJobRoutes } from './jobs/job-routes';
 import { createPathwayRulesRoutes } from './pathway/rules-routes';
@@ -37,6 +39,7 @@ export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
     ...createCurationRoutes(context),
     ...createReportRoutes(context),
     ...createInsightRoutes(context),
+    createHealthRoute(context),
   ];
 }
 
@@ -44,8 +47,8 @@ export function createAdminRoutes(dependencies: AdminDependencies): Route[] {
 export function createAdminApi(dependencies: AdminDependencies): Hono {
   const routes = createAdminRoutes(dependencies);
   return createHttpApp({
-    auth: dependencies.auth,
-    routes: [...routes, createOpenApiRoute(routes)],
+    authenticator: new Authenticator(dependencies.auth, dependencies.clock),
+    routes: [...routes, createOpenApiRoute('Cairnway admin API', routes)],
     maxBodyBytes: MAX_ADMIN_BODY_BYTES,
   });
 }

@@ -18,8 +18,12 @@ import { createCompanionRoutes } from './companion/companion-routes';
 import type { ServerDependencies } from './dependencies';
 import { createGuideRoutes } from './guide/guide-routes';
 import { requireAppVersion } from './http/app-version';
+import { allowCachedSession, Authenticator } from './http/authenticate';
 import { createHttpApp } from './http/create-http-app';
+import { GuestRateLimiter } from './http/guest-rate-limit';
+import { createOpenApiRoute } from './http/openapi-route';
 import type { Route } from './http/route';
+import { createPublicPages } from './legal/public-pages';
 import { createMediaRoutes } from './media/media-routes';
 import { createPathwayRoutes } from './pathway/pathway-routes';
 import { createSampleRoutes } from './sample/sample-routes';
@@ -36,6 +40,7 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     createRelatedItemsRoute(repositories),
     ...createGuideRoutes({ ...repositories, readEntitlements: (uid) => readEntitlements(dependencies, uid) }),
     ...createMediaRoutes(dependencies, catalog),
+    ...createPathwayRoutes(dependencies, catalog),
     ...createStorefrontRoutes(repositories),
     ...createSampleRoutes(dependencies, catalog),
   ];
@@ -43,20 +48,29 @@ export function createApiRoutes(dependencies: ServerDependencies): Route[] {
     ...createAccountRoutes(dependencies, catalog),
     ...createBillingRoutes(dependencies, catalog),
     ...createCodeRoutes(dependencies),
-    ...createCompanionRoutes(dependencies, repositories),
+    ...createCompanionRoutes(dependencies, repositories).map(allowCachedSession),
     ...createPasskeyRoutes(dependencies),
     ...createPasswordResetRoutes(dependencies),
-    ...createPathwayRoutes(dependencies, catalog),
-    ...createSyncRoutes(dependencies),
   ];
-  return [...readOnlyRoutes, ...writingRoutes.map((route) => guardAgainstDeletion(dependencies, route))];
+  return [
+    ...readOnlyRoutes.map(allowCachedSession),
+    ...writingRoutes.map((route) => guardAgainstDeletion(dependencies, route)),
+    // It has a guard of its own, which needs no Auth lookup for each write.
+    ...createSyncRoutes(dependencies).map(allowCachedSession),
+  ];
 }
 
 /** The API that the app and the stores call. */
 export function createApi(dependencies: ServerDependencies): Hono {
-  return createHttpApp({
-    auth: dependencies.auth,
-    routes: createApiRoutes(dependencies).map((route) => requireAppVersion(dependencies.minAppVersion, route)),
+  const { accountSettings, auth, clock, minAppVersion } = dependencies;
+  const routes = createApiRoutes(dependencies);
+  const app = createHttpApp({
+    authenticator: new Authenticator(auth, clock),
+    guestRateLimiter: new GuestRateLimiter(clock),
+    routes: [...routes, createOpenApiRoute('Cairnway member API', routes)].map((route) =>
+      requireAppVersion(minAppVersion, route),
+    ),
     maxBodyBytes: MAX_MEMBER_BODY_BYTES,
   });
+  return app.route('/', createPublicPages(accountSettings.supportEmail));
 }

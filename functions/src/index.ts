@@ -23,6 +23,9 @@ function createProductionAdapters(): CloudAdapters {
   };
 }
 
+// Cloud Run sets `K_SERVICE`. An instance that throws here fails the deployment, and the previous one keeps serving.
+if (process.env.K_SERVICE) createProductionAdapters();
+
 export const { api, admin, runPublishingJob, deleteUserData } = createCloudFunctions(
   createProductionAdapters,
   SECRET_NAMES,

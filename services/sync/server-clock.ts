@@ -27,11 +27,12 @@ export class ServerClock implements Clock {
    * The server read `serverTime` between `sentAt` and now, which bounds the true offset. An offset within the bounds
    * is kept, so a slow response does not shift an accurate clock. The lower bound never dates a record in the future.
    */
-  updateOffset(serverTime: number, sentAt: number): void {
+  updateOffset(serverTime: number, sentAt: number): { maxOffsetMs: number } {
     const minOffsetMs = serverTime - this.deviceClock.getNowMs();
     const maxOffsetMs = serverTime - sentAt;
     const offsetMs = this.getOffsetMs();
     if (offsetMs < minOffsetMs || offsetMs > maxOffsetMs) this.store.setState({ offsetMs: minOffsetMs });
+    return { maxOffsetMs };
   }
 }
 

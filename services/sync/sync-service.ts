@@ -31,11 +31,13 @@ interface SyncStatus {
   firstSync: 'loading' | 'failed' | 'done';
   /** Null unless `firstSync` is `failed`. */
   error: Error | null;
+  /** Whether the server has refused a record with `limit_exceeded`. */
+  isLimitExceeded: boolean;
 }
 
 /** Sends pending records and receives other devices' changes, one request at a time. */
 export class SyncService {
-  private readonly state = createStore<SyncStatus>(() => ({ firstSync: 'done', error: null }));
+  private readonly state = createStore<SyncStatus>(() => ({ firstSync: 'done', error: null, isLimitExceeded: false }));
   readonly store: ReadonlyStore<SyncStatus> = this.state;
 
   private isStarted = false;
@@ -46,7 +48,7 @@ export class SyncService {
   private failureCount = 0;
   private firstSyncTimer?: ReturnType<typeof setTimeout>;
   /** Versions that the server refused as invalid. They stay on the device and are offered again at the next launch. */
-  private readonly rejectedRecords = new WeakSet<RawRecord>();
+  private rejectedRecords = new WeakSet<RawRecord>();
 
   constructor(private readonly dependencies: SyncDependencies) {}
 
@@ -81,6 +83,12 @@ export class SyncService {
   /** Syncs at the member's request. Unlike an automatic retry, it shows as loading. */
   retryFirstSync(): void {
     if (this.store.getState().firstSync === 'failed') this.state.setState({ firstSync: 'loading', error: null });
+    void this.syncRecords();
+  }
+
+  retryRejectedRecords(): void {
+    this.rejectedRecords = new WeakSet();
+    this.state.setState({ isLimitExceeded: false });
     void this.syncRecords();
   }
 
@@ -144,12 +152,12 @@ export class SyncService {
       const result = response.results[index];
       if (!result || result.status === 'merged' || result.status === 'future_timestamp') continue;
       this.rejectedRecords.add(record);
+      if (result.code === 'limit_exceeded') this.state.setState({ isLimitExceeded: true });
       logger.logWarning(`server rejected record "${getRecordKey(record)}": ${result.message ?? result.status}`);
     }
 
-    serverClock.updateOffset(response.serverTime, this.lastSentAt);
+    const { maxOffsetMs } = serverClock.updateOffset(response.serverTime, this.lastSentAt);
     // A lower offset could date a refused write before the one that it replaced, which would then win.
-    const maxOffsetMs = response.serverTime - this.lastSentAt;
     await table.saveRows(reconcileRows(table, records, response, maxOffsetMs));
     await table.saveSyncState({ cursor: response.cursor, isFirstSyncDone: isFirstSyncDone || !response.hasMore });
     if (!isFirstSyncDone && !response.hasMore) this.state.setState({ firstSync: 'done', error: null });

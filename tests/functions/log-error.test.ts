@@ -2,6 +2,8 @@ import type { Auth } from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { systemClock } from '@/domain/common/clock';
+import { Authenticator } from '@/functions/src/http/authenticate';
 import { createHttpApp } from '@/functions/src/http/create-http-app';
 import { createRoute } from '@/functions/src/http/route';
 import { logError } from '@/functions/src/log-error';
@@ -77,7 +79,11 @@ test('a failed request is logged by its route pattern, without parameter or quer
     },
     () => Promise.reject(new Error()),
   );
-  const app = createHttpApp({ auth: {} as Auth, routes: [route], maxBodyBytes: 0 });
+  const app = createHttpApp({
+    authenticator: new Authenticator({} as Auth, systemClock),
+    routes: [route],
+    maxBodyBytes: 0,
+  });
 
   await app.request('/v1/items/item-1?search=grief');
 

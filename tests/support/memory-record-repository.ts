@@ -2,19 +2,26 @@ import { readRecord } from '@/domain/sync/read-record';
 import type { RawRecord } from '@/domain/sync/record-envelope';
 import { getRecordKey, type MemberRecord, type RecordKind, type RecordOfKind } from '@/domain/sync/records';
 import { mergeBatch, parseCandidate } from '@/functions/src/sync/merge-batch';
+import { RECORD_LIMITS, type RecordUsage } from '@/functions/src/sync/record-limits';
 import type { RecordRepository, RecordSnapshot, RecordWrite } from '@/functions/src/sync/record-repository';
 
 /** Stands in for Firestore under the server's own merging and paging. */
 export class MemoryRecordRepository implements RecordRepository {
-  private readonly snapshot = { revision: 0, recordByKey: new Map<string, RawRecord>() };
+  private readonly snapshot = {
+    revision: 0,
+    usage: { byteCount: 0, pathwayCount: 0 },
+    limits: RECORD_LIMITS.verified,
+    recordByKey: new Map<string, RawRecord>(),
+  };
   private readonly revisionByKey = new Map<string, number>();
 
-  async updateRecords<Update extends { writes: readonly RecordWrite[] }>(
+  async updateRecords<Update extends { writes: readonly RecordWrite[]; usage: RecordUsage }>(
     _keys: readonly string[],
     update: (snapshot: RecordSnapshot) => Update,
   ) {
     const result = update(this.snapshot);
     for (const { record, revision } of result.writes) this.writeRecord(record, revision);
+    this.snapshot.usage = result.usage;
     return result;
   }
 
@@ -39,6 +46,10 @@ export class MemoryRecordRepository implements RecordRepository {
     this.snapshot.recordByKey.set(getRecordKey(record), record);
     this.revisionByKey.set(getRecordKey(record), revision);
     this.snapshot.revision = revision;
+  }
+
+  setLimits(limits: RecordUsage) {
+    this.snapshot.limits = limits;
   }
 
   getRawRecord(key: string) {

@@ -9,8 +9,17 @@ import { deleteBillingData } from '../billing/store-lookups';
 import { deleteOwnReports } from '../companion/insights/report-storage';
 import type { ServerDependencies } from '../dependencies';
 import type { Member, Route } from '../http/route';
+import { getSyncStateDocument } from '../sync/firestore-record-repository';
 
-async function deleteMemberData({ firestore, objectStore }: ServerDependencies, uid: string): Promise<void> {
+interface AccountKeys {
+  uid: string;
+  email?: string;
+}
+
+async function deleteAccountData(
+  { firestore, objectStore }: ServerDependencies,
+  { uid, email }: AccountKeys,
+): Promise<void> {
   // First, so that a store webhook finds no owner and writes nothing.
   await deleteBillingData(firestore, uid);
   // Before the user document, which holds the IDs of the reports.
@@ -18,29 +27,29 @@ async function deleteMemberData({ firestore, objectStore }: ServerDependencies, 
   await Promise.all([
     deleteAllAvatars(objectStore, uid),
     deleteAllPasskeys(firestore, uid),
+    email && deleteSignInCode(firestore, email),
     firestore.recursiveDelete(getUserDocument(firestore, uid)),
   ]);
 }
 
-/** Deletes everything but the Firebase user. Repeating it changes nothing. */
-export async function deleteAccountData(
-  dependencies: ServerDependencies,
-  { uid, email }: { uid: string; email?: string },
-): Promise<void> {
-  await Promise.all([deleteMemberData(dependencies, uid), email && deleteSignInCode(dependencies.firestore, email)]);
+/** Deletes the data of a Firebase user that no longer exists. Repeating it changes nothing. */
+export async function deleteRemainingData(dependencies: ServerDependencies, account: AccountKeys): Promise<void> {
+  // First, so that each later sync creates the state document again and therefore calls `assertAccountExists`.
+  await getSyncStateDocument(dependencies.firestore, account.uid).delete();
+  await deleteAccountData(dependencies, account);
 }
 
 export async function deleteAccount(dependencies: ServerDependencies, { uid, email }: Member): Promise<void> {
   // The data goes first, so that after a failure the member can still sign in and try again.
   await deleteAccountData(dependencies, { uid, email });
   await dependencies.auth.deleteUser(uid);
-  // Other devices could write until the previous line. `guardAgainstDeletion` covers writes that finish later.
-  await deleteMemberData(dependencies, uid);
+  // Other devices could write until the previous line. `assertAccountExists` covers writes that finish later.
+  await deleteRemainingData(dependencies, { uid });
 }
 
-async function assertAccountExists(dependencies: ServerDependencies, uid: string): Promise<void> {
+export async function assertAccountExists(dependencies: ServerDependencies, uid: string): Promise<void> {
   if (await findUser(dependencies.auth, uid)) return;
-  await deleteMemberData(dependencies, uid);
+  await deleteRemainingData(dependencies, { uid });
   throw new ApiError(401, 'unauthenticated', `uid "${uid}" was deleted during the request`);
 }
 
@@ -49,7 +58,7 @@ export function guardAgainstDeletion(dependencies: ServerDependencies, route: Ro
   const { endpoint, handleRequest } = route;
   if (endpoint.method === 'get' || endpoint.method === 'delete') return route;
   return {
-    endpoint,
+    ...route,
     handleRequest: (request) =>
       handleRequest(request).finally(() => request.member && assertAccountExists(dependencies, request.member.uid)),
   };

@@ -1,7 +1,7 @@
 import type { CloudFunction } from 'firebase-functions/v2/core';
 import { type AuthEvent, onUserDeleted, type User } from 'firebase-functions/v2/identity';
 
-import { deleteAccountData } from './delete-account';
+import { deleteRemainingData } from './delete-account';
 import type { ServerDependencies } from '../dependencies';
 
 export type DeletionTrigger = CloudFunction<AuthEvent<User>>;
@@ -10,6 +10,6 @@ export type DeletionTrigger = CloudFunction<AuthEvent<User>>;
 export function createDeletionTrigger(getDependencies: () => ServerDependencies, secrets: string[]): DeletionTrigger {
   // Without `retry`, the data would stay for good after one outage of Firestore or the bucket.
   return onUserDeleted({ secrets, memory: '1GiB', timeoutSeconds: 540, retry: true }, ({ data: user }) =>
-    deleteAccountData(getDependencies(), user),
+    deleteRemainingData(getDependencies(), user),
   );
 }

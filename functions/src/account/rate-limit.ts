@@ -6,6 +6,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { ApiError } from '@/domain/api/api-error';
 
 import type { ServerDependencies } from '../dependencies';
+import { getClientAddress } from '../http/guest-rate-limit';
 
 const RATE_LIMITS = {
   codesPerAddressHourly: { maxCount: 5, windowMs: millisecondsInHour },
@@ -49,7 +50,6 @@ export async function consumeClientRateLimit(
   limitName: 'signInsPerClient' | 'deletionChecksPerClient',
   headers: Headers,
 ): Promise<void> {
-  // Google's front end appends the address that it saw. A caller can forge the earlier entries.
-  const clientAddress = headers.get('X-Forwarded-For')?.split(',').at(-1)?.trim();
+  const clientAddress = getClientAddress(headers);
   if (clientAddress) await consumeRateLimit(dependencies, limitName, clientAddress);
 }

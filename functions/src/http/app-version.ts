@@ -21,7 +21,7 @@ export function getAppVersion(headers: Headers): string {
 /** Refuses an app that is older than `minAppVersion`, before `route` changes anything. */
 export function requireAppVersion(minAppVersion: string, route: Route): Route {
   return {
-    endpoint: route.endpoint,
+    ...route,
     async handleRequest(request) {
       // Stores and operating systems call public routes, and send no version.
       const isFromApp = request.member !== null || request.headers.has(APP_VERSION_HEADER);

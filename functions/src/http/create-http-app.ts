@@ -1,4 +1,3 @@
-import type { Auth } from 'firebase-admin/auth';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { type Context, Hono, type HonoRequest } from 'hono';
 import { cors } from 'hono/cors';
@@ -9,14 +8,18 @@ import type { Endpoint } from '@/domain/api/endpoint';
 import { replaceLoneSurrogates } from '@/domain/common/text';
 import { formatValidationError } from '@/domain/common/validation';
 
-import { authenticateRequest } from './authenticate';
+import type { Authenticator } from './authenticate';
+import type { GuestRateLimiter } from './guest-rate-limit';
 import type { Route } from './route';
 import { logError } from '../log-error';
 
 const PREFLIGHT_MAX_AGE_SEC = 7200;
+/** A message can quote values of the request. */
+const MAX_ERROR_MESSAGE_LENGTH = 10_000;
 
 interface HttpAppOptions {
-  auth: Auth;
+  authenticator: Authenticator;
+  guestRateLimiter?: GuestRateLimiter;
   routes: readonly Route[];
   maxBodyBytes: number;
 }
@@ -51,19 +54,21 @@ function convertToApiError(error: Error, context: Context): ApiError {
 }
 
 function createErrorResponse({ status, code, message, fieldPaths }: ApiError): Response {
-  return Response.json({ code, message, fieldPaths }, { status });
+  return Response.json({ code, message: message.slice(0, MAX_ERROR_MESSAGE_LENGTH), fieldPaths }, { status });
 }
 
-export function createHttpApp({ auth, routes, maxBodyBytes }: HttpAppOptions): Hono {
+export function createHttpApp({ authenticator, guestRateLimiter, routes, maxBodyBytes }: HttpAppOptions): Hono {
   const app = new Hono();
 
   // Any origin may call: requests are authorized by a Bearer token and never by a cookie.
   app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SEC }));
 
-  for (const { endpoint, handleRequest } of routes) {
+  for (const route of routes) {
+    const { endpoint, handleRequest } = route;
     app.on(endpoint.method, endpoint.path.replace(/\{(\w+)\}/g, ':$1'), async ({ req: request }) => {
       const { headers } = request.raw;
-      const member = await authenticateRequest(auth, endpoint.access, headers);
+      guestRateLimiter?.countRequest(endpoint, headers);
+      const member = await authenticator.authenticateRequest(route, headers);
       const input = await parseRequest(endpoint, request, maxBodyBytes);
       // Parsing drops any field that the contract does not declare.
       return Response.json(endpoint.response.parse(await handleRequest({ ...input, member, headers })));

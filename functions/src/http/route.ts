@@ -16,6 +16,8 @@ export type RouteRequest<E extends Endpoint> = EndpointRequest<E> & {
 
 export interface Route {
   endpoint: Endpoint;
+  /** Set by `allowCachedSession`. Without it, every request checks the session with Firebase Auth. */
+  allowsCachedSession?: boolean;
   handleRequest(request: { member: Member | null; headers: Headers }): Promise<unknown>;
 }
 

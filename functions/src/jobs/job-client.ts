@@ -18,6 +18,7 @@ import type { AdminContext } from '../admin/admin-context';
 import { getItemFiles } from '../admin/item-content';
 import { calculateRevision } from '../admin/revision';
 import { createAdminRoutes } from '../create-admin-api';
+import { Authenticator } from '../http/authenticate';
 import { createHttpApp } from '../http/create-http-app';
 import { createRoute, type Route } from '../http/route';
 
@@ -111,7 +112,11 @@ export function createJobClient(context: AdminContext, options: JobClientOptions
     ...route,
     endpoint: { ...route.endpoint, access: 'public' },
   }));
-  const app = createHttpApp({ auth: context.auth, routes, maxBodyBytes: Infinity });
+  const app = createHttpApp({
+    authenticator: new Authenticator(context.auth, context.clock),
+    routes,
+    maxBodyBytes: Infinity,
+  });
   return new AdminClient({
     baseUrl: IN_PROCESS_URL,
     fetch: async (url, init) => (url.startsWith(IN_PROCESS_URL) ? app.request(url, init) : options.fetch(url, init)),

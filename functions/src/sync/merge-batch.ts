@@ -9,6 +9,7 @@ import { getRecordKey } from '@/domain/sync/records';
 import type { RecordResult } from '@/domain/sync/sync';
 import { validateWrite } from '@/domain/sync/validate-write';
 
+import { addToUsage, type RecordUsage } from './record-limits';
 import type { RecordSnapshot, RecordWrite } from './record-repository';
 
 const candidateSchema = recordEnvelopeSchema.loose();
@@ -22,6 +23,7 @@ export interface MergedBatch {
   /** The resulting version of each record that was merged, changed or not. */
   mergedRecords: RawRecord[];
   writes: RecordWrite[];
+  usage: RecordUsage;
   previousRevision: number;
 }
 
@@ -33,6 +35,11 @@ function createInvalidResult(error: z.ZodError): RecordResult {
   return { status: 'invalid', message: formatValidationError(error) };
 }
 
+function createLimitResult({ byteCount, pathwayCount }: RecordUsage): RecordResult {
+  const message = `the account may store ${byteCount} bytes of records and ${pathwayCount} pathways`;
+  return { status: 'invalid', code: 'limit_exceeded', message };
+}
+
 /** Merges each acceptable candidate into `snapshot`. One that is refused does not affect the others. */
 export function mergeBatch(
   snapshot: RecordSnapshot,
@@ -40,6 +47,7 @@ export function mergeBatch(
   serverTime: number,
 ): MergedBatch {
   const mergedByKey = new Map<string, RawRecord>();
+  let { usage } = snapshot;
 
   function mergeCandidate({ data: record, error }: Candidate): RecordResult {
     if (error) return createInvalidResult(error);
@@ -49,6 +57,10 @@ export function mergeBatch(
     const stored = mergedByKey.get(key) ?? snapshot.recordByKey.get(key);
     const merged = validateWrite(stored, mergeRecords(stored, record));
     if (merged.error) return createInvalidResult(merged.error);
+
+    const nextUsage = addToUsage(usage, snapshot.limits, stored, merged.data);
+    if (!nextUsage) return createLimitResult(snapshot.limits);
+    usage = nextUsage;
     mergedByKey.set(key, merged.data);
     return { status: 'merged' };
   }
@@ -57,5 +69,5 @@ export function mergeBatch(
   const writes = [...mergedByKey]
     .filter(([key, record]) => !areJsonValuesEqual(snapshot.recordByKey.get(key), record))
     .map(([, record], index) => ({ record, revision: snapshot.revision + index + 1 }));
-  return { results, mergedRecords: [...mergedByKey.values()], writes, previousRevision: snapshot.revision };
+  return { results, mergedRecords: [...mergedByKey.values()], writes, usage, previousRevision: snapshot.revision };
 }

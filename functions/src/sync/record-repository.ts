@@ -1,8 +1,12 @@
 import type { RawRecord } from '@/domain/sync/record-envelope';
 
-/** The stored versions of some records, and the member's latest revision. */
+import type { RecordUsage } from './record-limits';
+
+/** The stored versions of some records, and the member's latest revision, usage and limits. */
 export interface RecordSnapshot {
   revision: number;
+  usage: RecordUsage;
+  limits: RecordUsage;
   recordByKey: ReadonlyMap<string, RawRecord>;
 }
 
@@ -19,8 +23,8 @@ export interface RecordChange {
 
 /** One member's stored records, each with the revision at which it last changed. */
 export interface RecordRepository {
-  /** In one transaction, reads `keys` and stores the `writes` that `update` returns, which are in revision order. */
-  updateRecords<Update extends { writes: readonly RecordWrite[] }>(
+  /** In one transaction, reads `keys` and stores the `writes`, which are in revision order, and the `usage` that `update` returns. */
+  updateRecords<Update extends { writes: readonly RecordWrite[]; usage: RecordUsage }>(
     keys: readonly string[],
     update: (snapshot: RecordSnapshot) => Update,
   ): Promise<Update>;

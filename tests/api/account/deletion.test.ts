@@ -112,6 +112,8 @@ test('removes a write that arrives while the deletion runs', async () => {
 test('refuses and removes a write that was authenticated just before the deletion', async () => {
   const { auth } = server.dependencies;
   const claims = await auth.verifyIdToken(member.idToken);
+  // Expires the cached session.
+  server.clock.nowMs += MINUTE_MS;
   jest.spyOn(auth, 'verifyIdToken').mockImplementationOnce(() => deleteAccount().then(() => claims));
 
   await expect(syncFromSecondDevice()).rejects.toMatchObject({ status: 401 });
