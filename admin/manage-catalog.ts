@@ -4,6 +4,7 @@ import {
   updateCourseEndpoint,
   updateTitleEndpoint,
 } from '@/domain/admin/admin-endpoints';
+import { getItemStatus } from '@/domain/admin/item-status';
 import { formatAuthorNames } from '@/domain/catalog/catalog';
 import { formatCount } from '@/domain/common/format';
 import { listReportsEndpoint } from '@/domain/companion/insight-endpoints';
@@ -20,7 +21,7 @@ const USAGE =
 async function printItems(): Promise<void> {
   const { items } = await new AdminClient(await signInEditor()).sendRequest(listAdminItemsEndpoint, {});
   const lines = items.map((item) => {
-    const listing = item.isListed ? 'listed  ' : 'unlisted';
+    const listing = getItemStatus(item).padEnd(8);
     return `${listing}  ${item.kind.padEnd(6)}  ${item.id}  (${item.name}, by ${formatAuthorNames(item)})`;
   });
   console.log(lines.join('\n'));
@@ -32,8 +33,8 @@ async function setListing(itemId: string, isListed: boolean): Promise<void> {
   if (!item) throw new Error(`no title or course has id "${itemId}"`);
 
   const endpoint = item.kind === 'title' ? updateTitleEndpoint : updateCourseEndpoint;
-  await client.sendRequest(endpoint, { params: { itemId }, body: { isListed } });
-  console.log(`${item.name} is ${isListed ? 'listed' : 'unlisted'}.`);
+  const result = await client.sendRequest(endpoint, { params: { itemId }, body: { isListed } });
+  console.log(`${item.name} is ${result.item.isDraft ? 'still a draft' : getItemStatus(result.item)}.`);
 }
 
 async function removeGuide(itemId: string): Promise<void> {

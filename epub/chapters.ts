@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@/domain/admin/admin-inputs';
 import { truncateText } from '@/domain/common/text';
 
+import { listHeadingChapters } from './heading-chapters';
 import type { TocEntry } from './navigation';
 import { type BookLocation, type LinkResolver, locateElement, type Section } from './sections';
 import { extractTextBlocks } from './text-blocks';
@@ -34,6 +35,15 @@ function listSectionChapters(sections: readonly Section[]): ChapterLocation[] {
   });
 }
 
+/** Word and Calibre export a whole book as one document, with no table of contents or with the one entry "Start". */
+function completeChapters(tocChapters: ChapterLocation[], sections: readonly Section[]): ChapterLocation[] {
+  if (tocChapters.length > 1) return tocChapters;
+  const headingChapters = listHeadingChapters(sections);
+  const hasSharedSection = new Set(headingChapters.map(({ section }) => section)).size < headingChapters.length;
+  if (hasSharedSection) return headingChapters;
+  return tocChapters.length > 0 ? tocChapters : listSectionChapters(sections);
+}
+
 /** Keeps the shallowest entries when there are too many. */
 function limitChapterCount(chapters: readonly ChapterLocation[]): ChapterLocation[] {
   const retained = new Set([...chapters].sort((left, right) => left.depth - right.depth).slice(0, MAX_CHAPTER_COUNT));
@@ -50,7 +60,7 @@ export function locateChapters(
     const location = resolveLink(target);
     return location ? { ...location, name, depth } : [];
   });
-  return limitChapterCount(tocChapters.length > 0 ? tocChapters : listSectionChapters(sections))
+  return limitChapterCount(completeChapters(tocChapters, sections))
     .map((chapter) => ({ ...chapter, name: formatChapterName(chapter.name, chapter) }))
     .sort((left, right) => left.startOffset - right.startOffset);
 }

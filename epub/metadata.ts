@@ -4,7 +4,7 @@ import { MAX_AUTHOR_COUNT, MAX_NAME_LENGTH, MAX_SYNOPSIS_LENGTH } from '@/domain
 import { truncateText } from '@/domain/common/text';
 
 import { parseHtml } from './html-repair';
-import { findGuideTarget, type ManifestItem, type PackageDocument } from './package-document';
+import type { PackageDocument } from './package-document';
 import { extractTextBlocks } from './text-blocks';
 import { TextIndex } from './text-index';
 import { selectTopics } from './topics';
@@ -81,17 +81,4 @@ export function parseMetadata(packageDocument: PackageDocument): EpubMetadata {
     synopsis: truncateText(getSynopsis(root), MAX_SYNOPSIS_LENGTH),
     topics: selectTopics([...genres, ...findElements(root, 'subject').map(getElementText)]),
   };
-}
-
-export function findCoverItem(packageDocument: PackageDocument): ManifestItem | undefined {
-  const { root, manifest } = packageDocument;
-  const guidePath = findGuideTarget(packageDocument, 'cover')?.path;
-  const images = manifest.filter((item) => item.mediaType.startsWith('image/'));
-  const epub2Meta = findElements(root, 'meta').find((meta) => meta.getAttribute('name') === 'cover');
-  return (
-    images.find((image) => image.properties.includes('cover-image')) ??
-    images.find((image) => image.id === epub2Meta?.getAttribute('content')) ??
-    images.find((image) => image.path === guidePath) ??
-    images.find((image) => /(^|\/)cover\.\w+$/i.test(image.path))
-  );
 }

@@ -2,9 +2,10 @@ import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
 
 import { EpubArchive } from './archive';
 import { type ChapterLocation, locateChapters } from './chapters';
+import { findCoverItem } from './cover';
 import { findMainTextRange } from './main-text';
 import { groupOverlayClips, type OverlayChapter, readOverlayClips } from './media-overlays';
-import { type EpubMetadata, findCoverItem, parseMetadata } from './metadata';
+import { type EpubMetadata, parseMetadata } from './metadata';
 import { readNavigation } from './navigation';
 import { readPackageDocument } from './package-document';
 import { type BookParagraph, extractParagraphs } from './paragraphs';
@@ -63,7 +64,7 @@ export async function readEpub(content: Uint8Array): Promise<Book> {
   // Narration needs the audio entitlement, so it must not be inside the ebook file.
   const excludedPaths = new Set(clips.map((clip) => clip.audioPath));
   const sourceByPath = new Map(sections.map(({ item, source }) => [item.path, source]));
-  const coverPath = findCoverItem(packageDocument)?.path;
+  const coverPath = findCoverItem(packageDocument, sections)?.path;
 
   return {
     metadata: parseMetadata(packageDocument),

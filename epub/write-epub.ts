@@ -1,6 +1,7 @@
 import { strToU8, type Zippable, zipSync } from 'fflate';
 
 import { CONTAINER_PATH, type EpubArchive } from './archive';
+import { removeFixedCssSizes } from './fixed-font-sizes';
 import { NCX_MEDIA_TYPE } from './navigation';
 import { type ManifestItem, type PackageDocument, XHTML_MEDIA_TYPE } from './package-document';
 import { ENCRYPTION_PATH } from './unsupported-features';
@@ -23,6 +24,11 @@ async function readNormalizedItem({ archive, sourceByPath }: EpubParts, item: Ma
   const source = sourceByPath.get(item.path);
   if (source !== undefined) return strToU8(source);
   if (item.mediaType === XHTML_MEDIA_TYPE) return strToU8((await readXhtml(archive, item.path)).source);
+  if (item.mediaType === 'text/css') {
+    // Latin-1 maps each byte to itself, so the style sheet keeps its encoding.
+    const css = Buffer.from(await archive.readFile(item.path)).toString('latin1');
+    return Buffer.from(removeFixedCssSizes(css), 'latin1');
+  }
   if (item.mediaType === NCX_MEDIA_TYPE) return strToU8(serializeXml(await readXml(archive, item.path)));
   return archive.readFile(item.path);
 }

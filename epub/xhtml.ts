@@ -2,6 +2,7 @@ import { type Element, NAMESPACE, ParseError } from '@xmldom/xmldom';
 
 import type { EpubArchive } from './archive';
 import { EpubError } from './epub-error';
+import { removeFixedFontSizes } from './fixed-font-sizes';
 import { parseHtml } from './html-repair';
 import { findChildren, findElements, parseXml, readMarkup, serializeXml } from './xml';
 
@@ -47,6 +48,7 @@ export async function readXhtml(archive: EpubArchive, path: string): Promise<Xht
   const root = parseXhtml(await readMarkup(archive, path));
   assertBoundedDepth(root, path);
   removeIncompatibleMarkup(root);
+  removeFixedFontSizes(root);
   const source = serializeXml(root);
   // Offsets and CFIs must describe the stored text, so the tree is parsed from it.
   return { source, root: parseXml(source, { isStrict: false }) };

@@ -1,4 +1,4 @@
-import { isUtf8 } from 'node:buffer';
+import { isAscii, isUtf8 } from 'node:buffer';
 
 import {
   DOMParser,
@@ -56,7 +56,9 @@ export async function readMarkup(archive: EpubArchive, path: string): Promise<st
   const content = Buffer.from(await archive.readFile(path, MAX_DOCUMENT_BYTES));
   // XML states its encoding in the first tag. A later <meta charset> is often left over from a conversion.
   const maxBytes = content.indexOf('>') + 1;
-  const markup = decodeBuffer(content, { defaultEncoding: 'utf-8', maxBytes });
+  // Text in another encoding is almost never valid UTF-8, so valid UTF-8 overrides a stale declaration.
+  const userEncoding = isUtf8(content) && !isAscii(content) ? 'utf-8' : undefined;
+  const markup = decodeBuffer(content, { userEncoding, defaultEncoding: 'utf-8', maxBytes });
   if (markup.includes(REPLACEMENT_CHARACTER) && !isUtf8(content)) {
     throw new EpubError(`"${path}" is not valid UTF-8; it is encrypted or has an undeclared encoding`);
   }

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { getEditableRulesEndpoint } from '@/domain/pathway/rules-endpoints';
 import { getStorefrontDefinitionEndpoint } from '@/domain/storefront/definition-endpoints';
 import { AdminClient } from '@/publishing/admin-client';
 import { publishSources } from '@/publishing/pipeline/publish-sources';
@@ -28,7 +29,10 @@ export async function publishSampleCatalog(client: AdminClient): Promise<void> {
   const directory = await mkdtemp(path.join(tmpdir(), 'cairnway-sample-catalog-'));
   try {
     await buildSampleCatalog(directory);
-    const results = await publishSources(await findSources([directory]), { client });
+    // Data from release 1.0 has no storefront, but may have an editor's rules.
+    const { definition: rules } = await client.sendRequest(getEditableRulesEndpoint, {});
+    const sources = (await findSources([directory])).filter(({ kind }) => kind !== 'rules' || !rules);
+    const results = await publishSources(sources, { client });
     if (results.some((result) => result.outcome === 'failed')) {
       throw new Error(`publishing the sample catalog failed. ${formatSummary(results)}`);
     }

@@ -12,9 +12,16 @@ import { tracePath } from './trace-path';
 
 const MIN_CONFIDENCE = 0.8;
 
+export interface SentenceTime {
+  startSec: number;
+  endSec: number;
+  /** True when the times are estimated from the sentence's length and not matched acoustically. */
+  isInterpolated: boolean;
+}
+
 export interface ChapterAlignment {
   /** Whole-book times for each sentence, or undefined for one that is not narrated. */
-  sentenceTimes: ({ startSec: number; endSec: number } | undefined)[];
+  sentenceTimes: (SentenceTime | undefined)[];
   /** The share of the narrated characters, from 0 to 1, whose times come from an acoustic match. */
   confidence: number;
   isApproximate: boolean;
@@ -55,7 +62,8 @@ function summarizeChapter(sentences: readonly LocatedSentence[]): ChapterAlignme
   const confidence = narratedCount > 0 ? matchedCount / narratedCount : 0;
   return {
     sentenceTimes: sentences.map(
-      ({ frames }) => frames && { startSec: frames.start / FRAME_RATE_HZ, endSec: frames.end / FRAME_RATE_HZ },
+      ({ frames, isInterpolated = false }) =>
+        frames && { startSec: frames.start / FRAME_RATE_HZ, endSec: frames.end / FRAME_RATE_HZ, isInterpolated },
     ),
     confidence,
     isApproximate: narratedCount > 0 && confidence < MIN_CONFIDENCE,

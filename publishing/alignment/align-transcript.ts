@@ -20,9 +20,9 @@ export async function alignTranscript(
 
   let previousEndSec = 0;
   const transcript = sentences.map((text, index) => {
-    const time = chapter.sentenceTimes[index] ?? { startSec: previousEndSec, endSec: previousEndSec };
-    previousEndSec = time.endSec;
-    return { text, ...time };
+    const { startSec, endSec } = chapter.sentenceTimes[index] ?? { startSec: previousEndSec, endSec: previousEndSec };
+    previousEndSec = endSec;
+    return { text, startSec, endSec };
   });
   return { transcript, confidence: chapter.confidence, isApproximate: chapter.isApproximate };
 }

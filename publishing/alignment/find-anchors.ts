@@ -31,7 +31,9 @@ export async function findAnchors(
   unitByState: Uint8Array,
   signal?: AbortSignal,
 ): Promise<{ anchors: Anchor[]; model: AcousticModel } | undefined> {
-  const windows = splitIntoWindows(features.speechFlags.length);
+  const windows: AudioWindow[] = splitIntoWindows({ start: 0, end: features.speechFlags.length }).map((frames) => ({
+    frames,
+  }));
   const listMatches = (): WindowMatch[] => selectReliableMatches(windows.flatMap((window) => window.match ?? []));
 
   for (let passIndex = 0; passIndex < initialModels.length + NARRATOR_PASS_COUNT; passIndex++) {
@@ -52,9 +54,9 @@ export async function findAnchors(
   return { anchors: matches.map((match) => match.anchor), model: trainNarratorModel(features, matches) };
 }
 
-function splitIntoWindows(frameCount: number): AudioWindow[] {
-  const windowCount = Math.max(Math.ceil(frameCount / WINDOW_FRAME_COUNT), MIN_WINDOW_COUNT);
-  return divideRangeEqually({ start: 0, end: frameCount }, windowCount).map((frames) => ({ frames }));
+export function splitIntoWindows(frames: IndexRange): IndexRange[] {
+  const windowCount = Math.max(Math.ceil((frames.end - frames.start) / WINDOW_FRAME_COUNT), MIN_WINDOW_COUNT);
+  return divideRangeEqually(frames, windowCount);
 }
 
 /** Sets `match` on each window that lacks one and is found near the previous match. */
@@ -87,7 +89,7 @@ function selectConfirmedAnchors(matches: readonly WindowMatch[]): Anchor[] {
 }
 
 /** Whether a narrator could read from one anchor to the other without stopping or skipping text. */
-function areContinuous(first: Anchor | undefined, second: Anchor | undefined): boolean {
+export function areContinuous(first: Anchor | undefined, second: Anchor | undefined): boolean {
   if (!first || !second) return false;
   const statesPerFrame = (second.state - first.state) / (second.frameIndex - first.frameIndex);
   return statesPerFrame >= MIN_STATES_PER_FRAME && statesPerFrame <= 1;

@@ -18,14 +18,19 @@ export interface NarrationFile {
   durationSec: number;
 }
 
-/** Returns the features of `files` played one after another. Only two blocks of samples are in memory at a time. */
-export async function readNarration(files: readonly NarrationFile[], signal?: AbortSignal): Promise<Features> {
+/** Returns the frames of each of `files` when they are played one after another. */
+export function listFrameRanges(files: readonly NarrationFile[]): IndexRange[] {
   const countFrames = (fileCount: number): number =>
     Math.floor(calculateSum(files.slice(0, fileCount).map((file) => file.durationSec)) * FRAME_RATE_HZ);
+  return files.map((_, index) => ({ start: countFrames(index), end: countFrames(index + 1) }));
+}
 
-  const features = createFeatures(countFrames(files.length));
+/** Returns the features of `files` played one after another. Only two blocks of samples are in memory at a time. */
+export async function readNarration(files: readonly NarrationFile[], signal?: AbortSignal): Promise<Features> {
+  const frameRanges = listFrameRanges(files);
+  const features = createFeatures(frameRanges.at(-1)?.end ?? 0);
   for (const [index, file] of files.entries()) {
-    const frames = { start: countFrames(index), end: countFrames(index + 1) };
+    const frames = frameRanges[index] ?? { start: 0, end: 0 };
     await decodeAudio(file.path, (pcmStream) => storeFeatures(pcmStream, features, frames), signal);
   }
   return features;

@@ -14,7 +14,15 @@ export interface AudioFile {
   /** True for AAC in an MP4 container, which phones seek in exactly and which needs no encoding. */
   isSeekable: boolean;
   chapterMarks: ChapterMark[];
-  tags: { title?: string; album?: string; artist?: string; discNumber: number; trackNumber?: number };
+  tags: {
+    title?: string;
+    album?: string;
+    artist?: string;
+    discNumber: number;
+    discTotal?: number;
+    trackNumber?: number;
+    trackTotal?: number;
+  };
 }
 
 /** The part of a file that becomes one published file. */
@@ -53,7 +61,9 @@ export function readAudioFile(filePath: string): Promise<AudioFile> {
         album: common.album,
         artist: common.albumArtist ?? common.artist,
         discNumber: common.discNumber ?? 1,
+        discTotal: common.discTotal,
         trackNumber: common.trackNumber,
+        trackTotal: common.trackTotal,
       },
     };
   });

@@ -1,11 +1,12 @@
 import type { SyncMap } from '@/domain/media/timed-text';
 
+import type { AudioFile } from './audio-file';
 import type { NarrationFile } from '../alignment/read-narration';
 
 export interface AudiobookChapter extends NarrationFile {
   name: string;
-  /** The editor's file that it comes from. Absent for the EPUB's own narration. */
-  sourcePath?: string;
+  /** The file that it comes from. */
+  file: AudioFile;
   confidence?: number;
 }
 

@@ -2,10 +2,12 @@ import { MAX_NAME_LENGTH } from '@/domain/admin/admin-inputs';
 import { truncateText } from '@/domain/common/text';
 import { collapseWhitespace } from '@/epub/xml';
 
+import { parseNumberWord, parseRomanNumeral } from '../numerals';
+
 const FILE_NUMBER_PATTERN = /^\d{1,3}([\s.)–-]+|$)/;
 /** Narrower than a file's number, because a title such as "10 Ways to Listen" starts with one of its own. */
 const TITLE_NUMBER_PATTERN = /^(0\d{1,2}([\s.)–-]+|$)|\d{1,3} [–-] )/;
-const GENERIC_STEM_PATTERN = /^(audio|audiobook|audiotrack|book|ch|chapter|narration|part|track|untitled)?$/;
+const GENERIC_STEM_PATTERN = /^(audio|audiobook|audiotrack|book|ch|chapter|disc|intro|narration|part|track|untitled)?$/;
 
 export interface ChapterLabels {
   /** From the file's tags or its chapter mark. */
@@ -26,7 +28,11 @@ function listOwnLabels({ title = '', fileName = '' }: ChapterLabels): string[] {
 
 /** Labels that differ only in their numbers have the same stem. */
 function getStem(label: string): string {
-  return label.replace(/\P{L}/gu, '').toLowerCase();
+  const words = label.match(/\p{L}+/gu) ?? [];
+  return words
+    .filter((word) => (parseRomanNumeral(word) ?? parseNumberWord(word)) === undefined)
+    .join('')
+    .toLowerCase();
 }
 
 /** Names each audio chapter by a descriptive label of its own, or else by the ebook, or else by a generic label. */

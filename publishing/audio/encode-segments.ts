@@ -14,14 +14,18 @@ import { runWithFileContext } from '../sources/read-file';
 
 const MAX_DURATION_DIFFERENCE_SEC = 2;
 
+const AAC_OPTIONS = ['-c:a', 'aac', '-b:a', '64k', '-ac', '1'];
 const OUTPUT_OPTIONS = [
   ['-map', '0:a:0', '-map_chapters', '-1', '-map_metadata', '-1'],
-  ['-c:a', 'aac', '-b:a', '64k', '-ac', '1'],
   // Puts the index first, so that playback starts before the whole file has loaded.
   ['-movflags', '+faststart'],
   // The same input then gives the same bytes, and so the same content version.
   ['-bitexact'],
 ].flat();
+
+function createOutputPath({ temporaryDirectory }: Workspace): string {
+  return path.join(temporaryDirectory, `${randomUUID()}.m4a`);
+}
 
 /** Returns a seekable M4A of the segment: its own file when that already is one, and otherwise a new file. */
 export async function encodeSegment(
@@ -31,16 +35,32 @@ export async function encodeSegment(
   const isWholeFile = durationSec === file.durationSec;
   if (isWholeFile && file.isSeekable) return { path: file.path, durationSec };
 
-  const outputPath = path.join(workspace.temporaryDirectory, `${randomUUID()}.m4a`);
+  const outputPath = createOutputPath(workspace);
   const rangeOptions = isWholeFile ? [] : ['-ss', String(startSec), '-t', String(durationSec)];
   return runWithFileContext(file.path, async () => {
-    await runFfmpeg([...rangeOptions, '-i', `file:${file.path}`, ...OUTPUT_OPTIONS, outputPath], workspace.signal);
+    await runFfmpeg(
+      [...rangeOptions, '-i', `file:${file.path}`, ...AAC_OPTIONS, ...OUTPUT_OPTIONS, outputPath],
+      workspace.signal,
+    );
     const output = await readAudioFile(outputPath);
     if (durationSec - output.durationSec > MAX_DURATION_DIFFERENCE_SEC) {
       throw new Error(`file is damaged: only ${output.durationSec} s of ${durationSec} s can be decoded`);
     }
     return { path: outputPath, durationSec: isWholeFile ? output.durationSec : durationSec };
   });
+}
+
+/** Copies part of an M4A that `encodeSegment` returned, without encoding it again. */
+export async function copySegment(
+  filePath: string,
+  startSec: number,
+  durationSec: number,
+  workspace: Workspace,
+): Promise<NarrationFile> {
+  const outputPath = createOutputPath(workspace);
+  const inputOptions = ['-ss', String(startSec), '-t', String(durationSec), '-i', `file:${filePath}`];
+  await runFfmpeg([...inputOptions, '-c:a', 'copy', ...OUTPUT_OPTIONS, outputPath], workspace.signal);
+  return { path: outputPath, durationSec };
 }
 
 /** Encodes the chapters of an audiobook in parallel, after checking its limits. */

@@ -1,26 +1,130 @@
 import path from 'node:path';
 
+import { calculateSum } from '@/domain/common/math';
+
 import type { AudioFile } from './audio-file';
+import { comparePositions, findDifferingIndex, isSequenceNumber, parsePosition, type Position } from './name-position';
+import { findNumberGaps, type NumberGap } from './number-gaps';
+import { formatNameList } from '../pipeline/details';
 
-function hasNumberedName(file: AudioFile): boolean {
-  return /\d/.test(path.parse(file.path).name);
+/** These numbers count a book's chapters and not its files: a selection skips some, and a file can hold two. */
+const CHAPTER_LABEL_PATTERN = /(?<!\p{L})(ch|chap|chapter)s?(?!\p{L})/iu;
+const STATED_COUNT_PATTERN = /\d ?of ?(\d{1,3})(?!\d)/i;
+
+export interface OrderDoubt {
+  message: string;
+  /** The doubt is settled once an ebook's text is found in each of these. */
+  files: AudioFile[];
 }
 
-function haveDistinctTrackTags(files: readonly AudioFile[]): boolean {
-  const trackKeys = files.flatMap(({ tags }) => (tags.trackNumber ? `${tags.discNumber}/${tags.trackNumber}` : []));
-  return new Set(trackKeys).size === files.length;
+export interface FileOrder {
+  files: AudioFile[];
+  doubts: OrderDoubt[];
 }
 
-function compareTrackTags({ tags: left }: AudioFile, { tags: right }: AudioFile): number {
-  return left.discNumber - right.discNumber || (left.trackNumber ?? 0) - (right.trackNumber ?? 0);
+interface PositionedFile {
+  file: AudioFile;
+  /** Relative to the title's directory. */
+  name: string;
+  position: Position;
 }
 
-/** Keeps `files` in name order when every name has a number, and otherwise orders them by their track tags, if any. */
-export function sortAudioFiles(files: readonly AudioFile[]): readonly AudioFile[] {
-  return files.every(hasNumberedName) || !haveDistinctTrackTags(files) ? files : files.toSorted(compareTrackTags);
+function getStem({ name }: PositionedFile): string {
+  return name.slice(0, -path.extname(name).length);
 }
 
-/** Returns the files whose position is stated by neither their name nor a track tag. */
-export function selectUnnumberedFiles(files: readonly AudioFile[]): AudioFile[] {
-  return files.length === 1 || haveDistinctTrackTags(files) ? [] : files.filter((file) => !hasNumberedName(file));
+function sortByPosition(
+  entries: readonly PositionedFile[],
+  getPosition: (entry: PositionedFile) => Position,
+): PositionedFile[] {
+  return entries
+    .map((entry) => ({ ...entry, position: getPosition(entry) }))
+    .sort((left, right) => comparePositions(left.position, right.position));
+}
+
+/** Returns undefined unless the tags give each file a position of its own. A directory can stand in for a disc tag. */
+function sortByTags(entries: readonly PositionedFile[]): PositionedFile[] | undefined {
+  if (entries.some(({ file }) => file.tags.trackNumber === undefined)) return undefined;
+  return [
+    sortByPosition(entries, ({ file }) => [file.tags.discNumber, file.tags.trackNumber ?? 0]),
+    sortByPosition(entries, ({ file, name }) => [...parsePosition(path.dirname(name)), file.tags.trackNumber ?? 0]),
+  ].find((sorted) => new Set(sorted.map(({ position }) => position.join())).size === entries.length);
+}
+
+/** Returns those of two neighbours whose position does not say which comes first. */
+function selectAmbiguous(first: PositionedFile, second: PositionedFile): PositionedFile[] {
+  const depth = findDifferingIndex(first.position, second.position);
+  const unnumbered = [first, second].filter(({ position }) => position[depth] === undefined);
+  if (unnumbered.length !== 1) return unnumbered;
+
+  const isBesideMatter = depth === 0 && !isSequenceNumber(first.position[0] ?? second.position[0]);
+  const isContinuation = depth > 0 && getStem(second).startsWith(getStem(first));
+  return isBesideMatter || isContinuation ? [] : unnumbered;
+}
+
+function findAmbiguityDoubts(sorted: readonly PositionedFile[]): OrderDoubt[] {
+  const ambiguous = [
+    ...new Set(sorted.slice(1).flatMap((entry, index) => selectAmbiguous(sorted[index] ?? entry, entry))),
+  ];
+  if (ambiguous.length === 0) return [];
+  const names = formatNameList(ambiguous.map(({ name }) => name));
+  return [
+    { message: `The names and tags do not say where these play: ${names}.`, files: ambiguous.map(({ file }) => file) },
+  ];
+}
+
+function describeGaps(gaps: readonly NumberGap[], sorted: readonly PositionedFile[]): string {
+  const descriptions = gaps.map(({ firstNumber, lastNumber, nextIndex }) => {
+    const numbers = firstNumber === lastNumber ? firstNumber : `${firstNumber} to ${lastNumber}`;
+    return `${numbers} (before "${sorted[nextIndex]?.name}")`;
+  });
+  return `The numbers of the audio files skip ${formatNameList(descriptions)}.`;
+}
+
+/** Numbers that skip more than they count, such as 10, 20, 30 or dates, are not a count of the files. */
+function isFileMissing(gaps: readonly NumberGap[], sorted: readonly PositionedFile[]): boolean {
+  const skippedCount = calculateSum(gaps.map(({ firstNumber, lastNumber }) => lastNumber - firstNumber + 1));
+  const isFileCount = gaps.some(({ nextIndex }) => !CHAPTER_LABEL_PATTERN.test(sorted[nextIndex]?.name ?? ''));
+  return isFileCount && skippedCount <= sorted.length;
+}
+
+/** Finds a missing last file or disc from "3 of 4" in a name or a tag. */
+function findCountDoubts(files: readonly AudioFile[]): OrderDoubt[] {
+  const discCount = new Set(files.map((file) => `${file.tags.discNumber} ${path.dirname(file.path)}`)).size;
+  const statedDiscCount = Math.max(...files.map(({ tags }) => tags.discTotal ?? 0));
+  const statedFileCount = Math.max(
+    ...files.flatMap((file) => [
+      file.tags.trackTotal ?? 0,
+      Number(STATED_COUNT_PATTERN.exec(path.basename(file.path))?.[1] ?? 0),
+    ]),
+  );
+  const shortfalls = [
+    ...(statedFileCount > files.length ? [`${files.length} of ${statedFileCount} audio files`] : []),
+    ...(statedDiscCount > discCount ? [`${discCount} of ${statedDiscCount} discs`] : []),
+  ];
+  return shortfalls.map((shortfall) => ({ message: `By the names or tags, there are only ${shortfall}.`, files: [] }));
+}
+
+function findEntryGaps(sorted: readonly PositionedFile[]): NumberGap[] {
+  return findNumberGaps(sorted.map(({ position }) => position));
+}
+
+/** Orders `files` by their disc and track tags, or else by their names. Throws when their numbers show one is missing. */
+export function orderAudioFiles(files: readonly AudioFile[], directory: string): FileOrder {
+  const entries = files.map((file) => ({ file, name: path.relative(directory, file.path), position: [] }));
+  const sortedByName = sortByPosition(entries, (entry) => getStem(entry).split(path.sep).flatMap(parsePosition));
+  const sorted = sortByTags(entries) ?? sortedByName;
+  const doubts = [...findAmbiguityDoubts(sorted), ...findCountDoubts(files)];
+
+  const gaps = findEntryGaps(sorted);
+  if (gaps.length > 0) {
+    const message = describeGaps(gaps, sorted);
+    // An editor who removes a track on purpose renumbers the files and not their tags.
+    const isRenumbered = findEntryGaps(sortedByName).length === 0 && findAmbiguityDoubts(sortedByName).length === 0;
+    if (!isRenumbered && isFileMissing(gaps, sorted)) {
+      throw new Error(`${message} Add what is missing, or number the files without a gap.`);
+    }
+    doubts.push({ message, files: [] });
+  }
+  return { files: sorted.map(({ file }) => file), doubts };
 }

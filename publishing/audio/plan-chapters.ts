@@ -3,36 +3,31 @@ import path from 'node:path';
 import pMap from 'p-map';
 
 import { type AudioFile, type AudioSegment, createSegment, readAudioFile } from './audio-file';
+import { readChapterMarks } from './chapter-marks';
 import type { ChapterLabels } from './chapter-names';
 import { assertNoDuplicateFiles } from './duplicate-files';
-import { sortAudioFiles } from './file-order';
-import { type ChapterMark, readNeroChapters } from './nero-chapters';
+import { orderAudioFiles, type OrderDoubt } from './file-order';
+import { removePositionWords } from './name-position';
+import type { ChapterMark } from './nero-chapters';
+import { formatNameList } from '../pipeline/details';
 import { filterFiles } from '../sources/file-names';
-import { runWithFileContext } from '../sources/read-file';
 
 const READ_CONCURRENCY = 8;
 const MIN_CHAPTER_DURATION_SEC = 0.5;
 
 export type PlannedChapter = AudioSegment & ChapterLabels;
 
-function sortMarks(marks: readonly ChapterMark[]): ChapterMark[] {
-  return [...marks].sort((left, right) => left.startSec - right.startSec);
+export interface ChapterPlan {
+  chapters: PlannedChapter[];
+  doubts: OrderDoubt[];
+  /** True when the editor gave the order, which an ebook's text then does not change. */
+  isOrderExplicit: boolean;
 }
 
-/**
- * An M4B has its chapters in a track, in a Nero list of at most 255, or in both. A track can only run forwards, so when
- * the chapters were written out of order its times are wrong and only the list is right.
- */
-async function readChapterMarks(file: AudioFile): Promise<ChapterMark[]> {
-  const neroMarks = await runWithFileContext(file.path, () => readNeroChapters(file.path));
-  const isOutOfOrder = sortMarks(neroMarks).some((mark, index) => mark !== neroMarks[index]);
-  return sortMarks(isOutOfOrder ? neroMarks : file.chapterMarks).filter((mark) => mark.startSec < file.durationSec);
-}
-
-async function planFileChapters(file: AudioFile): Promise<PlannedChapter[]> {
-  const marks = await readChapterMarks(file);
+function planFileChapters(file: AudioFile, marks: readonly ChapterMark[]): PlannedChapter[] {
   if (marks.length <= 1) {
-    return [{ ...createSegment(file), title: file.tags.title, fileName: path.parse(file.path).name }];
+    const title = marks[0]?.title || file.tags.title;
+    return [{ ...createSegment(file), title, fileName: path.parse(file.path).name }];
   }
 
   // Each chapter runs to the start of the next, so no audio is lost in a gap.
@@ -44,15 +39,38 @@ async function planFileChapters(file: AudioFile): Promise<PlannedChapter[]> {
     .filter((chapter) => chapter.durationSec >= MIN_CHAPTER_DURATION_SEC);
 }
 
-/** Divides audio files, given in name order, into chapters: at their chapter marks, or else one per file. */
-export async function planChapters(filePaths: readonly string[], isOrdered: boolean): Promise<PlannedChapter[]> {
-  const [m4bPath] = filterFiles(filePaths, 'm4b');
-  if (m4bPath && filePaths.length > 1) {
-    throw new Error(`${path.basename(m4bPath)}: an M4B is a whole book, so it must be the directory's only audio file`);
-  }
-  const files = await pMap(filePaths, readAudioFile, { concurrency: READ_CONCURRENCY });
-  assertNoDuplicateFiles(files);
-  return (
-    await pMap(isOrdered ? files : sortAudioFiles(files), planFileChapters, { concurrency: READ_CONCURRENCY })
-  ).flat();
+/** An M4B beside other audio is usually the same recording twice. */
+function assertSingleEdition(filePaths: readonly string[]): void {
+  const m4bPaths = filterFiles(filePaths, 'm4b');
+  if (!m4bPaths[0] || m4bPaths.length === filePaths.length) return;
+  throw new Error(`${path.basename(m4bPaths[0])}: keep either the M4B files or the other audio files`);
+}
+
+function findAlbumDoubts(files: AudioFile[]): OrderDoubt[] {
+  const albums = files.flatMap(({ tags }) => tags.album ?? []);
+  const albumByStem = new Map(albums.map((album) => [removePositionWords(album), album]));
+  if (albumByStem.size <= 1) return [];
+  return [
+    { message: `The audio files' tags name different books: ${formatNameList([...albumByStem.values()])}.`, files },
+  ];
+}
+
+/** Orders the audio files of `directory` and divides them into chapters: at their chapter marks, or else one per file. */
+export async function planChapters(
+  filePaths: readonly string[],
+  directory: string,
+  isOrderExplicit: boolean,
+): Promise<ChapterPlan> {
+  assertSingleEdition(filePaths);
+  const givenFiles = await pMap(filePaths, readAudioFile, { concurrency: READ_CONCURRENCY });
+  assertNoDuplicateFiles(givenFiles);
+  const { files, doubts } = isOrderExplicit
+    ? { files: givenFiles, doubts: [] }
+    : orderAudioFiles(givenFiles, directory);
+  const markLists = await readChapterMarks(files);
+  return {
+    chapters: files.flatMap((file, index) => planFileChapters(file, markLists[index] ?? [])),
+    doubts: [...doubts, ...findAlbumDoubts(files)],
+    isOrderExplicit,
+  };
 }

@@ -4,8 +4,14 @@ import { truncateText } from '@/domain/common/text';
 
 const MAX_NAME_LIST_LENGTH = 200;
 
+/** Unlike `formatDuration`, which is for estimates, this does not round a few seconds up to a minute. */
+export function formatAudioDuration(durationSec: number): string {
+  const roundedSec = Math.round(durationSec);
+  return roundedSec < 60 ? `${roundedSec} s` : formatDuration(durationSec);
+}
+
 export function describeNarration(parts: readonly { durationSec: number }[], noun: string): string {
-  return `${formatCount(parts.length, noun)}, ${formatDuration(calculateTotalDurationSec(parts))}`;
+  return `${formatCount(parts.length, noun)}, ${formatAudioDuration(calculateTotalDurationSec(parts))}`;
 }
 
 export function describeAlignment(name: string, alignment: { confidence: number; isApproximate: boolean }): string {
@@ -13,8 +19,12 @@ export function describeAlignment(name: string, alignment: { confidence: number;
   return `${confidence} confidence: ${name}${alignment.isApproximate ? ' (approximate)' : ''}`;
 }
 
+export function formatNameList(names: readonly string[]): string {
+  return truncateText(names.join('; '), MAX_NAME_LIST_LENGTH);
+}
+
 /** Returns a line such as "2 files not used: a.pdf; b.doc", or no line when `names` is empty. */
 export function describeNames(names: readonly string[], noun: string, state: string): string[] {
   if (names.length === 0) return [];
-  return [`${formatCount(names.length, noun)} ${state}: ${truncateText(names.join('; '), MAX_NAME_LIST_LENGTH)}`];
+  return [`${formatCount(names.length, noun)} ${state}: ${formatNameList(names)}`];
 }

@@ -11,7 +11,7 @@ import { getPathKey } from '@/epub/archive';
 import { describeAlignment, describeNarration } from './details';
 import { prepareItemGuide } from './prepare-guide';
 import { prepareTranscript } from './prepare-transcript';
-import { createItemId, prepareRequest, type PrepareOptions, type Publication } from './publication';
+import { createItemId, prepareItemRequest, type PrepareOptions, type Publication } from './publication';
 import { type Destination, getExtension, type Workspace } from './workspace';
 import { createSegment, readAudioFile } from '../audio/audio-file';
 import { encodeSegment } from '../audio/encode-segments';
@@ -20,7 +20,7 @@ import type { Source } from '../sources/find-sources';
 import { type AttachmentYaml, courseYamlSchema, type LessonYaml } from '../sources/metadata-schemas';
 import { readBoundedFile, runWithFileContext } from '../sources/read-file';
 import { convertSlide } from '../sources/read-image';
-import { readYamlFile, TEXT_SCALARS } from '../sources/read-yaml';
+import { readYamlFile } from '../sources/read-yaml';
 
 const MAX_ATTACHMENT_BYTES = 50_000_000;
 
@@ -30,6 +30,7 @@ interface CourseContext {
   workspace: Workspace;
   /** Collects lines for the summary. */
   details: string[];
+  doubts: string[];
   /** Collects each lesson's transcript, in course order. */
   transcripts: Transcript[];
 }
@@ -69,6 +70,7 @@ async function prepareLesson(context: CourseContext, lesson: LessonYaml): Promis
   );
   context.transcripts.push(transcript);
   if (alignment) details.push(describeAlignment(lesson.name, alignment));
+  if (alignment?.isApproximate) context.doubts.push(`The narration of "${lesson.name}" differs from its transcript.`);
 
   const destination: Destination = { itemId, format: 'course' };
   return {
@@ -88,9 +90,9 @@ export async function prepareCourse(
   { sourceHash }: PrepareOptions,
 ): Promise<Publication> {
   const yamlPath = getSingleFile(source.filePaths, 'courseYaml');
-  const { id: declaredId, ...fields } = await readYamlFile(yamlPath, courseYamlSchema, TEXT_SCALARS);
+  const { id: declaredId, ...fields } = await readYamlFile(yamlPath, courseYamlSchema);
   const itemId = declaredId ?? createItemId(fields.name, fields.authors);
-  const context: CourseContext = { itemId, source, workspace, details: [], transcripts: [] };
+  const context: CourseContext = { itemId, source, workspace, details: [], doubts: [], transcripts: [] };
 
   const coverPath = findSingleFile(source.filePaths, 'cover');
   const coverKey = coverPath && (await workspace.addSourceImage(coverPath));
@@ -117,8 +119,8 @@ export async function prepareCourse(
   return {
     id: itemId,
     name: fields.name,
-    content: { hasCover: coverKey !== undefined, ebookChapterNames: [], audioChapters: [], doubts: [] },
+    content: { hasCover: coverKey !== undefined, ebookChapterNames: [], audioChapters: [], doubts: context.doubts },
     details: [`course: ${describeNarration(allLessons, 'lesson')}`, ...context.details, ...guide.details],
-    submitRequest: prepareRequest(publishCourseEndpoint, { params: { itemId }, body }),
+    submitRequest: prepareItemRequest(publishCourseEndpoint, { params: { itemId }, body }),
   };
 }

@@ -14,7 +14,7 @@ import { prepareRequest, type Publication } from './publication';
 import { filterFiles, findSingleFile, getSingleFile } from '../sources/file-names';
 import type { Source } from '../sources/find-sources';
 import { readTextFile, runWithFileContext } from '../sources/read-file';
-import { readYamlFile, TEXT_SCALARS } from '../sources/read-yaml';
+import { readYamlFile } from '../sources/read-yaml';
 
 interface PreparedGuide {
   guideFile?: string;
@@ -52,7 +52,7 @@ export async function prepareItemGuide(
 
 async function readDeclaredItemId(filePaths: readonly string[]): Promise<string | undefined> {
   const [yamlPath] = filterFiles(filePaths, 'titleYaml', 'courseYaml');
-  return yamlPath && (await readYamlFile(yamlPath, z.object({ id: slugSchema.optional() }), TEXT_SCALARS)).id;
+  return yamlPath && (await readYamlFile(yamlPath, z.object({ id: slugSchema.optional() }))).id;
 }
 
 /** Prepares a guide without its item's files. Only the server has the text to find its quotations in. */

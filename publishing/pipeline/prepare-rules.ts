@@ -7,7 +7,7 @@ import type { Source } from '../sources/find-sources';
 import { readYamlFile } from '../sources/read-yaml';
 
 export async function prepareRules(source: Source): Promise<Publication> {
-  const body = await readYamlFile(source.path, pathwayRulesSchema);
+  const body = await readYamlFile(source.path, pathwayRulesSchema, { schema: 'core' });
   return {
     id: 'pathway-rules',
     name: 'Pathway rules',

@@ -3,10 +3,10 @@ import { storefrontDefinitionSchema } from '@/domain/storefront/storefront-defin
 
 import { prepareRequest, type Publication } from './publication';
 import type { Source } from '../sources/find-sources';
-import { readYamlFile, TEXT_SCALARS } from '../sources/read-yaml';
+import { readYamlFile } from '../sources/read-yaml';
 
 export async function prepareStorefront(source: Source): Promise<Publication> {
-  const body = await readYamlFile(source.path, storefrontDefinitionSchema, TEXT_SCALARS);
+  const body = await readYamlFile(source.path, storefrontDefinitionSchema);
   return {
     id: 'storefront',
     name: 'Storefront',

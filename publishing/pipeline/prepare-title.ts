@@ -13,20 +13,19 @@ import { type Book, readEpub } from '@/epub/read-epub';
 import { describeAlignment, describeNames, describeNarration } from './details';
 import { prepareItemGuide } from './prepare-guide';
 import { prepareTranscript } from './prepare-transcript';
-import { createItemId, prepareRequest, type PrepareOptions, type Publication } from './publication';
+import { createItemId, prepareItemRequest, type PrepareOptions, type Publication } from './publication';
 import { applyAudioOrder, classifyTitleFiles, getRelativePath } from './title-files';
 import type { Destination, Workspace } from './workspace';
 import { readEmbeddedCover } from '../audio/audio-file';
 import type { Audiobook } from '../audio/audiobook';
-import { selectUnnumberedFiles } from '../audio/file-order';
 import { createOverlayAudiobook } from '../audio/overlay-audiobook';
-import { planChapters, type PlannedChapter } from '../audio/plan-chapters';
+import { type ChapterPlan, planChapters } from '../audio/plan-chapters';
 import { createRecordedAudiobook } from '../audio/recorded-audiobook';
 import type { Source } from '../sources/find-sources';
 import { titleYamlSchema } from '../sources/metadata-schemas';
 import { readBoundedFile, runWithFileContext } from '../sources/read-file';
 import { assertDecodableImage } from '../sources/read-image';
-import { readYamlFile, TEXT_SCALARS } from '../sources/read-yaml';
+import { readYamlFile } from '../sources/read-yaml';
 
 interface PreparedEbook {
   book: Book;
@@ -49,11 +48,11 @@ function prepareEbook(epubPath: string, hasSeparateCover: boolean, workspace: Wo
 
 /** Audio files take precedence over the EPUB's own narration. */
 async function prepareAudiobook(
-  plannedChapters: readonly PlannedChapter[],
+  plan: ChapterPlan,
   book: Book | undefined,
   workspace: Workspace,
 ): Promise<Audiobook | undefined> {
-  if (plannedChapters.length > 0) return createRecordedAudiobook(plannedChapters, book, workspace);
+  if (plan.chapters.length > 0) return createRecordedAudiobook(plan, book, workspace);
   return book?.overlayChapters.length ? createOverlayAudiobook(book, workspace) : undefined;
 }
 
@@ -74,28 +73,19 @@ async function prepareTitleTranscript(
   transcriptPath: string | undefined,
   audioFiles: Audiobook['chapters'],
   workspace: Workspace,
-): Promise<{ transcript: Transcript; transcriptKey?: string; details: string[] }> {
-  if (!transcriptPath) return { transcript: [], details: [] };
+): Promise<{ transcript: Transcript; transcriptKey?: string; doubts: string[]; details: string[] }> {
+  if (!transcriptPath) return { transcript: [], doubts: [], details: [] };
   workspace.reportProgress({ step: 'aligning', message: 'reading the transcript' });
   const { transcript, alignment } = await prepareTranscript(transcriptPath, audioFiles, workspace.signal);
   const details = [`transcript: ${formatCount(transcript.length, 'sentence')}`];
   if (alignment) details.push(describeAlignment('transcript', alignment));
-  return { transcript, transcriptKey: await workspace.addJson('source', transcript), details };
+  const doubts = alignment?.isApproximate ? ['The narration differs from the transcript.'] : [];
+  return { transcript, transcriptKey: await workspace.addJson('source', transcript), doubts, details };
 }
 
 async function addAudioCover(audioPath: string | undefined, workspace: Workspace): Promise<string | undefined> {
   const image = audioPath && (await readEmbeddedCover(audioPath));
   return image ? workspace.addBlob('source', image, 'image') : undefined;
-}
-
-function describeFiles(plannedChapters: readonly PlannedChapter[], unusedPaths: readonly string[]): string[] {
-  const audioFiles = [...new Set(plannedChapters.map((chapter) => chapter.file))];
-  const unnumberedNames = selectUnnumberedFiles(audioFiles).map((file) => path.basename(file.path));
-  const unusedNames = unusedPaths.map((filePath) => path.basename(filePath));
-  return [
-    ...describeNames(unnumberedNames, 'audio file', 'without a number, in alphabetical order'),
-    ...describeNames(unusedNames, 'file', 'not used'),
-  ];
 }
 
 function describeTitle(book: Book | undefined, audiobook: Audiobook | undefined): string[] {
@@ -120,22 +110,20 @@ export async function prepareTitle(
 ): Promise<Publication> {
   const { filePaths } = source;
   const { yamlPath, coverPath, epubPath, audioPaths, transcriptPath, unusedPaths } = classifyTitleFiles(filePaths);
-  const { id: declaredId, ...fields } = yamlPath ? await readYamlFile(yamlPath, titleYamlSchema, TEXT_SCALARS) : {};
+  const { id: declaredId, ...fields } = yamlPath ? await readYamlFile(yamlPath, titleYamlSchema) : {};
   let coverKey = coverPath && (await workspace.addSourceImage(coverPath));
   const { book, epubKey } = epubPath ? await prepareEbook(epubPath, coverPath !== undefined, workspace) : {};
-  const plannedChapters = await planChapters(
-    audioOrder ? applyAudioOrder(source, audioPaths, audioOrder) : audioPaths,
-    audioOrder !== undefined,
-  );
+  const orderedPaths = audioOrder ? applyAudioOrder(source, audioPaths, audioOrder) : audioPaths;
+  const plan = await planChapters(orderedPaths, source.path, audioOrder !== undefined);
   if (!coverKey && !book?.coverPath) coverKey = await addAudioCover(audioPaths[0], workspace);
 
-  const { album, title, artist } = plannedChapters[0]?.file.tags ?? {};
+  const { album, title, artist } = plan.chapters[0]?.file.tags ?? {};
   const name = fields.name ?? book?.metadata.name ?? album ?? (audioPaths.length === 1 ? title : undefined);
   const authors = fields.authors ?? book?.metadata.authors ?? (artist ? [artist] : undefined);
   if (!name || !authors) throw new Error(`the files do not state "${name ? 'authors' : 'name'}"; add it to title.yaml`);
 
   const itemId = declaredId ?? createItemId(name, authors);
-  const audiobook = await prepareAudiobook(plannedChapters, book, workspace);
+  const audiobook = await prepareAudiobook(plan, book, workspace);
   const audioFields = audiobook && (await addAudioUploads(itemId, audiobook, workspace));
   const audioFiles = audiobook?.chapters ?? [];
   const { transcript, transcriptKey, ...transcriptSummary } = await prepareTitleTranscript(
@@ -154,21 +142,25 @@ export async function prepareTitle(
     content: {
       hasCover: Boolean(coverKey ?? book?.coverPath),
       ebookChapterNames: book?.structure.chapters.map((chapter) => chapter.name) ?? [],
-      audioChapters: audioFiles.map(({ name, durationSec, sourcePath, confidence }) => ({
+      audioChapters: audioFiles.map(({ name, durationSec, file, confidence }) => ({
         name,
         durationSec,
-        sourceFile: sourcePath ? getRelativePath(source, sourcePath) : null,
+        sourceFile: audioPaths.includes(file.path) ? getRelativePath(source, file.path) : null,
         confidence: confidence ?? null,
       })),
-      doubts: audiobook?.doubts ?? [],
+      doubts: [...(audiobook?.doubts ?? []), ...transcriptSummary.doubts],
     },
     details: [
       ...describeTitle(book, audiobook),
       ...(fields.topics ? [] : describeSubjects(book)),
       ...transcriptSummary.details,
       ...guideSummary.details,
-      ...describeFiles(plannedChapters, unusedPaths),
+      ...describeNames(
+        unusedPaths.map((filePath) => path.basename(filePath)),
+        'file',
+        'not used',
+      ),
     ],
-    submitRequest: prepareRequest(publishTitleEndpoint, { params: { itemId }, body }),
+    submitRequest: prepareItemRequest(publishTitleEndpoint, { params: { itemId }, body }),
   };
 }

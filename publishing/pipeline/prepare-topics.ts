@@ -3,10 +3,10 @@ import { publishTopicListEndpoint, topicListSchema } from '@/domain/topic/topic-
 
 import { prepareRequest, type Publication } from './publication';
 import type { Source } from '../sources/find-sources';
-import { readYamlFile, TEXT_SCALARS } from '../sources/read-yaml';
+import { readYamlFile } from '../sources/read-yaml';
 
 export async function prepareTopics(source: Source): Promise<Publication> {
-  const body = await readYamlFile(source.path, topicListSchema, TEXT_SCALARS);
+  const body = await readYamlFile(source.path, topicListSchema);
   return {
     id: 'topics',
     name: 'Topics',

@@ -1,5 +1,11 @@
-import type { ItemResult, PublishOutcome } from '@/domain/admin/admin-endpoints';
+import type {
+  ItemResult,
+  publishCourseEndpoint,
+  PublishOutcome,
+  publishTitleEndpoint,
+} from '@/domain/admin/admin-endpoints';
 import { createSlug } from '@/domain/admin/admin-ids';
+import type { ItemStatus } from '@/domain/admin/item-status';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
 import { formatValidationError } from '@/domain/common/validation';
 
@@ -34,6 +40,11 @@ export interface ItemContent {
   doubts: string[];
 }
 
+export interface ItemSummary extends ItemContent {
+  /** In a dry run, the status that a new item would get. */
+  status: ItemStatus;
+}
+
 /** An item whose files are checked and converted, and whose uploads are in its workspace. */
 export interface Publication {
   id: string;
@@ -44,8 +55,8 @@ export interface Publication {
   details: string[];
   /** Further lines for a dry run, on what only the server can check. */
   dryRunDetails?: string[];
-  /** Makes the item visible to members, once its files are uploaded. */
-  submitRequest(client: AdminClient): Promise<SubmitResult>;
+  /** Stores the item, once its files are uploaded. `isDraft` applies to a title and a course. */
+  submitRequest(client: AdminClient, isDraft?: true): Promise<SubmitResult>;
 }
 
 /** The author is part of the ID because different books share names such as "Essays". */
@@ -53,12 +64,25 @@ export function createItemId(name: string, authors: readonly string[]): string {
   return `${createSlug(name, 54)}-${createSlug(authors[0] ?? '', 25)}`;
 }
 
+function assertValidRequest(endpoint: Endpoint, input: unknown): void {
+  const { error } = endpoint.request.safeParse(input);
+  if (error) throw new Error(formatValidationError(error));
+}
+
+/** As `prepareRequest`, for a title or a course, which can be sent as a draft. */
+export function prepareItemRequest<E extends typeof publishTitleEndpoint | typeof publishCourseEndpoint>(
+  endpoint: E,
+  input: EndpointInput<E> & { body: object },
+): Publication['submitRequest'] {
+  assertValidRequest(endpoint, input);
+  return (client, isDraft) => client.sendRequest(endpoint, { ...input, body: { ...input.body, isDraft } });
+}
+
 /** Validates a request now, so that a dry run reports what the server would refuse, and returns its sender. */
 export function prepareRequest<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
 ): (client: AdminClient) => Promise<EndpointResponse<E>> {
-  const { error } = endpoint.request.safeParse(input);
-  if (error) throw new Error(formatValidationError(error));
+  assertValidRequest(endpoint, input);
   return (client) => client.sendRequest(endpoint, input);
 }

@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { findPublicationEndpoint, type PublishOutcome } from '@/domain/admin/admin-endpoints';
+import { getItemStatus } from '@/domain/admin/item-status';
+import { ApiError } from '@/domain/api/api-error';
 import { getErrorMessage } from '@/domain/common/error-message';
 
 import { prepareAuthor } from './prepare-author';
@@ -13,7 +15,8 @@ import { prepareRules } from './prepare-rules';
 import { prepareStorefront } from './prepare-storefront';
 import { prepareTitle } from './prepare-title';
 import { prepareTopics } from './prepare-topics';
-import type { ItemContent, Publication, SubmitResult } from './publication';
+import type { ItemSummary, Publication, SubmitResult } from './publication';
+import { findStoredStatus, getStoredSummary } from './stored-item';
 import { hashBlob, Workspace } from './workspace';
 import type { AdminClient } from '../admin-client';
 import type { PublishProgress } from '../progress';
@@ -35,6 +38,8 @@ export interface PublishOptions {
   client: AdminClient | null;
   /** Whether to process files that are unchanged since they were published. */
   isForced?: boolean;
+  /** Whether new titles and courses become drafts. One that members have seen is then refused. */
+  isDraft?: boolean;
   /** The `sourceFile` of each audio file of a title, in playing order. It replaces the order that the files imply. */
   audioOrder?: readonly string[];
   /** Stops ffmpeg, alignment and uploads. `publishSources` then rejects with its reason. */
@@ -46,7 +51,7 @@ export interface PublishOptions {
 interface SuccessResult extends Pick<Publication, 'id' | 'name' | 'details'> {
   outcome: PublishOutcome | 'valid';
   /** Present for a title and a course. */
-  item?: ItemContent;
+  item?: ItemSummary;
 }
 
 export type SourceResult = { source: Source } & (SuccessResult | { outcome: 'failed'; message: string });
@@ -76,14 +81,37 @@ function reserveItemId({ sourceByItemId }: PublishRun, source: Source, id: strin
   sourceByItemId.set(id, source);
 }
 
-function describeListing(item: SubmitResult['item']): string[] {
-  return item?.isListed === false ? ['still unlisted'] : [];
+async function findUnchangedResult(
+  { client, isForced }: PublishRun,
+  sourceHash: string,
+): Promise<SuccessResult | null> {
+  if (!client || isForced) return null;
+  const { item } = await client.sendRequest(findPublicationEndpoint, { params: { sourceHash } });
+  if (!item) return null;
+  return {
+    outcome: 'unchanged',
+    id: item.id,
+    name: item.name,
+    details: [],
+    item: await getStoredSummary(client, item.id),
+  };
 }
 
-async function findUnchangedResult(run: PublishRun, sourceHash: string): Promise<SuccessResult | null> {
-  if (!run.client || run.isForced) return null;
-  const { item } = await run.client.sendRequest(findPublicationEndpoint, { params: { sourceHash } });
-  return item && { outcome: 'unchanged', id: item.id, name: item.name, details: describeListing(item) };
+/** Sends a doubtful version as a draft, which the server refuses for a released item, unless the editor has unlisted it. */
+async function submitPublication(
+  run: PublishRun,
+  client: AdminClient,
+  publication: Publication,
+): Promise<SubmitResult> {
+  const doubts = publication.content?.doubts ?? [];
+  const isHeldBack = doubts.length > 0 && (await findStoredStatus(client, publication.id)) !== 'unlisted';
+  try {
+    return await publication.submitRequest(client, run.isDraft || isHeldBack || undefined);
+  } catch (cause) {
+    if (!isHeldBack || !(cause instanceof ApiError) || cause.code !== 'already_released') throw cause;
+    const fix = 'The listed version was kept. Correct the files, or unlist it first if they are right.';
+    throw new Error([...doubts, fix].join('\n'), { cause });
+  }
 }
 
 async function publishSource(run: PublishRun, source: Source, workspace: Workspace): Promise<SuccessResult> {
@@ -96,20 +124,29 @@ async function publishSource(run: PublishRun, source: Source, workspace: Workspa
   }
 
   const publication = await PREPARE_BY_KIND[source.kind](source, workspace, { sourceHash, audioOrder: run.audioOrder });
-  const { id, name, content, details, dryRunDetails = [], submitRequest } = publication;
+  const { id, name, content, details, dryRunDetails = [] } = publication;
   reserveItemId(run, source, id);
-  if (!run.client) return { outcome: 'valid', id, name, item: content, details: [...details, ...dryRunDetails] };
+  if (!run.client) {
+    const status = run.isDraft || content?.doubts.length ? 'draft' : 'listed';
+    return {
+      outcome: 'valid',
+      id,
+      name,
+      item: content && { ...content, status },
+      details: [...details, ...dryRunDetails],
+    };
+  }
 
   await run.client.uploadFiles(workspace.blobByFileKey, workspace.reportProgress, run.signal);
   run.signal?.throwIfAborted();
   workspace.reportProgress({ step: 'indexing', message: 'publishing' });
-  const { outcome, item, notices = [] } = await submitRequest(run.client);
+  const { outcome, item, notices = [] } = await submitPublication(run, run.client, publication);
   return {
     outcome,
     id,
     name: item?.name ?? name,
-    item: content,
-    details: [...details, ...notices, ...describeListing(item)],
+    item: content && item && { ...content, status: getItemStatus(item) },
+    details: [...details, ...notices],
   };
 }
 
@@ -118,6 +155,7 @@ export async function publishSources(sources: readonly Source[], options: Publis
   const run: PublishRun = { ...options, sourceByItemId: new Map() };
   const results: SourceResult[] = [];
   for (const [index, source] of sources.entries()) {
+    options.signal?.throwIfAborted();
     const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'cairnway-publish-'));
     const workspace = new Workspace(
       temporaryDirectory,

@@ -3,12 +3,13 @@ import path from 'node:path';
 
 import { type FileType, filterFiles, hasFileType } from './file-names';
 import { listDirectory, listFilesRecursively } from './list-directory';
+import { parsePosition } from '../audio/name-position';
 
 /** In publishing order: items name their topics and authors, and guides, rules and the storefront name items. */
 const SOURCE_KINDS = ['topics', 'author', 'title', 'course', 'guide', 'rules', 'storefront'] as const;
 
-const AUDIO_DIRECTORY_PATTERN =
-  /^((audio(book)?|mp3)([ _-]?files)?|chapters|mp3s|narration|tracks|(cd|dis[ck]|part)[ _-]*\d+\b.*)$/i;
+const AUDIO_DIRECTORY_PATTERN = /^((audio(book)?|mp3)([ _-]?files)?|chapters|mp3s|narration|tracks)$/i;
+const DISC_LABEL_PATTERN = /(?<![a-z])(cd|dis[ck]|part)(?:[ _.-]*\d+|[ _.-]+[a-z]+)/i;
 
 /** The files of one topic list, author, title, course, study guide, rule set or storefront. */
 export interface Source {
@@ -33,12 +34,24 @@ function createGuideSource(guidePath: string, siblingPaths: readonly string[]): 
   };
 }
 
-/** Lists the files of a directory such as "Audio" or "Disc 2", which belongs to the title above it. */
-async function listAudioDirectory(directory: string): Promise<string[]> {
-  if (!AUDIO_DIRECTORY_PATTERN.test(path.basename(directory))) return [];
+/** True for "Audio", "South CD2", "Part One", and a name that starts with that of an EPUB among `siblingPaths`. */
+function isAudioDirectory(directory: string, siblingPaths: readonly string[]): boolean {
+  const name = path.basename(directory);
+  const epubNames = filterFiles(siblingPaths, 'epub').map((epubPath) => path.parse(epubPath).name);
+  return (
+    AUDIO_DIRECTORY_PATTERN.test(name) ||
+    parsePosition(DISC_LABEL_PATTERN.exec(name)?.[0] ?? '').length > 0 ||
+    (epubNames.length === 1 && name.toLowerCase().startsWith(String(epubNames[0]).toLowerCase()))
+  );
+}
+
+/** Lists the audio files of a directory that belongs to the title above it, and none for any other directory. */
+async function listAudioDirectory(directory: string, siblingPaths: readonly string[] = []): Promise<string[]> {
+  if (!isAudioDirectory(directory, siblingPaths)) return [];
   const { filePaths, directoryPaths } = await listDirectory(directory);
   if (filterFiles(filePaths, 'epub', 'titleYaml', 'courseYaml').length > 0) return [];
-  return [filterFiles(filePaths, 'audio'), ...(await Promise.all(directoryPaths.map(listAudioDirectory)))].flat();
+  const childPaths = await Promise.all(directoryPaths.map((child) => listAudioDirectory(child)));
+  return [filterFiles(filePaths, 'audio'), ...childPaths].flat();
 }
 
 async function findDirectorySources(directory: string): Promise<Source[]> {
@@ -60,7 +73,7 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
     return [...sources, { kind, path: directory, filePaths: itemFilePaths }];
   }
 
-  const audioPathsByChild = await Promise.all(directoryPaths.map(listAudioDirectory));
+  const audioPathsByChild = await Promise.all(directoryPaths.map((child) => listAudioDirectory(child, filePaths)));
   const titleFilePaths = [...filePaths, ...audioPathsByChild.flat()];
   const epubPaths = filterFiles(titleFilePaths, 'epub');
   const isTitleDirectory =

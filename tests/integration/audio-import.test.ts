@@ -1,5 +1,6 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parseBuffer } from 'music-metadata';
@@ -116,3 +117,57 @@ test("the art in an M4B's tags becomes the cover", async () => {
 
   expect((await editor.getTitle('steady')).coverColor).toBe('#b83828');
 });
+
+test('several M4Bs are one book', async () => {
+  const encodePart = (name: string) =>
+    encodeSilence('part.m4b', 9, formatChapter(`${name} plan`, 0, 4) + formatChapter(`${name} review`, 4, 9));
+
+  await editor.publishFiles({ ...TITLE_FILES, 'Part 1.m4b': encodePart('Spring'), 'Part 2.m4b': encodePart('Autumn') });
+
+  expect((await editor.getTitle('steady')).audioChapters.map(({ name }) => name)).toEqual([
+    'Spring plan',
+    'Spring review',
+    'Autumn plan',
+    'Autumn review',
+  ]);
+});
+
+test.each(['mp3', 'm4a'])("each %s file that has the whole book's marks is cut only at its own", async (extension) => {
+  const chapters = formatChapter('Plan', 0, 10) + formatChapter('Act', 10, 18) + formatChapter('Check', 18, 30);
+
+  await editor.publishFiles({
+    ...TITLE_FILES,
+    [`1.${extension}`]: encodeSilence(`part.${extension}`, 10, chapters),
+    [`2.${extension}`]: encodeSilence(`part.${extension}`, 20, chapters),
+  });
+
+  expect((await editor.getTitle('steady')).audioChapters).toMatchObject([
+    { name: 'Plan', durationSec: expect.closeTo(10, 0) },
+    { name: 'Act', durationSec: expect.closeTo(8, 0) },
+    { name: 'Check', durationSec: expect.closeTo(12, 0) },
+  ]);
+});
+
+test('files whose tags name different books make a draft', async () => {
+  const [result] = await editor.publishFiles({
+    ...TITLE_FILES,
+    '1.m4b': encodeSilence('part.m4b', 1, 'album=South\n'),
+    '2.m4b': encodeSilence('part.m4b', 1, 'album=Essays\n'),
+  });
+
+  expect(result).toMatchObject({ item: { doubts: ["The audio files' tags name different books: South; Essays."] } });
+});
+
+test('Ctrl-C leaves no temporary directory', async () => {
+  const titleDirectory = writeEditorFiles({ ...TITLE_FILES, '1.mp3': encodeSilence('silence.mp3', 3600) });
+  const temporaryDirectory = writeEditorFiles({});
+  const command = spawn(process.execPath, ['--import=tsx', 'admin/publish-catalog.ts', '--dry-run', titleDirectory], {
+    env: { ...process.env, TMPDIR: temporaryDirectory },
+  });
+
+  command.stderr.on('data', (status) => String(status).includes('preparing audio') && command.kill('SIGINT'));
+  const [exitCode] = await once(command, 'close');
+
+  const remainingNames = readdirSync(temporaryDirectory).filter((name) => name.startsWith('cairnway'));
+  expect({ exitCode, remainingNames }).toEqual({ exitCode: 1, remainingNames: [] });
+}, 120_000);

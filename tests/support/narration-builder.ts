@@ -22,6 +22,15 @@ export const SECOND_CHAPTER = [
   'Review the outcome together while the details are still fresh.',
 ];
 
+export const THIRD_CHAPTER = [
+  'Chapter 3. Saying No.',
+  'Every new request competes with a promise that you have already made.',
+  'Keep a short list on the wall, where visitors can see what would have to wait.',
+  'A quick refusal is kinder than a slow and silent delay.',
+  'Offer a smaller favour when you can, and a plain reason when you cannot.',
+  'Your colleagues will trust a calendar that tells them the truth.',
+];
+
 export const CREDITS = [
   'Lighthouse Audio presents an unabridged recording, read for you by Samuel Grey.',
   'Visit our shop to discover more titles from this series.',

@@ -18,7 +18,7 @@ import { readEpub } from '@/epub/read-epub';
 import { createOutline, type ItemOutline } from '@/functions/src/catalog/outline';
 import { createItemText, type ItemText } from '@/functions/src/companion/indexing/item-text';
 import { courseYamlSchema } from '@/publishing/sources/metadata-schemas';
-import { readYamlFile, TEXT_SCALARS } from '@/publishing/sources/read-yaml';
+import { readYamlFile } from '@/publishing/sources/read-yaml';
 import { parseWebVtt } from '@/publishing/sources/transcripts';
 
 import { buildCourse, buildTitle } from './catalog-builders';
@@ -73,9 +73,7 @@ async function loadTitle(directory: string): Promise<SampleItem> {
 async function loadCourse(directory: string): Promise<SampleItem> {
   const yamlPath = path.join(directory, 'course.yaml');
   const fields = await readItemFields(yamlPath);
-  const lessonYamls = (await readYamlFile(yamlPath, courseYamlSchema, TEXT_SCALARS)).modules.flatMap(
-    (module) => module.lessons,
-  );
+  const lessonYamls = (await readYamlFile(yamlPath, courseYamlSchema)).modules.flatMap((module) => module.lessons);
   const transcripts = await Promise.all(
     lessonYamls.map(async ({ transcript }) => parseWebVtt(await readFile(path.join(directory, transcript), 'utf8'))),
   );

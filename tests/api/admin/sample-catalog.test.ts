@@ -1,6 +1,7 @@
 import { buildSampleCatalog } from '@/dev/sample-catalog/build-sample-catalog';
 import { publishSampleCatalog } from '@/dev/seed/publish-sample-catalog';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
+import { getPathwayRulesEndpoint, publishPathwayRulesEndpoint } from '@/domain/pathway/rules-endpoints';
 import { isSectionFree } from '@/domain/sample/sample-sections';
 import { formatPageDuration } from '@/domain/storefront/storefront';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
@@ -8,6 +9,7 @@ import { publishSources, type SourceResult } from '@/publishing/pipeline/publish
 import { formatSummary } from '@/publishing/pipeline/report';
 import { findSources } from '@/publishing/sources/find-sources';
 import { writeEditorFiles } from '@/tests/support/editor-files';
+import { buildEpub } from '@/tests/support/epub-builder';
 
 import { createTestEditor, type TestEditor } from '../support/test-editor';
 
@@ -33,6 +35,18 @@ test('one run publishes the topics, the 5 authors, 12 titles, 2 courses, the rul
 
 test('a second run changes nothing', async () => {
   expect(formatSummary(await publishSampleDirectory())).toBe('Summary: 22 unchanged');
+});
+
+test('starting the development server on data without a storefront keeps the published rules', async () => {
+  const { client, publishFiles } = await createTestEditor();
+  const sampleRules = await editor.client.sendRequest(getPathwayRulesEndpoint, {});
+  await publishFiles({ 'book.epub': buildEpub() });
+  const rules = [{ itemId: 'handing-over-ada-stone', reason: 'Start here.' }];
+  await client.sendRequest(publishPathwayRulesEndpoint, { body: { ...sampleRules, rules } });
+
+  await publishSampleCatalog(client);
+
+  expect((await client.sendRequest(getPathwayRulesEndpoint, {})).rules).toEqual(rules);
 });
 
 describe('the sample storefront', () => {

@@ -120,14 +120,13 @@ test('Media Overlays become a sync map in whole-book seconds', async () => {
 test('audio files become chapters in natural order', async () => {
   await editor.publishFiles({
     'title.yaml': 'name: Handing Over\nauthors: Ada Stone',
-    'Track 10.m4a': SILENT_M4A,
-    'Track 2.M4A': SILENT_M4A,
+    ...Object.fromEntries(Array.from({ length: 10 }, (_, index) => [`Track ${index + 1}.M4A`, SILENT_M4A])),
     '._Track 2.M4A': 'resource fork',
   });
 
   const { audioChapters } = await editor.getTitle(TITLE_ID);
 
-  expect(audioChapters.map((chapter) => chapter.name)).toEqual(['Track 2', 'Track 10']);
+  expect(audioChapters.slice(-2).map((chapter) => chapter.name)).toEqual(['Track 9', 'Track 10']);
 });
 
 test('a bad item does not stop the items after it', async () => {

@@ -89,8 +89,8 @@ test.each([
     `step 1: "${TITLE_ID}" has no chapter or lesson named "The Briefing". Did you mean "The Brief"?`,
   ],
   ['do-it-myself', 'doing-it-myself', '"doing-it-myself" is not a situation. Did you mean "do-it-myself"'],
-  ['items: [coaching', 'items: [coaching, coaching', 'shelves.0.items: "coaching" occurs twice; remove or change one'],
-  ['shortName: Too busy', '', 'situationPages.0.shortName: is required'],
+  ['items: [coaching', 'items: [coaching, coaching', 'line 4: "items": "coaching" occurs twice; remove or change one'],
+  ['shortName: Too busy', '', 'line 6: "shortName" is missing'],
 ])('replacing "%s" with "%s" is refused with the fix', async (text, replacement, expectedMessage) => {
   expect(await publishStorefront(STOREFRONT_YAML.replace(text, replacement))).toMatchObject({
     outcome: 'failed',

@@ -33,9 +33,19 @@ test.each([
   expect(await describeSources([secondName, firstName])).toEqual([['title', firstName, secondName]]);
 });
 
-test.each(['Audio Files', 'Disc 1 of 3'])('a directory named "%s" belongs to the title above it', async (name) => {
-  expect(await describeSources(['book.epub', `${name}/1.mp3`])).toEqual([['title', 'book.epub', `${name}/1.mp3`]]);
-});
+test.each(['Audio Files', 'Disc 1 of 3', 'South CD2', 'South (Part One)', 'Book (unabridged)'])(
+  'a directory named "%s" belongs to the title above it',
+  async (name) => {
+    expect(await describeSources(['book.epub', `${name}/1.mp3`])).toEqual([['title', 'book.epub', `${name}/1.mp3`]]);
+  },
+);
+
+test.each(['Discipline', 'Partners', 'Part of the Team'])(
+  'a directory named "%s" is a title of its own',
+  async (name) => {
+    expect(await describeSources(['book.epub', `${name}/1.mp3`])).toHaveLength(2);
+  },
+);
 
 test('an author.yaml beside a title.yaml is an author', async () => {
   const sources = await describeSources(['author.yaml', 'book.epub', 'title.yaml']);

@@ -1,15 +1,11 @@
 import path from 'node:path';
 
 import { titleYamlSchema } from '@/publishing/sources/metadata-schemas';
-import { readYamlFile, TEXT_SCALARS } from '@/publishing/sources/read-yaml';
+import { readYamlFile } from '@/publishing/sources/read-yaml';
 import { writeEditorFiles } from '@/tests/support/editor-files';
 
 function readTitleYaml(content: string | Uint8Array) {
-  return readYamlFile(
-    path.join(writeEditorFiles({ 'title.yaml': content }), 'title.yaml'),
-    titleYamlSchema,
-    TEXT_SCALARS,
-  );
+  return readYamlFile(path.join(writeEditorFiles({ 'title.yaml': content }), 'title.yaml'), titleYamlSchema);
 }
 
 test.each(['utf8', 'utf16le'] as const)('reads a file saved on Windows as %s', async (encoding) => {
@@ -42,13 +38,17 @@ test.each([
 });
 
 test.each([
-  ['price: 1,299', 'price: must be an amount such as 9.99'],
-  ['price: $5', 'price: must be an amount such as 9.99'],
-  ['minTier: { audio: visionary }', 'minTier.audio: must not be above "strategist"'],
-  ['synopsis: The #1 guide', '"#" starts a comment in "The #1 guide"'],
-  ['id: My Book', 'id: must consist of lower-case letters, digits and hyphens'],
-  ['topcs: [Trust]', 'title.yaml: Unrecognized key: "topcs"'],
-  ['id: book\nname: Trust: A Guide', 'at line 2'],
+  ['price: 1,299', '"price" must be an amount such as 9.99'],
+  ['price: $5', '"price" must be an amount such as 9.99'],
+  ['minTier: { audio: visionary }', '"audio" must not be above "strategist"'],
+  ['synopsis: The #1 guide', '"#" starts a comment and cuts this text'],
+  ['id: My Book', '"id" must consist of lower-case letters, digits and hyphens'],
+  ['topcs: [Trust]', 'title.yaml, line 1: "topcs" is not a key here'],
+  ['id: book\nname: Trust: A Guide', 'title.yaml, line 2: this text contains ": "'],
+  ['name: Trust: A Guide', 'put straight quotation marks around it'],
+  ['id: book\nname:Trust\nprice: 5', 'line 2: this line has no key'],
+  ['minTier:\n\tebook: none', 'line 2: this line is indented with a tab'],
+  ['minTier: { audio: gold }', '"audio" must be one of none, explorer'],
 ])('refuses "%s" and names the cause', async (yaml, expectedMessage) => {
   await expect(readTitleYaml(yaml)).rejects.toThrow(expectedMessage);
 });
