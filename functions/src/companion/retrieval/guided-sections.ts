@@ -21,5 +21,9 @@ export function listGuidedSections(outlines: OutlineMap, items: readonly Catalog
 
 /** Returns the IDs of the situations that at least one of `sections` is mainly about. */
 export function listCoveredIds(sections: readonly GuidedSection[]): Set<string> {
-  return new Set(sections.flatMap(({ situations }) => situations));
+  const coveredIds = new Set<string>();
+  for (const { situations } of sections) {
+    for (const situationId of situations) coveredIds.add(situationId);
+  }
+  return coveredIds;
 }

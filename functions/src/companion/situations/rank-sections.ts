@@ -118,7 +118,11 @@ export function selectCoveringSections<Section extends TaggedSection>(
  * because that share of an uncertain classification falls on them by chance.
  */
 export function isMessageCovered(classification: Classification, sections: readonly TaggedSection[]): boolean {
-  const coveredIds = new Set(sections.flatMap((section) => [...section.situations, ...section.relatedSituations]));
+  const coveredIds = new Set<string>();
+  for (const section of sections) {
+    for (const situationId of section.situations) coveredIds.add(situationId);
+    for (const situationId of section.relatedSituations) coveredIds.add(situationId);
+  }
   const coverage = calculateSum([...coveredIds].map((situationId) => classification.get(situationId) ?? 0));
   const { base, slope, maximum } = COVERAGE_THRESHOLD;
   return coverage >= Math.min(maximum, base + (slope * coveredIds.size) / SITUATIONS.length);
