@@ -13,7 +13,7 @@ import { createLinkResolver, readSections, type Section } from './sections';
 import type { OffsetRange } from './text-index';
 import { assertNoDrm, assertReflowable } from './unsupported-features';
 import { countWords } from './word-count';
-import { writeNormalizedEpub } from './write-epub';
+import { type ImageTransform, writeNormalizedEpub } from './write-epub';
 
 export interface Book {
   metadata: EpubMetadata;
@@ -29,7 +29,7 @@ export interface Book {
   coverPath: string | null;
   archive: EpubArchive;
   /** Creates the EPUB that the CFIs and offsets refer to. */
-  createNormalizedEpub(): Promise<Uint8Array>;
+  createNormalizedEpub(transformImage?: ImageTransform): Promise<Uint8Array>;
 }
 
 function createChapters(locations: readonly ChapterLocation[], mainText: OffsetRange): EbookChapter[] {
@@ -81,6 +81,7 @@ export async function readEpub(content: Uint8Array): Promise<Book> {
     overlayChapters: groupOverlayClips(clips, chapters),
     coverPath: coverPath && archive.hasFile(coverPath) ? coverPath : null,
     archive,
-    createNormalizedEpub: () => writeNormalizedEpub({ archive, packageDocument, sourceByPath, excludedPaths }),
+    createNormalizedEpub: (transformImage) =>
+      writeNormalizedEpub({ archive, packageDocument, sourceByPath, excludedPaths, transformImage }),
   };
 }

@@ -11,6 +11,11 @@ import { readXml, serializeXml } from './xml';
 /** A fixed time makes the same book produce the same bytes, and so the same content version. */
 const ENTRY_MODIFIED_TIME = '2000-01-01T00:00:00';
 
+const RASTER_MEDIA_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+/** Returns an image of the same format. */
+export type ImageTransform = (content: Uint8Array) => Promise<Uint8Array>;
+
 interface EpubParts {
   archive: EpubArchive;
   packageDocument: PackageDocument;
@@ -18,9 +23,11 @@ interface EpubParts {
   sourceByPath: ReadonlyMap<string, string>;
   /** Manifest items to leave out. */
   excludedPaths: ReadonlySet<string>;
+  transformImage?: ImageTransform;
 }
 
-async function readNormalizedItem({ archive, sourceByPath }: EpubParts, item: ManifestItem): Promise<Uint8Array> {
+async function readNormalizedItem(parts: EpubParts, item: ManifestItem): Promise<Uint8Array> {
+  const { archive, sourceByPath, transformImage } = parts;
   const source = sourceByPath.get(item.path);
   if (source !== undefined) return strToU8(source);
   if (item.mediaType === XHTML_MEDIA_TYPE) return strToU8((await readXhtml(archive, item.path)).source);
@@ -30,7 +37,8 @@ async function readNormalizedItem({ archive, sourceByPath }: EpubParts, item: Ma
     return Buffer.from(removeFixedCssSizes(css), 'latin1');
   }
   if (item.mediaType === NCX_MEDIA_TYPE) return strToU8(serializeXml(await readXml(archive, item.path)));
-  return archive.readFile(item.path);
+  const content = await archive.readFile(item.path);
+  return transformImage && RASTER_MEDIA_TYPES.includes(item.mediaType) ? transformImage(content) : content;
 }
 
 function isRetained({ archive, excludedPaths }: EpubParts, { path, mediaType }: ManifestItem): boolean {

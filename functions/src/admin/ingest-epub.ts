@@ -7,6 +7,7 @@ import { MAX_EPUB_BYTES } from '@/epub/archive';
 import { EpubError } from '@/epub/epub-error';
 import { type Book, readEpub } from '@/epub/read-epub';
 
+import { shrinkBookImage } from './shrink-book-image';
 import { readUpload } from './uploaded-files';
 import type { ObjectStore } from '../storage/object-store';
 
@@ -23,7 +24,7 @@ export async function ingestEpub(objectStore: ObjectStore, itemId: string, sourc
   try {
     const book = await readEpub(await readUpload(objectStore, sourceKey, MAX_EPUB_BYTES));
     const coverImage = book.coverPath ? await book.archive.readFile(book.coverPath, MAX_IMAGE_BYTES) : null;
-    const content = await book.createNormalizedEpub();
+    const content = await book.createNormalizedEpub(shrinkBookImage);
     const fileKey = buildFileKey({ itemId, format: 'ebook', fileName: `${hash('sha256', content)}.epub` });
     await objectStore.writeObject(fileKey, content, 'application/epub+zip');
     return { book, coverImage, fileKey, byteCount: content.length };
