@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -14,7 +14,6 @@ export function useMemberAction<Arguments extends unknown[]>(
   signInParams?: Pick<NonNullable<StackParamList['SignIn']>, 'isPurchase'>,
 ): (...actionArguments: Arguments) => void {
   const navigation = useNavigation<StackNavigation>();
-  const isFocused = useIsFocused();
   const isSignedIn = useServices().uid !== null;
   const pendingArgumentsRef = useRef<Arguments | null>(null);
 
@@ -24,9 +23,8 @@ export function useMemberAction<Arguments extends unknown[]>(
     if (pendingArguments && isSignedIn) action(...pendingArguments);
   });
 
-  useEffect(() => {
-    if (isFocused) runPendingAction();
-  }, [isFocused]);
+  // `useIsFocused` would render the whole calling screen again in the frame that opens the next one.
+  useEffect(() => navigation.addListener('focus', () => runPendingAction()), [navigation]);
 
   return (...actionArguments) => {
     if (isSignedIn) return action(...actionArguments);
