@@ -41,8 +41,8 @@ export class ReaderPage {
       case 'openBook':
         this.opening = this.openBook(command);
         return this.opening;
-      case 'receiveBlock':
-        return this.file?.receiveBlock(command.blockIndex, command.base64);
+      case 'receiveBlocks':
+        return this.file?.receiveBlocks(command.firstIndex, command.base64);
       case 'goToTarget':
         await this.opening;
         return this.view?.goToTarget(command.target, command.cause);

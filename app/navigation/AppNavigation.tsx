@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
+import { PortalProvider } from 'react-native-teleport';
 
 import { CommitmentSheetHost } from '@/components/practice/CommitmentSheetHost';
+import { ReaderPages } from '@/components/reader/ReaderPages';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useToastTimeout } from '@/hooks/feedback/use-toast-timeout';
 
@@ -26,10 +28,13 @@ export function AppNavigation({ isAfterExpiry }: { isAfterExpiry: boolean }): Re
   useExpiryNavigation(navigationRef, isAfterExpiry);
 
   return (
-    <NavigationContainer ref={navigationRef} linking={LINKING_OPTIONS} theme={theme}>
-      <CommitmentSheetHost>
-        <StackNavigator />
-      </CommitmentSheetHost>
-    </NavigationContainer>
+    <PortalProvider>
+      <ReaderPages />
+      <NavigationContainer ref={navigationRef} linking={LINKING_OPTIONS} theme={theme}>
+        <CommitmentSheetHost>
+          <StackNavigator />
+        </CommitmentSheetHost>
+      </NavigationContainer>
+    </PortalProvider>
   );
 }

@@ -25,7 +25,7 @@ import { useControlsVisibility } from '@/hooks/reader/use-controls-visibility';
 import { useNarration } from '@/hooks/reader/use-narration';
 import { useIsBookOpen, useReaderSession } from '@/hooks/reader/use-reader-session';
 import { useReadingActivity } from '@/hooks/reader/use-reading-activity';
-import { useRequestedTarget } from '@/hooks/reader/use-requested-target';
+import { hasRequestedTarget, useRequestedTarget } from '@/hooks/reader/use-requested-target';
 import { useAccountAction } from '@/hooks/sample/use-account-action';
 import { type EbookTitle, isEbookTitle } from '@/services/reader/reading-position';
 import { getOpenSample, getWholeItem } from '@/services/sample/edition';
@@ -41,7 +41,7 @@ import type { StackScreenProps } from '../navigation/routes';
 type ReaderScreenProps = StackScreenProps<'Reader'>;
 
 function BookReader({ title, navigation, route }: ReaderScreenProps & { title: EbookTitle }): ReactElement | null {
-  const session = useReaderSession(title);
+  const session = useReaderSession(title, hasRequestedTarget(route.params));
   useLockedTargetExit(session);
   useRequestedTarget(session, route.params);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { FormatButtons } from '@/components/catalog/FormatButtons';
@@ -26,6 +27,7 @@ import { useBuyLabel } from '@/hooks/billing/use-products';
 import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsSaved } from '@/hooks/library/use-saved-state';
+import { usePreparedReader } from '@/hooks/reader/use-prepared-reader';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { findStartCfi, type TitleChapter } from '@/services/catalog/title-chapters';
 
@@ -41,6 +43,12 @@ import type { StackScreenProps } from '../navigation/routes';
 const TITLE_BAR_OFFSET = COVER_WIDTHS.hero / COVER_ASPECT_RATIO;
 
 type Props = StackScreenProps<'TitleDetail'>;
+
+/** A component of its own, so that a change of focus does not render the screen again. */
+function ReaderPreparation({ title }: { title: Title }): null {
+  usePreparedReader(title, useIsFocused());
+  return null;
+}
 
 function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title: Title }): ReactElement {
   const { uid } = useServices();
@@ -145,6 +153,7 @@ export function TitleDetailScreen({ navigation, route }: Props): ReactElement {
       </ScreenHeader>
       <ScrollContent onScroll={({ nativeEvent }) => setIsHeroHidden(nativeEvent.contentOffset.y > TITLE_BAR_OFFSET)}>
         {title && <TitleContent title={title} navigation={navigation} />}
+        {title && <ReaderPreparation title={title} />}
         {error && (
           <ErrorState
             error={error}

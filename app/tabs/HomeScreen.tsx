@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
 import { VerifyEmailBanner } from '@/components/account/VerifyEmailBanner';
@@ -35,9 +35,13 @@ import { useRefetchOnFocus } from '../hooks/use-refetch-on-focus';
 import { useResumeItem } from '../hooks/use-resume-item';
 import type { TabScreenProps } from '../navigation/routes';
 
+/** A component of its own, so that a change of focus does not render the rest of Home again. */
+function FocusAwareToday(props: Omit<ComponentProps<typeof Today>, 'isFocused'>): ReactElement {
+  return <Today {...props} isFocused={useIsFocused()} />;
+}
+
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { uid } = useServices();
-  const isFocused = useIsFocused();
   const firstSync = useFirstSync();
   const continueIds = useContinueLearningIds();
   const resumableItem = useResumableItem(continueIds);
@@ -75,8 +79,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         <SeasonOffer />
         {firstSync.failure && <ErrorBanner title="Your progress didn’t load" {...firstSync.failure} />}
         {firstSync.isLoading && !hasProgress && <ItemRowsSkeleton rowCount={2} />}
-        <Today
-          isFocused={isFocused}
+        <FocusAwareToday
           resumableItem={resumableItem}
           onFollowUp={(commitmentId) => navigation.navigate('FollowUp', { commitmentId })}
           onReview={() => navigation.navigate('Review')}

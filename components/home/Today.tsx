@@ -4,6 +4,7 @@ import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { useItemSummaries } from '@/hooks/catalog/use-item-summaries';
 import { useDueCommitment } from '@/hooks/practice/use-commitments';
 import { useProgressSummary } from '@/hooks/progress/use-progress-summary';
+import { usePreparedReader } from '@/hooks/reader/use-prepared-reader';
 import { useDailyReview } from '@/hooks/review/use-daily-review';
 import { useFirstSync } from '@/hooks/sync/use-first-sync';
 
@@ -25,6 +26,7 @@ export function Today({ isFocused, resumableItem, onFollowUp, onReview, onResume
   const { cards, doneCount, failure } = useDailyReview();
   const firstSync = useFirstSync();
   const summary = useProgressSummary(resumableItem);
+  usePreparedReader(summary?.itemType === 'ebook' ? resumableItem : undefined, isFocused);
   const { itemById } = useItemSummaries(commitment ? [commitment.source.itemId] : []);
 
   const tasks = [

@@ -2,7 +2,7 @@
 import * as z from 'zod/mini';
 
 /** The page reads the EPUB in blocks of this size. */
-export const BLOCK_BYTES = 64 * 1024;
+export const BLOCK_BYTES = 32 * 1024;
 export const MAX_SEARCH_MATCH_COUNT = 300;
 
 const pageStyleSchema = z.object({
@@ -108,7 +108,7 @@ export const readerCommandSchema = z.discriminatedUnion('type', [
     sectionCharacterCounts: z.array(z.number()),
     ...pageNavigationSchema.shape,
   }),
-  z.object({ type: z.literal('receiveBlock'), blockIndex: z.number(), base64: z.string() }),
+  z.object({ type: z.literal('receiveBlocks'), firstIndex: z.number(), base64: z.string() }),
   z.object({ type: z.literal('goToTarget'), ...pageNavigationSchema.shape }),
   z.object({ type: z.literal('turnPage'), isForward: z.boolean() }),
   z.object({ type: z.literal('setHighlights'), highlights: z.array(pageHighlightSchema) }),
@@ -123,7 +123,7 @@ export type ReaderCommand = z.infer<typeof readerCommandSchema>;
 export const readerEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pageStarted') }),
   z.object({ type: z.literal('pageFailed'), message: z.string() }),
-  z.object({ type: z.literal('blockRequested'), blockIndex: z.number() }),
+  z.object({ type: z.literal('blocksRequested'), firstIndex: z.number(), blockCount: z.number() }),
   z.object({ type: z.literal('locationChanged'), location: readerLocationSchema, cause: locationCauseSchema }),
   /** The member tried to go forward from the last page. */
   z.object({ type: z.literal('endReached') }),

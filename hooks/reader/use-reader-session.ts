@@ -6,11 +6,16 @@ import type { ReaderEvent, ReaderLocation } from '@/domain/reader/reader-protoco
 import type { ReaderSession } from '@/services/reader/reader-session';
 import type { EbookTitle } from '@/services/reader/reading-position';
 
-/** The session keeps the first `title`. Give the calling component a new key to open another content version. */
-export function useReaderSession(title: EbookTitle): ReaderSession {
-  const { createReaderSession } = useServices();
-  const [session] = useState(() => createReaderSession(title));
-  useEffect(() => session.startSession(), [session]);
+/**
+ * The session keeps the first `title`. Give the calling component a new key to open another content version. A prepared
+ * page shows the reading position, so it is not used when the route `hasTarget`.
+ */
+export function useReaderSession(title: EbookTitle, hasTarget: boolean): ReaderSession {
+  const { reader } = useServices();
+  const [session] = useState(
+    () => (hasTarget ? null : reader.findPreparedSession(title)) ?? reader.createSession(title),
+  );
+  useEffect(() => reader.openSession(session), [reader, session]);
   return session;
 }
 

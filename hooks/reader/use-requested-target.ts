@@ -13,6 +13,10 @@ interface TargetRequest {
   audioSec?: number;
 }
 
+export function hasRequestedTarget({ cfi, markedCfiRange, startCfi, audioSec }: TargetRequest): boolean {
+  return [cfi, markedCfiRange, startCfi, audioSec].some((value) => value !== undefined);
+}
+
 /** Goes to the position that the route asks for, each time the route is navigated to. */
 export function useRequestedTarget({ title, position, readAlong }: ReaderSession, request: TargetRequest): void {
   const { data: syncMap = [] } = useSyncMap(title);

@@ -51,19 +51,26 @@ export class ContentFiles {
 
   /** Resolves to the path of the complete file, for `FileStore.readBytes`. */
   async getLocalPath(fileKey: string, { ignoresCache, ...options }: LocalFileOptions = {}): Promise<FilePath> {
+    const localPath = await this.findLocalPath(fileKey, ignoresCache);
+    if (localPath) return localPath;
+
     const { uid, fileStore, logger, mediaStore } = this.dependencies;
-    const downloadedPath = await this.findDownloadedFile(fileKey);
-    if (downloadedPath) return downloadedPath;
-
     const { contentCache } = getMemberDirectories(uid);
-    const cachedPath: FilePath = `${contentCache}/${fileKey}`;
-    if (!ignoresCache && this.isEntitledOffline(fileKey) && (await this.hasFile(cachedPath))) return cachedPath;
-
+    const cachedPath = this.getCachedPath(fileKey);
     await fileStore.moveFile(await mediaStore.download(fileKey, options), cachedPath);
     trimCache(fileStore, contentCache, MAX_CACHE_BYTES).catch((error) =>
       logger.logBackgroundError('cache trim', error),
     );
     return cachedPath;
+  }
+
+  /** As `getLocalPath`, but resolves to null instead of fetching the file. */
+  async findLocalPath(fileKey: string, ignoresCache = false): Promise<FilePath | null> {
+    const downloadedPath = await this.findDownloadedFile(fileKey);
+    if (downloadedPath || ignoresCache || !this.isEntitledOffline(fileKey)) return downloadedPath;
+
+    const cachedPath = this.getCachedPath(fileKey);
+    return (await this.hasFile(cachedPath)) ? cachedPath : null;
   }
 
   /** Resolves to a URI to play or display: the downloaded file, or else a newly signed URL. */
@@ -107,6 +114,10 @@ export class ContentFiles {
     const path: FilePath = `${getMemberDirectories(uid).sharedFiles}/${fileName}`;
     await writeFile(path);
     await shareSheet.shareFile(await fileStore.getUri(path), fileName);
+  }
+
+  private getCachedPath(fileKey: string): FilePath {
+    return `${getMemberDirectories(this.dependencies.uid).contentCache}/${fileKey}`;
   }
 
   private async findDownloadedFile(fileKey: string): Promise<FilePath | null> {

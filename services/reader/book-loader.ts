@@ -1,52 +1,50 @@
 import { fromByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 
-import { NetworkError } from '@/domain/api/api-error';
+import { hasErrorCode, NetworkError } from '@/domain/api/api-error';
 import { BLOCK_BYTES, type PageNavigation, type ReaderEvent } from '@/domain/reader/reader-protocol';
 
+import { BookSource, type BookSourceDependencies } from './book-source';
 import type { PageConnection } from './page-connection';
-import type { EbookTitle } from './reading-position';
-import type { FilePath, FileStore, TransferProgress } from '../files/file-store';
-import type { ContentFiles } from '../media/content-files';
+import { type EbookTitle, getEpubBytes } from './reading-position';
 import type { ReadonlyStore } from '../storage/readonly-store';
 
 interface BookLoaderDependencies {
   title: EbookTitle;
   page: PageConnection;
-  contentFiles: ContentFiles;
-  fileStore: FileStore;
+  sourceDependencies: BookSourceDependencies;
   getOpeningNavigation(): PageNavigation;
 }
 
 interface LoadingState {
   status: 'loading' | 'open' | 'failed';
   error: unknown;
-  downloadedPercent: number;
+  /** The last failure of `fetchRemainder`. The book stays open, on range requests. */
+  remainderError: unknown;
   /** Each attempt needs a new page, so this is the key of the Reader view. */
   attemptIndex: number;
 }
 
-/** Fetches the EPUB while the page starts, opens it whenever the page has started, and serves the page its blocks. */
+/** Opens the book whenever the page has started, and serves the page its blocks. */
 export class BookLoader {
   private readonly state = createStore<LoadingState>(() => ({
     status: 'loading',
     error: null,
-    downloadedPercent: 0,
+    remainderError: null,
     attemptIndex: 0,
   }));
   readonly store: ReadonlyStore<LoadingState> = this.state;
 
   private abortController = new AbortController();
-  private localPath: Promise<FilePath> | null = null;
-  private ignoresCache = false;
+  private source: BookSource;
 
-  constructor(private readonly dependencies: BookLoaderDependencies) {}
+  constructor(private readonly dependencies: BookLoaderDependencies) {
+    this.source = this.createSource(false);
+  }
 
   /** Returns the function that stops loading. */
   startLoading(): () => void {
-    this.abortController = new AbortController();
-    this.localPath = null;
-    this.reportFailure(this.getLocalPath());
+    this.replaceSource(false);
     const unsubscribe = this.dependencies.page.subscribeToEvents((event) =>
       this.reportFailure(this.handleEvent(event)),
     );
@@ -58,28 +56,48 @@ export class BookLoader {
 
   retryLoading(): void {
     // Any failure but a network error can come from a corrupt cached file.
-    this.ignoresCache = !(this.store.getState().error instanceof NetworkError);
-    this.localPath = null;
+    this.replaceSource(!(this.store.getState().error instanceof NetworkError));
     this.state.setState(({ attemptIndex }) => ({ ...this.store.getInitialState(), attemptIndex: attemptIndex + 1 }));
   }
 
-  private getLocalPath(): Promise<FilePath> {
-    const { contentFiles, title } = this.dependencies;
-    this.localPath ??= contentFiles.getLocalPath(title.epubKey, {
-      ignoresCache: this.ignoresCache,
-      signal: this.abortController.signal,
-      onProgress: (progress) => this.updateDownloadedPercent(progress),
+  /** Calls `fetchRemainder` whenever `status` becomes `open`. Returns the function that unsubscribes. */
+  startFetchingRemainder(): () => void {
+    if (this.store.getState().status === 'open') this.fetchRemainder();
+    return this.store.subscribe(({ status }, previous) => {
+      if (status === 'open' && previous.status !== 'open') this.fetchRemainder();
     });
-    return this.localPath;
   }
 
-  private updateDownloadedPercent({ receivedBytes, totalBytes }: TransferProgress): void {
-    if (totalBytes) this.state.setState({ downloadedPercent: Math.floor((receivedBytes / totalBytes) * 100) });
+  /** Stores the whole file on the device, so that no later section needs the network. */
+  fetchRemainder(): void {
+    const { signal } = this.abortController;
+    this.source.fetchWholeFile().then(
+      () => this.state.setState({ remainderError: null }),
+      (error: unknown) => {
+        if (signal.aborted) return;
+        const isRefused = hasErrorCode(error, 'entitlement_required');
+        this.state.setState(isRefused ? { status: 'failed', error } : { remainderError: error });
+      },
+    );
+  }
+
+  private createSource(ignoresCache: boolean): BookSource {
+    const { sourceDependencies, title } = this.dependencies;
+    const { signal } = this.abortController;
+    return new BookSource(sourceDependencies, { fileKey: title.epubKey, ignoresCache, signal });
+  }
+
+  private replaceSource(ignoresCache: boolean): void {
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    this.source = this.createSource(ignoresCache);
+    // The URL is signed while the page starts.
+    this.reportFailure(this.source.checkAccess());
   }
 
   private async handleEvent(event: ReaderEvent): Promise<void> {
     if (event.type === 'pageStarted') await this.openBook();
-    if (event.type === 'blockRequested') await this.sendBlock(event.blockIndex);
+    if (event.type === 'blocksRequested') await this.sendBlocks(event.firstIndex, event.blockCount);
     if (event.type === 'pageFailed') throw new Error(`the Reader page failed: ${event.message}`);
     if (event.type === 'locationChanged' && this.store.getState().status === 'loading') {
       this.state.setState({ status: 'open' });
@@ -88,20 +106,24 @@ export class BookLoader {
 
   private async openBook(): Promise<void> {
     const { page, title, getOpeningNavigation } = this.dependencies;
-    await this.getLocalPath();
+    await this.source.checkAccess();
     this.state.setState({ status: 'loading' });
     page.sendCommand({
       type: 'openBook',
-      fileBytes: title.bytesByFileKey[title.epubKey] ?? 0,
+      fileBytes: getEpubBytes(title),
       sectionCharacterCounts: title.ebook.sectionCharacterCounts,
       ...getOpeningNavigation(),
     });
   }
 
-  private async sendBlock(blockIndex: number): Promise<void> {
-    const { page, fileStore } = this.dependencies;
-    const bytes = await fileStore.readBytes(await this.getLocalPath(), blockIndex * BLOCK_BYTES, BLOCK_BYTES);
-    page.sendCommand({ type: 'receiveBlock', blockIndex, base64: fromByteArray(bytes) });
+  private async sendBlocks(firstIndex: number, blockCount: number): Promise<void> {
+    const { page, title } = this.dependencies;
+    const { signal } = this.abortController;
+    const offset = firstIndex * BLOCK_BYTES;
+    const bytes = await this.source.readBytes(offset, Math.min(blockCount * BLOCK_BYTES, getEpubBytes(title) - offset));
+    // After a retry the page is a new one, which may be waiting for another `blockCount` at `firstIndex`.
+    signal.throwIfAborted();
+    page.sendCommand({ type: 'receiveBlocks', firstIndex, base64: fromByteArray(bytes) });
   }
 
   private reportFailure(operation: Promise<unknown>): void {

@@ -1,22 +1,20 @@
 import { BookLoader } from './book-loader';
+import type { BookSourceDependencies } from './book-source';
 import { PageConnection } from './page-connection';
 import { PositionTracker } from './position-tracker';
 import { ReadAlong } from './read-along';
 import type { EbookTitle } from './reading-position';
 import { type DeviceStatusStore, subscribeToBackground } from '../device/device-status';
-import type { FileStore } from '../files/file-store';
 import type { Logger } from '../logging/logger';
-import type { ContentFiles } from '../media/content-files';
 import type { PlaybackService } from '../playback/playback-service';
 import { ProgressWriter } from '../progress/progress-writer';
 import type { StepTracker } from '../storefront/step-tracker';
 import type { RecordService } from '../sync/record-service';
 import type { SyncService } from '../sync/sync-service';
 
-interface ReaderSessionDependencies {
-  contentFiles: ContentFiles;
+export interface ReaderSessionDependencies extends BookSourceDependencies {
+  createId(): string;
   deviceStatus: DeviceStatusStore;
-  fileStore: FileStore;
   logger: Logger;
   playback: PlaybackService;
   records: RecordService;
@@ -26,35 +24,46 @@ interface ReaderSessionDependencies {
 
 /** The parts that work together while one title is open in the Reader. */
 export interface ReaderSession {
+  id: string;
   title: EbookTitle;
   page: PageConnection;
   loader: BookLoader;
   position: PositionTracker;
   readAlong: ReadAlong;
-  /** Returns the function that ends the session. */
-  startSession(): () => void;
+  /** Opens the book in the page, which writes no record. Returns the function that stops loading. */
+  startLoading(): () => void;
+  /** Starts the work that waits for a Reader screen. Returns the function that stops it. */
+  startReading(): () => void;
 }
 
 export function createReaderSession(dependencies: ReaderSessionDependencies, title: EbookTitle): ReaderSession {
-  const { contentFiles, deviceStatus, fileStore, logger, playback, records, stepTracker, sync } = dependencies;
+  const { createId, deviceStatus, logger, playback, records, stepTracker, sync, ...sourceDependencies } = dependencies;
   const page = new PageConnection(logger);
   const progressWriter = new ProgressWriter({ records, sync });
   const position = new PositionTracker({ title, page, progressWriter, records });
   const loader = new BookLoader({
     title,
     page,
-    contentFiles,
-    fileStore,
+    sourceDependencies,
     getOpeningNavigation: () => position.getOpeningNavigation(),
   });
   const readAlong = new ReadAlong({ title, page, playback, position });
 
-  function startSession(): () => void {
+  function startLoading(): () => void {
     const stopFunctions = [
       position.startTracking(),
       loader.startLoading(),
-      readAlong.subscribeToEvents(),
       stepTracker.startTrackingReader(title, page),
+    ];
+    return () => {
+      for (const stop of stopFunctions) stop();
+    };
+  }
+
+  function startReading(): () => void {
+    const stopFunctions = [
+      loader.startFetchingRemainder(),
+      readAlong.subscribeToEvents(),
       subscribeToBackground(deviceStatus, () => progressWriter.flushProgress()),
     ];
     void progressWriter.pullProgress();
@@ -64,5 +73,5 @@ export function createReaderSession(dependencies: ReaderSessionDependencies, tit
     };
   }
 
-  return { title, page, loader, position, readAlong, startSession };
+  return { id: createId(), title, page, loader, position, readAlong, startLoading, startReading };
 }

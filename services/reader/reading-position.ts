@@ -33,6 +33,10 @@ export function isEbookTitle(title: Title): title is EbookTitle {
   return title.epubKey !== null && title.ebook !== null;
 }
 
+export function getEpubBytes({ bytesByFileKey, epubKey }: EbookTitle): number {
+  return bytesByFileKey[epubKey] ?? 0;
+}
+
 export function isLastMainTextPage({ mainTextEndOffset }: EbookStructure, location: VisibleOffsets): boolean {
   return location.startOffset < mainTextEndOffset && mainTextEndOffset <= location.endOffset;
 }

@@ -31,7 +31,7 @@ import { TrackUris } from '../playback/track-uris';
 import { getFinishedTitleIds, listCompletionCandidateIds } from '../progress/completion';
 import { selectContinueLearningIds } from '../progress/continue-learning';
 import { LearningTimeService } from '../progress/learning-time-service';
-import { createReaderSession } from '../reader/reader-session';
+import { ReaderService } from '../reader/reader-service';
 import { loadReminderService } from '../reminder/reminder-service';
 import { loadKeyIdeaCache } from '../review/key-idea-cache';
 import { GuestProgress } from '../sample/guest-progress';
@@ -177,6 +177,20 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
   ]);
   const remoteAudioPosition = new RemotePosition({ playback, records });
   const stepTracker = new StepTracker({ playback, records, serverClock, storefrontCache });
+  const reader = new ReaderService({
+    contentFiles,
+    createId,
+    deviceStatus,
+    fetch,
+    fileStore,
+    logger,
+    mediaStore,
+    playback,
+    records,
+    stepTracker,
+    sync,
+  });
+  registerCleanup(reader.startReleasingInBackground());
   registerCleanup(playback.subscribeToEvents());
   registerCleanup(await persistLastSource({ downloads, itemCache, playback, storage }));
   registerCleanup(followOpenVersion({ openVersions, playback, records }));
@@ -203,11 +217,6 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     checkout,
     companion: await loadCompanionService(storage),
     contentFiles,
-    createReaderSession: (title) =>
-      createReaderSession(
-        { contentFiles, deviceStatus, fileStore, logger, playback, records, stepTracker, sync },
-        title,
-      ),
     downloads,
     drafts,
     guestProgress,
@@ -219,6 +228,7 @@ export async function loadSession(launch: Launch, session: Session): Promise<Ses
     playback,
     profile: new ProfileService({ account, api, auth, fetch }),
     queryKeys,
+    reader,
     records,
     reminders,
     remoteAudioPosition,

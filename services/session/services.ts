@@ -24,9 +24,8 @@ import type { PathwayService } from '../pathway/pathway-service';
 import type { PlaybackService } from '../playback/playback-service';
 import type { RemotePosition } from '../playback/remote-position';
 import type { LearningTimeService } from '../progress/learning-time-service';
-import type { ReaderSession } from '../reader/reader-session';
+import type { ReaderService } from '../reader/reader-service';
 import type { ReaderSettingsService } from '../reader/reader-settings-service';
-import type { EbookTitle } from '../reader/reading-position';
 import type { ReminderService } from '../reminder/reminder-service';
 import type { KeyIdeaCache } from '../review/key-idea-cache';
 import type { GuestProgress } from '../sample/guest-progress';
@@ -76,7 +75,6 @@ export interface SessionServices {
   checkout: CheckoutService;
   companion: CompanionService;
   contentFiles: ContentFiles;
-  createReaderSession(title: EbookTitle): ReaderSession;
   downloads: DownloadService;
   drafts: DraftService;
   guestProgress: GuestProgress;
@@ -88,6 +86,7 @@ export interface SessionServices {
   playback: PlaybackService;
   profile: ProfileService;
   queryKeys: QueryKeys;
+  reader: ReaderService;
   records: RecordService;
   reminders: ReminderService;
   remoteAudioPosition: RemotePosition;

@@ -49,7 +49,8 @@ test('an interrupted file resumes from its stored bytes after a relaunch', async
   await getButton(page, 'Download').click();
   await getButton(page, /^Downloading: 1 KB of/).waitFor();
 
-  const resumedRequest = page.waitForRequest(epubPattern);
+  // A prepared Reader also requests ranges of the file, each with a last byte.
+  const resumedRequest = page.waitForRequest((request) => /^bytes=\d+-$/.test(request.headers().range ?? ''));
   await page.reload();
 
   expect((await resumedRequest).headers().range).toBe('bytes=1000-');

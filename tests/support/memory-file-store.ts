@@ -17,6 +17,8 @@ export class MemoryFileStore implements FileStore {
   readonly failureFractionByKey = new Map<string, number>();
   ignoresRange = false;
   readonly requestedUrls: string[] = [];
+  /** The `Range` header of each request to `handleRangeRequest`. */
+  readonly requestedRanges: string[] = [];
 
   constructor(
     private readonly server: FakeServer,
@@ -30,6 +32,15 @@ export class MemoryFileStore implements FileStore {
   async resumeDownload(url: string, { path }: PartialFile, _segmentPath: FilePath, options: TransferOptions) {
     const offset = this.ignoresRange ? 0 : ((await this.getFileBytes(path)) ?? 0);
     return this.transferFile(url, path, offset, options);
+  }
+
+  /** Answers a `fetch` of a part of a file. */
+  handleRangeRequest(url: string, range: string) {
+    this.requestedRanges.push(range);
+    const content = this.getRemoteContent(new URL(url).pathname.slice(1));
+    if (this.ignoresRange) return new Response(content);
+    const [firstByte, lastByte = 0] = range.replace('bytes=', '').split('-').map(Number);
+    return new Response(content.subarray(firstByte, lastByte + 1), { status: 206 });
   }
 
   async getFileBytes(path: FilePath) {

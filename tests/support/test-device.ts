@@ -113,7 +113,8 @@ export class TestDevice {
       keyValueStorage: this.storage,
       fetch: async (url, init) => {
         if (!this.status.getState().isOnline) throw new TypeError('Network request failed');
-        return this.server.handleRequest(url, init);
+        const range = new Headers(init.headers).get('Range');
+        return range ? this.fileStore.handleRangeRequest(url, range) : this.server.handleRequest(url, init);
       },
     };
   }

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createSampleUrlEndpoint } from '@/domain/sample/sample-files';
+
 import {
   buyPlan,
   openReaderSample,
@@ -83,8 +85,12 @@ describe('a guest', () => {
   });
 
   test('opens the sample with Retry after a failed request', async () => {
-    device.fileStore.failureFractionByKey.set('samples/test-title/book.epub', 0);
+    device.server.setHandler(createSampleUrlEndpoint, () => Promise.reject(new TypeError('Network request failed')));
     await renderApp(READER_SAMPLE_PATH, device);
+    device.server.setHandler(createSampleUrlEndpoint, ({ body }) => ({
+      url: `https://media.test/${body.fileKey}`,
+      expiresAt: 0,
+    }));
 
     await pressControl('Retry');
 

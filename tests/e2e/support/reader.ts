@@ -1,5 +1,6 @@
 import { expect, type Frame, type Page } from '@playwright/test';
 
+import type { Title } from '@/domain/catalog/catalog';
 import type { ReaderSettings } from '@/services/reader/reader-settings';
 
 import { getButton } from './controls';
@@ -24,6 +25,21 @@ export function getPositionSlider(page: Page) {
 
 export async function waitForBook(page: Page) {
   await getPositionSlider(page).waitFor();
+}
+
+/** Waits until the current screen has laid out its book off screen. */
+export async function waitForPreparedBook(page: Page) {
+  await page.waitForFunction(() => {
+    const [session] = cairnwayDev.getServices()?.reader.store.getState().sessions ?? [];
+    return session?.loader.store.getState().status === 'open';
+  });
+}
+
+/** Waits until the device has the whole EPUB of `title`. */
+export async function waitForStoredBook(page: Page, { epubKey }: Title) {
+  const findLocalPath = () =>
+    page.evaluate((fileKey) => cairnwayDev.getServices()?.contentFiles.findLocalPath(fileKey), epubKey ?? '');
+  await expect.poll(findLocalPath, { timeout: 60_000 }).toBeTruthy();
 }
 
 function measureSectionWords(frame: Frame) {

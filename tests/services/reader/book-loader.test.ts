@@ -8,10 +8,10 @@ test('serves a block from the device after the connection is lost', async () => 
   await openReader(device);
   await device.updateStatus({ isOnline: false });
 
-  device.readerPage.postEvent({ type: 'blockRequested', blockIndex: 0 });
+  device.readerPage.postEvent({ type: 'blocksRequested', firstIndex: 0, blockCount: 1 });
   await flushPromises();
 
-  expect(device.readerPage.getLastCommand('receiveBlock')).toMatchObject({ blockIndex: 0, base64: 'RVBVQg==' });
+  expect(device.readerPage.getLastCommand('receiveBlocks')).toMatchObject({ firstIndex: 0, base64: 'RVBVQg==' });
 });
 
 test('fails when the page reports an error', async () => {

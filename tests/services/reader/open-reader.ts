@@ -13,8 +13,8 @@ export async function openReader(
   title.ebook.mainTextEndOffset = options.mainTextEndOffset ?? title.ebook.mainTextEndOffset;
   device.fileStore.remoteFiles.set(title.epubKey, 'EPUB');
 
-  const session = device.services.createReaderSession(title);
-  const endSession = session.startSession();
+  const session = device.services.reader.createSession(title);
+  const endSession = device.services.reader.openSession(session);
   if (options.visitedTarget) session.position.goToTarget(options.visitedTarget, 'visit');
   session.page.attachView(device.readerPage);
   device.readerPage.startPage(session.page.receiveMessage);
