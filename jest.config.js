@@ -68,6 +68,7 @@ module.exports = {
   projects: [
     createNodeProject('unit', [
       'admin',
+      'admin-site',
       'constants',
       'dev',
       'domain',

@@ -14,6 +14,8 @@ import { hasErrorCode } from '@/domain/api/api-error';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
 import { sendEndpointRequest } from '@/domain/api/endpoint-request';
 
+/** Other methods have no timeout, because building a course or an index can take minutes. */
+const GET_TIMEOUT_MS = 60_000;
 const EXPIRED_AUTH_CODES: string[] = [AuthErrorCodes.TOKEN_EXPIRED, AuthErrorCodes.USER_DISABLED];
 
 export interface Account {
@@ -70,11 +72,7 @@ export class EditorSession {
   }
 
   /** Sends the request as the current account. If its sign-in has expired, the request is sent after the next one. */
-  async sendRequest<E extends Endpoint>(
-    endpoint: E,
-    input: EndpointInput<E>,
-    signal?: AbortSignal,
-  ): Promise<EndpointResponse<E>> {
+  async sendRequest<E extends Endpoint>(endpoint: E, input: EndpointInput<E>): Promise<EndpointResponse<E>> {
     const { auth, apiUrl: baseUrl } = this.dependencies;
     const uid = this.store.getState().account?.uid;
     let forceRefresh = false;
@@ -82,6 +80,7 @@ export class EditorSession {
       const user = await this.waitForUser(uid);
       try {
         const idToken = await user.getIdToken(forceRefresh);
+        const signal = endpoint.method === 'get' ? AbortSignal.timeout(GET_TIMEOUT_MS) : undefined;
         return await sendEndpointRequest(endpoint, input, { fetch, baseUrl, idToken, signal });
       } catch (error) {
         if (hasErrorCode(error, 'editor_required')) this.setStatus('notEditor');

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { setEditorRole } from '@/admin/editor-role';
 import { DEV_API_KEY, getDevUrls } from '@/dev/addresses';
 import { requestIdToken } from '@/dev/seed/create-login';
@@ -9,6 +11,16 @@ import { createTestServer, type TestMember } from '../support/test-server';
 const server = createTestServer();
 const { auth } = server.dependencies;
 const endpoints = createAdminRoutes(server.dependencies).map((route) => route.endpoint);
+
+let revokedEditor: TestMember;
+
+beforeAll(async () => {
+  revokedEditor = await server.createMember({ isEditor: true });
+  // Firebase Auth compares whole seconds, so a revocation within the second of the sign-in does not apply to its token.
+  const nextSecondMs = (Math.floor(Date.now() / 1000) + 1) * 1000;
+  while (Date.now() < nextSecondMs) await setTimeout(nextSecondMs - Date.now());
+  await setEditorRole(auth, revokedEditor.email, false);
+});
 
 async function listItemsAfterSignIn({ email }: TestMember) {
   return server.sendRequest(listAdminItemsEndpoint, {}, { idToken: await requestIdToken(email) });
@@ -30,6 +42,18 @@ describe.each(endpoints)('$method $path', ({ method, path }) => {
     });
 
     expect(response.status).toBe(403);
+  });
+
+  test('answers 401 to the token that a revoked editor already had', async () => {
+    const headers = { Authorization: `Bearer ${revokedEditor.idToken}` };
+
+    expect((await server.fetch(url, { method: method.toUpperCase(), headers })).status).toBe(401);
+  });
+
+  test('answers 403 to a revoked editor who signs in again', async () => {
+    const headers = { Authorization: `Bearer ${await requestIdToken(revokedEditor.email)}` };
+
+    expect((await server.fetch(url, { method: method.toUpperCase(), headers })).status).toBe(403);
   });
 });
 

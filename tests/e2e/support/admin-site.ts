@@ -1,6 +1,7 @@
 import { type BrowserContextOptions, expect, type Page } from '@playwright/test';
 
 import { getDevUrls } from '@/dev/addresses';
+import { connectToEmulators } from '@/dev/seed/create-login';
 import { PHONE_CONTEXT_OPTIONS } from '@/dev/stack/browser';
 import { TEST_PASSWORD } from '@/dev/test-logins';
 
@@ -26,7 +27,7 @@ export function getSiteUrl(path = '/') {
 export async function submitSignIn(page: Page, { email }: Pick<Member, 'email'>, password = TEST_PASSWORD) {
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
 /** Opens `path` in a browser that is not signed in, and signs in. */
@@ -34,6 +35,15 @@ export async function openSite(page: Page, editor: Pick<Member, 'email'>, path =
   await page.goto(getSiteUrl(path));
   await submitSignIn(page, editor);
   await expect(page.getByRole('navigation', { name: 'Sections' })).toBeVisible();
+}
+
+/** Runs `action`, whose request the server refuses, and leaves the account able to sign in again. */
+export async function expireSignIn(page: Page, { uid }: Member, action: () => Promise<void>) {
+  const { auth } = connectToEmulators();
+  await auth.updateUser(uid, { disabled: true });
+  await action();
+  await page.getByRole('dialog', { name: 'Sign in again' }).waitFor();
+  await auth.updateUser(uid, { disabled: false });
 }
 
 interface Fixtures {

@@ -1,0 +1,74 @@
+import { hash, randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import { createUploadUrlsEndpoint, publishTitleEndpoint } from '@/domain/admin/admin-endpoints';
+import { SOURCE_KEY_PREFIX, type TitleInput } from '@/domain/admin/admin-inputs';
+import { getEditableItemEndpoint, setListingEndpoint } from '@/domain/admin/item-endpoints';
+import { buildEpub } from '@/tests/support/epub-builder';
+
+import { createEditor, test as siteTest } from './admin-site';
+import { type Member, sendApiRequest } from './members';
+
+type DraftFields = Partial<Pick<TitleInput, 'name' | 'authors' | 'synopsis'>>;
+
+export interface TestDraft {
+  id: string;
+  name: string;
+}
+
+/** A word that no other test's items hold, so that a search for it finds only this test's. */
+export function createUniqueWord() {
+  return `q${randomUUID().slice(0, 8)}`;
+}
+
+async function publishDraft(editor: Member, fields: DraftFields): Promise<TestDraft> {
+  const epub = buildEpub({ name: `Handing Over ${createUniqueWord()}` });
+  const epubKey = `${SOURCE_KEY_PREFIX}${hash('sha256', epub)}.epub`;
+  const { urlByFileKey } = await sendApiRequest(createUploadUrlsEndpoint, { body: { fileKeys: [epubKey] } }, editor);
+  await fetch(urlByFileKey[epubKey]!, { method: 'PUT', body: Buffer.from(epub) });
+
+  const body = { synopsis: 'How to hand work over.', ...fields, epubKey, isDraft: true };
+  const params = { itemId: `draft-${randomUUID()}` };
+  return (await sendApiRequest(publishTitleEndpoint, { params, body }, editor)).item;
+}
+
+export function readItem(editor: Member, { id }: TestDraft) {
+  return sendApiRequest(getEditableItemEndpoint, { params: { itemId: id } }, editor);
+}
+
+export function setListing(editor: Member, drafts: TestDraft[], isListed: boolean) {
+  return sendApiRequest(setListingEndpoint, { body: { itemIds: drafts.map(({ id }) => id), isListed } }, editor);
+}
+
+export async function chooseCover(page: Page) {
+  const image = sharp({ create: { width: 600, height: 900, channels: 3, background: '#1848c8' } });
+  const file = { name: 'cover.png', mimeType: 'image/png', buffer: await image.png().toBuffer() };
+  await page.getByLabel('File of the cover').setInputFiles(file);
+  await page.getByRole('button', { name: 'Replace cover' }).waitFor();
+}
+
+export async function saveForm(page: Page) {
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByText('Saved', { exact: true }).waitFor();
+}
+
+export function getRow(page: Page, { name }: Pick<TestDraft, 'name'>) {
+  return page.getByRole('row').filter({ hasText: name });
+}
+
+export const test = siteTest.extend<{ createDraft(fields?: DraftFields): Promise<TestDraft> }>({
+  createDraft: async ({}, provideFixture) => {
+    // The test's own `editor` can lose the role.
+    const publisher = await createEditor();
+    const drafts: TestDraft[] = [];
+    await provideFixture(async (fields = {}) => {
+      const draft = await publishDraft(publisher, fields);
+      drafts.push(draft);
+      return draft;
+    });
+    // A listed title would appear in the member tests that share this catalog.
+    if (drafts.length > 0) await setListing(publisher, drafts, false);
+  },
+});
