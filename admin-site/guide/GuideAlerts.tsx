@@ -9,7 +9,7 @@ import { formatCount } from '@/domain/common/format';
 import { getSectionKey, listIdeas } from './draft-values';
 import { type GuideSelection, isSameSelection } from './guide-selection';
 import { useGuide } from './GuideContext';
-import { ConflictAlert } from '../ui/DraftForm';
+import { ConflictAlert } from '../ui/ConflictAlert';
 import { getErrorMessage } from '../ui/error-messages';
 
 function SelectionLinks({ selections }: { selections: GuideSelection[] }): ReactElement {

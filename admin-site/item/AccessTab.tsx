@@ -30,6 +30,7 @@ import { useItemForm } from './use-item-form';
 import { DraftForm } from '../ui/DraftForm';
 
 const FIELD_LABELS = { minTier: 'the plans', sample: 'the sample', sale: 'the price' };
+const TIER_LABELS = { ...PLAN_NAMES, none: 'Free' };
 const FORMAT_LABELS: Record<ContentFormat, string> = {
   ebook: 'Ebook',
   audio: 'Audiobook',
@@ -49,7 +50,7 @@ function TierField({ format }: { format: ContentFormat }): ReactElement {
   const { field } = useController({ name: `minTier.${format}` });
   const options = PLANS.filter((plan) => isPlanAtLeast(DEFAULT_MIN_TIERS[format], plan)).map((plan) => ({
     value: plan,
-    label: plan === 'none' ? 'Free' : PLAN_NAMES[plan],
+    label: TIER_LABELS[plan],
   }));
   return (
     <Input.Wrapper label={FORMAT_LABELS[format]} labelElement="div" description={describeTier(field.value)}>
@@ -100,6 +101,13 @@ function describeSample(item: TitleOrCourse): string {
   return `Anyone can try the first ${item.kind === 'course' ? 'lesson' : 'chapter'} and two key ideas, without an account.`;
 }
 
+function describeSavedAccess(item: TitleOrCourse): Record<string, string> {
+  const tiers = listTieredFormats(item).map(
+    (format) => `${FORMAT_LABELS[format]}: ${TIER_LABELS[item.minTier[format] ?? DEFAULT_MIN_TIERS[format]]}`,
+  );
+  return { minTier: tiers.join(', '), ...(item.kind === 'title' && { sale: `${item.price} ${item.currency}` }) };
+}
+
 function Section({ title, summary, children }: { title: string; summary: string; children: ReactNode }): ReactElement {
   return (
     <Card>
@@ -122,7 +130,7 @@ export function AccessTab(editableItem: EditableItem): ReactElement {
   });
 
   return (
-    <DraftForm draft={draft} fieldLabels={FIELD_LABELS}>
+    <DraftForm draft={draft} fieldLabels={FIELD_LABELS} savedTexts={describeSavedAccess(item)}>
       <SimpleGrid cols={2} spacing="lg">
         <Section title="Plans" summary="The lowest plan that includes each format.">
           {listTieredFormats(item).map((format) => (

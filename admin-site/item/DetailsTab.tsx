@@ -24,15 +24,18 @@ const FIELD_LABELS = {
 
 export function DetailsTab(editableItem: EditableItem): ReactElement {
   const { item } = editableItem;
+  const savedValues = readDetails(item);
+  const { name, authors, narrator, synopsis, topics } = savedValues;
+  const savedTexts = { name, narrator, synopsis, authors: authors.join(', '), topics: topics.join(', ') };
   const draft = useItemForm(editableItem, {
     tabId: 'details',
     schema: detailsSchema,
-    savedValues: readDetails(item),
+    savedValues,
     createUpdate: (values) => createDetailsUpdate(item, values),
   });
 
   return (
-    <DraftForm draft={draft} fieldLabels={FIELD_LABELS}>
+    <DraftForm draft={draft} fieldLabels={FIELD_LABELS} savedTexts={savedTexts}>
       <Group align="flex-start" gap="lg" wrap="nowrap">
         <Card flex={1}>
           <Stack>

@@ -16,7 +16,12 @@ import { sendEndpointRequest } from '@/domain/api/endpoint-request';
 
 /** Other methods have no timeout, because building a course or an index can take minutes. */
 const GET_TIMEOUT_MS = 60_000;
-const EXPIRED_AUTH_CODES: string[] = [AuthErrorCodes.TOKEN_EXPIRED, AuthErrorCodes.USER_DISABLED];
+const EXPIRED_AUTH_CODES = [
+  'auth/invalid-refresh-token',
+  'auth/invalid-user-token',
+  'auth/user-disabled',
+  'auth/user-token-expired',
+];
 
 export interface Account {
   uid: string;
@@ -72,7 +77,11 @@ export class EditorSession {
   }
 
   /** Sends the request as the current account. If its sign-in has expired, the request is sent after the next one. */
-  async sendRequest<E extends Endpoint>(endpoint: E, input: EndpointInput<E>): Promise<EndpointResponse<E>> {
+  async sendRequest<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    signal?: AbortSignal,
+  ): Promise<EndpointResponse<E>> {
     const { auth, apiUrl: baseUrl } = this.dependencies;
     const uid = this.store.getState().account?.uid;
     let forceRefresh = false;
@@ -80,8 +89,8 @@ export class EditorSession {
       const user = await this.waitForUser(uid);
       try {
         const idToken = await user.getIdToken(forceRefresh);
-        const signal = endpoint.method === 'get' ? AbortSignal.timeout(GET_TIMEOUT_MS) : undefined;
-        return await sendEndpointRequest(endpoint, input, { fetch, baseUrl, idToken, signal });
+        const timeoutSignal = endpoint.method === 'get' ? AbortSignal.timeout(GET_TIMEOUT_MS) : undefined;
+        return await sendEndpointRequest(endpoint, input, { fetch, baseUrl, idToken, signal: signal ?? timeoutSignal });
       } catch (error) {
         if (hasErrorCode(error, 'editor_required')) this.setStatus('notEditor');
         if (!isSignInExpired(error)) throw error;

@@ -69,3 +69,7 @@
 .tab[data-active] {
   color: var(--site-accent);
 }
+
+.segmentLabel[data-active] {
+  color: var(--site-on-accent);
+}

@@ -11,5 +11,6 @@ export const SITE_SIZES = {
   messageWidth: 380,
   meterColumnWidth: 132,
   stateIconSize: 56,
+  conflictTextHeight: 130,
   logoSize: 32,
 } as const;

@@ -1,35 +1,12 @@
-import { Alert, Button, Card, Group, Stack, Text } from '@mantine/core';
+import { Button, Card, Group, Stack, Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
-import { IconUsers } from '@tabler/icons-react';
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 
+import { ConflictAlert } from './ConflictAlert';
 import { ErrorAlert } from './ErrorAlert';
 import classes from './ui.module.css';
 import type { DraftFormState } from '../hooks/use-draft-form';
-
-interface ConflictAlertProps {
-  subject: string;
-  onResolve(preferredSide: 'local' | 'remote'): void;
-}
-
-export function ConflictAlert({ subject, onResolve }: ConflictAlertProps): ReactElement {
-  return (
-    <Alert color="gold" icon={<IconUsers aria-hidden />}>
-      <Group justify="space-between">
-        <Text flex={1}>Another editor changed {subject} while you were working. Choose which version to keep.</Text>
-        <Group gap="xs">
-          <Button variant="default" onClick={() => onResolve('remote')}>
-            Use theirs
-          </Button>
-          <Button variant="default" onClick={() => onResolve('local')}>
-            Keep mine
-          </Button>
-        </Group>
-      </Group>
-    </Alert>
-  );
-}
 
 function describeStatus(draft: { hasChanges: boolean; isSaved: boolean }, hasFieldErrors: boolean): string {
   if (hasFieldErrors) return 'Fix the marked fields, then save.';
@@ -51,6 +28,8 @@ interface DraftFormProps<Values extends FieldValues, Output> {
   draft: DraftFormState<Values, Output>;
   /** How a conflict names each top-level field, such as `{ synopsis: 'the synopsis' }`. */
   fieldLabels?: Record<string, string>;
+  /** The server's value of a field in words, which a conflict shows. */
+  savedTexts?: Record<string, string>;
   saveLabel?: string;
   children: ReactNode;
 }
@@ -59,6 +38,7 @@ interface DraftFormProps<Values extends FieldValues, Output> {
 export function DraftForm<Values extends FieldValues, Output>({
   draft,
   fieldLabels = {},
+  savedTexts = {},
   saveLabel = 'Save',
   children,
 }: DraftFormProps<Values, Output>): ReactElement {
@@ -74,7 +54,8 @@ export function DraftForm<Values extends FieldValues, Output>({
           <Card className={classes.saveBar} py="sm">
             {hasConflict ? (
               <ConflictAlert
-                subject={new Intl.ListFormat('en').format(conflictLabels)}
+                subject={new Intl.ListFormat('en-GB').format(conflictLabels)}
+                savedTexts={draft.conflictingFields.flatMap((field) => savedTexts[field] ?? [])}
                 onResolve={draft.resolveConflict}
               />
             ) : (

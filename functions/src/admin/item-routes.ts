@@ -1,3 +1,5 @@
+import { Semaphore } from 'async-mutex';
+
 import {
   createDownloadUrlEndpoint,
   createUploadUrlsEndpoint,
@@ -24,7 +26,11 @@ import { updateItem } from './update-item';
 import { createUploadUrls } from './uploaded-files';
 import { createRoute, type Route } from '../http/route';
 
+/** `publishTitle` holds an unpacked EPUB of up to 500 MB, and an instance serves many requests at once. */
+const MAX_CONCURRENT_TITLE_COUNT = 2;
+
 export function createItemRoutes(context: AdminContext): Route[] {
+  const titleSemaphore = new Semaphore(MAX_CONCURRENT_TITLE_COUNT);
   return [
     createRoute(createUploadUrlsEndpoint, async ({ body }) => ({
       urlByFileKey: await createUploadUrls(context.objectStore, body.fileKeys),
@@ -62,7 +68,9 @@ export function createItemRoutes(context: AdminContext): Route[] {
       item: await findItemBySourceHash(context, params.sourceHash),
     })),
 
-    createRoute(publishTitleEndpoint, ({ params, body }) => publishTitle(context, params.itemId, body)),
+    createRoute(publishTitleEndpoint, ({ params, body }) =>
+      titleSemaphore.runExclusive(() => publishTitle(context, params.itemId, body)),
+    ),
     createRoute(updateTitleEndpoint, ({ params, body }) => updateItem(context, 'title', params.itemId, body)),
     createRoute(publishCourseEndpoint, ({ params, body }) => publishCourse(context, params.itemId, body)),
     createRoute(updateCourseEndpoint, ({ params, body }) => updateItem(context, 'course', params.itemId, body)),

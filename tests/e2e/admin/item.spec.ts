@@ -142,6 +142,7 @@ test.describe('unsaved work', { tag: '@admin' }, () => {
     const draft = await createDraft();
     await openSite(page, editor, `/items/${draft.id}`);
     await getSynopsis(page).fill('Written before lunch.');
+    // The form's own queries would otherwise meet the expired sign-in before Save does.
     await page.waitForLoadState('networkidle');
     await expireSignIn(page, editor, () => getButton(page, 'Save').click());
 
@@ -181,7 +182,7 @@ test.describe("a second editor's change", { tag: '@admin' }, () => {
 
     await getButton(page, 'Save').click();
 
-    await expect(page.getByRole('alert')).toContainText('Another editor changed the synopsis');
+    await expect(page.getByRole('alert')).toContainText(/Another editor changed the synopsis.*Sam’s synopsis/);
     expect((await readItem(editor, draft)).item.synopsis).toBe('Sam’s synopsis.');
   });
 

@@ -5,7 +5,12 @@ import sharp from 'sharp';
 
 import { createUploadUrlsEndpoint, publishTitleEndpoint } from '@/domain/admin/admin-endpoints';
 import { SOURCE_KEY_PREFIX, type TitleInput } from '@/domain/admin/admin-inputs';
-import { getEditableItemEndpoint, setListingEndpoint } from '@/domain/admin/item-endpoints';
+import {
+  deleteDraftEndpoint,
+  getEditableItemEndpoint,
+  lookUpItemRowsEndpoint,
+  setListingEndpoint,
+} from '@/domain/admin/item-endpoints';
 import { buildEpub } from '@/tests/support/epub-builder';
 
 import { createEditor, test as siteTest } from './admin-site';
@@ -42,6 +47,19 @@ export function setListing(editor: Member, drafts: TestDraft[], isListed: boolea
   return sendApiRequest(setListingEndpoint, { body: { itemIds: drafts.map(({ id }) => id), isListed } }, editor);
 }
 
+/** Other tests share the catalog, so the remaining drafts are deleted and the released items are unlisted. */
+async function removeItems(editor: Member, items: TestDraft[]) {
+  const { rows } = await sendApiRequest(
+    lookUpItemRowsEndpoint,
+    { body: { itemIds: items.map(({ id }) => id) } },
+    editor,
+  );
+  for (const row of rows) {
+    if (row.status === 'draft') await sendApiRequest(deleteDraftEndpoint, { params: { itemId: row.id } }, editor);
+    else await setListing(editor, [row], false);
+  }
+}
+
 export async function chooseCover(page: Page) {
   const image = sharp({ create: { width: 600, height: 900, channels: 3, background: '#1848c8' } });
   const file = { name: 'cover.png', mimeType: 'image/png', buffer: await image.png().toBuffer() };
@@ -68,7 +86,6 @@ export const test = siteTest.extend<{ createDraft(fields?: DraftFields): Promise
       drafts.push(draft);
       return draft;
     });
-    // A listed title would appear in the member tests that share this catalog.
-    if (drafts.length > 0) await setListing(publisher, drafts, false);
+    await removeItems(publisher, drafts);
   },
 });

@@ -39,7 +39,12 @@ test('the Catalog table', async ({ page, editor, createDraft }) => {
   await captureSiteState(page, 'site-catalog');
 
   await getRow(page, draft).first().getByRole('checkbox').check();
-  await getRow(page, { name: 'Hand It Over' }).getByRole('checkbox').check();
+  await page
+    .getByRole('row')
+    .filter({ hasText: /Listed/ })
+    .first()
+    .getByRole('checkbox')
+    .check();
   await captureSiteState(page, 'site-catalog-selection');
 
   await getButton(page, 'Unlist').click();
