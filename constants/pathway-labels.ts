@@ -1,4 +1,4 @@
-import type { Goal, Stage } from '@/domain/pathway/assessment-questions';
+import type { Goal, Role, Stage } from '@/domain/pathway/assessment-questions';
 
 export const GOAL_LABELS: Record<Goal, string> = {
   feedback: 'Feedback',
@@ -9,6 +9,13 @@ export const GOAL_LABELS: Record<Goal, string> = {
   coaching: 'Coaching',
   strategy: 'Strategy',
   trust: 'Trust',
+};
+
+export const ROLE_LABELS: Record<Role, string> = {
+  contributor: 'Contributor',
+  manager: 'Manager',
+  director: 'Director',
+  founder: 'Founder',
 };
 
 export const STAGE_LABELS: Record<Stage, string> = {

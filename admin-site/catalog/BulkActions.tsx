@@ -5,6 +5,7 @@ import type { ItemRow } from '@/domain/admin/item-endpoints';
 
 import type { ItemActions } from './use-item-actions';
 import { TagSituationButton } from '../guide/TagSituationButton';
+import { AddToShelfButton } from '../shelves/AddToShelfButton';
 
 export function BulkActions({ rows, actions }: { rows: ItemRow[]; actions: ItemActions }): ReactElement {
   const listedRows = rows.filter((row) => row.status === 'listed');
@@ -29,6 +30,7 @@ export function BulkActions({ rows, actions }: { rows: ItemRow[]; actions: ItemA
       >
         Unlist
       </Button>
+      <AddToShelfButton rows={rows} />
       <TagSituationButton rows={rows} />
     </Group>
   );

@@ -1,5 +1,8 @@
 import type { z } from 'zod';
 
+/** For each of the `fieldPaths` of an `ApiError`. */
+export const REFUSED_FIELD_MESSAGE = 'This is no longer in the catalog. Remove it and save again.';
+
 /** Words a validation issue for an editor. A message in the schema takes precedence. */
 export function describeFieldIssue(issue: z.core.$ZodRawIssue): string {
   switch (issue.code) {

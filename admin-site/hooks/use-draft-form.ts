@@ -1,11 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { type BaseSyntheticEvent, useEffect, useState } from 'react';
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  useForm,
+  type UseFormReturn,
+  useWatch,
+} from 'react-hook-form';
 import type { z } from 'zod';
 
+import { ApiError } from '@/domain/api/api-error';
+
 import { readStoredDraft, type SavedVersion, useDraftStorage } from './draft-storage';
-import { describeFieldIssue } from './field-messages';
+import { describeFieldIssue, REFUSED_FIELD_MESSAGE } from './field-messages';
 import { isEqualJson, listConflictingFields, mergeFormValues } from './form-merge';
 import { useAccount } from '../session/SessionContext';
 
@@ -60,6 +69,10 @@ export function useDraftForm<Values extends FieldValues, Output>({
       await saveValues(output, base.revision);
       // With `submittedValues` as the base, the merge takes the server's values and keeps what was typed meanwhile.
       setBase({ values: submittedValues, revision: base.revision });
+    },
+    onError(error) {
+      const fieldPaths = (error instanceof ApiError && error.fieldPaths) || [];
+      for (const path of fieldPaths) form.setError(path as Path<Values>, { message: REFUSED_FIELD_MESSAGE });
     },
   });
 

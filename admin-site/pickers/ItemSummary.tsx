@@ -1,4 +1,4 @@
-import { Box, Group, Skeleton, Text } from '@mantine/core';
+import { Box, Group, Skeleton, Stack, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 
 import { COVER_ASPECT_RATIO, COVER_WIDTHS } from '@/constants/layout';
@@ -15,11 +15,12 @@ interface ItemSummaryProps {
   heading?: string;
   /** Replaces the byline. */
   detail?: string;
+  size?: 'xs' | 'md';
 }
 
 /** A cover, a name and a byline, with a mark when members do not see the item. */
-export function ItemSummary({ row, heading, detail }: ItemSummaryProps): ReactElement {
-  if (row === undefined) return <Skeleton flex={1} h={COVER_WIDTHS.xs / COVER_ASPECT_RATIO} />;
+export function ItemSummary({ row, heading, detail, size = 'xs' }: ItemSummaryProps): ReactElement {
+  if (row === undefined) return <Skeleton flex={1} h={COVER_WIDTHS[size] / COVER_ASPECT_RATIO} />;
   if (row === null) {
     return (
       <Text c="dimmed" flex={1}>
@@ -29,9 +30,9 @@ export function ItemSummary({ row, heading, detail }: ItemSummaryProps): ReactEl
   }
   return (
     <Group gap="sm" wrap="nowrap" flex={1} miw={0}>
-      <Cover item={row} />
+      <Cover item={row} size={size} />
       <Box flex={1} miw={0}>
-        <Text ff="heading" fw={600} truncate title={heading ?? row.name}>
+        <Text ff="heading" fw={600} fz={size === 'md' ? 'h3' : undefined} truncate title={heading ?? row.name}>
           {heading ?? row.name}
         </Text>
         <Text size="sm" c="dimmed" truncate>
@@ -39,12 +40,12 @@ export function ItemSummary({ row, heading, detail }: ItemSummaryProps): ReactEl
         </Text>
       </Box>
       {row.status !== 'listed' && (
-        <Group gap="xs" wrap="nowrap" flex="none">
-          <Text size="sm" c="dimmed">
+        <Stack gap={0} align="flex-end" flex="none">
+          <StatusBadge status={row.status} />
+          <Text size="xs" c="dimmed">
             Not shown to members
           </Text>
-          <StatusBadge status={row.status} />
-        </Group>
+        </Stack>
       )}
     </Group>
   );

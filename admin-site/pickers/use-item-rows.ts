@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type ItemRow, lookUpItemRowsEndpoint } from '@/domain/admin/item-endpoints';
+import { formatCount } from '@/domain/common/format';
 
 import { useSession } from '../session/SessionContext';
 
@@ -21,6 +22,13 @@ export function useItemRows(itemIds: readonly string[]): UseQueryResult<ItemRowM
   });
 }
 
-export function isItemListed(rowById: ItemRowMap, itemId: string): boolean {
-  return rowById.get(itemId)?.status === 'listed';
+/** False while the row of `itemId` loads. */
+export function isItemHidden(rowById: ItemRowMap, itemId: string): boolean {
+  return rowById.has(itemId) && rowById.get(itemId)?.status !== 'listed';
+}
+
+/** "4 items", or "4 items · 1 not shown" when an entry of `itemIds` is a draft or unlisted. */
+export function describeVisibility(rowById: ItemRowMap, itemIds: readonly string[], noun: string): string {
+  const hiddenCount = itemIds.filter((itemId) => isItemHidden(rowById, itemId)).length;
+  return formatCount(itemIds.length, noun) + (hiddenCount > 0 ? ` · ${hiddenCount} not shown` : '');
 }

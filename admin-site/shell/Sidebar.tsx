@@ -1,5 +1,5 @@
 import { Avatar, Box, Group, Stack, Text, UnstyledButton } from '@mantine/core';
-import { IconBooks } from '@tabler/icons-react';
+import { IconArchive, IconBooks, IconCompass, IconDirections, IconTags } from '@tabler/icons-react';
 import type { ReactElement } from 'react';
 
 import classes from './shell.module.css';
@@ -18,6 +18,10 @@ export function Sidebar(): ReactElement {
       </Box>
       <Stack component="nav" aria-label="Sections" gap={2} flex={1}>
         <SidebarLink to="/" relatedPaths={['/items', '/courses']} label="Catalog" icon={IconBooks} />
+        <SidebarLink to="/situations" label="Situations" icon={IconCompass} />
+        <SidebarLink to="/shelves" label="Shelves" icon={IconArchive} />
+        <SidebarLink to="/topics" label="Topics" icon={IconTags} />
+        <SidebarLink to="/pathway-rules" label="Pathway rules" icon={IconDirections} />
         <CompanionLink />
       </Stack>
       <Group gap="sm" px="xs" wrap="nowrap">

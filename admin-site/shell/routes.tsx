@@ -5,10 +5,18 @@ import { SiteLayout } from './SiteLayout';
 import { CatalogPage } from '../catalog/CatalogPage';
 import { CompanionPage } from '../companion/CompanionPage';
 import { ItemPage } from '../item/ItemPage';
+import { RulesPage } from '../rules/RulesPage';
+import { ShelvesPage } from '../shelves/ShelvesPage';
+import { SituationsPage } from '../situations/SituationsPage';
+import { TopicsPage } from '../topics/TopicsPage';
 
 const pageRoutes: RouteObject[] = [
   { index: true, Component: CatalogPage },
   { path: 'items/:itemId/:tabId?', Component: ItemPage },
+  { path: 'situations', Component: SituationsPage },
+  { path: 'shelves', Component: ShelvesPage },
+  { path: 'topics', Component: TopicsPage },
+  { path: 'pathway-rules', Component: RulesPage },
   { path: 'companion', Component: CompanionPage },
   { path: '*', Component: NotFoundPage },
 ];

@@ -3,6 +3,7 @@ export const SITE_SIZES = {
   sidebarWidth: 204,
   sectionListWidth: 188,
   sideColumnWidth: 272,
+  previewColumnWidth: 384,
   minPageWidth: 1120,
   maxContentWidth: 1440,
   entryCardWidth: 400,

@@ -25,6 +25,7 @@ const MESSAGE_BY_CODE: Record<string, string> = {
   file_too_large: 'That file is too large. Choose a smaller one.',
   invalid_file: 'That file can’t be read. Choose another one.',
   invalid_request: 'Something here can’t be saved as it is. Check each field and try again.',
+  invalid_storefront: 'The catalog changed while you were working. Nothing was saved, and your changes are still here.',
   item_changed: CONFLICT_MESSAGE,
   not_found: 'This is no longer in the catalog.',
   [REVISION_CONFLICT_CODE]: CONFLICT_MESSAGE,

@@ -7,8 +7,14 @@ function runJest(...projectNames: string[]): Promise<void> {
   return runProcess('jest', [...runnerArguments, '--selectProjects', ...projectNames]);
 }
 
-function runPlaywright(projectName: string): Promise<void> {
-  return runProcess('playwright', ['test', ...runnerArguments, '--project', projectName]);
+function runPlaywright(projectName: string, ...options: string[]): Promise<void> {
+  return runProcess('playwright', ['test', ...runnerArguments, ...options, '--project', projectName]);
+}
+
+/** A filter in `runnerArguments` may match tests of only one project. Playwright's `dependencies` would ignore it. */
+async function runEndToEndTests(): Promise<void> {
+  await runPlaywright('e2e', '--pass-with-no-tests');
+  await runPlaywright('exclusive', '--pass-with-no-tests');
 }
 
 runScript(async () => {
@@ -17,7 +23,7 @@ runScript(async () => {
       await runJest('unit', 'ios', 'android');
       await startBrowserStack();
       await runJest('api');
-      return runPlaywright('e2e');
+      return runEndToEndTests();
     case 'unit':
       return runJest('unit');
     case 'screens':
@@ -27,6 +33,8 @@ runScript(async () => {
       await startDatabaseStack();
       return runJest(suiteName);
     case 'e2e':
+      await startBrowserStack();
+      return runEndToEndTests();
     case 'corpus':
       await startBrowserStack();
       return runPlaywright(suiteName);

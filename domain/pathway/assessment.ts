@@ -11,7 +11,7 @@ import {
 } from './assessment-questions';
 import { calculateSum } from '../common/math';
 
-const GOAL_COUNT = 3;
+export const GOAL_COUNT = 3;
 
 export const answerSchema = z.object({ questionId: z.string().max(100), value: z.number() });
 type Answer = z.infer<typeof answerSchema>;

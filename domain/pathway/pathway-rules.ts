@@ -11,7 +11,7 @@ const MAX_CONDITION_LENGTH = 20;
 const FALLBACK_REASON = 'You’ve finished our closest matches, so here is something new.';
 
 /** A rule applies when each condition that it has lists one of the member's values. */
-const ruleSchema = z.strictObject({
+export const ruleSchema = z.strictObject({
   itemId: idSchema,
   reason: reasonSchema,
   goals: z.array(goalSchema).min(1).max(MAX_CONDITION_LENGTH).optional(),
@@ -21,7 +21,7 @@ const ruleSchema = z.strictObject({
 export type Rule = z.infer<typeof ruleSchema>;
 
 /** Orders the applicable rules: the main goal, then those for the role or stage alone, then the other goals. */
-function selectRules(rules: readonly Rule[], { goals, role, stage }: LeaderProfile): Rule[] {
+export function selectRules(rules: readonly Rule[], { goals, role, stage }: LeaderProfile): Rule[] {
   const eligibleRules = rules.filter(
     (rule) => (rule.roles?.includes(role) ?? true) && (rule.stages?.includes(stage) ?? true),
   );

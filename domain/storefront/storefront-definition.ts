@@ -7,6 +7,11 @@ export const MAX_SHELF_ITEM_COUNT = 24;
 export const MAX_PAGE_COUNT = 24;
 export const MAX_STEP_COUNT = 12;
 export const MAX_SITUATION_COUNT = 20;
+export const MAX_ENTRY_NAME_LENGTH = 60;
+export const MAX_SHORT_NAME_LENGTH = 30;
+export const MAX_GROUP_NAME_LENGTH = 40;
+export const MAX_TAGLINE_LENGTH = 120;
+export const MAX_DESCRIPTION_LENGTH = 200;
 export const MAX_SECTION_PATH_LENGTH = 300;
 
 function createTextSchema(maxLength: number): z.ZodString {
@@ -30,17 +35,22 @@ function reportDuplicateIds(entries: readonly { id: string }[], context: z.Refin
   );
 }
 
+export const featuredDefinitionSchema = z.strictObject({
+  item: slugSchema,
+  tagline: createTextSchema(MAX_TAGLINE_LENGTH),
+});
+
 export const shelfDefinitionSchema = z.strictObject({
   id: slugSchema,
-  name: createTextSchema(60),
-  description: createTextSchema(200),
+  name: createTextSchema(MAX_ENTRY_NAME_LENGTH),
+  description: createTextSchema(MAX_DESCRIPTION_LENGTH),
   items: createListSchema(slugSchema, MAX_SHELF_ITEM_COUNT)
     .min(1, 'is empty; add an item ID')
     .superRefine(reportDuplicates),
 });
 export type ShelfDefinition = z.infer<typeof shelfDefinitionSchema>;
 
-const stepDefinitionSchema = z.strictObject({
+export const stepDefinitionSchema = z.strictObject({
   item: slugSchema,
   section: createTextSchema(MAX_SECTION_PATH_LENGTH).describe(
     'The name of a chapter or lesson. "Part Two > Summary" selects a nested one.',
@@ -48,15 +58,15 @@ const stepDefinitionSchema = z.strictObject({
 });
 export type StepDefinition = z.infer<typeof stepDefinitionSchema>;
 
-const groupDefinitionSchema = z.strictObject({
-  name: createTextSchema(40),
+export const groupDefinitionSchema = z.strictObject({
+  name: createTextSchema(MAX_GROUP_NAME_LENGTH),
   steps: createListSchema(stepDefinitionSchema, MAX_STEP_COUNT).min(1, 'is empty; add a step'),
 });
 
-const pageDefinitionSchema = z.strictObject({
+export const pageDefinitionSchema = z.strictObject({
   id: slugSchema,
-  name: createTextSchema(60),
-  shortName: createTextSchema(30).describe('The name on the tile on Home.'),
+  name: createTextSchema(MAX_ENTRY_NAME_LENGTH),
+  shortName: createTextSchema(MAX_SHORT_NAME_LENGTH).describe('The name on the tile on Home.'),
   situations: createListSchema(slugSchema, MAX_SITUATION_COUNT)
     .default([])
     .describe('The situations for which search offers the page.'),
@@ -72,7 +82,7 @@ export type PageDefinition = z.infer<typeof pageDefinitionSchema>;
 
 /** What an editor writes in storefront.yaml. Every list is in the order that members see. */
 export const storefrontDefinitionSchema = z.strictObject({
-  featured: z.strictObject({ item: slugSchema, tagline: createTextSchema(120) }).optional(),
+  featured: featuredDefinitionSchema.optional(),
   shelves: createListSchema(shelfDefinitionSchema, MAX_SHELF_COUNT).superRefine(reportDuplicateIds).default([]),
   situationPages: createListSchema(pageDefinitionSchema, MAX_PAGE_COUNT).superRefine(reportDuplicateIds).default([]),
 });

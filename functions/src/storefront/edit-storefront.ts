@@ -29,16 +29,12 @@ function listItemFields({ featured, shelves }: ShelvesDefinition): { path: strin
   ];
 }
 
-/** An item that `stored` already names may have been deleted since, which does not block other changes. */
 export function replaceShelves(
   stored: StoredStorefront,
   shelves: ShelvesDefinition,
   index: CatalogIndex,
 ): StoredStorefront {
-  const storedItemIds = new Set(listItemFields(stored.definition).map(({ itemId }) => itemId));
-  const invalidFields = listItemFields(shelves).filter(
-    ({ itemId }) => !storedItemIds.has(itemId) && index.getEntries([itemId]).length === 0,
-  );
+  const invalidFields = listItemFields(shelves).filter(({ itemId }) => index.getEntries([itemId]).length === 0);
   assertNoInvalidFields(invalidFields.map(({ path }) => path));
   return { ...stored, definition: { ...shelves, ...getPages(stored) } };
 }
