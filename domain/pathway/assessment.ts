@@ -32,9 +32,9 @@ function listAnswerErrors(answers: readonly Answer[]): string[] {
   return [...unknownQuestionErrors, ...questionErrors];
 }
 
-/** Exactly one valid answer to every question. */
 export const MAX_ANSWER_COUNT = 50;
 
+/** Exactly one valid answer to every question. */
 export const answersSchema = z
   .array(answerSchema)
   .max(MAX_ANSWER_COUNT)

@@ -5,7 +5,6 @@ import { idSchema, timestampSchema } from '../common/primitives';
 import { recordEnvelopeSchema } from '../sync/record-envelope';
 
 export const MAX_PATHWAY_ITEM_COUNT = 12;
-/** Stored answers are not checked against the current questions, which a later release may change. */
 const MAX_FINISHED_ITEM_COUNT = 10_000;
 
 export const finishedItemIdsSchema = z.array(idSchema).max(MAX_FINISHED_ITEM_COUNT);
@@ -24,7 +23,7 @@ export type PathwayItem = z.infer<typeof pathwayItemSchema>;
 export const pathwayDraftSchema = z.object({
   seasonName: seasonNameSchema,
   items: z.array(pathwayItemSchema).min(1).max(MAX_PATHWAY_ITEM_COUNT),
-  /** Null for a learning path that the companion built. */
+  /** Null for the companion's learning path. `answers` is not checked against the questions, which may change. */
   assessment: leaderProfileSchema
     .extend({ answers: z.array(answerSchema).max(MAX_ANSWER_COUNT), takenAt: timestampSchema })
     .nullable(),
