@@ -4,11 +4,13 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/v2/core';
 import { type HttpsFunction, type HttpsOptions, onRequest } from 'firebase-functions/v2/https';
+import type { ScheduleFunction } from 'firebase-functions/v2/scheduler';
 import type { Hono } from 'hono';
 
 import { systemClock } from '@/domain/common/clock';
 
 import { createDeletionTrigger, type DeletionTrigger } from './account/deletion-trigger';
+import { createCleanupFunction } from './cleanup/delete-unused-files';
 import { createAdminApi } from './create-admin-api';
 import { createApi } from './create-api';
 import type { ServerAdapters, ServerDependencies } from './dependencies';
@@ -27,6 +29,7 @@ interface CloudFunctions {
   admin: HttpsFunction;
   runPublishingJob: JobFunction;
   deleteUserData: DeletionTrigger;
+  deleteUnusedFiles: ScheduleFunction;
 }
 
 function serveHttpApp(options: HttpsOptions, getApp: () => HttpApp): HttpsFunction {
@@ -60,6 +63,7 @@ export function createCloudFunctions(createAdapters: () => CloudAdapters, secret
     api: serveHttpApp({ secrets, memory: '1GiB', timeoutSeconds: 120 }, () => api),
     admin: serveHttpApp({ secrets, memory: '4GiB', timeoutSeconds: 540, concurrency: 20 }, getAdminApp),
     runPublishingJob: createJobFunction(() => dependencies, secrets),
+    deleteUnusedFiles: createCleanupFunction(() => dependencies, secrets),
     deleteUserData: createDeletionTrigger(() => dependencies, secrets),
   };
 }

@@ -26,7 +26,7 @@ function createProductionAdapters(): CloudAdapters {
 // Cloud Run sets `K_SERVICE`. An instance that throws here fails the deployment, and the previous one keeps serving.
 if (process.env.K_SERVICE) createProductionAdapters();
 
-export const { api, admin, runPublishingJob, deleteUserData } = createCloudFunctions(
+export const { api, admin, runPublishingJob, deleteUnusedFiles, deleteUserData } = createCloudFunctions(
   createProductionAdapters,
   SECRET_NAMES,
 );

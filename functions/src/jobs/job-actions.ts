@@ -29,6 +29,10 @@ export async function deleteJob({ jobs, objectStore }: JobContext, jobId: string
   await jobs.deleteJob(jobId);
 }
 
+export async function deleteExpiredJobs(context: JobContext): Promise<void> {
+  for (const jobId of await context.jobs.listExpiredJobIds()) await deleteJob(context, jobId);
+}
+
 export async function deleteUnneededFiles({ objectStore }: JobContext, job: Job): Promise<void> {
   if (job.state !== 'finished' || isJobRepeatable(job) || hasOutcome(job, 'pending')) return;
   await deleteJobFiles(objectStore, job.id);
@@ -41,7 +45,7 @@ export async function createJob(
   input: JobInput,
 ): Promise<EndpointResponse<typeof createJobEndpoint>> {
   const { jobs, objectStore, clock } = context;
-  for (const expiredJobId of await jobs.listExpiredJobIds()) await deleteJob(context, expiredJobId);
+  await deleteExpiredJobs(context);
 
   if (!(await jobs.findJob(jobId))) await saveJobInput(objectStore, jobId, input);
   const createdAt = clock.getNowMs();
