@@ -1,8 +1,8 @@
 import { Button, Card, Group, Stack, Text } from '@mantine/core';
-import { modals } from '@mantine/modals';
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 
+import { confirmAction } from './confirm-action';
 import { ConflictAlert } from './ConflictAlert';
 import { ErrorAlert } from './ErrorAlert';
 import classes from './ui.module.css';
@@ -15,11 +15,11 @@ function describeStatus(draft: { hasChanges: boolean; isSaved: boolean }, hasFie
 }
 
 function confirmDiscard(onConfirm: () => void): void {
-  modals.openConfirmModal({
+  confirmAction({
     title: 'Discard your changes?',
-    children: <Text c="dimmed">The form goes back to what was last saved.</Text>,
-    labels: { confirm: 'Discard changes', cancel: 'Keep editing' },
-    confirmProps: { color: 'danger' },
+    message: 'The form goes back to what was last saved.',
+    confirmLabel: 'Discard changes',
+    cancelLabel: 'Keep editing',
     onConfirm,
   });
 }

@@ -1,10 +1,8 @@
-import { Text } from '@mantine/core';
-import { modals } from '@mantine/modals';
-
 import { deleteDraftEndpoint, type ItemRow, setListingEndpoint } from '@/domain/admin/item-endpoints';
 import { formatCount } from '@/domain/common/format';
 
 import { useEndpointMutation } from '../hooks/use-endpoint-mutation';
+import { confirmAction } from '../ui/confirm-action';
 import { showErrorToast, showToast } from '../ui/toasts';
 
 type NamedItem = Pick<ItemRow, 'id' | 'name'>;
@@ -46,23 +44,20 @@ export function useItemActions(onSuccess?: (itemIds: string[]) => void): ItemAct
     isPending: listing.isPending || deletion.isPending,
     listItems: (items) => setListing(items, true),
     unlistItems: (items) =>
-      modals.openConfirmModal({
+      confirmAction({
         title: `Unlist ${describeItems(items)}?`,
-        children: (
-          <Text c="dimmed">
-            Unlisted items leave search, shelves and pathways. Members who bought one keep it, and you can list it again
-            at any time.
-          </Text>
-        ),
-        labels: { confirm: 'Unlist', cancel: 'Keep listed' },
+        message:
+          'Unlisted items leave search, shelves and pathways. Members who bought one keep it, and you can list it again.',
+        confirmLabel: 'Unlist',
+        cancelLabel: 'Keep listed',
+        isReversible: true,
         onConfirm: () => setListing(items, false),
       }),
     deleteDraft: (item) =>
-      modals.openConfirmModal({
+      confirmAction({
         title: `Delete ${describeItems([item])}?`,
-        children: <Text c="dimmed">The draft, its details and its study guide are deleted. This can’t be undone.</Text>,
-        labels: { confirm: 'Delete draft', cancel: 'Keep draft' },
-        confirmProps: { color: 'danger' },
+        message: 'The draft, its details and its study guide are deleted. This can’t be undone.',
+        confirmLabel: 'Delete draft',
         onConfirm: () => deleteItem(item),
       }),
   };
