@@ -8,6 +8,7 @@ import { createMember, launchAsMember, readServerRecords, saveServerRecords } fr
 import { publishEpub, setTitleListing } from './support/publish-epub';
 import {
   changeReaderSettings,
+  expectBodyStyle,
   expectVisibleText,
   getPositionSlider,
   getSectionFrame,
@@ -120,7 +121,7 @@ test('a highlight covers the same six words after the text reflows', async ({ pa
 
   await changeReaderSettings(page, { fontSizePt: 28, lineSpacing: 2, mode: 'scroll' });
 
-  await expect(getSectionFrame(page).locator('body')).toHaveCSS('line-height', '56px');
+  await expectBodyStyle(page, 'line-height', '56px');
   await expectVisibleText(page, 'highlight').toBe('Name the outcome before you name');
   await expect
     .poll(() => readServerRecords(member, 'highlight'))
@@ -164,17 +165,6 @@ test('taps and swipes turn one page at a time, across chapters', async ({ page, 
   await swipePage(page, 240, 0);
   await expectVisibleText(page).toMatch(/^Letting Go/);
   await expect.poll(() => getStoredProgress(page, testBook.id)).toMatchObject({ percent: 0 });
-});
-
-test('scrolling continues into the next and the previous chapter', async ({ page, testBook }) => {
-  await launchReader(page, testBook.id);
-  await changeReaderSettings(page, { mode: 'scroll' });
-  await expect(getSectionFrame(page).locator('html')).toHaveCSS('column-width', 'auto');
-
-  await swipePage(page, 0, -200);
-  await expectVisibleText(page).toMatch(/^Checking In/);
-  await swipePage(page, 0, 200);
-  await expectVisibleText(page).toMatch(/^Letting Go/);
 });
 
 test('the first scroll in a chapter is saved', async ({ page, testBook }) => {

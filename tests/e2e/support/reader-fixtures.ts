@@ -4,7 +4,7 @@ import { buildEpub } from '@/tests/support/epub-builder';
 import { test as appTest } from './fixtures';
 import { publishEpub, setTitleListing } from './publish-epub';
 
-function buildParagraphs(chapterNumber: number, paragraphCount: number) {
+export function buildParagraphs(chapterNumber: number, paragraphCount: number) {
   return Array.from(
     { length: paragraphCount },
     (_, index) =>

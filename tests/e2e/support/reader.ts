@@ -185,6 +185,13 @@ export async function searchBook(page: Page, query: string) {
   await page.getByRole('searchbox').fill(query);
 }
 
+/** Finds the frame anew on each attempt, because a change of settings can replace it. */
+export async function expectBodyStyle(page: Page, property: string, value: string) {
+  await expect(() =>
+    expect(getSectionFrame(page).locator('body')).toHaveCSS(property, value, { timeout: 1000 }),
+  ).toPass();
+}
+
 export function expectVisibleText(page: Page, markKind?: Parameters<typeof getVisibleText>[1]) {
   return expect.poll(() => getVisibleText(page, markKind));
 }
