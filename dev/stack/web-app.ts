@@ -18,18 +18,26 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_METRO_LAZY: '1',
 };
 
-/** Exports the dev entry as an optimized web build and serves it at `DEV_APP_URL`. */
-export async function startWebBuild(): Promise<void> {
-  await assertPortsAvailable(['app']);
-  await runProcess('npm', ['run', '--silent', 'build:reader']);
-  await runProcess('expo', ['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIRECTORY], {
-    cwd: path.join(REPOSITORY_ROOT, 'dev'),
+/** Exports the dev entry of the checkout at `repositoryRoot` as an optimized web build. */
+export async function exportWebBuild(repositoryRoot: string, outputDirectory: string): Promise<void> {
+  await runProcess('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+    cwd: path.join(repositoryRoot, 'dev'),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+}
 
+export function serveWebBuild(directory: string, port: number): void {
   const app = new Hono()
-    .use(serveStatic({ root: WEB_BUILD_DIRECTORY }))
-    .use(serveStatic({ root: WEB_BUILD_DIRECTORY, path: 'index.html' }));
-  serveApp(app, LOOPBACK_HOST, DEV_PORTS.app);
+    .use(serveStatic({ root: directory }))
+    .use(serveStatic({ root: directory, path: 'index.html' }));
+  serveApp(app, LOOPBACK_HOST, port);
+}
+
+/** Builds this checkout's dev entry and serves it at `DEV_APP_URL`. */
+export async function startWebBuild(): Promise<void> {
+  await assertPortsAvailable(['app']);
+  await runProcess('npm', ['run', '--silent', 'build:reader']);
+  await exportWebBuild(REPOSITORY_ROOT, WEB_BUILD_DIRECTORY);
+  serveWebBuild(WEB_BUILD_DIRECTORY, DEV_PORTS.app);
 }
