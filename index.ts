@@ -1,3 +1,6 @@
+// Metro evaluates other imports on first use, and Expo's polyfills must come before them.
+import 'expo';
+
 import { initializeApp } from 'firebase/app';
 
 import { startApp } from '@/app/start-app';

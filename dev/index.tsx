@@ -1,3 +1,7 @@
+// Metro evaluates other imports on first use. In a browser, expo-audio needs the global that expo-modules-core installs.
+import 'expo';
+import 'expo-modules-core';
+
 import { registerDevMenuItems } from 'expo-dev-client';
 import { NetworkStateType } from 'expo-network';
 import { initializeApp } from 'firebase/app';

@@ -2,7 +2,12 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const productionConfig = require('../metro.config');
+
 // Expo's dev server calls Promise.withResolvers on each reload, and Node 20 lacks it.
 require('@ungap/with-resolvers');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.resolve(__dirname, '..')] };
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+
+module.exports = { ...config, watchFolders: [path.resolve(__dirname, '..')] };

@@ -39,40 +39,41 @@ const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } 
 /** From iOS 26 a swipe anywhere on the screen goes back, which conflicts with dragging a slider. */
 const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
+/** With `getComponent`, Metro's `inlineRequires` evaluates a screen and its libraries when it first opens. */
 export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Group screenLayout={({ children }) => <PublicLayout>{children}</PublicLayout>}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="TitleDetail" component={TitleDetailScreen} />
-        <Stack.Screen name="Author" component={AuthorScreen} />
-        <Stack.Screen name="Shelf" component={ShelfScreen} />
-        <Stack.Screen name="Situation" component={SituationScreen} />
-        <Stack.Screen name="Course" component={CourseScreen} />
-        <Stack.Screen name="Assessment" component={AssessmentScreen} options={EDGE_SWIPE_OPTIONS} />
-        <Stack.Screen name="AssessmentResult" component={AssessmentResultScreen} options={MODAL_OPTIONS} />
-        <Stack.Screen name="PastSeasons" component={PastSeasonsScreen} />
-        <Stack.Screen name="Legal" component={LegalScreen} />
-        <Stack.Screen name="Plans" component={PlansScreen} options={MODAL_OPTIONS} />
-        <Stack.Screen name="SignIn" component={SignInScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="TitleDetail" getComponent={() => TitleDetailScreen} />
+        <Stack.Screen name="Author" getComponent={() => AuthorScreen} />
+        <Stack.Screen name="Shelf" getComponent={() => ShelfScreen} />
+        <Stack.Screen name="Situation" getComponent={() => SituationScreen} />
+        <Stack.Screen name="Course" getComponent={() => CourseScreen} />
+        <Stack.Screen name="Assessment" getComponent={() => AssessmentScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="AssessmentResult" getComponent={() => AssessmentResultScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="PastSeasons" getComponent={() => PastSeasonsScreen} />
+        <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
+        <Stack.Screen name="Plans" getComponent={() => PlansScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} options={MODAL_OPTIONS} />
       </Stack.Group>
       <Stack.Group screenLayout={({ children }) => <ContentLayout>{children}</ContentLayout>}>
-        <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="Player" component={PlayerScreen} options={MODAL_OPTIONS} />
-        <Stack.Screen name="Lesson" component={LessonScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="Reader" getComponent={() => ReaderScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Player" getComponent={() => PlayerScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Lesson" getComponent={() => LessonScreen} options={EDGE_SWIPE_OPTIONS} />
       </Stack.Group>
       <Stack.Group screenLayout={({ children }) => <MemberLayout>{children}</MemberLayout>}>
-        <Stack.Screen name="Progress" component={ProgressScreen} />
-        <Stack.Screen name="Journal" component={JournalScreen} />
-        <Stack.Screen name="FollowUp" component={FollowUpScreen} options={MODAL_OPTIONS} />
-        <Stack.Screen name="Review" component={ReviewScreen} options={MODAL_OPTIONS} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-        <Stack.Screen name="Passkeys" component={PasskeysScreen} />
-        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-        <Stack.Screen name="Reminder" component={ReminderScreen} options={EDGE_SWIPE_OPTIONS} />
-        <Stack.Screen name="ContactUs" component={ContactUsScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
+        <Stack.Screen name="Journal" getComponent={() => JournalScreen} />
+        <Stack.Screen name="FollowUp" getComponent={() => FollowUpScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Review" getComponent={() => ReviewScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+        <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+        <Stack.Screen name="Passkeys" getComponent={() => PasskeysScreen} />
+        <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
+        <Stack.Screen name="Reminder" getComponent={() => ReminderScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="ContactUs" getComponent={() => ContactUsScreen} />
+        <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

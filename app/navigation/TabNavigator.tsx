@@ -58,10 +58,10 @@ export function TabNavigator({ navigation }: StackScreenProps<'Tabs'>): ReactEle
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Catalog" component={CatalogScreen} />
-      <Tab.Screen name="Pathway" component={PathwayScreen} />
-      <Tab.Screen name="Companion" component={CompanionScreen} />
-      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Catalog" getComponent={() => CatalogScreen} />
+      <Tab.Screen name="Pathway" getComponent={() => PathwayScreen} />
+      <Tab.Screen name="Companion" getComponent={() => CompanionScreen} />
+      <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
     </Tab.Navigator>
   );
 }

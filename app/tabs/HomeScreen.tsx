@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useDeferredValue } from 'react';
 
 import { AccountErrorBanner } from '@/components/account/AccountErrorBanner';
 import { VerifyEmailBanner } from '@/components/account/VerifyEmailBanner';
@@ -49,6 +49,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const { status: season } = usePathwayStatus(pathway);
   const resumeItem = useResumeItem();
   const { onOpenItem } = useItemActions();
+  // False in the first render, so that a launch does not wait for the sections below the fold.
+  const hasRendered = useDeferredValue(true, false);
   useRefetchOnFocus(getStorefrontEndpoint);
   useRefetchOnFocus(listNewestByAuthorsEndpoint);
 
@@ -108,17 +110,21 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
             firstSync.isDone && <AssessmentPrompt onStart={startAssessment} />
           )}
         </Entrance>
-        <FollowedAuthorsSection {...followed} onOpenItem={onOpenItem} />
-        {!startsFromSituations && <SituationGrid onOpenPage={openPage} />}
-        <Entrance index={3}>
-          <HomeShelves
-            isFirstTitle={firstSync.isDone && !hasProgress}
-            excludedItemIds={[...shownItemIds, ...followed.items.map(({ id }) => id)]}
-            onOpenItem={onOpenItem}
-            onOpenShelf={(shelfId) => navigation.navigate('Shelf', { shelfId })}
-            onOpenCatalog={() => navigation.navigate('Catalog')}
-          />
-        </Entrance>
+        {hasRendered && (
+          <>
+            <FollowedAuthorsSection {...followed} onOpenItem={onOpenItem} />
+            {!startsFromSituations && <SituationGrid onOpenPage={openPage} />}
+            <Entrance index={3}>
+              <HomeShelves
+                isFirstTitle={firstSync.isDone && !hasProgress}
+                excludedItemIds={[...shownItemIds, ...followed.items.map(({ id }) => id)]}
+                onOpenItem={onOpenItem}
+                onOpenShelf={(shelfId) => navigation.navigate('Shelf', { shelfId })}
+                onOpenCatalog={() => navigation.navigate('Catalog')}
+              />
+            </Entrance>
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );

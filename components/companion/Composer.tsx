@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { formatInteger } from '@/domain/common/format';
 import { MAX_QUESTION_LENGTH, questionTextSchema, type Scope } from '@/domain/companion/companion';
 import type { Thread } from '@/hooks/companion/use-thread';
 
@@ -15,7 +16,7 @@ const FIRST_PLACEHOLDERS: Record<Scope, string> = {
   author: 'Ask this author',
   general: 'Describe your situation',
 };
-const TOO_LONG_MESSAGE = `A question can have up to ${MAX_QUESTION_LENGTH.toLocaleString('en-US')} characters.`;
+const TOO_LONG_MESSAGE = `A question can have up to ${formatInteger(MAX_QUESTION_LENGTH)} characters.`;
 
 interface ComposerProps {
   scope: Scope;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { formatInteger } from '@/domain/common/format';
 import type { Commitment } from '@/domain/practice/commitment';
 import { useCommitments } from '@/hooks/practice/use-commitments';
 
@@ -40,7 +41,7 @@ export function JournalSection({ onOpenCommitment, onOpenJournal }: JournalSecti
     );
   }
 
-  const label = commitments.length > 1 ? `See all ${commitments.length.toLocaleString('en-US')}` : 'See all';
+  const label = commitments.length > 1 ? `See all ${formatInteger(commitments.length)}` : 'See all';
   return (
     <Section title="Practice journal" action={{ label, onPress: onOpenJournal }}>
       <JournalCard commitments={commitments.slice(0, SHOWN_COMMITMENT_COUNT)} onOpen={onOpenCommitment} />

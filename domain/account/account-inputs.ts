@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatInteger } from '../common/format';
+
 const MAX_DISPLAY_NAME_LENGTH = 50;
 const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -64,5 +66,5 @@ export const contactInputSchema = z.object({
     .string()
     .trim()
     .min(1, 'Tell us how we can help.')
-    .max(MAX_CONTACT_MESSAGE_LENGTH, `Use ${MAX_CONTACT_MESSAGE_LENGTH.toLocaleString('en-US')} characters or fewer.`),
+    .max(MAX_CONTACT_MESSAGE_LENGTH, `Use ${formatInteger(MAX_CONTACT_MESSAGE_LENGTH)} characters or fewer.`),
 });

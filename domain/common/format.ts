@@ -16,9 +16,14 @@ export function formatTimecode(positionSec: number): string {
   return hours > 0 ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+/** Formats a whole number: "12,500". Unlike `toLocaleString`, it loads no locale data, which is slow at launch. */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** Formats a count with its noun: "1 title", "3 titles". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${formatInteger(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 /** Rounds down, so that only the end is "100%". */
