@@ -231,7 +231,7 @@ describe('highlights', () => {
     expect(getHighlights()).toMatchObject([{ id: 'highlight-1', color: 'pink' }]);
   });
 
-  test('the page receives only the highlights of its section', async () => {
+  test('the page receives no highlight beyond the adjacent sections', async () => {
     await act(async () => {
       device.services.records.saveRecord(buildHighlight());
       device.services.records.saveRecord(buildHighlight({ id: 'highlight-2', cfiRange: buildCfiRange(2000, 9) }));

@@ -55,6 +55,10 @@ test.each([
   expect(isCfiVisible(cfi, { startCfi: buildCfi(100), endCfi: buildCfi(200) })).toBe(isExpectedVisible);
 });
 
+test('a position in the second of two visible sections is visible', () => {
+  expect(isCfiVisible(buildCfi(1020), { startCfi: buildCfi(950), endCfi: buildCfi(1050) })).toBe(true);
+});
+
 test.each([
   [1.6 + 0.1, 1.7],
   [2.1, 2],
