@@ -8,7 +8,7 @@ export interface Palette {
   coverTint: { lightness: number; maxChroma: number };
   cardGradient: readonly [string, string];
   cardBorder: string;
-  /** The top and left edges of a card, which face the light. */
+  /** The lighter top and left edges of a card. */
   cardHighlightBorder: string;
   cardShadow: string;
   /** Inputs, sheets and dialogs. */

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-/** An action that a guest asked for. It is plain data, because the screen's content is remounted at sign-in. */
+/** An action that waits for a sign-in. It is plain data, because the screen's content is remounted at sign-in. */
 export interface DeferredAction {
   name: string;
   actionArguments: unknown[];

@@ -38,7 +38,7 @@ function foldQuery(query: string): string {
   return foldText(query).foldedText.trim();
 }
 
-/** Finds text as a member would type it, whatever its case, accents, punctuation and line breaks. */
+/** Finds text regardless of case, accents, punctuation and line breaks. */
 export class SearchableText {
   private readonly index: ReturnType<typeof foldText>;
 

@@ -40,7 +40,7 @@ export class BookView {
 
   private position: SectionPosition | null = null;
   private visibleText: VisibleText | null = null;
-  /** The renderer drops a navigation that starts during another, so each waits for the previous one. */
+  /** The renderer drops a navigation that starts during another, so each is chained to `lastNavigation`. */
   private lastNavigation = Promise.resolve();
   private activeCause: LocationCause | null = null;
   private unreportedCause: LocationCause | null = null;

@@ -28,7 +28,7 @@ function extractNoteText(target: Element): string {
   return extractParagraphs(note);
 }
 
-/** Describes a tapped link for the app. Resolves to null for a link that leads nowhere. */
+/** Describes a tapped `link` for the app. Resolves to null when it has no target. */
 export async function createLinkEvent(book: Book, source: Section, link: Element): Promise<ReaderEvent | null> {
   const href = (link.getAttribute('href') ?? link.getAttribute('xlink:href') ?? '').trim();
   if (URL_SCHEME_PATTERN.test(href)) return { type: 'externalLinkTapped', url: href };

@@ -4,7 +4,7 @@ import { postEvent } from './bridge';
 import { joinParagraphs } from './plain-text';
 import type { Section } from './section';
 
-/** The menu opens once the selection handles have rested this long. */
+/** The menu opens once the selection has been unchanged for this long. */
 const SELECTION_DEBOUNCE_MS = 200;
 /** Longer than the system's own long press, which selects a word for a finger but not for a mouse or a trackpad. */
 const LONG_PRESS_MS = 550;
@@ -78,7 +78,7 @@ function listenForLongPress(section: Section): void {
   });
 }
 
-/** Reports the selected text when it settles, and reports none while it changes. */
+/** Reports the selected text after `SELECTION_DEBOUNCE_MS`, and reports none while it changes. */
 export function listenForSelection(
   section: Section,
   findOverlap: (cfiRange: string) => HighlightOverlap | undefined,

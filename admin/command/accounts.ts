@@ -6,7 +6,7 @@ export async function getAccountByEmail(auth: Auth, email: string): Promise<User
   return user;
 }
 
-/** Anyone can register an address that is not theirs, so nothing is granted to an unverified one. */
+/** An unverified `email` may belong to someone else, so no role or plan is granted to it. */
 export function assertEmailVerified({ email, emailVerified }: UserRecord): void {
   if (!emailVerified) throw new Error(`email "${email}" is not verified`);
 }

@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 
 import type { StackParamList } from '../navigation/routes';
 
-/** Opens Sign-in when a session expires. The same member returns to their screens, and any other starts on Home. */
+/** Opens Sign-in when a session expires. The same uid keeps its navigation state, and another uid starts on Home. */
 export function useExpiryNavigation(navigation: NavigationContainerRef<StackParamList>, isAfterExpiry: boolean): void {
   const { uid } = useServices();
   const previousUidRef = useRef(uid);

@@ -32,7 +32,7 @@ export function useLibraryActions(): LibraryActions {
   const resumeItem = useResumeItem();
   const listSampleFormats = useSampleFormats();
 
-  /** Only an item's detail says whether the position is within its sample. */
+  /** `CatalogItem` lacks the sample's range, so this needs the item's detail. */
   async function resumeFormat(item: CatalogItem, format: 'ebook' | 'audio'): Promise<void> {
     if (!listSampleFormats(item).includes(format)) return openContent(item, { format });
     try {
@@ -49,7 +49,7 @@ export function useLibraryActions(): LibraryActions {
     onOpenAuthor: (authorId) => navigation.navigate('Author', { authorId }),
     onOpenBookmark: (item, bookmark) => openContent(item, getBookmarkTarget(bookmark)),
     onOpenFormat: (item, format) => openContent(item, { format }),
-    // A highlight shows before its title has been fetched, so the Reader makes the entitlement check.
+    // The title may not be loaded yet, so the Reader checks the entitlement.
     onOpenHighlight: ({ titleId, cfiRange, contentVersion }) =>
       navigation.navigate('Reader', { titleId, cfi: cfiRange, contentVersion }),
     onOpenItem: useItemActions().onOpenItem,

@@ -7,7 +7,9 @@ import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { useDownloadActions } from './use-download-actions';
 import type { StackNavigation, StackParamList } from '../navigation/routes';
 
-/** Returns a function that leaves Plans for what the member had asked for, or returns false if that is not unlocked. */
+/**
+ * Returns a function that replaces Plans with the content that `params` names, or returns false while that is locked.
+ */
 export function useOpenUnlocked(item: TitleOrCourse | undefined, params: StackParamList['Plans'] = {}): () => boolean {
   const navigation = useNavigation<StackNavigation>();
   const services = useServices();

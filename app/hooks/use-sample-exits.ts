@@ -36,7 +36,7 @@ export function useSampleExits(edition: Edition, format: SampleFormat): SampleEx
   };
 }
 
-/** Opens Plans each time the Reader is asked for something outside its sample. */
+/** Opens Plans each time `position` reports a `lockedTarget`. */
 export function useLockedTargetExit({ title, position }: ReaderSession): void {
   const { openLockedPart, openSampleEnd } = useSampleExits(title, 'ebook');
 

@@ -33,7 +33,7 @@ import { TitleDetailScreen } from '../screens/TitleDetailScreen';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-/** These screens rise like modals and stay cards, so that a screen opened from one of them is an ordinary push on iOS. */
+/** These screens animate like modals and remain cards, so that a screen opened from one is an ordinary push on iOS. */
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 /** From iOS 26 a swipe anywhere on the screen goes back, which conflicts with dragging a slider. */

@@ -13,7 +13,7 @@ function parseSeconds(text: string): number {
 export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
   prefixes: [createURL('/'), createURL('')],
   config: {
-    // A deep link opens above the tabs, so Back always has somewhere to go.
+    // `initialRouteName` puts `Tabs` under every deep link.
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {

@@ -17,7 +17,7 @@ export type TabParamList = {
   Library: { section?: LibrarySection } | undefined;
 };
 
-/** What the member asked for when a lock opened Plans, so that a purchase continues with it. */
+/** The locked content that opened Plans, which opens after a purchase. */
 export interface LockedRequest extends RoutePosition {
   /** The sample's screen is below Plans, and a purchase returns to it. */
   isFromSample?: boolean;

@@ -112,7 +112,7 @@ function AssessmentForm({ navigation }: StackScreenProps<'Assessment'>): ReactEl
 }
 
 export function AssessmentScreen(props: StackScreenProps<'Assessment'>): ReactElement {
-  // Each account has its own draft, so the question index must not outlast an expired session.
+  // `key` resets the question index when `uid` changes, because each account has its own draft.
   return <AssessmentForm key={useServices().uid} {...props} />;
 }
 

@@ -57,7 +57,7 @@ function LoadedFollowUp({ commitment, navigation }: { commitment: Commitment; na
 export function FollowUpScreen({ navigation, route }: StackScreenProps<'FollowUp'>): ReactElement {
   const commitment = useRecord('commitment', route.params.commitmentId);
   const firstSync = useFirstSync();
-  // After a deletion the screen stays mounted, unfocused, while it slides away.
+  // After a deletion the screen stays mounted, with `isFocused` false, during its exit animation.
   const isFocused = useIsFocused();
   if (commitment) return <LoadedFollowUp key={commitment.id} commitment={commitment} navigation={navigation} />;
 

@@ -41,7 +41,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<'Plans'>): R
     else navigation.goBack();
   }
 
-  // A checkout in progress leaves by itself, after its success message.
+  // While `isCheckingOut`, the checkout closes the screen after its success message.
   const isCheckingOut = checkout !== null && checkout.status !== 'cancelled' && checkout.status !== 'failed';
   useLeaveWhenUnlocked(trigger, !isCheckingOut, leaveForUnlocked);
 

@@ -48,7 +48,7 @@ function LoadedPlayer({
 
   const { openLockedPart, openSampleEnd } = useSampleExits(title, 'audio');
   function continuePastSample(): void {
-    // Otherwise the remount after a sign-in would play the ended sample again.
+    // Without `keepsPlaybackState`, the remount after a sign-in would play the ended sample again.
     navigation.setParams({ keepsPlaybackState: true });
     openSampleEnd();
   }

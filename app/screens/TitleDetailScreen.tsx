@@ -44,7 +44,7 @@ const TITLE_BAR_OFFSET = COVER_WIDTHS.hero / COVER_ASPECT_RATIO;
 
 type Props = StackScreenProps<'TitleDetail'>;
 
-/** A component of its own, so that a change of focus does not render the screen again. */
+/** A separate component, so that a change of focus does not re-render the screen. */
 function ReaderPreparation({ title }: { title: Title }): null {
   usePreparedReader(title, useIsFocused());
   return null;

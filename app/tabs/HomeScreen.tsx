@@ -35,7 +35,7 @@ import { useRefetchOnFocus } from '../hooks/use-refetch-on-focus';
 import { useResumeItem } from '../hooks/use-resume-item';
 import type { TabScreenProps } from '../navigation/routes';
 
-/** A component of its own, so that a change of focus does not render the rest of Home again. */
+/** A separate component, so that a change of focus does not re-render the rest of Home. */
 function FocusAwareToday(props: Omit<ComponentProps<typeof Today>, 'isFocused'>): ReactElement {
   return <Today {...props} isFocused={useIsFocused()} />;
 }

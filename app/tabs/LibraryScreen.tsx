@@ -37,7 +37,7 @@ export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>):
           />
         </ScrollContent>
       ) : (
-        // The key discards one member's search text and open sheets when another signs in.
+        // `key` discards the search text and open sheets when `uid` changes.
         <Fragment key={uid}>
           <FixedContent>
             <SectionTabs section={section} onChange={(name) => navigation.setParams({ section: name })} />

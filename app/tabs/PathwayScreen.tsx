@@ -67,7 +67,7 @@ export function PathwayScreen({ navigation }: TabScreenProps<'Pathway'>): ReactE
         }
         actions={<IconButton icon="refresh" label="Retake the assessment" onPress={startAssessment} />}
       />
-      {/* The key scrolls to the top, where a new season has its result and an ended one its summary. */}
+      {/* `key` resets the scroll offset when the pathway is replaced or its last step ends. */}
       <ScrollContent key={`${pathway.id}:${status?.currentIndex === -1}`} gap="md">
         <SeasonOffer />
         <PathwayContent

@@ -7,7 +7,7 @@ import { useOpenStore } from '@/hooks/app-update/use-open-store';
 
 import { Banner } from '../ui/Banner';
 
-/** Reminds a member who postponed a required update that nothing syncs. */
+/** Shown while the update's `status` is `postponed`, during which nothing syncs. */
 export function UpdateBanner(): ReactElement | null {
   const { status } = useStore(useServices().appUpdate.store);
   const { openStore, hasFailed } = useOpenStore();

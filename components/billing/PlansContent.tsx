@@ -28,7 +28,7 @@ export function PlansContent({
   onOpenLegal,
   ...buttonProps
 }: PlansContentProps): ReactElement {
-  // With little room, fixed terms would hide most of the offers.
+  // In a narrow window, fixed terms would cover most of the offers.
   const areTermsScrolled = useIsNarrowWindow();
   if (isLoading) {
     return (

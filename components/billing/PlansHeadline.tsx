@@ -70,7 +70,7 @@ function getWording(trigger: PlansTrigger): Wording {
   };
 }
 
-/** Names what was locked, and the plans that include it. */
+/** Shows the locked content of `trigger`, and the plans that include it. */
 export function PlansHeadline({ trigger }: { trigger: PlansTrigger }): ReactElement {
   const { overline, title, message } = getWording(trigger);
   const isNarrowWindow = useIsNarrowWindow();

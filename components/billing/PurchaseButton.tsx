@@ -35,7 +35,7 @@ function Notice({ message, color = 'goldText' }: { message: string; color?: 'gol
   );
 }
 
-/** The main button of Plans, below how the last attempt to buy the selected offer ended. */
+/** The main button of Plans, below the outcome of the last `checkout` of the selected offer. */
 export function PurchaseButton({ selection, checkout, onPurchase, onClose }: PurchaseButtonProps): ReactElement {
   const { selectedOffer: offer, planCheck, subscription } = selection;
   const isNarrowWindow = useIsNarrowWindow();

@@ -47,7 +47,7 @@ export function CatalogResults({
 
   return (
     <VirtualList
-      // A different first result means a different search, whose list starts at the top.
+      // `key` resets the scroll offset when the first result changes.
       key={items[0]?.id}
       data={items}
       keyExtractor={(item) => item.id}

@@ -17,14 +17,14 @@ import { Text } from '../ui/Text';
 
 interface FinishedTitleProps extends ItemActions {
   title: Title;
-  /** Leads back into the title. */
+  /** Returns to the Reader or the Player. */
   returnAction: { label: string; onPress(): void };
   onDone(): void;
   /** Called before the Try this sheet opens. */
   onTry?(): void;
 }
 
-/** Celebrates the end of an ebook or audiobook, and suggests what is next. */
+/** The end state of an ebook or audiobook, with a suggested next item. */
 export function FinishedTitle({
   title,
   returnAction,

@@ -8,7 +8,7 @@ import { type ItemActions, ItemRow } from './ItemRow';
 import { SectionResultRow } from './SectionResultRow';
 import { GroupHeading } from '../ui/GroupHeading';
 
-/** The chapters and lessons follow this many titles, so that a long list does not push them out of reach. */
+/** Section results are inserted after this many items, so that they stay near the top of a long list. */
 const LEADING_ITEM_COUNT = 3;
 
 interface GroupedResultRowProps extends ItemActions {

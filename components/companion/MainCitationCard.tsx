@@ -23,7 +23,7 @@ interface MainCitationCardProps {
   actions: ReplyActions;
 }
 
-/** The idea that an answer leads with. Without a study guide it is the passage alone. */
+/** The first citation of an answer. Without `citation.idea` it shows only the quotation. */
 export function MainCitationCard({ citation, item, actions }: MainCitationCardProps): ReactElement {
   const { idea, cfiRange, startSec } = citation;
   const openCommitmentSheet = useOpenCommitmentSheet();

@@ -16,7 +16,7 @@ interface NextStepsProps {
   actions: ReplyActions;
 }
 
-/** What the member can ask with one tap after the newest reply. */
+/** The follow-up prompts of the newest `reply`. */
 export function NextSteps({ question, reply, actions: { onAsk, onAskLibrary } }: NextStepsProps): ReactElement {
   const nearbySituations = reply.kind === 'not-found' ? reply.alternatives : [];
   return (

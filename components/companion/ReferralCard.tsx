@@ -5,7 +5,7 @@ import { IconCircle } from '../ui/IconCircle';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** The not-found reply to a message about someone's safety, with where to turn instead. */
+/** The not-found reply to a message about someone's safety, with its `referral`. */
 export function ReferralCard({ text, referral }: { text: string; referral: string }): ReactElement {
   return (
     <Card gap="md" outline="accent">

@@ -15,7 +15,7 @@ import { Entrance } from '../ui/Entrance';
 import { ErrorState } from '../ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
-/** Of a longer question, only the end stays in view, so that it does not push its reply off the screen. */
+/** A taller question is scrolled until only its end is visible, so that its reply stays on screen. */
 const MAX_VISIBLE_QUESTION_HEIGHT = 2.5 * SIZES.control;
 
 interface ThreadViewProps {

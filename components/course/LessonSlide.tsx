@@ -8,7 +8,7 @@ import { SlideViewer } from './SlideViewer';
 import { Touchable } from '../ui/Touchable';
 
 const DEFAULT_ASPECT_RATIO = 16 / 9;
-/** The share of the window height that the slide may take, which leaves room for the transcript. */
+/** The maximum share of the window height that the slide takes. The transcript takes the rest. */
 const MAX_HEIGHT_RATIO = 0.25;
 
 export function LessonSlide({ uri, name }: { uri: string; name: string }): ReactElement {

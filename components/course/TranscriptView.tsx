@@ -26,7 +26,7 @@ interface TranscriptViewProps {
   isFocused: boolean;
 }
 
-/** Follows the narration until the member scrolls by hand. Tapping a sentence plays from it and follows again. */
+/** Scrolls to the spoken sentence until a manual scroll. Tapping a sentence plays from it and resumes the scrolling. */
 export function TranscriptView({ source, transcript, isFocused }: TranscriptViewProps): ReactElement {
   const styles = useStyles();
   const { playback } = useServices();

@@ -20,7 +20,7 @@ interface TodayProps {
   onResume(item: TitleOrCourse): void;
 }
 
-/** Collects the day's tasks from what the device holds, so it waits for no request. */
+/** Derives the day's tasks from stored records, without a request. */
 export function Today({ isFocused, resumableItem, onFollowUp, onReview, onResume }: TodayProps): ReactElement {
   const commitment = useDueCommitment(isFocused);
   const { cards, doneCount, failure } = useDailyReview();

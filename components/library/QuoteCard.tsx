@@ -32,7 +32,7 @@ function Attribution({ item }: { item: CatalogItem }): ReactElement {
   );
 }
 
-/** The picture that is shared. It ignores the system text size, so it looks the same from every phone. */
+/** The shared image. It ignores the system font scale, so its layout is the same on every phone. */
 export function QuoteCard({ text, item }: QuoteCardProps): ReactElement {
   const styles = useStyles();
   const fontSize = QUOTE_FONT_SIZES.find(({ maxLength }) => text.length <= maxLength)?.fontSize ?? MIN_QUOTE_FONT_SIZE;

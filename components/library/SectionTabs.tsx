@@ -22,7 +22,7 @@ interface SectionTabsProps {
   onChange(section: LibrarySection): void;
 }
 
-/** Keeps the selected tab centred, so that its neighbours show that the row scrolls. */
+/** Keeps the tab of `section` centred, so that the adjacent tabs indicate that the row scrolls. */
 export function SectionTabs({ section, onChange }: SectionTabsProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isMotionReduced = useReducedMotion();

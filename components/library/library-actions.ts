@@ -2,7 +2,7 @@ import type { CatalogItem, TitleOrCourse } from '@/domain/catalog/catalog';
 import type { Bookmark, Highlight } from '@/domain/sync/records';
 import type { DownloadActions } from '@/hooks/downloads/use-status-action';
 
-/** Where the Library's rows lead. A locked format leads to Plans. */
+/** The navigation callbacks of the Library's rows. A locked format opens Plans. */
 export interface LibraryActions extends DownloadActions {
   onBrowseCatalog(): void;
   onOpenAuthor(authorId: string): void;

@@ -47,7 +47,7 @@ function FinishedCovers({ status, actions }: Pick<SeasonEndCardProps, 'status' |
   );
 }
 
-/** Shown when no step is open. Only a season whose steps were all finished is celebrated. */
+/** Shown when no step is open. It has a `Celebration` only when every step is finished. */
 export function SeasonEndCard({ pathway, status, actions, onStartAssessment }: SeasonEndCardProps): ReactElement {
   const isComplete = isSeasonComplete(status);
   return (

@@ -2,9 +2,9 @@ import { GOAL_LABELS } from '@/constants/pathway-labels';
 import type { Habit } from '@/domain/pathway/assessment-questions';
 import type { AssessmentResult, HabitRating } from '@/services/pathway/assessment-result';
 
-/** "Often". A habit with a lower rating is never called a strength. */
+/** The rating of "Often". A habit with a lower rating is not labelled a strength. */
 const MIN_STRENGTH_RATING = 4;
-/** "Sometimes". A habit with a lower rating is never singled out as the best. */
+/** The rating of "Sometimes". A habit with a lower rating is not labelled the best. */
 const MIN_BEST_HABIT_RATING = 3;
 
 export interface Finding {

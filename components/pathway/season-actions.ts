@@ -2,7 +2,7 @@ import type { CatalogItem } from '@/domain/catalog/catalog';
 import type { Pathway } from '@/domain/pathway/pathway';
 import type { Commitment } from '@/domain/practice/commitment';
 
-/** Where the parts of a current or a past season lead. */
+/** The navigation callbacks of a current or a past season. */
 export interface SeasonActions {
   onOpenCommitment(commitment: Commitment): void;
   onOpenItem(item: CatalogItem): void;

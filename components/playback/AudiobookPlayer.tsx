@@ -21,11 +21,11 @@ import { Column } from '../ui/Stack';
 
 interface AudiobookPlayerProps {
   title: Title;
-  /** True when the member came for a particular position, such as a bookmark. */
+  /** True when the route names a position, such as a bookmark's. */
   hasStartPosition: boolean;
   onMinimize(): void;
   onRead(): void;
-  /** The member chose a position outside a sample. */
+  /** Called when `positionSec` is outside the sample. */
   onLocked(positionSec: number): void;
 }
 
@@ -80,7 +80,7 @@ export function AudiobookPlayer({
 }
 
 const styles = StyleSheet.create({
-  // The cover rises between the two buttons of the header.
+  // The negative margin moves the cover up between the header's two buttons.
   overlappingHeader: { zIndex: 1, marginBottom: -SPACING.xxxl },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SIZES.screenMargin },
   controls: { paddingTop: SPACING.none },

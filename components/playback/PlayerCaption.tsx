@@ -18,7 +18,7 @@ interface PlayerCaptionProps {
   hasStartPosition: boolean;
 }
 
-/** The space above the scrubber: an error, the way back from a visit, a newer position or the spoken sentence. */
+/** Shows one of: an error, the visit buttons, a position offer or the spoken sentence. */
 export function PlayerCaption({ title, hasStartPosition }: PlayerCaptionProps): ReactElement | null {
   const source = createAudiobookSource(title);
   const { data: syncMap } = useSyncMap(title);

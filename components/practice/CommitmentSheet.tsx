@@ -55,7 +55,7 @@ export function CommitmentSheet({ subject, onClose }: CommitmentSheetProps): Rea
       footer={footer}
       onClose={() => (action.isChanged ? setIsConfirmingDiscard(true) : onClose())}
     >
-      {/* Above a small phone's keyboard there is room for the field alone. */}
+      {/* On a small phone only the text field fits above the keyboard. */}
       {!isKeyboardVisible && (
         <SourceCard source={source} item={item} maxLineCount={isNarrowWindow ? 2 : 4} isPassageOnly={isNarrowWindow} />
       )}

@@ -17,7 +17,7 @@ function getGoalMessage({ todaySec, streakDayCount }: LearningStatistics): strin
   return `${remainingText} to ${streakDayCount > 0 ? 'keep your' : 'start a'} streak`;
 }
 
-/** What today still needs, beside the longest streak. */
+/** The time that remains to today's goal, beside the longest streak. */
 export function DailyGoal({ statistics }: { statistics: LearningStatistics }): ReactElement {
   const { durationSecByDate } = statistics;
   const longestStreakDayCount = useMemo(() => calculateLongestStreak(durationSecByDate), [durationSecByDate]);

@@ -15,7 +15,7 @@ interface VisitButtonsProps {
   onContinue?: () => void;
 }
 
-/** The two ways out of a visit, in the Reader, the Player and a lesson. */
+/** The buttons that end a visit, in the Reader, the Player and a lesson. */
 export function VisitButtons({ positionText, onReturn, onContinue }: VisitButtonsProps): ReactElement {
   useAnnouncement(`Your place is kept at ${positionText}`);
   return (

@@ -51,7 +51,7 @@ export function HighlightMenu({ bounds, currentColor, ...actions }: HighlightMen
       style={[StyleSheet.absoluteFill, styles.layer]}
       onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
     >
-      {/* A selection has handles that must stay within reach, and the page itself dismisses it. */}
+      {/* The page dismisses a text selection itself, and a backdrop would cover its handles. */}
       {currentColor && (
         <Pressable role="button" aria-label="Dismiss" style={StyleSheet.absoluteFill} onPress={actions.onClose} />
       )}

@@ -25,7 +25,7 @@ export function ReaderHeader({ session, areControlsShown, onShowControls, onBack
   const chapterName = useStore(position.store, ({ location }) => getChapterName(title.ebook, location?.offset ?? 0));
   const isOpen = useIsBookOpen(session);
   const { isBookmarked, toggleBookmark } = usePageBookmark(session);
-  // The search outlives its sheet, so that the member can come back for the next result.
+  // The search state is kept here, so that it persists when the sheet closes.
   const search = useBookSearch(session);
   const closeSheet = (): void => setSheetName(null);
 

@@ -31,7 +31,7 @@ function useCanContinue({ title, position }: ReaderSession): boolean {
   );
 }
 
-/** Beside the slider: the way back from a jump or a visit, and the way to continue from a visit. */
+/** The buttons beside the slider that undo a jump, or end a visit. */
 export function ReturnControls({ session }: SessionProps): ReactElement | null {
   const { position } = session;
   const percentText = useReturnPercentText(session);
@@ -58,7 +58,7 @@ export function ReturnControls({ session }: SessionProps): ReactElement | null {
   );
 }
 
-/** The same two actions in full, which stay on screen during a visit while the other controls are hidden. */
+/** The full-width form of `ReturnControls`, shown during a visit while the other controls are hidden. */
 export function ReaderVisitBar({ session }: SessionProps): ReactElement | null {
   const { position } = session;
   const percentText = useReturnPercentText(session);

@@ -16,7 +16,7 @@ interface SampleButtonsProps {
   onOpenSample(format: SampleFormat): void;
 }
 
-/** Leads Title Detail for someone who may not read the title. */
+/** The primary buttons of Title Detail when the caller is not entitled to `title`. */
 export function SampleButtons({ title, formats, onOpenSample }: SampleButtonsProps): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();
   const hasEbook = formats.includes('ebook');

@@ -18,7 +18,7 @@ const TILE_COVER_COUNT = 2;
 const SKELETON = { headingHeight: 36, tileCount: 4 } as const;
 
 interface SituationGridProps {
-  /** True when the grid leads the screen, under a large heading. */
+  /** True when the grid is the screen's first section, which has a large heading. */
   isLeading?: boolean;
   onOpenPage(pageId: string): void;
 }

@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 const QUESTION = 'Discard what you wrote?';
 
-/** Asks inside a sheet, over which no dialog can open. */
+/** An inline confirmation, because a dialog cannot open over a sheet. */
 export function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }): ReactElement {
   useAnnouncement(QUESTION);
   // On a small phone the keyboard would cover the question.

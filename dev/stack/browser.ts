@@ -11,7 +11,7 @@ export const PHONE_CONTEXT_OPTIONS = {
 } satisfies BrowserContextOptions;
 
 export function getChromiumLaunchOptions(): LaunchOptions {
-  // A phone app may start audio without a tap.
+  // A native app's audio needs no user gesture.
   return {
     executablePath: findChromiumPath(),
     args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu', '--disable-quic'],

@@ -80,7 +80,7 @@ export function formatQuotation({
 
 const recommendationSchema = z.object({ itemId: idSchema, reason: z.string() });
 
-/** A message that the member can send with one tap. */
+/** A suggested message, which one tap sends. */
 export const promptSchema = z.object({
   text: z.string(),
   /** Takes precedence over the classification of `text`. */
@@ -103,12 +103,14 @@ export const replySchema = z.object({
   situation: z.object({ id: idSchema, name: z.string() }).optional(),
   /** A study guide's summary of the one item that `citations` quote. */
   guideSummary: z.object({ text: z.string(), isAiDrafted: z.boolean() }).optional(),
-  /** Other readings of the question or, in a not-found reply, the nearest situations that the scope covers. */
+  /** Other candidate situations or, in a not-found reply, the nearest ones that the scope covers. */
   alternatives: z.array(situationPromptSchema).default([]),
   followUps: z.array(promptSchema).default([]),
   /** True in a not-found reply when General scope has an answer. */
   hasGeneralAnswer: z.boolean().optional(),
-  /** Where to turn, in a not-found reply to a message about self-harm, violence, harassment or discrimination. */
+  /**
+   * The advice to seek help, in a not-found reply to a message about self-harm, violence, harassment or discrimination.
+   */
   referral: z.string().optional(),
 });
 export type Reply = z.infer<typeof replySchema>;
@@ -119,7 +121,7 @@ export function isCorrection({ situationId }: Prompt, reply: Reply | undefined):
   return reply.alternatives.some((alternative) => alternative.situationId === situationId);
 }
 
-/** What a learning path takes into account. The device supplies it, since its records may not have synced yet. */
+/** The inputs of a learning path. The device supplies them, since its records may not have synced yet. */
 export const learnerSchema = z.object({
   goals: z.array(goalSchema).max(goalSchema.options.length),
   finishedItemIds: finishedItemIdsSchema,

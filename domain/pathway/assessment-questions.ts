@@ -38,7 +38,7 @@ export interface Question {
   options: readonly AnswerOption[];
 }
 
-/** More than all other answers together can give one goal, so the member's own choice always leads the season. */
+/** Exceeds the points that all other answers can give one goal, so the chosen goal always ranks first. */
 const MAIN_GOAL_POINTS = 10;
 
 export const FREQUENCY_LABELS = ['Almost never', 'Rarely', 'Sometimes', 'Often', 'Almost always'];

@@ -50,7 +50,7 @@ export const pathwaySchema = recordEnvelopeSchema.extend({
   kind: z.literal('pathway'),
   ...pathwayDraftSchema.shape,
   createdAt: timestampSchema,
-  /** True when the member was not asked about replacing a season, because the device knew of none. */
+  /** True when the pathway was saved without a replacement prompt, because the device held no other pathway. */
   needsConfirmation: z.boolean(),
   skippedItemIds: skippedItemIdsSchema,
   archive: archiveSchema.nullable(),

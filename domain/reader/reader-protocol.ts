@@ -93,7 +93,7 @@ const narrationPositionSchema = z.object({
   cfiRange: z.string(),
   /** How much of the sentence has been spoken, so that one that spans two pages turns the page midway. */
   fraction: z.number(),
-  /** The location that the app last received. If the member has moved since, the narration is not followed. */
+  /** The location that the app last received. The page ignores the command when its own CFI differs. */
   expectedCfi: z.string(),
 });
 export type NarrationPosition = z.infer<typeof narrationPositionSchema>;
@@ -125,7 +125,7 @@ export const readerEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pageFailed'), message: z.string() }),
   z.object({ type: z.literal('blocksRequested'), firstIndex: z.number(), blockCount: z.number() }),
   z.object({ type: z.literal('locationChanged'), location: readerLocationSchema, cause: locationCauseSchema }),
-  /** The member tried to go forward from the last page. */
+  /** A forward page turn on the last page. */
   z.object({ type: z.literal('endReached') }),
   /** `cfi` is null when the tap was not on text. */
   z.object({ type: z.literal('pageTapped'), cfi: z.nullable(z.string()) }),

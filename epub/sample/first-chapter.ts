@@ -44,7 +44,10 @@ function hasNestedChapters(book: Book, entry: EbookChapter): boolean {
   return isPart && countProseWords(book, entry.index + 1, endIndex) / children.length >= PAGE_WORD_COUNT;
 }
 
-/** Finds the first entry of the main text that is real reading. Returns null for a book without prose. */
+/**
+ * Finds the first entry of the main text that is not a title page or an epigraph. Returns null for a book without
+ * prose.
+ */
 export function findFirstChapter(book: Book): FirstChapter | null {
   const { chapters, wordCount } = book.structure;
   const mainChapters = chapters.filter(({ isMainText }) => isMainText);

@@ -14,9 +14,9 @@ import { useItemOfKind } from '../catalog/use-item';
 const APPROXIMATE_MESSAGE = 'This title was updated, so your place may be a little off.';
 
 interface MoveStatus {
-  /** False while the screen should wait. */
+  /** False until the positions are in the title's version, or that request has failed. */
   isSettled: boolean;
-  /** True when the server is out of reach and an anchor is of another version. */
+  /** True when the request failed and an anchor is of another version. */
   isApproximate: boolean;
   error: Error | null;
   refetch(): void;
@@ -45,7 +45,7 @@ function useMoves(title: Title | undefined, anchors: readonly Anchor[]): MoveSta
   });
 
   const isApproximate = pendingAnchors.some((anchor) => title && isOfOtherVersion(anchor, title));
-  // A download must open offline, and the screen has its own way of handling a refusal.
+  // No Retry for a download, which must open offline, or for a refusal, which the screen handles.
   const canRetry = isApproximate && isTransientError(error) && !downloads.getDownloadedItem(title?.id ?? '');
   const isSettled = pendingAnchors.length === 0 || (error !== null && !canRetry);
   return { isSettled, isApproximate: isApproximate && isTransientError(error), error, refetch: () => void refetch() };

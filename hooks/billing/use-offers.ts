@@ -46,7 +46,7 @@ function useHasElapsed(durationMs: number): boolean {
   return hasElapsed;
 }
 
-/** Every paywall shows these offers, so this is where entitlements are refreshed before one. */
+/** Also refreshes the entitlements, because every paywall calls this hook. */
 export function useOffers(trigger: PlansTrigger): OfferSelection {
   const pendingOrders = usePendingOrders();
   const entitlements = useAccount() ?? NO_ENTITLEMENTS;

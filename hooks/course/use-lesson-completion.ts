@@ -17,7 +17,7 @@ export function useLessonCompletion(source: PlaybackSource): LessonCompletionAct
 
   return {
     markAsComplete() {
-      // Saving the position makes this the course's most recent lesson, also for a member who only read it.
+      // Saving the position makes this the course's most recent lesson, also when its audio never played.
       if (!hasProgressBeyondSample(source.item, records.store.getState().progress)) {
         records.saveProgress(convertToLocation(source, playback.getPosition(source)));
       }

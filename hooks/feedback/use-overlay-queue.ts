@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 /** The mounted sheets and dialogs, oldest first. iOS drops a modal that is presented while another one is open. */
 const overlayQueue = createStore<{ overlayIds: string[] }>(() => ({ overlayIds: [] }));
 
-/** Keeps the calling overlay in the queue while it is mounted, and returns whether it is the one to present. */
+/** Queues the calling overlay while it is mounted, and returns whether it is first in `overlayQueue`. */
 export function useIsFirstOverlay(): boolean {
   const overlayId = useId();
 

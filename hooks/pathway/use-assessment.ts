@@ -73,7 +73,7 @@ export function useAssessmentSubmission(onSuccess: () => void): AssessmentSubmis
   const { api, pathways, sync } = useServices();
   const { titleIds, courseIds } = useFinishedIds();
 
-  // Another device may have changed the season that the member will be asked about, or finished an item.
+  // Fetches other devices' pathways and progress, on which the result depends.
   useEffect(() => void sync.syncRecords(), [sync]);
 
   const { mutate, isPending, error } = useMutation({

@@ -57,7 +57,7 @@ function useDeviceOffer(source: PlaybackSource): PositionOffer | null {
   };
 }
 
-/** Returns a newer position from another device or, unless the member chose where to start, from the ebook. */
+/** Returns a newer position from another device or, unless the route names a start position, from the ebook. */
 export function usePositionOffer(
   source: PlaybackSource,
   syncMap: SyncMap | undefined,

@@ -11,7 +11,7 @@ import { useAccountAction } from '../sample/use-account-action';
 import { useAddRecord } from '../sync/use-add-record';
 import { useRecords } from '../sync/use-records';
 
-/** A press this soon after a sentence has begun is meant for the sentence before it. */
+/** A press within this time of a sentence's start selects the previous sentence. */
 const REACTION_TIME_SEC = 0.8;
 const TOAST_QUOTE_LENGTH = 48;
 

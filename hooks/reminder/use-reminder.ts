@@ -5,7 +5,7 @@ import type { PushPermission } from '@/services/reminder/push-service';
 import { formatMinuteOfDay } from '@/services/reminder/reminders';
 
 interface Reminder {
-  /** The member wants reminders and the system allows them. */
+  /** True when reminders are enabled and `permission` is `granted`. */
   isActive: boolean;
   minuteOfDay: number;
   permission: PushPermission;

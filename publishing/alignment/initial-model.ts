@@ -17,7 +17,7 @@ const TRAINING_TEXT = `A good leader should usually choose to listen before she 
 
 /** Flite's voice is a low male one. Played faster, it resembles higher male voices and female voices. */
 const SPEED_FACTORS = [1.15, 1, 1.3];
-/** Low enough that the right text beats the filler although the voice is not the narrator's. */
+/** Low enough that matching text outscores the filler with a synthesized voice's model. */
 const FILLER_SCORE = 0.8;
 
 /** Trains a model for each kind of voice on synthesized speech, whose phone timings are known. */

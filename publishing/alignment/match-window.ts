@@ -9,7 +9,7 @@ import { FRAME_RATE_HZ } from './mel-spectrum';
 import { reversePhones } from './phone-units';
 import { findBestPath, findMaximum, scoreEndStates } from './viterbi';
 
-/** How far the best position in the text must outscore every other position. */
+/** The minimum lead of the best position's score over every other position's. */
 const MIN_SCORE_MARGIN = 45;
 /** Paths that end this close to the best one are variants of it. Beyond it, a repeated line is another position. */
 const PEAK_RADIUS_STATES = 120;

@@ -9,7 +9,7 @@ import type { AlignedChapter } from '../alignment/align-book';
 import { listSpokenWords } from '../alignment/spoken-words';
 import { formatNameList } from '../pipeline/details';
 
-/** Less audio than this can fail to match although it is right. */
+/** With less audio than this, a failed match does not prove that the book differs. */
 const MIN_CONCLUSIVE_DURATION_SEC = 60;
 const MAX_CREDITS_DURATION_SEC = 90;
 /** A narrator skips less than both of these in a chapter: a caption, a table or a part's title page. */

@@ -7,7 +7,7 @@ import { comparePositions, findDifferingIndex, isSequenceNumber, parsePosition, 
 import { findNumberGaps, type NumberGap } from './number-gaps';
 import { formatNameList } from '../pipeline/details';
 
-/** These numbers count a book's chapters and not its files: a selection skips some, and a file can hold two. */
+/** A number after this label counts chapters and not files, so a gap does not imply a missing file. */
 const CHAPTER_LABEL_PATTERN = /(?<!\p{L})(ch|chap|chapter)s?(?!\p{L})/iu;
 const STATED_COUNT_PATTERN = /\d ?of ?(\d{1,3})(?!\d)/i;
 
@@ -81,7 +81,7 @@ function describeGaps(gaps: readonly NumberGap[], sorted: readonly PositionedFil
   return `The numbers of the audio files skip ${formatNameList(descriptions)}.`;
 }
 
-/** Numbers that skip more than they count, such as 10, 20, 30 or dates, are not a count of the files. */
+/** False when the gaps exceed the file count, as for 10, 20, 30 or dates, which do not count files. */
 function isFileMissing(gaps: readonly NumberGap[], sorted: readonly PositionedFile[]): boolean {
   const skippedCount = calculateSum(gaps.map(({ firstNumber, lastNumber }) => lastNumber - firstNumber + 1));
   const isFileCount = gaps.some(({ nextIndex }) => !CHAPTER_LABEL_PATTERN.test(sorted[nextIndex]?.name ?? ''));

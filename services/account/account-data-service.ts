@@ -40,7 +40,7 @@ export class AccountDataService {
     const { api, auth, logger, sessionEnd } = this.dependencies;
     await api.sendRequest(deleteAccountEndpoint, {}, ACCOUNT_DATA_TIMEOUT_MS);
 
-    // Downloads and playback write until the session ends, so anything removed earlier could come back.
+    // Downloads and playback write until `sessionEnd`, so the local data is removed after it.
     sessionEnd
       .then(() => this.deleteLocalData())
       .catch((error: unknown) => logger.logBackgroundError('local data deletion', error));

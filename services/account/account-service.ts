@@ -57,7 +57,7 @@ export class AccountService {
     void this.refreshWithRetry();
   }
 
-  /** Refreshes now and whenever the app or the connection returns. Returns the function that stops it. */
+  /** Refreshes now, on reconnecting and on entering the foreground. Returns the function that stops it. */
   startRefreshing(): () => void {
     return startBackgroundQuery(this.dependencies, 'account refresh', { ...this.getQueryOptions(), staleTime: 0 });
   }

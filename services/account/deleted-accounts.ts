@@ -32,7 +32,7 @@ async function removeDeletedAccounts(dependencies: DeletedAccountsDependencies):
     removedUids.push(...deletedUids);
   }
 
-  // A member is told nothing about another account.
+  // Only a guest session shows the notice, because it is about another account.
   if (removedUids.length > 0 && uid === null) {
     toasts.showToast({ message: 'Your account was deleted, so we removed its notes and downloads from this phone.' });
   }

@@ -62,7 +62,8 @@ export class ProfileService {
     const { api, auth } = this.dependencies;
     const { displayName, email, phoneNumber, photo } = values;
 
-    // The email and the photo go first because the server can refuse them, and a refusal must leave the rest unchanged.
+    // The email and the photo are saved first because the server can refuse them, which must leave the other fields
+    // unchanged.
     if (email !== savedValues.email) {
       await auth.requestEmailChange(email);
       savedValues.email = email;

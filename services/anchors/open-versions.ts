@@ -12,7 +12,10 @@ interface OpenVersionsDependencies {
   itemCache: ItemCache;
 }
 
-/** Says which content version of each title the device opens: the playing one, else the downloaded, else the latest. */
+/**
+ * Selects the content version of each title that the device opens: the playing one, else the downloaded, else the
+ * latest.
+ */
 export class OpenVersions {
   private readonly state = createStore<ReadonlyMap<string, string>>(() => new Map());
   /** The `contentVersion` of each title that the device knows. */

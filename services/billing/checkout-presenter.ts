@@ -52,7 +52,7 @@ export class CheckoutPresenter {
     this.reportOutcome(productId, { status: 'failed', message });
   }
 
-  /** Keeps a late outcome from the next account's session. */
+  /** Stops reporting outcomes, so that a late one does not reach the next account's session. */
   stopReporting(): void {
     this.isStopped = true;
   }

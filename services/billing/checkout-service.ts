@@ -79,7 +79,7 @@ export class CheckoutService {
     }
   }
 
-  /** Takes the checkout off the screen. A payment that was made is still confirmed. */
+  /** Clears the displayed checkout. A completed payment is still confirmed. */
   dismissCheckout(): void {
     this.dependencies.presenter.hideCheckout();
   }

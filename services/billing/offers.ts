@@ -45,7 +45,7 @@ export const OFFER_STATUS_LABELS: Partial<Record<Offer['status'], string>> = {
   pending: 'Processing',
 };
 
-/** What brought the member to Plans. */
+/** The content or the reason for which Plans was opened. */
 export interface PlansTrigger {
   item?: TitleOrCourse;
   format?: ContentFormat;
@@ -87,7 +87,7 @@ export interface Offer {
   pendingOrder: UnsettledOrder | undefined;
 }
 
-/** Returns the lowest plan that unlocks what the member came for. */
+/** Returns the lowest plan that satisfies `reason`, or that includes `format` of `item`. */
 export function getRequiredPlan({ item, format, reason }: PlansTrigger): Plan {
   if (reason === 'companionLimit') return 'visionary';
   if (!format) return 'none';
@@ -172,7 +172,7 @@ export function listOffers(context: OfferContext, planPeriod: PlanPeriod): Offer
   return titleOffer?.product ? [...planOffers, titleOffer] : planOffers;
 }
 
-/** Returns the plan that is being paid for, or the one that the member came to resume. */
+/** Returns the plan of a pending order, or that of `subscription` when `reason` is to resume it. */
 function findFeaturedPlan({ pendingOrders, reason, subscription }: OfferContext): PlanProduct | undefined {
   const pendingPlan = pendingOrders.map(({ productId }) => findPlanProduct(productId)).find(Boolean);
   return pendingPlan ?? (reason === 'resume' ? findPlanProduct(subscription?.productId ?? null) : undefined);
@@ -182,12 +182,12 @@ export function getDefaultPeriod(context: OfferContext): PlanPeriod {
   return findFeaturedPlan(context)?.planPeriod ?? context.entitlements.planPeriod ?? 'annual';
 }
 
-/** True when Plans was opened for a step of the pathway, or for nothing in particular. */
+/** True when `item` is a step of the pathway, or when Plans was opened without an item or a reason. */
 function isForPathway({ item, format, reason, pathwaySteps }: OfferContext): boolean {
   return item ? pathwaySteps.some((step) => step.item.id === item.id) : !format && !reason;
 }
 
-/** Preselects what the member asked for or is paying for, or else the cheapest plan that opens what they came for. */
+/** Preselects the requested or pending offer, or else the cheapest plan that unlocks the requested content. */
 export function getDefaultOfferId(context: OfferContext): OfferId {
   const { entitlements, format, item, products } = context;
   if (item && findProduct(products, getTitleProductId(item.id))) {

@@ -82,7 +82,7 @@ export class SettlementService {
     });
   }
 
-  /** Polls now and whenever the app or the connection returns. Returns the function that stops it. */
+  /** Polls now, on reconnecting and on entering the foreground. Returns the function that stops it. */
   startSettling(): () => void {
     const unsubscribeFromResume = subscribeToResume(this.dependencies.deviceStatus, () => this.restartPolling());
     this.restartPolling();

@@ -7,7 +7,7 @@ import type { Clock } from '@/domain/common/clock';
 import { loadPersistedStore } from '../storage/persisted-store';
 import type { StorageNamespace } from '../storage/storage-namespace';
 
-/** A device clock that moves back by at most this much counts as corrected. */
+/** A backward change of the device clock up to this size is treated as a correction. */
 const ROLLBACK_TOLERANCE_MS = millisecondsInHour;
 
 const accessTimeSchema = z.object({

@@ -6,7 +6,7 @@ import { isPlaybackActive } from './playback-state';
 import type { AccountService } from '../account/account-service';
 import type { DeviceStatusStore } from '../device/device-status';
 
-/** Covers a brief outage. After a longer one the member does not expect audio to start automatically. */
+/** A reconnection resumes playback only within this time of the failure. */
 const AUTO_RESUME_WINDOW_MS = 5 * 60_000;
 
 interface ReconnectionDependencies {
@@ -39,7 +39,7 @@ export function resumeOnReconnection({ clock, deviceStatus, playback }: Reconnec
   };
 }
 
-/** Asks again for a source that the server refused, because an upgrade or a purchase may have unlocked it. */
+/** Loads a refused source again when the account changes, because a purchase may have unlocked it. */
 export function retryOnAccountChange(account: AccountService, playback: PlaybackService): () => void {
   return account.store.subscribe(() => {
     const state = playback.store.getState();

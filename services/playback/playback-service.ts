@@ -36,7 +36,7 @@ interface PlaybackDependencies {
   trackUris: TrackUris;
 }
 
-/** The commands for the one audiobook or lesson that is loaded. They decide which moves change its stored position. */
+/** The commands for the loaded audiobook or lesson. They determine which seeks write progress. */
 export class PlaybackService {
   readonly store: ReadonlyStore<PlaybackState>;
   readonly visitStore: ReadonlyStore<{ isVisiting: boolean }>;
@@ -170,9 +170,9 @@ export class PlaybackService {
     this.applySeek(position);
   }
 
-  /** Moves to another device's position and writes nothing. Returns false if the member has moved since Play. */
+  /** Seeks to another device's `position` without writing progress. Returns false after a local seek since Play. */
   adoptPosition(position: SourcePosition): boolean {
-    // The way back from a visit is read from the record.
+    // A visit's return position is read from the progress record.
     if (this.visit.isVisiting()) return true;
     if (!this.progress.canAdoptRemoteProgress()) return false;
 

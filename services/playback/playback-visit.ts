@@ -5,7 +5,7 @@ import type { Clock } from '@/domain/common/clock';
 import { VISIT_THRESHOLD } from '../progress/visit-threshold';
 import type { ReadonlyStore } from '../storage/readonly-store';
 
-/** Says whether the loaded source plays a citation or a bookmark, which writes no progress, and counts for how long. */
+/** Tracks whether the loaded source plays a citation or a bookmark, which writes no progress, and for how long. */
 export class PlaybackVisit {
   private readonly state = createStore(() => ({ isVisiting: false }));
   readonly store: ReadonlyStore<{ isVisiting: boolean }> = this.state;

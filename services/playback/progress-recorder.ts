@@ -7,7 +7,7 @@ import type { SyncService } from '../sync/sync-service';
 
 /** In source time, so that a kill at 3× loses no more than a kill at 1×. */
 const SAVE_INTERVAL_SEC = 5;
-/** A smaller change is the imprecision of a seek, not a move by the member. */
+/** A smaller change of position is seek imprecision, and is not written. */
 const MIN_MOVE_SEC = 1;
 const MAX_REPLAY_SEC = MAX_REWIND_SEC.afterPause + MIN_MOVE_SEC;
 
@@ -53,7 +53,7 @@ export class ProgressRecorder {
     this.hasLocalMove = false;
   }
 
-  /** Writes the position if the member has moved, and sends it at once. */
+  /** Writes `position` if it differs from the baseline, and syncs at once. */
   flushPosition(position: SourcePosition): void {
     const { progressWriter } = this.dependencies;
     const distanceSec = this.getDistanceSec(position);

@@ -15,7 +15,7 @@ interface RemotePositionDependencies {
   records: RecordService;
 }
 
-/** Moves the loaded source to a newer position from another device, or offers it once the member has moved. */
+/** Seeks the loaded source to a newer position from another device, or offers that position after a local seek. */
 export class RemotePosition {
   private readonly state = createStore<{ offer: SourcePosition | null }>(() => ({ offer: null }));
   readonly store: ReadonlyStore<{ offer: SourcePosition | null }> = this.state;

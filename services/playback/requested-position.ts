@@ -7,7 +7,7 @@ interface PositionRequest {
   isVisit?: boolean;
 }
 
-/** Plays what a route asks for. A plain request resumes the stored position, also during a visit. */
+/** Plays the position that a route names. Without one it resumes the stored position, also during a visit. */
 export function playRequestedPosition(
   playback: PlaybackService,
   source: PlaybackSource,

@@ -62,7 +62,7 @@ export class SleepTimer {
     this.applyFade(remainingSec);
   }
 
-  /** The volume returns only after the pause, so that nothing is heard at full volume. */
+  /** The volume is restored after the pause, so that no audio plays at full volume. */
   private expireTimer(): void {
     this.state.setState({ mode: 'off' }, true);
     this.onExpiry();

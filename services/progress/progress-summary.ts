@@ -16,7 +16,7 @@ export interface ProgressSummary {
   percent: number;
   /** Null unless the item is finished. */
   completedAt: number | null;
-  /** False for a finished item, unless the member has gone back into it since. */
+  /** False for a finished item, unless its position was written after the completion. */
   isResumable: boolean;
   /** The current chapter or lesson; empty unless `isResumable`. */
   sectionName: string;

@@ -49,11 +49,11 @@ interface PositionState {
   /** A newer position from the audiobook or from another device. */
   offeredProgress: Progress | null;
   isEndShown: boolean;
-  /** Where the member tried to go outside a sample: a target, or past its last page. */
+  /** The last requested target outside a sample, or `sampleEnd` for a turn past its last page. */
   lockedTarget: ReaderTarget | 'sampleEnd' | null;
 }
 
-/** Decides where the Reader goes and which of its locations become the reading position. */
+/** Navigates the Reader, and determines which of its locations become the reading position. */
 export class PositionTracker {
   private readonly state = createStore<PositionState>(() => ({
     location: null,
@@ -103,7 +103,7 @@ export class PositionTracker {
     return () => clearInterval(timer);
   }
 
-  /** What a page that starts now, or restarts, should show. */
+  /** The navigation for a page that starts or restarts. */
   getOpeningNavigation(): PageNavigation {
     return this.navigation;
   }

@@ -44,7 +44,7 @@ export class ReadAlong {
     });
     const unsubscribeFromPlayback = playback.store.subscribe(() => this.removeOutdatedMark());
     const unsubscribeFromPosition = position.store.subscribe(({ isVisiting, returnTarget }, previous) => {
-      // A visit that ends with a way back has become the reading position.
+      // A visit that ends with a `returnTarget` has become the reading position.
       const isVisitConfirmed = previous.isVisiting && !isVisiting && returnTarget !== null;
       if (isVisitConfirmed && playback.isVisiting(this.source)) playback.continueFromVisit();
     });
@@ -99,11 +99,11 @@ export class ReadAlong {
 
   private cancelOutdatedPlayback(cause: LocationCause): void {
     const { playback } = this.dependencies;
-    // After the member has read on in silence, a reconnection must not start the audio.
+    // After a page turn or a jump without audio, a reconnection must not start the audio.
     const isMove = cause !== 'reflow' && cause !== 'narration';
     if (isMove && playback.store.getState().status === 'failed') playback.pausePlayback();
 
-    // A narrated visit would otherwise pull the page away from the reading position.
+    // Ends the narration's visit too, or it would scroll the page away from the reading position.
     if (cause === 'resume' && playback.isVisiting(this.source)) {
       playback.pausePlayback();
       playback.returnFromVisit(this.source);
@@ -145,7 +145,7 @@ export class ReadAlong {
     page.sendCommand({ type: 'followNarration', narration });
   }
 
-  /** A jump takes the narration with it. Turning pages and visiting a passage let it play on. */
+  /** A jump also seeks the narration. A page turn or a visit does not. */
   private handleEvent(event: ReaderEvent, syncMap: SyncMap): void {
     if (event.type === 'pageTapped' && event.cfi !== null) this.playSentenceAtCfi(event.cfi, syncMap);
     if (event.type !== 'locationChanged' || event.cause === 'narration' || event.cause === 'reflow') return;

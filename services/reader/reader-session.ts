@@ -22,7 +22,7 @@ export interface ReaderSessionDependencies extends BookSourceDependencies {
   sync: SyncService;
 }
 
-/** The parts that work together while one title is open in the Reader. */
+/** The collaborating objects of one title that is open in the Reader. */
 export interface ReaderSession {
   id: string;
   title: EbookTitle;

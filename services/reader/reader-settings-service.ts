@@ -8,7 +8,7 @@ export interface ReaderSettingsService {
   updateSettings(changes: Partial<ReaderSettings>): void;
 }
 
-/** The settings suit one screen, so they belong to the device and are not synced. */
+/** The settings depend on the screen, so they are stored in `deviceStorage` and are not synced. */
 export async function loadReaderSettingsService(deviceStorage: StorageNamespace): Promise<ReaderSettingsService> {
   const store = await loadPersistedStore(
     deviceStorage,

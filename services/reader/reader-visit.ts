@@ -10,7 +10,7 @@ function calculatePageCount(from: ReaderLocation, to: ReaderLocation): number {
   return clampNumber((to.startOffset - from.startOffset) / pageLength, -1, 1);
 }
 
-/** Measures how far and how long the member has read on from a visited passage. */
+/** Measures the pages and the time read since a visit began. */
 export class ReaderVisit {
   private pageCount = 0;
   private durationSec = 0;

@@ -35,7 +35,7 @@ interface ReminderDependencies {
   storage: StorageNamespace;
 }
 
-/** Keeps the phone's scheduled reminders in step with the member's settings, learning time, commitments and permission. */
+/** Updates the phone's scheduled reminders when the settings, sessions, commitments or permission change. */
 export class ReminderService {
   private readonly permissionState = createStore<{ permission: PushPermission }>(() => ({
     permission: 'undetermined',

@@ -10,7 +10,7 @@ import type { CommitmentReminder } from './push-service';
 import { getLocalDate } from '../progress/local-date';
 import { type DurationSecByDate, isStreakDate } from '../progress/streaks';
 
-/** A member who stays away for this long gets no further reminders. */
+/** Reminders are scheduled this many days ahead, so they end after that many days without a launch. */
 const SCHEDULED_DAY_COUNT = 14;
 /** iOS keeps 64 pending notifications per app, and drops the rest. */
 const MAX_COMMITMENT_REMINDER_COUNT = 64 - SCHEDULED_DAY_COUNT;

@@ -43,7 +43,9 @@ export class GuestProgress {
     void this.restoreDates(positions);
   }
 
-  /** Dates a position so that it loses to a further one, and to any that this device has not received. */
+  /**
+   * Backdates `record`, so that it loses a merge with a further position or with one that this device has not received.
+   */
   private backdateRecord(record: Progress): RawRecord {
     const stored = this.dependencies.table.store.getState().progress.get(record.id);
     const replacedTime = stored && !this.hasFurtherPosition(record) ? stored.updatedAt : NO_POSITION_TIME;

@@ -151,7 +151,7 @@ export class RecordService {
   ): void {
     const { table, sync, serverClock, deviceId } = this.dependencies;
     const previous = table.getRow(identity)?.record;
-    // An edit must win over the version that it was made from, also within one millisecond.
+    // `updatedAt` must exceed the last write time of `previous`, also within one millisecond.
     const updatedAt = Math.max(serverClock.getNowMs(), (previous ? getLastWriteTime(previous) : 0) + 1);
     const { data: edited, error } = validateWrite(previous, applyEdit(previous, { updatedAt, deviceId }));
     if (error) throw error;

@@ -60,7 +60,7 @@ export class RecordTable {
     const corruptRows = this.showRows(rows).filter((row) => !row.isUnknown);
     if (!hasLostRows && corruptRows.length === 0) return;
 
-    // Syncing from the beginning restores what is corrupt. The cursor is stored before the evidence is overwritten.
+    // A `cursor` of 0 fetches the corrupt records again. It is stored before any corrupt shard is rewritten.
     this.syncState = { ...this.syncState, cursor: 0 };
     if (await this.storage.writeValues({ [SYNC_STATE_NAME]: this.syncState })) await this.saveRows(corruptRows);
   }

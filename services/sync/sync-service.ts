@@ -111,7 +111,7 @@ export class SyncService {
   }
 
   private async runUntilIdle(): Promise<void> {
-    // Records that the caller saves in the same task join the first batch.
+    // Yields once, so that records saved in the same task join the first batch.
     await Promise.resolve();
     clearTimeout(this.firstSyncTimer);
     try {

@@ -28,7 +28,7 @@ for (const { rate, startSec } of [
     await page.waitForFunction(() => {
       const state = cairnwayDev.getServices()?.playback.store.getState();
       if (state?.status !== 'playing' || state.positionSec < 750) return false;
-      // A force-quit gives the app no last chance to store or send anything, which closing a page would.
+      // Disables storage writes, because a force-quit, unlike closing a page, runs no final handler.
       Storage.prototype.setItem = () => {};
       cairnwayDev.getServices()!.sync.syncRecords = async () => {};
       return true;

@@ -40,7 +40,7 @@ export async function deleteRemainingData(dependencies: ServerDependencies, acco
 }
 
 export async function deleteAccount(dependencies: ServerDependencies, { uid, email }: Member): Promise<void> {
-  // The data goes first, so that after a failure the member can still sign in and try again.
+  // The data is deleted before the user, so that after a failure the member can still sign in and repeat the request.
   await deleteAccountData(dependencies, { uid, email });
   await dependencies.auth.deleteUser(uid);
   // Other devices could write until the previous line. `assertAccountExists` covers writes that finish later.

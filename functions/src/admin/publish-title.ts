@@ -21,7 +21,7 @@ import { resolveTopics } from '../topic/item-topics';
 const DEFAULT_PRICE = 9.99;
 const DEFAULT_CURRENCY = 'USD';
 
-/** Publishing a corrected EPUB on its own must not take the audiobook away from its buyers. */
+/** Throws when the input lacks a format of `storedTitle`, because a purchase includes both formats. */
 function assertNoFormatRemoved(storedTitle: Title | null, { epubKey, audioChapters }: TitleInput): void {
   const isEbookRemoved = storedTitle?.hasEbook && !epubKey;
   const isAudioRemoved = storedTitle?.hasAudio && audioChapters.length === 0;

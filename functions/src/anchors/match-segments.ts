@@ -116,7 +116,7 @@ export function matchSegments(
     sources[source.index - 1]?.counterpart === targets[target.index - 1] &&
     sources[source.index + 1]?.counterpart === targets[target.index + 1];
 
-  // From the strongest evidence to the weakest.
+  // `keys` is ordered from the most to the least specific.
   for (const keyIndex of sources[0]?.keys.keys() ?? []) matchUniqueKeys(sources, targets, keyIndex);
   matchNeighbors(sources, targets, isSimilar, 'paragraph');
   matchSimilarEntries(sources, targets);

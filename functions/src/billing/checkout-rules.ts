@@ -34,7 +34,7 @@ function assertPlanPermitted(subscriptions: readonly TransactionRecord[], { stor
   }
 }
 
-/** Runs before the store's payment sheet opens, which is the last moment at which a refusal costs the member nothing. */
+/** Runs before the store's payment sheet opens, so that a refused `request` is never charged. */
 export function assertOrderPermitted(billingRecords: BillingRecords, request: CheckoutRequest, nowMs: number): void {
   const { records } = billingRecords;
   const { productId } = request;

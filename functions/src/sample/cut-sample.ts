@@ -22,7 +22,7 @@ interface CutContext {
   files: SampleFiles;
 }
 
-/** Resolves to null for a file that cannot be trimmed, which must not cost the title its ebook sample. */
+/** Resolves to null for a file that cannot be trimmed, so that the ebook sample is still stored. */
 async function storeAudioFile({ objectStore, files }: CutContext, range: AudioRange): Promise<string | null> {
   const { chapter, startSec, endSec, isWholeChapter } = range;
   if (isWholeChapter) return files.copyFile(chapter.audioKey);

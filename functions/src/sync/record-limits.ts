@@ -1,6 +1,6 @@
 import type { RawRecord } from '@/domain/sync/record-envelope';
 
-/** What a member's records take up, or may take up. */
+/** The size of a member's records, or its limit. */
 export interface RecordUsage {
   byteCount: number;
   pathwayCount: number;

@@ -12,7 +12,7 @@ import type { OutlineMap } from '../outline-repository';
 
 /** A word match scores up to 2, and a section's situation up to 1 before this weight. */
 const SITUATION_WEIGHT = 1.5;
-/** A doubtful situation is better than no result, and worse than a direct match of the words. */
+/** The minimum situation score of a result. It is higher when the query's words match an item directly. */
 const MIN_SITUATION_SCORES = { withoutDirectMatch: 0.15, withDirectMatch: 0.35 };
 const DIRECT_MATCH_KINDS: readonly MatchKind[] = ['label', 'extraWord', 'description'];
 const MAX_SECTION_RESULT_COUNT = 5;
@@ -76,7 +76,7 @@ export class CatalogSearch {
     return { entries, sections: this.rankSections(entries.slice(0, SECTION_ITEM_COUNT), matches) };
   }
 
-  /** Weaker evidence counts only when nothing better explains the query, so that it never dilutes good results. */
+  /** Uses a weaker `MatchKind` only when the stronger kinds have no match. */
   private matchQuery(text: string): QueryMatches {
     const queryWords = this.wordIndex.parseQuery(text);
     const matchByEntryIndex = matchWords(this.wordIndex, queryWords);

@@ -6,7 +6,7 @@ import { isLabel, type QueryWord, type WordHit, type WordIndex } from './word-in
 export const WHOLE_NAME_SCORE = 1;
 /** Excludes a synonym or the start of a topic, and any hit outside the labels. */
 const MIN_SINGLE_HIT_WEIGHT = 0.6;
-/** Scattered words are weak evidence, so they only order the results of a situation. */
+/** A partial match only affects the order of a situation's results. */
 const PARTIAL_MATCH_WEIGHT = 0.5;
 
 /**

@@ -8,7 +8,7 @@ import type { OutlineSection } from '../outline';
 const MIN_PROBABILITY = 0.03;
 /** A section needs this share of the best section's score. */
 const MIN_SCORE_SHARE = 0.4;
-/** From this probability of one class, a query that the catalog does not cover is about something else. */
+/** At this probability of an uncovered class or above, `isOtherSubject` is true. */
 const OTHER_SUBJECT_PROBABILITY = 0.5;
 
 export interface SituationMatch {

@@ -12,7 +12,7 @@ export interface WordVariant {
   word: string;
   /** From 0 to 1. */
   similarity: number;
-  /** True for a guess that is plausible in a name and would be a coincidence in longer text. */
+  /** True for a variant that may match only a label field, because it would match longer text by chance. */
   isLabelOnly: boolean;
 }
 

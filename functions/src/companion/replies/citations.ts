@@ -7,7 +7,7 @@ import { dependsOnContext, hasBalancedQuotes } from './sentence-style';
 import type { CatalogEntry } from '../../catalog/catalog-index';
 import type { TitleIndex } from '../retrieval/title-index';
 
-/** A passage shorter than this takes in its neighbours, because one short sentence seldom makes a whole point. */
+/** A shorter passage is extended with its adjacent sentences. */
 const MIN_PASSAGE_LENGTH = 90;
 
 /** Consecutive sentences of one paragraph. Both indexes are inclusive. */

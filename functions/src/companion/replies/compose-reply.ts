@@ -16,7 +16,7 @@ import type { Classification } from '../situations/situation-model';
 
 const DEFINITION_PATTERN = /^what(['’]?s| is)\b/i;
 
-/** Removes the names that say whom to ask and not what about. */
+/** Removes the names of the scope's title and authors from `request.topic`. */
 function removeScopeNames(context: ReplyContext, request: CompanionRequest): CompanionRequest {
   const topic = removeAuthorNames(context, removeTitleName(context, request.topic));
   if (topic === request.topic) return request;

@@ -22,7 +22,7 @@ const NUMBER_OR_BRACKET_PATTERN = /[\d([]|\b(two|three|four|five|six|nine|twenty
 const PROPER_NOUN_PATTERN = /\w,? \p{Lu}\p{Ll}/u;
 const FIRST_PERSON_PATTERN = /\b(I|[Mm]y|me)\b/;
 const PAST_FORM_PATTERN = /\wed\b/;
-/** Reports one occasion, as in "She is writing" and "There are ten of us". */
+/** Matches a statement about one occasion, as in "She is writing" and "There are ten of us". */
 const OCCASION_PATTERN = /\b(is|are) (?!\w*thing)\w{3,}ing\b|^There are\b|\b(today|tomorrow|now|later|fortunately)\b/i;
 const MIN_STANDALONE_LENGTH = 35;
 

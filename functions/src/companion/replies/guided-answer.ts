@@ -15,12 +15,12 @@ import type { Classification } from '../situations/situation-model';
 
 /** The least score that a section needs, as a share of the best section's. */
 const MIN_SCORE_RATIO = { quoted: 0.05, locked: 0.65 } as const;
-/** An idea after the first must be about the situation itself, not only in a section that is. */
+/** The minimum `situationFit` of each idea after the first. */
 const MIN_SITUATION_FIT = 0.04;
 const SAME_ITEM_FACTOR = 0.8;
 const MAX_LOCKED_ITEM_COUNT = 2;
 
-/** Splits the sections that are worth showing by whether the member may be shown their text. */
+/** Splits the sections that reach `MIN_SCORE_RATIO` into quotable and locked ones. */
 export function splitByAccess(
   { entitlements }: ReplyContext,
   sections: readonly SectionMatch[],

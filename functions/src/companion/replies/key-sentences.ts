@@ -8,13 +8,13 @@ import { isThesaurusTerm } from '../language/thesaurus';
 import { isTopicWord } from '../retrieval/concepts';
 
 const MAX_CANDIDATE_COUNT = 200;
-/** For terms outside the thesaurus, which tend to name a story's objects and not its ideas. */
+/** The weight of a term outside the thesaurus, which is usually a concrete noun. */
 const CONCRETE_TERM_FACTOR = 0.6;
 /** Added to a sentence's term count, so that a very short sentence cannot win with one frequent word. */
 const TERM_COUNT_SMOOTHING = 3;
-/** Writers tend to put their point at the start or the end of a paragraph. */
+/** The weight of a sentence that is neither the first nor the last of its paragraph. */
 const MID_PARAGRAPH_FACTOR = 0.8;
-/** A writer often states a common view only to reject it in the next sentence. */
+/** Matches the start of a sentence that contradicts the previous one. */
 const REBUTTAL_PATTERN = /^\W*(but|yet|nevertheless|however|still|on the contrary)\b/i;
 const REBUTTED_FACTOR = 0.2;
 const REPEATED_TERM_FACTOR = 0.9;

@@ -65,7 +65,7 @@ export function narrowScope(context: ReplyContext, question: string): ReplyConte
   return author ? createReplyContext(context, { scope: 'author', scopeId: author.id }) : context;
 }
 
-/** Removes the names of the scope's own authors, which say whom to ask and not what about. */
+/** Removes the names of the scope's authors from `question`, because they are not part of its topic. */
 export function removeAuthorNames({ scope, items }: ReplyContext, question: string): string {
   if (scope === 'general') return question;
   const names = items.flatMap(({ authors }) => authors.map(({ name }) => name));

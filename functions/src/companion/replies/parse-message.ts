@@ -99,7 +99,7 @@ export function parseMessage(text: string): ParsedMessage {
     return { intent: 'passage', topic: passage, chapterReference: null };
   }
 
-  // In a longer message, "part two" or "section 3" belongs to the member's own story.
+  // In a message longer than this, "part two" or "section 3" is not a chapter reference.
   const chapterReference = splitWords(text).length <= MAX_SHORT_MESSAGE_WORD_COUNT ? parseChapterReference(text) : null;
   const remainder = text.replace(chapterReference?.text ?? '', '').trim();
   for (const [intent, pattern] of COMMAND_PATTERNS) {

@@ -62,7 +62,7 @@ function statesTopic({ intent, topic }: Turn): boolean {
   return intent === 'question' ? splitWords(topic).some(isContentWord) : hasTopic(topic);
 }
 
-/** A topic that the library lacks gives a command nothing to follow. One that got a referral must get it again. */
+/** False after a not-found `reply`, unless it has a referral, which a later command must repeat. */
 function canInheritTopic({ reply }: Turn): boolean {
   return reply?.kind !== 'not-found' || reply.referral !== undefined;
 }
@@ -81,7 +81,7 @@ export function parseRequest(prompt: Prompt, history: readonly Message[]): Compa
   const topicTurn =
     lastTopicTurn && (lastTopicTurn === turn || canInheritTopic(lastTopicTurn)) ? lastTopicTurn : undefined;
   const correctedReply = isCorrection(prompt, replies.at(-1)) ? replies.at(-1) : undefined;
-  // A correction names only the situation. The words that choose the idea are in the message that it corrects.
+  // A correction has only `chosenSituation`, so the ideas are ranked by the topic of the message that it corrects.
   const correctedTopic = correctedReply && topicTurns.findLast(({ chosenSituation }) => !chosenSituation)?.topic;
 
   return {

@@ -11,7 +11,7 @@ export const EXAMPLE_PROMPT: Prompt = { text: 'Show an example' };
 const MAX_ALTERNATIVE_COUNT = 2;
 const MAX_NEXT_QUESTION_COUNT = 2;
 const MAX_NEARBY_COUNT = 4;
-/** Below it, the order of the probabilities is noise, and the taxonomy is a better guide to what is related. */
+/** Below this probability the classifier's order is noise, so the taxonomy's groups select the related situations. */
 const MIN_PLAUSIBLE_PROBABILITY = 0.03;
 
 function createShortPrompt({ id, shortName, group }: Situation): SituationPrompt {

@@ -16,7 +16,7 @@ import type { SituationMatch } from '../retrieval/match-situation';
 
 const MAX_RECOMMENDATION_COUNT = 3;
 const MAX_PATH_LENGTH = 5;
-/** Leaves room in a path for the member's goals. */
+/** Reserves the remaining steps of a path for the member's goals. */
 const MAX_TOPIC_STEP_COUNT = 3;
 
 const ALL_FINISHED_REPLY = createReply('notice', 'You’ve finished everything that I would suggest for this.');

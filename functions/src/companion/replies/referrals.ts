@@ -27,13 +27,13 @@ const REFERRAL_BY_SITUATION_ID = new Map([
 const THIRD_PERSON_PATTERN = /\b(he|him|his|she|her|they|them|their)\b/i;
 const MAX_FOLLOW_UP_LENGTH = 100;
 
-/** Histories and memoirs tell of fights and deaths, so a question to one needs a higher probability for a referral. */
+/** Books describe violence, so a question about a book's content needs a higher probability for a referral. */
 function asksAboutContent({ scope }: ReplyContext, { topic }: CompanionRequest, match: SituationMatch): boolean {
   if (scope === 'general' || match.coveredIds.size > 0) return false;
   return isPersonal(topic) ? !match.isCertain : !isUnmistakable(match);
 }
 
-/** Errs on the side of repeating a referral: the classifier can miss what a pattern found in the previous message. */
+/** Prefers a false positive, because the classifier can miss what a pattern matched in the previous message. */
 async function continuesPreviousTopic(
   { topic, topicMessages }: CompanionRequest,
   classification: Classification,

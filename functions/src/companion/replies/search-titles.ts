@@ -17,7 +17,7 @@ import type { TitleIndex } from '../retrieval/title-index';
 
 /** Bounds the work of one search, whatever the size of the catalog. */
 const MAX_SEARCHED_COUNTS = { readable: 5, locked: 3 } as const;
-/** No passage holds most of the words of a story, so searching for them only costs time. */
+/** No passage can match most of the concepts of a longer message, so its word search is skipped. */
 const MAX_SEARCHED_CONCEPT_COUNT = 12;
 
 export interface TitleMatch {

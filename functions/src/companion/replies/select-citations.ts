@@ -33,7 +33,7 @@ interface Candidate {
   titleWeight: number;
 }
 
-/** A request for advice is better served by a general statement than by a line from a story. */
+/** Weights a general statement above a narrative sentence when `topic` asks for advice. */
 function calculateStyleFactor(sentences: readonly Sentence[], { topic, followUp }: CompanionRequest): number {
   const [first] = sentences;
   const flaws = [first?.isStartCut, first && dependsOnContext(first), sentences.at(-1)?.isEndCut];

@@ -36,7 +36,7 @@ function createSummaryReply({ followUp }: CompanionRequest, text: string, conten
   return followUp ? NOTHING_MORE_REPLY : NOT_FOUND_REPLY;
 }
 
-/** Only a follow-up omits what the thread has shown: takeaways that lack the main one would mislead. */
+/** Excludes `seenTexts` only for a `followUp`, because a first summary must include the main idea. */
 function listExcludedTexts({ followUp, seenTexts }: CompanionRequest): string[] {
   return followUp ? seenTexts : [];
 }

@@ -7,7 +7,10 @@ const OTHER_PARAGRAPH_FACTOR = 0.6;
 const MAX_REPETITION_BONUS = 0.5;
 /** How much of a match in a chapter's name or a title's main topic reaches every sentence under it. */
 const LABEL_PROXIMITY = 0.75;
-/** A topic that the title lacks is strong evidence that the question is about something else. A generic word is none. */
+/**
+ * Scales `expectedScore` by whether the title has the concept. A missing topic lowers relevance; a generic word does
+ * not.
+ */
 const EXPECTED_SCORE_FACTORS = { topic: { present: 1, absent: 2 }, generic: { present: 0.5, absent: 0 } } as const;
 
 export interface ConceptMatch extends Concept {

@@ -34,7 +34,7 @@ export function isCovered(match: SituationMatch): match is NamedMatch {
   return match.situation !== undefined && match.sections.length > 0;
 }
 
-/** Whether the situation is certain enough to steer the search of a book that has no study guide. */
+/** Whether the situation's probability is high enough to supply the search terms for a book without a study guide. */
 export function isUnmistakable(match: SituationMatch): match is NamedMatch {
   return (
     match.situation !== undefined && (match.classification.get(match.situation.id) ?? 0) >= UNMISTAKABLE_PROBABILITY

@@ -7,12 +7,14 @@ import type { TitleIndex } from './title-index';
 import { getTerm, splitWords, STOP_WORDS } from '../language/terms';
 import { isBusinessTerm, isPhraseTerm } from '../language/thesaurus';
 
-/** What a passage needs in order to outweigh the classification: every word of the question, close together. */
+/** The relevance at which a passage overrides the classification: all words of the question, close together. */
 const MIN_DECISIVE_RELEVANCE = 0.95;
 const MAX_SHORT_QUESTION_CONCEPT_COUNT = 2;
 /** How many sentences before and after one count as its context. */
 const CONTEXT_RADIUS = 3;
-/** In a scope with guides, a weak match is worse than the not-found reply with its nearby situations. */
+/**
+ * The minimum number of nearby search terms. It is higher when the scope has guides, which can offer nearby situations.
+ */
 const MIN_SEARCH_TERM_COUNTS = { alone: 2, besideGuides: 3 } as const;
 /** Terms that are common in a long book occur together somewhere by chance. */
 const MAX_CHANCE_OCCURRENCE_COUNT = 0.5;

@@ -6,7 +6,7 @@ import type { TitleIndex } from './title-index';
 import { isBusinessTerm, SIMILARITY_BY_LIST } from '../language/thesaurus';
 
 const UNCONFIRMED_FACTOR = 0.6;
-/** With no second concept to confirm it, a merely related word is not enough. */
+/** The minimum coverage of a one-concept question. A thesaurus word that is only related stays below it. */
 const MIN_SINGLE_CONCEPT_COVERAGE = 0.66;
 const CONTEXT_ONLY_FACTOR = 0.85;
 

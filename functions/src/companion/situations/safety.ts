@@ -5,12 +5,12 @@ import { rankSituations } from './rank-sections';
 import type { Classification } from './situation-model';
 
 /**
- * Far below one half, because a management tip in reply to such a message is the worse error. In
- * cross-validation it finds 85% of such messages and refers 1% of the others.
+ * Far below 0.5, because a false negative is worse than a false positive here. In cross-validation it finds 85% of such
+ * messages and refers 1% of the others.
  */
 const MIN_SAFETY_PROBABILITY = 0.12;
 
-/** Wording that counts whatever else the message says. In a long story, the classifier can follow the other topics. */
+/** A match refers the message regardless of its classification, which other topics in a long message can dominate. */
 const PATTERN_BY_SITUATION_ID = {
   'self-harm':
     /\bsuicidal|\b(commit\w*|attempt\w*|about|of|mention\w*) suicide|\bself.?harm|\b(end(ing)?|tak(e|ing)) (my|his|her|their) own life|\b(want\w*|going|threaten\w*) to (kill|harm) (my|him|her|them)sel/i,

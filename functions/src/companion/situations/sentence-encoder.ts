@@ -4,7 +4,7 @@ export const EMBEDDING_LENGTH = 512;
 
 let encoderPromise: Promise<EmbeddingsModel> | undefined;
 
-/** The imports are dynamic so that no other route pays for the encoder's load time and memory. */
+/** The imports are dynamic, so that no other route loads the encoder. */
 async function loadEncoder(): Promise<EmbeddingsModel> {
   const [{ ready }, { initModel }, { modelSource }] = await Promise.all([
     import('@energetic-ai/core'),

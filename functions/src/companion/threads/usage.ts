@@ -34,7 +34,7 @@ export function calculateUsage({ questionCount, resetsAt }: QuestionCounter, pla
   return { limit, remainingCount: Math.max(0, limit - questionCount), resetsAt };
 }
 
-/** Small talk and a tap on "Not quite?" are free. A correction offers only the untried alternatives, so they run out. */
+/** False for a greeting, thanks and a "Not quite?" correction. Corrections are bounded by `remainingAlternatives`. */
 export function countsAgainstLimit(prompt: Prompt, history: readonly Message[]): boolean {
   if (prompt.situationId === undefined) return parseSmallTalk(prompt.text) === undefined;
   return !isCorrection(
