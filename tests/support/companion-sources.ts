@@ -25,7 +25,7 @@ export function createMemorySources(entries: readonly { item: TitleOrCourse; tex
     outlines: new Map(items.map((item) => [item.id, createOutline(item, item.index.guide)])),
     entitlements: { ...NO_ENTITLEMENTS, plan: 'strategist' },
     learner: NEW_LEARNER,
-    library: {
+    indexLoader: {
       loadIndex: async ({ id }) => indexById.get(id)!,
       loadGuideIndex: async ({ id }) => guideIndexById.get(id)!,
       loadSketches: async () => sketchById,

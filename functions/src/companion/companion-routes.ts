@@ -18,7 +18,7 @@ import { QuestionStatistics } from './insights/question-statistics';
 import { composeReply } from './replies/compose-reply';
 import { createReplyContext, NEW_LEARNER, type ReplySources } from './replies/reply-context';
 import { listSuggestions } from './replies/suggestions';
-import { Library } from './retrieval/library';
+import { IndexLoader } from './retrieval/index-loader';
 import { type Access, createConversation } from './threads/conversation';
 import { ThreadRepository } from './threads/thread-repository';
 import { assertQuestionAllowed, calculateUsage, countsAgainstLimit, type QuestionCounter } from './threads/usage';
@@ -31,7 +31,7 @@ import { createRoute, type Member, type Route, type RouteRequest } from '../http
 type AskEndpoint = typeof askQuestionEndpoint;
 
 export function createCompanionRoutes(dependencies: ServerDependencies, repositories: ContentRepositories): Route[] {
-  const library = new Library(repositories.indexes);
+  const indexLoader = new IndexLoader(repositories.indexes);
   const statistics = new QuestionStatistics(dependencies);
   // Concurrent transactions on one counter time out on its lock, so each member's questions queue first.
   const mutexByUid = new LRUCache<string, Mutex>({ max: 1000, memoMethod: () => new Mutex() });
@@ -47,7 +47,7 @@ export function createCompanionRoutes(dependencies: ServerDependencies, reposito
 
   async function loadSources(member: Member, learner = NEW_LEARNER): Promise<ReplySources> {
     const access = await loadAccess(member);
-    return { ...access, library, learner, outlines: await repositories.outlines.loadOutlines(access.catalog) };
+    return { ...access, indexLoader, learner, outlines: await repositories.outlines.loadOutlines(access.catalog) };
   }
 
   async function askQuestion({

@@ -1,11 +1,10 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { setEditorRole } from '@/admin/editor-role';
 import { DEV_API_KEY, getDevUrls } from '@/dev/addresses';
 import { requestIdToken } from '@/dev/seed/create-login';
 import { listAdminItemsEndpoint } from '@/domain/admin/admin-endpoints';
 import { createAdminRoutes } from '@/functions/src/create-admin-api';
 
+import { waitForNextSecond } from '../support/account-helpers';
 import { createTestServer, type TestMember } from '../support/test-server';
 
 const server = createTestServer();
@@ -16,9 +15,7 @@ let revokedEditor: TestMember;
 
 beforeAll(async () => {
   revokedEditor = await server.createMember({ isEditor: true });
-  // Firebase Auth compares whole seconds, so a revocation within the second of the sign-in does not apply to its token.
-  const nextSecondMs = (Math.floor(Date.now() / 1000) + 1) * 1000;
-  while (Date.now() < nextSecondMs) await setTimeout(nextSecondMs - Date.now());
+  await waitForNextSecond();
   await setEditorRole(auth, revokedEditor.email, false);
 });
 

@@ -9,9 +9,10 @@ import type { TestMember, TestServer } from './test-server';
 
 export const MINUTE_MS = 60_000;
 
-/** Firebase compares sign-in and revocation times in whole seconds, so a revocation spares a sign-in of the same second. */
-export function waitForNextSecond() {
-  return setTimeout(1010 - (Date.now() % 1000));
+/** Firebase Auth compares `auth_time` in whole seconds, so a revocation does not apply to a sign-in of the same second. */
+export async function waitForNextSecond() {
+  const nextSecondMs = (Math.floor(Date.now() / 1000) + 1) * 1000;
+  while (Date.now() < nextSecondMs) await setTimeout(nextSecondMs - Date.now());
 }
 
 export function createTestImage() {

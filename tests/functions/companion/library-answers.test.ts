@@ -86,7 +86,7 @@ test('loads five titles of a large catalog, including the one that answers', asy
     ...Array.from({ length: 50 }, (_, index) => ({ item: buildTitle({ id: `volume-${index}` }), text })),
     await indexTestBook([buildChapter('Hives', 'Bees swarm in May.')], { id: 'hives' }),
   ]);
-  const loadIndex = jest.spyOn(largeSources.library, 'loadIndex');
+  const loadIndex = jest.spyOn(largeSources.indexLoader, 'loadIndex');
 
   const reply = await askInThread(largeSources, GENERAL_SCOPE, 'bees');
 
@@ -94,9 +94,11 @@ test('loads five titles of a large catalog, including the one that answers', asy
 });
 
 test('fails instead of answering "not found" when no index can be read', async () => {
-  const library = { ...sources.library, loadIndex: () => Promise.reject(new Error('object store is down')) };
+  const indexLoader = { ...sources.indexLoader, loadIndex: () => Promise.reject(new Error('object store is down')) };
 
-  await expect(askInThread({ ...sources, library }, GENERAL_SCOPE, 'trust')).rejects.toThrow('object store is down');
+  await expect(askInThread({ ...sources, indexLoader }, GENERAL_SCOPE, 'trust')).rejects.toThrow(
+    'object store is down',
+  );
 });
 
 describe('access', () => {

@@ -12,8 +12,26 @@ type DeviceName = keyof typeof DEVICES;
 
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? '';
 const SCREENSHOT_DEVICES = process.env.SCREENSHOT_DEVICES ?? 'small,tablet,phone';
-/** Layout events, list measurement and the Reader's reflow follow a resize over several frames. */
-const REFLOW_DURATION_MS = 250;
+const LAYOUT_POLL_INTERVAL_MS = 150;
+
+/** Offsets exclude transforms, so a rotating spinner does not change the result. */
+function serializeLayout(page: Page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('body *')]
+      .map(({ offsetLeft, offsetTop, offsetWidth, offsetHeight }) => [offsetLeft, offsetTop, offsetWidth, offsetHeight])
+      .join(),
+  );
+}
+
+/** Layout events and list measurement continue for several frames after a resize. */
+async function waitForStableLayout(page: Page) {
+  const layouts: string[] = [];
+  const isLayoutUnchanged = async () => {
+    layouts.unshift(await serializeLayout(page));
+    return layouts[0] === layouts[1];
+  };
+  await expect.poll(isLayoutUnchanged, { intervals: [LAYOUT_POLL_INTERVAL_MS] }).toBe(true);
+}
 
 async function emulateDevice(page: Page, deviceName: DeviceName) {
   const { viewport, insets } = DEVICES[deviceName];
@@ -35,7 +53,7 @@ async function findSeriousViolations(page: Page) {
 export async function captureSiteState(page: Page, stateName: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(REFLOW_DURATION_MS);
+    await waitForStableLayout(page);
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, 'desktop', `${stateName}-${colorScheme}.png`) });
     expect.soft(await findSeriousViolations(page), `${stateName}-${colorScheme}`).toEqual([]);
   }
@@ -47,7 +65,7 @@ export async function captureState(page: Page, stateName: string) {
     await emulateDevice(page, deviceName);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(REFLOW_DURATION_MS);
+      await waitForStableLayout(page);
       await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, deviceName, `${stateName}-${colorScheme}.png`) });
       if (deviceName === 'phone') {
         expect.soft(await findSeriousViolations(page), `${stateName}-${colorScheme}`).toEqual([]);

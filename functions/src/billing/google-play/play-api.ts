@@ -5,7 +5,7 @@ import type { FetchFunction } from '@/domain/api/endpoint-request';
 
 import { InvalidReceiptError } from '../receipt-verifier';
 
-const REQUEST_TIMEOUT_MS = 8000;
+const PLAY_API_TIMEOUT_MS = 8000;
 
 /** The response statuses for a purchase token that is malformed, unknown, another app's or long expired. */
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
@@ -36,7 +36,7 @@ export class PlayApi {
     const response = await fetch(`${apiUrl}/androidpublisher/v3/applications/${packageName}/${path}`, {
       method,
       headers: { Authorization: `Bearer ${await getAccessToken()}` },
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      signal: AbortSignal.timeout(PLAY_API_TIMEOUT_MS),
     });
     if (response.ok) return response;
 

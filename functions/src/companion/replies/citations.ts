@@ -11,24 +11,24 @@ import type { TitleIndex } from '../retrieval/title-index';
 const MIN_PASSAGE_LENGTH = 90;
 
 /** Consecutive sentences of one paragraph. Both indexes are inclusive. */
-export interface Passage {
+export interface SentenceRange {
   firstIndex: number;
   lastIndex: number;
 }
 
-function getPassageText(index: TitleIndex, { firstIndex, lastIndex }: Passage): string {
+function getPassageText(index: TitleIndex, { firstIndex, lastIndex }: SentenceRange): string {
   const sentences = index.sentences.slice(firstIndex, lastIndex + 1);
   return sentences.reduce((snippet, { separator, text }) => snippet + separator + text, '').trim();
 }
 
-function fitsInSnippet(index: TitleIndex, passage: Passage): boolean {
+function fitsInSnippet(index: TitleIndex, passage: SentenceRange): boolean {
   const first = index.sentences[passage.firstIndex];
   const last = index.sentences[passage.lastIndex];
   return first?.paragraphIndex === last?.paragraphIndex && getPassageText(index, passage).length <= MAX_SNIPPET_LENGTH;
 }
 
 /** Adds the neighbouring sentences that `passage` needs in order to make sense, as far as they fit. */
-export function expandPassage(index: TitleIndex, passage: Passage): Passage {
+export function expandPassage(index: TitleIndex, passage: SentenceRange): SentenceRange {
   const { firstIndex, lastIndex } = passage;
   const text = getPassageText(index, passage);
   const isShort = text.length < MIN_PASSAGE_LENGTH;
@@ -37,7 +37,7 @@ export function expandPassage(index: TitleIndex, passage: Passage): Passage {
   const withPrevious = { firstIndex: firstIndex - 1, lastIndex };
   const withNext = { firstIndex, lastIndex: lastIndex + 1 };
 
-  const candidates: Passage[] = [];
+  const candidates: SentenceRange[] = [];
   if (dependsOnContext(index.getSentence(firstIndex))) candidates.push(withPrevious);
   if (isShort || isUnfinished || (next && dependsOnContext(next))) candidates.push(withNext);
   if (isShort) candidates.push(withPrevious);
@@ -69,7 +69,7 @@ export function createIdeaCitation(item: CatalogEntry, index: TitleIndex, idea: 
   };
 }
 
-export function createPassageCitation(item: CatalogEntry, index: TitleIndex, passage: Passage): Citation {
+export function createPassageCitation(item: CatalogEntry, index: TitleIndex, passage: SentenceRange): Citation {
   const first = index.getSentence(passage.firstIndex);
   const last = index.getSentence(passage.lastIndex);
   return createQuotationCitation(item, index, {

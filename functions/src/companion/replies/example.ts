@@ -17,7 +17,7 @@ export async function composeGuideExample(
     const item = context.items.find(({ id }) => id === citation.titleId);
     if (!citation.idea || !item || !canQuoteItem(context.entitlements, item)) continue;
 
-    const index = await context.library.loadGuideIndex(item);
+    const index = await context.indexLoader.loadGuideIndex(item);
     const idea = index.ideas.find(({ id }) => id === citation.idea?.id);
     if (!idea?.example || seenTexts.includes(idea.example.snippet)) continue;
     if (!canQuoteInScope(context.scope, index, idea.example)) continue;

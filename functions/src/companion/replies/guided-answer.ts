@@ -79,7 +79,7 @@ export async function composeGuidedAnswer(
   match: NamedMatch,
 ): Promise<Reply | null> {
   const { readableSections, lockedItemIds } = splitByAccess(context, match.sections);
-  const rankedIdeas = await rankIdeas(context.library, { ...match, sections: readableSections }, request.topic);
+  const rankedIdeas = await rankIdeas(context.indexLoader, { ...match, sections: readableSections }, request.topic);
   const candidates = rankedIdeas.filter(({ index, idea }) => canQuoteInScope(context.scope, index, idea.quotation));
   const description = describeSituation(request, match);
   const leadIn = formatLeadIn(request, match);

@@ -5,12 +5,12 @@ import type { Learner, Scope, ScopeSelection } from '@/domain/companion/companio
 
 import type { CatalogEntry, CatalogIndex } from '../../catalog/catalog-index';
 import type { OutlineMap } from '../../catalog/outline-repository';
-import type { Library } from '../retrieval/library';
+import type { IndexLoader } from '../retrieval/index-loader';
 
 export const NEW_LEARNER: Learner = { goals: [], finishedItemIds: [] };
 
 export interface ReplySources {
-  library: Pick<Library, 'loadIndex' | 'loadGuideIndex' | 'loadSketches'>;
+  indexLoader: Pick<IndexLoader, 'loadIndex' | 'loadGuideIndex' | 'loadSketches'>;
   catalog: CatalogIndex;
   outlines: OutlineMap;
   entitlements: Entitlements;

@@ -33,19 +33,19 @@ export interface TitleMatch {
 
 /** Runs `search` on the items of the scope that are most likely to contain `words`. Returns the matches, best first. */
 async function searchTitles(
-  { library, entitlements, items }: ReplyContext,
+  { indexLoader, entitlements, items }: ReplyContext,
   words: string,
   search: (index: TitleIndex) => SentenceMatch[],
 ): Promise<TitleMatch[]> {
   if (items.length === 0) return [];
-  const rankedTitles = rankTitles(items, await library.loadSketches(items), words);
+  const rankedTitles = rankTitles(items, await indexLoader.loadSketches(items), words);
   const candidates = [
     ...rankedTitles.filter(({ title }) => canQuoteItem(entitlements, title)).slice(0, MAX_SEARCHED_COUNTS.readable),
     ...rankedTitles.filter(({ title }) => !canQuoteItem(entitlements, title)).slice(0, MAX_SEARCHED_COUNTS.locked),
   ];
   const results = await Promise.allSettled(
     candidates.map(async ({ title, score }) => {
-      const index = await library.loadIndex(title);
+      const index = await indexLoader.loadIndex(title);
       const sentenceMatches = search(index);
       const weight = 1 + score;
       return { title, index, sentenceMatches, weight, score: weight * (sentenceMatches[0]?.relevance ?? 0) };

@@ -36,10 +36,11 @@ interface Candidate {
 /** Weights a general statement above a narrative sentence when `topic` asks for advice. */
 function calculateStyleFactor(sentences: readonly Sentence[], { topic, followUp }: CompanionRequest): number {
   const [first] = sentences;
-  const flaws = [first?.isStartCut, first && dependsOnContext(first), sentences.at(-1)?.isEndCut];
+  const fragmentConditions = [first?.isStartCut, first && dependsOnContext(first), sentences.at(-1)?.isEndCut];
+  const penaltyCount = fragmentConditions.filter(Boolean).length;
   const asksForAdvice = followUp !== 'example' && ADVICE_QUESTION_PATTERN.test(topic);
   const generality = asksForAdvice ? clampNumber(Math.max(...sentences.map(rateGenerality)), ...GENERALITY_RANGE) : 1;
-  return FRAGMENT_FACTOR ** flaws.filter(Boolean).length * generality ** GENERALITY_EXPONENT;
+  return FRAGMENT_FACTOR ** penaltyCount * generality ** GENERALITY_EXPONENT;
 }
 
 function listCandidates(

@@ -32,7 +32,7 @@ function selectSituationStarters(sections: readonly GuidedSection[], count: numb
 /** For a scope without study guides: tries the questions that fit it best, and keeps those that word search answers. */
 async function selectQuestionStarters(context: ReplyContext): Promise<Starter[]> {
   const titles = context.items.filter((item) => canQuoteItem(context.entitlements, item));
-  const sketches = await context.library.loadSketches(titles);
+  const sketches = await context.indexLoader.loadSketches(titles);
   const candidates = suggestedQuestions
     .flatMap((text) => {
       const [ranked] = rankTitles(titles, sketches, text);
@@ -43,7 +43,7 @@ async function selectQuestionStarters(context: ReplyContext): Promise<Starter[]>
 
   const starters: Starter[] = [];
   for (const { text, title } of candidates) {
-    if (searchTitle(await context.library.loadIndex(title), text).length > 1) starters.push({ text, item: title });
+    if (searchTitle(await context.indexLoader.loadIndex(title), text).length > 1) starters.push({ text, item: title });
   }
   return starters.slice(0, MAX_QUESTION_COUNT);
 }

@@ -102,7 +102,7 @@ async function summarizeSituation(context: ReplyContext, request: CompanionReque
   if (readableSections.length === 0) return createLockedReply(lockedItemIds);
 
   const excludedTexts = listExcludedTexts(request);
-  const candidates = (await rankIdeas(context.library, { ...match, sections: readableSections }, request.topic))
+  const candidates = (await rankIdeas(context.indexLoader, { ...match, sections: readableSections }, request.topic))
     .filter(({ index, idea }) => canQuoteInScope(context.scope, index, idea.quotation))
     .filter(({ idea }) => !excludedTexts.includes(idea.quotation.snippet));
   const citations = selectGreedily(candidates, CITATION_COUNTS.topic, (candidate, selected) => {
@@ -130,7 +130,7 @@ async function summarizeItems(context: ReplyContext, request: CompanionRequest, 
   const count = Math.floor(CITATION_COUNTS.takeaways / items.length);
   const citationLists = await Promise.all(
     items.map(async (item) => {
-      const index = await context.library.loadIndex(item);
+      const index = await context.indexLoader.loadIndex(item);
       if (!index.guide) return selectPassages(context, request, { item, index }, count);
       const ideas = listIdeas(context, request, { item, index }).slice(0, count);
       return ideas.map((idea) => createIdeaCitation(item, index, idea));
@@ -165,7 +165,7 @@ export async function composeSummary(
     return summarizeItems(context, request, readableItems.slice(0, MAX_SUMMARIZED_ITEM_COUNT));
   }
 
-  const index = await context.library.loadIndex(item);
+  const index = await context.indexLoader.loadIndex(item);
   const namedChapter = namesTopic ? findChapterByName(index.chapters, topic) : undefined;
   const chapter = chapterReference ? findChapterByNumber(index.chapters, chapterReference) : namedChapter;
   if (!chapter && chapterReference) return NOT_FOUND_REPLY;

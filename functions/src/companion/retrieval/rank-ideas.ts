@@ -2,7 +2,7 @@ import { calculateSum } from '@/domain/common/math';
 import type { AnchoredIdea, AnchoredSection } from '@/domain/guide/anchored-guide';
 
 import { type Concept, extractConcepts, findBestSimilarity } from './concepts';
-import type { Library } from './library';
+import type { IndexLoader } from './index-loader';
 import type { SectionMatch } from './match-situation';
 import type { TitleIndex } from './title-index';
 import type { CatalogEntry } from '../../catalog/catalog-index';
@@ -63,14 +63,14 @@ function calculateWordFits(concepts: readonly Concept[], ideas: readonly Anchore
 
 /** Orders the ideas of the best of `sections` by their section's score, their own situations and `message`'s words. */
 export async function rankIdeas(
-  library: Pick<Library, 'loadGuideIndex'>,
+  indexLoader: Pick<IndexLoader, 'loadGuideIndex'>,
   { classification, sections }: { classification: Classification; sections: readonly SectionMatch[] },
   message: string,
 ): Promise<RankedIdea[]> {
   const ideaLists = await Promise.all(
     selectCoveringSections(classification, sections, MAX_SECTION_COUNT).map(
       async ({ score, section: { item, index: sectionIndex } }) => {
-        const index = await library.loadGuideIndex(item);
+        const index = await indexLoader.loadGuideIndex(item);
         const section = index.guide?.sections.find((candidate) => candidate.index === sectionIndex);
         if (!section) return [];
         return section.ideas.map((idea) => ({

@@ -15,8 +15,8 @@ const MIN_CONFIDENCE = { shortTitle: 0.68, longTitle: 0.8 } as const;
 const MAX_SHORT_TITLE_SENTENCE_COUNT = 500;
 /** A concept that the title has only in other words cannot reach full relevance. */
 const TRANSLATED_CONCEPT_BONUS = 0.6;
-const PASSING_MENTION_PENALTY = 0.15;
-const MAX_PASSING_MENTION_SHARE = 0.003;
+const RARE_CONCEPT_PENALTY = 0.15;
+const MAX_RARE_CONCEPT_SHARE = 0.003;
 const THREE_CONCEPT_BONUS = 0.3;
 
 export interface SentenceMatch {
@@ -32,10 +32,10 @@ function isConfirmed(topicConcepts: readonly ConceptMatch[], sentenceIndex: numb
   return coverages.every((coverage) => coverage >= MIN_SINGLE_CONCEPT_COVERAGE);
 }
 
-function isMentionedInPassing(index: TitleIndex, { similarityByTerm }: ConceptMatch): boolean {
+function isBelowFrequencyThreshold(index: TitleIndex, { similarityByTerm }: ConceptMatch): boolean {
   const synonyms = [...similarityByTerm].filter(([, similarity]) => similarity >= SIMILARITY_BY_LIST.synonyms);
   const mentionCount = calculateSum(synonyms.map(([term]) => index.findSentenceIndexes(term).length));
-  return mentionCount / index.sentences.length < MAX_PASSING_MENTION_SHARE;
+  return mentionCount / index.sentences.length < MAX_RARE_CONCEPT_SHARE;
 }
 
 /** Adjusts the relevance of the best match by how likely it is to be a coincidence. */
@@ -49,7 +49,7 @@ function calculateConfidence(
   const matchedConcepts = topicConcepts.filter(({ scores }) => scores[bestMatch.sentenceIndex]);
   const adjustment =
     TRANSLATED_CONCEPT_BONUS * calculateShare(({ term }) => index.findSentenceIndexes(term).length === 0) -
-    PASSING_MENTION_PENALTY * calculateShare((concept) => isMentionedInPassing(index, concept)) +
+    RARE_CONCEPT_PENALTY * calculateShare((concept) => isBelowFrequencyThreshold(index, concept)) +
     (matchedConcepts.length >= 3 ? THREE_CONCEPT_BONUS : 0);
   return bestMatch.relevance * (1 + adjustment);
 }

@@ -11,7 +11,7 @@ import type { TitleSketch } from '../indexing/term-sketch';
 const MAX_CACHED_SENTENCE_COUNT = 40_000;
 
 /** Reads the published indexes. An instance holds the sketches that it has needed, and recently used indexes only. */
-export class Library {
+export class IndexLoader {
   private readonly indexCache = new LRUCache<string, TitleIndex, () => Promise<TitleIndex>>({
     maxSize: MAX_CACHED_SENTENCE_COUNT,
     sizeCalculation: (index) => index.sentences.length + 1,
