@@ -35,42 +35,49 @@ function getCitationPath({ titleId, chapter, idea }: Citation): string {
   return getGuidePath(titleId, { sectionIndex: chapter, ideaId: idea?.id });
 }
 
-function Answer({ reply, items }: { reply: Reply; items: CatalogItem[] }): ReactElement {
+interface AnswerProps {
+  reply: Reply;
+  items: CatalogItem[];
+}
+
+/** Everything but the main quotation. */
+function AnswerDetails({ reply, items }: AnswerProps): ReactElement {
   const [mainCitation, ...otherCitations] = reply.citations;
-  const findItem = (itemId: string): CatalogItem | undefined => items.find(({ id }) => id === itemId);
-  const namedItems = [...reply.recommendations.map(({ itemId }) => itemId), ...reply.lockedTitleIds].flatMap(
-    (itemId) => findItem(itemId) ?? [],
-  );
+  const findItemName = (itemId: string): string => items.find(({ id }) => id === itemId)?.name ?? 'a deleted title';
+  const namedItemIds = [...reply.recommendations.map(({ itemId }) => itemId), ...reply.lockedTitleIds];
   return (
-    <>
-      <Text size="sm" c="dimmed">
-        {[reply.text, reply.guideSummary?.text, reply.referral].filter(Boolean).join(' ')}
-      </Text>
+    <Stack gap="xs" c="dimmed">
+      <Text size="sm">{[reply.text, reply.guideSummary?.text, reply.referral].filter(Boolean).join(' ')}</Text>
       {mainCitation?.idea && (
         <Text size="sm">
-          <b>{mainCitation.idea.headline}</b> · {mainCitation.idea.explanation}
+          <b>{mainCitation.idea.headline}</b> · {mainCitation.idea.explanation} {mainCitation.idea.action}
         </Text>
       )}
-      {mainCitation && (
-        <>
-          <QuotationText>{formatQuotation(mainCitation)}</QuotationText>
-          <CitationSource item={findItem(mainCitation.titleId)} sectionName={mainCitation.chapterName} />
-        </>
-      )}
       {otherCitations.map((citation, index) => (
-        <Text key={index} size="sm" c="dimmed">
+        <Text key={index} size="sm">
           Also from{' '}
           <Anchor component={Link} to={getCitationPath(citation)} inherit underline="always">
-            {findItem(citation.titleId)?.name ?? citation.chapterName}
+            {findItemName(citation.titleId)}
           </Anchor>
           : {formatQuotation(citation)}
         </Text>
       ))}
-      {namedItems.length > 0 && (
-        <Text size="sm" c="dimmed">
-          Named: {namedItems.map(({ name }) => name).join(', ')}
-        </Text>
-      )}
+      {namedItemIds.length > 0 && <Text size="sm">{namedItemIds.map(findItemName).join(' · ')}</Text>}
+    </Stack>
+  );
+}
+
+function Answer({ reply, items }: AnswerProps): ReactElement {
+  const [citation] = reply.citations;
+  if (!citation) return <AnswerDetails reply={reply} items={items} />;
+  return (
+    <>
+      <QuotationText>{formatQuotation(citation)}</QuotationText>
+      <CitationSource item={items.find(({ id }) => id === citation.titleId)} sectionName={citation.chapterName} />
+      <details className={classes.details}>
+        <summary>The rest of the answer</summary>
+        <AnswerDetails reply={reply} items={items} />
+      </details>
     </>
   );
 }
@@ -110,7 +117,7 @@ export function ReportCard({ report, items, status, autoFocus }: ReportCardProps
       </Group>
       <Text fw={600}>{report.question}</Text>
       <Answer reply={report.reply} items={items} />
-      <Group gap="xs" mt="xs">
+      <Group gap="xs">
         {citation && (
           <Button component={Link} to={getCitationPath(citation)} px="sm">
             {citation.idea ? 'Edit this idea' : 'Open the study guide'}

@@ -1,8 +1,12 @@
 .columns {
   display: grid;
-  flex: 1;
+  align-items: start;
   grid-template-columns: minmax(0, 11fr) minmax(0, 8fr);
   gap: var(--mantine-spacing-lg);
+}
+
+.columns > section {
+  min-height: 68vh;
 }
 
 .situations tbody tr {
@@ -68,6 +72,13 @@
   outline: none;
   background: var(--site-page-fill);
   box-shadow: inset 0 0 0 1px var(--site-card-border);
+}
+
+.details summary {
+  color: var(--site-secondary-text);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+  cursor: pointer;
 }
 
 .reportRow {

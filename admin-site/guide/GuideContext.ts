@@ -10,6 +10,8 @@ export interface GuideContextValue extends GuideDraftControls, Omit<DraftState, 
   item: TitleOrCourse;
   sectionNoun: 'chapter' | 'lesson';
   selection: GuideSelection;
+  /** When true, a card takes the focus as it opens, because it can replace the button that had the focus. */
+  hasSelectionChanged: boolean;
   setSelection(selection: GuideSelection): void;
 }
 

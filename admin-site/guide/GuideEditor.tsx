@@ -19,12 +19,14 @@ import { useGuideDraft } from './use-guide-draft';
 export function GuideEditor({ item, state }: { item: TitleOrCourse; state: DraftState }): ReactElement {
   const controls = useGuideDraft(item.id, state);
   const [searchParams] = useSearchParams();
-  const [selection, setSelection] = useState(() => readSelection(controls.draft, searchParams));
+  const [initialSelection] = useState(() => readSelection(controls.draft, searchParams));
+  const [selection, setSelection] = useState(initialSelection);
+  const hasSelectionChanged = selection !== initialSelection;
   const section = state.itemSections.find(({ index, isMainText }) => isMainText && index === selection.sectionIndex);
   const sectionNoun = item.kind === 'course' ? 'lesson' : 'chapter';
 
   return (
-    <GuideContext value={{ ...state, ...controls, item, sectionNoun, selection, setSelection }}>
+    <GuideContext value={{ ...state, ...controls, item, sectionNoun, selection, hasSelectionChanged, setSelection }}>
       <GuideActions />
       <Stack>
         <GuideAlerts />

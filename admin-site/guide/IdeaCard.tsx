@@ -1,8 +1,7 @@
 import { Card, Checkbox, Group, Stack } from '@mantine/core';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
 
-import type { DraftIdea, DraftSection, SectionText } from '@/domain/guide/guide-draft';
+import type { DraftIdea, DraftSection } from '@/domain/guide/guide-draft';
 import { MAX_SITUATION_COUNT } from '@/domain/guide/study-guide';
 
 import { findProblemMessage } from './draft-values';
@@ -13,17 +12,11 @@ import { IdeaActions } from './IdeaActions';
 import { PassageField } from './PassageField';
 import { SituationPicker } from '../pickers/SituationPicker';
 
-interface IdeaCardProps {
-  section: DraftSection;
-  idea: DraftIdea;
-  textQuery: UseQueryResult<SectionText>;
-}
-
 type TextFieldName = 'headline' | 'explanation' | 'quotation' | 'example' | 'action' | 'question';
 type FieldProps = Pick<ComponentProps<typeof PassageField>, 'value' | 'error' | 'onChange'>;
 
-export function IdeaCard({ section, idea, textQuery }: IdeaCardProps): ReactElement {
-  const { problems, updateSection } = useGuide();
+export function IdeaCard({ section, idea }: { section: DraftSection; idea: DraftIdea }): ReactElement {
+  const { problems, hasSelectionChanged, updateSection } = useGuide();
   const ideaProblems = problems.filter(({ ideaId }) => ideaId === idea.id);
 
   function updateIdea(changes: Partial<DraftIdea>): void {
@@ -41,14 +34,13 @@ export function IdeaCard({ section, idea, textQuery }: IdeaCardProps): ReactElem
     };
   }
 
-  const passageProps = { sectionIndex: section.index, textQuery };
   return (
     <Card component={Stack} gap="sm" padding="md">
       <DraftTextField
         label="Idea"
         placeholder="A few words, such as “Open with the point”"
-        classNames={{ input: classes.headlineInput }}
-        autoFocus={idea.headline === ''}
+        className={classes.headline}
+        autoFocus={hasSelectionChanged}
         {...getFieldProps('headline')}
       />
       <DraftTextField
@@ -57,7 +49,7 @@ export function IdeaCard({ section, idea, textQuery }: IdeaCardProps): ReactElem
         minRows={2}
         {...getFieldProps('explanation')}
       />
-      <PassageField noun="quotation" {...passageProps} {...getFieldProps('quotation')} />
+      <PassageField noun="quotation" sectionIndex={section.index} {...getFieldProps('quotation')} />
       <DraftTextField label="Try this" placeholder="One thing to do this week" {...getFieldProps('action')} />
       <DraftTextField
         label="Review question"
@@ -72,7 +64,7 @@ export function IdeaCard({ section, idea, textQuery }: IdeaCardProps): ReactElem
       />
       <PassageField
         noun="example"
-        {...passageProps}
+        sectionIndex={section.index}
         {...getFieldProps('example')}
         onRemove={() => updateIdea({ example: undefined })}
       />

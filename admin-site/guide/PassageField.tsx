@@ -1,7 +1,6 @@
 import { Anchor, Group, Input, Modal, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { IconLink, IconTextPlus } from '@tabler/icons-react';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useId } from 'react';
 
 import { ICON_SIZES } from '@/constants/layout';
@@ -13,6 +12,7 @@ import classes from './guide.module.css';
 import { useGuide } from './GuideContext';
 import { PassagePicker } from './PassagePicker';
 import { usePassageMatch } from './use-passage-match';
+import { useSectionText } from './use-section-text';
 import { QueryView } from '../ui/QueryView';
 import { SectionLabel } from '../ui/SectionLabel';
 
@@ -21,7 +21,6 @@ const CONTEXT_WORD_COUNT = 9;
 interface PassageFieldProps {
   noun: 'quotation' | 'example';
   sectionIndex: number;
-  textQuery: UseQueryResult<SectionText>;
   value: string;
   error: string | undefined;
   onChange(passage: string): void;
@@ -51,8 +50,15 @@ function PassageInContext({ text, snippet }: { text: SectionText; snippet: strin
   );
 }
 
-export function PassageField(props: PassageFieldProps): ReactElement {
-  const { noun, sectionIndex, textQuery, value, error, onChange, onRemove } = props;
+export function PassageField({
+  noun,
+  sectionIndex,
+  value,
+  error,
+  onChange,
+  onRemove,
+}: PassageFieldProps): ReactElement {
+  const textQuery = useSectionText(sectionIndex);
   const { item, itemSections } = useGuide();
   const [isPicking, picker] = useDisclosure();
   const { quotation, problem } = usePassageMatch(textQuery.data, sectionIndex, noun, value);

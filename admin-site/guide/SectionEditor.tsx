@@ -5,7 +5,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { ICON_SIZES } from '@/constants/layout';
 import type { Section } from '@/domain/catalog/sections';
 import { MIN_KEY_IDEA_COUNT } from '@/domain/guide/check-guide';
-import { getSectionTextEndpoint } from '@/domain/guide/draft-endpoints';
 import type { DraftSection } from '@/domain/guide/guide-draft';
 import { MAX_IDEA_COUNT, MAX_SITUATION_COUNT } from '@/domain/guide/study-guide';
 
@@ -16,11 +15,10 @@ import classes from './guide.module.css';
 import { useGuide } from './GuideContext';
 import { IdeaCard } from './IdeaCard';
 import { Suggestions } from './Suggestions';
-import { useEndpointQuery } from '../hooks/use-endpoint-query';
 import { SituationPicker } from '../pickers/SituationPicker';
 
 function SectionCard({ section }: { section: DraftSection }): ReactElement {
-  const { problems, sectionNoun, updateSection } = useGuide();
+  const { problems, sectionNoun, hasSelectionChanged, updateSection } = useGuide();
   const ownProblems = problems.filter((problem) => isSameSelection(problem, { sectionIndex: section.index }));
   const ideasError = findProblemMessage(ownProblems, 'ideas');
   return (
@@ -29,6 +27,7 @@ function SectionCard({ section }: { section: DraftSection }): ReactElement {
         label={`Summary of the ${sectionNoun}`}
         placeholder="What it says, in a sentence or two"
         minRows={3}
+        autoFocus={hasSelectionChanged}
         value={section.summary}
         error={findProblemMessage(ownProblems, 'summary')}
         onChange={(summary) => updateSection({ ...section, summary })}
@@ -74,14 +73,9 @@ function CollapsedCard({ target, title, children }: CollapsedCardProps): ReactEl
 }
 
 export function SectionEditor({ itemSection }: { itemSection: Section }): ReactElement {
-  const { item, draft, hiddenIdeaIds, sectionNoun, selection, setSelection, updateSection } = useGuide();
+  const { draft, hiddenIdeaIds, sectionNoun, selection, setSelection, updateSection } = useGuide();
   const sectionIndex = itemSection.index;
   const section = getDraftSection(draft, itemSection);
-  const textQuery = useEndpointQuery(
-    getSectionTextEndpoint,
-    { params: { itemId: item.id, sectionIndex } },
-    { staleTime: 'static', gcTime: 0 },
-  );
   const canAddIdea = section.ideas.length < MAX_IDEA_COUNT;
 
   function addIdea(quotation: string): void {
@@ -104,7 +98,7 @@ export function SectionEditor({ itemSection }: { itemSection: Section }): ReactE
       )}
       {section.ideas.map((idea) =>
         idea.id === selection.ideaId ? (
-          <IdeaCard key={idea.id} section={section} idea={idea} textQuery={textQuery} />
+          <IdeaCard key={idea.id} section={section} idea={idea} />
         ) : (
           <CollapsedCard key={idea.id} target={{ sectionIndex, ideaId: idea.id }} title={idea.headline || 'New idea'}>
             {hiddenIdeaIds.includes(idea.id) && <Badge color="gold">Hidden</Badge>}
@@ -127,9 +121,7 @@ export function SectionEditor({ itemSection }: { itemSection: Section }): ReactE
           </Text>
         )}
       </Group>
-      {textQuery.data && (
-        <Suggestions section={section} text={textQuery.data} onAcceptQuotation={canAddIdea ? addIdea : undefined} />
-      )}
+      <Suggestions section={section} onAcceptQuotation={canAddIdea ? addIdea : undefined} />
     </>
   );
 }

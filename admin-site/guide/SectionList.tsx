@@ -1,26 +1,27 @@
 import { Text, UnstyledButton } from '@mantine/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { SPACING } from '@/constants/layout';
+import type { Section } from '@/domain/catalog/sections';
 import { formatCount } from '@/domain/common/format';
+import type { DraftSection } from '@/domain/guide/guide-draft';
 
 import { getDraftSection, listIdeas } from './draft-values';
 import { selectFirstIdea } from './guide-selection';
 import classes from './guide.module.css';
 import { useGuide } from './GuideContext';
+import { useSuggestions } from './use-section-text';
 import { SectionLabel } from '../ui/SectionLabel';
 
 interface SectionRowProps {
   /** Undefined for the whole guide. */
-  sectionIndex?: number;
-  number?: number | null;
-  depth?: number;
-  name: string;
-  detail: string;
+  itemSection?: Section;
+  detail: ReactNode;
 }
 
-function SectionRow({ sectionIndex, number, depth = 0, name, detail }: SectionRowProps): ReactElement {
+function SectionRow({ itemSection, detail }: SectionRowProps): ReactElement {
   const { draft, problems, selection, setSelection } = useGuide();
+  const { index: sectionIndex, number, depth = 0, name = 'The whole guide' } = itemSection ?? {};
   const problemCount = problems.filter((problem) => problem.sectionIndex === sectionIndex).length;
   return (
     <UnstyledButton
@@ -42,25 +43,36 @@ function SectionRow({ sectionIndex, number, depth = 0, name, detail }: SectionRo
   );
 }
 
+/** Shown for the open section only, because it loads the section's text. */
+function SuggestionCount({ section }: { section: DraftSection }): ReactNode {
+  const { quotations, situationIds } = useSuggestions(section);
+  const count = quotations.length + situationIds.length;
+  return count > 0 && ` · ${count}\u00a0suggested`;
+}
+
+function IdeaCount({ itemSection }: { itemSection: Section }): ReactNode {
+  const { draft, selection } = useGuide();
+  const section = getDraftSection(draft, itemSection);
+  return (
+    <>
+      {section.ideas.length > 0 ? formatCount(section.ideas.length, 'idea') : 'No ideas yet'}
+      {selection.sectionIndex === section.index && <SuggestionCount section={section} />}
+    </>
+  );
+}
+
 export function SectionList(): ReactElement {
   const { draft, itemSections, sectionNoun } = useGuide();
   const keyIdeaCount = listIdeas(draft).filter(({ key }) => key).length;
   return (
     <nav aria-label="Parts of the guide" className={classes.sectionList}>
-      <SectionRow name="The whole guide" detail={formatCount(keyIdeaCount, 'key idea')} />
-      <SectionLabel px="xs" py="xs">
-        {sectionNoun}s
-      </SectionLabel>
+      <SectionRow detail={formatCount(keyIdeaCount, 'key idea')} />
+      <SectionLabel p="xs">{sectionNoun}s</SectionLabel>
       {itemSections
         .filter(({ isMainText }) => isMainText)
-        .map((section) => {
-          const { index, number, depth, name } = section;
-          const ideaCount = getDraftSection(draft, section).ideas.length;
-          const detail = ideaCount > 0 ? formatCount(ideaCount, 'idea') : 'No ideas yet';
-          return (
-            <SectionRow key={index} sectionIndex={index} number={number} depth={depth} name={name} detail={detail} />
-          );
-        })}
+        .map((section) => (
+          <SectionRow key={section.index} itemSection={section} detail={<IdeaCount itemSection={section} />} />
+        ))}
     </nav>
   );
 }

@@ -4,13 +4,13 @@ import { type ReactElement, type ReactNode, useId } from 'react';
 
 import { ICON_SIZES } from '@/constants/layout';
 import { formatQuotation } from '@/domain/companion/companion';
-import { type DraftSection, MAX_DISMISSED_COUNT, type SectionText } from '@/domain/guide/guide-draft';
-import { normalizeTypography } from '@/domain/guide/quotation-finder';
+import { type DraftSection, MAX_DISMISSED_COUNT } from '@/domain/guide/guide-draft';
 import { MAX_SITUATION_COUNT } from '@/domain/guide/study-guide';
 import { findSituation } from '@/domain/situations/taxonomy';
 
 import classes from './guide.module.css';
 import { useGuide } from './GuideContext';
+import { useSuggestions } from './use-section-text';
 import { SectionLabel } from '../ui/SectionLabel';
 
 interface SuggestionRowProps {
@@ -39,31 +39,15 @@ function SuggestionRow({ label, onAccept, onDismiss, children }: SuggestionRowPr
   );
 }
 
-function isQuoted({ ideas }: DraftSection, sentence: string): boolean {
-  const normalizedSentence = normalizeTypography(sentence);
-  return ideas
-    .map(({ quotation }) => normalizeTypography(quotation))
-    .some(
-      (quotation) =>
-        quotation !== '' && (quotation.includes(normalizedSentence) || normalizedSentence.includes(quotation)),
-    );
-}
-
 interface SuggestionsProps {
   section: DraftSection;
-  text: SectionText;
   onAcceptQuotation?(quotation: string): void;
 }
 
-export function Suggestions({ section, text, onAcceptQuotation }: SuggestionsProps): ReactElement | null {
+export function Suggestions({ section, onAcceptQuotation }: SuggestionsProps): ReactElement | null {
   const { sectionNoun, updateSection } = useGuide();
-  const { situations, relatedSituations, dismissedSuggestions } = section;
-  const quotations = text.suggestedQuotations.filter(
-    (quotation) => !dismissedSuggestions.includes(quotation) && !isQuoted(section, quotation),
-  );
-  const situationIds = text.suggestedSituationIds.filter(
-    (id) => ![...situations, ...relatedSituations, ...dismissedSuggestions].includes(id),
-  );
+  const { situations, dismissedSuggestions } = section;
+  const { quotations, situationIds } = useSuggestions(section);
   const canAddSituation = situations.length < MAX_SITUATION_COUNT;
 
   const acceptSituation = (id: string): void => updateSection({ ...section, situations: [...situations, id] });

@@ -1,4 +1,5 @@
 import { Anchor, Box, Button, Group, Modal, NativeSelect, Stack, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { type ReactElement, useState } from 'react';
 import { Link } from 'react-router';
 
@@ -6,6 +7,7 @@ import type { ItemRow } from '@/domain/admin/item-endpoints';
 import { formatCount } from '@/domain/common/format';
 import { findSituation } from '@/domain/situations/taxonomy';
 
+import classes from './guide.module.css';
 import { type TaggableSection, useTaggableSections, useTagSections } from './use-situation-tagging';
 import { getItemPath } from '../item/item-path';
 import { ItemPicker } from '../pickers/ItemPicker';
@@ -43,6 +45,7 @@ function SectionSelect({ row, sections, value, onChange }: SectionSelectProps): 
   }));
   return (
     <NativeSelect
+      classNames={{ input: classes.sectionSelect }}
       aria-label={`Where to tag ${row.name}`}
       data={[{ value: NO_SECTION, label: sections[0]?.isTagged ? 'Already tagged' : 'Leave as it is' }, ...options]}
       value={value}
@@ -125,6 +128,7 @@ interface TagSituationDialogProps {
 export function TagSituationDialog({ onClose, ...given }: TagSituationDialogProps): ReactElement {
   const [rows, setRows] = useState(given.rows ?? []);
   const [situationId, setSituationId] = useState(given.situationId);
+  const [isListOpen, situationList] = useDisclosure();
   const situation = findSituation(given.situationId ?? '');
 
   return (
@@ -139,6 +143,10 @@ export function TagSituationDialog({ onClose, ...given }: TagSituationDialogProp
             label="Situation"
             placeholder={situationId ? undefined : 'Choose a situation'}
             value={situationId ? [situationId] : []}
+            dropdownOpened={isListOpen}
+            onDropdownOpen={situationList.open}
+            onDropdownClose={situationList.close}
+            onOptionSubmit={situationList.close}
             onChange={(situationIds) => setSituationId(situationIds.at(-1))}
           />
         )}

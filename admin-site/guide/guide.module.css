@@ -58,10 +58,18 @@
   border-color: var(--site-accent);
 }
 
-.headlineInput {
+/* Mantine colours the placeholder of a field with an error, which then looks like its value. */
+.textInput::placeholder {
+  color: var(--site-tertiary-text);
+}
+
+.headline .textInput:not(:placeholder-shown) {
   font-family: var(--mantine-font-family-headings);
-  font-size: var(--mantine-font-size-lg);
   font-weight: 600;
+}
+
+.sectionSelect {
+  text-overflow: ellipsis;
 }
 
 .sectionMenu {

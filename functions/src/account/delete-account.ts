@@ -6,7 +6,6 @@ import { getUserDocument } from './user-document';
 import { deleteAllPasskeys } from '../auth/passkey-repository';
 import { deleteSignInCode } from '../auth/sign-in-codes';
 import { deleteBillingData } from '../billing/store-lookups';
-import { deleteOwnReports } from '../companion/insights/report-storage';
 import type { ServerDependencies } from '../dependencies';
 import type { Member, Route } from '../http/route';
 import { getSyncStateDocument } from '../sync/firestore-record-repository';
@@ -22,8 +21,6 @@ async function deleteAccountData(
 ): Promise<void> {
   // First, so that a store webhook finds no owner and writes nothing.
   await deleteBillingData(firestore, uid);
-  // Before the user document, which holds the IDs of the reports.
-  await deleteOwnReports(firestore, uid);
   await Promise.all([
     deleteAllAvatars(objectStore, uid),
     deleteAllPasskeys(firestore, uid),

@@ -11,12 +11,14 @@ import {
   lookUpItemRowsEndpoint,
   setListingEndpoint,
 } from '@/domain/admin/item-endpoints';
-import { buildEpub } from '@/tests/support/epub-builder';
+import { buildEpub, type TestChapter } from '@/tests/support/epub-builder';
 
 import { createEditor, test as siteTest } from './admin-site';
 import { type Member, sendApiRequest } from './members';
 
-type DraftFields = Partial<Pick<TitleInput, 'name' | 'authors' | 'synopsis'>>;
+type DraftFields = Partial<
+  Pick<TitleInput, 'name' | 'authors' | 'synopsis' | 'guideFile'> & { id: string; chapters: TestChapter[] }
+>;
 
 export interface TestDraft {
   id: string;
@@ -28,14 +30,17 @@ export function createUniqueWord() {
   return `q${randomUUID().slice(0, 8)}`;
 }
 
-async function publishDraft(editor: Member, fields: DraftFields): Promise<TestDraft> {
-  const epub = buildEpub({ name: `Handing Over ${createUniqueWord()}` });
+async function publishDraft(
+  editor: Member,
+  { id = `draft-${randomUUID()}`, chapters, ...fields }: DraftFields,
+): Promise<TestDraft> {
+  const epub = buildEpub({ name: `Handing Over ${createUniqueWord()}`, chapters });
   const epubKey = `${SOURCE_KEY_PREFIX}${hash('sha256', epub)}.epub`;
   const { urlByFileKey } = await sendApiRequest(createUploadUrlsEndpoint, { body: { fileKeys: [epubKey] } }, editor);
   await fetch(urlByFileKey[epubKey]!, { method: 'PUT', body: Buffer.from(epub) });
 
   const body = { synopsis: 'How to hand work over.', ...fields, epubKey, isDraft: true };
-  const params = { itemId: `draft-${randomUUID()}` };
+  const params = { itemId: id };
   return (await sendApiRequest(publishTitleEndpoint, { params, body }, editor)).item;
 }
 
@@ -51,7 +56,7 @@ export function setListing(editor: Member, drafts: TestDraft[], isListed: boolea
 async function removeItems(editor: Member, items: TestDraft[]) {
   const { rows } = await sendApiRequest(
     lookUpItemRowsEndpoint,
-    { body: { itemIds: items.map(({ id }) => id) } },
+    { body: { itemIds: [...new Set(items.map(({ id }) => id))] } },
     editor,
   );
   for (const row of rows) {

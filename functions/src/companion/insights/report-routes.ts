@@ -9,7 +9,7 @@ import {
   setReportStatusEndpoint,
 } from '@/domain/companion/insight-endpoints';
 
-import { deleteReport, getReportCollection } from './report-storage';
+import { getReportCollection } from './report-storage';
 import type { AdminContext } from '../../admin/admin-context';
 import { createRoute, type Route } from '../../http/route';
 
@@ -71,7 +71,11 @@ export function createReportRoutes({ firestore, catalog }: Pick<AdminContext, 'f
     }),
 
     createRoute(deleteReportEndpoint, async ({ params }) => {
-      await deleteReport(firestore, params.reportId);
+      await firestore
+        .batch()
+        .delete(getReportCollection(firestore, 'open').doc(params.reportId))
+        .delete(getReportCollection(firestore, 'resolved').doc(params.reportId))
+        .commit();
       return {};
     }),
   ];

@@ -19,7 +19,7 @@ import {
 import { assertQuestionAllowed, getUsageDocument, parseQuestionCounter, type QuestionCounter } from './usage';
 import { getUserDocument } from '../../account/user-document';
 import type { ServerDependencies } from '../../dependencies';
-import { getOwnReportCollection, getReportCollection } from '../insights/report-storage';
+import { getReportCollection } from '../insights/report-storage';
 
 const MAX_LISTED_THREAD_COUNT = 100;
 const MAX_LISTED_MESSAGE_COUNT = 200;
@@ -38,7 +38,6 @@ export interface Exchange {
 export class ThreadRepository {
   private readonly threads: CollectionReference;
   private readonly usageDocument: DocumentReference;
-  private readonly ownReports: CollectionReference;
 
   constructor(
     private readonly dependencies: Pick<ServerDependencies, 'firestore' | 'clock'>,
@@ -46,7 +45,6 @@ export class ThreadRepository {
   ) {
     this.threads = getUserDocument(dependencies.firestore, uid).collection('companionThreads');
     this.usageDocument = getUsageDocument(dependencies.firestore, uid);
-    this.ownReports = getOwnReportCollection(dependencies.firestore, uid);
   }
 
   async readQuestionCounter(): Promise<QuestionCounter> {
@@ -141,7 +139,6 @@ export class ThreadRepository {
     await firestore
       .batch()
       .set(getReportCollection(firestore, 'open').doc(messageId), report)
-      .set(this.ownReports.doc(messageId), { reason })
       .update(message.ref, { isReported: true })
       .commit();
   }
