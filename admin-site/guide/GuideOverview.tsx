@@ -1,5 +1,4 @@
 import { Button, Card, Checkbox, Group, Input, Stack, Text } from '@mantine/core';
-import { modals } from '@mantine/modals';
 import type { ReactElement } from 'react';
 
 import { removeGuideEndpoint } from '@/domain/admin/admin-endpoints';
@@ -10,6 +9,7 @@ import { findProblemMessage, listIdeas } from './draft-values';
 import { DraftTextField } from './DraftTextField';
 import { useGuide } from './GuideContext';
 import { useEndpointMutation } from '../hooks/use-endpoint-mutation';
+import { confirmAction } from '../ui/confirm-action';
 import { SectionLabel } from '../ui/SectionLabel';
 import { showErrorToast } from '../ui/toasts';
 
@@ -46,54 +46,34 @@ function KeyIdeaList({ error }: { error: string | undefined }): ReactElement {
   );
 }
 
-function confirmRemoval(title: string, message: string, confirmLabel: string, onConfirm: () => void): void {
-  modals.openConfirmModal({
-    title,
-    children: <Text c="dimmed">{message}</Text>,
-    labels: { confirm: confirmLabel, cancel: 'Keep it' },
-    confirmProps: { color: 'danger' },
-    onConfirm,
-  });
-}
-
 /** Offers to discard an unpublished draft, or else to remove the published guide. */
 function RemovalButton(): ReactElement | null {
   const { item, status, isDiscarding, discardDraft } = useGuide();
   const removal = useEndpointMutation(removeGuideEndpoint);
-  const removeGuide = (): void => removal.mutate({ params: { itemId: item.id } }, { onError: showErrorToast });
-
   if (status === 'none') return null;
-  return status === 'published' ? (
+
+  const action =
+    status === 'published'
+      ? {
+          title: 'Remove this study guide?',
+          message: 'Members lose its ideas at once, and it can’t be brought back.',
+          confirmLabel: 'Remove guide',
+          onConfirm: () => removal.mutate({ params: { itemId: item.id } }, { onError: showErrorToast }),
+        }
+      : {
+          title: 'Discard this draft?',
+          message: 'Everything that any editor wrote since the guide was last published is lost.',
+          confirmLabel: 'Discard draft',
+          onConfirm: discardDraft,
+        };
+  return (
     <Button
       variant="subtle"
       color="danger"
-      loading={removal.isPending}
-      onClick={() =>
-        confirmRemoval(
-          'Remove this study guide?',
-          'Members lose its ideas at once, and it can’t be brought back.',
-          'Remove guide',
-          removeGuide,
-        )
-      }
+      loading={removal.isPending || isDiscarding}
+      onClick={() => confirmAction(action)}
     >
-      Remove guide
-    </Button>
-  ) : (
-    <Button
-      variant="subtle"
-      color="danger"
-      loading={isDiscarding}
-      onClick={() =>
-        confirmRemoval(
-          'Discard this draft?',
-          'Everything that any editor wrote since the guide was last published is lost.',
-          'Discard draft',
-          discardDraft,
-        )
-      }
-    >
-      Discard draft
+      {action.confirmLabel}
     </Button>
   );
 }

@@ -1,5 +1,4 @@
-import { ActionIcon, Button, Group, Menu, Text } from '@mantine/core';
-import { modals } from '@mantine/modals';
+import { ActionIcon, Button, Group, Menu } from '@mantine/core';
 import { IconTrash } from '@tabler/icons-react';
 import type { ReactElement } from 'react';
 
@@ -10,6 +9,7 @@ import type { DraftIdea, DraftSection } from '@/domain/guide/guide-draft';
 import { getDraftSection } from './draft-values';
 import classes from './guide.module.css';
 import { useGuide } from './GuideContext';
+import { confirmAction } from '../ui/confirm-action';
 import { MoveButtons } from '../ui/MoveButtons';
 
 export function IdeaActions({ section, idea }: { section: DraftSection; idea: DraftIdea }): ReactElement {
@@ -28,11 +28,10 @@ export function IdeaActions({ section, idea }: { section: DraftSection; idea: Dr
   }
 
   function confirmRemoval(): void {
-    modals.openConfirmModal({
+    confirmAction({
       title: 'Remove this idea?',
-      children: <Text c="dimmed">It leaves the draft now, and the app when you publish the guide.</Text>,
-      labels: { confirm: 'Remove idea', cancel: 'Keep it' },
-      confirmProps: { color: 'danger' },
+      message: 'It leaves the draft now, and the app when you publish the guide.',
+      confirmLabel: 'Remove idea',
       onConfirm: removeIdea,
     });
   }
