@@ -82,7 +82,7 @@ describe.each(FAILURE_CASES)('$name, after status 503', (failureCase) => {
     expect(await screen.findAllByText(loadedText)).not.toEqual([]);
   });
 
-  test('loads by itself', async () => {
+  test('loads automatically', async () => {
     await act(() => jest.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS));
     await act(flushPromises);
 

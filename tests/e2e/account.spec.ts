@@ -158,7 +158,7 @@ test('a name and photo from one device and a phone number from another all survi
   expect((await fetch((await readAppAccount(secondDevice))?.avatarUrl ?? '')).status).toBe(200);
 });
 
-test('a Contact us draft outlasts an expired sign-in and a restart', async ({ page }) => {
+test('a Contact us draft persists after an expired sign-in and a restart', async ({ page }) => {
   const member = await createMember();
   await launchAsMember(page, member, '/profile/contact');
   await fillField(page, 'Message', 'Chapter 3 is silent.');

@@ -38,7 +38,7 @@ test('a lesson opens from the results', async ({ page }) => {
   await expect(page).toHaveURL(/better-one-to-ones_find-a-rhythm-you-can-keep/);
 });
 
-test('a failed search says so and recovers by itself', async ({ page }) => {
+test('a failed search says so and recovers automatically', async ({ page }) => {
   await page.goto('/catalog');
   await page.route('**/v1/catalog?*text=*', (route) => route.abort());
   await page.getByRole('searchbox').fill('hnad it over');

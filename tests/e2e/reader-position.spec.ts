@@ -61,7 +61,7 @@ test('five pages after a search result move the position', async ({ page, testBo
   await expectVisibleText(page).toBe(expectedText);
 });
 
-test('a double tap on the way back returns to the position and stays there', async ({ page, testBook }) => {
+test('a double tap on the return button returns to the position and stays there', async ({ page, testBook }) => {
   await launchReader(page, testBook.id);
   await visitSearchResult(page);
 

@@ -200,7 +200,7 @@ describe('a passkey that was added before the email was verified', () => {
     await expect(signInWithPasskey(server, authenticator)).rejects.toMatchObject(UNKNOWN_PASSKEY);
   });
 
-  test('outlasts a password reset once the app has fetched the verified account', async () => {
+  test('persists after a password reset once the app has fetched the verified account', async () => {
     await verifyEmail();
     await server.sendRequest(getAccountEndpoint, {}, member);
 
@@ -209,7 +209,7 @@ describe('a passkey that was added before the email was verified', () => {
     await expect(signInWithPasskey(server, authenticator)).resolves.toMatchObject({ uid: member.uid });
   });
 
-  test('outlasts a password reset when the owner verified while signed out', async () => {
+  test('persists after a password reset when the owner verified while signed out', async () => {
     await verifyEmail();
     await preparePasswordReset();
 

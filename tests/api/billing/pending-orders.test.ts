@@ -172,7 +172,7 @@ describe('a pending change of a subscription that keeps its transaction ID', () 
     store.clock.advanceTime(MINUTE_MS);
   });
 
-  test('outlasts a renewal of the current plan', async () => {
+  test('persists after a renewal of the current plan', async () => {
     await store.sendWebhook(buildPlanEvent(store.clock.nowMs, { accountToken: buyer.accountToken }));
 
     expect(await store.listPendingOrders(buyer)).toHaveLength(1);

@@ -115,7 +115,7 @@ test('replies while the write of the counts is pending', async () => {
   expect((await askQuestion(COVERED_QUESTION, 'first')).messages[1]).toMatchObject({ kind: 'answer' });
 });
 
-test('makes up for a failed write with the next question', async () => {
+test('repeats a failed write with the next question', async () => {
   jest.spyOn(DocumentReference.prototype, 'set').mockRejectedValueOnce(new Error('Firestore is unavailable'));
 
   await askQuestion(COVERED_QUESTION, 'first');

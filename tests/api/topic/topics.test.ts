@@ -131,7 +131,7 @@ describe('publishing a list', () => {
     ]);
   });
 
-  test('gives back a topic that an earlier list left out', async () => {
+  test('restores a topic that an earlier list left out', async () => {
     await publishTopics('Trust');
 
     await publishTopics('Resilience, Trust');
@@ -223,7 +223,7 @@ describe('a catalog of release 1.0', () => {
     expect(items).toMatchObject([{ id: 'handing-over' }]);
   });
 
-  test('loses the topics that the list leaves out', async () => {
+  test('loses the topics that the list omits', async () => {
     await publishTopics('Trust');
 
     expect(await listFilterTopics()).toEqual([]);

@@ -86,7 +86,7 @@ describe('preselects', () => {
     expect(await findSelectedPlan()).toHaveAccessibleName(/^Explorer/);
   });
 
-  test('no dearer plan for a skipped step', async () => {
+  test('no higher plan for a skipped step', async () => {
     await renderWithPathway('plans', buildPathway({ skippedItemIds: ['test-course'] }));
 
     expect(await findSelectedPlan()).toHaveAccessibleName(/^Explorer/);

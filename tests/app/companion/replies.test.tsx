@@ -122,7 +122,7 @@ test('repeats a question in General scope', async () => {
   expect(getLastQuestion()).toMatchObject({ scope: 'general', text: 'How do I delegate?' });
 });
 
-test('shows where to turn, and offers nothing else', async () => {
+test('shows the referral, and offers nothing else', async () => {
   await showReply({ ...NOT_FOUND_REPLY, referral: 'Call your local emergency number.' });
 
   await screen.findByText('Call your local emergency number.');

@@ -160,7 +160,7 @@ describe('Lesson', () => {
     expect(device.server.getSyncStore().getRecords('progress')).toMatchObject([{ completed: false }]);
   });
 
-  test('Undo takes back the lesson that completed the course', async () => {
+  test('Undo reverts the lesson that completed the course', async () => {
     completeLessons(2, 3, 4);
     await renderApp(FIRST_LESSON_PATH, device);
     await pressControl('Mark complete');

@@ -189,7 +189,7 @@ describe('Pathway', () => {
     expect(screen.getByLabelText('Current: step 1')).toBeOnTheScreen();
   });
 
-  test('an unlisted title is passed over and not counted', async () => {
+  test('an unlisted title is skipped and not counted', async () => {
     device.server.items = [buildTitle({ isListed: false }), buildCourse()];
 
     await renderApp('pathway', device);

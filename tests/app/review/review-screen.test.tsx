@@ -199,7 +199,7 @@ describe.each([
     expect(await screen.findByText(loadedText)).toBeOnTheScreen();
   });
 
-  test('loads by itself', async () => {
+  test('loads automatically', async () => {
     await act(() => jest.advanceTimersByTimeAsync(2000));
 
     expect(await screen.findByText(loadedText)).toBeOnTheScreen();

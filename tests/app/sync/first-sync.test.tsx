@@ -48,7 +48,7 @@ describe('Home after a failed first sync', () => {
     expect(screen.getByRole('button', { name: '1-day streak' })).toBeOnTheScreen();
   });
 
-  test('tries again by itself after 2 seconds', async () => {
+  test('tries again automatically after 2 seconds', async () => {
     isFailing = () => false;
 
     await act(() => jest.advanceTimersByTimeAsync(2000));

@@ -29,7 +29,7 @@ test('a request carries the version of the app', async () => {
   expect(fetch.mock.calls[0]?.[1].headers).toEqual({ 'X-App-Version': expect.stringMatching(/^\d+\.\d+\.\d+$/) });
 });
 
-test('a list leaves out an entry of an unknown kind', async () => {
+test('a list omits an entry of an unknown kind', async () => {
   const { items } = await receiveResponse({ plan: 'none', items: [{ ...ITEM, id: 'new', kind: 'podcast' }, ITEM] });
 
   expect(items).toEqual([ITEM]);

@@ -91,7 +91,7 @@ describe('a learning path', () => {
     expect(await buildPath({ goals: ['focus'] }, 'What are good interview questions?')).toContain('the-quiet-hour');
   });
 
-  test('leaves out finished items', async () => {
+  test('omits finished items', async () => {
     const itemIds = await buildPath({ finishedItemIds: ['say-the-hard-thing'] }, FEEDBACK_QUESTION);
 
     expect([itemIds[0], itemIds.includes('say-the-hard-thing')]).toEqual(['feedback-that-lands', false]);

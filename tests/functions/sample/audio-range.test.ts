@@ -36,7 +36,7 @@ describe('with a sync map', () => {
     });
   });
 
-  test('leaves out a long unaligned remainder of the file', () => {
+  test('omits a long unaligned remainder of the file', () => {
     expect(findAlignedRange(buildChapters(600), [buildMarker(2, 0, 58)], TEXT_RANGE)).toMatchObject({ endSec: 58 });
   });
 

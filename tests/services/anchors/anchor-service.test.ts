@@ -131,7 +131,7 @@ describe('after a republish', () => {
     expect(server.getRequests(moveAnchorsEndpoint).map(({ body }) => body.anchors.length)).toEqual([200, 200, 51]);
   });
 
-  test('the move outlasts a restart without a connection', async () => {
+  test('the move persists after a restart without a connection', async () => {
     await republishTitle();
     await device.updateStatus({ isOnline: false });
 
@@ -140,7 +140,7 @@ describe('after a republish', () => {
     expect(getReadingPosition()).toBe(buildCfi(1300));
   });
 
-  test('a failed request is repeated by itself', async () => {
+  test('a failed request is repeated automatically', async () => {
     failMoves(server);
     await republishTitle();
     serveMoves(server);

@@ -95,7 +95,7 @@ describe('a file that stalls after 400 of its 1,000 bytes', () => {
   });
 });
 
-test('a transfer that breaks off continues by itself with a newly signed URL', async () => {
+test('a transfer that breaks off continues automatically with a newly signed URL', async () => {
   device.fileStore.failureFractionByKey.set(AUDIO_KEY, 0.4);
 
   await requestDownload(device);

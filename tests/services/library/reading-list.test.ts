@@ -65,7 +65,7 @@ test('keeps a title finished while its other format is in progress', () => {
   expect(list).toMatchObject({ inProgress: [], finished: [{ completedAt: 1000 }] });
 });
 
-test('leaves out a title that was marked as unfinished without being opened', () => {
+test('omits a title that was marked as unfinished without being opened', () => {
   expect(buildList([buildProgress({ updatedAt: NO_POSITION_TIME })])).toEqual({ inProgress: [], finished: [] });
 });
 

@@ -18,7 +18,7 @@ describe('the change', () => {
     expect(ratings.map(({ change }) => change)).toEqual([2, 1, 0, -1, -2, 0]);
   });
 
-  test('passes over a season without an assessment', () => {
+  test('skips a season without an assessment', () => {
     const first = buildPathway({ assessment: buildAssessment([1, 1, 1, 1, 1, 1], 1000) });
     const third = buildPathway({ assessment: buildAssessment([2, 1, 1, 1, 1, 1], 3000), createdAt: 3000 });
 
@@ -39,7 +39,7 @@ test('a learning path without an assessment has no result', () => {
   expect(buildAssessmentResult(buildPathway(), [])).toBeNull();
 });
 
-test('leaves out a habit whose stored answer is out of range', () => {
+test('omits a habit whose stored answer is out of range', () => {
   expect(buildResult([9, 3, 3, 3, 3, 3]).ratings).toHaveLength(5);
 });
 

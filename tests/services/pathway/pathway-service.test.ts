@@ -94,7 +94,7 @@ describe("a guest's seasons", () => {
       await device.switchAccount(MEMBER_UID);
     });
 
-    test('do not replace it unasked', () => {
+    test('do not replace it without confirmation', () => {
       expect(getSeasonNames(device)).toEqual({ current: 'Season of Focus', offered: 'Second', past: ['First'] });
     });
 
@@ -122,7 +122,7 @@ describe('on a device that has not synced', () => {
     await adoptSeason(device, 'New');
   });
 
-  test("a new season does not replace the account's own unasked", async () => {
+  test("a new season does not replace the account's own without confirmation", async () => {
     await device.updateStatus({ isOnline: true });
 
     expect(getSeasonNames(device)).toEqual({ current: 'Season of Focus', offered: 'New', past: [] });
@@ -187,7 +187,7 @@ describe('an archive', () => {
     expect(getStoredArchive()?.completedAtByItemId).toEqual({ 'test-course': 1000 });
   });
 
-  test('that is written late leaves out what was finished after the next season began', async () => {
+  test('that is written late omits what was finished after the next season began', async () => {
     server
       .getSyncStore()
       .saveRecords([

@@ -88,7 +88,7 @@ test('a visit that plays to the end completes nothing and pauses at the stored p
   expect(getLocalProgress()).toMatchObject({ position: '1803', completed: false });
 });
 
-test('a position from another device becomes the way back and does not interrupt', async () => {
+test('a position from another device becomes the return position and does not interrupt', async () => {
   const { device, playback, source } = await visitPosition();
   const updatedAt = device.server.clock.getNowMs() + 1000;
   device.server.clock.advanceTime(1000);

@@ -87,7 +87,7 @@ describe('at 60%, a visit to 15%', () => {
     expect(getPercent()).toBe(60);
   });
 
-  test('ends on the way back, so that the next page is progress', async () => {
+  test('ends on the return button, so that the next page is progress', async () => {
     const { position } = await visitOffset(300);
     position.goToReturnTarget();
     await flushPromises();
@@ -107,7 +107,7 @@ describe('at 60%, a visit to 15%', () => {
     expect(getPercent()).toBe(60);
   });
 
-  test('is not interrupted by a position from another device, which becomes the way back', async () => {
+  test('is not interrupted by a position from another device, which becomes the return position', async () => {
     device.server.clock.advanceTime(1000);
     await saveProgress(await new TestDevice(device.server).launchApp(), 80);
 
@@ -149,7 +149,7 @@ describe('read-along during a visit', () => {
     return device.services.records.getProgress('audio', 'test-title')?.position;
   }
 
-  test('stops on the way back and stores no audio position', async () => {
+  test('stops on the return button and stores no audio position', async () => {
     const { position } = await startReadAlong();
 
     position.goToReturnTarget();

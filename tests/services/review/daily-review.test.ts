@@ -49,7 +49,7 @@ test('puts a due card before new ones', () => {
   ]);
 });
 
-test('leaves out a card that is due later', () => {
+test('omits a card that is due later', () => {
   expect(selectReview({ highlightCount: 2, reviews: [buildDueReview('h1', '2027-03-02')] }).cardIds).toEqual(['h2']);
 });
 
@@ -60,7 +60,7 @@ test('holds five cards after missed days, starting with the one that is due toda
   expect(selectReview({ highlightCount: 9, reviews }).cardIds).toEqual(['h7', 'h6', 'h5', 'h4', 'h3']);
 });
 
-test('leaves out a retired card', () => {
+test('omits a retired card', () => {
   const reviews = [buildReview({ id: 'h1', retiredDate: '2027-02-01' })];
 
   expect(selectReview({ highlightCount: 2, reviews }).cardIds).toEqual(['h2']);
@@ -82,7 +82,7 @@ test('has no card after two offline devices answered six between them', () => {
   expect(selectReview({ highlightCount: 9, reviews })).toMatchObject({ cards: [], doneCount: 5 });
 });
 
-test('leaves out the due card of a deleted highlight', () => {
+test('omits the due card of a deleted highlight', () => {
   expect(selectReview({ reviews: [buildDueReview('h1', TODAY)] }).cards).toEqual([]);
 });
 
