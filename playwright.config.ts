@@ -21,6 +21,7 @@ export default defineConfig({
     { name: 'e2e', testDir: 'tests/e2e', grepInvert: /@exclusive/ },
     // These tests replace the storefront, topics or pathway rules that the others read, so they run after `e2e`.
     { name: 'exclusive', testDir: 'tests/e2e', grep: /@exclusive/, workers: 1 },
+    { name: 'integration', testDir: 'tests/integration', testMatch: '*.spec.ts', timeout: 300_000 },
     { name: 'corpus', testDir: 'tests/corpus', timeout: 300_000 },
     {
       name: 'screenshots',

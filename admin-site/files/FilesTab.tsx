@@ -38,12 +38,12 @@ function TitleFilesForm({ title, filesRevision, files }: TitleFilesFormProps): R
     <div className={classes.columns}>
       <Fieldset variant="unstyled" miw={0} disabled={isBusy}>
         <DraftForm draft={draft} fieldLabels={FIELD_LABELS} saveLabel="Process changes">
-          <DoubtsAlert doubts={files.doubts} advice="Check the order and the files before you list this title." />
+          <DoubtsAlert doubts={files.doubts} advice="Check the files and their order below." />
           <EbookCard title={title} onChoose={addFiles} />
           <AudioCard title={title} summaries={files.audioChapters} onAlign={canAlign ? alignAgain : undefined} />
         </DraftForm>
       </Fieldset>
-      <Stack component="aside" aria-label="Publishing">
+      <Stack component="aside" aria-label="Publishing" className={classes.sideColumn}>
         {!isBusy && (
           <FileDropZone
             title="Add or replace files"

@@ -5,6 +5,11 @@
   gap: var(--mantine-spacing-lg);
 }
 
+.sideColumn {
+  position: sticky;
+  top: var(--mantine-spacing-md);
+}
+
 .table :is(th, td):first-child {
   padding-left: 0;
 }

@@ -1,4 +1,5 @@
 import { Button, type ButtonProps, Text } from '@mantine/core';
+import { modals } from '@mantine/modals';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,6 +16,7 @@ import { useJobActions } from './use-job-actions';
 import { useSendUpload } from './use-jobs';
 import { useEndpointQuery } from '../hooks/use-endpoint-query';
 import { getErrorMessage } from '../ui/error-messages';
+import { UploadError } from '../uploads/upload-source-files';
 
 interface CardProps {
   job: Job;
@@ -24,6 +26,21 @@ interface CardProps {
 
 function FooterButton(props: ButtonProps & { onClick(): void }): ReactElement {
   return <Button variant="subtle" size="compact-sm" flex="none" {...props} />;
+}
+
+function describeUploadError(error: Error): string {
+  if (!(error instanceof UploadError)) return getErrorMessage(error);
+  return `“${error.fileName}” couldn’t be sent. Check your connection, and that the file hasn’t been moved or changed.`;
+}
+
+function confirmDiscard(onConfirm: () => void): void {
+  modals.openConfirmModal({
+    title: 'Discard the new files?',
+    children: <Text c="dimmed">Members keep the current files.</Text>,
+    labels: { confirm: 'Discard files', cancel: 'Keep them' },
+    confirmProps: { color: 'danger' },
+    onConfirm,
+  });
 }
 
 function describeActivity({ state, progress }: Job): string {
@@ -99,7 +116,7 @@ function StoppedJobCard({ job, label, message, onRetry }: StoppedJobCardProps): 
 function FinishedJobCard({ job, rows }: CardProps): ReactElement {
   const actions = useJobActions(job.id);
   const onlyResult = job.results.length === 1 ? job.results[0] : undefined;
-  const isIncomplete = isJobRepeatable(job) || hasOutcome(job, 'pending');
+  const hasPendingVersion = hasOutcome(job, 'pending');
   return (
     <JobCardFrame
       {...describeFinishedJob(job, rows)}
@@ -112,8 +129,13 @@ function FinishedJobCard({ job, rows }: CardProps): ReactElement {
               Try again
             </FooterButton>
           )}
-          <FooterButton color="gray" ml="auto" disabled={actions.isPending} onClick={actions.deleteJob}>
-            {isIncomplete ? 'Discard' : 'Dismiss'}
+          <FooterButton
+            color="gray"
+            ml="auto"
+            disabled={actions.isPending}
+            onClick={hasPendingVersion ? () => confirmDiscard(actions.deleteJob) : actions.deleteJob}
+          >
+            {hasPendingVersion ? 'Discard' : 'Dismiss'}
           </FooterButton>
         </>
       }
@@ -133,7 +155,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
     useEndpointQuery(lookUpItemRowsEndpoint, { body: { itemIds } }, { enabled: itemIds.length > 0 }).data?.rows ?? [];
 
   if (upload?.error) {
-    const message = getErrorMessage(upload.error);
+    const message = describeUploadError(upload.error);
     return <StoppedJobCard job={job} label="Upload stopped" message={message} onRetry={() => sendUpload(upload)} />;
   }
   if (upload) return <ActiveJobCard job={job} rows={rows} uploadFraction={upload.fraction} />;

@@ -4,7 +4,7 @@
   place-items: center;
   border: 1px dashed color-mix(in srgb, var(--site-accent) 50%, transparent);
   border-radius: var(--mantine-radius-lg);
-  background: var(--site-accent-tint);
+  background: color-mix(in srgb, var(--site-accent-tint) 50%, transparent);
   color: inherit;
   text-align: center;
 }

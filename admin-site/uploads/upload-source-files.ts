@@ -20,6 +20,15 @@ export interface UploadOptions {
   onProgress?(fraction: number): void;
 }
 
+export class UploadError extends NetworkError {
+  constructor(
+    readonly fileName: string,
+    status: number,
+  ) {
+    super(`upload of "${fileName}" ended with status ${status}`);
+  }
+}
+
 interface PutRequest {
   url: string;
   file: File;
@@ -45,7 +54,7 @@ function putFile({ url, file, signal, onSent }: PutRequest): Promise<void> {
     request.onloadend = () => {
       signal?.removeEventListener('abort', abortRequest);
       if (request.status >= 200 && request.status < 300) resolve();
-      else reject(new NetworkError(`upload of "${file.name}" ended with status ${request.status}`));
+      else reject(new UploadError(file.name, request.status));
     };
     request.open('PUT', url);
     request.send(file);

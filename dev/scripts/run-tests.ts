@@ -17,6 +17,15 @@ async function runEndToEndTests(): Promise<void> {
   await runPlaywright('exclusive', '--pass-with-no-tests');
 }
 
+/** The suite has two runners. `--grep` selects Playwright, and any other argument selects Jest. */
+async function runIntegrationSuite(): Promise<void> {
+  const hasGrep = runnerArguments.some((argument) => argument.startsWith('--grep'));
+  const runsPlaywright = hasGrep || runnerArguments.length === 0;
+  await (runsPlaywright ? startBrowserStack() : startDatabaseStack());
+  if (!hasGrep) await runJest('integration');
+  if (runsPlaywright) await runPlaywright('integration');
+}
+
 runScript(async () => {
   switch (suiteName) {
     case 'all':
@@ -29,9 +38,10 @@ runScript(async () => {
     case 'screens':
       return runJest('ios', 'android');
     case 'api':
-    case 'integration':
       await startDatabaseStack();
-      return runJest(suiteName);
+      return runJest('api');
+    case 'integration':
+      return runIntegrationSuite();
     case 'e2e':
       await startBrowserStack();
       return runEndToEndTests();

@@ -9,7 +9,7 @@ import { isJobActive, jobSchema } from '@/domain/jobs/job';
 const JOB_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_LISTED_JOB_COUNT = 100;
 /** Covers a cold start, and the longest computation that delays a run's heartbeat. */
-export const HEARTBEAT_TIMEOUT_MS = 3 * 60 * 1000;
+const HEARTBEAT_TIMEOUT_MS = 3 * 60 * 1000;
 
 const storedJobSchema = jobSchema.extend({
   /** Counts the starts, so that an earlier run cannot write to a job that has been started again. */

@@ -1,26 +1,15 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-import pMap from 'p-map';
+import { setTimeout } from 'node:timers/promises';
 
 import type { FetchFunction } from '@/domain/api/endpoint-request';
-import { calculateTotalDurationSec } from '@/domain/catalog/catalog';
-import type { Job } from '@/domain/jobs/job';
-import { readAudioFile } from '@/publishing/audio/audio-file';
-import { publishSources } from '@/publishing/pipeline/publish-sources';
-import { filterFiles } from '@/publishing/sources/file-names';
-import { findSources, type Source } from '@/publishing/sources/find-sources';
 
-import { downloadJobFiles, writeTitleYaml } from './download-files';
-import { rewordMessage } from './editor-messages';
 import { deleteUnneededFiles, type JobContext } from './job-actions';
-import { createJobClient, type Submission } from './job-client';
-import { deleteJobFiles, loadJobInput } from './job-files';
+import { deleteJobFiles } from './job-files';
 import { JobRepository, type StoredJob } from './job-repository';
-import { convertResult } from './job-results';
 import { JOB_TIMEOUT_SEC } from './job-runner';
-import { getTitleFiles, saveTitleReport } from './title-reports';
+import { JobFailure, type JobRun, publishJobFiles } from './publish-job-files';
 import type { AdminDependencies } from '../admin/admin-context';
 import { createContentRepositories } from '../catalog/content-repositories';
 import { logError } from '../log-error';
@@ -28,70 +17,37 @@ import { logError } from '../log-error';
 const HEARTBEAT_INTERVAL_MS = 1000;
 /** Leaves a minute of the function's time to record the failure. */
 const RUN_TIMEOUT_MS = (JOB_TIMEOUT_SEC - 60) * 1000;
-/** Alignment runs at about 120 times real time, so this takes half of `JOB_TIMEOUT_SEC`. */
-const MAX_AUDIO_HOURS = 30;
-const READ_CONCURRENCY = 8;
 
-/** A failure of the whole job, whose message is in an editor's words. */
-class JobFailure extends Error {}
-
-interface JobRun {
-  jobId: string;
-  directory: string;
-  fetch: FetchFunction;
-  signal: AbortSignal;
-  /** The fields that the next heartbeat stores. */
-  report: Pick<Job, 'progress' | 'results'>;
-}
-
-async function findJobSources(directory: string): Promise<Source[]> {
-  const sources = await findSources([directory]).catch((error: Error) => {
-    throw new JobFailure(rewordMessage(error.message.replaceAll(directory + path.sep, '')));
-  });
-  const audioPaths = sources.flatMap((source) => filterFiles(source.filePaths, 'audio'));
-  // A file that cannot be read fails its own source later.
-  const readDuration = (filePath: string): Promise<{ durationSec: number }> =>
-    readAudioFile(filePath).catch(() => ({ durationSec: 0 }));
-  const hourCount =
-    calculateTotalDurationSec(await pMap(audioPaths, readDuration, { concurrency: READ_CONCURRENCY })) / 3600;
-  if (hourCount <= MAX_AUDIO_HOURS) return sources;
-  throw new JobFailure(
-    `These files hold ${Math.ceil(hourCount)} hours of audio, and the site takes ${MAX_AUDIO_HOURS} at a time. Drop fewer titles, or have a longer one published with the command.`,
+/** Returns null when the job has been cancelled, deleted or started again since `claimedJob`. */
+function saveRunChanges(
+  { jobs }: JobContext,
+  claimedJob: StoredJob,
+  changes: Partial<StoredJob>,
+): Promise<StoredJob | null> {
+  return jobs.updateJob(claimedJob.id, ({ state, attemptCount }) =>
+    state === 'running' && attemptCount === claimedJob.attemptCount ? changes : null,
   );
 }
 
-async function publishFiles(context: JobContext, { jobId, directory, fetch, signal, report }: JobRun): Promise<void> {
-  const { objectStore, catalog } = context;
-  const input = await loadJobInput(objectStore, jobId);
-  await downloadJobFiles(jobId, input, {
-    objectStore,
-    fetch,
-    directory,
-    signal,
-    onProgress(fraction) {
-      report.progress = { step: 'downloading', fraction, sourceIndex: 0, sourceCount: 0 };
-    },
-  });
-  const title = input.itemId ? await catalog.findItem('title', input.itemId) : null;
-  if (title) await writeTitleYaml(directory, title);
-  const publishedChapters = title ? (await getTitleFiles(context, title.id)).audioChapters : [];
-
-  const sources = await findJobSources(directory);
-  const submissionByItemId = new Map<string, Submission>();
-  const onSubmit = (submission: Submission): unknown => submissionByItemId.set(submission.item.id, submission);
-  await publishSources(sources, {
-    client: createJobClient(context, { jobId, input, fetch, onSubmit }),
-    isForced: input.itemId !== undefined,
-    audioOrder: input.audioOrder,
-    signal,
-    onProgress(sourceIndex, { step, fraction = 0 }) {
-      report.progress = { step, fraction, sourceIndex, sourceCount: sources.length };
-    },
-    onResult(_sourceIndex, result) {
-      const submission = result.outcome === 'failed' ? undefined : submissionByItemId.get(result.id);
-      report.results.push(convertResult(result, submission, { input, directory, publishedChapters }));
-    },
-  }).finally(() => pMap(report.results, (result) => saveTitleReport(context, result), { concurrency: 1 }));
+/** Stores `run.report` until the run ends. It aborts a run that has lost its job or exceeded `RUN_TIMEOUT_MS`. */
+async function sendHeartbeats(
+  context: JobContext,
+  claimedJob: StoredJob,
+  run: JobRun,
+  controller: AbortController,
+): Promise<void> {
+  const deadlineMs = context.clock.getNowMs() + RUN_TIMEOUT_MS;
+  while (!run.signal.aborted) {
+    try {
+      await setTimeout(HEARTBEAT_INTERVAL_MS, undefined, { signal: run.signal });
+      if (!(await saveRunChanges(context, claimedJob, run.report))) controller.abort(new JobFailure('Cancelled.'));
+    } catch (error) {
+      if (!run.signal.aborted) logError('job heartbeat failed', error);
+    }
+    if (context.clock.getNowMs() > deadlineMs) {
+      controller.abort(new JobFailure('This took longer than the server allows. Drop fewer titles at a time.'));
+    }
+  }
 }
 
 function describeRunFailure(error: unknown, signal: AbortSignal): string {
@@ -112,34 +68,21 @@ export async function runJob(dependencies: AdminDependencies, jobId: string, fet
   const directory = await mkdtemp(path.join(tmpdir(), 'cairnway-job-'));
   const run: JobRun = { jobId, directory, fetch, signal: controller.signal, report: { progress: null, results: [] } };
 
-  /** Aborts the run when the job has been cancelled, deleted or started again. */
-  async function saveReport(changes: Partial<StoredJob> = {}): Promise<StoredJob | null> {
-    const job = await jobs.updateJob(jobId, ({ state, attemptCount }) =>
-      state === 'running' && attemptCount === claimedJob?.attemptCount ? { ...run.report, ...changes } : null,
-    );
-    if (!job) controller.abort(new JobFailure('Cancelled.'));
-    return job;
-  }
-
-  let heartbeat: Promise<unknown> = Promise.resolve();
-  const heartbeatTimer = setInterval(() => {
-    heartbeat = heartbeat.then(() => saveReport()).catch((error: unknown) => logError('job heartbeat failed', error));
-  }, HEARTBEAT_INTERVAL_MS);
-  const timeoutTimer = setTimeout(
-    () => controller.abort(new JobFailure('This took longer than the server allows. Drop fewer titles at a time.')),
-    RUN_TIMEOUT_MS,
-  );
-
-  const failure = await publishFiles(context, run).then(
+  const heartbeats = sendHeartbeats(context, claimedJob, run, controller);
+  const failure = await publishJobFiles(context, run).then(
     () => null,
     (error: unknown) => describeRunFailure(error, run.signal),
   );
-  clearInterval(heartbeatTimer);
-  clearTimeout(timeoutTimer);
-  await heartbeat;
-  const endedJob = await saveReport({ state: failure ? 'failed' : 'finished', failure });
   controller.abort();
+  await heartbeats;
   await rm(directory, { recursive: true, force: true, maxRetries: 3 });
+
+  const endedJob = await saveRunChanges(context, claimedJob, {
+    ...run.report,
+    state: failure ? 'failed' : 'finished',
+    failure,
+  });
   if (endedJob) await deleteUnneededFiles(context, endedJob);
+  // A deleted job's run may have stored a pending version since.
   else if (!(await jobs.findJob(jobId))) await deleteJobFiles(context.objectStore, jobId);
 }

@@ -53,7 +53,7 @@ export function setListing(editor: Member, drafts: TestDraft[], isListed: boolea
 }
 
 /** Other tests share the catalog, so the remaining drafts are deleted and the released items are unlisted. */
-async function removeItems(editor: Member, items: TestDraft[]) {
+export async function removeItems(editor: Member, items: TestDraft[]) {
   const { rows } = await sendApiRequest(
     lookUpItemRowsEndpoint,
     { body: { itemIds: [...new Set(items.map(({ id }) => id))] } },
