@@ -1,9 +1,20 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useFormState } from 'react-hook-form';
 
-/** Calls `revealError` after each attempt to save, and again when the server's refusal arrives as `saveError`. */
-export function useErrorReveal(saveError: Error | null, revealError: () => void): void {
+function scrollToFirstError(): void {
+  document.querySelector('form [aria-invalid="true"], form [data-field-error]')?.scrollIntoView({ block: 'center' });
+}
+
+/**
+ * Shows the first error after each attempt to save, and again when the server's refusal arrives as `saveError`.
+ * `openInvalidEntry` selects the tab, page or entry that holds it.
+ */
+export function useErrorReveal(saveError: Error | null, openInvalidEntry?: () => void): void {
   const { submitCount } = useFormState();
-  const onAttempt = useEffectEvent(revealError);
-  useEffect(() => onAttempt(), [submitCount, saveError]);
+  const onAttempt = useEffectEvent(() => openInvalidEntry?.());
+  useEffect(() => {
+    onAttempt();
+    const frameId = requestAnimationFrame(scrollToFirstError);
+    return () => cancelAnimationFrame(frameId);
+  }, [submitCount, saveError]);
 }

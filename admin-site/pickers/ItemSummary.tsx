@@ -15,11 +15,13 @@ interface ItemSummaryProps {
   heading?: string;
   /** Replaces the byline. */
   detail?: string;
+  /** A third line. */
+  note?: string;
   size?: 'xs' | 'md';
 }
 
 /** A cover, a name and a byline, with a mark when members do not see the item. */
-export function ItemSummary({ row, heading, detail, size = 'xs' }: ItemSummaryProps): ReactElement {
+export function ItemSummary({ row, heading, detail, note, size = 'xs' }: ItemSummaryProps): ReactElement {
   if (row === undefined) return <Skeleton flex={1} h={COVER_WIDTHS[size] / COVER_ASPECT_RATIO} />;
   if (row === null) {
     return (
@@ -38,6 +40,7 @@ export function ItemSummary({ row, heading, detail, size = 'xs' }: ItemSummaryPr
         <Text size="sm" c="dimmed" truncate>
           {detail ?? formatByline(row)}
         </Text>
+        {note && <Text size="sm" truncate>{note}</Text>}
       </Box>
       {row.status !== 'listed' && (
         <Stack gap={0} align="flex-end" flex="none">

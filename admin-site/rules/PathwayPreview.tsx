@@ -71,7 +71,7 @@ function Season({ profile, candidates }: { profile: LeaderProfile; candidates: I
   const items = selectPathwayItems({ seasonNames, maxItemCount, rules }, profile, candidates);
   return (
     <>
-      <Title order={2} size="h3">
+      <Title order={3} size="h3" c="accent">
         {seasonNames[profile.goals[0]]}
       </Title>
       <Stack component="ol" gap="sm" className={classes.list}>
@@ -109,6 +109,7 @@ export function PathwayPreview({ rowById }: { rowById: ItemRowMap }): ReactEleme
   return (
     <Card component="aside" aria-label="Preview" className={classes.preview}>
       <Stack gap="sm">
+        <Title order={2} size="h3">Preview</Title>
         <ProfileFields profile={profile} onChange={setProfile} />
         <Divider label={<SectionLabel>As this member sees it</SectionLabel>} />
         <QueryView query={newestQuery}>

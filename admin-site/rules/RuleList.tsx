@@ -86,7 +86,7 @@ export function RuleList({ rowById, saveError }: { rowById: ItemRowMap; saveErro
           )
         }
       >
-        <ItemSummary row={row} detail={describeConditions(rule)} />
+        <ItemSummary row={row} detail={describeConditions(rule)} note={isOpen ? undefined : rule.reason} />
         <Button
           variant="subtle"
           size="compact-sm"

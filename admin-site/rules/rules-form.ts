@@ -20,7 +20,7 @@ export type RuleForm = z.infer<typeof ruleFormSchema>;
 export const rulesFormSchema = z.object({
   ...pathwayRulesSchema.shape,
   rules: z.array(ruleFormSchema).refine((rules) => listUncoveredProfiles(rules).length === 0, {
-    message: 'Add a rule for these members before you save.',
+    message: 'Some members have no rule yet.',
     // An error of the list would replace the errors of its rules in the form's state.
     when: ({ issues }) => issues.length === 0,
   }),

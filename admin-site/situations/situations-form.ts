@@ -15,7 +15,7 @@ import type { MoveOffset } from '../ui/MoveButtons';
 const groupFormSchema = groupDefinitionSchema.extend({
   /** The group's React key. It is not saved. */
   key: z.string(),
-  steps: z.array(stepDefinitionSchema).min(1, 'Add a step, or remove this part.'),
+  steps: z.array(stepDefinitionSchema).min(1, 'Add at least one step.'),
 });
 export type GroupForm = z.infer<typeof groupFormSchema>;
 

@@ -99,6 +99,7 @@ export const theme = createTheme({
     Notification: { defaultProps: { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } } },
     Pill: { classNames: { root: classes.pill } },
     SegmentedControl: { defaultProps: { color: 'accent' }, classNames: { label: classes.segmentLabel } },
+    Radio: { classNames: { radio: classes.checkbox } },
     Table: { classNames: { th: classes.label } },
     Tabs: { classNames: { tab: classes.tab } },
   },

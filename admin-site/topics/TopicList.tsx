@@ -9,6 +9,7 @@ import { MAX_TOPIC_COUNT } from '@/domain/topic/topic-list';
 import type { TopicRow, TopicsForm } from './topics-form';
 import { AddButton } from '../curation/AddButton';
 import { RemoveButton } from '../curation/RemoveButton';
+import { useErrorReveal } from '../curation/use-error-reveal';
 import { EmptyState } from '../ui/EmptyState';
 
 function describeUse({ savedName, name, isRemoved }: TopicRow, itemCount: number): string {
@@ -70,6 +71,8 @@ export function TopicList({ itemCountByName }: { itemCountByName: ReadonlyMap<st
   const rows = field.value;
   const isFull = rows.filter((row) => !row.isRemoved).length >= MAX_TOPIC_COUNT;
   const addRow = (): void => field.onChange([...rows, { savedName: null, name: '', isRemoved: false }]);
+
+  useErrorReveal(null);
 
   function removeRow(row: TopicRow, index: number): void {
     field.onChange(row.savedName === null ? rows.toSpliced(index, 1) : rows.with(index, { ...row, isRemoved: true }));

@@ -30,7 +30,7 @@ test.describe('before saving', { tag: '@admin' }, () => {
   test('the preview shows the pathway of the chosen goal', async ({ page, editor }) => {
     await openSite(page, editor, '/pathway-rules');
 
-    await selectOption(getPreview(page).getByLabel('Main goal'), 'Strategy');
+    await selectOption(page.getByRole('combobox', { name: 'Main goal' }), 'Strategy');
 
     await expect(getFirstPreviewItem(page)).toContainText('What We Will Not Do');
   });
@@ -42,7 +42,7 @@ test.describe('before saving', { tag: '@admin' }, () => {
 
     await getSaveButton(page).click();
 
-    await expect(getOrderedRow(page, '23. Small Promises').getByText('Fill this in.')).toBeVisible();
+    await expect(getOrderedRow(page, '23. Small Promises').getByText('Fill this in.')).toBeInViewport();
   });
 
   test('the first rule names the members that it leaves out', async ({ page, editor }) => {

@@ -32,6 +32,12 @@ test.describe('before saving', { tag: '@admin' }, () => {
     await expect(page.getByText('Unsaved changes')).toBeVisible();
   });
 
+  test('a double click removes one item', async ({ page }) => {
+    await getButton(page, 'Remove Your First Team').dblclick();
+
+    await expect(getOrderedRow(page, '1. Better One-to-Ones')).toBeVisible();
+  });
+
   test('Save opens a shelf that is incomplete', async ({ page }) => {
     await getButton(page, 'New shelf').click();
     await getButton(page, /^For the way home/).click();

@@ -25,14 +25,14 @@ export const exclusiveTest = siteTest.extend({
 export async function editResponses<E extends Endpoint>(
   page: Page,
   endpoint: E,
-  editBody: (body: EndpointResponse<E>) => EndpointResponse<E>,
+  editBody: (body: EndpointResponse<E>, url: URL) => EndpointResponse<E>,
 ) {
   await page.route(
     ({ pathname }) => pathname.endsWith(endpoint.path),
     async (route) => {
       if (route.request().method().toLowerCase() !== endpoint.method) return route.fallback();
       const response = await route.fetch();
-      return route.fulfill({ response, json: editBody(await response.json()) });
+      return route.fulfill({ response, json: editBody(await response.json(), new URL(response.url())) });
     },
   );
 }
