@@ -1,5 +1,4 @@
 import { Button, Card, Group, Stack, Text, Title, UnstyledButton } from '@mantine/core';
-import { modals } from '@mantine/modals';
 import type { Icon } from '@tabler/icons-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type FieldErrors, useController } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { AddButton } from './AddButton';
 import classes from './curation.module.css';
 import { moveEntry } from './list-edits';
 import { useErrorReveal } from './use-error-reveal';
+import { confirmAction } from '../ui/confirm-action';
 import { EmptyState } from '../ui/EmptyState';
 import { MoveButtons } from '../ui/MoveButtons';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -38,11 +38,10 @@ interface EntryListEditorProps<Entry extends NamedEntry> {
 }
 
 function confirmRemoval(name: string, noun: string, onConfirm: () => void): void {
-  modals.openConfirmModal({
+  confirmAction({
     title: `Remove “${name}”?`,
-    children: <Text c="dimmed">Members stop seeing this {noun} when you save. Its titles stay in the catalog.</Text>,
-    labels: { confirm: `Remove ${noun}`, cancel: 'Keep it' },
-    confirmProps: { color: 'danger' },
+    message: `Members stop seeing this ${noun} when you save. Its titles stay in the catalog.`,
+    confirmLabel: `Remove ${noun}`,
     onConfirm,
   });
 }

@@ -40,7 +40,11 @@ export function ItemSummary({ row, heading, detail, note, size = 'xs' }: ItemSum
         <Text size="sm" c="dimmed" truncate>
           {detail ?? formatByline(row)}
         </Text>
-        {note && <Text size="sm" truncate>{note}</Text>}
+        {note && (
+          <Text size="sm" truncate>
+            {note}
+          </Text>
+        )}
       </Box>
       {row.status !== 'listed' && (
         <Stack gap={0} align="flex-end" flex="none">

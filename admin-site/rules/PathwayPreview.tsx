@@ -109,7 +109,9 @@ export function PathwayPreview({ rowById }: { rowById: ItemRowMap }): ReactEleme
   return (
     <Card component="aside" aria-label="Preview" className={classes.preview}>
       <Stack gap="sm">
-        <Title order={2} size="h3">Preview</Title>
+        <Title order={2} size="h3">
+          Preview
+        </Title>
         <ProfileFields profile={profile} onChange={setProfile} />
         <Divider label={<SectionLabel>As this member sees it</SectionLabel>} />
         <QueryView query={newestQuery}>

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Group, Modal, Radio, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type SubmitEvent, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -46,6 +47,7 @@ interface AddToShelfFormProps extends EditableShelves {
 
 function AddToShelfForm({ definition, revision, rows, onClose }: AddToShelfFormProps): ReactElement {
   const { shelves } = definition;
+  const queryClient = useQueryClient();
   const mutation = useEndpointMutation(saveShelvesEndpoint);
   const [newShelf] = useState(createShelf);
   const [shelfId, setShelfId] = useState(shelves.length === 0 ? newShelf.id : null);
@@ -59,6 +61,8 @@ function AddToShelfForm({ definition, revision, rows, onClose }: AddToShelfFormP
   const hiddenCount = rows.filter((row) => row.status !== 'listed').length;
 
   function saveShelf(shelf: ShelfDefinition): void {
+    // The second click of a double click can precede the render in which `mutation.isPending` is true.
+    if (queryClient.isMutating({ mutationKey: [saveShelvesEndpoint.path] }) > 0) return;
     const index = choices.findIndex(({ id }) => id === shelf.id);
     const body = {
       ...definition,
@@ -78,7 +82,7 @@ function AddToShelfForm({ definition, revision, rows, onClose }: AddToShelfFormP
 
   function submitForm(event: SubmitEvent): void {
     event.preventDefault();
-    if (!chosenShelf || mutation.isPending) return;
+    if (!chosenShelf) return;
     if (chosenShelf === newShelf) void form.handleSubmit((fields) => saveShelf({ ...newShelf, ...fields }))();
     else saveShelf(chosenShelf);
   }

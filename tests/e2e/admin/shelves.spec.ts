@@ -102,6 +102,15 @@ exclusiveTest.describe('saving', { tag: ['@admin', '@exclusive'] }, () => {
     expect((await getStorefront()).shelves).toMatchObject([{ name: 'Start here', items: [{ id: 'small-promises' }] }]);
   });
 
+  exclusiveTest('a double click on Save saves once', async ({ page, editor }) => {
+    await openSite(page, editor, '/shelves');
+    await page.getByLabel('Name').fill('For your first year');
+
+    await getSaveButton(page).dblclick();
+
+    await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  });
+
   exclusiveTest('a second editor’s change is not overwritten', async ({ page, editor, secondDevice }) => {
     await openSite(page, editor, '/shelves');
     await page.getByLabel('Name').fill('Mine');

@@ -24,7 +24,10 @@ const CHANGES_BY_ITEM_ID: Record<string, Partial<ItemRow>> = {
 async function hideItems(page: Page) {
   const editRows = (rows: ItemRow[]) => rows.map((row) => ({ ...row, ...CHANGES_BY_ITEM_ID[row.id] }));
   await editResponses(page, lookUpItemRowsEndpoint, ({ rows }) => ({ rows: editRows(rows) }));
-  await editResponses(page, searchItemRowsEndpoint, (body, { searchParams }) => ({ ...body, rows: editRows(body.rows).filter(({ status }) => (searchParams.get('status') ?? status) === status) }));
+  await editResponses(page, searchItemRowsEndpoint, (body, { searchParams }) => ({
+    ...body,
+    rows: editRows(body.rows).filter(({ status }) => (searchParams.get('status') ?? status) === status),
+  }));
 }
 
 async function captureWhenVisible(page: Page, text: string | RegExp, stateName: string) {
