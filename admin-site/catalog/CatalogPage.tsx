@@ -1,6 +1,7 @@
 import { Button, Card, Stack } from '@mantine/core';
 import { IconBooks, IconSearch } from '@tabler/icons-react';
 import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 
 import classes from './catalog.module.css';
 import { CatalogFilterBar } from './CatalogFilterBar';
@@ -56,6 +57,9 @@ export function CatalogPage(): ReactElement {
     <>
       <PageHeader title="Catalog">
         <CatalogSearch text={filters.text ?? ''} onSearch={(text) => updateFilters({ text })} />
+        <Button component={Link} to="/courses/new" size="md" variant="default">
+          New course
+        </Button>
         <NewTitleButton />
       </PageHeader>
       <CatalogFilterBar filters={filters} countByStatus={query.data?.countByStatus} onChange={updateFilters} />

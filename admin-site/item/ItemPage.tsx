@@ -12,6 +12,7 @@ import { DetailsTab } from './DetailsTab';
 import { getItemPath, type ItemTabId, TAB_ACTIONS_ID } from './item-path';
 import { useEditableItem } from './use-editable-item';
 import { useItemActions } from '../catalog/use-item-actions';
+import { CourseFilesTab } from '../courses/CourseFilesTab';
 import { FilesTab } from '../files/FilesTab';
 import { GuideTab } from '../guide/GuideTab';
 import { Cover } from '../ui/Cover';
@@ -23,6 +24,7 @@ import { StatusBadge } from '../ui/StatusBadge';
 const ITEM_TABS: { id: ItemTabId; label: string; kind?: ItemRow['kind']; Panel: ComponentType<EditableItem> }[] = [
   { id: 'details', label: 'Details', Panel: DetailsTab },
   { id: 'files', label: 'Files', kind: 'title', Panel: FilesTab },
+  { id: 'files', label: 'Files', kind: 'course', Panel: CourseFilesTab },
   { id: 'guide', label: 'Study guide', Panel: GuideTab },
   { id: 'access', label: 'Access and price', Panel: AccessTab },
 ];

@@ -19,7 +19,7 @@ import { useEndpointQuery } from '../hooks/use-endpoint-query';
 import { useAccount, useSession } from '../session/SessionContext';
 import { EditorError } from '../ui/error-messages';
 
-const POLL_INTERVAL_MS = 1000;
+export const POLL_INTERVAL_MS = 1000;
 
 export interface JobList {
   /** Newest first, with the jobs whose files this page is still sending. */

@@ -1,9 +1,10 @@
 import { Avatar, Box, Group, Stack, Text, UnstyledButton } from '@mantine/core';
-import { IconArchive, IconBooks, IconCompass, IconDirections, IconTags } from '@tabler/icons-react';
+import { IconArchive, IconBooks, IconCompass, IconDirections, IconTags, IconUsers } from '@tabler/icons-react';
 import type { ReactElement } from 'react';
 
 import classes from './shell.module.css';
 import { SidebarLink } from './SidebarLink';
+import { NEW_AUTHOR_PATH } from '../authors/author-form';
 import { CompanionLink } from '../companion/CompanionLink';
 import { useAccount, useSession } from '../session/SessionContext';
 import { Wordmark } from '../ui/Wordmark';
@@ -20,6 +21,7 @@ export function Sidebar(): ReactElement {
         <SidebarLink to="/" relatedPaths={['/items', '/courses']} label="Catalog" icon={IconBooks} />
         <SidebarLink to="/situations" label="Situations" icon={IconCompass} />
         <SidebarLink to="/shelves" label="Shelves" icon={IconArchive} />
+        <SidebarLink to="/authors" relatedPaths={[NEW_AUTHOR_PATH]} label="Authors" icon={IconUsers} />
         <SidebarLink to="/topics" label="Topics" icon={IconTags} />
         <SidebarLink to="/pathway-rules" label="Pathway rules" icon={IconDirections} />
         <CompanionLink />

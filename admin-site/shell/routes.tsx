@@ -2,8 +2,12 @@ import type { RouteObject } from 'react-router';
 
 import { CrashPage, NotFoundPage } from './FallbackPages';
 import { SiteLayout } from './SiteLayout';
+import { NEW_AUTHOR_PATH } from '../authors/author-form';
+import { AuthorPanel, NewAuthorPanel, NoAuthorPanel } from '../authors/AuthorPanels';
+import { AuthorsPage } from '../authors/AuthorsPage';
 import { CatalogPage } from '../catalog/CatalogPage';
 import { CompanionPage } from '../companion/CompanionPage';
+import { NewCoursePage } from '../courses/NewCoursePage';
 import { ItemPage } from '../item/ItemPage';
 import { RulesPage } from '../rules/RulesPage';
 import { ShelvesPage } from '../shelves/ShelvesPage';
@@ -12,6 +16,15 @@ import { TopicsPage } from '../topics/TopicsPage';
 
 const pageRoutes: RouteObject[] = [
   { index: true, Component: CatalogPage },
+  {
+    Component: AuthorsPage,
+    children: [
+      { path: 'authors', Component: NoAuthorPanel },
+      { path: 'authors/:authorId', Component: AuthorPanel },
+      { path: NEW_AUTHOR_PATH, Component: NewAuthorPanel },
+    ],
+  },
+  { path: 'courses/new', Component: NewCoursePage },
   { path: 'items/:itemId/:tabId?', Component: ItemPage },
   { path: 'situations', Component: SituationsPage },
   { path: 'shelves', Component: ShelvesPage },

@@ -9,7 +9,7 @@ import {
   stepDefinitionSchema,
 } from '@/domain/storefront/storefront-definition';
 
-import { createEntryId, moveEntry } from '../curation/list-edits';
+import { createEntryId, moveNestedEntry } from '../curation/list-edits';
 import type { MoveOffset } from '../ui/MoveButtons';
 
 const groupFormSchema = groupDefinitionSchema.extend({
@@ -49,17 +49,12 @@ export function listSteps({ groups }: PageDefinition): StepDefinition[] {
 
 /** A step at either end of its group moves into the adjacent group, if there is one. */
 export function moveStep(groups: GroupForm[], groupIndex: number, stepIndex: number, offset: MoveOffset): GroupForm[] {
-  const group = groups[groupIndex];
-  const step = group?.steps[stepIndex];
-  if (!group || !step) return groups;
-  if (group.steps[stepIndex + offset]) {
-    return groups.with(groupIndex, { ...group, steps: moveEntry(group.steps, stepIndex, stepIndex + offset) });
-  }
-
-  const targetGroup = groups[groupIndex + offset];
-  if (!targetGroup) return groups;
-  const targetSteps = offset === 1 ? [step, ...targetGroup.steps] : [...targetGroup.steps, step];
-  return groups
-    .with(groupIndex, { ...group, steps: group.steps.toSpliced(stepIndex, 1) })
-    .with(groupIndex + offset, { ...targetGroup, steps: targetSteps });
+  const step = groups[groupIndex]?.steps[stepIndex];
+  if (!step) return groups;
+  const stepLists = moveNestedEntry(
+    groups.map(({ steps }) => steps),
+    step,
+    offset,
+  );
+  return groups.map((group, index) => ({ ...group, steps: stepLists[index] ?? [] }));
 }

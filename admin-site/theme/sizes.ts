@@ -13,5 +13,10 @@ export const SITE_SIZES = {
   meterColumnWidth: 132,
   stateIconSize: 56,
   conflictTextHeight: 130,
+  portraitSize: 120,
+  portraitColumnWidth: 220,
+  outlineColumnWidth: 300,
+  slidePreviewWidth: 176,
+  playerHeight: 36,
   logoSize: 32,
 } as const;

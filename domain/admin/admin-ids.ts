@@ -24,3 +24,8 @@ export function createUnusedSlug(name: string, usedSlugs: ReadonlySet<string>, m
   for (let suffix = 2; usedSlugs.has(slug); suffix += 1) slug = `${baseSlug}-${suffix}`;
   return slug;
 }
+
+/** The author is part of the ID because different books share names such as "Essays". */
+export function createItemId(name: string, authors: readonly string[]): string {
+  return `${createSlug(name, 54)}-${createSlug(authors[0] ?? '', 25)}`;
+}

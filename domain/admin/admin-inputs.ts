@@ -11,8 +11,10 @@ export const MAX_SYNOPSIS_LENGTH = 5000;
 export const MAX_AUTHOR_COUNT = 20;
 export const MAX_IMAGE_BYTES = 30_000_000;
 export const MAX_LESSON_SLUG_LENGTH = 40;
+export const MAX_LESSON_COUNT = 200;
+export const MAX_ATTACHMENT_COUNT = 10;
+export const MAX_ATTACHMENT_BYTES = 50_000_000;
 const MAX_AUDIOBOOK_HOURS = 60;
-const MAX_LESSON_COUNT = 200;
 const MAX_GUIDE_FILE_LENGTH = 500_000;
 
 /** Files that members never get as they are: EPUBs, covers, author photos and the transcripts of titles. */
@@ -146,7 +148,7 @@ export type TitleInput = z.infer<typeof titleInputSchema>;
 
 const attachmentsSchema = z
   .array(z.strictObject({ name: nameSchema, fileKey: contentKeySchema }))
-  .max(10)
+  .max(MAX_ATTACHMENT_COUNT)
   .default([]);
 
 /** A generated slug can exceed `MAX_LESSON_SLUG_LENGTH` by a suffix such as "-200". */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { slugSchema } from '../admin/admin-ids';
-import { contentKeySchema, nameSchema } from '../admin/admin-inputs';
+import { contentKeySchema, nameSchema, sourceKeySchema } from '../admin/admin-inputs';
 import { revisionSchema } from '../admin/revision';
 import { calculateSum } from '../common/math';
 
@@ -27,7 +27,10 @@ export const relativePathSchema = z
 const jobFileSchema = z.strictObject({
   path: relativePathSchema,
   byteCount: z.int().nonnegative(),
-  fileKey: contentKeySchema.optional().describe('A published file, which the job copies in place of an upload.'),
+  fileKey: z
+    .union([contentKeySchema, sourceKeySchema])
+    .optional()
+    .describe('A stored file, which the job copies in place of an upload.'),
 });
 export type JobFile = z.infer<typeof jobFileSchema>;
 

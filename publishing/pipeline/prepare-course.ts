@@ -1,7 +1,10 @@
+import { openAsBlob } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { publishCourseEndpoint } from '@/domain/admin/admin-endpoints';
-import type { CourseInput, LessonInput } from '@/domain/admin/admin-inputs';
+import { createItemId } from '@/domain/admin/admin-ids';
+import { type CourseInput, type LessonInput, MAX_ATTACHMENT_BYTES } from '@/domain/admin/admin-inputs';
 import type { Attachment } from '@/domain/catalog/catalog';
 import { listLessonSections } from '@/domain/catalog/sections';
 import { createCourseText } from '@/domain/guide/quotable-text';
@@ -10,8 +13,8 @@ import { getPathKey } from '@/epub/archive';
 
 import { describeAlignment, describeNarration } from './details';
 import { prepareItemGuide } from './prepare-guide';
-import { prepareTranscript } from './prepare-transcript';
-import { createItemId, prepareItemRequest, type PrepareOptions, type Publication } from './publication';
+import { type PreparedTranscript, prepareTranscript } from './prepare-transcript';
+import { prepareItemRequest, type PrepareOptions, type Publication } from './publication';
 import { type Destination, getExtension, type Workspace } from './workspace';
 import { createSegment, readAudioFile } from '../audio/audio-file';
 import { encodeSegment } from '../audio/encode-segments';
@@ -22,7 +25,8 @@ import { readBoundedFile, runWithFileContext } from '../sources/read-file';
 import { convertSlide } from '../sources/read-image';
 import { readYamlFile } from '../sources/read-yaml';
 
-const MAX_ATTACHMENT_BYTES = 50_000_000;
+/** A file that the site copied from the object store. Converting it again would change its key and degrade a slide. */
+const PUBLISHED_FILE_PATTERN = /^[0-9a-f]{64}\.(webp|json)$/;
 
 interface CourseContext {
   itemId: string;
@@ -56,18 +60,22 @@ async function prepareAttachment(
   });
 }
 
+function isPublishedFile(filePath: string): boolean {
+  return PUBLISHED_FILE_PATTERN.test(path.basename(filePath));
+}
+
 async function prepareLesson(context: CourseContext, lesson: LessonYaml): Promise<LessonInput> {
   const { itemId, source, workspace, details } = context;
   workspace.reportProgress({ step: 'encoding', message: `preparing lesson "${lesson.name}"` });
 
-  const slide = await convertSlide(resolveCourseFile(source, lesson.slide));
+  const slidePath = resolveCourseFile(source, lesson.slide);
+  const slide = isPublishedFile(slidePath) ? await openAsBlob(slidePath) : await convertSlide(slidePath);
   const audioFile = await readAudioFile(resolveCourseFile(source, lesson.narration));
   const narration = await encodeSegment(createSegment(audioFile), workspace);
-  const { transcript, alignment } = await prepareTranscript(
-    resolveCourseFile(source, lesson.transcript),
-    [narration],
-    workspace.signal,
-  );
+  const transcriptPath = resolveCourseFile(source, lesson.transcript);
+  const { transcript, alignment }: PreparedTranscript = isPublishedFile(transcriptPath)
+    ? { transcript: JSON.parse(await readFile(transcriptPath, 'utf8')) }
+    : await prepareTranscript(transcriptPath, [narration], workspace.signal);
   context.transcripts.push(transcript);
   if (alignment) details.push(describeAlignment(lesson.name, alignment));
   if (alignment?.isApproximate) context.doubts.push(`The narration of "${lesson.name}" differs from its transcript.`);

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { publishTitleEndpoint } from '@/domain/admin/admin-endpoints';
+import { createItemId } from '@/domain/admin/admin-ids';
 import { MAX_IMAGE_BYTES, type TitleInput } from '@/domain/admin/admin-inputs';
 import { listAudioSections } from '@/domain/catalog/sections';
 import { formatCount } from '@/domain/common/format';
@@ -13,7 +14,7 @@ import { type Book, readEpub } from '@/epub/read-epub';
 import { describeAlignment, describeNames, describeNarration } from './details';
 import { prepareItemGuide } from './prepare-guide';
 import { prepareTranscript } from './prepare-transcript';
-import { createItemId, prepareItemRequest, type PrepareOptions, type Publication } from './publication';
+import { prepareItemRequest, type PrepareOptions, type Publication } from './publication';
 import { applyAudioOrder, classifyTitleFiles, getRelativePath } from './title-files';
 import type { Destination, Workspace } from './workspace';
 import { readEmbeddedCover } from '../audio/audio-file';

@@ -9,7 +9,7 @@ import { assertFfmpegInstalled } from '../audio/ffmpeg';
 import { readTextFile, runWithFileContext } from '../sources/read-file';
 import { parseWebVtt, splitPlainTranscript } from '../sources/transcripts';
 
-interface PreparedTranscript {
+export interface PreparedTranscript {
   transcript: Transcript;
   /** Present when the times come from automatic alignment. */
   alignment?: { confidence: number; isApproximate: boolean };

@@ -4,7 +4,6 @@ import type {
   PublishOutcome,
   publishTitleEndpoint,
 } from '@/domain/admin/admin-endpoints';
-import { createSlug } from '@/domain/admin/admin-ids';
 import type { ItemStatus } from '@/domain/admin/item-status';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
 import { formatValidationError } from '@/domain/common/validation';
@@ -57,11 +56,6 @@ export interface Publication {
   dryRunDetails?: string[];
   /** Stores the item, once its files are uploaded. `isDraft` applies to a title and a course. */
   submitRequest(client: AdminClient, isDraft?: true): Promise<SubmitResult>;
-}
-
-/** The author is part of the ID because different books share names such as "Essays". */
-export function createItemId(name: string, authors: readonly string[]): string {
-  return `${createSlug(name, 54)}-${createSlug(authors[0] ?? '', 25)}`;
 }
 
 function assertValidRequest(endpoint: Endpoint, input: unknown): void {

@@ -11,6 +11,8 @@ const DOCUMENT_PATHS = [
   'catalogShards/0',
   'catalogOutlines/0',
   'publications/item',
+  'itemCorrections/item',
+  'authorCorrections/author',
   'passkeys/credential',
   'passkeyChallenges/challenge',
   'rateLimits/limit',

@@ -5,7 +5,7 @@ import { buildSampleEpub } from '@/dev/sample-catalog/build-sample-catalog';
 import { SOURCE_DIRECTORY } from '@/dev/sample-catalog/source-files';
 import type { EditorFiles } from '@/tests/support/editor-files';
 
-import { chooseCover, createUniqueWord, saveForm } from '../e2e/support/admin-catalog';
+import { chooseImage, createUniqueWord, saveForm } from '../e2e/support/admin-catalog';
 import { chooseDirectory, getChapterRows, getJobCards, test } from '../e2e/support/admin-jobs';
 import { expect, openSite } from '../e2e/support/admin-site';
 import { getButton } from '../e2e/support/controls';
@@ -44,7 +44,7 @@ test.describe('publishing narration from the site', { tag: '@admin' }, () => {
 
     await page.getByRole('tab', { name: 'Details' }).click();
     await page.getByLabel('Synopsis').fill('Name the outcome, then step back.');
-    await chooseCover(page);
+    await chooseImage(page, 'cover');
     await saveForm(page);
     await getButton(page, 'List in the app').click();
     await getButton(page, 'Unlist').waitFor();

@@ -7,6 +7,8 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
     'This title already has an ebook or audio that these files lack, and buyers own both. Its Files tab replaces one and keeps the other.',
   revision_conflict: 'Another editor has changed its files meanwhile. Open it, and make your change again.',
   already_released: 'It was listed while this ran. Try again, then review the new version.',
+  lesson_conflict:
+    'A lesson is missing or has another lesson’s narration, so members would lose their progress. Change the lessons on the course’s Files tab, and move a lesson instead of its files.',
   id_in_use: 'A title and a course cannot have the same name and first author.',
   item_too_large: 'It has too many chapters, lessons or attachments.',
   internal: 'Something went wrong on the server. Try again.',

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { chooseCover, createUniqueWord, readItem, saveForm, test, type TestDraft } from '../support/admin-catalog';
+import { chooseImage, createUniqueWord, readItem, saveForm, test, type TestDraft } from '../support/admin-catalog';
 import { createEditor, expect, expireSignIn, openSite, submitSignIn } from '../support/admin-site';
 import { getButton, getHeading } from '../support/controls';
 
@@ -19,7 +19,7 @@ test.describe('the item page', { tag: '@admin' }, () => {
     await openSite(page, editor, `/items/${draft.id}`);
 
     await getSynopsis(page).fill('Name the outcome, then step back.');
-    await chooseCover(page);
+    await chooseImage(page, 'cover');
     await saveForm(page);
     await getButton(page, 'List in the app').click();
     await getButton(page, 'Unlist').waitFor();
@@ -108,7 +108,7 @@ test.describe('unsaved work', { tag: '@admin' }, () => {
   test('a chosen cover can be saved after a reload', async ({ page, editor, createDraft }) => {
     const draft = await createDraft();
     await openSite(page, editor, `/items/${draft.id}`);
-    await chooseCover(page);
+    await chooseImage(page, 'cover');
 
     await page.reload();
     await saveForm(page);

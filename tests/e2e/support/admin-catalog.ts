@@ -65,11 +65,11 @@ export async function removeItems(editor: Member, items: TestDraft[]) {
   }
 }
 
-export async function chooseCover(page: Page) {
+export async function chooseImage(page: Page, noun: 'cover' | 'portrait') {
   const image = sharp({ create: { width: 600, height: 900, channels: 3, background: '#1848c8' } });
-  const file = { name: 'cover.png', mimeType: 'image/png', buffer: await image.png().toBuffer() };
-  await page.getByLabel('File of the cover').setInputFiles(file);
-  await page.getByRole('button', { name: 'Replace cover' }).waitFor();
+  const file = { name: `${noun}.png`, mimeType: 'image/png', buffer: await image.png().toBuffer() };
+  await page.getByLabel(`File of the ${noun}`).setInputFiles(file);
+  await page.getByRole('button', { name: `Replace ${noun}` }).waitFor();
 }
 
 export async function saveForm(page: Page) {

@@ -1,5 +1,5 @@
 import { updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
-import { chooseCover, getRow, setListing, test } from '@/tests/e2e/support/admin-catalog';
+import { chooseImage, getRow, setListing, test } from '@/tests/e2e/support/admin-catalog';
 import { expireSignIn, getSiteUrl, openSite, submitSignIn } from '@/tests/e2e/support/admin-site';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { refuseRequests } from '@/tests/e2e/support/faults';
@@ -106,7 +106,7 @@ test('a save that does not succeed', async ({ page, editor, createDraft }) => {
 
   await page.getByLabel('Title').fill(LONG_NAME);
   await page.getByLabel('Synopsis').fill('Name the outcome, then step back.');
-  await chooseCover(page);
+  await chooseImage(page, 'cover');
   await sendApiRequest(updateTitleEndpoint, { params: { itemId: draft.id }, body: { synopsis: 'Let go.' } }, editor);
   await getButton(page, 'Save').click();
   await getButton(page, 'Keep mine').waitFor();
