@@ -1,15 +1,11 @@
-import pMap from 'p-map';
-
 import { ApiError } from '@/domain/api/api-error';
 import type { TitleOrCourse } from '@/domain/catalog/catalog';
-import { buildSampleKey } from '@/domain/sample/sample-files';
 
 import type { AdminContext } from './admin-context';
 import { listAuthorEntries } from './authors';
 import { deleteCorrections } from './corrections';
 import { assertDraft } from './listing';
 import { deletePublication } from './publications';
-import { REQUEST_LIMIT } from './uploaded-files';
 import { updateDraft } from '../guide/editing/draft-storage';
 import { findPathwayRules } from '../pathway/rules-repository';
 import { listDefinitionItemIds } from '../storefront/resolve-storefront';
@@ -37,12 +33,7 @@ async function deleteEmptyAuthors(context: AdminContext, { authorIds }: TitleOrC
   }
 }
 
-async function deleteItemFiles({ objectStore }: AdminContext, itemId: string): Promise<void> {
-  const prefixes = [`content/${itemId}/`, buildSampleKey(itemId, '')];
-  const fileKeys = await Promise.all(prefixes.map((prefix) => objectStore.listKeys(prefix)));
-  await pMap(fileKeys.flat(), (fileKey) => objectStore.deleteObject(fileKey), REQUEST_LIMIT);
-}
-
+/** The draft's files are left to the cleanup of unused files. */
 export async function deleteDraft(context: AdminContext, itemId: string): Promise<void> {
   const item = await context.catalog.getItem(itemId);
   assertDraft(item);
@@ -54,6 +45,5 @@ export async function deleteDraft(context: AdminContext, itemId: string): Promis
     deleteCorrections(context.firestore, { kind: 'item', id: itemId }),
     updateDraft(context.firestore, item, () => null),
     deleteEmptyAuthors(context, item),
-    deleteItemFiles(context, itemId),
   ]);
 }
