@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
 import type { Title } from '@/domain/catalog/catalog';
-import { formatCount, formatDuration } from '@/domain/common/format';
+import { formatAudioDuration, formatCount } from '@/domain/common/format';
 import type { TitleFiles } from '@/domain/jobs/job-endpoints';
 
 import { ChapterRow } from './ChapterRow';
@@ -18,7 +18,7 @@ function describeAudio(title: Title, values: FilesValues): string {
       : 'None yet. Drop its audio files on the right.';
   }
   if (isOrderAutomatic(values)) return 'These are ordered by their tags, names and text, unless you move one.';
-  return `${formatCount(title.audioChapters.length, 'chapter')} · ${formatDuration(title.durationSec)}`;
+  return `${formatCount(title.audioChapters.length, 'chapter')} · ${formatAudioDuration(title.durationSec)}`;
 }
 
 interface AudioCardProps {
@@ -80,7 +80,7 @@ export function AudioCard({ title, summaries, onAlign }: AudioCardProps): ReactE
                 index={index}
                 isLast={index === fields.length - 1}
                 hasEbook={title.hasEbook}
-                onMove={(toIndex) => moveChapter(index, toIndex)}
+                onMove={(offset) => moveChapter(index, index + offset)}
                 onReplace={(entry) => update(index, entry)}
                 onRemove={() => remove(index)}
               />

@@ -1,5 +1,5 @@
-import { ActionIcon, type ActionIconProps, FileButton, Group, Table, Text, Tooltip } from '@mantine/core';
-import { type Icon, IconArrowDown, IconArrowUp, IconReplace, IconTrash } from '@tabler/icons-react';
+import { ActionIcon, FileButton, Group, Table, Text, Tooltip } from '@mantine/core';
+import { type Icon, IconReplace, IconTrash } from '@tabler/icons-react';
 import type { ReactElement } from 'react';
 
 import { ICON_SIZES } from '@/constants/layout';
@@ -9,18 +9,19 @@ import type { ChapterSummary } from '@/domain/jobs/job';
 import { FileDetail } from './FileDetail';
 import { createFileEntry, type FileEntry } from './files-form';
 import { ConfidenceMeter } from '../jobs/ConfidenceMeter';
+import { MoveButtons, type MoveOffset } from '../ui/MoveButtons';
 
-interface RowButtonProps extends ActionIconProps {
+interface RowButtonProps {
   action: string;
   chapterName: string;
   icon: Icon;
   onClick(): void;
 }
 
-function RowButton({ action, chapterName, icon: ButtonIcon, ...buttonProps }: RowButtonProps): ReactElement {
+function RowButton({ action, chapterName, icon: ButtonIcon, onClick }: RowButtonProps): ReactElement {
   return (
     <Tooltip label={action} openDelay={400}>
-      <ActionIcon variant="subtle" color="gray" aria-label={`${action}: ${chapterName}`} {...buttonProps}>
+      <ActionIcon variant="subtle" color="gray" aria-label={`${action} ${chapterName}`} onClick={onClick}>
         <ButtonIcon size={ICON_SIZES.sm} aria-hidden />
       </ActionIcon>
     </Tooltip>
@@ -34,7 +35,7 @@ interface ChapterRowProps {
   index: number;
   isLast: boolean;
   hasEbook: boolean;
-  onMove(index: number): void;
+  onMove(offset: MoveOffset): void;
   onReplace(entry: FileEntry): void;
   onRemove(): void;
 }
@@ -63,20 +64,7 @@ export function ChapterRow({
       {hasEbook && <Table.Td>{summary && <ConfidenceMeter confidence={summary.confidence} />}</Table.Td>}
       <Table.Td pr={0}>
         <Group gap={0} justify="flex-end" wrap="nowrap">
-          <RowButton
-            action="Move up"
-            chapterName={chapterName}
-            icon={IconArrowUp}
-            disabled={index === 0}
-            onClick={() => onMove(index - 1)}
-          />
-          <RowButton
-            action="Move down"
-            chapterName={chapterName}
-            icon={IconArrowDown}
-            disabled={isLast}
-            onClick={() => onMove(index + 1)}
-          />
+          <MoveButtons name={chapterName} isFirst={index === 0} isLast={isLast} onMove={onMove} />
           <FileButton
             accept="audio/*,.m4b"
             inputProps={{ 'aria-label': `Audio file of ${chapterName}` }}

@@ -6,7 +6,7 @@ import { formatBytes } from '@/domain/common/format';
 import { type FileEntry, findChosenFile } from './files-form';
 
 /** The line under a file's name. `publishedDetail` is shown for an entry that is not new. */
-export function FileDetail({ entry, publishedDetail }: { entry: FileEntry; publishedDetail: string }): ReactElement {
+export function FileDetail({ entry, publishedDetail }: { entry: FileEntry; publishedDetail?: string }): ReactElement {
   const chosenFile = findChosenFile(entry);
   if (entry.isNew && !chosenFile) {
     return (

@@ -7,8 +7,8 @@ import { hasOutcome, isJobActive } from '@/domain/jobs/job';
 import { getTitleFilesEndpoint, type TitleFiles } from '@/domain/jobs/job-endpoints';
 
 import { AudioCard } from './AudioCard';
-import { EbookCard } from './EbookCard';
 import classes from './files.module.css';
+import { TextFileCards } from './TextFileCards';
 import { useFilesForm } from './use-files-form';
 import { useEndpointQuery } from '../hooks/use-endpoint-query';
 import { DoubtsAlert } from '../jobs/DoubtsAlert';
@@ -18,7 +18,7 @@ import { useItemJobs } from '../jobs/use-jobs';
 import { DraftForm } from '../ui/DraftForm';
 import { QueryView } from '../ui/QueryView';
 
-const FIELD_LABELS = { ebook: 'the ebook', chapters: 'the audio chapters' };
+const FIELD_LABELS = { ebook: 'the ebook', transcript: 'the transcript', chapters: 'the audio chapters' };
 
 interface TitleFilesFormProps {
   title: Title;
@@ -39,7 +39,7 @@ function TitleFilesForm({ title, filesRevision, files }: TitleFilesFormProps): R
       <Fieldset variant="unstyled" miw={0} disabled={isBusy}>
         <DraftForm draft={draft} fieldLabels={FIELD_LABELS} saveLabel="Process changes">
           <DoubtsAlert doubts={files.doubts} advice="Check the files and their order below." />
-          <EbookCard title={title} onChoose={addFiles} />
+          <TextFileCards title={title} onChoose={addFiles} />
           <AudioCard title={title} summaries={files.audioChapters} onAlign={canAlign ? alignAgain : undefined} />
         </DraftForm>
       </Fieldset>

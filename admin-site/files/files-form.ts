@@ -26,6 +26,8 @@ const availableEntrySchema = fileEntrySchema.refine(
 
 export const filesSchema = z.object({
   ebook: availableEntrySchema.nullable(),
+  /** Only for a title without an ebook. */
+  transcript: availableEntrySchema.nullable(),
   chapters: z.array(availableEntrySchema),
   /** Until the editor moves a chapter, a wholly new set of audio files is ordered by its tags, names and text. */
   hasManualOrder: z.boolean(),
@@ -38,9 +40,10 @@ export function createFileEntry(chosenFile: ChosenFile): FileEntry {
   return { fileId, name: chosenFile.file.name, isNew: true };
 }
 
-export function readFiles({ epubKey, audioChapters }: Title): FilesValues {
+export function readFiles({ epubKey, transcriptKey, audioChapters }: Title): FilesValues {
   return {
     ebook: epubKey ? { fileId: epubKey, name: 'EPUB', isNew: false } : null,
+    transcript: transcriptKey ? { fileId: transcriptKey, name: 'Transcript', isNew: false } : null,
     chapters: audioChapters.map(({ audioKey, name }) => ({ fileId: audioKey, name, isNew: false })),
     hasManualOrder: false,
   };
@@ -59,12 +62,17 @@ export function createFilesRequest(title: Title, values: FilesValues, expectedFi
   const files = values.ebook
     ? [{ entry: values.ebook, path: findChosenFile(values.ebook)?.path ?? 'book.epub' }, ...audioFiles]
     : audioFiles;
+  // The server keeps a published transcript for as long as the audio is unchanged.
+  const transcriptFile = values.transcript && !values.ebook && findChosenFile(values.transcript);
   return {
     name: title.name,
     itemId: title.id,
     expectedFilesRevision,
     audioOrder: isOrderAutomatic(values) ? undefined : audioFiles.map(({ path }) => path),
-    uploads: files.flatMap(({ entry }) => findChosenFile(entry) ?? []),
+    uploads: [
+      ...files.flatMap(({ entry }) => findChosenFile(entry) ?? []),
+      ...(transcriptFile ? [transcriptFile] : []),
+    ],
     publishedFiles: files
       .filter(({ entry }) => !entry.isNew)
       .map(({ entry: { fileId }, path }) => ({ path, fileKey: fileId, byteCount: title.bytesByFileKey[fileId] ?? 0 })),

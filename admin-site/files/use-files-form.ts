@@ -11,11 +11,12 @@ import { useStartJob } from '../jobs/use-jobs';
 import { EditorError } from '../ui/error-messages';
 import { showErrorToast } from '../ui/toasts';
 
+const TRANSCRIPT_EXTENSION_PATTERN = /\.(txt|vtt)$/i;
 const pathOrder = new Intl.Collator('en', { numeric: true });
 
 interface FilesForm {
   draft: DraftFormState<FilesValues, FilesValues>;
-  /** An EPUB replaces the ebook, and audio files follow the last chapter. */
+  /** An EPUB replaces the ebook, a text file the transcript of a title without one, and audio files follow the last chapter. */
   addFiles(files: ChosenFile[]): void;
   /** Runs a job on the published files as they are. */
   alignAgain(): void;
@@ -40,10 +41,17 @@ export function useFilesForm(title: Title, filesRevision: string): FilesForm {
     const audioFiles = files
       .filter(({ path }) => AUDIO_FILE_PATTERN.test(path))
       .sort((left, right) => pathOrder.compare(left.path, right.path));
-    if (!epubFile && audioFiles.length === 0) {
+    const hasEbook = Boolean(epubFile ?? draft.form.getValues('ebook'));
+    const textFile = hasEbook ? undefined : files.find(({ path }) => TRANSCRIPT_EXTENSION_PATTERN.test(path));
+    if (!epubFile && !textFile && audioFiles.length === 0) {
       showErrorToast(new EditorError('Choose an EPUB or audio files. The cover is on the Details tab.'));
     }
     if (epubFile) draft.form.setValue('ebook', createFileEntry(epubFile), { shouldValidate: true });
+    if (textFile) {
+      // Publishing recognizes a transcript by its file name.
+      const path = `transcript${textFile.path.slice(textFile.path.lastIndexOf('.'))}`;
+      draft.form.setValue('transcript', createFileEntry({ ...textFile, path }), { shouldValidate: true });
+    }
     draft.form.setValue('chapters', [...draft.form.getValues('chapters'), ...audioFiles.map(createFileEntry)]);
   }
 

@@ -2,8 +2,7 @@ import { Group, Progress, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 
 import { formatPercent } from '@/domain/common/format';
-
-const LOW_CONFIDENCE = 0.7;
+import { MIN_ALIGNMENT_CONFIDENCE } from '@/domain/media/timed-text';
 
 /** `confidence` is from 0 to 1, and null when none was measured. */
 export function ConfidenceMeter({ confidence }: { confidence: number | null }): ReactElement {
@@ -14,7 +13,7 @@ export function ConfidenceMeter({ confidence }: { confidence: number | null }): 
       </Text>
     );
   }
-  const color = confidence < LOW_CONFIDENCE ? 'danger' : 'accent';
+  const color = confidence < MIN_ALIGNMENT_CONFIDENCE ? 'danger' : 'accent';
   return (
     <Group gap="xs" wrap="nowrap">
       <Progress flex={1} size="sm" color={color} value={confidence * 100} aria-label="Alignment confidence" />

@@ -53,7 +53,13 @@ export function JobResultView({ job, result, item }: JobResultViewProps): ReactE
             Members still get the current files.
           </Text>
           <Button onClick={review.open}>Review new files</Button>
-          <ReviewDialog jobId={job.id} result={result} isOpen={isReviewOpen} onClose={review.close} />
+          <ReviewDialog
+            jobId={job.id}
+            result={result}
+            isListed={item?.status !== 'unlisted'}
+            isOpen={isReviewOpen}
+            onClose={review.close}
+          />
         </>
       )}
       {itemPath && !isPending && !isOneOfSeveral && (

@@ -11,6 +11,10 @@ import { useEndpointMutation } from '../hooks/use-endpoint-mutation';
 import { SITE_SIZES } from '../theme/sizes';
 import { ErrorAlert } from '../ui/ErrorAlert';
 
+const LISTED_ADVICE =
+  'These files can’t replace those of a listed item. Discard and correct them, or unlist it first if they are right.';
+const UNLISTED_ADVICE = 'Accept these files only if you have checked that they are right.';
+
 function ChapterTable({ chapters, hasEbook }: { chapters: ChapterSummary[]; hasEbook: boolean }): ReactElement {
   return (
     <Table>
@@ -48,21 +52,19 @@ function ChapterTable({ chapters, hasEbook }: { chapters: ChapterSummary[]; hasE
 interface ReviewDialogProps {
   jobId: string;
   result: JobResult;
+  isListed: boolean;
   isOpen: boolean;
   onClose(): void;
 }
 
-export function ReviewDialog({ jobId, result, isOpen, onClose }: ReviewDialogProps): ReactElement {
+export function ReviewDialog({ jobId, result, isListed, isOpen, onClose }: ReviewDialogProps): ReactElement {
   const acceptance = useEndpointMutation(acceptJobResultEndpoint);
   const { itemId, name, doubts, ebookChapterCount, audioChapters } = result;
-  const canAccept = itemId !== null && doubts.length === 0;
+  const canAccept = itemId !== null && (doubts.length === 0 || !isListed);
   return (
     <Modal opened={isOpen} onClose={onClose} size="lg" title={`New files for “${name}”`}>
       <Stack>
-        <DoubtsAlert
-          doubts={doubts}
-          advice="These files can’t go to members. Discard them, then correct the files or their order."
-        />
+        <DoubtsAlert doubts={doubts} advice={isListed ? LISTED_ADVICE : UNLISTED_ADVICE} />
         {canAccept && (
           <Text c="dimmed">
             Members get these files as soon as you accept them, and keep their place, bookmarks and highlights.

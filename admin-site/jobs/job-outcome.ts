@@ -1,12 +1,13 @@
 import type { ItemRow } from '@/domain/admin/item-endpoints';
 import { calculateTotalDurationSec } from '@/domain/catalog/catalog';
-import { formatCount, formatDuration } from '@/domain/common/format';
+import { formatAudioDuration, formatCount } from '@/domain/common/format';
 import type { Job, JobResult } from '@/domain/jobs/job';
 
 import type { JobHeading } from './JobCardFrame';
 
 export function describeOutcome({ outcome, doubts }: JobResult, item: ItemRow | undefined): JobHeading {
   if (outcome === 'failed') return { label: 'Not published', color: 'danger' };
+  if (outcome === 'skipped') return { label: 'Left out', color: 'gray' };
   if (outcome === 'unchanged') return { label: 'Nothing new', color: 'gray' };
   if (doubts.length > 0) return { label: 'Needs a look', color: 'gold' };
   if (outcome === 'pending') return { label: 'Ready to review', color: 'gold' };
@@ -18,7 +19,7 @@ export function describeContent({ ebookChapterCount, audioChapters }: JobResult)
   if (chapterCount === 0) return '';
   const chapters = formatCount(chapterCount, 'chapter');
   if (audioChapters.length === 0) return chapters;
-  return `${chapters}, ${formatDuration(calculateTotalDurationSec(audioChapters))}`;
+  return `${chapters}, ${formatAudioDuration(calculateTotalDurationSec(audioChapters))}`;
 }
 
 export function describeFinishedJob({ results, fileCount }: Job, rows: ItemRow[]): JobHeading & { summary: string } {

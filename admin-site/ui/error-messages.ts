@@ -20,7 +20,7 @@ const MESSAGE_BY_CODE: Record<string, string> = {
   already_released: 'This has been listed, so members may have it. It can be unlisted, but not deleted.',
   author_exists: 'Another author already has this name. Find them in the list, or use a different name.',
   body_too_large: 'This is too large to save. Shorten it and try again.',
-  doubtful_version: 'These files need another look, so they can’t go to members.',
+  doubtful_version: 'These files need another look. If they are right, unlist the item and accept them again.',
   draft_too_large: 'This guide is too long to save. Remove some ideas.',
   duplicate_item: 'The catalog already has this title.',
   file_missing: 'A file didn’t finish uploading. Choose it again.',

@@ -7,6 +7,12 @@ export function formatDuration(durationSec: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** Unlike `formatDuration`, which is for estimates, this does not round a few seconds up to a minute. */
+export function formatAudioDuration(durationSec: number): string {
+  const roundedSec = Math.round(durationSec);
+  return roundedSec < 60 ? `${roundedSec} s` : formatDuration(durationSec);
+}
+
 /** Formats a playback position: "12:30", "1:02:05". */
 export function formatTimecode(positionSec: number): string {
   const totalSec = Math.max(0, Math.floor(positionSec));

@@ -29,13 +29,13 @@ export type ChapterSummary = z.infer<typeof chapterSummarySchema>;
 /** The result of one title, course or other source. Its texts are in an editor's words. */
 export const jobResultSchema = z.object({
   /** `pending` is a new version of an item that members can see, which waits for the editor to accept it. */
-  outcome: z.enum(['created', 'updated', 'unchanged', 'pending', 'failed']),
+  outcome: z.enum(['created', 'updated', 'unchanged', 'pending', 'skipped', 'failed']),
   name: z.string(),
   /** Null for a failure, and for a source that is not a title, a course or a study guide. */
   itemId: idSchema.nullable(),
   /** The cause of a failure, or what the editor should know about this version. */
   notes: z.array(z.string()),
-  /** Why the order or the alignment may be wrong. A pending version that has any cannot be accepted. */
+  /** Why the order or the alignment may be wrong. A pending version with any is refused for a listed item. */
   doubts: z.array(z.string()),
   ebookChapterCount: z.int(),
   audioChapters: z.array(chapterSummarySchema),

@@ -32,3 +32,6 @@ export type SyncMap = z.infer<typeof syncMapSchema>;
 export function findSentenceIndex(sentences: readonly TimedSentence[], positionSec: number): number {
   return searchLastIndex(sentences, (sentence) => sentence.startSec <= positionSec + SEEK_TOLERANCE_SEC);
 }
+
+/** A chapter with a lower share of matched text has approximate times. */
+export const MIN_ALIGNMENT_CONFIDENCE = 0.8;

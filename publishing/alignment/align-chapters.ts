@@ -1,3 +1,5 @@
+import { MIN_ALIGNMENT_CONFIDENCE } from '@/domain/media/timed-text';
+
 import { discardChanceMatches } from './discard-chance-matches';
 import type { Features } from './features';
 import { findAnchors } from './find-anchors';
@@ -9,8 +11,6 @@ import { FRAME_RATE_HZ } from './mel-spectrum';
 import { snapToPauses } from './snap-to-pauses';
 import { buildTextStates } from './text-states';
 import { tracePath } from './trace-path';
-
-const MIN_CONFIDENCE = 0.8;
 
 export interface SentenceTime {
   startSec: number;
@@ -66,6 +66,6 @@ function summarizeChapter(sentences: readonly LocatedSentence[]): ChapterAlignme
         frames && { startSec: frames.start / FRAME_RATE_HZ, endSec: frames.end / FRAME_RATE_HZ, isInterpolated },
     ),
     confidence,
-    isApproximate: narratedCount > 0 && confidence < MIN_CONFIDENCE,
+    isApproximate: narratedCount > 0 && confidence < MIN_ALIGNMENT_CONFIDENCE,
   };
 }

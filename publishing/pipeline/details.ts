@@ -1,14 +1,8 @@
 import { calculateTotalDurationSec } from '@/domain/catalog/catalog';
-import { formatCount, formatDuration } from '@/domain/common/format';
+import { formatAudioDuration, formatCount } from '@/domain/common/format';
 import { truncateText } from '@/domain/common/text';
 
 const MAX_NAME_LIST_LENGTH = 200;
-
-/** Unlike `formatDuration`, which is for estimates, this does not round a few seconds up to a minute. */
-export function formatAudioDuration(durationSec: number): string {
-  const roundedSec = Math.round(durationSec);
-  return roundedSec < 60 ? `${roundedSec} s` : formatDuration(durationSec);
-}
 
 export function describeNarration(parts: readonly { durationSec: number }[], noun: string): string {
   return `${formatCount(parts.length, noun)}, ${formatAudioDuration(calculateTotalDurationSec(parts))}`;

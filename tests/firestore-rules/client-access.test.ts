@@ -13,6 +13,8 @@ const DOCUMENT_PATHS = [
   'publications/item',
   'itemCorrections/item',
   'authorCorrections/author',
+  'publishingJobs/job',
+  'titleReports/title',
   'passkeys/credential',
   'passkeyChallenges/challenge',
   'rateLimits/limit',

@@ -65,12 +65,12 @@ test.describe('publishing narration from the site', { tag: '@admin' }, () => {
 
     await getChapterRows(page)
       .nth(2)
-      .getByRole('button', { name: /^Move up/ })
+      .getByRole('button', { name: /^Move .* up$/ })
       .click();
     await getButton(page, 'Process changes').click();
     await getButton(page, 'Review new files').click(JOB_OPTIONS);
 
-    await expect(page.getByRole('dialog')).toContainText('These files can’t go to members.');
+    await expect(page.getByRole('dialog')).toContainText('can’t replace those of a listed item');
     await expect(getButton(page, 'Accept new files')).toHaveCount(0);
   });
 

@@ -7,6 +7,7 @@ import { deleteCorrections } from './corrections';
 import { assertDraft } from './listing';
 import { deletePublication } from './publications';
 import { updateDraft } from '../guide/editing/draft-storage';
+import { deleteTitleReport } from '../jobs/title-reports';
 import { findPathwayRules } from '../pathway/rules-repository';
 import { listDefinitionItemIds } from '../storefront/resolve-storefront';
 
@@ -44,6 +45,7 @@ export async function deleteDraft(context: AdminContext, itemId: string): Promis
   await Promise.all([
     deleteCorrections(context.firestore, { kind: 'item', id: itemId }),
     updateDraft(context.firestore, item, () => null),
+    deleteTitleReport(context, itemId),
     deleteEmptyAuthors(context, item),
   ]);
 }

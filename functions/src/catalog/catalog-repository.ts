@@ -101,9 +101,13 @@ export class CatalogRepository {
     return item && this.isVisible(item) ? item : null;
   }
 
+  async findAnyItem(itemId: string): Promise<TitleOrCourse | null> {
+    return (await this.findItem('title', itemId)) ?? this.findItem('course', itemId);
+  }
+
   /** Throws a 404 when neither a title nor a course has the ID. */
   async getItem(itemId: string): Promise<TitleOrCourse> {
-    const item = (await this.findItem('title', itemId)) ?? (await this.findItem('course', itemId));
+    const item = await this.findAnyItem(itemId);
     if (!item) throw new ApiError(404, 'not_found', `no title or course has itemId "${itemId}"`);
     return item;
   }

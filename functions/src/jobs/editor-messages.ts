@@ -15,10 +15,10 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   unavailable: 'The server is busy. Try again.',
 };
 
-/** Replacements for the messages of `publishing/` that address the user of the command. */
+/** Replacements for the messages of `publishing/` that address the user of the command. A test triggers each one. */
 const MESSAGE_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [
-    /.*install (ffmpeg|it on the PATH).*/,
+    /.*install ffmpeg.*/,
     'Audio needs the program ffmpeg, which the server does not have. Ask for it to be installed, then try again.',
   ],
   [
@@ -28,8 +28,8 @@ const MESSAGE_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/^(this \w+ is already published as .*?)\. To correct.*/, '$1. Open it to correct it or replace its files.'],
   [/^".*" holds no EPUB.*/, 'None of these files is an EPUB, audio or a course.'],
   [/^id ".*" is also that of (".*");.*/, 'It has the same name and author as $1.'],
-  [/^(upload to|download of) .*/, 'The file storage did not answer. Try again.'],
-  [/(\d{7,}) bytes; the limit/, 'too large; the limit'],
+  [/^upload to .*/, 'The file storage did not answer. Try again.'],
+  [/\d+ bytes; the limit/, 'too large; the limit'],
 ];
 
 /** Rewords a message of `publishing/` or of an admin route as a sentence for the site. */

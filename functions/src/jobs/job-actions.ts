@@ -101,12 +101,13 @@ async function publishPendingResult(context: JobContext, jobId: string, itemId: 
 export async function acceptJobResult(context: JobContext, jobId: string, itemId: string): Promise<Job> {
   const { jobs } = context;
   const isPendingResult = (result: JobResult): boolean => result.itemId === itemId && result.outcome === 'pending';
+  const isListed = (await context.catalog.findAnyItem(itemId))?.isListed;
   // The state `running` is the lock that makes a repeated request do nothing.
   const lockedJob = await jobs.updateJob(jobId, ({ state, results }) => {
     const pendingResult = state === 'finished' && results.find(isPendingResult);
     if (!pendingResult) return null;
-    if (pendingResult.doubts.length === 0) return { state: 'running' };
-    throw new ApiError(409, 'doubtful_version', `the version of itemId "${itemId}" has doubts and cannot be accepted`);
+    if (pendingResult.doubts.length === 0 || !isListed) return { state: 'running' };
+    throw new ApiError(409, 'doubtful_version', `the version of itemId "${itemId}" has doubts, and the item is listed`);
   });
   const result = lockedJob?.results.find(isPendingResult);
   if (!lockedJob || !result) return jobs.getJob(jobId);

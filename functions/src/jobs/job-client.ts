@@ -36,10 +36,6 @@ interface JobClientOptions {
   onSubmit(submission: Submission): void;
 }
 
-async function findItem({ catalog }: AdminContext, itemId: string): Promise<TitleOrCourse | null> {
-  return (await catalog.findItem('title', itemId)) ?? catalog.findItem('course', itemId);
-}
-
 function applyJobOptions<Body extends TitleInput | CourseInput>(
   body: Body,
   input: JobInput,
@@ -89,18 +85,18 @@ function createVersionRoutes(context: AdminContext, { jobId, input, onSubmit }: 
 
   return [
     createRoute(publishTitleEndpoint, async ({ params, body }) => {
-      const storedItem = await findItem(context, params.itemId);
+      const storedItem = await context.catalog.findAnyItem(params.itemId);
       const jobBody = applyJobOptions(restoreChapterNames(body, input, storedItem), input, storedItem);
       return submitVersion({ kind: 'title', params, body: jobBody }, storedItem);
     }),
 
     createRoute(publishCourseEndpoint, async ({ params, body }) => {
-      const storedItem = await findItem(context, params.itemId);
+      const storedItem = await context.catalog.findAnyItem(params.itemId);
       return submitVersion({ kind: 'course', params, body: applyJobOptions(body, input, storedItem) }, storedItem);
     }),
 
     createRoute(publishGuideEndpoint, async ({ params, body }) =>
-      submitVersion({ kind: 'guide', params, body }, await findItem(context, params.itemId)),
+      submitVersion({ kind: 'guide', params, body }, await context.catalog.findAnyItem(params.itemId)),
     ),
   ];
 }

@@ -12,7 +12,7 @@ import type { Submission } from './job-client';
 
 const MAX_NOTE_COUNT = 20;
 /** The command's other lines repeat what the result has as fields. */
-const NOTE_PATTERN = /not used|not narrated/;
+const NOTE_PATTERN = /not used/;
 
 interface ResultContext {
   input: JobInput;
@@ -37,6 +37,10 @@ function convertMessages(messages: readonly string[], directory: string): string
     .map((message) => rewordMessage(message.replaceAll(directory + path.sep, '')));
 }
 
+export function createEmptyResult(outcome: 'failed' | 'skipped', name: string, notes: string[]): JobResult {
+  return { outcome, name, notes, itemId: null, doubts: [], ebookChapterCount: 0, audioChapters: [] };
+}
+
 /** `submission` is the request that published `result` or left it pending, if it made one. */
 export function convertResult(
   result: SourceResult,
@@ -45,15 +49,8 @@ export function convertResult(
 ): JobResult {
   const { input, directory } = context;
   if (result.outcome === 'failed') {
-    return {
-      outcome: 'failed',
-      name: result.source.path === directory ? input.name : path.basename(result.source.path),
-      itemId: null,
-      notes: convertMessages(result.message.split('\n'), directory),
-      doubts: [],
-      ebookChapterCount: 0,
-      audioChapters: [],
-    };
+    const name = result.source.path === directory ? input.name : path.basename(result.source.path);
+    return createEmptyResult('failed', name, convertMessages(result.message.split('\n'), directory));
   }
 
   const notes = [...result.details.filter((line) => NOTE_PATTERN.test(line)), ...(submission?.notices ?? [])];

@@ -15,12 +15,19 @@ import { rewordMessage } from './editor-messages';
 import type { JobContext } from './job-actions';
 import { createJobClient, type Submission } from './job-client';
 import { loadJobInput } from './job-files';
-import { convertResult } from './job-results';
+import { convertResult, createEmptyResult } from './job-results';
 import { getTitleFiles, saveTitleReport } from './title-reports';
 
 /** Alignment runs at about 120 times real time, so this takes half of `JOB_TIMEOUT_SEC`. */
 const MAX_AUDIO_HOURS = 30;
 const READ_CONCURRENCY = 8;
+
+/** Publishing one of these would replace what members see without a review or a revision check. */
+const PAGE_NAME_BY_SKIPPED_KIND: Partial<Record<Source['kind'], string>> = {
+  rules: 'Pathway rules',
+  storefront: 'Shelves',
+  topics: 'Topics',
+};
 
 /** A failure of the whole job, whose message is in an editor's words. */
 export class JobFailure extends Error {}
@@ -32,6 +39,15 @@ export interface JobRun {
   signal: AbortSignal;
   /** The fields that the next heartbeat stores. */
   report: Pick<Job, 'progress' | 'results'>;
+}
+
+function createSkippedResults(sources: readonly Source[]): JobResult[] {
+  return sources.flatMap(({ kind, path: sourcePath }) => {
+    const pageName = PAGE_NAME_BY_SKIPPED_KIND[kind];
+    return pageName
+      ? createEmptyResult('skipped', path.basename(sourcePath), [`Make this change on the ${pageName} page.`])
+      : [];
+  });
 }
 
 async function findJobSources(directory: string): Promise<Source[]> {
@@ -69,7 +85,9 @@ export async function publishJobFiles(
   if (title) await writeTitleYaml(directory, title);
   const publishedChapters = title ? (await getTitleFiles(context, title.id)).audioChapters : [];
 
-  const sources = await findJobSources(directory);
+  const allSources = await findJobSources(directory);
+  const sources = allSources.filter(({ kind }) => !PAGE_NAME_BY_SKIPPED_KIND[kind]);
+  report.results.push(...createSkippedResults(allSources));
   const submissionByItemId = new Map<string, Submission>();
   const onSubmit = (submission: Submission): unknown => submissionByItemId.set(submission.item.id, submission);
   const submittedResults: JobResult[] = [];

@@ -32,6 +32,10 @@ export async function saveTitleReport(context: AdminContext, result: JobResult):
   if (title) await getReportDocument(context, itemId).set({ fileKeys: listFileKeys(title), audioChapters, doubts });
 }
 
+export async function deleteTitleReport(context: AdminContext, itemId: string): Promise<void> {
+  await getReportDocument(context, itemId).delete();
+}
+
 export async function getTitleFiles(context: AdminContext, itemId: string): Promise<TitleFiles> {
   const title = await context.catalog.findItem('title', itemId);
   if (!title) throw new ApiError(404, 'not_found', `no title has itemId "${itemId}"`);

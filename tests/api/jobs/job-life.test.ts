@@ -61,6 +61,21 @@ describe('publishing', () => {
     ]);
   });
 
+  test.each([
+    ['topics.yaml', 'Topics'],
+    ['storefront.yaml', 'Shelves'],
+    ['pathway-rules.yaml', 'Pathway rules'],
+  ])('%s is left out for the %s page', async (fileName, pageName) => {
+    const { results } = await site.publishByJob({ [fileName]: 'topics: [Trust]', 'book/book.epub': buildEpub() });
+
+    expect(results).toMatchObject([
+      { outcome: 'skipped', name: fileName, notes: [`Make this change on the ${pageName} page.`] },
+      { outcome: 'created' },
+    ]);
+  });
+});
+
+describe("failures in an editor's words", () => {
   test('a failure names the file and the cause', async () => {
     const { results } = await site.publishByJob({ ...BOOK_FILES, '01 Opening.mp3': 'not audio' });
 
@@ -77,6 +92,36 @@ describe('publishing', () => {
     const job = await site.publishByJob({ 'notes.docx': 'text' });
 
     expect(job).toMatchObject({ state: 'failed', failure: 'None of these files is an EPUB, audio or a course.' });
+  });
+
+  test('a file over its limit is called too large', async () => {
+    const { results } = await site.publishByJob({ ...BOOK_FILES, 'cover.png': Buffer.alloc(30_000_001) });
+
+    expect(results[0]?.notes).toEqual(['cover.png: file is too large; the limit is 30 MB.']);
+  });
+
+  test('a copy of a published book names the original and no ID', async () => {
+    await site.publishByJob(BOOK_FILES);
+
+    const { results } = await site.publishByJob({ 'book.epub': buildEpub({ name: 'Handing It Over' }) });
+
+    expect(results[0]?.notes).toEqual([
+      'This title is already published as "Handing Over" by Ada Stone. Open it to correct it or replace its files.',
+    ]);
+  });
+
+  test('the second of two books with one name names the first', async () => {
+    const { results } = await site.publishByJob({ 'a.epub': buildEpub(), 'b.epub': buildEpub() });
+
+    expect(results[1]?.notes).toEqual(['It has the same name and author as "a.epub".']);
+  });
+
+  test('a failure of the object store names no address', async () => {
+    const job = await site.startAndRunJob(await site.uploadFiles(BOOK_FILES), async (url, init) =>
+      init.method === 'PUT' ? new Response(null, { status: 503 }) : editor.server.fetch(url, init),
+    );
+
+    expect(job.results[0]?.notes).toEqual(['The file storage did not answer. Try again.']);
   });
 });
 

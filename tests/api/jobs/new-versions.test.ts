@@ -83,6 +83,26 @@ describe('a title that members can see', () => {
   });
 });
 
+describe('a doubtful version', () => {
+  const AUDIOBOOK_FILES = { 'title.yaml': 'name: Handing Over\nauthors: [Ada Stone]', '01 Opening.m4a': buildM4a(16) };
+  let jobId: string;
+
+  beforeEach(async () => {
+    await editor.publishFiles(AUDIOBOOK_FILES);
+    jobId = (await site.publishByJob({ 'Apples.m4a': buildM4a(32), 'Pears.m4a': buildM4a(48) }, params)).id;
+  });
+
+  test('is refused for a listed title', async () => {
+    await expect(acceptVersion(jobId)).rejects.toMatchObject({ code: 'doubtful_version' });
+  });
+
+  test('is accepted once the title is unlisted', async () => {
+    await editor.client.sendRequest(updateTitleEndpoint, { params, body: { isListed: false } });
+
+    expect((await acceptVersion(jobId)).job.results).toMatchObject([{ outcome: 'updated' }]);
+  });
+});
+
 test('a draft takes new files without a review', async () => {
   await site.publishByJob(buildBookFiles('First'));
 

@@ -121,7 +121,7 @@ test.describe('publishing from the site', { tag: '@admin' }, () => {
     await openSite(page, editor);
     await publishAudiobook(page);
 
-    await getButton(page, 'Move up: Ending').click();
+    await getButton(page, 'Move Ending up').click();
     await getButton(page, 'Process changes').click();
 
     await expect(getJobCards(page)).toContainText('Ready to list');
@@ -140,6 +140,17 @@ test.describe('publishing from the site', { tag: '@admin' }, () => {
     await getButton(page, 'Process changes').click();
 
     await expect(getJobCards(page)).toContainText('3 chapters');
+  });
+
+  test('an editor adds a transcript to an audiobook', async ({ page, editor }) => {
+    await openSite(page, editor);
+    await publishAudiobook(page);
+    await getButton(page, 'Add a transcript').waitFor();
+
+    await chooseFiles(page, { 'Captions.vtt': 'WEBVTT\n\n00:01.000 --> 00:04.000\nName the outcome.\n' });
+    await getButton(page, 'Process changes').click();
+
+    await expect(page.getByText('The study guide and the companion quote it.')).toBeVisible();
   });
 
   test('a listed title gets a new EPUB only when the editor accepts it', async ({ page, editor, createDraft }) => {

@@ -132,6 +132,12 @@ test('the Files tab without audio', async ({ page, editor }) => {
   await captureSiteState(page, 'files-ebook-only');
 });
 
+test('the Files tab without an ebook', async ({ page, editor }) => {
+  await openSite(page, editor, '/items/steady-under-load/files');
+  await getButton(page, 'Replace transcript').waitFor();
+  await captureSiteState(page, 'files-audio-only');
+});
+
 test('the review of new files', async ({ page, editor }) => {
   await openSite(page, editor, FILES_PATH);
   await showJobs(page, editor, [{ itemId: 'hand-it-over', results: [buildResult({})] }]);
