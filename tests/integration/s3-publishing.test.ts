@@ -2,6 +2,7 @@ import { parseSettings } from '@/domain/common/validation';
 import { readEpub } from '@/epub/read-epub';
 import { createS3ObjectStore, s3SettingsSchema } from '@/functions/src/storage/s3-object-store';
 import type { SourceResult } from '@/publishing/pipeline/publish-sources';
+import { createJobEditor } from '@/tests/api/support/job-editor';
 import { createTestEditor, type TestEditor } from '@/tests/api/support/test-editor';
 import { createTestServer } from '@/tests/api/support/test-server';
 import { buildPng, SILENT_M4A } from '@/tests/support/editor-files';
@@ -56,4 +57,13 @@ test('a guest loads the cover from the bucket', async () => {
   const response = await fetch((await editor.getTitle('ebook')).coverUrl!);
 
   expect([response.status, response.headers.get('Content-Type')]).toEqual([200, 'image/jpeg']);
+});
+
+test('a job publishes uploads from the bucket, an empty one among them, and removes them', async () => {
+  const site = createJobEditor(editor);
+
+  const job = await site.publishByJob({ 'title.yaml': 'id: dropped', 'Zoë’s book.epub': buildEpub(), 'notes.txt': '' });
+
+  expect(job.results).toMatchObject([{ outcome: 'created' }]);
+  expect(await site.listUploadKeys()).toEqual([]);
 });
