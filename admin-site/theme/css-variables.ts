@@ -23,6 +23,7 @@ function createColorVariables(name: string, color: string, contrastColor: string
   const prefix = `--mantine-color-${name}` as const;
   const hoverTint = `color-mix(in srgb, ${color} 16%, transparent)`;
   return {
+    [`${prefix}-6`]: color,
     [`${prefix}-text`]: color,
     [`${prefix}-contrast`]: contrastColor,
     [`${prefix}-filled`]: color,
