@@ -98,3 +98,13 @@
   padding: var(--mantine-spacing-xs) var(--mantine-spacing-md);
   border-top: 1px solid var(--site-card-border);
 }
+
+@media (width < 1240px) {
+  .coverageColumn {
+    width: 92px;
+  }
+
+  .coverageBar {
+    display: none;
+  }
+}

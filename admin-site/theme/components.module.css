@@ -53,6 +53,10 @@
   color: var(--site-primary-text);
 }
 
+.backdrop {
+  background: var(--site-backdrop);
+}
+
 .dialogTitle {
   font-family: var(--mantine-font-family-headings);
   font-size: var(--mantine-h2-font-size);

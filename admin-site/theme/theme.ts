@@ -94,7 +94,7 @@ export const theme = createTheme({
     Menu: { defaultProps: { shadow: 'md', withInitialFocusPlaceholder: false } },
     Modal: {
       defaultProps: { centered: true, radius: 'lg', padding: 'xl', closeButtonProps: { 'aria-label': 'Close' } },
-      classNames: { title: classes.dialogTitle },
+      classNames: { title: classes.dialogTitle, overlay: classes.backdrop },
     },
     Notification: { defaultProps: { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } } },
     Pill: { classNames: { root: classes.pill } },

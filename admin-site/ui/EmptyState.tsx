@@ -21,7 +21,7 @@ export function EmptyState({ icon: StateIcon, title, message, children }: EmptyS
       <Title order={2} size="h3">
         {title}
       </Title>
-      <Text c="dimmed" maw={SITE_SIZES.messageWidth}>
+      <Text c="dimmed" maw={SITE_SIZES.messageWidth} textWrap="balance">
         {message}
       </Text>
       {children && <Box mt="xs">{children}</Box>}

@@ -47,6 +47,19 @@ test.describe('the Catalog table', { tag: '@admin' }, () => {
     await expect(page.getByRole('searchbox')).toHaveValue('');
   });
 
+  test('Next page requests the following rows', async ({ page, editor }) => {
+    await page.route('**/v1/item-rows?*', async (route) => {
+      await route.fulfill({ json: { ...(await (await route.fetch()).json()), totalCount: 60 } });
+    });
+    await openSite(page, editor);
+    const request = page.waitForRequest(/item-rows.*offset=25/);
+
+    await getButton(page, 'Next page').click();
+
+    expect(new URL((await request).url()).search).toBe('?offset=25&limit=25');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  });
+
   test('List releases every selected draft', async ({ page, editor, createDraft }) => {
     const word = createUniqueWord();
     await Promise.all([createDraft({ name: `One ${word}` }), createDraft({ name: `Two ${word}` })]);

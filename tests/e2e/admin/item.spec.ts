@@ -63,6 +63,19 @@ test.describe('the item page', { tag: '@admin' }, () => {
     });
   });
 
+  test('a double click on Save sends one request', async ({ page, editor, createDraft }) => {
+    const draft = await createDraft();
+    await openSite(page, editor, `/items/${draft.id}`);
+    await getSynopsis(page).fill('Saved once.');
+    const methods: string[] = [];
+    page.on('request', (request) => methods.push(request.method()));
+
+    await getButton(page, 'Save').dblclick();
+
+    await page.getByText('Saved', { exact: true }).waitFor();
+    expect(methods.filter((method) => method === 'PATCH')).toHaveLength(1);
+  });
+
   test('an empty title is refused beside its field', async ({ page, editor }) => {
     await openSite(page, editor, '/items/hand-it-over');
 

@@ -47,6 +47,10 @@ test('the Catalog table', async ({ page, editor, createDraft }) => {
     .check();
   await captureSiteState(page, 'site-catalog-selection');
 
+  await page.setViewportSize({ width: 1120, height: 700 });
+  await captureSiteState(page, 'site-catalog-narrow');
+  await page.setViewportSize({ width: 1280, height: 800 });
+
   await getButton(page, 'Unlist').click();
   await captureSiteState(page, 'site-catalog-unlist');
   await getButton(page, 'Keep listed').click();
