@@ -10,6 +10,11 @@
 @import '@mantine/dropzone/styles.layer.css';
 @import '@mantine/notifications/styles.layer.css';
 
+/* A focused field scrolls clear of a form's sticky bar. */
+html {
+  scroll-padding-bottom: 96px;
+}
+
 body {
   background: var(--site-page-fill);
   overflow-wrap: break-word;

@@ -51,34 +51,40 @@ export function DraftForm<Values extends FieldValues, Output>({
       <form noValidate onSubmit={draft.save}>
         <Stack>
           {children}
-          <Card className={classes.saveBar} py="sm">
-            {hasConflict ? (
-              <ConflictAlert
-                subject={new Intl.ListFormat('en-GB').format(conflictLabels)}
-                savedTexts={draft.conflictingFields.flatMap((field) => savedTexts[field] ?? [])}
-                onResolve={draft.resolveConflict}
-              />
-            ) : (
-              <ErrorAlert error={draft.saveError} />
-            )}
-            <Group gap="xs">
-              <Text role="status" c={hasFieldErrors ? 'danger' : 'dimmed'} flex={1}>
-                {describeStatus(draft, hasFieldErrors)}
-              </Text>
-              {draft.hasChanges && (
-                <Button
-                  variant="default"
-                  disabled={draft.isSaving}
-                  onClick={() => confirmDiscard(draft.discardChanges)}
-                >
-                  Discard
-                </Button>
+          <div
+            className={classes.saveArea}
+            data-pending={draft.hasChanges || draft.saveError !== null || undefined}
+            data-saved={draft.isSaved || undefined}
+          >
+            <Card className={classes.saveBar} py="sm">
+              {hasConflict ? (
+                <ConflictAlert
+                  subject={new Intl.ListFormat('en-GB').format(conflictLabels)}
+                  savedTexts={draft.conflictingFields.flatMap((field) => savedTexts[field] ?? [])}
+                  onResolve={draft.resolveConflict}
+                />
+              ) : (
+                <ErrorAlert error={draft.saveError} />
               )}
-              <Button type="submit" loading={draft.isSaving} disabled={!draft.hasChanges || hasConflict}>
-                {saveLabel}
-              </Button>
-            </Group>
-          </Card>
+              <Group gap="xs">
+                <Text role="status" c={hasFieldErrors ? 'danger' : 'dimmed'} flex={1}>
+                  {describeStatus(draft, hasFieldErrors)}
+                </Text>
+                {draft.hasChanges && (
+                  <Button
+                    variant="default"
+                    disabled={draft.isSaving}
+                    onClick={() => confirmDiscard(draft.discardChanges)}
+                  >
+                    Discard
+                  </Button>
+                )}
+                <Button type="submit" loading={draft.isSaving} disabled={!draft.hasChanges || hasConflict}>
+                  {saveLabel}
+                </Button>
+              </Group>
+            </Card>
+          </div>
         </Stack>
       </form>
     </FormProvider>

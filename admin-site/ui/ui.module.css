@@ -22,11 +22,34 @@
 }
 
 .saveBar {
-  position: sticky;
-  bottom: var(--mantine-spacing-md);
-  z-index: 2;
   gap: var(--mantine-spacing-sm);
   border: 1px solid var(--site-card-border);
+}
+
+/* The padding covers what scrolls under the bar, and the margin keeps the page's height. */
+.saveArea {
+  bottom: 0;
+  z-index: 2;
+  margin: calc(-1 * var(--mantine-spacing-md));
+  margin-top: 0;
+  padding: 0 var(--mantine-spacing-md) var(--mantine-spacing-md);
+  background: linear-gradient(transparent, var(--site-page-fill) var(--mantine-radius-lg));
+}
+
+.saveArea[data-pending] {
+  position: sticky;
+}
+
+/* "Saved" stays in view for the duration of this animation. */
+.saveArea[data-saved] {
+  animation: stay-sticky 2s;
+}
+
+@keyframes stay-sticky {
+  from,
+  to {
+    position: sticky;
+  }
 }
 
 .moveButton[aria-disabled='true'] {
