@@ -9,12 +9,17 @@ const WIDE_TABLE_CELLS = 'table:has(tr > :nth-child(4)) :is(td, th)';
 /** Elements whose meaning depends on their own font. */
 const FIXED_FONT_ELEMENTS = 'pre, pre *, code, code *, kbd, samp, math, math *, svg *';
 
-/** Every section continues one column, so vertical text becomes horizontal. `SectionFrame` sets `--view-height`. */
+/**
+ * Every section continues one column, so vertical Japanese and Chinese become horizontal and lose the side margins that
+ * separated their blocks. `SectionFrame` sets `--view-height`.
+ */
 const SCROLL_CSS = `
     html, body, body * { writing-mode: horizontal-tb !important; }
-    html, body { width: auto !important; height: auto !important; min-height: 0 !important; }
-    html { padding: 12px 6.8% !important; }
+    html, body { width: auto !important; height: auto !important; }
+    html, body { min-height: 0 !important; max-height: none !important; }
+    html { max-width: none !important; margin: 0 !important; padding: 12px 6.8% !important; }
     body { max-width: 700px !important; margin: auto !important; }
+    body :is(:lang(ja), :lang(zh)) { margin-inline: 0 !important; }
     body::after { content: "· · ·"; display: block; padding-block: 2em; text-align: center; }
     img, svg, video { max-width: 100%; max-height: var(--view-height) !important; object-fit: contain !important; }`;
 

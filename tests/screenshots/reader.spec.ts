@@ -1,8 +1,11 @@
+import { expect } from '@playwright/test';
+
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { createMember, launchAsMember, saveServerRecords } from '@/tests/e2e/support/members';
 import {
   changeReaderSettings,
   expectVisibleText,
+  getPositionSlider,
   getSectionFrame,
   launchReader,
   openChapter,
@@ -147,4 +150,17 @@ test('Reader when a position cannot be moved to a new version', async ({ page })
   await page.getByText('your place may be a little off').waitFor();
   await waitForBook(page);
   await captureState(page, 'reader-approximate-position');
+});
+
+test('Reader, scrolled to the end of a chapter', async ({ page }) => {
+  await launchReader(page, 'your-first-team');
+  await changeReaderSettings(page, { mode: 'scroll' });
+  await openChapter(page, 2);
+  await getButton(page, /^Return to/).waitFor();
+
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, -250);
+
+  await expect(getPositionSlider(page)).toBeHidden();
+  await captureState(page, 'reader-scroll');
 });
