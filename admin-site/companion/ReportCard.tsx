@@ -62,7 +62,7 @@ function AnswerDetails({ reply, items }: AnswerProps): ReactElement {
           : {formatQuotation(citation)}
         </Text>
       ))}
-      {namedItemIds.length > 0 && <Text size="sm">{namedItemIds.map(findItemName).join(' · ')}</Text>}
+      {namedItemIds.length > 0 && <Text size="sm">Named: {namedItemIds.map(findItemName).join(' · ')}</Text>}
     </Stack>
   );
 }

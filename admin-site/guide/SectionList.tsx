@@ -1,4 +1,3 @@
-import { Text, UnstyledButton } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 
 import { SPACING } from '@/constants/layout';
@@ -19,27 +18,27 @@ interface SectionRowProps {
   detail: ReactNode;
 }
 
+/** Plain elements, because a book can have 1,500 rows and each keystroke in the draft renders them all. */
 function SectionRow({ itemSection, detail }: SectionRowProps): ReactElement {
   const { draft, problems, selection, setSelection } = useGuide();
   const { index: sectionIndex, number, depth = 0, name = 'The whole guide' } = itemSection ?? {};
   const problemCount = problems.filter((problem) => problem.sectionIndex === sectionIndex).length;
   return (
-    <UnstyledButton
+    <button
+      type="button"
       className={classes.sectionRow}
-      ml={depth * SPACING.md}
+      style={{ marginLeft: depth * SPACING.md }}
       aria-current={selection.sectionIndex === sectionIndex}
       onClick={() => setSelection(selectFirstIdea(draft, sectionIndex))}
     >
       {number && <span className={classes.sectionNumber}>{number}</span>}
       <span>
-        <Text span inherit lineClamp={3}>
-          {name}
-        </Text>
-        <Text span display="block" size="sm" c={problemCount > 0 ? 'danger' : 'dimmed'}>
+        <span className={classes.sectionName}>{name}</span>
+        <span className={classes.sectionDetail} data-error={problemCount > 0}>
           {problemCount > 0 ? `${problemCount} to fix` : detail}
-        </Text>
+        </span>
       </span>
-    </UnstyledButton>
+    </button>
   );
 }
 
@@ -61,11 +60,16 @@ function IdeaCount({ itemSection }: { itemSection: Section }): ReactNode {
   );
 }
 
+function scrollToCurrentRow(list: HTMLElement | null): void {
+  const row = list?.querySelector<HTMLElement>('[aria-current="true"]');
+  if (list && row) list.scrollTop = row.offsetTop - list.clientHeight / 2;
+}
+
 export function SectionList(): ReactElement {
   const { draft, itemSections, sectionNoun } = useGuide();
   const keyIdeaCount = listIdeas(draft).filter(({ key }) => key).length;
   return (
-    <nav aria-label="Parts of the guide" className={classes.sectionList}>
+    <nav ref={scrollToCurrentRow} aria-label="Parts of the guide" className={classes.sectionList}>
       <SectionRow detail={formatCount(keyIdeaCount, 'key idea')} />
       <SectionLabel p="xs">{sectionNoun}s</SectionLabel>
       {itemSections

@@ -1,4 +1,4 @@
-import { Button, CloseButton, Group, Text } from '@mantine/core';
+import { Anchor, Button, CloseButton, Group, Text } from '@mantine/core';
 import { IconSparkles } from '@tabler/icons-react';
 import { type ReactElement, type ReactNode, useId } from 'react';
 
@@ -10,7 +10,7 @@ import { findSituation } from '@/domain/situations/taxonomy';
 
 import classes from './guide.module.css';
 import { useGuide } from './GuideContext';
-import { useSuggestions } from './use-section-text';
+import { useSectionText, useSuggestions } from './use-section-text';
 import { SectionLabel } from '../ui/SectionLabel';
 
 interface SuggestionRowProps {
@@ -48,6 +48,7 @@ export function Suggestions({ section, onAcceptQuotation }: SuggestionsProps): R
   const { sectionNoun, updateSection } = useGuide();
   const { situations, dismissedSuggestions } = section;
   const { quotations, situationIds } = useSuggestions(section);
+  const textQuery = useSectionText(section.index);
   const canAddSituation = situations.length < MAX_SITUATION_COUNT;
 
   const acceptSituation = (id: string): void => updateSection({ ...section, situations: [...situations, id] });
@@ -57,6 +58,16 @@ export function Suggestions({ section, onAcceptQuotation }: SuggestionsProps): R
       dismissedSuggestions: [...dismissedSuggestions, suggestion].slice(-MAX_DISMISSED_COUNT),
     });
 
+  if (textQuery.isError) {
+    return (
+      <Text role="alert" size="sm" c="danger">
+        The text of this {sectionNoun} and its suggestions didn’t load.{' '}
+        <Anchor component="button" inherit underline="always" onClick={() => textQuery.refetch()}>
+          Retry
+        </Anchor>
+      </Text>
+    );
+  }
   if (quotations.length + situationIds.length === 0) return null;
   return (
     <section aria-label="Suggestions" className={classes.suggestions}>

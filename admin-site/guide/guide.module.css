@@ -18,9 +18,14 @@
   display: flex;
   gap: var(--mantine-spacing-xs);
   padding: 10px var(--mantine-spacing-xs);
+  border: 0;
   border-radius: var(--mantine-radius-md);
+  background: none;
+  color: inherit;
   font-weight: 600;
   line-height: 1.4;
+  text-align: left;
+  cursor: pointer;
   outline-offset: -2px;
   overflow-wrap: anywhere;
 }
@@ -32,6 +37,23 @@
 .sectionRow[aria-current='true'] {
   background: var(--site-accent-tint);
   color: var(--site-accent);
+}
+
+.sectionName {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}
+
+.sectionDetail {
+  color: var(--site-secondary-text);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 400;
+}
+
+.sectionDetail[data-error='true'] {
+  color: var(--site-danger);
 }
 
 .sectionNumber {

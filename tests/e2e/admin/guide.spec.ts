@@ -152,6 +152,29 @@ test.describe('the Study guide tab', { tag: '@admin' }, () => {
     expect(sections[0]?.ideas.map(({ id }) => id)).toEqual(['idea-2', 'idea-1', 'idea-3', 'idea-4']);
   });
 
+  test('an idea moves to another chapter', async ({ page, editor, createDraft }) => {
+    const title = await createDraft({ chapters: CHAPTERS });
+    await openGuide(page, editor, title);
+    await getButton(page, 'Add an idea').click();
+
+    await getButton(page, 'Move to chapter').click();
+    await page.getByRole('menuitem', { name: 'Checking In' }).click();
+    await waitForAutosave(page);
+
+    expect((await readGuideDraft(editor, title)).sections.map(({ ideas }) => ideas.length)).toEqual([0, 1]);
+  });
+
+  test('suggestions that failed to load appear after Retry', async ({ page, editor, createDraft }) => {
+    await refuseRequests(page, '**/sections/0', 503, 'unavailable');
+    await openGuide(page, editor, await createDraft({ chapters: CHAPTERS }));
+    await getButton(page, 'Retry').waitFor();
+
+    await page.unrouteAll();
+    await getButton(page, 'Retry').click();
+
+    await expect(page.getByRole('region', { name: 'Suggestions' })).toBeVisible();
+  });
+
   test('a discarded draft gives way to the published guide', async ({ page, editor, createDraft }) => {
     await openGuide(page, editor, await createDraft(GUIDED_BOOK));
     await selectSection(page, 'The whole guide');
