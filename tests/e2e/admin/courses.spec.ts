@@ -7,6 +7,7 @@ import {
   JOB_TIMEOUT,
   readCourse,
   readLessonFile,
+  removeLesson,
   test,
 } from '../support/admin-courses';
 import { createEditor, expect, openSite } from '../support/admin-site';
@@ -78,8 +79,7 @@ test.describe('the course builder', { tag: '@admin' }, () => {
     await openSite(page, editor, '/courses/new');
     await buildCourseAndOpenFiles(page, course.name);
 
-    await getButton(page, 'Remove lesson').click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Remove lesson' }).click();
+    await removeLesson(page);
     await saveCourse(page);
 
     expect((await readCourse(editor, course.id)).lessons).toMatchObject([{ name: 'Then Listen' }]);

@@ -48,6 +48,12 @@ export async function fillNewCourse(page: Page, name: string) {
   await fillLesson(page, 'Then Listen', 1);
 }
 
+export async function removeLesson(page: Page) {
+  await getButton(page, 'Remove lesson').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove lesson' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 export async function readCourse(editor: Member, itemId: string) {
   return courseSchema.parse((await sendApiRequest(getEditableItemEndpoint, { params: { itemId } }, editor)).item);
 }
