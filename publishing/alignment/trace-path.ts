@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { scoreFrame } from './frame-scores';
 import { type IndexRange, listIndexes } from './index-range';
 import type { AlignmentInput, Anchor } from './match-window';
+import { FILLER_UNIT } from './phone-units';
 import { findBestPath, type PathStep } from './viterbi';
 
 const SKIP_PENALTY = 20;
@@ -12,6 +13,7 @@ const MAX_STATE_COUNT = 5000;
 
 export interface NarrationStep extends PathStep {
   frameIndex: number;
+  isFiller: boolean;
 }
 
 /** Yields the best path through the whole narration, searching between each two anchors in turn. */
@@ -39,6 +41,7 @@ function traceSegment({ model, features, unitByState }: AlignmentInput, from: An
   return path.map(({ state, score }, offset) => ({
     frameIndex: frameIndexes[offset] ?? 0,
     state: states[state] ?? 0,
+    isFiller: units[state] === FILLER_UNIT,
     score,
   }));
 }

@@ -22,6 +22,15 @@ test('times every sentence of a chapter that is read in full', async () => {
   expect(mistimedSentences).toEqual([]);
 });
 
+test('times the sentences around a page number and a citation that are not read', async () => {
+  const printedSentences = FIRST_CHAPTER.with(1, `${FIRST_CHAPTER[1]} (Reed and Stone, 2004, pp. 112-118)`).with(3, `[Pg 117] ${FIRST_CHAPTER[3]}`);
+  const { samples, startSecBySentence } = await buildNarration(FIRST_CHAPTER);
+
+  const [alignment] = await alignChapters([printedSentences], extractFeatures(samples));
+
+  expect(findMistimedSentences(FIRST_CHAPTER, alignment!.sentenceTimes, startSecBySentence)).toEqual([]);
+});
+
 test('has full confidence in a chapter that is read in full', async () => {
   const { alignments } = await alignWithNarration([FIRST_CHAPTER], FIRST_CHAPTER);
 
@@ -99,8 +108,8 @@ test('interpolates a language that the synthesizer cannot pronounce', async () =
   expect(alignments).toEqual([
     {
       sentenceTimes: [
-        { startSec: 0, endSec: 5 },
-        { startSec: 5, endSec: 10 },
+        { startSec: 0, endSec: 5, isInterpolated: true },
+        { startSec: 5, endSec: 10, isInterpolated: true },
       ],
       confidence: 0,
       isApproximate: true,

@@ -7,7 +7,7 @@ const STATES_BY_SENTENCE = [
 ];
 
 function createPath(states: number[], getScore = (_state: number) => 50) {
-  return states.map((state, frameIndex) => ({ frameIndex, state, score: getScore(state) }));
+  return states.map((state, frameIndex) => ({ frameIndex, state, isFiller: state % 3 === 0, score: getScore(state) }));
 }
 
 test('returns the frames that the path spends in each sentence', async () => {
@@ -37,7 +37,13 @@ test('rejects an isolated sentence with a low score', async () => {
 });
 
 test('ends a sentence where the path omits frames', async () => {
-  const path = [...createPath([1, 1]), { frameIndex: 9000, state: 2, score: 50 }];
+  const path = [...createPath([1, 1]), { frameIndex: 9000, state: 2, isFiller: false, score: 50 }];
 
   expect(await matchSentences(path, STATES_BY_SENTENCE)).toEqual([{ start: 0, end: 2 }, undefined]);
+});
+
+test('starts a sentence after a short phrase that matches long before the rest', async () => {
+  const path = createPath([1, ...Array(200).fill(3), 4, 5]);
+
+  expect(await matchSentences(path, [{ start: 1, end: 6 }])).toEqual([{ start: 201, end: 203 }]);
 });
