@@ -1,8 +1,7 @@
 import { calculateTotalDurationSec } from '@/domain/catalog/catalog';
 import { formatAudioDuration, formatCount } from '@/domain/common/format';
-import { truncateText } from '@/domain/common/text';
 
-const MAX_NAME_LIST_LENGTH = 200;
+const MAX_LISTED_NAME_COUNT = 8;
 
 export function describeNarration(parts: readonly { durationSec: number }[], noun: string): string {
   return `${formatCount(parts.length, noun)}, ${formatAudioDuration(calculateTotalDurationSec(parts))}`;
@@ -14,7 +13,8 @@ export function describeAlignment(name: string, alignment: { confidence: number;
 }
 
 export function formatNameList(names: readonly string[]): string {
-  return truncateText(names.join('; '), MAX_NAME_LIST_LENGTH);
+  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return [...names.slice(0, MAX_LISTED_NAME_COUNT), ...(omittedCount > 0 ? [`and ${omittedCount} more`] : [])].join('; ');
 }
 
 /** Returns a line such as "2 files not used: a.pdf; b.doc", or no line when `names` is empty. */

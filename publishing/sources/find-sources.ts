@@ -9,6 +9,7 @@ import { parsePosition } from '../audio/name-position';
 const SOURCE_KINDS = ['topics', 'author', 'title', 'course', 'guide', 'rules', 'storefront'] as const;
 
 const AUDIO_DIRECTORY_PATTERN = /^((audio(book)?|mp3)([ _-]?files)?|chapters|mp3s|narration|tracks)$/i;
+const EBOOK_DIRECTORY_PATTERN = /^(e-?book|epub)$/i;
 const DISC_LABEL_PATTERN = /(?<![a-z])(cd|dis[ck]|part)(?:[ _.-]*\d+|[ _.-]+[a-z]+)/i;
 
 /** The files of one topic list, author, title, course, study guide, rule set or storefront. */
@@ -54,6 +55,18 @@ async function listAudioDirectory(directory: string, siblingPaths: readonly stri
   return [filterFiles(filePaths, 'audio'), ...childPaths].flat();
 }
 
+async function listEbookDirectory(directory: string): Promise<string[]> {
+  return EBOOK_DIRECTORY_PATTERN.test(path.basename(directory)) ? listFilesRecursively(directory) : [];
+}
+
+/** Returns the files that each of `directoryPaths` adds to the title above it. "Ebook" adds its own only beside audio. */
+async function listTitleFilesByChild(filePaths: readonly string[], directoryPaths: readonly string[]): Promise<string[][]> {
+  const audioLists = await Promise.all(directoryPaths.map((child) => listAudioDirectory(child, filePaths)));
+  if (filterFiles([...filePaths, ...audioLists.flat()], 'audio').length === 0) return audioLists;
+  const ebookLists = await Promise.all(directoryPaths.map(listEbookDirectory));
+  return audioLists.map((audioPaths, index) => [...audioPaths, ...(ebookLists[index] ?? [])]);
+}
+
 async function findDirectorySources(directory: string): Promise<Source[]> {
   const { filePaths, directoryPaths } = await listDirectory(directory);
   const hasFile = (...types: FileType[]): boolean => filterFiles(filePaths, ...types).length > 0;
@@ -73,8 +86,8 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
     return [...sources, { kind, path: directory, filePaths: itemFilePaths }];
   }
 
-  const audioPathsByChild = await Promise.all(directoryPaths.map((child) => listAudioDirectory(child, filePaths)));
-  const titleFilePaths = [...filePaths, ...audioPathsByChild.flat()];
+  const titlePathsByChild = await listTitleFilesByChild(filePaths, directoryPaths);
+  const titleFilePaths = [...filePaths, ...titlePathsByChild.flat()];
   const epubPaths = filterFiles(titleFilePaths, 'epub');
   const isTitleDirectory =
     filterFiles(titleFilePaths, 'audio', 'drmAudio').length > 0 || (epubPaths.length === 1 && hasFile('image', 'yaml'));
@@ -83,7 +96,7 @@ async function findDirectorySources(directory: string): Promise<Source[]> {
   else sources.push(...epubPaths.map(createFileSource), ...guideSources);
 
   for (const [index, child] of directoryPaths.entries()) {
-    if (audioPathsByChild[index]?.length === 0) sources.push(...(await findDirectorySources(child)));
+    if (titlePathsByChild[index]?.length === 0) sources.push(...(await findDirectorySources(child)));
   }
   return sources;
 }
