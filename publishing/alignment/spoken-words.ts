@@ -46,7 +46,10 @@ export function listSpokenWords(sentence: string): string[] {
 /** Returns the words of `sentence` in phrases, divided around the text that some narrators read and others skip. */
 export function listSpokenPhrases(sentence: string): string[][] {
   if (listSpokenWords(sentence).length === 0) return [];
-  return sentence.split(OPTIONAL_TEXT_PATTERN).map(listSpokenWords).filter((words) => words.length > 0);
+  return sentence
+    .split(OPTIONAL_TEXT_PATTERN)
+    .map(listSpokenWords)
+    .filter((words) => words.length > 0);
 }
 
 function countMatches(text: string, pattern: RegExp): number {

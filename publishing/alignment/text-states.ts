@@ -18,7 +18,12 @@ export async function buildTextStates(sentences: readonly string[]): Promise<Tex
   const statesBySentence: IndexRange[] = [];
   let stateCount = 1;
   for (const phrases of phrasesBySentence) {
-    const units = phrases.flatMap((words) => [FILLER_UNIT, ...words.flatMap((word) => phonesByWord.get(word) ?? []).flatMap(getPhoneUnits)]).slice(1);
+    const units = phrases
+      .flatMap((words) => [
+        FILLER_UNIT,
+        ...words.flatMap((word) => phonesByWord.get(word) ?? []).flatMap(getPhoneUnits),
+      ])
+      .slice(1);
     statesBySentence.push({ start: stateCount, end: stateCount + units.length });
     if (units.length === 0) continue;
     unitSequences.push(Uint8Array.from([...units, FILLER_UNIT]));

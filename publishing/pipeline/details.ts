@@ -14,7 +14,9 @@ export function describeAlignment(name: string, alignment: { confidence: number;
 
 export function formatNameList(names: readonly string[]): string {
   const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
-  return [...names.slice(0, MAX_LISTED_NAME_COUNT), ...(omittedCount > 0 ? [`and ${omittedCount} more`] : [])].join('; ');
+  return [...names.slice(0, MAX_LISTED_NAME_COUNT), ...(omittedCount > 0 ? [`and ${omittedCount} more`] : [])].join(
+    '; ',
+  );
 }
 
 /** Returns a line such as "2 files not used: a.pdf; b.doc", or no line when `names` is empty. */

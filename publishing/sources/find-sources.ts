@@ -60,7 +60,10 @@ async function listEbookDirectory(directory: string): Promise<string[]> {
 }
 
 /** Returns the files that each of `directoryPaths` adds to the title above it. "Ebook" adds its own only beside audio. */
-async function listTitleFilesByChild(filePaths: readonly string[], directoryPaths: readonly string[]): Promise<string[][]> {
+async function listTitleFilesByChild(
+  filePaths: readonly string[],
+  directoryPaths: readonly string[],
+): Promise<string[][]> {
   const audioLists = await Promise.all(directoryPaths.map((child) => listAudioDirectory(child, filePaths)));
   if (filterFiles([...filePaths, ...audioLists.flat()], 'audio').length === 0) return audioLists;
   const ebookLists = await Promise.all(directoryPaths.map(listEbookDirectory));

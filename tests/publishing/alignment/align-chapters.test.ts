@@ -23,7 +23,10 @@ test('times every sentence of a chapter that is read in full', async () => {
 });
 
 test('times the sentences around a page number and a citation that are not read', async () => {
-  const printedSentences = FIRST_CHAPTER.with(1, `${FIRST_CHAPTER[1]} (Reed and Stone, 2004, pp. 112-118)`).with(3, `[Pg 117] ${FIRST_CHAPTER[3]}`);
+  const printedSentences = FIRST_CHAPTER.with(1, `${FIRST_CHAPTER[1]} (Reed and Stone, 2004, pp. 112-118)`).with(
+    3,
+    `[Pg 117] ${FIRST_CHAPTER[3]}`,
+  );
   const { samples, startSecBySentence } = await buildNarration(FIRST_CHAPTER);
 
   const [alignment] = await alignChapters([printedSentences], extractFeatures(samples));

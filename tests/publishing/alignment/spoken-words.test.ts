@@ -18,7 +18,14 @@ test.each([
 test.each([
   ["a heading's number", 'IV. Tactics', [['4'], ['tactics']]],
   ['a page number', 'We sailed [Pg 23] south.', [['we', 'sailed'], ['pg', '23'], ['south']]],
-  ['a citation', 'Trust grows (Reed, 2004).', [['trust', 'grows'], ['reed', '2004']]],
+  [
+    'a citation',
+    'Trust grows (Reed, 2004).',
+    [
+      ['trust', 'grows'],
+      ['reed', '2004'],
+    ],
+  ],
   ['no other parenthesis', 'Trust (slowly) grows.', [['trust', 'slowly', 'grows']]],
 ])('makes %s a phrase of its own', (_, sentence, expectedPhrases) => {
   expect(listSpokenPhrases(sentence)).toEqual(expectedPhrases);

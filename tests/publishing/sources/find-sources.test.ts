@@ -48,7 +48,9 @@ test.each(['Discipline', 'Partners', 'Part of the Team'])(
 );
 
 test('an "Ebook" directory beside an "Audio" directory is one title', async () => {
-  expect(await describeSources(['Ebook/book.epub', 'Audio/1.mp3'])).toEqual([['title', 'Audio/1.mp3', 'Ebook/book.epub']]);
+  expect(await describeSources(['Ebook/book.epub', 'Audio/1.mp3'])).toEqual([
+    ['title', 'Audio/1.mp3', 'Ebook/book.epub'],
+  ]);
 });
 
 test('an author.yaml beside a title.yaml is an author', async () => {
