@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { AdminClient } from '@/publishing/admin-client';
+import { AdminClient, type AdminConnection } from '@/publishing/admin-client';
 import { publishSources } from '@/publishing/pipeline/publish-sources';
 import { formatJsonSummary, formatResult, formatSummary } from '@/publishing/pipeline/report';
 import { findSources } from '@/publishing/sources/find-sources';
@@ -29,7 +29,10 @@ function showStatus(status: string): void {
   }
 }
 
-/** Lets publishing stop ffmpeg and remove its temporary directory before the process ends. */
+/**
+ * Lets publishing stop ffmpeg and remove its temporary directory before the process ends. The npm script uses
+ * `node --import tsx`, because the `tsx` command kills a process that is too busy to answer a signal at once.
+ */
 function createInterruptSignal(): AbortSignal {
   const controller = new AbortController();
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
@@ -38,10 +41,9 @@ function createInterruptSignal(): AbortSignal {
   return controller.signal;
 }
 
-async function connectClient(): Promise<AdminClient> {
-  const connection = await signInEditor();
+function createClient(connection: AdminConnection, signal: AbortSignal): AdminClient {
   console.log(`Publishing to ${connection.baseUrl}`);
-  return new AdminClient(connection);
+  return new AdminClient({ ...connection, fetch: (url, init) => connection.fetch(url, { ...init, signal }) });
 }
 
 runCommand(async () => {
@@ -65,11 +67,13 @@ runCommand(async () => {
   const sources = await findSources(positionals.map((input) => path.resolve(process.env.INIT_CWD ?? '', input)));
   const formatPosition = (index: number): string => `[${index + 1}/${sources.length}]`;
 
+  const connection = isDryRun ? null : await signInEditor();
+  const signal = createInterruptSignal();
   const results = await publishSources(sources, {
-    client: isDryRun ? null : await connectClient(),
+    client: connection && createClient(connection, signal),
     isDraft,
     isForced: values.force,
-    signal: createInterruptSignal(),
+    signal,
     onProgress: (index, { message }) => showStatus(`${formatPosition(index)} ${message}…`),
     onResult(index, result) {
       showStatus('');

@@ -3,18 +3,13 @@ import { truncateText } from '@/domain/common/text';
 
 import { listHeadingChapters } from './heading-chapters';
 import type { TocEntry } from './navigation';
-import { type BookLocation, type LinkResolver, locateElement, type Section } from './sections';
+import { type BookLocation, type ChapterLocation, type LinkResolver, locateElement, type Section } from './sections';
 import { extractTextBlocks } from './text-blocks';
 import { collapseWhitespace, findChildren, getSemanticTypes } from './xml';
 
 /** The chapter list is stored in the title's Firestore document, which holds 1 MiB. */
 const MAX_CHAPTER_COUNT = 1500;
 const NUMERAL_PATTERN = /^(\d{1,3}|[IVXLC]+)\.?$/;
-
-export interface ChapterLocation extends BookLocation {
-  name: string;
-  depth: number;
-}
 
 function formatChapterName(label: string, { element, section }: BookLocation): string {
   if (label === '') return `Section ${section.index + 1}`;

@@ -1,5 +1,4 @@
-import type { ChapterLocation } from './chapters';
-import { locateElement, type Section } from './sections';
+import { type ChapterLocation, locateElement, type Section } from './sections';
 import { extractTextBlocks } from './text-blocks';
 import { collapseWhitespace, findElements } from './xml';
 

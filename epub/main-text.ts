@@ -2,8 +2,7 @@ import { Element, type Node } from '@xmldom/xmldom';
 
 import { calculateSum } from '@/domain/common/math';
 
-import type { ChapterLocation } from './chapters';
-import { type BookLocation, locateElement, type Section } from './sections';
+import { type BookLocation, type ChapterLocation, locateElement, type Section } from './sections';
 import type { OffsetRange } from './text-index';
 import { findChildren, getSemanticTypes } from './xml';
 

@@ -1,7 +1,7 @@
 import type { EbookChapter, EbookStructure } from '@/domain/catalog/catalog';
 
 import { EpubArchive } from './archive';
-import { type ChapterLocation, locateChapters } from './chapters';
+import { locateChapters } from './chapters';
 import { findCoverItem } from './cover';
 import { findMainTextRange } from './main-text';
 import { groupOverlayClips, type OverlayChapter, readOverlayClips } from './media-overlays';
@@ -9,7 +9,7 @@ import { type EpubMetadata, parseMetadata } from './metadata';
 import { readNavigation } from './navigation';
 import { readPackageDocument } from './package-document';
 import { type BookParagraph, extractParagraphs } from './paragraphs';
-import { createLinkResolver, readSections, type Section } from './sections';
+import { type ChapterLocation, createLinkResolver, readSections, type Section } from './sections';
 import type { OffsetRange } from './text-index';
 import { assertNoDrm, assertReflowable } from './unsupported-features';
 import { countWords } from './word-count';

@@ -29,6 +29,11 @@ export interface BookLocation extends OffsetRange {
   element: Element;
 }
 
+export interface ChapterLocation extends BookLocation {
+  name: string;
+  depth: number;
+}
+
 function indexElementsById(body: Element): Map<string, Element> {
   const elementById = new Map<string, Element>();
   for (const element of findElements(body, '*')) {

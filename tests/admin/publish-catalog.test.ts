@@ -26,6 +26,14 @@ test('a dry run of an EPUB and of AAC audio needs no login and no ffmpeg', () =>
   });
 });
 
+test('--json ends a dry run of a draft with one line of JSON', () => {
+  const { stdout } = runPublishCommand({ 'book.epub': buildEpub() }, '--dry-run', '--draft', '--json');
+
+  expect(stdout.trim().split('\n').at(-1)).toBe(
+    '{"items":[{"id":"handing-over-ada-stone","status":"draft","hasCover":false,"ebookChapterNames":["Letting Go","Checking In"],"audioChapters":[]}]}',
+  );
+});
+
 test('a bad item gives exit code 1 after the others are processed', () => {
   expect(runPublishCommand({ 'a.epub': 'text', 'b.epub': buildEpub() }, '--dry-run')).toMatchObject({
     status: 1,
