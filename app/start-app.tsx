@@ -6,8 +6,8 @@ import { SessionManager } from '@/services/session/session-manager';
 
 import { App } from './App';
 
-// By default zod compiles an object schema at its third parse, which does not pay for the few values that a launch reads.
-z.config({ jitWarmup: 100 });
+// zod would compile each object schema at its third parse, which slows a launch. Stored records use `z.compile` instead.
+z.config({ jitless: true });
 
 /** Starts the app on the adapters that an entry point hands in. */
 export function startApp(adapters: Adapters): SessionManager {
