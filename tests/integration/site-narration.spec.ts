@@ -74,14 +74,10 @@ test.describe('publishing narration from the site', { tag: '@admin' }, () => {
     await expect(getButton(page, 'Accept new files')).toHaveCount(0);
   });
 
-  test('a job that is cancelled during alignment can be repeated', async ({ page, editor }) => {
+  test('a job that is cancelled on the server can be repeated', async ({ page, editor }) => {
     await openSite(page, editor);
     await chooseDirectory(page, (await buildNarratedTitle()).files);
-    await page
-      .getByRole('listitem')
-      .and(page.locator('[aria-current=step]'))
-      .getByText('Align with the text')
-      .waitFor(JOB_OPTIONS);
+    await page.getByText('You can close this page').waitFor();
     await getButton(page, 'Cancel').click();
 
     await getButton(page, 'Try again').click();
