@@ -22,7 +22,7 @@ test.describe('before saving', { tag: '@admin' }, () => {
   });
 
   test('the keyboard picks an item without submitting the form', async ({ page }) => {
-    await page.getByLabel('Add a title or course').fill('quiet');
+    await page.getByLabel('Add a title or course').fill('quiet hour');
     await expect(page.getByRole('option')).toHaveCount(1);
 
     await page.keyboard.press('ArrowDown');

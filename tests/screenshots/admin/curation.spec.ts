@@ -50,7 +50,7 @@ test('shelves with drafts', async ({ page, editor }) => {
   await hideItems(page);
   await openSite(page, editor, '/shelves');
   await captureWhenVisible(page, '3 not shown', 'shelves-drafts');
-  await page.getByLabel('Feature another').click();
+  await page.getByLabel('Feature another').fill('verhagen');
   await captureWhenVisible(page, 'Chosen', 'item-picker');
   await page.getByLabel('Feature another').fill('zebra');
   await captureWhenVisible(page, 'No title or course matches.', 'item-picker-no-match');
