@@ -2,7 +2,6 @@ import { Card, Checkbox, Group, Stack } from '@mantine/core';
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { DraftIdea, DraftSection } from '@/domain/guide/guide-draft';
-import { MAX_SITUATION_COUNT } from '@/domain/guide/study-guide';
 
 import { findProblemMessage } from './draft-values';
 import { DraftTextField } from './DraftTextField';
@@ -10,7 +9,7 @@ import classes from './guide.module.css';
 import { useGuide } from './GuideContext';
 import { IdeaActions } from './IdeaActions';
 import { PassageField } from './PassageField';
-import { SituationPicker } from '../pickers/SituationPicker';
+import { SituationField } from './SituationField';
 
 type TextFieldName = 'headline' | 'explanation' | 'quotation' | 'example' | 'action' | 'question';
 type FieldProps = Pick<ComponentProps<typeof PassageField>, 'value' | 'error' | 'onChange'>;
@@ -56,8 +55,7 @@ export function IdeaCard({ section, idea }: { section: DraftSection; idea: Draft
         placeholder="A question that this idea answers"
         {...getFieldProps('question')}
       />
-      <SituationPicker
-        maxValues={MAX_SITUATION_COUNT}
+      <SituationField
         label="Situations"
         value={idea.situations}
         onChange={(situations) => updateIdea({ situations })}

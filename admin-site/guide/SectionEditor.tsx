@@ -6,7 +6,7 @@ import { ICON_SIZES } from '@/constants/layout';
 import type { Section } from '@/domain/catalog/sections';
 import { MIN_KEY_IDEA_COUNT } from '@/domain/guide/check-guide';
 import type { DraftSection } from '@/domain/guide/guide-draft';
-import { MAX_IDEA_COUNT, MAX_SITUATION_COUNT } from '@/domain/guide/study-guide';
+import { MAX_IDEA_COUNT } from '@/domain/guide/study-guide';
 
 import { findProblemMessage, getDraftSection, listIdeas } from './draft-values';
 import { DraftTextField } from './DraftTextField';
@@ -14,8 +14,8 @@ import { type GuideSelection, isSameSelection } from './guide-selection';
 import classes from './guide.module.css';
 import { useGuide } from './GuideContext';
 import { IdeaCard } from './IdeaCard';
+import { SituationField } from './SituationField';
 import { Suggestions } from './Suggestions';
-import { SituationPicker } from '../pickers/SituationPicker';
 
 function SectionCard({ section }: { section: DraftSection }): ReactElement {
   const { problems, sectionNoun, hasSelectionChanged, updateSection } = useGuide();
@@ -32,14 +32,12 @@ function SectionCard({ section }: { section: DraftSection }): ReactElement {
         error={findProblemMessage(ownProblems, 'summary')}
         onChange={(summary) => updateSection({ ...section, summary })}
       />
-      <SituationPicker
-        maxValues={MAX_SITUATION_COUNT}
+      <SituationField
         label="It is about"
         value={section.situations}
         onChange={(situations) => updateSection({ ...section, situations })}
       />
-      <SituationPicker
-        maxValues={MAX_SITUATION_COUNT}
+      <SituationField
         label="It also helps with"
         value={section.relatedSituations}
         onChange={(relatedSituations) => updateSection({ ...section, relatedSituations })}

@@ -1,5 +1,4 @@
 import { Anchor, Box, Button, Group, Modal, NativeSelect, Stack, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { type ReactElement, useState } from 'react';
 import { Link } from 'react-router';
 
@@ -8,11 +7,11 @@ import { formatCount } from '@/domain/common/format';
 import { findSituation } from '@/domain/situations/taxonomy';
 
 import classes from './guide.module.css';
+import { SituationField } from './SituationField';
 import { type TaggableSection, useTaggableSections, useTagSections } from './use-situation-tagging';
 import { getItemPath } from '../item/item-path';
 import { ItemPicker } from '../pickers/ItemPicker';
 import { ItemSummary } from '../pickers/ItemSummary';
-import { SituationPicker } from '../pickers/SituationPicker';
 import { SITE_SIZES } from '../theme/sizes';
 import { ErrorAlert } from '../ui/ErrorAlert';
 import { QueryView } from '../ui/QueryView';
@@ -128,7 +127,6 @@ interface TagSituationDialogProps {
 export function TagSituationDialog({ onClose, ...given }: TagSituationDialogProps): ReactElement {
   const [rows, setRows] = useState(given.rows ?? []);
   const [situationId, setSituationId] = useState(given.situationId);
-  const [isListOpen, situationList] = useDisclosure();
   const situation = findSituation(given.situationId ?? '');
 
   return (
@@ -139,14 +137,10 @@ export function TagSituationDialog({ onClose, ...given }: TagSituationDialogProp
           first. Search and the companion use the tag at once.
         </Text>
         {!given.situationId && (
-          <SituationPicker
+          <SituationField
             label="Situation"
             placeholder={situationId ? undefined : 'Choose a situation'}
             value={situationId ? [situationId] : []}
-            dropdownOpened={isListOpen}
-            onDropdownOpen={situationList.open}
-            onDropdownClose={situationList.close}
-            onOptionSubmit={situationList.close}
             onChange={(situationIds) => setSituationId(situationIds.at(-1))}
           />
         )}
