@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AUTHOR_PHOTO_SIZE } from '@/constants/author';
 import { SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
 import type { Author, CatalogItem } from '@/domain/catalog/catalog';
 import { useRecord } from '@/hooks/sync/use-records';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 import { summarizeAuthorItems } from '@/services/catalog/author-summary';
 
 import { Avatar } from '../ui/Avatar';
@@ -32,7 +32,7 @@ export function AuthorProfile({
   onAsk,
 }: AuthorProfileProps): ReactElement {
   const isFollowing = useRecord('follow', author.id) !== undefined;
-  const isSideBySide = useWindowDimensions().fontScale < MAX_FONT_SCALE.compact;
+  const isSideBySide = !useHasLargeText();
   const ButtonGroup = isSideBySide ? Row : Column;
 
   return (

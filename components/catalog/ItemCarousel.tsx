@@ -3,12 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { COVER_WIDTHS, SPACING } from '@/constants/layout';
 import { type CatalogItem, formatByline } from '@/domain/catalog/catalog';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 
 import { Cover } from './Cover';
 import { HorizontalScroll } from '../ui/HorizontalScroll';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+const LARGE_TEXT_WIDTH_FACTOR = 1.4;
 
 interface ItemCarouselProps {
   items: readonly CatalogItem[];
@@ -18,11 +21,12 @@ interface ItemCarouselProps {
 }
 
 export function ItemCarousel({ items, formatCaption = formatByline, onOpenItem }: ItemCarouselProps): ReactElement {
+  const width = COVER_WIDTHS.xl * (useHasLargeText() ? LARGE_TEXT_WIDTH_FACTOR : 1);
   return (
     <HorizontalScroll hasShadows gap="lg">
       {items.map((item) => (
-        <Touchable key={item.id} style={styles.item} onPress={() => onOpenItem(item)}>
-          <Cover item={item} width={COVER_WIDTHS.xl} />
+        <Touchable key={item.id} style={[styles.item, { width }]} onPress={() => onOpenItem(item)}>
+          <Cover item={item} width={width} />
           <Column>
             <Text variant="captionStrong" numberOfLines={2}>
               {item.name}
@@ -37,4 +41,4 @@ export function ItemCarousel({ items, formatCaption = formatByline, onOpenItem }
   );
 }
 
-const styles = StyleSheet.create({ item: { width: COVER_WIDTHS.xl, gap: SPACING.sm } });
+const styles = StyleSheet.create({ item: { gap: SPACING.sm } });

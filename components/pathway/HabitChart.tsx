@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { CAIRN_STONES, CAIRN_WIDTHS } from '@/constants/cairn';
 import { SPACING } from '@/constants/layout';
 import { GOAL_LABELS } from '@/constants/pathway-labels';
-import { MAX_FONT_SCALE } from '@/constants/typography';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { AssessmentResult, HabitRating } from '@/services/pathway/assessment-result';
 
@@ -65,7 +64,7 @@ function ChangeLegend(): ReactElement {
 
 export function HabitChart({ result: { ratings, hasPreviousAssessment } }: { result: AssessmentResult }): ReactElement {
   const styles = useStyles();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE.compact;
+  const hasLargeText = useHasLargeText();
   return (
     <Card padding="sm">
       <Row wrap align="flex-start">

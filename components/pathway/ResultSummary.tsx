@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CAIRN_WIDTHS } from '@/constants/cairn';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import type { AssessmentResult } from '@/services/pathway/assessment-result';
 
@@ -14,6 +15,8 @@ import { Touchable } from '../ui/Touchable';
 /** A link to the full result, with its strength and its growth edge. */
 export function ResultSummary({ result, onPress }: { result: AssessmentResult; onPress(): void }): ReactElement {
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
+  const FindingGroup = hasLargeText ? Column : Row;
   const findings = [
     { ...describeStrength(result), rating: result.highest.rating },
     { ...describeGrowthEdge(result), rating: result.lowest.rating },
@@ -34,9 +37,9 @@ export function ResultSummary({ result, onPress }: { result: AssessmentResult; o
             <Icon name="chevron-forward" size="sm" color="accent" />
           </Row>
         </Row>
-        <Row gap="sm">
+        <FindingGroup gap="sm">
           {findings.map(({ label, title, rating }) => (
-            <Row key={label} fill gap="sm">
+            <Row key={label} fill={!hasLargeText} gap="sm">
               {!isNarrow && <Cairn rating={rating} width={CAIRN_WIDTHS.small} />}
               <Column fill>
                 <Text variant="footnote" color="secondaryText">
@@ -46,7 +49,7 @@ export function ResultSummary({ result, onPress }: { result: AssessmentResult; o
               </Column>
             </Row>
           ))}
-        </Row>
+        </FindingGroup>
       </Column>
     </Touchable>
   );

@@ -21,10 +21,11 @@ function getGoalMessage({ todaySec, streakDayCount }: LearningStatistics): strin
 export function DailyGoal({ statistics }: { statistics: LearningStatistics }): ReactElement {
   const { durationSecByDate } = statistics;
   const longestStreakDayCount = useMemo(() => calculateLongestStreak(durationSecByDate), [durationSecByDate]);
+  const styles = useStyles();
 
   return (
-    <Row wrap gap="xs" justify="space-between" style={useStyles().row}>
-      <Row gap="xs">
+    <Row wrap gap="xs" justify="space-between" style={styles.row}>
+      <Row gap="xs" style={styles.goal}>
         <Icon name="flame" size="sm" color="goldText" />
         <Text variant="captionStrong">{getGoalMessage(statistics)}</Text>
       </Row>
@@ -37,4 +38,5 @@ export function DailyGoal({ statistics }: { statistics: LearningStatistics }): R
 
 const useStyles = createStylesHook((palette) => ({
   row: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: palette.cardBorder },
+  goal: { maxWidth: '100%' },
 }));

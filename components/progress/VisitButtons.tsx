@@ -23,6 +23,7 @@ export function VisitButtons({ positionText, onReturn, onContinue }: VisitButton
       <Button
         isAdvancing
         isSmall
+        isCompact
         variant="secondary"
         icon="arrow-undo"
         label={`Return to ${positionText}`}
@@ -33,6 +34,7 @@ export function VisitButtons({ positionText, onReturn, onContinue }: VisitButton
         <Button
           isAdvancing
           isSmall
+          isCompact
           variant="secondary"
           label="Continue here"
           style={styles.button}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { COVER_WIDTHS, SPACING } from '@/constants/layout';
 import { formatPageLength, type SituationPage } from '@/domain/storefront/storefront';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 import { listPageItems } from '@/services/storefront/select-covers';
 
 import { CoverFan } from './CoverFan';
@@ -14,6 +15,7 @@ import { Text } from '../ui/Text';
 /** The situation page that a search offers above its titles. */
 export function SituationResult({ page, onPress }: { page: SituationPage; onPress(): void }): ReactElement {
   const items = listPageItems(page);
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap="xs" style={styles.container}>
       <GroupHeading>Situation</GroupHeading>
@@ -24,7 +26,7 @@ export function SituationResult({ page, onPress }: { page: SituationPage; onPres
             {formatPageLength(page)}
           </Text>
         </Column>
-        <CoverFan items={items} coverWidth={COVER_WIDTHS.sm} />
+        {!hasLargeText && <CoverFan items={items} coverWidth={COVER_WIDTHS.sm} />}
       </TintedCard>
     </Column>
   );

@@ -28,5 +28,5 @@ export function Badge({ label, icon, tone = 'accent' }: BadgeProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADII.badge },
+  badge: { maxWidth: '100%', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADII.badge },
 });

@@ -21,6 +21,8 @@ export interface ButtonProps extends TouchableProps {
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
   isSmall?: boolean;
+  /** Limits text scaling, for a bar of fixed height. */
+  isCompact?: boolean;
   isLoading?: boolean;
   /** Shares the width of a row with its siblings. */
   fill?: boolean;
@@ -31,6 +33,7 @@ export function Button({
   variant = 'primary',
   icon,
   isSmall,
+  isCompact,
   isLoading,
   fill,
   disabled,
@@ -55,7 +58,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[foreground]} />}
       {icon && !isLoading && <Icon name={icon} color={foreground} size={isSmall ? 'sm' : 'md'} />}
-      <Text variant={isSmall ? 'captionStrong' : 'button'} color={foreground} align="center">
+      <Text variant={isSmall ? 'captionStrong' : 'button'} color={foreground} align="center" isCompact={isCompact}>
         {label}
       </Text>
     </Touchable>

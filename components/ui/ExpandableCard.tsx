@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -12,6 +13,7 @@ import { Touchable } from './Touchable';
 interface ExpandableCardProps {
   label: string;
   title: string;
+  /** Decorative: it is hidden with large text. */
   leading?: ReactNode;
   /** Applies until the member has toggled the card. */
   isInitiallyExpanded: boolean;
@@ -27,12 +29,13 @@ export function ExpandableCard({
 }: ExpandableCardProps): ReactElement {
   const [expandedOverride, setExpandedOverride] = useState<boolean | null>(null);
   const isExpanded = expandedOverride ?? isInitiallyExpanded;
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card gap="sm">
       <Touchable aria-expanded={isExpanded} onPress={() => setExpandedOverride(!isExpanded)}>
         <Row gap="md" style={styles.header}>
-          {leading}
+          {!hasLargeText && leading}
           <Column fill>
             <Text variant="label" color="secondaryText">
               {label}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/layout';
 import type { ForegroundColor } from '@/constants/palettes';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -12,7 +13,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Partial<TouchableProps> {
   label: string;
   description?: string;
-  /** Short text before the accessory, such as the current setting. */
+  /** Short text such as the current setting. It precedes the accessory, or follows the label with large text. */
   value?: string;
   icon?: IconName;
   /** Shown instead of an icon. */
@@ -35,6 +36,12 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   const hasChevron = onPress !== undefined && accessory === undefined;
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="caption" color="secondaryText" style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  );
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <Icon name={icon} color={color ?? 'accent'} /> : leading}
@@ -45,12 +52,9 @@ export function ListRow({
             {description}
           </Text>
         )}
+        {hasLargeText && valueText}
       </Column>
-      {value !== undefined && (
-        <Text variant="caption" color="secondaryText" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {hasChevron ? <Icon name="chevron-forward" size="sm" color="tertiaryText" /> : accessory}
     </Row>
   );
@@ -65,5 +69,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.touchTarget + SPACING.xs, paddingVertical: SPACING.sm },
-  value: { maxWidth: '45%' },
+  trailingValue: { maxWidth: '45%', textAlign: 'right' },
 });

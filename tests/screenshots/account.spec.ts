@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { getDevUrls } from '@/dev/addresses';
+
 import { captureState } from './support/capture-state';
 import { getButton, getHeading } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
@@ -149,4 +151,11 @@ test('Delete account', async ({ page }) => {
   await getButton(page, 'Email me a code anyway').click();
   await page.getByLabel('Six-digit code').waitFor();
   await captureState(page, 'reauthentication-code');
+});
+
+test('The public pages', async ({ page }) => {
+  for (const pageName of ['privacy', 'terms', 'delete-account']) {
+    await page.goto(`${getDevUrls().api}/${pageName}`);
+    await captureState(page, `public-${pageName}`);
+  }
 });

@@ -36,3 +36,21 @@ test('A required update', async ({ page }) => {
   await getButton(page, 'Update').waitFor();
   await captureState(page, 'home-update-postponed');
 });
+
+test('A full account', async ({ page }) => {
+  await page.route('**/v1/sync', (route) => {
+    const refusal = { status: 'invalid', code: 'limit_exceeded', message: 'limit exceeded' };
+    const results = route
+      .request()
+      .postDataJSON()
+      .records.map(() => refusal);
+    const json = { results, changes: [], cursor: 0, hasMore: false, serverTime: Date.now() };
+    return route.fulfill({ json });
+  });
+  await launchAsMember(page, await createMember(), '/catalog?topic=Delegation');
+  await getButton(page, 'Save Hand It Over').click();
+
+  await selectTab(page, 'Home');
+  await page.getByText('Your account’s storage is full').waitFor();
+  await captureState(page, 'home-storage-full');
+});
