@@ -15,6 +15,8 @@ const DOCUMENT_PATHS = [
   'authorCorrections/author',
   'publishingJobs/job',
   'titleReports/title',
+  'sampleAttempts/item',
+  'healthChecks/check',
   'passkeys/credential',
   'passkeyChallenges/challenge',
   'rateLimits/limit',
