@@ -2,17 +2,16 @@ import { type ReactElement, useState } from 'react';
 
 import { CatalogFilterBar, NO_FILTERS } from '@/components/catalog/CatalogFilterBar';
 import { CatalogResults } from '@/components/catalog/CatalogResults';
+import { CatalogSearchField } from '@/components/catalog/CatalogSearchField';
 import { GroupedResultRow } from '@/components/catalog/GroupedResultRow';
 import { CatalogShelves } from '@/components/storefront/CatalogShelves';
 import { SituationResult } from '@/components/storefront/SituationResult';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FixedContent } from '@/components/ui/FixedContent';
 import { Screen } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { searchCatalogEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { getStorefrontEndpoint } from '@/domain/storefront/storefront-endpoints';
-import { useDebouncedText } from '@/hooks/api/use-debounced-text';
 import { useCatalogSearch } from '@/hooks/catalog/use-catalog-search';
 import { useStorefront } from '@/hooks/storefront/use-storefront';
 
@@ -24,7 +23,8 @@ import type { TabScreenProps } from '../navigation/routes';
 export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>): ReactElement {
   const filters = route.params ?? NO_FILTERS;
   const [text, setText] = useState('');
-  const query = { ...filters, text: useDebouncedText(text) || undefined };
+  const [clearCount, setClearCount] = useState(0);
+  const query = { ...filters, text: text || undefined };
   const search = useCatalogSearch(query);
   const storefrontResult = useStorefront();
   const itemActions = useItemActions();
@@ -46,6 +46,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
 
   function clearSearch(): void {
     setText('');
+    setClearCount(clearCount + 1);
     navigation.setParams(NO_FILTERS);
   }
 
@@ -53,12 +54,7 @@ export function CatalogScreen({ navigation, route }: TabScreenProps<'Catalog'>):
     <Screen isTab>
       <TabHeader title="Catalog" />
       <FixedContent>
-        <SearchField
-          label="Search the catalog"
-          placeholder="A problem, title or author"
-          value={text}
-          onChangeText={setText}
-        />
+        <CatalogSearchField key={clearCount} onSearch={setText} />
         <CatalogFilterBar filters={filters} onChange={navigation.setParams} />
       </FixedContent>
       <CatalogResults
