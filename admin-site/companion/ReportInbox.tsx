@@ -18,16 +18,18 @@ const EMPTY_TEXTS = {
 };
 
 function ReportList({ page: { reports, items }, status }: { page: ReportPage; status: ReportStatus }): ReactElement {
-  const [chosenId, setChosenId] = useState<string>();
-  const expandedReport = reports.find(({ id }) => id === chosenId) ?? reports[0];
+  // The ID is kept in state, so that a newer report does not replace the one that the editor is reading.
+  const [expanded, setExpanded] = useState({ id: reports[0]?.id, isChosen: false });
+  if (reports[0] && !reports.some(({ id }) => id === expanded.id)) setExpanded({ id: reports[0].id, isChosen: false });
+
   return (
     <ul className={classes.reports}>
       {reports.map((report) => (
         <li key={report.id}>
-          {report === expandedReport ? (
-            <ReportCard report={report} items={items} status={status} autoFocus={report.id === chosenId} />
+          {report.id === expanded.id ? (
+            <ReportCard report={report} items={items} status={status} autoFocus={expanded.isChosen} />
           ) : (
-            <ReportRow report={report} onOpen={() => setChosenId(report.id)} />
+            <ReportRow report={report} onOpen={() => setExpanded({ id: report.id, isChosen: true })} />
           )}
         </li>
       ))}

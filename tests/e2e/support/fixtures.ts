@@ -31,6 +31,12 @@ export const test = baseTest.extend<Fixtures>({
     await provideFixture(context);
   },
 
+  page: async ({ page }, provideFixture) => {
+    await provideFixture(page);
+    // A route handler that still waits for `route.fetch` would fail the test when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
   secondDevice: async ({ browser, consoleErrors }, provideFixture) => {
     const context = await browser.newContext();
     await prepareContext(context, consoleErrors);
