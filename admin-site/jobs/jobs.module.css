@@ -1,7 +1,8 @@
 .dropZone {
-  display: grid;
+  display: flex;
   flex: 1 0 auto;
-  place-items: center;
+  align-items: center;
+  justify-content: center;
   border: 1px dashed color-mix(in srgb, var(--site-accent) 50%, transparent);
   border-radius: var(--mantine-radius-lg);
   background: color-mix(in srgb, var(--site-accent-tint) 50%, transparent);
