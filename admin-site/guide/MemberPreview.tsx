@@ -106,8 +106,9 @@ function Reply(): ReactElement {
   const idea = section?.ideas.find(({ id }) => id === selection.ideaId);
 
   if (section && idea) return <IdeaReply section={section} idea={idea} />;
-  if (itemSection)
+  if (itemSection) {
     return <SummaryReply question={`Summarize “${itemSection.name}”`} summary={section?.summary ?? ''} />;
+  }
   return <SummaryReply question={`What is “${item.name}” about?`} summary={draft.summary} />;
 }
 

@@ -26,8 +26,9 @@ interface ItemPickerProps extends Pick<TextInputProps, 'label' | 'aria-label' | 
 function describeSearch({ data, error }: UseQueryResult<{ totalCount: number }>, searchText: string): string | null {
   if (error) return getErrorMessage(error);
   if (!data) return 'Searching…';
-  if (data.totalCount > MAX_OPTION_COUNT)
+  if (data.totalCount > MAX_OPTION_COUNT) {
     return `${(data.totalCount - MAX_OPTION_COUNT).toLocaleString('en')} more. Type to narrow the list.`;
+  }
   if (data.totalCount > 0) return null;
   return searchText ? 'No title or course matches.' : 'The catalog is empty. Add a title on the Catalog page first.';
 }

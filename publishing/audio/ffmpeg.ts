@@ -8,9 +8,9 @@ export function runFfmpeg(ffmpegArguments: readonly string[], signal?: AbortSign
       { signal, killSignal: 'SIGKILL' },
       (error, _stdout, stderr) => {
         if (!error) resolve();
-        else if (error.code === 'ENOENT')
+        else if (error.code === 'ENOENT') {
           reject(new Error('ffmpeg is not on the PATH; install ffmpeg to publish audio'));
-        else reject(new Error(`ffmpeg failed: ${stderr.trim().split('\n').at(-1)}`));
+        } else reject(new Error(`ffmpeg failed: ${stderr.trim().split('\n').at(-1)}`));
       },
     );
   });

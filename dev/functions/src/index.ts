@@ -8,7 +8,11 @@ import { createFakeStoreVerifier } from '@/dev/fake-store/fake-store-verifier';
 import { createDirectoryObjectStore } from '@/dev/media-server/directory-object-store';
 import { systemClock } from '@/domain/common/clock';
 import { parseSettings } from '@/domain/common/validation';
-import { type CloudAdapters, createCloudFunctions, createServerDependencies } from '@/functions/src/create-cloud-functions';
+import {
+  type CloudAdapters,
+  createCloudFunctions,
+  createServerDependencies,
+} from '@/functions/src/create-cloud-functions';
 import { minAppVersionSettingsSchema } from '@/functions/src/http/app-version';
 import { createSmtpMailer } from '@/functions/src/mail/smtp-mailer';
 

@@ -15,8 +15,9 @@ async function selectKeptFields(
   { keepsDetails, coverKey }: TitleInput | CourseInput,
 ): Promise<{ keptFields: object; notices: string[] }> {
   const storedDetails = getItemDetails(storedItem);
-  if (!keepsDetails)
+  if (!keepsDetails) {
     return mergeCorrections(firestore, { kind: 'item', id: item.id }, storedDetails, getItemDetails(item));
+  }
 
   const { cover, ...otherDetails } = storedDetails;
   return { keptFields: Object.assign({}, ...Object.values(otherDetails), coverKey ? {} : cover), notices: [] };

@@ -51,8 +51,9 @@ export class QuestionStatistics {
     const day = this.getCurrentDay();
     const { countsBySituationId } = day.counts;
     incrementCounts(day.counts, reply);
-    if (situationId)
+    if (situationId) {
       incrementCounts((countsBySituationId[situationId] ??= { questionCount: 0, notFoundCount: 0 }), reply);
+    }
     await this.writeMutex.runExclusive(() => this.saveDay(day));
   }
 
