@@ -20,7 +20,8 @@ export const EXPO_ENVIRONMENT = {
 
 /** Exports the dev entry of the checkout at `repositoryRoot` as an optimized web build. */
 export async function exportWebBuild(repositoryRoot: string, outputDirectory: string): Promise<void> {
-  await runProcess('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+  const expoPath = path.join(repositoryRoot, 'node_modules/.bin/expo');
+  await runProcess(expoPath, ['export', '--platform', 'web', '--output-dir', outputDirectory], {
     cwd: path.join(repositoryRoot, 'dev'),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'ignore', 'inherit'],
