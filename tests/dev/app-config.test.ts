@@ -1,4 +1,7 @@
 import { spawnSync } from 'node:child_process';
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 const SETTINGS = {
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
@@ -6,7 +9,7 @@ const SETTINGS = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project',
   PASSKEY_DOMAIN: 'id.example.com',
 };
-const EMBED_ARGUMENTS = ['export:embed', '--platform', 'android', '--dev', 'false', '--bundle-output', '/dev/null'];
+const EMBED_ARGUMENTS = ['export:embed', '--platform', 'android', '--dev', 'false', '--bundle-output'];
 
 function runExpo(commandArguments: string[], settings: Record<string, string> = {}) {
   const env = { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...settings };
@@ -25,7 +28,10 @@ test('a production build on EAS accepts complete settings', () => {
 });
 
 test('the release bundling step of Xcode and Gradle names a missing setting', () => {
-  expect(runExpo(EMBED_ARGUMENTS).stderr).toContain('EXPO_PUBLIC_API_URL: is not set');
+  // Expo deletes the file at `bundlePath` before it reads the app's config.
+  const bundlePath = path.join(mkdtempSync(path.join(tmpdir(), 'cairnway-bundle-')), 'index.android.bundle');
+
+  expect(runExpo([...EMBED_ARGUMENTS, bundlePath]).stderr).toContain('EXPO_PUBLIC_API_URL: is not set');
 });
 
 test('the iOS project has no push entitlement', () => {
