@@ -6,7 +6,7 @@ import type { StoredFile } from './course-outline';
 import { useSession } from '../session/SessionContext';
 import { EditorError } from '../ui/error-messages';
 import { showErrorToast } from '../ui/toasts';
-import { uploadSourceFiles } from '../uploads/upload-source-files';
+import { UPLOAD_MUTATION_KEY, uploadSourceFiles } from '../uploads/upload-source-files';
 
 /**
  * Uploads a file as soon as it is chosen, so that a stored draft can refer to it after a reload. `onUploaded` and the
@@ -21,6 +21,7 @@ export function useFileUpload(
 } {
   const session = useSession();
   const mutation = useMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: async (file: File): Promise<StoredFile> => {
       if (file.size === 0) throw new EditorError(`“${file.name}” is empty.`);
       if (file.size > maxBytes) throw new EditorError(`“${file.name}” is over ${formatBytes(maxBytes)}.`);

@@ -1,4 +1,5 @@
 import { Button, Card, Group, Stack, Text } from '@mantine/core';
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 
@@ -7,6 +8,7 @@ import { ConflictAlert } from './ConflictAlert';
 import { ErrorAlert } from './ErrorAlert';
 import classes from './ui.module.css';
 import type { DraftFormState } from '../hooks/use-draft-form';
+import { UPLOAD_MUTATION_KEY } from '../uploads/upload-source-files';
 
 function describeStatus(draft: { hasChanges: boolean; isSaved: boolean }, hasFieldErrors: boolean): string {
   if (hasFieldErrors) return 'Fix the marked fields, then save.';
@@ -42,6 +44,7 @@ export function DraftForm<Values extends FieldValues, Output>({
   saveLabel = 'Save',
   children,
 }: DraftFormProps<Values, Output>): ReactElement {
+  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
   const hasConflict = draft.conflictingFields.length > 0;
   const hasFieldErrors = Object.keys(draft.form.formState.errors).length > 0;
   const conflictLabels = new Set(draft.conflictingFields.map((field) => fieldLabels[field] ?? 'this'));
@@ -68,7 +71,7 @@ export function DraftForm<Values extends FieldValues, Output>({
               )}
               <Group gap="xs">
                 <Text role="status" c={hasFieldErrors ? 'danger' : 'dimmed'} flex={1}>
-                  {describeStatus(draft, hasFieldErrors)}
+                  {isUploading ? 'Uploading…' : describeStatus(draft, hasFieldErrors)}
                 </Text>
                 {draft.hasChanges && (
                   <Button
@@ -79,7 +82,11 @@ export function DraftForm<Values extends FieldValues, Output>({
                     Discard
                   </Button>
                 )}
-                <Button type="submit" loading={draft.isSaving} disabled={!draft.hasChanges || hasConflict}>
+                <Button
+                  type="submit"
+                  loading={draft.isSaving}
+                  disabled={!draft.hasChanges || hasConflict || isUploading}
+                >
                   {saveLabel}
                 </Button>
               </Group>

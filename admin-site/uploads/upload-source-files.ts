@@ -6,6 +6,9 @@ import { NetworkError } from '@/domain/api/api-error';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
 import { calculateSum } from '@/domain/common/math';
 
+/** `DraftForm` disables Save while a mutation with this key is pending, because its file is not in the form yet. */
+export const UPLOAD_MUTATION_KEY = ['upload'];
+
 const UPLOAD_CONCURRENCY = 4;
 /** `crypto.subtle` has no streaming digest, so each file that is being hashed is held in memory. */
 const HASH_CONCURRENCY = 2;

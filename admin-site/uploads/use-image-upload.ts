@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { MAX_IMAGE_BYTES } from '@/domain/admin/admin-inputs';
 import { ApiError } from '@/domain/api/api-error';
 
-import { uploadSourceFiles } from './upload-source-files';
+import { UPLOAD_MUTATION_KEY, uploadSourceFiles } from './upload-source-files';
 import { useSession } from '../session/SessionContext';
 
 const PREVIEW_WIDTH = 320;
@@ -22,6 +22,7 @@ async function createPreviewUrl(file: File): Promise<string> {
 export function useImageUpload(): UseMutationResult<{ url: string; fileKey: string | null }, Error, File> {
   const session = useSession();
   return useMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: async (file) => {
       if (file.size > MAX_IMAGE_BYTES) {
         throw new ApiError(413, 'file_too_large', `file "${file.name}" exceeds ${MAX_IMAGE_BYTES} bytes`);

@@ -69,7 +69,7 @@ export async function chooseImage(page: Page, noun: 'cover' | 'portrait') {
   const image = sharp({ create: { width: 600, height: 900, channels: 3, background: '#1848c8' } });
   const file = { name: `${noun}.png`, mimeType: 'image/png', buffer: await image.png().toBuffer() };
   await page.getByLabel(`File of the ${noun}`).setInputFiles(file);
-  await page.getByRole('button', { name: `Replace ${noun}` }).waitFor();
+  await page.locator('form img[src^="data:"]').waitFor();
 }
 
 export async function saveForm(page: Page) {
