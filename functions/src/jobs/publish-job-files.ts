@@ -18,8 +18,8 @@ import { loadJobInput } from './job-files';
 import { convertResult, createEmptyResult } from './job-results';
 import { getTitleFiles, saveTitleReport } from './title-reports';
 
-/** Alignment runs at about 120 times real time, so this takes half of `JOB_TIMEOUT_SEC`. */
-const MAX_AUDIO_HOURS = 30;
+/** At 32 times real time, the slowest measured speed of encoding and alignment, this fits in `JOB_TIMEOUT_SEC`. */
+const MAX_AUDIO_HOURS = 15;
 const READ_CONCURRENCY = 8;
 
 /** Publishing one of these would replace what members see without a review or a revision check. */
