@@ -34,7 +34,7 @@ export const test = baseTest.extend<Fixtures>({
   page: async ({ page }, provideFixture) => {
     await provideFixture(page);
     // A route handler that still waits for `route.fetch` would fail the test when the page closes.
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
   secondDevice: async ({ browser, consoleErrors }, provideFixture) => {
