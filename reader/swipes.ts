@@ -25,11 +25,11 @@ function listenForWheel(view: BookView, target: Document): void {
 
 /** The renderer moves the text under the finger. This adds a pull past the book's end, and keeps taps away from it. */
 export function listenForSwipes(view: BookView, target: Document): void {
-  let swipe: { start: Touch; isAtBookEnd: boolean; hasMoved: boolean } | undefined;
+  let swipe: { start: Touch; isAtBookEnd: boolean; isDrag: boolean } | undefined;
 
   function handleTouchStart({ changedTouches: [start] }: TouchEvent): void {
     const isOnBook = start && !isImageViewerOpen();
-    swipe = isOnBook ? { start, isAtBookEnd: view.renderer.isAtBookEnd(), hasMoved: false } : undefined;
+    swipe = isOnBook ? { start, isAtBookEnd: view.renderer.isAtBookEnd(), isDrag: false } : undefined;
   }
 
   function getScrollDelta({ changedTouches: [touch] }: TouchEvent): [deltaX: number, deltaY: number] {
@@ -37,14 +37,14 @@ export function listenForSwipes(view: BookView, target: Document): void {
   }
 
   function handleTouchMove(event: TouchEvent): void {
-    if (swipe && Math.hypot(...getScrollDelta(event)) > MAX_PRESS_DISTANCE_PX) swipe.hasMoved = true;
+    if (swipe && Math.hypot(...getScrollDelta(event)) > MAX_PRESS_DISTANCE_PX) swipe.isDrag = true;
     // The renderer cancels every move that it sees, which would cancel the click of a slightly unsteady tap.
-    if (!swipe?.hasMoved) event.stopPropagation();
+    if (!swipe?.isDrag) event.stopPropagation();
   }
 
   function handleTouchEnd(event: TouchEvent): void {
     // The renderer snaps to a page after every touch. After a tap on a section's last page it would advance twice.
-    if (!swipe?.hasMoved || hasSelection(target)) return event.stopPropagation();
+    if (!swipe?.isDrag || hasSelection(target)) return event.stopPropagation();
 
     const [deltaX, deltaY] = getScrollDelta(event);
     const pageDistancePx = view.isRightToLeft ? -deltaX : deltaX;

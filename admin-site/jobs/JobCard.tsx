@@ -1,5 +1,4 @@
 import { Button, type ButtonProps, Text } from '@mantine/core';
-import { modals } from '@mantine/modals';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,6 +14,7 @@ import { JobStepList } from './JobStepList';
 import { useJobActions } from './use-job-actions';
 import { useSendUpload } from './use-jobs';
 import { useEndpointQuery } from '../hooks/use-endpoint-query';
+import { confirmAction } from '../ui/confirm-action';
 import { getErrorMessage } from '../ui/error-messages';
 import { UploadError } from '../uploads/upload-source-files';
 
@@ -34,11 +34,11 @@ function describeUploadError(error: Error): string {
 }
 
 function confirmDiscard(onConfirm: () => void): void {
-  modals.openConfirmModal({
+  confirmAction({
     title: 'Discard the new files?',
-    children: <Text c="dimmed">Members keep the current files.</Text>,
-    labels: { confirm: 'Discard files', cancel: 'Keep them' },
-    confirmProps: { color: 'danger' },
+    message: 'Members keep the current files.',
+    confirmLabel: 'Discard files',
+    cancelLabel: 'Keep them',
     onConfirm,
   });
 }

@@ -42,13 +42,13 @@ function NewTitleForm({ onClose }: { onClose(): void }): ReactElement {
     setFiles([...files.filter(({ path }) => !newFiles.some((file) => file.path === path)), ...newFiles]);
   }
 
-  function submit(credits: Credits): void {
+  function submitTitle(credits: Credits): void {
     const uploads = [...files, ...createCreditsFiles(credits)];
     jobStart.mutate({ name: credits.name || createJobName(files), uploads }, { onSuccess: onClose });
   }
 
   return (
-    <Stack component="form" onSubmit={form.handleSubmit(submit)}>
+    <Stack component="form" onSubmit={form.handleSubmit(submitTitle)}>
       <FileDropZone
         title={files.length > 0 ? createJobName(files) : 'Drop its files'}
         message={files.length > 0 ? describeFiles(files) : 'An EPUB, audio files and a cover, or their folder.'}

@@ -105,7 +105,6 @@ export function RuleList({ rowById, saveError }: { rowById: ItemRowMap; saveErro
       <Stack>
         <Group align="flex-start" wrap="nowrap">
           <Box flex={2}>
-            {' '}
             <ItemPicker
               label="Add a rule that recommends"
               disabled={rules.length >= MAX_RULE_COUNT}
