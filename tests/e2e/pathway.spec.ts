@@ -47,7 +47,8 @@ test(
   'check 11: five minutes extend the streak, and a missed day resets it',
   { tag: '@acceptance' },
   async ({ page }) => {
-    const member = await createListener('your-first-team', 60);
+    // `positionSec` 0 has no resume rewind. Its seek buffers, and a `fastForward` during buffering counts no time.
+    const member = await createListener('your-first-team', 0);
     const earlierDates = [1, 2, 3].map((daysAgo) => shiftDate('2026-03-04', -daysAgo));
     await saveServerRecords(
       member,
