@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { type BaseSyntheticEvent, useEffect, useState } from 'react';
 import {
   type DefaultValues,
@@ -63,10 +63,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   const hasChanges = !isEqualJson(values, base.values);
   useDraftStorage(storageKey, hasChanges ? { base, values } : null);
 
-  const queryClient = useQueryClient();
-  const mutationKey = [storageKey];
   const mutation = useMutation({
-    mutationKey,
     mutationFn: async (output: Output) => {
       const submittedValues = structuredClone(form.getValues());
       await saveValues(output, base.revision);
@@ -100,10 +97,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
     isSaved: mutation.isSuccess && !hasChanges,
     saveError: mutation.error,
     conflictingFields,
-    save: form.handleSubmit((output) => {
-      // The second click of a double click can precede the render in which `mutation.isPending` is true.
-      if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(output);
-    }),
+    save: form.handleSubmit((output) => mutation.mutate(output)),
     discardChanges() {
       mutation.reset();
       resetForm(saved.values);

@@ -14,7 +14,6 @@ export function useEndpointMutation<E extends Endpoint>(
   const session = useSession();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationKey: [endpoint.path],
     mutationFn: (input: EndpointInput<E>) => session.sendRequest(endpoint, input),
     onSettled: () => queryClient.invalidateQueries(),
   });

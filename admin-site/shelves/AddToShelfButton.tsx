@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Group, Modal, Radio, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type SubmitEvent, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -47,7 +46,6 @@ interface AddToShelfFormProps extends EditableShelves {
 
 function AddToShelfForm({ definition, revision, rows, onClose }: AddToShelfFormProps): ReactElement {
   const { shelves } = definition;
-  const queryClient = useQueryClient();
   const mutation = useEndpointMutation(saveShelvesEndpoint);
   const [newShelf] = useState(createShelf);
   const [shelfId, setShelfId] = useState(shelves.length === 0 ? newShelf.id : null);
@@ -61,8 +59,6 @@ function AddToShelfForm({ definition, revision, rows, onClose }: AddToShelfFormP
   const hiddenCount = rows.filter((row) => row.status !== 'listed').length;
 
   function saveShelf(shelf: ShelfDefinition): void {
-    // The second click of a double click can precede the render in which `mutation.isPending` is true.
-    if (queryClient.isMutating({ mutationKey: [saveShelvesEndpoint.path] }) > 0) return;
     const index = choices.findIndex(({ id }) => id === shelf.id);
     const body = {
       ...definition,

@@ -56,7 +56,7 @@ export function DraftForm<Values extends FieldValues, Output>({
           {children}
           <div
             className={classes.saveArea}
-            data-pending={draft.hasChanges || draft.saveError !== null || undefined}
+            data-pending={draft.hasChanges || isUploading || draft.saveError !== null || undefined}
             data-saved={draft.isSaved || undefined}
           >
             <Card className={classes.saveBar} py="sm">

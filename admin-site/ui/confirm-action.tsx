@@ -19,11 +19,17 @@ export function confirmAction({
   isReversible,
   onConfirm,
 }: ConfirmOptions): void {
+  // The button still takes clicks during the dialog's exit transition.
+  let isConfirmed = false;
   modals.openConfirmModal({
     title,
     children: <Text c="dimmed">{message}</Text>,
     labels: { confirm: confirmLabel, cancel: cancelLabel },
     confirmProps: { color: isReversible ? 'accent' : 'danger' },
-    onConfirm,
+    onConfirm() {
+      if (isConfirmed) return;
+      isConfirmed = true;
+      onConfirm();
+    },
   });
 }

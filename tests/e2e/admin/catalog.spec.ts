@@ -106,6 +106,20 @@ test.describe('the Catalog table', { tag: '@admin' }, () => {
     await expect(getHeading(page, 'Nothing matches')).toBeVisible();
   });
 
+  test('a double click on a confirmation sends one request', async ({ page, editor, createDraft }) => {
+    const draft = await createDraft();
+    await openSite(page, editor, `/?text=${draft.name}`);
+    await getButton(page, `Actions for ${draft.name}`).click();
+    await page.getByRole('menuitem', { name: 'Delete draft' }).click();
+    const methods: string[] = [];
+    page.on('request', (request) => methods.push(request.method()));
+
+    await getButton(page, 'Delete draft').dblclick();
+
+    await getHeading(page, 'Nothing matches').waitFor();
+    expect(methods.filter((method) => method === 'DELETE')).toHaveLength(1);
+  });
+
   test('Retry loads the rows after a failure', async ({ page, editor }) => {
     await refuseRequests(page, '**/v1/item-rows?*', 503, 'unavailable');
     await openSite(page, editor);

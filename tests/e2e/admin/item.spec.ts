@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { chooseImage, createUniqueWord, readItem, saveForm, test, type TestDraft } from '../support/admin-catalog';
+import {
+  chooseImage,
+  createUniqueWord,
+  readItem,
+  saveForm,
+  startImageUpload,
+  test,
+  type TestDraft,
+} from '../support/admin-catalog';
 import { createEditor, expect, expireSignIn, openSite, submitSignIn } from '../support/admin-site';
 import { getButton, getHeading } from '../support/controls';
 
@@ -74,6 +82,15 @@ test.describe('the item page', { tag: '@admin' }, () => {
 
     await page.getByText('Saved', { exact: true }).waitFor();
     expect(methods.filter((method) => method === 'PATCH')).toHaveLength(1);
+  });
+
+  test('Save is disabled while a cover uploads', async ({ page, editor }) => {
+    await openSite(page, editor, '/items/hand-it-over');
+    await getSynopsis(page).fill('Saved with its cover.');
+
+    await startImageUpload(page, 'cover');
+
+    await expect(getButton(page, 'Save')).toBeDisabled();
   });
 
   test('an empty title is refused beside its field', async ({ page, editor }) => {

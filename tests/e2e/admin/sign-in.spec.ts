@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { setEditorRole } from '@/admin/editor-role';
 import { getDevUrls } from '@/dev/addresses';
 import { connectToEmulators } from '@/dev/seed/create-login';
@@ -42,6 +44,20 @@ test.describe("the editors' sign-in", { tag: '@admin' }, () => {
     await submitSignIn(page, editor, 'another-password');
 
     await expect(getHeading(page, 'Catalog')).toBeVisible();
+  });
+
+  test('a double click requests one password reset', async ({ page, editor }) => {
+    await page.goto(getSiteUrl());
+    await page.getByLabel('Email').fill(editor.email);
+    const pendingRoutes: Route[] = [];
+    await page.route('**/accounts:sendOobCode*', (route) => pendingRoutes.push(route));
+
+    await getButton(page, 'Forgot your password?').dblclick();
+
+    await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
+    await pendingRoutes[0]?.continue();
+    await page.getByText('a link to choose a new password is on its way').waitFor();
+    expect(pendingRoutes).toHaveLength(1);
   });
 
   test('a member is told that the site is for editors', async ({ page }) => {

@@ -65,11 +65,22 @@ export async function removeItems(editor: Member, items: TestDraft[]) {
   }
 }
 
-export async function chooseImage(page: Page, noun: 'cover' | 'portrait') {
+async function setImageFile(page: Page, noun: 'cover' | 'portrait') {
   const image = sharp({ create: { width: 600, height: 900, channels: 3, background: '#1848c8' } });
   const file = { name: `${noun}.png`, mimeType: 'image/png', buffer: await image.png().toBuffer() };
   await page.getByLabel(`File of the ${noun}`).setInputFiles(file);
+}
+
+export async function chooseImage(page: Page, noun: 'cover' | 'portrait') {
+  await setImageFile(page, noun);
   await page.locator('form img[src^="data:"]').waitFor();
+}
+
+/** Chooses an image whose request for an upload URL is never answered. */
+export async function startImageUpload(page: Page, noun: 'cover' | 'portrait') {
+  await page.route('**/v1/upload-urls', () => {});
+  await setImageFile(page, noun);
+  await page.getByText('Uploading…').waitFor();
 }
 
 export async function saveForm(page: Page) {

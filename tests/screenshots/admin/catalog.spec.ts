@@ -1,5 +1,5 @@
 import { updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
-import { chooseImage, getRow, setListing, test } from '@/tests/e2e/support/admin-catalog';
+import { chooseImage, startImageUpload, getRow, setListing, test } from '@/tests/e2e/support/admin-catalog';
 import { expireSignIn, getSiteUrl, openSite, submitSignIn } from '@/tests/e2e/support/admin-site';
 import { getButton, getHeading } from '@/tests/e2e/support/controls';
 import { refuseRequests } from '@/tests/e2e/support/faults';
@@ -119,4 +119,10 @@ test('a save that does not succeed', async ({ page, editor, createDraft }) => {
   await getButton(page, 'Keep mine').click();
   await expireSignIn(page, editor, () => getButton(page, 'Save').click());
   await captureSiteState(page, 'site-sign-in-expired');
+});
+
+test('an upload in progress', async ({ page, editor }) => {
+  await openSite(page, editor, '/items/hand-it-over');
+  await startImageUpload(page, 'cover');
+  await captureSiteState(page, 'site-item-uploading');
 });
