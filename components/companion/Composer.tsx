@@ -5,6 +5,7 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { formatInteger } from '@/domain/common/format';
 import { MAX_QUESTION_LENGTH, questionTextSchema, type Scope } from '@/domain/companion/companion';
 import type { Thread } from '@/hooks/companion/use-thread';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 
 import { ErrorText } from '../ui/ErrorText';
 import { FixedContent } from '../ui/FixedContent';
@@ -38,6 +39,7 @@ export function Composer({ scope, thread, draft, onDraftChange, onSend }: Compos
   const { data: question } = questionTextSchema.safeParse(value);
   const isTooLong = value.trim().length > MAX_QUESTION_LENGTH;
   const canSend = question !== undefined && !thread.isSending;
+  const placeholderLineCount = useHasLargeText() ? 2 : 1;
 
   function sendDraft(): void {
     if (canSend) onSend(question);
@@ -53,7 +55,7 @@ export function Composer({ scope, thread, draft, onDraftChange, onSend }: Compos
         returnKeyType="send"
         submitBehavior="submit"
         isInvalid={isTooLong}
-        numberOfLines={value === '' ? 1 : undefined}
+        numberOfLines={value === '' ? placeholderLineCount : undefined}
         style={styles.input}
         value={value}
         onChangeText={onDraftChange}
