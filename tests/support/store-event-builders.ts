@@ -1,7 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { StoreEvent } from '@/functions/src/billing/store-event';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 export const TITLE_PRODUCT_ID = 'title.test_title';
 
 /** The title of `buildTitle`, paid for and signed at `nowMs`. */
@@ -28,7 +28,7 @@ export function buildPlanEvent(nowMs: number, overrides: Partial<StoreEvent> = {
   return buildTitleEvent(nowMs, {
     transactionId: 'plan-transaction',
     productId,
-    expiresAt: nowMs + 30 * DAY_MS,
+    expiresAt: nowMs + 30 * millisecondsInDay,
     renewal: { signedAt: nowMs, nextProductId: productId, graceEndsAt: null },
     ...overrides,
   });

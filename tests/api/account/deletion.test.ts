@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import {
   createAvatarUploadEndpoint,
   deleteAccountEndpoint,
@@ -11,7 +13,7 @@ import { syncEndpoint } from '@/domain/sync/sync';
 import { createDeletionTrigger, type DeletionTrigger } from '@/functions/src/account/deletion-trigger';
 
 import { buildHighlight } from '../../support/record-builders';
-import { dumpDocuments, MINUTE_MS } from '../support/account-helpers';
+import { dumpDocuments } from '../support/account-helpers';
 import { createPopulatedMember } from '../support/populated-member';
 import { createTestStore, type TestStore } from '../support/test-store';
 
@@ -81,7 +83,7 @@ test('leaves the data of other members', async () => {
 });
 
 test('needs a sign-in within the last 5 minutes', async () => {
-  server.clock.nowMs = Date.now() + 6 * MINUTE_MS;
+  server.clock.nowMs = Date.now() + 6 * millisecondsInMinute;
 
   await expect(deleteAccount()).rejects.toMatchObject({ status: 403, code: 'recent_sign_in_required' });
 });
@@ -113,7 +115,7 @@ test('refuses and removes a write that was authenticated just before the deletio
   const { auth } = server.dependencies;
   const claims = await auth.verifyIdToken(member.idToken);
   // Expires the cached session.
-  server.clock.nowMs += MINUTE_MS;
+  server.clock.nowMs += millisecondsInMinute;
   jest.spyOn(auth, 'verifyIdToken').mockImplementationOnce(() => deleteAccount().then(() => claims));
 
   await expect(syncFromSecondDevice()).rejects.toMatchObject({ status: 401 });

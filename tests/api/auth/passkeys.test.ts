@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { decodeJwt } from 'jose';
 
 import { getAccountEndpoint } from '@/domain/account/account';
@@ -12,7 +13,7 @@ import {
 import { preparePasswordResetEndpoint } from '@/domain/auth/sign-in';
 
 import { openActionLink } from '../../e2e/support/action-links';
-import { MINUTE_MS, waitForNextSecond } from '../support/account-helpers';
+import { waitForNextSecond } from '../support/account-helpers';
 import { addPasskey, signInWithPasskey, TestAuthenticator } from '../support/test-authenticator';
 import { createTestServer, type TestMember, type TestServer } from '../support/test-server';
 
@@ -45,7 +46,7 @@ describe('adding a passkey', () => {
   });
 
   test('needs a sign-in within the last 5 minutes', async () => {
-    server.clock.nowMs = Date.now() + 6 * MINUTE_MS;
+    server.clock.nowMs = Date.now() + 6 * millisecondsInMinute;
 
     await expect(addPasskey(server, member)).rejects.toMatchObject({ status: 403, code: 'recent_sign_in_required' });
   });
@@ -117,7 +118,7 @@ describe('signing in with a passkey', () => {
 
   test('refuses a challenge after 5 minutes', async () => {
     const body = await createAssertion();
-    server.clock.advanceTime(5 * MINUTE_MS);
+    server.clock.advanceTime(5 * millisecondsInMinute);
 
     await expect(server.sendRequest(signInWithPasskeyEndpoint, { body })).rejects.toMatchObject(INVALID_PASSKEY);
   });

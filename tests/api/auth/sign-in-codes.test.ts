@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInMinute } from 'date-fns/constants';
 import { decodeJwt } from 'jose';
 
 import { requestIdToken } from '@/dev/seed/create-login';
 import { getAccountEndpoint } from '@/domain/account/account';
 import { requestSignInCodeEndpoint, signInWithCodeEndpoint } from '@/domain/auth/sign-in';
 
-import { dumpDocuments, MINUTE_MS, waitForNextSecond } from '../support/account-helpers';
+import { dumpDocuments, waitForNextSecond } from '../support/account-helpers';
 import { addPasskey, signInWithPasskey, TestAuthenticator } from '../support/test-authenticator';
 import { createTestServer, type TestMember, type TestServer } from '../support/test-server';
 
@@ -69,7 +70,7 @@ test('accepts a code once, even when it is submitted twice at the same time', as
 
 test('refuses a code after 10 minutes', async () => {
   const code = await requestCode();
-  server.clock.advanceTime(10 * MINUTE_MS);
+  server.clock.advanceTime(10 * millisecondsInMinute);
 
   await expect(submitCode(code)).rejects.toMatchObject({ code: 'code_expired' });
 });
@@ -130,9 +131,9 @@ describe('rate limits', () => {
 
   test('refuse the eleventh code for an address within a day', async () => {
     await requestCodes(5);
-    server.clock.advanceTime(60 * MINUTE_MS);
+    server.clock.advanceTime(60 * millisecondsInMinute);
     await requestCodes(5);
-    server.clock.advanceTime(60 * MINUTE_MS);
+    server.clock.advanceTime(60 * millisecondsInMinute);
 
     await expect(requestCode()).rejects.toMatchObject({ status: 429 });
   });

@@ -1,9 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { parsePlanGrant, setOperatorGrant } from '@/admin/plan-grant';
 import { getUserDocument } from '@/functions/src/account/user-document';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
-import { buildLaterEvent, buildPlanEvent, buildTitleEvent, DAY_MS } from '@/tests/support/store-event-builders';
+import { buildLaterEvent, buildPlanEvent, buildTitleEvent } from '@/tests/support/store-event-builders';
 
 import { createTestStore, type TestBuyer, type TestStore } from '../support/test-store';
 
@@ -18,7 +19,7 @@ beforeEach(async () => {
   store.clock.nowMs = START_MS;
 });
 
-const getDayMs = (dayIndex: number) => START_MS + dayIndex * DAY_MS;
+const getDayMs = (dayIndex: number) => START_MS + dayIndex * millisecondsInDay;
 
 function getAccountOnDay(dayIndex: number) {
   store.clock.nowMs = getDayMs(dayIndex);

@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { FAKE_STORE_NAME } from '@/dev/fake-store/fake-store-endpoints';
 import { createCheckoutEndpoint } from '@/domain/billing/billing';
 import { buildTitle } from '@/tests/support/catalog-builders';
@@ -5,8 +7,6 @@ import {
   buildLaterEvent,
   buildPlanEvent,
   buildTitleEvent,
-  DAY_MS,
-  MINUTE_MS,
   TITLE_PRODUCT_ID,
 } from '@/tests/support/store-event-builders';
 
@@ -62,8 +62,8 @@ describe('an open payment sheet', () => {
   });
 
   test.each([
-    [10 * MINUTE_MS - 1, 'order_pending'],
-    [10 * MINUTE_MS, 'accepted'],
+    [10 * millisecondsInMinute - 1, 'order_pending'],
+    [10 * millisecondsInMinute, 'accepted'],
   ])('whose device is silent for %i ms leaves a second checkout %s', async (elapsedMs, expectedResult) => {
     store.clock.advanceTime(elapsedMs);
 
@@ -97,8 +97,8 @@ describe('a deferred order', () => {
   });
 
   test.each([
-    [DAY_MS - 1, 'order_pending'],
-    [DAY_MS, 'accepted'],
+    [millisecondsInDay - 1, 'order_pending'],
+    [millisecondsInDay, 'accepted'],
   ])('after %i ms leaves a second checkout %s', async (elapsedMs, expectedResult) => {
     store.clock.advanceTime(elapsedMs);
 
@@ -126,8 +126,8 @@ describe('a pending payment for a title', () => {
   });
 
   test.each([
-    [3 * DAY_MS - 1, 'order_pending'],
-    [3 * DAY_MS, 'accepted'],
+    [3 * millisecondsInDay - 1, 'order_pending'],
+    [3 * millisecondsInDay, 'accepted'],
   ])('after %i ms leaves a second checkout %s', async (elapsedMs, expectedResult) => {
     store.clock.advanceTime(elapsedMs);
 
@@ -141,14 +141,14 @@ describe('a pending payment for a title', () => {
   });
 
   test('is reported as unconfirmed once it has expired', async () => {
-    store.clock.advanceTime(3 * DAY_MS);
+    store.clock.advanceTime(3 * millisecondsInDay);
 
     expect(await store.submitReceipt(buyer, payment)).toBe('unconfirmed');
     expect(await store.listPurchases(buyer)).toMatchObject([{ isUnconfirmed: true }]);
   });
 
   test('is still granted when the store settles it after its expiry', async () => {
-    store.clock.advanceTime(4 * DAY_MS);
+    store.clock.advanceTime(4 * millisecondsInDay);
 
     await store.sendWebhook({ ...payment, status: 'paid', signedAt: store.clock.nowMs });
 
@@ -169,7 +169,7 @@ describe('a pending change of a subscription that keeps its transaction ID', () 
     period = buildPlanEvent(store.clock.nowMs, { accountToken: buyer.accountToken });
     await store.sendWebhook(period);
     await placeOrder(OTHER_PLAN_PRODUCT_ID);
-    store.clock.advanceTime(MINUTE_MS);
+    store.clock.advanceTime(millisecondsInMinute);
   });
 
   test('persists after a renewal of the current plan', async () => {

@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { deleteAccountEndpoint } from '@/domain/account/account-endpoints';
 import { ApiError } from '@/domain/api/api-error';
 import { syncEndpoint } from '@/domain/sync/sync';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
 import { buildHighlight } from '@/tests/support/record-builders';
-import { buildLaterEvent, buildTitleEvent, DAY_MS } from '@/tests/support/store-event-builders';
+import { buildLaterEvent, buildTitleEvent } from '@/tests/support/store-event-builders';
 
 import { createTestStore, type TestBuyer, type TestStore } from '../support/test-store';
 
@@ -21,7 +23,7 @@ beforeEach(async () => {
 
 /** Advances a day and returns the receipt that Restore would then obtain. */
 function signReceiptNextDay() {
-  store.clock.advanceTime(DAY_MS);
+  store.clock.advanceTime(millisecondsInDay);
   return { ...payment, signedAt: store.clock.nowMs };
 }
 
@@ -186,7 +188,7 @@ describe('after the account is deleted', () => {
 
   test('a receipt kept from before a refund grants a new account nothing', async () => {
     const staleReceipt = signReceiptNextDay();
-    store.clock.advanceTime(DAY_MS);
+    store.clock.advanceTime(millisecondsInDay);
 
     expect(await store.submitReceipt(await store.createMember(), staleReceipt)).toBe('pending');
   });

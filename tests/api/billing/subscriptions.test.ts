@@ -1,6 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getSubscriptionEndpoint } from '@/domain/billing/billing';
 import type { StoreEvent } from '@/functions/src/billing/store-event';
-import { buildLaterEvent, buildPlanEvent, buildTitleEvent, DAY_MS } from '@/tests/support/store-event-builders';
+import { buildLaterEvent, buildPlanEvent, buildTitleEvent } from '@/tests/support/store-event-builders';
 
 import { createTestStore, type TestBuyer, type TestStore } from '../support/test-store';
 
@@ -21,7 +23,7 @@ async function startPeriod(overrides: Partial<StoreEvent> = {}) {
 }
 
 async function getPlanOnDay(dayIndex: number) {
-  store.clock.nowMs = firstPeriod.purchasedAt + dayIndex * DAY_MS;
+  store.clock.nowMs = firstPeriod.purchasedAt + dayIndex * millisecondsInDay;
   return (await store.getAccount(buyer)).plan;
 }
 
@@ -45,7 +47,7 @@ test('the plan ends on time when no webhook arrives', async () => {
 });
 
 test('a renewal extends the plan', async () => {
-  store.clock.advanceTime(30 * DAY_MS);
+  store.clock.advanceTime(30 * millisecondsInDay);
 
   await startPeriod();
 
@@ -53,7 +55,7 @@ test('a renewal extends the plan', async () => {
 });
 
 test('a renewal sends no second email', async () => {
-  store.clock.advanceTime(30 * DAY_MS);
+  store.clock.advanceTime(30 * millisecondsInDay);
 
   await startPeriod();
 
@@ -61,7 +63,7 @@ test('a renewal sends no second email', async () => {
 });
 
 test('an upgrade applies at once', async () => {
-  store.clock.advanceTime(DAY_MS);
+  store.clock.advanceTime(millisecondsInDay);
 
   await startPeriod({ productId: 'plan.visionary.monthly' });
 
@@ -120,7 +122,7 @@ describe.each([
 });
 
 test('two delivered subscriptions are both listed, the higher plan first', async () => {
-  store.clock.advanceTime(DAY_MS);
+  store.clock.advanceTime(millisecondsInDay);
   await startPeriod({ productId: 'plan.explorer.annual', transactionId: 'second-transaction' });
 
   expect(await store.sendRequest(getSubscriptionEndpoint, {}, buyer)).toMatchObject({
@@ -130,7 +132,9 @@ test('two delivered subscriptions are both listed, the higher plan first', async
 });
 
 test('a grace period keeps the plan until it ends', async () => {
-  await store.sendWebhook(buildLaterEvent(firstPeriod, { renewal: { graceEndsAt: store.clock.nowMs + 46 * DAY_MS } }));
+  await store.sendWebhook(
+    buildLaterEvent(firstPeriod, { renewal: { graceEndsAt: store.clock.nowMs + 46 * millisecondsInDay } }),
+  );
 
   expect([await getPlanOnDay(45), await getPlanOnDay(46)]).toEqual(['strategist', 'none']);
 });
@@ -149,7 +153,7 @@ describe('when a second account pays for a later period of the same transaction'
 
   beforeEach(async () => {
     secondBuyer = await store.createBuyer();
-    store.clock.advanceTime(DAY_MS);
+    store.clock.advanceTime(millisecondsInDay);
     laterPeriod = buildPlanEvent(store.clock.nowMs, {
       accountToken: secondBuyer.accountToken,
       productId: 'plan.visionary.monthly',

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { publishSampleCatalog } from '@/dev/seed/publish-sample-catalog';
 import { deleteUnusedFiles } from '@/functions/src/cleanup/delete-unused-files';
 import { publishFiles, SILENT_M4A } from '@/tests/support/editor-files';
@@ -5,7 +7,6 @@ import { buildEpub } from '@/tests/support/epub-builder';
 
 import { createTestEditor, type TestEditor } from '../support/test-editor';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const TITLE_ID = 'handing-over-ada-stone';
 const CORRECTED_FILES = { 'book.epub': buildEpub({ chapters: [{ name: 'Corrected', body: '<p>Fixed.</p>' }] }) };
 
@@ -22,7 +23,7 @@ function listKeys(prefix: string) {
 /** Runs the cleanup now, and again after `dayCount` days. */
 async function runCleanupsApart(dayCount: number) {
   await deleteUnusedFiles(editor.server.dependencies);
-  editor.server.clock.nowMs += dayCount * DAY_MS;
+  editor.server.clock.nowMs += dayCount * millisecondsInDay;
   await deleteUnusedFiles(editor.server.dependencies);
 }
 

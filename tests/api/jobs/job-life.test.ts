@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { cancelJobEndpoint, createJobEndpoint, deleteJobEndpoint } from '@/domain/jobs/job-endpoints';
 import { runJob } from '@/functions/src/jobs/run-job';
 import { buildCourseFiles, SILENT_M4A } from '@/tests/support/editor-files';
@@ -10,8 +12,6 @@ import { createTestEditor, type TestEditor } from '../support/test-editor';
 
 const TITLE_ID = 'handing-over-ada-stone';
 const BOOK_FILES = { 'book.epub': buildEpub() };
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 let editor: TestEditor;
 let site: ReturnType<typeof createJobEditor>;
@@ -168,7 +168,7 @@ describe('uploads', () => {
 
   test('a new job removes the uploads of one that is a week old', async () => {
     const oldJobId = await site.uploadFiles(BOOK_FILES);
-    editor.server.clock.advanceTime(7 * DAY_MS);
+    editor.server.clock.advanceTime(7 * millisecondsInDay);
 
     await site.uploadFiles(BOOK_FILES);
 
@@ -230,7 +230,7 @@ describe('starting and stopping', () => {
     const jobId = await site.uploadFiles(BOOK_FILES);
     await site.startJob(jobId);
 
-    editor.server.clock.advanceTime(3 * MINUTE_MS + 1);
+    editor.server.clock.advanceTime(3 * millisecondsInMinute + 1);
 
     expect(await site.getJob(jobId)).toMatchObject({
       state: 'failed',
@@ -241,7 +241,7 @@ describe('starting and stopping', () => {
   test('a job whose instance died can be repeated', async () => {
     const jobId = await site.uploadFiles(BOOK_FILES);
     await site.startJob(jobId);
-    editor.server.clock.advanceTime(4 * MINUTE_MS);
+    editor.server.clock.advanceTime(4 * millisecondsInMinute);
 
     expect((await site.startAndRunJob(jobId)).state).toBe('finished');
   });

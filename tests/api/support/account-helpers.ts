@@ -7,8 +7,6 @@ import { createAvatarUploadEndpoint, publishAvatarEndpoint } from '@/domain/acco
 
 import type { TestMember, TestServer } from './test-server';
 
-export const MINUTE_MS = 60_000;
-
 /** Firebase Auth compares `auth_time` in whole seconds, so a revocation does not apply to a sign-in of the same second. */
 export async function waitForNextSecond() {
   const nextSecondMs = (Math.floor(Date.now() / 1000) + 1) * 1000;

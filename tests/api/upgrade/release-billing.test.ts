@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getAccountEndpoint } from '@/domain/account/account';
 import { createCheckoutEndpoint } from '@/domain/billing/billing';
 import { createReleaseDevice } from '@/tests/support/release-fixtures';
-import { DAY_MS } from '@/tests/support/store-event-builders';
 
 import { createReleaseServer } from '../support/release-server';
 
@@ -19,7 +20,7 @@ test.each(['title.handing_over', 'plan.visionary.monthly'])(
 
 test('a phone of release 1.0 keeps only the purchased title when its plan ended a month ago', async () => {
   const { server, member } = await createReleaseServer();
-  server.clock.advanceTime(61 * DAY_MS);
+  server.clock.advanceTime(61 * millisecondsInDay);
   const device = createReleaseDevice('member');
   device.server.account = await server.sendRequest(getAccountEndpoint, {}, member);
 

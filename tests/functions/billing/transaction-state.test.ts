@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { transactionStatusSchema } from '@/domain/billing/billing';
@@ -9,16 +10,10 @@ import {
   getReceiptStatus,
   restrictReceiptEvent,
 } from '@/functions/src/billing/transaction-state';
-import {
-  buildLaterEvent,
-  buildPlanEvent,
-  buildTitleEvent,
-  DAY_MS,
-  MINUTE_MS,
-} from '@/tests/support/store-event-builders';
+import { buildLaterEvent, buildPlanEvent, buildTitleEvent } from '@/tests/support/store-event-builders';
 
 const firstPeriod = buildPlanEvent(0);
-const secondPeriod = buildPlanEvent(30 * DAY_MS);
+const secondPeriod = buildPlanEvent(30 * millisecondsInDay);
 
 function applyEvents(events: StoreEvent[]) {
   return events.reduce((state, event) => applyEvent(state, event));
@@ -69,15 +64,15 @@ describe('applyEvent', () => {
   });
 
   test('keeps the current period when an earlier one is refunded', () => {
-    const refund = buildLaterEvent(firstPeriod, { status: 'refunded', signedAt: 40 * DAY_MS });
+    const refund = buildLaterEvent(firstPeriod, { status: 'refunded', signedAt: 40 * millisecondsInDay });
 
-    expect(applyEvent(secondPeriod, refund)).toMatchObject({ status: 'paid', expiresAt: 60 * DAY_MS });
+    expect(applyEvent(secondPeriod, refund)).toMatchObject({ status: 'paid', expiresAt: 60 * millisecondsInDay });
   });
 
   test('keeps a cancellation when a later event says nothing about renewal', () => {
     const cancellation = buildLaterEvent(firstPeriod, { renewal: { nextProductId: null } });
 
-    const state = applyEvent(cancellation, { ...firstPeriod, signedAt: DAY_MS, renewal: null });
+    const state = applyEvent(cancellation, { ...firstPeriod, signedAt: millisecondsInDay, renewal: null });
 
     expect(state.renewal).toMatchObject({ nextProductId: null });
   });
@@ -95,32 +90,40 @@ test.each([
 ])(
   'a receipt signed $signedAtMinute and submitted $submittedAtMinute minutes after its purchase is $expectedStatus',
   ({ signedAtMinute, submittedAtMinute, expectedStatus }) => {
-    const receiptEvent = buildTitleEvent(0, { signedAt: signedAtMinute * MINUTE_MS });
+    const receiptEvent = buildTitleEvent(0, { signedAt: signedAtMinute * millisecondsInMinute });
 
-    expect(restrictReceiptEvent(receiptEvent, submittedAtMinute * MINUTE_MS).status).toBe(expectedStatus);
+    expect(restrictReceiptEvent(receiptEvent, submittedAtMinute * millisecondsInMinute).status).toBe(expectedStatus);
   },
 );
 
 describe('getReceiptStatus', () => {
   test('is pending for a resubscription whose webhook has not arrived', () => {
-    expect(getReceiptStatus(firstPeriod, secondPeriod, 'plan.strategist.monthly', 31 * DAY_MS)).toBe('pending');
+    expect(getReceiptStatus(firstPeriod, secondPeriod, 'plan.strategist.monthly', 31 * millisecondsInDay)).toBe(
+      'pending',
+    );
   });
 
   test('is pending for a refunded title that was bought again', () => {
     const refund = buildTitleEvent(0, { status: 'refunded' });
 
-    expect(getReceiptStatus(refund, buildTitleEvent(DAY_MS), refund.productId, DAY_MS)).toBe('pending');
+    expect(getReceiptStatus(refund, buildTitleEvent(millisecondsInDay), refund.productId, millisecondsInDay)).toBe(
+      'pending',
+    );
   });
 
   test('is pending for a downgrade whose webhook has not arrived', () => {
-    expect(getReceiptStatus(firstPeriod, firstPeriod, 'plan.explorer.monthly', DAY_MS)).toBe('pending');
+    expect(getReceiptStatus(firstPeriod, firstPeriod, 'plan.explorer.monthly', millisecondsInDay)).toBe('pending');
   });
 
   test('is replaced once a later period has another product', () => {
-    expect(getReceiptStatus(secondPeriod, firstPeriod, 'plan.explorer.monthly', 31 * DAY_MS)).toBe('replaced');
+    expect(getReceiptStatus(secondPeriod, firstPeriod, 'plan.explorer.monthly', 31 * millisecondsInDay)).toBe(
+      'replaced',
+    );
   });
 
   test('is expired after the paid period', () => {
-    expect(getReceiptStatus(firstPeriod, firstPeriod, 'plan.strategist.monthly', 30 * DAY_MS)).toBe('expired');
+    expect(getReceiptStatus(firstPeriod, firstPeriod, 'plan.strategist.monthly', 30 * millisecondsInDay)).toBe(
+      'expired',
+    );
   });
 });

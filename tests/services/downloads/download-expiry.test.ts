@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { NetworkError } from '@/domain/api/api-error';
 
 import {
@@ -9,7 +11,6 @@ import {
   listFileNames,
   requestDownload,
 } from '../../support/download-helpers';
-import { DAY_MS, MINUTE_MS } from '../../support/store-event-builders';
 import type { TestDevice } from '../../support/test-device';
 
 let device: TestDevice;
@@ -21,7 +22,7 @@ beforeEach(async () => {
   await requestDownload(await device.launchApp());
 });
 
-const getDayMs = (dayIndex: number) => startMs + dayIndex * DAY_MS;
+const getDayMs = (dayIndex: number) => startMs + dayIndex * millisecondsInDay;
 
 async function confirmAccount(account: TestDevice['server']['account']) {
   device.server.clock.advanceTime(1);
@@ -67,7 +68,7 @@ test('the server’s end time corrects a countdown that the device started', asy
 });
 
 test('a device clock that is a year behind does not delay the removal', async () => {
-  device.clockSkewMs = -365 * DAY_MS;
+  device.clockSkewMs = -365 * millisecondsInDay;
 
   await confirmAccount({ plan: 'none', planEndTimes: { strategist: getDayMs(-30) } });
 
@@ -82,13 +83,13 @@ describe('on day 5 of a countdown', () => {
   });
 
   test('setting the clock back locks the download while the app runs', async () => {
-    device.clockSkewMs = -4 * DAY_MS;
+    device.clockSkewMs = -4 * millisecondsInDay;
 
     await expect(getUriScheme(device, AUDIO_KEY)).rejects.toThrow(NetworkError);
   });
 
   test('a correction of a few minutes locks nothing', async () => {
-    device.clockSkewMs = -5 * MINUTE_MS;
+    device.clockSkewMs = -5 * millisecondsInMinute;
 
     await relaunchOffline();
 
@@ -97,7 +98,7 @@ describe('on day 5 of a countdown', () => {
 
   describe('after the clock is set back and the app relaunches offline', () => {
     beforeEach(async () => {
-      device.clockSkewMs = -30 * DAY_MS;
+      device.clockSkewMs = -30 * millisecondsInDay;
       await relaunchOffline();
     });
 
@@ -129,7 +130,7 @@ test('setting the clock back does not unlock a download that is 7 days past its 
   advanceDays(device, 8);
   await relaunchOffline();
 
-  device.clockSkewMs = -8 * DAY_MS;
+  device.clockSkewMs = -8 * millisecondsInDay;
   await relaunchOffline();
 
   await expect(getUriScheme(device, AUDIO_KEY)).rejects.toThrow(NetworkError);
@@ -138,7 +139,7 @@ test('setting the clock back does not unlock a download that is 7 days past its 
 test('setting the clock back does not lock a plan before its renewal date', async () => {
   await confirmAccount({ plan: 'strategist', planRenewsAt: getDayMs(20) });
 
-  device.clockSkewMs = -30 * DAY_MS;
+  device.clockSkewMs = -30 * millisecondsInDay;
   await relaunchOffline();
 
   expect(await getUriScheme(device, AUDIO_KEY)).toBe('file');

@@ -1,9 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { ApiError, NetworkError } from '@/domain/api/api-error';
 import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { startAudiobook } from '@/tests/support/playback';
-
-const MINUTE_MS = 60_000;
 
 function startAt400Sec() {
   return startAudiobook({ chapterDurationSec: 3000, startSec: 400 });
@@ -38,7 +38,7 @@ describe('an expired URL', () => {
     const { device, engine, playback, source, getState } = await startAt400Sec();
     playback.pausePlayback();
     await flushPromises();
-    device.server.clock.advanceTime(120 * MINUTE_MS);
+    device.server.clock.advanceTime(120 * millisecondsInMinute);
 
     playback.playSource(source);
     await flushPromises();
@@ -62,7 +62,7 @@ describe('an expired URL', () => {
 
   test.each(['failTrack', 'stallTrack'] as const)('is renewed after %s', async (methodName) => {
     const { device, engine, getState } = await startAt400Sec();
-    device.server.clock.advanceTime(20 * MINUTE_MS);
+    device.server.clock.advanceTime(20 * millisecondsInMinute);
 
     await engine[methodName]();
     await engine.advanceTime(1);
@@ -120,7 +120,7 @@ describe('a lost connection', () => {
 
   test('resumes, 2 s earlier, when the connection returns after 4 minutes', async () => {
     const { device, getState } = await loseConnection();
-    device.server.clock.advanceTime(4 * MINUTE_MS);
+    device.server.clock.advanceTime(4 * millisecondsInMinute);
 
     await device.updateStatus({ isOnline: true });
 
@@ -129,7 +129,7 @@ describe('a lost connection', () => {
 
   test('stays paused when the connection returns later', async () => {
     const { device, engine, getState } = await loseConnection();
-    device.server.clock.advanceTime(6 * MINUTE_MS);
+    device.server.clock.advanceTime(6 * millisecondsInMinute);
 
     await device.updateStatus({ isOnline: true });
 

@@ -1,9 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { selectContinueLearningIds } from '@/services/progress/continue-learning';
 import { FakeServer } from '@/tests/support/fake-server';
 import { buildHighlight, buildProgress } from '@/tests/support/record-builders';
 import { TestDevice } from '@/tests/support/test-device';
 
-const MINUTE_MS = 60_000;
 const AUDIOBOOK = { itemId: 'test-title', itemType: 'audio' } as const;
 
 let server: FakeServer;
@@ -20,7 +21,7 @@ beforeEach(async () => {
 });
 
 async function reconnectDevices() {
-  server.clock.advanceTime(MINUTE_MS);
+  server.clock.advanceTime(millisecondsInMinute);
   for (const device of [deviceA, deviceB]) await device.updateStatus({ isOnline: true });
   for (const device of [deviceA, deviceB]) await device.services.sync.syncRecords();
 }
@@ -36,7 +37,7 @@ function getProgress(device: TestDevice, itemId = 'test-title') {
 describe('a highlight', () => {
   test('keeps the note from one device and the colour from another', async () => {
     deviceA.services.records.updateRecord(buildHighlight(), { note: 'Try this' });
-    server.clock.advanceTime(MINUTE_MS);
+    server.clock.advanceTime(millisecondsInMinute);
     deviceB.services.records.updateRecord(buildHighlight(), { color: 'pink' });
 
     await reconnectDevices();
@@ -49,7 +50,7 @@ describe('a highlight', () => {
 
   test('keeps its note when another device moves it to a new content version', async () => {
     deviceA.services.records.updateRecord(buildHighlight(), { note: 'Try this' });
-    server.clock.advanceTime(MINUTE_MS);
+    server.clock.advanceTime(millisecondsInMinute);
     deviceB.services.records.updateRecord(buildHighlight(), { cfiRange: 'epubcfi(/6/4)', contentVersion: 'v2' });
 
     await reconnectDevices();
@@ -58,9 +59,9 @@ describe('a highlight', () => {
   });
 
   test('takes the later note although the earlier one came from a clock that is an hour fast', async () => {
-    deviceA.clockSkewMs = 60 * MINUTE_MS;
+    deviceA.clockSkewMs = 60 * millisecondsInMinute;
     deviceA.services.records.updateRecord(buildHighlight(), { note: 'Earlier', color: 'blue' });
-    server.clock.advanceTime(10 * MINUTE_MS);
+    server.clock.advanceTime(10 * millisecondsInMinute);
     deviceB.services.records.updateRecord(buildHighlight(), { note: 'Later' });
 
     await reconnectDevices();
@@ -83,7 +84,7 @@ describe('completion', () => {
 
   test('is not cleared by a later position from a device that has not seen it', async () => {
     deviceA.services.records.setCompleted(AUDIOBOOK, true);
-    server.clock.advanceTime(MINUTE_MS);
+    server.clock.advanceTime(millisecondsInMinute);
     deviceB.services.records.saveProgress({ ...AUDIOBOOK, position: '36', percent: 20 });
 
     await reconnectDevices();
@@ -96,7 +97,7 @@ describe('completion', () => {
     await reconnectDevices();
     await deviceB.updateStatus({ isOnline: false });
     deviceA.services.records.setCompleted(AUDIOBOOK, false);
-    server.clock.advanceTime(MINUTE_MS);
+    server.clock.advanceTime(millisecondsInMinute);
     deviceB.services.records.saveProgress({ ...AUDIOBOOK, position: '36', percent: 20 });
 
     await reconnectDevices();
@@ -121,7 +122,7 @@ describe('completion', () => {
 
   test('of an unopened item keeps an earlier position from another device', async () => {
     deviceB.services.records.saveProgress({ itemId: 'unopened', itemType: 'audio', position: '36', percent: 20 });
-    server.clock.advanceTime(MINUTE_MS);
+    server.clock.advanceTime(millisecondsInMinute);
     deviceA.services.records.setCompleted({ itemId: 'unopened', itemType: 'audio' }, true);
 
     await reconnectDevices();

@@ -1,11 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { syncEndpoint } from '@/domain/sync/sync';
 import { syncRecords } from '@/functions/src/sync/sync-records';
 import { FakeServer } from '@/tests/support/fake-server';
 import { flushPromises } from '@/tests/support/flush-promises';
 import { buildHighlight, buildProgress } from '@/tests/support/record-builders';
 import { TestDevice } from '@/tests/support/test-device';
-
-const MINUTE_MS = 60_000;
 
 let server: FakeServer;
 let deviceA: TestDevice;
@@ -135,12 +135,12 @@ describe('queue', () => {
 describe('a device whose clock is one hour fast saves 30%, and another saves 35% ten minutes later', () => {
   beforeEach(async () => {
     await deviceA.updateStatus({ isOnline: false });
-    deviceA.clockSkewMs = 60 * MINUTE_MS;
+    deviceA.clockSkewMs = 60 * millisecondsInMinute;
     savePercent(deviceA, 30);
-    server.clock.advanceTime(10 * MINUTE_MS);
+    server.clock.advanceTime(10 * millisecondsInMinute);
     savePercent(deviceB, 35);
     await syncDevices(deviceB);
-    server.clock.advanceTime(MINUTE_MS);
+    server.clock.advanceTime(millisecondsInMinute);
     await deviceA.updateStatus({ isOnline: true });
     await syncDevices(deviceB);
   });
@@ -165,7 +165,7 @@ test('a write after the clock is set forward wins over the previous one, althoug
     return response;
   });
   server.clock.advanceTime(1000);
-  deviceA.clockSkewMs = MINUTE_MS;
+  deviceA.clockSkewMs = millisecondsInMinute;
 
   savePercent(deviceA, 35);
   await syncDevices(deviceA);
@@ -178,7 +178,7 @@ test('a highlight deleted on one device is not restored by a later offline edit 
   await syncDevices(deviceA, deviceB);
   await deviceB.updateStatus({ isOnline: false });
   deviceA.services.records.deleteRecord(buildHighlight());
-  server.clock.advanceTime(5 * MINUTE_MS);
+  server.clock.advanceTime(5 * millisecondsInMinute);
   deviceB.services.records.saveRecord(buildHighlight({ color: 'pink' }));
 
   await deviceB.updateStatus({ isOnline: true });
