@@ -13,6 +13,7 @@ import { listPageItems } from '@/services/storefront/select-covers';
 import { useOpenPlayer } from '../hooks/use-open-player';
 import { useOpenSection } from '../hooks/use-open-section';
 import { useTryThis } from '../hooks/use-try-this';
+import { ReaderPreparation } from '../navigation/ReaderPreparation';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function SituationScreen({ navigation, route }: StackScreenProps<'Situation'>): ReactElement {
@@ -48,6 +49,7 @@ export function SituationScreen({ navigation, route }: StackScreenProps<'Situati
         />
       )}
       {items.some(({ id }) => id === loadedItemId) && <MiniPlayer onOpen={openPlayer} />}
+      <ReaderPreparation />
     </Screen>
   );
 }

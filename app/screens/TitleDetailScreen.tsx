@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { FormatButtons } from '@/components/catalog/FormatButtons';
@@ -27,7 +26,6 @@ import { useBuyLabel } from '@/hooks/billing/use-products';
 import { useIsItemAvailable } from '@/hooks/catalog/use-is-item-available';
 import { useItemOfKind } from '@/hooks/catalog/use-item';
 import { useIsSaved } from '@/hooks/library/use-saved-state';
-import { usePreparedReader } from '@/hooks/reader/use-prepared-reader';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { findStartCfi, type TitleChapter } from '@/services/catalog/title-chapters';
 
@@ -37,18 +35,13 @@ import { useKeyIdeaActions } from '../hooks/use-key-idea-actions';
 import { useOpenContent } from '../hooks/use-open-content';
 import { useOpenSample } from '../hooks/use-open-sample';
 import { createDeepLink } from '../navigation/linking';
+import { ReaderPreparation } from '../navigation/ReaderPreparation';
 import type { StackScreenProps } from '../navigation/routes';
 
 /** The scroll offset at which the hero's cover has left the screen. */
 const TITLE_BAR_OFFSET = COVER_WIDTHS.hero / COVER_ASPECT_RATIO;
 
 type Props = StackScreenProps<'TitleDetail'>;
-
-/** A separate component, so that a change of focus does not re-render the screen. */
-function ReaderPreparation({ title }: { title: Title }): null {
-  usePreparedReader(title, useIsFocused());
-  return null;
-}
 
 function TitleContent({ title, navigation }: Pick<Props, 'navigation'> & { title: Title }): ReactElement {
   const { uid } = useServices();
@@ -153,7 +146,7 @@ export function TitleDetailScreen({ navigation, route }: Props): ReactElement {
       </ScreenHeader>
       <ScrollContent onScroll={({ nativeEvent }) => setIsHeroHidden(nativeEvent.contentOffset.y > TITLE_BAR_OFFSET)}>
         {title && <TitleContent title={title} navigation={navigation} />}
-        {title && <ReaderPreparation title={title} />}
+        {title?.hasEbook && <ReaderPreparation item={title} />}
         {error && (
           <ErrorState
             error={error}

@@ -23,6 +23,7 @@ import { useUsage } from '@/hooks/companion/use-usage';
 import { useItemActions } from '../hooks/use-item-actions';
 import { useOpenContent } from '../hooks/use-open-content';
 import { convertCitationToTarget } from '../navigation/content-target';
+import { ReaderPreparation } from '../navigation/ReaderPreparation';
 import type { TabScreenProps } from '../navigation/routes';
 
 type CompanionScreenProps = TabScreenProps<'Companion'>;
@@ -80,6 +81,7 @@ function MemberCompanion({ navigation, route }: CompanionScreenProps): ReactElem
       ) : (
         <Composer scope={selection.scope} thread={thread} draft={draft} onDraftChange={setDraft} onSend={sendDraft} />
       )}
+      <ReaderPreparation />
     </KeyboardAvoidingView>
   );
 }

@@ -14,14 +14,17 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useServices } from '@/contexts/ServicesContext';
+import { useLastReadEbook } from '@/hooks/library/use-last-read-ebook';
 
 import { useLibraryActions } from '../hooks/use-library-actions';
+import { ReaderPreparation } from '../navigation/ReaderPreparation';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>): ReactElement {
   const section = route.params?.section ?? 'reading';
   const { uid } = useServices();
   const actions = useLibraryActions();
+  const lastReadEbook = useLastReadEbook();
 
   return (
     <Screen isTab>
@@ -51,6 +54,7 @@ export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>):
           {section === 'purchased' && (
             <PurchasedSection onOpenItem={actions.onOpenItem} onBrowse={actions.onBrowseCatalog} />
           )}
+          <ReaderPreparation item={lastReadEbook} maxMeteredBytes={0} />
         </Fragment>
       )}
     </Screen>

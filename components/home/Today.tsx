@@ -26,7 +26,7 @@ export function Today({ isFocused, resumableItem, onFollowUp, onReview, onResume
   const { cards, doneCount, failure } = useDailyReview();
   const firstSync = useFirstSync();
   const summary = useProgressSummary(resumableItem);
-  usePreparedReader(summary?.itemType === 'ebook' ? resumableItem : undefined, isFocused);
+  usePreparedReader(isFocused && summary?.itemType === 'ebook', { item: resumableItem });
   const { itemById } = useItemSummaries(commitment ? [commitment.source.itemId] : []);
 
   const tasks = [

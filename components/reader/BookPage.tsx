@@ -23,7 +23,7 @@ export function BookPage({ session }: { session: ReaderSession }): ReactElement 
 
   return (
     <>
-      <PortalHost name={session.id} style={StyleSheet.absoluteFill} />
+      <PortalHost name={session.page.id} style={StyleSheet.absoluteFill} />
       {!isOpen && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}>
           <PagePlaceholder error={error} onRetry={() => loader.retryLoading()} />

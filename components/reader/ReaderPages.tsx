@@ -8,37 +8,38 @@ import { READER_BAR_HEIGHTS } from '@/constants/reader';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePageStyle } from '@/hooks/reader/use-page-style';
 import { READER_PAGE_HTML } from '@/reader/generated/page-html';
-import type { ReaderSession } from '@/services/reader/reader-session';
+import type { PageConnection } from '@/services/reader/page-connection';
 
-function ReaderPage({ session }: { session: ReaderSession }): ReactElement {
-  const { attachView, receiveMessage } = session.page;
+function ReaderPage({ page }: { page: PageConnection }): ReactElement {
+  const { attachView, receiveMessage } = page;
   const { ReaderView } = useServices();
-  const attemptIndex = useStore(session.loader.store, (state) => state.attemptIndex);
-  usePageStyle(session);
+  const { restartCount } = useStore(page.store);
+  usePageStyle(page);
 
   // react-native-webview destroys its WKWebView in `removeFromSuperview`, so the portal moves an ancestor view.
   return (
-    <Portal hostName={session.id} style={styles.portal}>
+    <Portal hostName={page.id} style={styles.portal}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <ReaderView key={attemptIndex} ref={attachView} html={READER_PAGE_HTML} onMessage={receiveMessage} />
+        <ReaderView key={restartCount} ref={attachView} html={READER_PAGE_HTML} onMessage={receiveMessage} />
       </View>
     </Portal>
   );
 }
 
 /**
- * Runs the page of each session. A page stays here, hidden and at the size that it has in the Reader, until `BookPage`
- * mounts the portal host of its session. Its native view then moves there without a reload or a new layout.
+ * Runs every page. A page stays here, hidden and at the size that it has in the Reader, until `BookPage` mounts the
+ * portal host with its `id`. Its native view then moves there without a reload or a new layout.
  */
 export function ReaderPages(): ReactElement {
-  const { sessions } = useStore(useServices().reader.store);
+  const { sessions, emptyPage } = useStore(useServices().reader.store);
+  const pages = new Set([...sessions.map(({ page }) => page), emptyPage].filter((page) => page !== null));
   const { top, right, bottom, left } = useSafeAreaInsets();
   const bounds = { top: top + READER_BAR_HEIGHTS.header, right, bottom: bottom + READER_BAR_HEIGHTS.footer, left };
 
   return (
     <View aria-hidden style={[styles.hidden, bounds]}>
-      {sessions.map((session) => (
-        <ReaderPage key={session.id} session={session} />
+      {[...pages].map((page) => (
+        <ReaderPage key={page.id} page={page} />
       ))}
     </View>
   );

@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 import { READER_FONT_FAMILIES } from '@/constants/reader';
 import { useServices } from '@/contexts/ServicesContext';
 import { READER_FONT_FILES } from '@/reader/generated/font-files';
-import type { ReaderSession } from '@/services/reader/reader-session';
+import type { PageConnection } from '@/services/reader/page-connection';
 
 import { useReaderTheme } from './use-reader-theme';
 
 /** Applies the member's settings to the page, and sends it the files of the chosen font only. */
-export function usePageStyle({ page }: ReaderSession): void {
+export function usePageStyle(page: PageConnection): void {
   const { fontName, fontSizePt, lineSpacing, mode } = useStore(useServices().readerSettings.store);
   const { colors } = useReaderTheme();
   const fontFamilies = READER_FONT_FAMILIES[fontName];

@@ -11,20 +11,30 @@ import { useIsFormatLocked } from '../billing/use-is-format-locked';
 /** Longer than a screen's transition and entrance, so that neither of them nor the launch competes with the page. */
 export const PREPARATION_DELAY_MS = 800;
 
-/** Prepares the Reader for `item` on a screen that opens it with one tap, if the member may read all of it. */
-export function usePreparedReader(item: TitleOrCourse | undefined, isFocused: boolean): void {
+export interface PreparedBookOptions {
+  /** The book that the screen most likely opens. It is laid out if the member may read all of it. */
+  item?: TitleOrCourse;
+  /** The largest `item` that is fetched on a metered connection. */
+  maxMeteredBytes?: number;
+}
+
+/** While `isActive`, prepares the Reader on a screen that opens a book with one tap: `item`, and an empty page. */
+export function usePreparedReader(isActive: boolean, { item, maxMeteredBytes }: PreparedBookOptions): void {
   const { deviceStatus, logger, reader, records } = useServices();
-  const isForeground = useStore(deviceStatus, (status) => status.isForeground);
+  const shouldPrepare = useStore(deviceStatus, (status) => status.isForeground) && isActive;
   const hasAccount = useAccount() !== null;
   const isFormatLocked = useIsFormatLocked();
   const isReadable = hasAccount && item?.kind === 'title' && isEbookTitle(item) && !isFormatLocked(item, 'ebook');
-  const title = isReadable && isFocused && isForeground ? item : undefined;
+  const title = isReadable && shouldPrepare ? item : undefined;
   const position = useStore(records.store, () => title && records.getProgress('ebook', title.id)?.position);
 
   useEffect(() => {
-    if (!title) return undefined;
+    if (!shouldPrepare) return undefined;
     const logError = (error: unknown): void => logger.logBackgroundError('preparing the Reader', error);
-    const timer = setTimeout(() => reader.prepareSession(title).catch(logError), PREPARATION_DELAY_MS);
+    const timer = setTimeout(() => {
+      if (title) reader.prepareSession(title, maxMeteredBytes).catch(logError);
+      reader.startEmptyPage();
+    }, PREPARATION_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [logger, reader, title, position]);
+  }, [logger, reader, shouldPrepare, title, position, maxMeteredBytes]);
 }

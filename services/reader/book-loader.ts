@@ -21,8 +21,6 @@ interface LoadingState {
   error: unknown;
   /** The last failure of `fetchRemainder`. The book stays open, on range requests. */
   remainderError: unknown;
-  /** Each attempt needs a new page, so this is the key of the Reader view. */
-  attemptIndex: number;
 }
 
 /** Opens the book whenever the page has started, and serves the page its blocks. */
@@ -31,12 +29,12 @@ export class BookLoader {
     status: 'loading',
     error: null,
     remainderError: null,
-    attemptIndex: 0,
   }));
   readonly store: ReadonlyStore<LoadingState> = this.state;
 
   private abortController = new AbortController();
   private source: BookSource;
+  private pageStartCount = 0;
 
   constructor(private readonly dependencies: BookLoaderDependencies) {
     this.source = this.createSource(false);
@@ -44,10 +42,10 @@ export class BookLoader {
 
   /** Returns the function that stops loading. */
   startLoading(): () => void {
+    const { page } = this.dependencies;
     this.replaceSource(false);
-    const unsubscribe = this.dependencies.page.subscribeToEvents((event) =>
-      this.reportFailure(this.handleEvent(event)),
-    );
+    const unsubscribe = page.subscribeToEvents((event) => this.reportFailure(this.handleEvent(event)));
+    if (page.isStarted) this.reportFailure(this.openBook());
     return () => {
       unsubscribe();
       this.abortController.abort();
@@ -57,7 +55,8 @@ export class BookLoader {
   retryLoading(): void {
     // Any failure but a network error can come from a corrupt cached file.
     this.replaceSource(!(this.store.getState().error instanceof NetworkError));
-    this.state.setState(({ attemptIndex }) => ({ ...this.store.getInitialState(), attemptIndex: attemptIndex + 1 }));
+    this.state.setState(this.store.getInitialState());
+    this.dependencies.page.restartPage();
   }
 
   /** Calls `fetchRemainder` whenever `status` becomes `open`. Returns the function that unsubscribes. */
@@ -106,7 +105,11 @@ export class BookLoader {
 
   private async openBook(): Promise<void> {
     const { page, title, getOpeningNavigation } = this.dependencies;
+    this.pageStartCount += 1;
+    const { pageStartCount } = this;
     await this.source.checkAccess();
+    // A page that restarted during `checkAccess` has its own call, and must receive `openBook` only once.
+    if (pageStartCount !== this.pageStartCount) return;
     this.state.setState({ status: 'loading' });
     page.sendCommand({
       type: 'openBook',

@@ -1,18 +1,32 @@
+import { createStore } from 'zustand/vanilla';
+
 import { type ReaderCommand, type ReaderEvent, readerEventSchema } from '@/domain/reader/reader-protocol';
 
 import type { ReaderViewHandle } from './reader-view';
 import type { Logger } from '../logging/logger';
+import type { ReadonlyStore } from '../storage/readonly-store';
 
 type EventListener = (event: ReaderEvent) => void;
 
 /** The app's end of the message bridge. */
 export class PageConnection {
+  private readonly state = createStore(() => ({ restartCount: 0 }));
+  /** `restartCount` is the key of the Reader view. */
+  readonly store: ReadonlyStore<{ restartCount: number }> = this.state;
+
   private view: ReaderViewHandle | null = null;
   private isPageStarted = false;
   private readonly listeners = new Set<EventListener>();
   private readonly retainedCommandByType = new Map<ReaderCommand['type'], ReaderCommand>();
 
-  constructor(private readonly logger: Logger) {}
+  constructor(
+    readonly id: string,
+    private readonly logger: Logger,
+  ) {}
+
+  get isStarted(): boolean {
+    return this.isPageStarted;
+  }
 
   readonly attachView = (view: ReaderViewHandle | null): void => {
     this.view = view;
@@ -27,6 +41,11 @@ export class PageConnection {
     }
     for (const listener of this.listeners) listener(event);
   };
+
+  /** Replaces the page with a new one, which posts `pageStarted`. */
+  restartPage(): void {
+    this.state.setState(({ restartCount }) => ({ restartCount: restartCount + 1 }));
+  }
 
   subscribeToEvents(listener: EventListener): () => void {
     this.listeners.add(listener);

@@ -1,11 +1,10 @@
 import { BookLoader } from './book-loader';
 import type { BookSourceDependencies } from './book-source';
-import { PageConnection } from './page-connection';
+import type { PageConnection } from './page-connection';
 import { PositionTracker } from './position-tracker';
 import { ReadAlong } from './read-along';
 import type { EbookTitle } from './reading-position';
 import { type DeviceStatusStore, subscribeToBackground } from '../device/device-status';
-import type { Logger } from '../logging/logger';
 import type { PlaybackService } from '../playback/playback-service';
 import { ProgressWriter } from '../progress/progress-writer';
 import type { StepTracker } from '../storefront/step-tracker';
@@ -13,9 +12,7 @@ import type { RecordService } from '../sync/record-service';
 import type { SyncService } from '../sync/sync-service';
 
 export interface ReaderSessionDependencies extends BookSourceDependencies {
-  createId(): string;
   deviceStatus: DeviceStatusStore;
-  logger: Logger;
   playback: PlaybackService;
   records: RecordService;
   stepTracker: StepTracker;
@@ -24,7 +21,6 @@ export interface ReaderSessionDependencies extends BookSourceDependencies {
 
 /** The collaborating objects of one title that is open in the Reader. */
 export interface ReaderSession {
-  id: string;
   title: EbookTitle;
   page: PageConnection;
   loader: BookLoader;
@@ -36,9 +32,12 @@ export interface ReaderSession {
   startReading(): () => void;
 }
 
-export function createReaderSession(dependencies: ReaderSessionDependencies, title: EbookTitle): ReaderSession {
-  const { createId, deviceStatus, logger, playback, records, stepTracker, sync, ...sourceDependencies } = dependencies;
-  const page = new PageConnection(logger);
+export function createReaderSession(
+  dependencies: ReaderSessionDependencies,
+  title: EbookTitle,
+  page: PageConnection,
+): ReaderSession {
+  const { deviceStatus, playback, records, stepTracker, sync, ...sourceDependencies } = dependencies;
   const progressWriter = new ProgressWriter({ records, sync });
   const position = new PositionTracker({ title, page, progressWriter, records });
   const loader = new BookLoader({
@@ -73,5 +72,5 @@ export function createReaderSession(dependencies: ReaderSessionDependencies, tit
     };
   }
 
-  return { id: createId(), title, page, loader, position, readAlong, startLoading, startReading };
+  return { title, page, loader, position, readAlong, startLoading, startReading };
 }

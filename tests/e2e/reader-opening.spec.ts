@@ -1,3 +1,4 @@
+import { getButton } from './support/controls';
 import { expect } from './support/fixtures';
 import { createMember, launchAsMember } from './support/members';
 import {
@@ -7,6 +8,8 @@ import {
   openChapter,
   openReader,
   turnPage,
+  waitForBook,
+  waitForEmptyPage,
   waitForPreparedBook,
   waitForStoredBook,
 } from './support/reader';
@@ -20,8 +23,8 @@ test.describe('a prepared page', () => {
     await waitForPreparedBook(page);
   });
 
-  test('is hidden from screen readers', async ({ page }) => {
-    await expect(page.locator('[aria-hidden="true"] iframe')).toHaveCount(1);
+  test('is hidden from screen readers, as is the empty page', async ({ page }) => {
+    await expect(page.locator('[aria-hidden="true"] iframe')).toHaveCount(2);
   });
 
   test('moves into the Reader without a reload, and takes taps there', async ({ page }) => {
@@ -32,6 +35,23 @@ test.describe('a prepared page', () => {
     expect(getSectionFrame(page)).toBe(preparedFrame);
     await turnPage(page);
   });
+});
+
+test('a chapter opens in the empty page without a reload, and takes taps there', async ({ page, testBook }) => {
+  await launchAsMember(page, await createMember({ plan: 'explorer' }), `/titles/${testBook.id}`);
+  await waitForPreparedBook(page);
+  await waitForEmptyPage(page);
+  const emptyFrame = page
+    .mainFrame()
+    .childFrames()
+    .find((frame) => frame.childFrames().length === 0);
+
+  await getButton(page, /Stepping Back/).click();
+
+  await waitForBook(page);
+  await expectVisibleText(page).toContain('Stepping Back');
+  expect(getSectionFrame(page).parentFrame()).toBe(emptyFrame);
+  await turnPage(page);
 });
 
 test('a book opens and changes chapter while the rest of its file has not arrived', async ({ page, testBook }) => {

@@ -55,9 +55,12 @@ export class FakeReaderPage {
     this.sendMessage(JSON.stringify(event));
   }
 
-  postMessage(message: string) {
+  /** Several views can run at once. Events go through the `sendMessage` of the one that last received `openBook`. */
+  postMessage(message: string, sendMessage = this.sendMessage) {
     const command = readerCommandSchema.parse(JSON.parse(message));
     this.commands.push(command);
+    if (command.type === 'openBook') this.sendMessage = sendMessage;
+    if (sendMessage !== this.sendMessage) return;
     queueMicrotask(() => {
       if (command.type === 'openBook' || command.type === 'goToTarget') this.showTarget(command.target, command.cause);
       if (command.type === 'turnPage') this.turnPage(command.isForward);
@@ -92,8 +95,8 @@ export class FakeReaderPage {
 
 function createReaderView(page: FakeReaderPage) {
   return function FakeReaderView({ ref, onMessage }: ReaderViewProps): null {
-    useImperativeHandle(ref, () => page);
-    useEffect(() => page.startPage(onMessage), [onMessage]);
+    useImperativeHandle(ref, () => ({ postMessage: (message) => page.postMessage(message, onMessage) }));
+    useEffect(() => queueMicrotask(() => onMessage(JSON.stringify({ type: 'pageStarted' }))), [onMessage]);
     return null;
   };
 }

@@ -4,7 +4,7 @@ import { createMediaUrlEndpoint } from '@/domain/media/media';
 import { PREPARATION_DELAY_MS } from '@/hooks/reader/use-prepared-reader';
 
 import { buildTitle } from '../../support/catalog-builders';
-import { createStrategistDevice, EPUB_KEY } from '../../support/download-helpers';
+import { createStrategistDevice, EPUB_KEY, requestDownload } from '../../support/download-helpers';
 import { buildCfi } from '../../support/fake-reader-page';
 import { flushPromises } from '../../support/flush-promises';
 import { pressControl, renderApp } from '../../support/render-app';
@@ -33,6 +33,10 @@ function savePosition(offset: number, itemType: 'ebook' | 'audio' = 'ebook') {
 
 function countPages() {
   return device.services.reader.store.getState().sessions.length;
+}
+
+function getEmptyPage() {
+  return device.services.reader.store.getState().emptyPage;
 }
 
 function countOpenings() {
@@ -82,6 +86,41 @@ describe('on Title Detail', () => {
     await pressControl(/Chapter 3/);
 
     expect(device.readerPage.getLastCommand('openBook')).toMatchObject({ cause: 'jump' });
+  });
+
+  test('a chapter opens in the empty page', async () => {
+    await prepareOnTitleDetail();
+    const emptyPage = getEmptyPage();
+
+    await pressControl(/Chapter 3/);
+
+    expect(device.services.reader.store.getState().sessions.map(({ page }) => page)).toEqual([emptyPage]);
+    expect(screen.getByLabelText('Position in book')).toBeOnTheScreen();
+  });
+
+  test('a Reader on the prepared page releases the empty page', async () => {
+    await prepareOnTitleDetail();
+
+    await pressControl('Read');
+    await advanceTime();
+
+    expect(getEmptyPage()).toBeNull();
+  });
+
+  test('the background releases the empty page', async () => {
+    await prepareOnTitleDetail();
+
+    await act(() => device.updateStatus({ isForeground: false }));
+
+    expect(getEmptyPage()).toBeNull();
+  });
+
+  test('a title without an ebook starts no empty page', async () => {
+    device.server.items = [buildTitle({ hasEbook: false, epubKey: null, ebook: null })];
+
+    await prepareOnTitleDetail();
+
+    expect(getEmptyPage()).toBeNull();
   });
 
   test('Read opens at a position that was stored after the preparation', async () => {
@@ -157,8 +196,64 @@ describe('on Home', () => {
 
     await advanceTime();
 
-    expect(countPages()).toBe(0);
+    expect([countPages(), getEmptyPage()]).toEqual([0, null]);
   });
+});
+
+describe('in Library', () => {
+  async function prepareInLibrary({ isMetered = false, isOnDevice = false } = {}) {
+    await device.launchApp();
+    savePosition(1200);
+    await device.services.itemCache.fetchDetail('test-title');
+    if (isOnDevice) await requestDownload(device);
+    await device.updateStatus({ isMetered });
+    await renderApp('library', device);
+    await advanceTime();
+  }
+
+  test('the book that was read last opens on its prepared page', async () => {
+    await prepareInLibrary();
+    expect(device.readerPage.offset).toBe(1200);
+
+    await pressControl(/^Continue Handing Over/);
+
+    expect(screen.getByLabelText('Position in book')).toBeOnTheScreen();
+    expect(countOpenings()).toBe(1);
+  });
+
+  test('on a metered connection, a book on the device is prepared', async () => {
+    await prepareInLibrary({ isMetered: true, isOnDevice: true });
+
+    expect(countPages()).toBe(1);
+  });
+
+  test('on a metered connection, no URL is signed for a book that is not on the device', async () => {
+    await prepareInLibrary({ isMetered: true });
+
+    expect(device.server.getRequests(createMediaUrlEndpoint)).toEqual([]);
+  });
+
+  test('a book that is not prepared opens at its position in the empty page', async () => {
+    await prepareInLibrary({ isMetered: true });
+
+    await pressControl(/^Continue Handing Over/);
+
+    expect(device.readerPage.commands.map(({ type }) => type)).toEqual([
+      'setFonts',
+      'setStyle',
+      'openBook',
+      'setHighlights',
+    ]);
+    expect(device.readerPage.offset).toBe(1200);
+  });
+});
+
+test.each(['companion', 'situations/stuck-decision'])('the screen at "%s" starts an empty page', async (path) => {
+  await renderApp(path, device);
+
+  await advanceTime();
+
+  expect(getEmptyPage()?.isStarted).toBe(true);
 });
 
 test('the rest of a book is fetched again after its transfer has failed', async () => {

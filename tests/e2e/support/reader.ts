@@ -35,6 +35,11 @@ export async function waitForPreparedBook(page: Page) {
   });
 }
 
+/** Waits until the current screen has started a page without a book. */
+export async function waitForEmptyPage(page: Page) {
+  await page.waitForFunction(() => cairnwayDev.getServices()?.reader.store.getState().emptyPage?.isStarted);
+}
+
 /** Waits until the device has the whole EPUB of `title`. */
 export async function waitForStoredBook(page: Page, { epubKey }: Title) {
   const findLocalPath = () =>

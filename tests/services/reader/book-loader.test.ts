@@ -40,6 +40,19 @@ test('a retry replaces a cached file that the page could not open', async () => 
   expect(await device.fileStore.readText(cachedPath)).toBe('EPUB');
 });
 
+test('a page that restarts while the URL is being signed receives openBook once', async () => {
+  const device = await new TestDevice().launchApp();
+  const { loader } = await openReader(device);
+  loader.retryLoading();
+  device.readerPage.commands.length = 0;
+
+  device.readerPage.postEvent({ type: 'pageStarted' });
+  device.readerPage.postEvent({ type: 'pageStarted' });
+  await flushPromises();
+
+  expect(device.readerPage.commands.filter(({ type }) => type === 'openBook')).toHaveLength(1);
+});
+
 test.each(['not JSON', '{"type":"locationChanged","cause":"turn"}'])(
   'ignores the invalid message %s',
   async (message) => {
