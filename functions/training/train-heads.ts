@@ -1,15 +1,21 @@
 import { Matrix, solve } from 'ml-matrix';
 
+import { calculateSum } from '@/domain/common/math';
+
 import { encodeLinearModel, type SparseVector, type StoredLinearModel } from '../src/companion/situations/linear-model';
 
 /** The training vectors of each class. */
 export type VectorsByClass = readonly (readonly SparseVector[])[];
 
-/** Fits multinomial naive Bayes with additive `smoothing`. Weights are relative to a feature that the class lacks. */
+/**
+ * Fits multinomial naive Bayes. A feature's pseudocount is `smoothing.uniform` plus `smoothing.pooled` times its mean
+ * over the classes, so a common term that a class lacks by chance counts little against it. Weights are relative to a
+ * feature that the class lacks.
+ */
 export function trainNaiveBayes(
   vectorsByClass: VectorsByClass,
   featureCount: number,
-  smoothing: number,
+  smoothing: { uniform: number; pooled: number },
 ): StoredLinearModel {
   const sums = Matrix.zeros(featureCount, vectorsByClass.length);
   vectorsByClass.forEach((vectors, classIndex) => {
@@ -17,8 +23,10 @@ export function trainNaiveBayes(
       sums.set(featureIndex, classIndex, sums.get(featureIndex, classIndex) + value);
     }
   });
-  const biases = sums.sum('column').map((total) => Math.log(smoothing / (total + smoothing * featureCount)));
-  return encodeLinearModel(Matrix.div(sums, smoothing).log1p().to2DArray(), biases);
+  const pseudocounts = sums.mean('row').map((mean) => smoothing.uniform + smoothing.pooled * mean);
+  const pseudocountSum = calculateSum(pseudocounts);
+  const biases = sums.sum('column').map((classSum) => -Math.log1p(classSum / pseudocountSum));
+  return encodeLinearModel(sums.divColumnVector(pseudocounts).log1p().to2DArray(), biases);
 }
 
 /** Fits linear discriminant analysis to vectors that list every feature. `ridge` is added to each feature's variance. */

@@ -14,7 +14,7 @@ import {
 import type { StoredModel } from '../src/companion/situations/situation-model';
 
 /** Chosen by cross-validation on the training messages. */
-const SETTINGS = { minBigramMessageCount: 3, termSmoothing: 0.025, embeddingRidge: 0.0001 };
+const SETTINGS = { minBigramMessageCount: 3, termSmoothing: { uniform: 0.008, pooled: 0.35 }, embeddingRidge: 0.0001 };
 
 /** Returns the embeddings of the sentences of `text`. */
 export type EmbeddingLookup = (text: string) => ArrayLike<number>[];

@@ -8,7 +8,7 @@ sections:
     summary: >-
       Words such as careless or negative are verdicts. Climb down to what you saw or heard, and choose two recent
       examples.
-    situations: [word-complaint, negative-attitude]
+    situations: [word-complaint, negative-attitude, write-feedback]
     relatedSituations: [abrasive-report, distracted-report, careless-work]
     ideas:
       - id: climb-down-to-the-fact
@@ -26,7 +26,7 @@ sections:
           Write your one-word verdict on someone, then the thing you saw or heard that lies beneath it.
         question: >-
           When preparing feedback, how do you know that you have reached a fact?
-        situations: [word-complaint, negative-attitude, abrasive-report, distracted-report]
+        situations: [word-complaint, negative-attitude, abrasive-report, distracted-report, write-feedback]
       - id: bring-two-examples
         headline: Bring two recent examples
         explanation: >-
@@ -98,9 +98,17 @@ sections:
     summary: >-
       Give the fact, the cost, a question and a request, within two days. Listen to the answer before you settle on the
       remedy.
-    situations: [open-conversation, distracted-report, abrasive-report]
+    situations: [open-conversation, distracted-report, abrasive-report, write-feedback]
     relatedSituations:
-      [word-complaint, careless-work, negative-attitude, underperformer, defiant-report, meeting-disruption]
+      [
+        word-complaint,
+        careless-work,
+        negative-attitude,
+        underperformer,
+        defiant-report,
+        meeting-disruption,
+        colleague-poor-work,
+      ]
     ideas:
       - id: fact-cost-question-request
         key: true
@@ -119,7 +127,16 @@ sections:
         question: >-
           What are the four lines of everyday feedback?
         situations:
-          [open-conversation, word-complaint, abrasive-report, distracted-report, defiant-report, meeting-disruption]
+          [
+            open-conversation,
+            word-complaint,
+            abrasive-report,
+            distracted-report,
+            defiant-report,
+            meeting-disruption,
+            write-feedback,
+            colleague-poor-work,
+          ]
       - id: ask-before-the-remedy
         headline: Hear their side before the remedy
         explanation: >-
@@ -207,7 +224,7 @@ sections:
       Be there for the first attempt and praise it exactly. Treat one slip lightly, name a pattern plainly and say when
       the matter is closed.
     situations: [after-conversation, recognition]
-    relatedSituations: [low-morale, chasing-commitments, underperformer]
+    relatedSituations: [low-morale, chasing-commitments, underperformer, write-feedback]
     ideas:
       - id: notice-the-first-attempt
         key: true
@@ -240,7 +257,7 @@ sections:
           Praise one person today by naming what they did and the difference it made.
         question: >-
           What does useful praise contain that “you’re a star” lacks?
-        situations: [recognition, low-morale]
+        situations: [recognition, low-morale, write-feedback]
       - id: remind-then-close
         headline: Remind lightly, then close it
         explanation: >-

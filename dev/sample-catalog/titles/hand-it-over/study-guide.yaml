@@ -49,7 +49,7 @@ sections:
       List last week’s work, keep what only a manager should do, and give one whole, recurring job to someone who is
       nearly ready for it.
     situations: [choose-handover]
-    relatedSituations: [do-it-myself, develop-people, key-person]
+    relatedSituations: [do-it-myself, develop-people, key-person, hands-on-balance]
     ideas:
       - id: hand-over-a-whole-job
         key: true
@@ -64,7 +64,7 @@ sections:
           Go through last week’s calendar and choose one recurring, repairable, visible task to give away whole.
         question: >-
           Which three tests make a task a good one to delegate?
-        situations: [choose-handover, do-it-myself]
+        situations: [choose-handover, do-it-myself, hands-on-balance]
       - id: choose-the-nearly-ready
         headline: Choose someone nearly ready
         explanation: >-

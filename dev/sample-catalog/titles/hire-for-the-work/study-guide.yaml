@@ -9,7 +9,7 @@ sections:
     summary: >-
       A charming interview led to a poor hire. Define the job by its results, require only what you cannot quickly
       teach, and advertise it honestly.
-    situations: [define-role, bad-hire, screen-applicants]
+    situations: [define-role, bad-hire, screen-applicants, hiring-process]
     relatedSituations: [first-hire, work-sample, choose-candidate]
     ideas:
       - id: distrust-the-easy-conversation
@@ -45,7 +45,7 @@ sections:
           Write three results that would delight you after six months, and the few skills they need on day one.
         question: >-
           What should you write down before drafting a job advertisement?
-        situations: [define-role, screen-applicants, first-hire, choose-candidate]
+        situations: [define-role, screen-applicants, first-hire, choose-candidate, hiring-process]
       - id: advertise-the-worst-part
         headline: Advertise the worst part
         explanation: >-
@@ -65,7 +65,7 @@ sections:
     summary: >-
       Build a short exercise from the real job, mark it without names, and see what each candidate does with one piece
       of feedback.
-    situations: [work-sample, bad-hire]
+    situations: [work-sample, bad-hire, hiring-process]
     relatedSituations: [screen-applicants, interview-questions, outsourced-work, choose-candidate, define-role]
     ideas:
       - id: sample-the-real-job
@@ -84,7 +84,7 @@ sections:
           Turn one task from last month into a forty-five-minute exercise that needs no inside knowledge.
         question: >-
           How do you find out whether a candidate can do the job as well as describe it?
-        situations: [work-sample, bad-hire, outsourced-work, define-role]
+        situations: [work-sample, bad-hire, outsourced-work, define-role, hiring-process]
       - id: mark-without-names
         headline: Set the standard, then mark blind
         explanation: >-
@@ -122,7 +122,7 @@ sections:
       Ask every candidate the same questions about things that really happened. Follow up until you reach their own
       part, and write down their words.
     situations: [interview-questions]
-    relatedSituations: [choose-candidate, bad-hire, work-sample]
+    relatedSituations: [choose-candidate, bad-hire, work-sample, hiring-process]
     ideas:
       - id: ask-everyone-the-same
         headline: Ask everyone the same questions
@@ -137,7 +137,7 @@ sections:
           Write one “Tell me about a time” question for each skill, and send the list to every candidate.
         question: >-
           How do you make interviews fair and comparable from one candidate to the next?
-        situations: [interview-questions, choose-candidate]
+        situations: [interview-questions, choose-candidate, hiring-process]
       - id: follow-up-for-detail
         key: true
         headline: Dig beneath the prepared answer
@@ -175,7 +175,7 @@ sections:
       Interviewers score alone, discuss only their differences and hold each candidate against the job. One purposeful
       reference call tests the remaining worry.
     situations: [choose-candidate, references, screen-applicants]
-    relatedSituations: [interview-questions, bad-hire]
+    relatedSituations: [interview-questions, bad-hire, hiring-process]
     ideas:
       - id: score-before-you-confer
         key: true
@@ -193,7 +193,7 @@ sections:
           Ask your panel to write their scores within the hour, before anyone shares a reaction.
         question: >-
           The candidate has just left the room. What must interviewers do before they talk?
-        situations: [choose-candidate, interview-questions]
+        situations: [choose-candidate, interview-questions, hiring-process]
       - id: tie-doubts-to-evidence
         headline: Make every doubt show its evidence
         explanation: >-

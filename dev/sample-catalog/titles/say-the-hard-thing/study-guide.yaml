@@ -9,8 +9,8 @@ sections:
     summary: >-
       Hints go unread and delay makes the subject harder. Once you are complaining to others, it is time to speak to the
       person or let it go.
-    situations: [avoiding-conversation, peer-friction]
-    relatedSituations: [people-pleasing, gossip, team-conflict, cofounder-conflict]
+    situations: [avoiding-conversation, peer-friction, colleague-habit]
+    relatedSituations: [people-pleasing, gossip, team-conflict, cofounder-conflict, colleague-poor-work]
     ideas:
       - id: assume-they-do-not-know
         key: true
@@ -29,7 +29,15 @@ sections:
           Write down the words you have actually said to the person. If there are none, ask for ten minutes.
         question: >-
           You have dropped hints about a problem for months. What should you assume?
-        situations: [avoiding-conversation, peer-friction, people-pleasing, cofounder-conflict]
+        situations:
+          [
+            avoiding-conversation,
+            peer-friction,
+            people-pleasing,
+            cofounder-conflict,
+            colleague-habit,
+            colleague-poor-work,
+          ]
       - id: raise-it-or-drop-it
         headline: Raise it or let it go
         explanation: >-
@@ -45,12 +53,21 @@ sections:
           Count the people you have complained to about one colleague. If it is two or more, arrange the conversation.
         question: >-
           How can you tell that an irritation with a colleague now calls for a conversation?
-        situations: [avoiding-conversation, peer-friction, gossip, team-conflict, cofounder-conflict]
+        situations:
+          [
+            avoiding-conversation,
+            peer-friction,
+            gossip,
+            team-conflict,
+            cofounder-conflict,
+            colleague-habit,
+            colleague-poor-work,
+          ]
   - name: One Sentence
     summary: >-
       Boil the grievance down to one thing you saw and what it cost. Know what you are asking for, and find your own
       share of the problem.
-    situations: [word-complaint, abrasive-report, peer-friction]
+    situations: [word-complaint, abrasive-report, peer-friction, colleague-habit, colleague-poor-work, feedback-to-boss]
     relatedSituations:
       [
         underperformer,
@@ -86,6 +103,9 @@ sections:
             cofounder-conflict,
             team-conflict,
             negative-attitude,
+            colleague-habit,
+            colleague-poor-work,
+            feedback-to-boss,
           ]
       - id: know-your-request
         key: true
@@ -102,7 +122,8 @@ sections:
           Finish the sentence “Next time, I’d like you to” with something they could do next week.
         question: >-
           What must you know before you begin a hard conversation?
-        situations: [word-complaint, open-conversation, avoiding-conversation, bypassed]
+        situations:
+          [word-complaint, open-conversation, avoiding-conversation, bypassed, feedback-to-boss, colleague-poor-work]
       - id: find-your-share
         headline: Find your own share
         explanation: >-
@@ -121,7 +142,17 @@ sections:
       Name the subject when you ask to talk, reach the point at once, and then keep quiet without taking any of it back.
     situations: [open-conversation, abrasive-report, defiant-report]
     relatedSituations:
-      [avoiding-conversation, word-complaint, peer-friction, people-pleasing, cofounder-conflict, decide-to-dismiss]
+      [
+        avoiding-conversation,
+        word-complaint,
+        peer-friction,
+        people-pleasing,
+        cofounder-conflict,
+        decide-to-dismiss,
+        colleague-habit,
+        colleague-poor-work,
+        feedback-to-boss,
+      ]
     ideas:
       - id: open-with-the-point
         key: true
@@ -149,6 +180,9 @@ sections:
             cofounder-conflict,
             defiant-report,
             decide-to-dismiss,
+            colleague-habit,
+            colleague-poor-work,
+            feedback-to-boss,
           ]
       - id: name-the-subject-when-asking
         headline: Name the subject when you ask

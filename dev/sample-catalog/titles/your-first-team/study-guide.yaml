@@ -9,7 +9,7 @@ sections:
     summary: >-
       The job has changed from doing the work to enabling it. Learn the four things you owe your team and what to say on
       the first day.
-    situations: [new-manager]
+    situations: [new-manager, hands-on-balance]
     relatedSituations: [do-it-myself, self-doubt, manager-or-specialist, inherited-team, low-morale]
     ideas:
       - id: measure-the-team
@@ -28,7 +28,7 @@ sections:
           Give up one piece of your old job and spend the time removing something that slows the team.
         question: >-
           Once you become a manager, what is your work measured by?
-        situations: [new-manager, do-it-myself]
+        situations: [new-manager, do-it-myself, hands-on-balance]
       - id: owe-them-four-things
         headline: Know the four things you owe
         explanation: >-
@@ -61,7 +61,7 @@ sections:
           Set one fixed slot for hands-on work, and take nothing urgent into it.
         question: >-
           Why do new managers drift back to their old tasks?
-        situations: [self-doubt, manager-or-specialist, new-manager]
+        situations: [self-doubt, manager-or-specialist, new-manager, hands-on-balance]
       - id: keep-the-first-day-simple
         headline: Keep the first day simple
         explanation: >-
@@ -224,7 +224,7 @@ sections:
     summary: >-
       Give the team one goal that settles trade-offs, teach standards through real examples, balance your measures and
       say your unwritten rules aloud.
-    situations: [unclear-expectations, metric-gaming, team-conflict, set-vision]
+    situations: [unclear-expectations, metric-gaming, team-conflict, set-vision, measure-performance]
     relatedSituations: [train-junior, careless-work, onboarding, unclear-brief, poor-communication, company-culture]
     ideas:
       - id: say-which-goal-wins
@@ -273,7 +273,7 @@ sections:
           Take the number you quote most and add one that would worsen if people cut corners.
         question: >-
           How do you stop a target from being met by cutting corners?
-        situations: [metric-gaming, careless-work]
+        situations: [metric-gaming, careless-work, measure-performance]
       - id: write-your-unwritten-rules
         headline: Write down your unwritten rules
         explanation: >-
@@ -436,9 +436,19 @@ sections:
     summary: >-
       Your team depends on your relationships with your boss and your peers. Keep your manager informed, state the price
       of extra work, and carry decisions honestly.
-    situations: [managing-up, boss-overloads, carry-decision, pitch-upward, scope-creep]
+    situations: [managing-up, boss-overloads, carry-decision, pitch-upward, scope-creep, team-visibility]
     relatedSituations:
-      [bad-boss, team-overload, peer-friction, no-authority, self-doubt, bypassed, late-project, will-miss-date]
+      [
+        bad-boss,
+        team-overload,
+        peer-friction,
+        no-authority,
+        self-doubt,
+        bypassed,
+        late-project,
+        will-miss-date,
+        feedback-to-boss,
+      ]
     ideas:
       - id: keep-your-boss-informed
         headline: Learn what worries your boss
@@ -455,7 +465,7 @@ sections:
           Ask your manager what they have promised upwards, and send your first short Friday note.
         question: >-
           What are the four parts of a useful weekly note to your manager?
-        situations: [managing-up, pitch-upward, bad-boss, bypassed]
+        situations: [managing-up, pitch-upward, bad-boss, bypassed, team-visibility, feedback-to-boss]
       - id: answer-with-the-price
         headline: Answer with the price
         explanation: >-

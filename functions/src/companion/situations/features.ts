@@ -34,16 +34,20 @@ function normalizeMessage(text: string): string {
     .trim();
 }
 
-export function extractTerms(text: string): Terms {
-  const stems = (normalizeMessage(text).replaceAll("'", '').match(TOKEN_PATTERN) ?? []).map((token) => stem(token));
-  return { stems, bigrams: stems.slice(1).map((term, index) => `${stems[index]} ${term}`) };
-}
-
 /** The encoder reads at most 128 tokens of one input, so a message is encoded sentence by sentence. */
 export function splitSentences(text: string): string[] {
   return normalizeMessage(text)
     .split(/(?<=[.?!]) /)
     .filter(Boolean);
+}
+
+/** The questions of a story occur twice in the result, because they say more about the problem than its background. */
+export function extractTerms(text: string): Terms {
+  const sentences = splitSentences(text);
+  const questions = sentences.length > 1 ? sentences.filter((sentence) => sentence.endsWith('?')) : [];
+  const tokens = [...sentences, ...questions].join(' ').replaceAll("'", '').match(TOKEN_PATTERN) ?? [];
+  const stems = tokens.map((token) => stem(token));
+  return { stems, bigrams: stems.slice(1).map((term, index) => `${stems[index]} ${term}`) };
 }
 
 function scaleVector(vector: SparseVector, length: number): SparseVector {

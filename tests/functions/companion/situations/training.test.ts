@@ -1,4 +1,5 @@
 import { findSituation, FOLLOW_UP_CLASS_ID, OFF_TOPIC_CLASS_ID, SITUATIONS } from '@/domain/situations/taxonomy';
+import { extractTerms } from '@/functions/src/companion/situations/features';
 import storedModel from '@/functions/src/companion/situations/model.json';
 import { SituationModel } from '@/functions/src/companion/situations/situation-model';
 import { augmentWithBackgrounds } from '@/functions/training/backgrounds';
@@ -44,6 +45,16 @@ test('a trained model prefers the class with the nearer embedding when no term i
   );
 
   expect(model.classifyText('huddle', [[0.2, 0.8]]).get('standup')).toBeGreaterThan(0.7);
+});
+
+describe('extractTerms', () => {
+  test('repeats the question of a story', () => {
+    expect(extractTerms('He left. Now what?').stems.join(' ')).toBe('he left . now what ? now what ?');
+  });
+
+  test('does not repeat a message that is one question', () => {
+    expect(extractTerms('Now what?').stems.join(' ')).toBe('now what ?');
+  });
 });
 
 describe('augmentWithBackgrounds', () => {
