@@ -73,4 +73,5 @@ export async function captureState(page: Page, stateName: string) {
     }
   }
   await emulateDevice(page, 'phone');
+  await waitForStableLayout(page);
 }
