@@ -39,5 +39,8 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** Limits on the system text size. `compact` is for bars and controls that cannot wrap. */
-export const MAX_FONT_SCALE = { standard: 2, compact: 1.3 } as const;
+/**
+ * Limits on the system text size. `compact` is for bars and controls that cannot wrap. Above `display`, a word in
+ * `FONT_FAMILIES.display` breaks on a small phone.
+ */
+export const MAX_FONT_SCALE = { standard: 2, display: 1.6, compact: 1.3 } as const;

@@ -17,6 +17,7 @@ const FIRST_PLACEHOLDERS: Record<Scope, string> = {
   author: 'Ask this author',
   general: 'Describe your situation',
 };
+const SHORT_PLACEHOLDER = 'Ask here';
 const TOO_LONG_MESSAGE = `A question can have up to ${formatInteger(MAX_QUESTION_LENGTH)} characters.`;
 
 interface ComposerProps {
@@ -39,7 +40,7 @@ export function Composer({ scope, thread, draft, onDraftChange, onSend }: Compos
   const { data: question } = questionTextSchema.safeParse(value);
   const isTooLong = value.trim().length > MAX_QUESTION_LENGTH;
   const canSend = question !== undefined && !thread.isSending;
-  const placeholderLineCount = useHasLargeText() ? 2 : 1;
+  const placeholder = useHasLargeText() ? SHORT_PLACEHOLDER : getPlaceholder(scope, thread);
 
   function sendDraft(): void {
     if (canSend) onSend(question);
@@ -51,11 +52,11 @@ export function Composer({ scope, thread, draft, onDraftChange, onSend }: Compos
       <InputBox
         multiline
         aria-label="Your question"
-        placeholder={getPlaceholder(scope, thread)}
+        placeholder={placeholder}
         returnKeyType="send"
         submitBehavior="submit"
         isInvalid={isTooLong}
-        numberOfLines={value === '' ? placeholderLineCount : undefined}
+        numberOfLines={value === '' ? 1 : undefined}
         style={styles.input}
         value={value}
         onChangeText={onDraftChange}

@@ -9,7 +9,7 @@ export function GuideLabel({ isAiDrafted }: { isAiDrafted: boolean }): ReactElem
   return (
     <Row gap="xs">
       <Icon name="school-outline" size="xs" color="tertiaryText" />
-      <Text variant="label" color="tertiaryText">
+      <Text isCompact variant="label" color="tertiaryText">
         {isAiDrafted ? 'Study guide · AI-drafted' : 'Study guide'}
       </Text>
     </Row>

@@ -7,6 +7,7 @@ import { PLAN_NAMES } from '@/domain/billing/plans';
 import type { Attachment, Course } from '@/domain/catalog/catalog';
 import { useIsFormatLocked } from '@/hooks/billing/use-is-format-locked';
 import { useShareAttachment } from '@/hooks/course/use-share-attachment';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 import { useIsNarrowWindow } from '@/hooks/theme/use-is-narrow-window';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { getFileExtension } from '@/services/files/file-names';
@@ -29,12 +30,19 @@ export function AttachmentRow({ course, attachment, onLocked }: AttachmentRowPro
   const isNarrowWindow = useIsNarrowWindow();
   const isFormatLocked = useIsFormatLocked();
   const isLocked = isFormatLocked(course, 'worksheet');
+  const planName = PLAN_NAMES[getMinTier(course, 'worksheet')];
+  const hasLargeText = useHasLargeText();
 
   const sharing = useShareAttachment(attachment, onLocked);
   const sharingIndicator = sharing.isPending ? (
     <ActivityIndicator aria-hidden color={accent} />
   ) : (
     <Icon name="share-outline" color="secondaryText" />
+  );
+  const lockIndicator = hasLargeText ? (
+    <Icon name="lock-closed" color="goldText" />
+  ) : (
+    <Badge tone="gold" icon="lock-closed" label={planName} />
   );
 
   return (
@@ -43,13 +51,8 @@ export function AttachmentRow({ course, attachment, onLocked }: AttachmentRowPro
         leading={!isNarrowWindow && <IconCircle icon="document-text-outline" />}
         label={attachment.name}
         description={getFileExtension(attachment.fileKey).toUpperCase()}
-        accessory={
-          isLocked ? (
-            <Badge tone="gold" icon="lock-closed" label={PLAN_NAMES[getMinTier(course, 'worksheet')]} />
-          ) : (
-            sharingIndicator
-          )
-        }
+        value={isLocked && hasLargeText ? planName : undefined}
+        accessory={isLocked ? lockIndicator : sharingIndicator}
         disabled={sharing.isPending}
         onPress={isLocked ? onLocked : sharing.mutate}
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 
 import { Button } from '../ui/Button';
 import { FixedContent } from '../ui/FixedContent';
@@ -9,11 +10,12 @@ import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function GuestHeader({ onSignIn }: { onSignIn(): void }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <FixedContent>
       <Row gap="md">
         <Row fill gap="md">
-          <Logo size={SPACING.xxxl + SPACING.xs} />
+          {!hasLargeText && <Logo size={SPACING.xxxl + SPACING.xs} />}
           <Text isCompact role="heading" variant="title">
             Cairnway
           </Text>

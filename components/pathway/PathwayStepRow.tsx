@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { UNLISTED_LABEL } from '@/constants/catalog-labels';
 import { COVER_WIDTHS } from '@/constants/layout';
 import { formatItemLength } from '@/domain/catalog/item-length';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 import type { PathwayStep } from '@/services/pathway/pathway-status';
 
 import { StepBadges } from './StepBadges';
@@ -30,9 +31,11 @@ function formatStepCaption({ completedAt, item, state, reason }: PathwayStep): s
 
 export function PathwayStepRow({ step, onPress, onRestore }: PathwayStepRowProps): ReactElement {
   const { item, state } = step;
+  const hasLargeText = useHasLargeText();
+  const Stack = hasLargeText ? Column : Row;
   return (
-    <Row gap="sm">
-      <Touchable style={styles.link} onPress={onPress}>
+    <Stack gap="sm">
+      <Touchable style={!hasLargeText && styles.link} onPress={onPress}>
         <Row gap="md">
           <Cover item={item} width={COVER_WIDTHS.sm} />
           <Column fill gap="xs">
@@ -49,7 +52,7 @@ export function PathwayStepRow({ step, onPress, onRestore }: PathwayStepRowProps
       {state === 'skipped' && onRestore && (
         <TextButton isSmall isAdvancing label="Restore" aria-label={`Restore ${item.name}`} onPress={onRestore} />
       )}
-    </Row>
+    </Stack>
   );
 }
 

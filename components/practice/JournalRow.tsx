@@ -36,7 +36,7 @@ export function JournalRow({ commitment, item, currentDate, onOpen }: JournalRow
     <Touchable style={styles.row} onPress={() => onOpen(commitment)}>
       <SourceCover source={source} item={item} width={COVER_WIDTHS.xs} />
       <Column fill gap="xs">
-        <Row gap="sm" justify="space-between">
+        <Row wrap gap="sm" justify="space-between">
           <StatusBadge commitment={commitment} currentDate={currentDate} />
           <Text variant="caption" color="secondaryText">
             {formatDay(localDate, currentDate)}

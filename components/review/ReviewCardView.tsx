@@ -71,7 +71,7 @@ export function ReviewCardView({
         </CardStack>
       </ScrollContent>
       <FixedContent gap="none" style={styles.footer}>
-        <Row gap="lg" justify={isRevealed ? 'space-between' : 'center'} style={styles.cardActions}>
+        <Row wrap justify={isRevealed ? 'space-between' : 'center'} style={styles.cardActions}>
           <TextButton isAdvancing isSmall color="secondaryText" label="Retire this card" onPress={retireCard} />
           {isRevealed && <TextButton label="Try this" onPress={onTryThis} />}
         </Row>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 import { useIsWideWindow } from '@/hooks/theme/use-is-wide-window';
 
 import { Column, Row } from '../ui/Stack';
@@ -13,10 +14,10 @@ interface CardGridProps {
   expandLabel: string;
 }
 
-/** Equally wide cards in two columns, or four on a tablet. */
+/** Equally wide cards in two columns, or four on a tablet. Large text halves the columns. */
 export function CardGrid({ cards, expandLabel }: CardGridProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const columnCount = useIsWideWindow() ? 4 : 2;
+  const columnCount = (useIsWideWindow() ? 4 : 2) / (useHasLargeText() ? 2 : 1);
   const shownCards = isExpanded ? cards : cards.slice(0, COLLAPSED_CARD_COUNT);
   const rowCount = Math.ceil(shownCards.length / columnCount);
 

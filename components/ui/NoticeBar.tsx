@@ -5,6 +5,7 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import type { ForegroundColor } from '@/constants/palettes';
 import { useAnnouncement } from '@/hooks/feedback/use-announcement';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 
 import { Entrance } from './Entrance';
 import { Icon, type IconName } from './Icon';
@@ -37,19 +38,22 @@ export function NoticeBar({
 }: NoticeBarProps): ReactElement {
   const styles = useStyles();
   useAnnouncement(description === undefined ? message : `${message}: ${description}`);
+  const hasLargeText = useHasLargeText();
+  const actionButton = action && <TextButton {...action} />;
 
   return (
     <Entrance role="status" style={[styles.bar, style]}>
       {icon && <Icon name={icon} color={iconColor} />}
-      <Column fill style={[styles.text, icon && styles.textBesideIcon]}>
+      <Column fill align="flex-start" style={[styles.text, icon && styles.textBesideIcon]}>
         <Text variant="captionStrong">{message}</Text>
         {description !== undefined && (
           <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {description}
           </Text>
         )}
+        {hasLargeText && actionButton}
       </Column>
-      {action && <TextButton {...action} />}
+      {!hasLargeText && actionButton}
       <IconButton icon="close" label={closeLabel} variant="plain" color="secondaryText" onPress={onClose} />
     </Entrance>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/theme/create-styles-hook';
+import { useHasLargeText } from '@/hooks/theme/use-has-large-text';
 
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -21,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" style={styles.track}>
       {options.map((option) => {
@@ -30,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={styles.segment}
+            style={[styles.segment, hasLargeText && styles.proportionalSegment]}
             onPress={() => onChange(option.value)}
           >
             <Column justify="center" style={[styles.thumb, isSelected && styles.selectedThumb]}>
@@ -47,7 +49,8 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStylesHook((palette) => ({
   track: { borderRadius: RADII.control, backgroundColor: palette.controlFill },
-  segment: { flex: 1, minHeight: SIZES.touchTarget, padding: SPACING.xs },
+  segment: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: SIZES.touchTarget, padding: SPACING.xs },
+  proportionalSegment: { flexBasis: 'auto', paddingHorizontal: 0 },
   thumb: { flexGrow: 1, borderRadius: RADII.small },
   selectedThumb: { backgroundColor: palette.accent },
 }));

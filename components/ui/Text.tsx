@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ForegroundColor } from '@/constants/palettes';
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 import { usePalette } from '@/contexts/PaletteContext';
 
 interface TextProps extends NativeTextProps {
@@ -11,6 +11,10 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Limits text scaling, for bars and controls that cannot wrap. */
   isCompact?: boolean;
+}
+
+function getMaxFontScale(variant: TextVariant): number {
+  return TEXT_VARIANTS[variant].fontFamily === FONT_FAMILIES.display ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.standard;
 }
 
 export function Text({
@@ -24,7 +28,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.standard}
+      maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.compact : getMaxFontScale(variant)}
       style={[TEXT_VARIANTS[variant], { color: palette[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />
