@@ -3,7 +3,7 @@ import { buildPathway } from '@/tests/support/pathway-builders';
 import { buildProgress } from '@/tests/support/record-builders';
 
 import { answerQuestions } from './support/assessment';
-import { getButton, getHeading, pressSlowly } from './support/controls';
+import { getButton, getHeading, pressAfterDelay } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createMember, launchAsMember, readServerRecords, saveServerRecords } from './support/members';
 
@@ -50,10 +50,10 @@ test('a skip made offline survives the skips of another device', async ({ page, 
   await launchAsMember(otherPage, member, '/pathway');
   await getButton(page, 'Skip').waitFor();
   await page.route('**/v1/sync', (route) => route.abort());
-  await pressSlowly(otherPage, 'Skip');
-  await pressSlowly(otherPage, 'Skip');
-  await pressSlowly(otherPage, 'Restore Your First Team');
-  await pressSlowly(page, 'Skip');
+  await pressAfterDelay(otherPage, 'Skip');
+  await pressAfterDelay(otherPage, 'Skip');
+  await pressAfterDelay(otherPage, 'Restore Your First Team');
+  await pressAfterDelay(page, 'Skip');
 
   await page.unroute('**/v1/sync');
   await page.reload();

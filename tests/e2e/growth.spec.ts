@@ -3,7 +3,7 @@ import { buildPathway } from '@/tests/support/pathway-builders';
 import { buildCommitment, buildProgress } from '@/tests/support/record-builders';
 
 import { answerQuestions } from './support/assessment';
-import { getButton, getHeading, pressSlowly, selectTab } from './support/controls';
+import { getButton, getHeading, pressAfterDelay, selectTab } from './support/controls';
 import { suspendBackend } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { createMember, launchAsMember, saveServerRecords } from './support/members';
@@ -12,7 +12,7 @@ test('a guest opens the assessment’s result from Pathway', { tag: '@practice' 
   await page.goto('/assessment');
   await answerQuestions(page);
 
-  await pressSlowly(page, /^Self-assessment result/);
+  await pressAfterDelay(page, /^Self-assessment result/);
 
   await expect(page.getByRole('img', { name: 'Sometimes, 3 of 5' })).toHaveCount(6);
 });
@@ -35,7 +35,7 @@ test('finishing the last step shows what was tried', { tag: '@practice' }, async
   ]);
   await launchAsMember(page, member, '/titles/hand-it-over');
   await getButton(page, 'Mark as finished').click();
-  await pressSlowly(page, 'Done');
+  await pressAfterDelay(page, 'Done');
   await getButton(page, 'Back').click();
 
   await selectTab(page, 'Pathway');
@@ -50,7 +50,7 @@ test('skipping the last step scrolls to the end of the season', async ({ page })
   await launchAsMember(page, member, '/pathway');
   await getButton(page, 'Skip').waitFor();
 
-  while (await getButton(page, 'Skip').isVisible()) await pressSlowly(page, 'Skip');
+  while (await getButton(page, 'Skip').isVisible()) await pressAfterDelay(page, 'Skip');
 
   await expect(getHeading(page, 'No steps left')).toBeInViewport();
 });

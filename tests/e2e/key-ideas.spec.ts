@@ -1,4 +1,4 @@
-import { getButton, pressSlowly } from './support/controls';
+import { getButton, pressAfterDelay } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createMember, launchAsMember, readServerRecords } from './support/members';
 import { expectVisibleText, waitForBook } from './support/reader';
@@ -10,7 +10,7 @@ test('a member commits to a key idea of Title Detail', { tag: '@practice' }, asy
   await launchAsMember(page, member, TITLE_PATH);
 
   await getButton(page, 'Try this: Count the cost over a year').click();
-  await pressSlowly(page, 'Commit for tomorrow');
+  await pressAfterDelay(page, 'Commit for tomorrow');
 
   await expect
     .poll(() => readServerRecords(member, 'commitment'))

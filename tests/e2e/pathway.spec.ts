@@ -46,7 +46,7 @@ test(
 test(
   'check 11: five minutes extend the streak, and a missed day resets it',
   { tag: '@acceptance' },
-  async ({ page }) => {
+  async ({ page, clock }) => {
     // `positionSec` 0 has no resume rewind. Its seek buffers, and a `fastForward` during buffering counts no time.
     const member = await createListener('your-first-team', 0);
     const earlierDates = [1, 2, 3].map((daysAgo) => shiftDate('2026-03-04', -daysAgo));
@@ -54,14 +54,14 @@ test(
       member,
       earlierDates.map((localDate) => buildSession({ id: localDate, localDate })),
     );
-    await page.clock.install({ time: '2026-03-04T12:00' });
+    await clock.install({ time: '2026-03-04T12:00' });
     await launchAsMember(page, member);
     await expect(getButton(page, '3-day streak')).toBeVisible();
 
     await getButton(page, /^Continue Your First Team/).click();
     await waitForPlayback(page);
     for (let elapsedSec = 0; elapsedSec < 300; elapsedSec += 30) {
-      await page.clock.fastForward(30_000);
+      await clock.fastForward(30_000);
       const { positionSec } = await readPlaybackState(page);
       await expect
         .poll(async () => (await readPlaybackState(page)).positionSec, { intervals: [50] })
@@ -71,7 +71,7 @@ test(
     await getButton(page, 'Minimize').click();
     await expect(getButton(page, '4-day streak')).toBeVisible();
 
-    await page.clock.fastForward('48:00:00');
+    await clock.fastForward('48:00:00');
     await expect(getButton(page, '0-day streak')).toBeVisible();
   },
 );

@@ -47,26 +47,30 @@ for (const { rate, startSec } of [
   });
 }
 
-test('check 5: a 15-minute sleep timer fades out and pauses at 15:00', { tag: '@acceptance' }, async ({ page }) => {
-  const startMs = Date.now();
-  await page.clock.setFixedTime(startMs);
-  await exposeAudioElements(page);
-  await launchAsMember(page, await createMember({ plan: 'strategist' }), PLAYER_PATH);
-  await waitForPlayback(page);
-  await getButton(page, 'Sleep timer').click();
-  await page.getByRole('radio', { name: '15 minutes' }).click();
+test(
+  'check 5: a 15-minute sleep timer fades out and pauses at 15:00',
+  { tag: '@acceptance' },
+  async ({ page, clock }) => {
+    const startMs = Date.now();
+    await clock.setFixedTime(startMs);
+    await exposeAudioElements(page);
+    await launchAsMember(page, await createMember({ plan: 'strategist' }), PLAYER_PATH);
+    await waitForPlayback(page);
+    await getButton(page, 'Sleep timer').click();
+    await page.getByRole('radio', { name: '15 minutes' }).click();
 
-  await page.clock.setFixedTime(startMs + 895_000);
-  await expect(getButton(page, 'Sleep timer, 0:05')).toBeVisible();
-  expect(await readAudioElement(page)).toMatchObject({ paused: false, volume: 1 });
+    await clock.setFixedTime(startMs + 895_000);
+    await expect(getButton(page, 'Sleep timer, 0:05')).toBeVisible();
+    expect(await readAudioElement(page)).toMatchObject({ paused: false, volume: 1 });
 
-  await page.clock.setFixedTime(startMs + 897_500);
-  await expect.poll(() => readAudioElement(page)).toMatchObject({ paused: false, volume: 0.5 });
+    await clock.setFixedTime(startMs + 897_500);
+    await expect.poll(() => readAudioElement(page)).toMatchObject({ paused: false, volume: 0.5 });
 
-  await page.clock.setFixedTime(startMs + 900_000);
-  await expect(getButton(page, 'Play')).toBeVisible();
-  expect(await readAudioElement(page)).toMatchObject({ paused: true, volume: 1 });
-});
+    await clock.setFixedTime(startMs + 900_000);
+    await expect(getButton(page, 'Play')).toBeVisible();
+    expect(await readAudioElement(page)).toMatchObject({ paused: true, volume: 1 });
+  },
+);
 
 test('plays into the next chapter at the same speed and names it on the lock screen', async ({ page }) => {
   await exposeAudioElements(page);

@@ -6,7 +6,7 @@ import { getItemEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { buildCommitment, buildHighlight } from '@/tests/support/record-builders';
 
 import { askCompanion } from './support/companion';
-import { getButton, getHeading, pressSlowly } from './support/controls';
+import { getButton, getHeading, pressAfterDelay } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   createMember,
@@ -29,8 +29,8 @@ import {
 const GUIDE_ACTION = expect.stringMatching(/\w+ \w+/);
 
 async function commitWithDefaults(page: Page) {
-  await pressSlowly(page, 'Try this');
-  await pressSlowly(page, 'Commit for tomorrow');
+  await pressAfterDelay(page, 'Try this');
+  await pressAfterDelay(page, 'Commit for tomorrow');
 }
 
 async function commitFromCompanion(page: Page) {
@@ -73,7 +73,7 @@ test.describe('committing', { tag: '@practice' }, () => {
     await tapWord(page, 22);
     await getButton(page, 'Try this').click();
     await page.getByLabel('What will you do?').fill('Ask before I answer.');
-    await pressSlowly(page, 'Commit for tomorrow');
+    await pressAfterDelay(page, 'Commit for tomorrow');
     await expectCommitments(member).toHaveLength(1);
 
     await page.goto('/journal');
@@ -113,8 +113,8 @@ test.describe('committing', { tag: '@practice' }, () => {
     await launchAsMember(page, member, '/titles/hand-it-over');
     await getButton(page, 'Mark as finished').click();
 
-    await pressSlowly(page, 'Try an idea');
-    await pressSlowly(page, 'Commit for tomorrow');
+    await pressAfterDelay(page, 'Try an idea');
+    await pressAfterDelay(page, 'Commit for tomorrow');
 
     await expectCommitments(member).toMatchObject([{ action: GUIDE_ACTION, source: { itemId: 'hand-it-over' } }]);
   });
@@ -137,14 +137,15 @@ test.describe('following up', { tag: '@practice' }, () => {
   test('Home asks on the next day, and the answer reaches the journal of a second device', async ({
     page,
     secondDevice,
+    clock,
   }) => {
     const member = await createMember({ plan: 'explorer' });
-    await page.clock.install({ time: '2026-03-04T12:00' });
+    await clock.install({ time: '2026-03-04T12:00' });
     await launchAsMember(page, member, '/companion');
     await commitFromCompanion(page);
     await expectCommitments(member).toMatchObject([{ localDate: '2026-03-05' }]);
 
-    await page.clock.fastForward('24:00:00');
+    await clock.fastForward('24:00:00');
     await page.goto('/');
     await getButton(page, /^How did it go/).click();
     await page.getByRole('radio', { name: 'It went well' }).click();
@@ -167,7 +168,7 @@ test.describe('following up', { tag: '@practice' }, () => {
     await getButton(page, 'Save to journal').click();
     await getButton(secondDevice, 'Edit commitment').click();
     await secondDevice.getByLabel('What will you do?').fill('Let Priya run it.');
-    await pressSlowly(secondDevice, 'Save changes');
+    await pressAfterDelay(secondDevice, 'Save changes');
 
     await page.unroute('**/v1/sync');
     await page.reload();

@@ -1,4 +1,4 @@
-import { getButton, getHeading, pressSlowly } from './support/controls';
+import { getButton, getHeading, pressAfterDelay } from './support/controls';
 import { isBackendUrl } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { launchAsMember, readServerRecords } from './support/members';
@@ -15,8 +15,8 @@ test('a review offline syncs to a second device', { tag: '@practice' }, async ({
   await context.setOffline(true);
 
   for (const answer of ['Got it', 'Again']) {
-    await pressSlowly(page, 'Show the idea');
-    await pressSlowly(page, answer);
+    await pressAfterDelay(page, 'Show the idea');
+    await pressAfterDelay(page, answer);
   }
   await page.getByText('3 of 5').waitFor();
   expect(await readServerRecords(member, 'review')).toEqual([]);
@@ -33,8 +33,8 @@ test('Try this on a review card saves a commitment with its passage', { tag: '@p
   await launchAsMember(page, member, '/review');
   await getButton(page, 'Show the idea').click();
 
-  await pressSlowly(page, 'Try this');
-  await pressSlowly(page, /^Commit for /);
+  await pressAfterDelay(page, 'Try this');
+  await pressAfterDelay(page, /^Commit for /);
 
   await expect
     .poll(() => readServerRecords(member, 'commitment'))
@@ -45,7 +45,7 @@ test('a review card opens its passage and is still revealed afterwards', { tag: 
   await launchAsMember(page, await createReviewer(), '/review');
   await getButton(page, 'Show the idea').click();
 
-  await pressSlowly(page, 'Open the passage in The Quiet Hour');
+  await pressAfterDelay(page, 'Open the passage in The Quiet Hour');
   await waitForBook(page);
   await page.goBack();
 

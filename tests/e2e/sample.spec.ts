@@ -1,4 +1,4 @@
-import { getButton, getHeading, pressSlowly } from './support/controls';
+import { getButton, getHeading, pressAfterDelay } from './support/controls';
 import { refuseRequests } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/forms';
@@ -22,7 +22,7 @@ test.describe('a guest', { tag: '@sample' }, () => {
   }) => {
     await page.goto('/');
     await getButton(page, /^A hard conversation/).click();
-    await pressSlowly(page, 'Start step 1');
+    await pressAfterDelay(page, 'Start step 1');
     await expectVisibleText(page).toContain(FIRST_WORDS);
     const lastPageText = await readToSampleEnd(page);
     await expect(getHeading(page, 'Next: One Sentence')).toBeVisible();
@@ -42,7 +42,7 @@ test.describe('a guest', { tag: '@sample' }, () => {
     await waitForBook(page);
     const lastPageText = await readToSampleEnd(page);
 
-    await pressSlowly(page, 'Close');
+    await pressAfterDelay(page, 'Close');
 
     await expectVisibleText(page).toBe(lastPageText);
   });
@@ -50,14 +50,14 @@ test.describe('a guest', { tag: '@sample' }, () => {
   test('gets Plans and then the next step, one at a time, at the end of a situation’s sample', async ({ page }) => {
     await page.goto('/');
     await getButton(page, /^A hard conversation/).click();
-    await pressSlowly(page, 'Start step 1');
+    await pressAfterDelay(page, 'Start step 1');
     await waitForBook(page);
     const lastPageText = await readToSampleEnd(page);
     await expect(page.getByRole('dialog')).toBeHidden();
 
-    await pressSlowly(page, 'Close');
+    await pressAfterDelay(page, 'Close');
     await expect(page.getByRole('dialog')).toContainText('Step 1 of');
-    await pressSlowly(page, 'Stay here');
+    await pressAfterDelay(page, 'Stay here');
 
     await expect(page.getByRole('dialog')).toBeHidden();
     await expectVisibleText(page).toBe(lastPageText);
@@ -104,8 +104,8 @@ test.describe('a guest', { tag: '@sample' }, () => {
     await page.goto('/courses/feedback-that-lands');
     await getButton(page, 'Free sample: lesson 1').click();
     await expect(page.getByRole('group', { name: 'Transcript' })).toContainText('Think of someone');
-    await pressSlowly(page, 'Mark complete');
-    await pressSlowly(page, 'Next lesson');
+    await pressAfterDelay(page, 'Mark complete');
+    await pressAfterDelay(page, 'Next lesson');
     await getHeading(page, 'Next: Check your own part').waitFor();
 
     await signUpAndPurchase(page);
@@ -118,7 +118,7 @@ test.describe('a guest', { tag: '@sample' }, () => {
     await getButton(page, 'Free sample: lesson 1').dblclick();
     await page.getByRole('group', { name: 'Transcript' }).waitFor();
 
-    await pressSlowly(page, 'Back');
+    await pressAfterDelay(page, 'Back');
 
     await expect(getButton(page, 'Free sample: lesson 1')).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getHeading, pressSlowly, selectTab } from './support/controls';
+import { getButton, getHeading, pressAfterDelay, selectTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createMember, launchAsMember, readServerRecords } from './support/members';
 import { expectVisibleText, waitForBook } from './support/reader';
@@ -29,9 +29,9 @@ test('the end of a guest’s sample leads through Plans to the next free step', 
   await getButton(page, 'Start step 1').click();
   await waitForBook(page);
   await turnPagesUntilVisible(page, getButton(page, 'Close'));
-  await pressSlowly(page, 'Close');
+  await pressAfterDelay(page, 'Close');
 
-  await pressSlowly(page, 'Start step 2');
+  await pressAfterDelay(page, 'Start step 2');
 
   await expect(getHeading(page, 'From verdict to fact')).toBeVisible();
 });
@@ -39,10 +39,10 @@ test('the end of a guest’s sample leads through Plans to the next free step', 
 test('a chapter leads to a lesson, and the lesson to the next chapter', async ({ page }) => {
   await launchAsMember(page, await createMember({ plan: 'strategist' }), '/situations/hard-conversation');
   await readFirstStep(page);
-  await pressSlowly(page, 'Start step 2');
-  await pressSlowly(page, 'Mark complete');
+  await pressAfterDelay(page, 'Start step 2');
+  await pressAfterDelay(page, 'Mark complete');
 
-  await pressSlowly(page, 'Start step 3');
+  await pressAfterDelay(page, 'Start step 3');
 
   await waitForBook(page);
   await expectVisibleText(page).toContain('One Sentence');

@@ -1,5 +1,5 @@
 import { seedHistory } from '@/dev/seed/seed-history';
-import { getButton, getHeading, pressSlowly } from '@/tests/e2e/support/controls';
+import { getButton, getHeading, pressAfterDelay } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember } from '@/tests/e2e/support/members';
 import { waitForPlayback } from '@/tests/e2e/support/playback';
@@ -33,12 +33,12 @@ test('Course and Lesson', async ({ page }) => {
   await getButton(page, 'Close').click();
 
   for (const lessonNumber of [5, 6]) {
-    await pressSlowly(page, 'Mark complete');
+    await pressAfterDelay(page, 'Mark complete');
     if (lessonNumber === 5) await captureState(page, 'lesson-complete');
-    await pressSlowly(page, 'Next lesson');
+    await pressAfterDelay(page, 'Next lesson');
     await page.getByText(`Lesson ${lessonNumber} of 6 ·`).waitFor();
   }
-  await pressSlowly(page, 'Mark complete');
+  await pressAfterDelay(page, 'Mark complete');
   await captureState(page, 'lesson-course-complete');
 
   await getButton(page, 'Done').click();

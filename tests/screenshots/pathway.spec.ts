@@ -1,7 +1,7 @@
 import { seedHistory } from '@/dev/seed/seed-history';
 import { getLocalDate } from '@/services/progress/local-date';
 import { answerQuestions } from '@/tests/e2e/support/assessment';
-import { getButton, getHeading, pressSlowly } from '@/tests/e2e/support/controls';
+import { getButton, getHeading, pressAfterDelay } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember, saveServerRecords } from '@/tests/e2e/support/members';
 import { buildAssessment, buildPathway } from '@/tests/support/pathway-builders';
@@ -37,7 +37,7 @@ test('Assessment and Pathway', async ({ page }) => {
   await getButton(page, 'Keep current').click();
   await captureState(page, 'pathway');
 
-  while (await getButton(page, 'Skip').isVisible()) await pressSlowly(page, 'Skip');
+  while (await getButton(page, 'Skip').isVisible()) await pressAfterDelay(page, 'Skip');
   await getButton(page, 'Hide message').click();
   await captureState(page, 'pathway-skipped');
 

@@ -1,6 +1,6 @@
 import { seedHistory } from '@/dev/seed/seed-history';
 import { askCompanion } from '@/tests/e2e/support/companion';
-import { getButton, getHeading, pressSlowly } from '@/tests/e2e/support/controls';
+import { getButton, getHeading, pressAfterDelay } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember, saveServerRecords } from '@/tests/e2e/support/members';
 import { buildCommitment, buildCommitmentSource } from '@/tests/support/record-builders';
@@ -20,7 +20,7 @@ test('Try this', async ({ page }) => {
   await getButton(page, 'Pick a date').click();
   await page.getByLabel('Date', { exact: true }).fill('2035-06-12');
   await page.getByLabel('What will you do?').fill('');
-  await pressSlowly(page, /^Commit for/);
+  await pressAfterDelay(page, /^Commit for/);
   await captureState(page, 'try-this-date-and-error');
 
   await page.getByLabel('What will you do?').fill('Ask for his side first.');

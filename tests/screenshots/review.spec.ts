@@ -1,4 +1,4 @@
-import { getButton, getHeading, pressSlowly } from '@/tests/e2e/support/controls';
+import { getButton, getHeading, pressAfterDelay } from '@/tests/e2e/support/controls';
 import { refuseRequests } from '@/tests/e2e/support/faults';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember } from '@/tests/e2e/support/members';
@@ -35,8 +35,8 @@ test('Daily review', async ({ page }) => {
 test('The end of the daily review', async ({ page }) => {
   await launchAsMember(page, await createReviewer(), '/review');
   for (let cardIndex = 0; cardIndex < 5; cardIndex += 1) {
-    await pressSlowly(page, 'Show the idea');
-    await pressSlowly(page, 'Got it');
+    await pressAfterDelay(page, 'Show the idea');
+    await pressAfterDelay(page, 'Got it');
   }
   await captureState(page, 'review-finished');
 

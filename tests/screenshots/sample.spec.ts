@@ -1,7 +1,7 @@
 import { getAccountEndpoint } from '@/domain/account/account';
 
 import { captureState } from './support/capture-state';
-import { getButton, getHeading, pressSlowly } from '../e2e/support/controls';
+import { getButton, getHeading, pressAfterDelay } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
 import { submitSignIn } from '../e2e/support/forms';
 import { createMember } from '../e2e/support/members';
@@ -55,7 +55,7 @@ test('Player sample', async ({ page }) => {
   await getButton(page, 'Play').click();
   await playToSampleEnd(page);
   await getHeading(page, 'Next: One Sentence').waitFor();
-  await pressSlowly(page, 'Close');
+  await pressAfterDelay(page, 'Close');
   await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureState(page, 'sample-player-end');
 
@@ -69,10 +69,10 @@ test('Lesson sample', async ({ page }) => {
   await captureState(page, 'sample-course');
 
   await getButton(page, 'Free sample: lesson 1').click();
-  await pressSlowly(page, 'Mark complete');
+  await pressAfterDelay(page, 'Mark complete');
   await captureState(page, 'sample-lesson');
 
-  await pressSlowly(page, 'Next lesson');
+  await pressAfterDelay(page, 'Next lesson');
   await getHeading(page, 'Next: Check your own part').waitFor();
   await captureState(page, 'sample-lesson-end');
 });

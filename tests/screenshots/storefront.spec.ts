@@ -1,5 +1,5 @@
 import type { Storefront } from '@/domain/storefront/storefront';
-import { getButton, getHeading, pressSlowly } from '@/tests/e2e/support/controls';
+import { getButton, getHeading, pressAfterDelay } from '@/tests/e2e/support/controls';
 import { test } from '@/tests/e2e/support/fixtures';
 import { createMember, launchAsMember } from '@/tests/e2e/support/members';
 import { waitForPlayback } from '@/tests/e2e/support/playback';
@@ -32,7 +32,7 @@ test('Situation in progress', async ({ page }) => {
   await turnPagesUntilVisible(page, getButton(page, 'Stay here'));
   await captureState(page, 'situation-next-step');
 
-  await pressSlowly(page, 'Stay here');
+  await pressAfterDelay(page, 'Stay here');
   await page.goto('/situations/doing-it-all');
   await getButton(page, 'Start step 2').waitFor();
   await captureState(page, 'situation-started');
@@ -42,7 +42,7 @@ test('Situation with a step playing', async ({ page }) => {
   await launchAsMember(page, await createMember({ plan: 'strategist' }), '/situations/running-on-empty');
   await getButton(page, 'Start step 1').click();
   await waitForPlayback(page);
-  await pressSlowly(page, 'Minimize');
+  await pressAfterDelay(page, 'Minimize');
   await captureState(page, 'situation-playing');
 });
 
@@ -57,11 +57,11 @@ test('Situation, finished', async ({ page }) => {
   });
   await launchAsMember(page, await createMember({ plan: 'strategist' }), '/situations/hard-conversation');
   await getButton(page, 'Start step 1').click();
-  await pressSlowly(page, 'Mark complete');
+  await pressAfterDelay(page, 'Mark complete');
   await getButton(page, 'See all steps').waitFor();
   await captureState(page, 'situation-last-step');
 
-  await pressSlowly(page, 'See all steps');
+  await pressAfterDelay(page, 'See all steps');
   await captureState(page, 'situation-finished');
 });
 

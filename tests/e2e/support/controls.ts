@@ -6,12 +6,10 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-/**
- * Holds the press for long enough that it is not the second tap of a double tap on the previous button. The factor
- * covers `page.clock`, whose `timeStamp` can lag behind real time.
- */
-export function pressSlowly(page: Page, name: string | RegExp) {
-  return getButton(page, name).click({ delay: 2 * DOUBLE_TAP_INTERVAL_MS });
+/** Waits for long enough that the press is not the second tap of a double tap on the previous button. */
+export async function pressAfterDelay(page: Page, name: string | RegExp) {
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await getButton(page, name).click();
 }
 
 export function getHeading(page: Page, name: string | RegExp) {

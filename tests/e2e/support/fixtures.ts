@@ -17,6 +17,11 @@ interface Fixtures {
   consoleErrors: string[];
   /** A page with storage of its own. */
   secondDevice: Page;
+  /**
+   * `page.clock`, with reduced motion. Its fake `requestAnimationFrame` skips real frames, so Playwright would take a
+   * sliding sheet for a stable one, and a button could move away from under the pointer.
+   */
+  clock: Page['clock'];
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -42,6 +47,11 @@ export const test = baseTest.extend<Fixtures>({
     await prepareContext(context, consoleErrors);
     await provideFixture(await context.newPage());
     await context.close();
+  },
+
+  clock: async ({ page }, provideFixture) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await provideFixture(page.clock);
   },
 });
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { openActionLink } from './action-links';
-import { getButton, getHeading, pressSlowly } from './controls';
+import { getButton, getHeading, pressAfterDelay } from './controls';
 import { submitSignUp } from './forms';
 import { getVisibleText, tapEdge } from './reader';
 
@@ -37,7 +37,7 @@ export function playToSampleEnd(page: Page) {
 /** Starts on Plans, as a guest. Resolves to the email of the new account. */
 export async function signUpAndPurchase(page: Page) {
   const email = `noor.${randomUUID().slice(0, 8)}@cairnway.test`;
-  await pressSlowly(page, PURCHASE_LABEL);
+  await pressAfterDelay(page, PURCHASE_LABEL);
   await submitSignUp(page, 'Noor', email);
   await getHeading(page, 'Verify your email to buy').waitFor();
   await expect(() => openActionLink(email, 'VERIFY_EMAIL')).toPass();
