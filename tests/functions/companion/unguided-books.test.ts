@@ -98,3 +98,23 @@ test('a message about self-harm gets a referral', async () => {
 
   expect(reply.referral).toContain('emergency number');
 });
+
+describe('a compound', () => {
+  test('written as two words matches the single word of the title', async () => {
+    const sources = await createSources([buildChapter('The Harbour', 'The shipyard opened at dawn.')]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'ship yard')).kind).toBe('answer');
+  });
+
+  test('written as one word matches the known phrase', async () => {
+    const sources = await createSources([buildChapter('Councils', 'Decision making belongs to the council.')]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'decisionmaking')).kind).toBe('answer');
+  });
+
+  test('is not split when its parts are not a known phrase', async () => {
+    const sources = await createSources([buildChapter('Portraits', 'Her face was bent over a book.')]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'Facebook')).kind).toBe('not-found');
+  });
+});

@@ -12,7 +12,7 @@ const PHRASE_GAP_WORDS = createWordSet([
 const REFLEXIVE_PRONOUN_PATTERN = /^\w+sel(f|ves)$/;
 const MAX_PHRASE_LENGTH = 4;
 
-interface Phrase {
+export interface Phrase {
   /** The terms of the phrase's words, joined by underscores. */
   term: string;
   startIndex: number;

@@ -1,5 +1,6 @@
 import { calculateSum } from '@/domain/common/math';
 
+import { findCompounds, splitClosedPhrase } from '../language/compounds';
 import { getSpecificity } from '../language/dictionary';
 import { correctSpelling } from '../language/spelling';
 import { createWordSet, getTerm, listDerivedTerms, splitWords, STOP_WORDS } from '../language/terms';
@@ -58,8 +59,10 @@ function createPhraseConcept(term: string, words: readonly string[]): Concept {
 }
 
 export function extractConcepts(question: string, titleVocabulary?: readonly string[]): Concept[] {
-  const words = splitWords(question).map((word) => correctSpelling(word, titleVocabulary));
-  const phrases = findPhrases(words);
+  const words = splitWords(question)
+    .map((word) => correctSpelling(word, titleVocabulary))
+    .flatMap(splitClosedPhrase);
+  const phrases = [...findPhrases(words), ...findCompounds(words, titleVocabulary)];
   const concepts: Concept[] = [];
   let phraseEndIndex = 0;
   for (const [index, word] of words.entries()) {
