@@ -118,3 +118,23 @@ describe('a compound', () => {
     expect((await askInThread(sources, BOOK_SCOPE, 'Facebook')).kind).toBe('not-found');
   });
 });
+
+describe('a passage with two of three concepts', () => {
+  const partialMatch = buildChapter('The Shore', 'A walrus broke the lantern.');
+
+  test('is not confirmed by a synonym of the third in another chapter', async () => {
+    const sources = await createSources([partialMatch, buildChapter('Tempers', 'His wrath lasted until noon.')]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'irascible walrus lantern')).kind).toBe('not-found');
+  });
+
+  test('does not cause a refusal when a less relevant passage has all three', async () => {
+    const fullMatch = buildChapter(
+      'The Hunt',
+      'A walrus rose. It was dark. We waited. I lit the lantern. It was calm. We rowed. He threw the harpoon.',
+    );
+    const sources = await createSources([partialMatch, fullMatch]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'walrus lantern harpoon')).kind).toBe('answer');
+  });
+});

@@ -13,6 +13,8 @@ const CONTEXT_ONLY_FACTOR = 0.85;
 /** A short title has fewer sentences that could match by coincidence. */
 const MIN_CONFIDENCE = { shortTitle: 0.68, longTitle: 0.8 } as const;
 const MAX_SHORT_TITLE_SENTENCE_COUNT = 500;
+/** The most relevant sentence may rest on one rare word, while one just below it has every concept. */
+const CONFIDENCE_CANDIDATE_COUNT = 10;
 /** A concept that the title has only in other words cannot reach full relevance. */
 const TRANSLATED_CONCEPT_BONUS = 0.6;
 const RARE_CONCEPT_PENALTY = 0.15;
@@ -38,24 +40,22 @@ function isBelowFrequencyThreshold(index: TitleIndex, { similarityByTerm }: Conc
   return mentionCount / index.sentences.length < MAX_RARE_CONCEPT_SHARE;
 }
 
-/** Adjusts the relevance of the best match by how likely it is to be a coincidence. */
-function calculateConfidence(
-  index: TitleIndex,
-  topicConcepts: readonly ConceptMatch[],
-  bestMatch: SentenceMatch,
-): number {
+/** Adjusts the relevance of `match` by how likely it is to be a coincidence. */
+function calculateConfidence(index: TitleIndex, topicConcepts: readonly ConceptMatch[], match: SentenceMatch): number {
   const calculateShare = (predicate: (concept: ConceptMatch) => boolean): number =>
     topicConcepts.filter(predicate).length / Math.max(1, topicConcepts.length);
-  const matchedConcepts = topicConcepts.filter(({ scores }) => scores[bestMatch.sentenceIndex]);
+  const matchedConcepts = topicConcepts.filter(({ scores }) => scores[match.sentenceIndex]);
+  const isTranslated = (concept: ConceptMatch): boolean =>
+    matchedConcepts.includes(concept) && index.findSentenceIndexes(concept.term).length === 0;
   const adjustment =
-    TRANSLATED_CONCEPT_BONUS * calculateShare(({ term }) => index.findSentenceIndexes(term).length === 0) -
+    TRANSLATED_CONCEPT_BONUS * calculateShare(isTranslated) -
     RARE_CONCEPT_PENALTY * calculateShare((concept) => isBelowFrequencyThreshold(index, concept)) +
     (matchedConcepts.length >= 3 ? THREE_CONCEPT_BONUS : 0);
-  return bestMatch.relevance * (1 + adjustment);
+  return match.relevance * (1 + adjustment);
 }
 
 /**
- * Returns the matching sentences, best first, or none when even the best does not answer `question`. With `isLiteral`,
+ * Returns the matching sentences, best first, or none when the best ones do not answer `question`. With `isLiteral`,
  * the thesaurus supplies no alternatives.
  */
 export function searchTitle(index: TitleIndex, question: string, { isLiteral = false } = {}): SentenceMatch[] {
@@ -75,8 +75,11 @@ export function searchTitle(index: TitleIndex, question: string, { isLiteral = f
       (isConfirmed(topicConcepts, sentenceIndex) ? 1 : UNCONFIRMED_FACTOR) * (containsTopic ? 1 : CONTEXT_ONLY_FACTOR);
     matches.push({ sentenceIndex, relevance: (factor * total) / expectedTotal });
   }
-  const [bestMatch] = matches.sort((left, right) => right.relevance - left.relevance);
+  matches.sort((left, right) => right.relevance - left.relevance);
   const isShortTitle = index.sentences.length <= MAX_SHORT_TITLE_SENTENCE_COUNT;
   const minConfidence = isShortTitle ? MIN_CONFIDENCE.shortTitle : MIN_CONFIDENCE.longTitle;
-  return bestMatch && calculateConfidence(index, topicConcepts, bestMatch) >= minConfidence ? matches : [];
+  const isAnswered = matches
+    .slice(0, CONFIDENCE_CANDIDATE_COUNT)
+    .some((match) => calculateConfidence(index, topicConcepts, match) >= minConfidence);
+  return isAnswered ? matches : [];
 }
