@@ -126,6 +126,15 @@ describe('a situation that the scope does not cover', () => {
     expect(reply).toMatchObject(NOT_FOUND);
   });
 
+  test('is not answered from a synonym in a book without a guide when the question is impersonal', async () => {
+    const classic = await indexTestBook([buildChapter('Households', 'A prince should honour his servants.')]);
+    const mixedSources = createMemorySources([...(await loadSampleItems()), classic]);
+
+    const reply = await askInThread(mixedSources, GENERAL_SCOPE, 'How many direct reports is too many?');
+
+    expect(reply).toMatchObject(NOT_FOUND);
+  });
+
   test('gets four nearby situations', async () => {
     const reply = await askLibrary('How many stock options should I offer a new head of sales?');
 

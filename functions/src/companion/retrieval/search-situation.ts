@@ -57,8 +57,10 @@ export function searchLiterally(index: TitleIndex, question: string, match: Situ
 
 /** Searches a title without a guide. For a personal question, the situation guards against a word's other senses. */
 export function searchUnguidedTitle(index: TitleIndex, question: string, match: SituationMatch): SentenceMatch[] {
+  // An impersonal question may be about a book's content, so its situation needs a higher probability.
+  const isAboutSituation = isPersonal(question) ? match.isCertain : isUnmistakable(match);
+  if (isAboutSituation && match.coveredIds.size > 0) return searchLiterally(index, question, match);
   if (!isPersonal(question)) return searchTitle(index, question);
-  if (match.isCertain && match.coveredIds.size > 0) return searchLiterally(index, question, match);
   // A situation without search terms, such as setting pay, is not discussed in other words.
   const matches = searchTitle(index, question, {
     isLiteral: isUnmistakable(match) && match.situation.searchTerms.length === 0,
