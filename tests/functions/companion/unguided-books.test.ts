@@ -98,3 +98,43 @@ test('a message about self-harm gets a referral', async () => {
 
   expect(reply.referral).toContain('emergency number');
 });
+
+describe('a compound', () => {
+  test('written as two words matches the single word of the title', async () => {
+    const sources = await createSources([buildChapter('The Harbour', 'The shipyard opened at dawn.')]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'ship yard')).kind).toBe('answer');
+  });
+
+  test('written as one word matches the known phrase', async () => {
+    const sources = await createSources([buildChapter('Councils', 'Decision making belongs to the council.')]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'decisionmaking')).kind).toBe('answer');
+  });
+
+  test('is not split when its parts are not a known phrase', async () => {
+    const sources = await createSources([buildChapter('Portraits', 'Her face was bent over a book.')]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'Facebook')).kind).toBe('not-found');
+  });
+});
+
+describe('a passage with two of three concepts', () => {
+  const partialMatch = buildChapter('The Shore', 'A walrus broke the lantern.');
+
+  test('is not confirmed by a synonym of the third in another chapter', async () => {
+    const sources = await createSources([partialMatch, buildChapter('Tempers', 'His wrath lasted until noon.')]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'irascible walrus lantern')).kind).toBe('not-found');
+  });
+
+  test('does not cause a refusal when a less relevant passage has all three', async () => {
+    const fullMatch = buildChapter(
+      'The Hunt',
+      'A walrus rose. It was dark. We waited. I lit the lantern. It was calm. We rowed. He threw the harpoon.',
+    );
+    const sources = await createSources([partialMatch, fullMatch]);
+
+    expect((await askInThread(sources, BOOK_SCOPE, 'walrus lantern harpoon')).kind).toBe('answer');
+  });
+});
