@@ -14,9 +14,10 @@ export interface TitleSketch {
   termCount: number;
 }
 
-export function hashTerm(term: string): number[] {
+/** In a plain array the hashes would be floating-point numbers, whose remainder is several times slower. */
+export function hashTerm(term: string): Uint32Array {
   const digest = hash('sha256', term, 'buffer');
-  return HASH_OFFSETS.map((offset) => digest.readUInt32BE(offset));
+  return Uint32Array.from(HASH_OFFSETS, (offset) => digest.readUInt32BE(offset));
 }
 
 /** Creates a count-min sketch: the term counts of a whole book in about 20 KB, which may be overestimated. */
@@ -32,6 +33,11 @@ export function createTitleSketch({ postings }: StoredIndex): TitleSketch {
   return { sketch, termCount: calculateSum([...countByTerm.values()]) };
 }
 
-export function estimateTermCount(sketch: Uint8Array, termHashes: readonly number[]): number {
-  return termHashes.reduce((count, termHash) => Math.min(count, sketch[termHash % sketch.length] ?? 0), MAX_COUNT);
+export function estimateTermCount(sketch: Uint8Array, termHashes: Uint32Array): number {
+  let count = MAX_COUNT;
+  for (const termHash of termHashes) {
+    count = Math.min(count, sketch[termHash % sketch.length] ?? 0);
+    if (count === 0) break;
+  }
+  return count;
 }
