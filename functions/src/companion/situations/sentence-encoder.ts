@@ -5,7 +5,7 @@ import { calculateSum } from '@/domain/common/math';
 export const EMBEDDING_LENGTH = 512;
 
 /** Encoding this many characters of padding takes about as long as starting another batch. */
-const MAX_PADDING_LENGTH = 150;
+const MAX_PADDING_LENGTH = 300;
 
 let encoderPromise: Promise<EmbeddingsModel> | undefined;
 
