@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { normalizeSearchText } from '@/domain/common/text';
 
 import { createReplyContext, type ReplyContext } from './reply-context';
@@ -17,12 +19,19 @@ interface Mention {
   textAfter: string;
 }
 
+/** Each General question is compared with the name of every title and author. */
+const nameWordsCache = new LRUCache<string, string[]>({
+  max: 10_000,
+  memoMethod: (name) => name.match(NAME_WORD_PATTERN)?.map(normalizeSearchText) ?? [],
+});
+
 /** Returns a function that finds a name in `question` as whole words, ignoring case, accents and punctuation. */
 function createMentionFinder(question: string): (name: string) => Mention | null {
   const matches = [...question.matchAll(NAME_WORD_PATTERN)];
   const words = matches.map(([word]) => normalizeSearchText(word));
   return (name) => {
-    const nameWords = name.match(NAME_WORD_PATTERN)?.map(normalizeSearchText) ?? [];
+    const nameWords = nameWordsCache.memo(name);
+    if (!nameWords.every((word) => words.includes(word))) return null;
     const startIndex = words.findIndex((_, index) => nameWords.every((word, offset) => words[index + offset] === word));
     const first = matches[startIndex];
     const last = matches[startIndex + nameWords.length - 1];

@@ -72,7 +72,10 @@ export async function searchByQuestion(
     return searchTitles(context, topic, (index) => searchTitle(index, topic));
   }
 
-  if (listTopicConcepts(topic).length > MAX_SEARCHED_CONCEPT_COUNT) return [];
+  const conceptCount = listTopicConcepts(topic).length;
+  if (conceptCount > MAX_SEARCHED_CONCEPT_COUNT) return [];
+  // `searchLiterally` accepts no match of a single concept for a covered message, so no index is loaded for one.
+  if (conceptCount <= 1 && isCovered(match)) return [];
 
   const items = context.items.filter(
     (item) => !isCovered(match) || (!match.isCertain && hasGuide(context.outlines, item)),

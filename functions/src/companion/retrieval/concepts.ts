@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { calculateSum } from '@/domain/common/math';
 
 import { findCompounds, splitClosedPhrase } from '../language/compounds';
@@ -96,9 +98,15 @@ export function hasTopic(question: string): boolean {
   return listTopicConcepts(question).length > 0;
 }
 
+/** Each word search reads the labels of every title. */
+const labelTermsCache = new LRUCache<string, string[]>({
+  max: 10_000,
+  memoMethod: (text) => extractIndexTerms(splitWords(text)),
+});
+
 /** Returns the share of a question's topic that labels such as names and topics cover, from 0 to 1. */
 export function calculateLabelCoverage(concepts: readonly Concept[], labels: readonly string[]): number {
-  const terms = extractIndexTerms(splitWords(labels.join(' ')));
+  const terms = labelTermsCache.memo(labels.join(' '));
   const similarities = concepts
     .filter(({ isGeneric }) => !isGeneric)
     .map((concept) => findBestSimilarity(concept, terms));
@@ -106,5 +114,5 @@ export function calculateLabelCoverage(concepts: readonly Concept[], labels: rea
 }
 
 export function findBestSimilarity({ similarityByTerm }: Concept, terms: readonly string[]): number {
-  return Math.max(0, ...terms.map((term) => similarityByTerm.get(term) ?? 0));
+  return terms.reduce((best, term) => Math.max(best, similarityByTerm.get(term) ?? 0), 0);
 }

@@ -47,9 +47,17 @@ function extractIdeaTerms({ headline, explanation, quotation, example, action, q
   return extractIndexTerms(splitWords(texts.join(' ')));
 }
 
+const termsByIdea = new WeakMap<AnchoredIdea, string[]>();
+
+function getIdeaTerms(idea: AnchoredIdea): string[] {
+  const terms = termsByIdea.get(idea) ?? extractIdeaTerms(idea);
+  termsByIdea.set(idea, terms);
+  return terms;
+}
+
 /** Returns a fit from 0 to 1 for each of `ideas`. A concept counts less the more of the ideas contain it. */
 function calculateWordFits(concepts: readonly Concept[], ideas: readonly AnchoredIdea[]): number[] {
-  const termLists = ideas.map(extractIdeaTerms);
+  const termLists = ideas.map(getIdeaTerms);
   const scoresByConcept = concepts.map((concept) => {
     const similarities = termLists.map((terms) => findBestSimilarity(concept, terms));
     const weight = concept.weight / Math.sqrt(Math.max(1, similarities.filter(Boolean).length));

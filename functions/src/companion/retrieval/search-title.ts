@@ -67,9 +67,10 @@ export function searchTitle(index: TitleIndex, question: string, { isLiteral = f
   const topicConcepts = concepts.filter(({ isGeneric }) => !isGeneric);
   const expectedTotal = calculateSum(concepts.map(({ weight, expectedScore }) => weight * expectedScore));
   const matches: SentenceMatch[] = [];
-  for (const [sentenceIndex, { isHeading }] of index.sentences.entries()) {
-    const total = calculateSum(concepts.map(({ weight, scores }) => weight * (scores[sentenceIndex] ?? 0)));
-    if (total === 0 || isHeading) continue;
+  for (let sentenceIndex = 0; sentenceIndex < index.sentences.length; sentenceIndex += 1) {
+    let total = 0;
+    for (const { weight, scores } of concepts) total += weight * (scores[sentenceIndex] ?? 0);
+    if (total === 0 || index.getSentence(sentenceIndex).isHeading) continue;
     const containsTopic = topicConcepts.some(({ occurrences }) => occurrences.has(sentenceIndex));
     const factor =
       (isConfirmed(topicConcepts, sentenceIndex) ? 1 : UNCONFIRMED_FACTOR) * (containsTopic ? 1 : CONTEXT_ONLY_FACTOR);

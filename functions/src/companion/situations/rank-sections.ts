@@ -42,19 +42,36 @@ export function rankSituations(classification: Classification): { situation: Sit
     .sort((left, right) => right.probability - left.probability);
 }
 
+/** It runs for every section of the catalog, so it creates no list of tags. */
+function scoreSection<Section extends TaggedSection>(
+  classification: Classification,
+  section: Section,
+): RankedSection<Section> {
+  const result = { section, score: 0, situationId: '' };
+  let bestTagScore = 0;
+  function addTag(situationId: string, weight: number): void {
+    const tagScore = weight * (classification.get(situationId) ?? 0);
+    result.score += tagScore;
+    if (tagScore <= bestTagScore) return;
+    bestTagScore = tagScore;
+    result.situationId = situationId;
+  }
+
+  for (const situationId of section.situations) addTag(situationId, 1);
+  for (const situationId of section.relatedSituations) {
+    if (!section.situations.includes(situationId)) addTag(situationId, RELATED_TAG_WEIGHT);
+  }
+  return result;
+}
+
 /** Lists the sections whose score is above 0, the best first. */
 export function rankSections<Section extends TaggedSection>(
   classification: Classification,
   sections: readonly Section[],
 ): RankedSection<Section>[] {
   return sections
-    .flatMap((section) => {
-      const tags = listWeightedTags(section)
-        .map(([situationId, weight]) => ({ situationId, score: weight * (classification.get(situationId) ?? 0) }))
-        .sort((left, right) => right.score - left.score);
-      const score = calculateSum(tags.map((tag) => tag.score));
-      return tags[0] && score > 0 ? { section, score, situationId: tags[0].situationId } : [];
-    })
+    .map((section) => scoreSection(classification, section))
+    .filter(({ score }) => score > 0)
     .sort((left, right) => right.score - left.score);
 }
 
@@ -68,9 +85,7 @@ function discountSituations(classification: Classification, section: TaggedSecti
 }
 
 function calculateScore(classification: Classification, section: TaggedSection): number {
-  return calculateSum(
-    listWeightedTags(section).map(([situationId, weight]) => weight * (classification.get(situationId) ?? 0)),
-  );
+  return scoreSection(classification, section).score;
 }
 
 /** From 0 to 1: the share of `section`'s score that comes from situations which `shownSections` leave unanswered. */
