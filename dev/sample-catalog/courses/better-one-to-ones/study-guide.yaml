@@ -10,7 +10,7 @@ sections:
       The value of a one-to-one lies in its regularity. Set a schedule that survives a bad week, explain the invitation
       and rebook whenever you move it.
     situations: [run-one-to-ones]
-    relatedSituations: [remote-team, retention]
+    relatedSituations: [remote-team, retention, new-manager]
     ideas:
       - id: choose-a-rhythm-you-can-keep
         key: true
@@ -29,7 +29,7 @@ sections:
           Book the next four weeks of one-to-ones with each person, at a rhythm your worst week could bear.
         question: >-
           How often should you hold one-to-ones, and how do you test the schedule?
-        situations: [run-one-to-ones, remote-team, retention]
+        situations: [run-one-to-ones, remote-team, retention, new-manager]
       - id: explain-the-invitation
         headline: Explain the invitation first
         explanation: >-

@@ -45,7 +45,15 @@ sections:
       real cost.
     situations: [distracted-report]
     relatedSituations:
-      [unclear-expectations, careless-work, train-junior, word-complaint, underperformer, unclear-brief]
+      [
+        unclear-expectations,
+        careless-work,
+        train-junior,
+        word-complaint,
+        underperformer,
+        unclear-brief,
+        decide-to-dismiss,
+      ]
     ideas:
       - id: check-that-you-said-it
         key: true
@@ -62,7 +70,7 @@ sections:
           Recall when you stated the standard. If you cannot, state it this week with the reason.
         question: >-
           You are about to criticise someone for missing a standard you never stated. What do you do?
-        situations: [unclear-expectations, underperformer, distracted-report, unclear-brief]
+        situations: [unclear-expectations, underperformer, distracted-report, unclear-brief, decide-to-dismiss]
       - id: imagine-your-best-person
         headline: Picture your best person there
         explanation: >-
@@ -78,7 +86,7 @@ sections:
           Imagine your best person in the same seat that week, and list what would have stopped them.
         question: >-
           How do you test whether a failure lies with the person or with the job?
-        situations: [underperformer, careless-work, train-junior]
+        situations: [underperformer, careless-work, train-junior, decide-to-dismiss]
       - id: name-the-cost
         headline: Name the cost, or let it go
         explanation: >-
@@ -224,7 +232,7 @@ sections:
       Be there for the first attempt and praise it exactly. Treat one slip lightly, name a pattern plainly and say when
       the matter is closed.
     situations: [after-conversation, recognition]
-    relatedSituations: [low-morale, chasing-commitments, underperformer, write-feedback]
+    relatedSituations: [chasing-commitments, underperformer, write-feedback]
     ideas:
       - id: notice-the-first-attempt
         key: true
@@ -257,7 +265,7 @@ sections:
           Praise one person today by naming what they did and the difference it made.
         question: >-
           What does useful praise contain that “you’re a star” lacks?
-        situations: [recognition, low-morale, write-feedback]
+        situations: [recognition, write-feedback]
       - id: remind-then-close
         headline: Remind lightly, then close it
         explanation: >-
@@ -279,7 +287,7 @@ sections:
     summary: >-
       Ask a question narrow enough to be safe, receive the answer without explaining yourself, and respond within a week.
     situations: [get-feedback, receive-criticism]
-    relatedSituations: []
+    relatedSituations: [better-leader]
     ideas:
       - id: ask-for-one-change
         key: true
@@ -296,7 +304,7 @@ sections:
           Ask one person, “What’s one thing I could do differently at next week’s meeting?”
         question: >-
           How do you make it safe for a report to give you honest feedback?
-        situations: [get-feedback]
+        situations: [get-feedback, better-leader]
       - id: thank-without-explaining
         key: true
         headline: Say thank you, and do not explain

@@ -9,8 +9,8 @@ sections:
     summary: >-
       Put a weekly price on waiting, judge how much thought the choice deserves, and name the question, the decider and
       the date.
-    situations: [stalled-decision]
-    relatedSituations: [need-more-data, pitch-upward, meeting-no-decision, two-option-deadlock, cofounder-conflict]
+    situations: [stalled-decision, two-option-deadlock]
+    relatedSituations: [need-more-data, pitch-upward, meeting-no-decision, cofounder-conflict]
     ideas:
       - id: price-the-delay
         key: true
@@ -102,8 +102,8 @@ sections:
     summary: >-
       Most requests for more data would not change the choice. Find the few facts that would, ask someone who has done
       it before, and put numbers on disputed risks.
-    situations: [need-more-data]
-    relatedSituations: [stalled-decision, test-plan, two-option-deadlock]
+    situations: [need-more-data, two-option-deadlock]
+    relatedSituations: [stalled-decision, test-plan, persist-or-stop]
     ideas:
       - id: test-each-question
         key: true
@@ -121,7 +121,7 @@ sections:
           List the open questions on one decision and cross out each whose answer would leave your choice unchanged.
         question: >-
           Someone says “we need more data”. How do you test whether you really do?
-        situations: [need-more-data, stalled-decision]
+        situations: [need-more-data, stalled-decision, persist-or-stop]
       - id: ask-someone-who-did-it
         headline: Ring someone who has done it
         explanation: >-
@@ -158,8 +158,8 @@ sections:
     summary: >-
       Once you have a preference, ask three people to explain how it will fail. Answer each objection, and speak
       privately to whoever is about to lose the argument.
-    situations: [test-plan, announce-decision]
-    relatedSituations: [silent-room, reopened-decision, two-option-deadlock]
+    situations: [test-plan, announce-decision, two-option-deadlock]
+    relatedSituations: [silent-room, reopened-decision]
     ideas:
       - id: assign-the-attack
         key: true

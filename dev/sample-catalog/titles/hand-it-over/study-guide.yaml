@@ -9,7 +9,7 @@ sections:
       Keeping a task looks efficient until you count a year of it. It also keeps from your team the work they could
       learn from.
     situations: [do-it-myself]
-    relatedSituations: [new-manager, cannot-be-away, choose-handover]
+    relatedSituations: [cannot-be-away, choose-handover]
     ideas:
       - id: count-a-year-of-it
         key: true
@@ -28,7 +28,7 @@ sections:
           Pick one weekly task and divide the hours needed to teach it by the hours it takes you each week.
         question: >-
           It feels quicker to do a task yourself. Which sum shows whether that is true?
-        situations: [do-it-myself, new-manager, cannot-be-away]
+        situations: [do-it-myself, cannot-be-away]
       - id: your-chore-is-their-chance
         headline: Your chore may be their chance
         explanation: >-
@@ -179,7 +179,7 @@ sections:
       Separate real errors from differences of style, and send errors back to their owner. Answer for the result
       yourself, and stop checking once the work is sound.
     situations: [redo-work]
-    relatedSituations: [micromanaging, careless-work, report-mistake, unclear-brief, train-junior]
+    relatedSituations: [micromanaging, careless-work, report-mistake, unclear-brief, train-junior, write-feedback]
     ideas:
       - id: correct-only-what-is-wrong
         key: true
@@ -196,7 +196,7 @@ sections:
           Sort your notes on one piece of work into wrong and different, and pass on only the first kind.
         question: >-
           Delegated work comes back, not done your way. What do you correct?
-        situations: [redo-work, micromanaging]
+        situations: [redo-work, micromanaging, write-feedback]
       - id: send-it-back
         headline: Send it back to its owner
         explanation: >-
@@ -212,7 +212,7 @@ sections:
           Return the next faulty piece of work with the gap described and a time for the corrected version.
         question: >-
           You find an error in delegated work and could quietly fix it. What should you do?
-        situations: [redo-work, careless-work, report-mistake, unclear-brief, train-junior]
+        situations: [redo-work, careless-work, report-mistake, unclear-brief, train-junior, write-feedback]
       - id: know-when-checking-ends
         headline: Know when the checking ends
         explanation: >-

@@ -10,7 +10,7 @@ sections:
       A charming interview led to a poor hire. Define the job by its results, require only what you cannot quickly
       teach, and advertise it honestly.
     situations: [define-role, bad-hire, screen-applicants, hiring-process]
-    relatedSituations: [first-hire, work-sample, choose-candidate]
+    relatedSituations: [first-hire, work-sample, choose-candidate, interview-questions]
     ideas:
       - id: distrust-the-easy-conversation
         headline: Distrust the easy conversation
@@ -45,7 +45,7 @@ sections:
           Write three results that would delight you after six months, and the few skills they need on day one.
         question: >-
           What should you write down before drafting a job advertisement?
-        situations: [define-role, screen-applicants, first-hire, choose-candidate, hiring-process]
+        situations: [define-role, screen-applicants, first-hire, choose-candidate, hiring-process, interview-questions]
       - id: advertise-the-worst-part
         headline: Advertise the worst part
         explanation: >-
@@ -65,8 +65,8 @@ sections:
     summary: >-
       Build a short exercise from the real job, mark it without names, and see what each candidate does with one piece
       of feedback.
-    situations: [work-sample, bad-hire, hiring-process]
-    relatedSituations: [screen-applicants, interview-questions, outsourced-work, choose-candidate, define-role]
+    situations: [work-sample, bad-hire, hiring-process, choose-candidate, interview-questions, screen-applicants]
+    relatedSituations: [outsourced-work, define-role]
     ideas:
       - id: sample-the-real-job
         key: true
@@ -121,8 +121,8 @@ sections:
     summary: >-
       Ask every candidate the same questions about things that really happened. Follow up until you reach their own
       part, and write down their words.
-    situations: [interview-questions]
-    relatedSituations: [choose-candidate, bad-hire, work-sample, hiring-process]
+    situations: [interview-questions, hiring-process]
+    relatedSituations: [choose-candidate, bad-hire, work-sample]
     ideas:
       - id: ask-everyone-the-same
         headline: Ask everyone the same questions

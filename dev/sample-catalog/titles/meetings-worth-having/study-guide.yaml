@@ -63,8 +63,8 @@ sections:
     summary: >-
       The morning meeting exists to find out who needs whom today. Go through the jobs, set long discussions aside and
       watch for work that has stopped moving.
-    situations: [standup, meeting-disruption]
-    relatedSituations: [poor-communication, late-project, hidden-bad-news]
+    situations: [standup]
+    relatedSituations: [poor-communication, late-project, hidden-bad-news, meeting-disruption]
     ideas:
       - id: walk-through-the-work
         key: true
@@ -120,7 +120,7 @@ sections:
       A decision meeting starts from one page, read in silence, and a clear statement of who chooses. Everyone writes
       their view before the senior person speaks.
     situations: [meeting-no-decision, silent-room]
-    relatedSituations: [unconfident-report, meeting-disruption, remote-team, stalled-decision]
+    relatedSituations: [unconfident-report, meeting-disruption, stalled-decision]
     ideas:
       - id: start-from-one-page
         headline: Start with a page and a decider
@@ -167,7 +167,7 @@ sections:
           On your next mixed call, have everyone send their view on a count of three, and hear remote colleagues first.
         question: >-
           Some people join a decision meeting by video. How do you give them an equal voice?
-        situations: [silent-room, remote-team]
+        situations: [silent-room]
   - name: The Meeting That Makes
     summary: >-
       Open brainstorming lets the first idea crowd out the rest. Bring a narrow question, write alone, improve each

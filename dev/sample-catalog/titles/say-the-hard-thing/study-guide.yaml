@@ -9,8 +9,9 @@ sections:
     summary: >-
       Hints go unread and delay makes the subject harder. Once you are complaining to others, it is time to speak to the
       person or let it go.
-    situations: [avoiding-conversation, peer-friction, colleague-habit]
-    relatedSituations: [people-pleasing, gossip, team-conflict, cofounder-conflict, colleague-poor-work]
+    situations: [avoiding-conversation]
+    relatedSituations:
+      [people-pleasing, gossip, team-conflict, cofounder-conflict, colleague-poor-work, colleague-habit, peer-friction]
     ideas:
       - id: assume-they-do-not-know
         key: true
@@ -67,16 +68,26 @@ sections:
     summary: >-
       Boil the grievance down to one thing you saw and what it cost. Know what you are asking for, and find your own
       share of the problem.
-    situations: [word-complaint, abrasive-report, peer-friction, colleague-habit, colleague-poor-work, feedback-to-boss]
+    situations:
+      [
+        word-complaint,
+        abrasive-report,
+        peer-friction,
+        colleague-habit,
+        colleague-poor-work,
+        feedback-to-boss,
+        cofounder-conflict,
+      ]
     relatedSituations:
       [
         underperformer,
         open-conversation,
         avoiding-conversation,
-        cofounder-conflict,
         team-conflict,
         negative-attitude,
         bypassed,
+        meeting-disruption,
+        bad-boss,
       ]
     ideas:
       - id: describe-what-they-did
@@ -106,6 +117,8 @@ sections:
             colleague-habit,
             colleague-poor-work,
             feedback-to-boss,
+            meeting-disruption,
+            bad-boss,
           ]
       - id: know-your-request
         key: true
@@ -123,7 +136,15 @@ sections:
         question: >-
           What must you know before you begin a hard conversation?
         situations:
-          [word-complaint, open-conversation, avoiding-conversation, bypassed, feedback-to-boss, colleague-poor-work]
+          [
+            word-complaint,
+            open-conversation,
+            avoiding-conversation,
+            bypassed,
+            feedback-to-boss,
+            colleague-poor-work,
+            bad-boss,
+          ]
       - id: find-your-share
         headline: Find your own share
         explanation: >-
@@ -140,7 +161,7 @@ sections:
   - name: The First Thirty Seconds
     summary: >-
       Name the subject when you ask to talk, reach the point at once, and then keep quiet without taking any of it back.
-    situations: [open-conversation, abrasive-report, defiant-report]
+    situations: [open-conversation, abrasive-report, defiant-report, colleague-habit, feedback-to-boss]
     relatedSituations:
       [
         avoiding-conversation,
@@ -149,9 +170,9 @@ sections:
         people-pleasing,
         cofounder-conflict,
         decide-to-dismiss,
-        colleague-habit,
         colleague-poor-work,
-        feedback-to-boss,
+        meeting-disruption,
+        dress-and-hygiene,
       ]
     ideas:
       - id: open-with-the-point
@@ -183,6 +204,8 @@ sections:
             colleague-habit,
             colleague-poor-work,
             feedback-to-boss,
+            meeting-disruption,
+            dress-and-hygiene,
           ]
       - id: name-the-subject-when-asking
         headline: Name the subject when you ask
@@ -199,7 +222,7 @@ sections:
           Ask for ten minutes today, say what it is about, and find a room with a door.
         question: >-
           How should you invite someone to a difficult conversation?
-        situations: [open-conversation, peer-friction]
+        situations: [open-conversation, peer-friction, dress-and-hygiene]
       - id: leave-the-silence
         headline: Do not take it back
         explanation: >-
@@ -222,7 +245,7 @@ sections:
       Expect denial, tears, silence or a counter-attack. Let the first reaction pass, agree with whatever is true and
       return to your subject.
     situations: [defensive-reaction]
-    relatedSituations: [receive-criticism, peer-friction, difficult-client, team-conflict, cofounder-conflict]
+    relatedSituations: [receive-criticism, peer-friction, team-conflict, cofounder-conflict]
     ideas:
       - id: wait-for-the-second-reaction
         key: true
@@ -267,7 +290,7 @@ sections:
           In your next heated exchange, sum up their complaint and check that you have it right before replying.
         question: >-
           What should you do before you answer an angry person?
-        situations: [defensive-reaction, difficult-client, team-conflict, cofounder-conflict]
+        situations: [defensive-reaction, team-conflict, cofounder-conflict]
   - name: The Morning After
     summary: >-
       End with what each person will do differently, be ordinary with each other the next day, and mention the first

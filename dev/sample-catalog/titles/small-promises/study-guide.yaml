@@ -144,7 +144,7 @@ sections:
       Warn people as soon as a promise is at risk, offer what you can, and choose the new date with care. Notice whom
       you tend to let down.
     situations: [will-miss-date, broken-promise, late-project]
-    relatedSituations: [difficult-client, favouritism, own-mistake]
+    relatedSituations: [favouritism, own-mistake]
     ideas:
       - id: warn-as-soon-as-you-know
         key: true
@@ -163,7 +163,7 @@ sections:
           Tell the person waiting on your shakiest deadline today, and offer them two realistic choices.
         question: >-
           You realise on Monday that you will miss Wednesday’s deadline. What do you say, and when?
-        situations: [will-miss-date, late-project, difficult-client]
+        situations: [will-miss-date, late-project]
       - id: notice-whom-you-disappoint
         headline: Notice whom you let down
         explanation: >-

@@ -9,8 +9,8 @@ sections:
     summary: >-
       Others notice your overload before you do. Learn what it looks like from outside, and give someone permission to
       tell you.
-    situations: [stress-leaks, own-burnout]
-    relatedSituations: [lost-temper]
+    situations: [stress-leaks]
+    relatedSituations: [lost-temper, own-burnout]
     ideas:
       - id: learn-your-outward-sign
         key: true

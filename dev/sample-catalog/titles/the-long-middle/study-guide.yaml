@@ -158,7 +158,7 @@ sections:
       Ignore what is already spent and look beneath the average. Stop where the idea was properly tried and failed, and
       agree the next test in advance.
     situations: [persist-or-stop]
-    relatedSituations: [change-dip, late-project, pitch-upward]
+    relatedSituations: [change-dip, late-project]
     ideas:
       - id: failed-or-untried
         key: true
@@ -205,13 +205,13 @@ sections:
           Offer your chief sceptic a figure and a date by which you will either succeed or stop.
         question: >-
           When should you agree the test for stopping an initiative?
-        situations: [persist-or-stop, pitch-upward]
+        situations: [persist-or-stop]
   - name: 'Week Forty-Four: Take Down the Scaffolding'
     summary: >-
       Bring rewards, training and promotion into line, close the old route and step away. Then tell the story honestly
       for whoever leads the next change.
     situations: [make-change-stick]
-    relatedSituations: [company-culture, change-resistance]
+    relatedSituations: [change-resistance]
     ideas:
       - id: align-the-machinery
         key: true
@@ -229,7 +229,7 @@ sections:
           List every reward, form and training step that assumes the old way, and change one.
         question: >-
           A change is working. Which quiet forces could still pull people back?
-        situations: [make-change-stick, company-culture]
+        situations: [make-change-stick]
       - id: close-the-old-road
         headline: Switch off the old way
         explanation: >-

@@ -50,7 +50,7 @@ sections:
       Choose one regular hour on four days a week. Unblock people beforehand, and tell them when you will answer and how
       to reach you.
     situations: [schedule-focus, inbox-overload, fragmented-day]
-    relatedSituations: [habit-lapse, interrupting-team]
+    relatedSituations: [habit-lapse, interrupting-team, own-priorities]
     ideas:
       - id: keep-one-regular-hour
         key: true
@@ -68,7 +68,7 @@ sections:
           Book the same hour on four days next week, and cancel something to make room.
         question: >-
           How much focused time should a manager protect, and when?
-        situations: [schedule-focus, fragmented-day, habit-lapse]
+        situations: [schedule-focus, fragmented-day, habit-lapse, own-priorities]
       - id: unblock-others-first
         headline: Unblock people first
         explanation: >-
@@ -106,8 +106,8 @@ sections:
     summary: >-
       Choose the task the day before and write it as a question. Expect ten restless minutes, describe what you are
       stuck on and stop on time.
-    situations: [procrastination, own-priorities]
-    relatedSituations: []
+    situations: [procrastination, schedule-focus]
+    relatedSituations: [fragmented-day, own-priorities]
     ideas:
       - id: choose-the-day-before
         key: true
@@ -125,7 +125,7 @@ sections:
           This afternoon, write tomorrow’s most important unchased task as one question on a card.
         question: >-
           What kind of work deserves your protected hour, and when do you choose it?
-        situations: [own-priorities, procrastination]
+        situations: [own-priorities, procrastination, schedule-focus]
       - id: sit-through-the-itch
         key: true
         headline: Sit through the first ten minutes
@@ -141,7 +141,7 @@ sections:
           Start one hard task with a sheet at your elbow. Write down each distraction and stay in the chair.
         question: >-
           You sit down to hard work and at once want to do something else. What helps?
-        situations: [procrastination]
+        situations: [procrastination, fragmented-day, schedule-focus]
       - id: write-what-you-are-stuck-on
         headline: Write down where you are stuck
         explanation: >-

@@ -10,7 +10,7 @@ sections:
       Organisations drift into doing everything, one reasonable yes at a time. A real strategy makes a choice that a
       sensible rival might reverse.
     situations: [no-focus, set-vision]
-    relatedSituations: [rank-work, scope-creep, own-priorities]
+    relatedSituations: [rank-work, scope-creep]
     ideas:
       - id: reverse-your-strategy
         key: true
@@ -42,7 +42,7 @@ sections:
           Before accepting the next request, name the work it would delay and compare the two.
         question: >-
           A new request is clearly worth something. What is the more useful question?
-        situations: [no-focus, rank-work, scope-creep, own-priorities]
+        situations: [no-focus, rank-work, scope-creep]
   - name: Count What Is Scarce
     summary: >-
       Find the resource that runs out first and rank work by what it returns on it. Record what you turn away, and ask
@@ -103,16 +103,7 @@ sections:
       and put the list to your boss as a trade.
     situations: [stop-list]
     relatedSituations:
-      [
-        no-focus,
-        set-vision,
-        tempting-exception,
-        own-priorities,
-        team-overload,
-        boss-overloads,
-        pitch-upward,
-        scope-creep,
-      ]
+      [no-focus, set-vision, tempting-exception, own-priorities, team-overload, boss-overloads, scope-creep]
     ideas:
       - id: write-refusals-that-cost
         key: true
@@ -162,13 +153,13 @@ sections:
           Take your boss two options, each with its cost and date, and say which you recommend.
         question: >-
           How do you win your boss’s agreement to stop some of your team’s work?
-        situations: [boss-overloads, pitch-upward, stop-list, scope-creep]
+        situations: [boss-overloads, stop-list, scope-creep]
   - name: Getting Out Decently
     summary: >-
       Leave customers openly and help them find another supplier. Tell your own people first, honour their work, and
       plan for the dip that follows.
     situations: [exit-customer]
-    relatedSituations: [difficult-client, announce-decision, change-dip]
+    relatedSituations: [announce-decision, change-dip]
     ideas:
       - id: give-a-date-and-a-reason
         key: true
@@ -187,7 +178,7 @@ sections:
           Write the end date, your one true reason and two other suppliers before you speak to the customer.
         question: >-
           Which three things do you owe a customer whom you will stop serving?
-        situations: [exit-customer, difficult-client]
+        situations: [exit-customer]
       - id: tell-your-people-first
         headline: Tell your own people first
         explanation: >-

@@ -9,8 +9,8 @@ sections:
     summary: >-
       The job has changed from doing the work to enabling it. Learn the four things you owe your team and what to say on
       the first day.
-    situations: [new-manager, hands-on-balance]
-    relatedSituations: [do-it-myself, self-doubt, manager-or-specialist, inherited-team, low-morale]
+    situations: [new-manager, hands-on-balance, better-leader]
+    relatedSituations: [do-it-myself, manager-or-specialist, inherited-team, low-morale]
     ideas:
       - id: measure-the-team
         key: true
@@ -44,7 +44,7 @@ sections:
           Take one person through the four things you owe them, and act on the first you could not swear to.
         question: >-
           Which four things does a manager owe each person on the team?
-        situations: [new-manager, self-doubt, low-morale]
+        situations: [new-manager, better-leader, low-morale]
       - id: expect-to-miss-the-craft
         headline: Expect to miss your old job
         explanation: >-
@@ -61,7 +61,7 @@ sections:
           Set one fixed slot for hands-on work, and take nothing urgent into it.
         question: >-
           Why do new managers drift back to their old tasks?
-        situations: [self-doubt, manager-or-specialist, new-manager, hands-on-balance]
+        situations: [manager-or-specialist, new-manager, hands-on-balance]
       - id: keep-the-first-day-simple
         headline: Keep the first day simple
         explanation: >-
@@ -82,8 +82,8 @@ sections:
     summary: >-
       Shelve your list of changes for thirty days. Meet each person, watch the work, then report back and begin with one
       quick, useful change.
-    situations: [inherited-team]
-    relatedSituations: [new-manager, earn-trust, low-morale, managing-expert]
+    situations: [inherited-team, new-manager]
+    relatedSituations: [earn-trust, low-morale, managing-expert, retention]
     ideas:
       - id: wait-thirty-days
         key: true
@@ -116,7 +116,7 @@ sections:
           Book forty-five minutes with each person and send the same five questions the day before.
         question: >-
           During your first round of conversations with a team, what should you avoid doing?
-        situations: [inherited-team, low-morale, managing-expert]
+        situations: [inherited-team, low-morale, managing-expert, retention]
       - id: watch-the-work
         headline: Sit beside the work
         explanation: >-
@@ -149,13 +149,13 @@ sections:
           Tell the team the three themes you heard, and one change you will finish within two weeks.
         question: >-
           You have listened to everyone on the team. What do you owe them next?
-        situations: [earn-trust, low-morale, inherited-team]
+        situations: [earn-trust, low-morale, inherited-team, retention]
   - name: Managing People Who Knew You Before
     summary: >-
       Promotion changes old relationships, and it falls to you to say so. The friend, the disappointed rival and the
       expert each need a private conversation.
     situations: [former-peers, passed-over-rival, managing-expert, favouritism]
-    relatedSituations: [family-at-work, defiant-report, not-ready-for-promotion, self-doubt, new-manager]
+    relatedSituations: [family-at-work, defiant-report, not-ready-for-promotion, new-manager]
     ideas:
       - id: name-the-change
         key: true
@@ -219,13 +219,24 @@ sections:
           Tell your most experienced colleague what you rely on them for, and ask what you could clear out of their way.
         question: >-
           How do you manage someone who knows the work far better than you do?
-        situations: [managing-expert, self-doubt]
+        situations: [managing-expert]
   - name: Say What Good Looks Like
     summary: >-
       Give the team one goal that settles trade-offs, teach standards through real examples, balance your measures and
       say your unwritten rules aloud.
     situations: [unclear-expectations, metric-gaming, team-conflict, set-vision, measure-performance]
-    relatedSituations: [train-junior, careless-work, onboarding, unclear-brief, poor-communication, company-culture]
+    relatedSituations:
+      [
+        train-junior,
+        careless-work,
+        onboarding,
+        unclear-brief,
+        company-culture,
+        inherited-team,
+        introduce-change,
+        new-manager,
+        write-feedback,
+      ]
     ideas:
       - id: say-which-goal-wins
         key: true
@@ -242,7 +253,7 @@ sections:
           Ask everyone to write the team’s most important goal on a card, and compare the answers.
         question: >-
           Two good people keep clashing over how the work should be done. What do you check first?
-        situations: [unclear-expectations, team-conflict, set-vision]
+        situations: [unclear-expectations, team-conflict, set-vision, inherited-team, new-manager]
       - id: teach-with-examples
         headline: Teach the standard with examples
         explanation: >-
@@ -258,7 +269,7 @@ sections:
           Have the team privately score three unnamed pieces of work, one of them yours, and discuss the gaps.
         question: >-
           How do you teach a team what good work looks like?
-        situations: [unclear-expectations, train-junior, careless-work, onboarding]
+        situations: [unclear-expectations, train-junior, careless-work, onboarding, introduce-change, write-feedback]
       - id: pair-every-target
         headline: Pair every target
         explanation: >-
@@ -289,14 +300,13 @@ sections:
           Write down three things you expect and have never said, and share them with the team.
         question: >-
           Someone’s way of working annoys you. What should you ask yourself first?
-        situations: [unclear-expectations, unclear-brief, poor-communication, company-culture]
+        situations: [unclear-expectations, unclear-brief, company-culture, inherited-team, new-manager]
   - name: Make It Safe to Bring Bad News
     summary: >-
       How you receive one mistake decides whether you hear of the next. Look for causes, admit your own errors, and be
       careful and truthful with secrets.
     situations: [hidden-bad-news, report-mistake, own-mistake, secrets]
-    relatedSituations:
-      [company-culture, careless-work, retrospective, lost-temper, self-doubt, gossip, poor-communication]
+    relatedSituations: [company-culture, careless-work, retrospective, lost-temper, gossip]
     ideas:
       - id: thank-the-messenger
         key: true
@@ -312,7 +322,7 @@ sections:
           Learn your first line for bad news, “Thank you for telling me straight away”, and use it this week.
         question: >-
           Someone confesses a serious mistake. What are your first words?
-        situations: [hidden-bad-news, report-mistake, company-culture, poor-communication]
+        situations: [hidden-bad-news, report-mistake, company-culture]
       - id: find-what-made-it-easy
         headline: Ask what made the mistake easy
         explanation: >-
@@ -342,7 +352,7 @@ sections:
           Own one recent mistake to your team in three sentences: what you did, what it cost and what changes.
         question: >-
           Which three things do you say when admitting a mistake to your team?
-        situations: [own-mistake, lost-temper, hidden-bad-news, self-doubt]
+        situations: [own-mistake, lost-temper, hidden-bad-news]
       - id: be-careful-with-secrets
         headline: Be careful with secrets
         explanation: >-
@@ -438,17 +448,7 @@ sections:
       of extra work, and carry decisions honestly.
     situations: [managing-up, boss-overloads, carry-decision, pitch-upward, scope-creep, team-visibility]
     relatedSituations:
-      [
-        bad-boss,
-        team-overload,
-        peer-friction,
-        no-authority,
-        self-doubt,
-        bypassed,
-        late-project,
-        will-miss-date,
-        feedback-to-boss,
-      ]
+      [bad-boss, team-overload, peer-friction, no-authority, bypassed, late-project, will-miss-date, feedback-to-boss]
     ideas:
       - id: keep-your-boss-informed
         headline: Learn what worries your boss
@@ -515,7 +515,7 @@ sections:
           Invite the manager whose team most affects yours to lunch, with no favour to ask.
         question: >-
           Where do many of your team’s difficulties begin, and how do you head them off?
-        situations: [peer-friction, no-authority, self-doubt]
+        situations: [peer-friction, no-authority]
   - name: A Team That Runs Without You
     summary: >-
       Share the knowledge and permission that pile up in your absence, train a second person for every essential task,

@@ -8,7 +8,7 @@ import { EMBEDDING_LENGTH } from './sentence-encoder';
 const TOKEN_PATTERN = /[\p{L}\p{N}]+|[.?!]/gu;
 const BIGRAM_WEIGHT = 0.6;
 /** The first sentence of a long message usually states its subject. */
-const FIRST_SENTENCE_WEIGHT = 2;
+const FIRST_SENTENCE_WEIGHT = 3;
 
 export interface VocabularyEntry {
   index: number;

@@ -3,8 +3,8 @@ import { calculateSum } from '@/domain/common/math';
 import { createEmbeddingVector, createTermVector, extractTerms, type Vocabulary } from './features';
 import { calculateSoftmax, LinearModel, type StoredLinearModel } from './linear-model';
 
-/** Rounded from the weights that minimized the log loss on held-out training messages. */
-const LOGIT_WEIGHTS = { term: 1.2, embedding: 0.2, prior: 0.7 };
+/** Between the weights that minimized the log loss on held-out training stories and on human-written questions. */
+const LOGIT_WEIGHTS = { term: 1, embedding: 0.25, prior: 0.7 };
 
 /** The probability of each situation ID, of `off-topic` and of `follow-up`. */
 export type Classification = ReadonlyMap<string, number>;
