@@ -1,6 +1,8 @@
+import { findMinimum } from '@/domain/common/math';
+
 import { classifySearch } from './classify-search';
 import { isContentWord, isRequestWord } from './search-words';
-import { isMessageCovered, rankSections, type TaggedSection } from '../../companion/situations/rank-sections';
+import { rankSections } from '../../companion/situations/rank-sections';
 import type { OutlineSection } from '../outline';
 
 // The thresholds are tuned on benchmarks/search/development-queries.jsonl.
@@ -21,23 +23,18 @@ export interface SituationMatch {
 /** Finds the sections whose guides address the situation that a query describes. */
 export class SituationIndex {
   private readonly sectionsBySituationId = new Map<string, OutlineSection[]>();
-  /** Every tag of the catalog, as one section. */
-  private readonly catalogTags: TaggedSection;
 
   constructor(sections: readonly OutlineSection[]) {
-    const mainIds = new Set<string>();
     for (const section of sections) {
-      for (const situationId of section.situations) mainIds.add(situationId);
       for (const situationId of [...section.situations, ...section.relatedSituations]) {
         const taggedSections = this.sectionsBySituationId.get(situationId) ?? [];
         taggedSections.push(section);
         this.sectionsBySituationId.set(situationId, taggedSections);
       }
     }
-    this.catalogTags = { situations: [...mainIds], relatedSituations: [...this.sectionsBySituationId.keys()] };
   }
 
-  /** Finds no section unless the best one scores `minBestScore`, from 0 to 1. */
+  /** Finds no section unless a guide tags the first class and the best section scores `minBestScore`, from 0 to 1. */
   matchSituation(words: readonly string[], minBestScore: number): SituationMatch {
     if (!words.some(isContentWord)) return { scoreBySection: new Map(), isOtherSubject: false };
 
@@ -46,10 +43,10 @@ export class SituationIndex {
     const sections = new Set(probableClasses.flatMap(([classId]) => this.sectionsBySituationId.get(classId) ?? []));
     const rankedSections = rankSections(classification, [...sections]);
     const bestScore = rankedSections[0]?.score ?? 0;
+    const [firstClassId, firstProbability] = findMinimum(probableClasses, ([, probability]) => -probability) ?? ['', 0];
 
-    if (bestScore < minBestScore || !isMessageCovered(classification, [this.catalogTags])) {
-      const isOtherSubject = probableClasses.some(([, probability]) => probability >= OTHER_SUBJECT_PROBABILITY);
-      return { scoreBySection: new Map(), isOtherSubject };
+    if (bestScore < minBestScore || !this.sectionsBySituationId.has(firstClassId)) {
+      return { scoreBySection: new Map(), isOtherSubject: firstProbability >= OTHER_SUBJECT_PROBABILITY };
     }
     const relevantSections = rankedSections.filter(({ score }) => score >= MIN_SCORE_SHARE * bestScore);
     return {

@@ -1,14 +1,20 @@
 import { calculateSum, findMinimum } from '@/domain/common/math';
-import { findSituation, type Situation, SITUATIONS } from '@/domain/situations/taxonomy';
+import { findSituation, OFF_TOPIC_CLASS_ID, type Situation, SITUATIONS } from '@/domain/situations/taxonomy';
 
 import type { Classification } from './situation-model';
 
-// The weights and thresholds come from held-out training messages and the sample catalog's tags.
+// The weights and thresholds come from held-out messages and the sample catalog's tags.
 const RELATED_TAG_WEIGHT = 0.5;
-const COVERAGE_THRESHOLD = { base: 0.03, slope: 0.9, maximum: 0.68 };
+const COVERAGE_THRESHOLD = { base: 0.03, slope: 0.9, maximum: 0.57 };
+/** For a situation that is only a related tag. It exceeds `COVERAGE_THRESHOLD.maximum`, so a certain one is covered. */
+const RELATED_COVERAGE_WEIGHT = 0.6;
+/** Below 1, it lets the runners-up count: a story whose first class is wrong usually has the right one among them. */
+const COVERAGE_EXPONENT = 0.6;
+/** Gibberish spreads its probability over all classes, and would otherwise be covered by chance. */
+const MAX_OFF_TOPIC_PROBABILITY = 0.1;
 /** The assumed chance that a section helps with its main situation. From 0.7 to 1 did alike on held-out messages. */
 const HELP_PROBABILITY = 0.8;
-/** At this probability or above, the first situation was the labelled one for 90% of those messages. */
+/** At this probability or above, the first situation was the labelled one for 89% of held-out training messages. */
 export const CONFIDENT_PROBABILITY = 0.6;
 
 export interface TaggedSection {
@@ -128,17 +134,34 @@ export function selectCoveringSections<Section extends TaggedSection>(
   ];
 }
 
+/** Returns how far `sections` cover each situation that they tag, from 0 to 1. */
+function calculateCoverageWeights(sections: readonly TaggedSection[]): Map<string, number> {
+  const weightById = new Map<string, number>();
+  for (const { relatedSituations } of sections) {
+    for (const situationId of relatedSituations) weightById.set(situationId, RELATED_COVERAGE_WEIGHT);
+  }
+  for (const { situations } of sections) {
+    for (const situationId of situations) weightById.set(situationId, 1);
+  }
+  return weightById;
+}
+
 /**
  * Whether `sections` probably address the message. The threshold rises with the share of the taxonomy that they cover,
  * because that share of an uncertain classification falls on them by chance.
  */
 export function isMessageCovered(classification: Classification, sections: readonly TaggedSection[]): boolean {
-  const coveredIds = new Set<string>();
-  for (const section of sections) {
-    for (const situationId of section.situations) coveredIds.add(situationId);
-    for (const situationId of section.relatedSituations) coveredIds.add(situationId);
+  if ((classification.get(OFF_TOPIC_CLASS_ID) ?? 0) > MAX_OFF_TOPIC_PROBABILITY) return false;
+
+  const weightById = calculateCoverageWeights(sections);
+  let coveredMass = 0;
+  let totalMass = 0;
+  for (const [classId, probability] of classification) {
+    const mass = probability ** COVERAGE_EXPONENT;
+    coveredMass += mass * (weightById.get(classId) ?? 0);
+    totalMass += mass;
   }
-  const coverage = calculateSum([...coveredIds].map((situationId) => classification.get(situationId) ?? 0));
+  const taxonomyShare = calculateSum([...weightById.values()]) / SITUATIONS.length;
   const { base, slope, maximum } = COVERAGE_THRESHOLD;
-  return coverage >= Math.min(maximum, base + (slope * coveredIds.size) / SITUATIONS.length);
+  return coveredMass / totalMass >= Math.min(maximum, base + slope * taxonomyShare);
 }

@@ -77,6 +77,29 @@ describe('isMessageCovered', () => {
     expect(isMessageCovered(buildClassification({ gossip: 1 }), [buildSection(situationIds, ['gossip'])])).toBe(true);
   });
 
+  describe('in a large catalog', () => {
+    const otherIds = SITUATIONS.map(({ id }) => id).filter((id) => id !== 'pricing' && id !== 'gossip');
+
+    test('accepts an uncovered first class when several runners-up are covered', () => {
+      const story = buildClassification({ pricing: 0.55, standup: 0.15, brainstorm: 0.15, retrospective: 0.15 });
+
+      expect(isMessageCovered(story, [buildSection(otherIds)])).toBe(true);
+    });
+
+    test('needs more probability for a related tag than for a main tag', () => {
+      const story = buildClassification({ gossip: 0.7, pricing: 0.3 });
+
+      expect(isMessageCovered(story, [buildSection([...otherIds, 'gossip'])])).toBe(true);
+      expect(isMessageCovered(story, [buildSection(otherIds, ['gossip'])])).toBe(false);
+    });
+
+    test('refuses a message that may well be off topic', () => {
+      const gibberish = buildClassification({ 'off-topic': 0.2, standup: 0.4, brainstorm: 0.4 });
+
+      expect(isMessageCovered(gibberish, [buildSection(otherIds)])).toBe(false);
+    });
+  });
+
   test('refuses a minority probability for sections that cover most situations', () => {
     const situationIds = SITUATIONS.map(({ id }) => id).filter((id) => id !== 'pricing');
 
