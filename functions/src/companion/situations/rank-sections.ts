@@ -30,12 +30,15 @@ export interface RankedSection<Section> {
   situationId: string;
 }
 
-function listWeightedTags({ situations, relatedSituations }: TaggedSection): [situationId: string, weight: number][] {
-  const relatedIds = relatedSituations.filter((situationId) => !situations.includes(situationId));
-  return [
-    ...situations.map((situationId): [string, number] => [situationId, 1]),
-    ...relatedIds.map((situationId): [string, number] => [situationId, RELATED_TAG_WEIGHT]),
-  ];
+/** It runs for every section of the catalog, so it creates no list of tags. */
+function forEachTag(
+  { situations, relatedSituations }: TaggedSection,
+  visitTag: (situationId: string, weight: number) => void,
+): void {
+  for (const situationId of situations) visitTag(situationId, 1);
+  for (const situationId of relatedSituations) {
+    if (!situations.includes(situationId)) visitTag(situationId, RELATED_TAG_WEIGHT);
+  }
 }
 
 /** Lists the situations of `classification`, the most probable first. `off-topic` and `follow-up` are not situations. */
@@ -48,25 +51,19 @@ export function rankSituations(classification: Classification): { situation: Sit
     .sort((left, right) => right.probability - left.probability);
 }
 
-/** It runs for every section of the catalog, so it creates no list of tags. */
 function scoreSection<Section extends TaggedSection>(
   classification: Classification,
   section: Section,
 ): RankedSection<Section> {
   const result = { section, score: 0, situationId: '' };
   let bestTagScore = 0;
-  function addTag(situationId: string, weight: number): void {
+  forEachTag(section, (situationId, weight) => {
     const tagScore = weight * (classification.get(situationId) ?? 0);
     result.score += tagScore;
     if (tagScore <= bestTagScore) return;
     bestTagScore = tagScore;
     result.situationId = situationId;
-  }
-
-  for (const situationId of section.situations) addTag(situationId, 1);
-  for (const situationId of section.relatedSituations) {
-    if (!section.situations.includes(situationId)) addTag(situationId, RELATED_TAG_WEIGHT);
-  }
+  });
   return result;
 }
 
@@ -84,9 +81,9 @@ export function rankSections<Section extends TaggedSection>(
 /** Returns the probability of each situation that remains if `section` does not help. It is not normalized. */
 function discountSituations(classification: Classification, section: TaggedSection): Classification {
   const discounted = new Map(classification);
-  for (const [situationId, weight] of listWeightedTags(section)) {
+  forEachTag(section, (situationId, weight) => {
     discounted.set(situationId, (classification.get(situationId) ?? 0) * (1 - HELP_PROBABILITY * weight));
-  }
+  });
   return discounted;
 }
 
