@@ -5,7 +5,7 @@ import { rankSituations } from './rank-sections';
 import type { Classification } from './situation-model';
 
 /**
- * Far below 0.5, because a false negative is worse than a false positive here. In cross-validation it finds 85% of such
+ * Far below 0.5, because a false negative is worse than a false positive here. In cross-validation it finds 87% of such
  * messages and refers 1% of the others.
  */
 const MIN_SAFETY_PROBABILITY = 0.12;
