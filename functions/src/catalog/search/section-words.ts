@@ -7,7 +7,7 @@ import { getTerm } from '../../companion/language/terms';
 import type { OutlineSection } from '../outline';
 
 /** A guide that has every word of the query outranks a situation that only just reaches its minimum score. */
-export const GUIDE_WORD_WEIGHT = 0.3;
+export const GUIDE_WORD_WEIGHT = 0.4;
 
 /** The terms of the content words, each between spaces as in `OutlineSection.guideTerms`. */
 function listPaddedTerms(queryWords: readonly QueryWord[]): string[] {

@@ -5,6 +5,8 @@ import { calculateSoftmax, LinearModel, type StoredLinearModel } from './linear-
 
 /** Between the weights that minimized the log loss on held-out training stories and on human-written questions. */
 const LOGIT_WEIGHTS = { term: 1, embedding: 0.25, prior: 0.7 };
+/** Replaces `LOGIT_WEIGHTS.term` without embeddings, whose head otherwise repeats part of the terms' evidence. */
+const TERM_ONLY_WEIGHT = 1.2;
 
 /** The probability of each situation ID, of `off-topic` and of `follow-up`. */
 export type Classification = ReadonlyMap<string, number>;
@@ -45,14 +47,15 @@ export class SituationModel {
     const termVector = createTermVector(extractTerms(text), this.vocabulary);
     // A bias of the term head is the log probability of a term that the class lacks, so it applies once per term.
     const termLogits = this.termHead.calculateLogits(termVector, calculateSum(termVector.map(([, value]) => value)));
-    const embeddingLogits =
-      sentenceEmbeddings.length > 0
-        ? this.embeddingHead.calculateLogits(createEmbeddingVector(text, sentenceEmbeddings))
-        : [];
+    const hasEmbeddings = sentenceEmbeddings.length > 0;
+    const termWeight = hasEmbeddings ? LOGIT_WEIGHTS.term : TERM_ONLY_WEIGHT;
+    const embeddingLogits = hasEmbeddings
+      ? this.embeddingHead.calculateLogits(createEmbeddingVector(text, sentenceEmbeddings))
+      : [];
     const probabilities = calculateSoftmax(
       termLogits.map(
         (termLogit, index) =>
-          LOGIT_WEIGHTS.term * termLogit +
+          termWeight * termLogit +
           LOGIT_WEIGHTS.embedding * (embeddingLogits[index] ?? 0) +
           LOGIT_WEIGHTS.prior * Math.log(messageCounts[index] ?? 1),
       ),
