@@ -8,7 +8,8 @@ import { selectKeySentences } from '../../companion/replies/key-sentences';
 import { classifyQuery } from '../../companion/situations/classifier';
 import { rankSituations } from '../../companion/situations/rank-sections';
 
-const SUGGESTED_SITUATION_COUNT = 3;
+/** A section of the sample guides has 5.5 tags on average. */
+const SUGGESTED_SITUATION_COUNT = 5;
 const SUGGESTED_QUOTATION_COUNT = 3;
 
 function suggestSituationIds({ paragraphs }: QuotableText): string[] {
