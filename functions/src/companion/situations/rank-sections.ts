@@ -8,9 +8,9 @@ const RELATED_TAG_WEIGHT = 0.5;
 const COVERAGE_THRESHOLD = { base: 0.03, slope: 0.9, maximum: 0.57 };
 /** For a situation that is only a related tag. It exceeds `COVERAGE_THRESHOLD.maximum`, so a certain one is covered. */
 const RELATED_COVERAGE_WEIGHT = 0.6;
-/** Below 1, it lets the runners-up count: a story whose first class is wrong usually has the right one among them. */
+/** Below 1, it gives less probable classes more weight: a misclassified story usually has its class among them. */
 const COVERAGE_EXPONENT = 0.6;
-/** Gibberish spreads its probability over all classes, and would otherwise be covered by chance. */
+/** A meaningless message has a nearly uniform classification, and would otherwise be covered by chance. */
 const MAX_OFF_TOPIC_PROBABILITY = 0.1;
 /** The assumed chance that a section helps with its main situation. From 0.7 to 1 did alike on held-out messages. */
 const HELP_PROBABILITY = 0.8;

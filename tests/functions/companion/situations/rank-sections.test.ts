@@ -80,7 +80,7 @@ describe('isMessageCovered', () => {
   describe('in a large catalog', () => {
     const otherIds = SITUATIONS.map(({ id }) => id).filter((id) => id !== 'pricing' && id !== 'gossip');
 
-    test('accepts an uncovered first class when several runners-up are covered', () => {
+    test('accepts an uncovered first class when several less probable classes are covered', () => {
       const story = buildClassification({ pricing: 0.55, standup: 0.15, brainstorm: 0.15, retrospective: 0.15 });
 
       expect(isMessageCovered(story, [buildSection(otherIds)])).toBe(true);
@@ -93,10 +93,10 @@ describe('isMessageCovered', () => {
       expect(isMessageCovered(story, [buildSection(otherIds, ['gossip'])])).toBe(false);
     });
 
-    test('refuses a message that may well be off topic', () => {
-      const gibberish = buildClassification({ 'off-topic': 0.2, standup: 0.4, brainstorm: 0.4 });
+    test('refuses a message whose off-topic probability is 0.2', () => {
+      const offTopicClassification = buildClassification({ 'off-topic': 0.2, standup: 0.4, brainstorm: 0.4 });
 
-      expect(isMessageCovered(gibberish, [buildSection(otherIds)])).toBe(false);
+      expect(isMessageCovered(offTopicClassification, [buildSection(otherIds)])).toBe(false);
     });
   });
 
