@@ -17,23 +17,19 @@ export async function listAuthors({ firestore }: AdminContext): Promise<Author[]
 }
 
 /** A renamed author keeps the slug of the first name, so both the old and the new name find them. */
-async function findOrCreateAuthor({ firestore, catalog }: AdminContext, name: string): Promise<Author> {
+async function resolveAuthor({ firestore, catalog }: AdminContext, name: string): Promise<Pick<Author, 'id' | 'name'>> {
   const [namedDocument] = (await firestore.collection('authors').where('name', '==', name).limit(1).get()).docs;
   const id = namedDocument?.id ?? createSlug(name);
-  const storedAuthor = await catalog.findAuthor(id);
-  if (storedAuthor) return storedAuthor;
-
-  const author = { id, name, bio: '', photoUrl: null };
-  await catalog.saveAuthor(author);
-  return author;
+  return { id, name: (await catalog.findAuthor(id))?.name ?? name };
 }
 
+/** Stores nothing: saving the item creates its new authors. */
 export async function resolveAuthors(
   context: AdminContext,
   names: readonly string[],
 ): Promise<Pick<TitleOrCourse, 'authors' | 'authorIds'>> {
-  const authors = await Promise.all(names.map((name) => findOrCreateAuthor(context, name)));
-  const authorById = new Map(authors.map(({ id, name }) => [id, { id, name }]));
+  const authors = await Promise.all(names.map((name) => resolveAuthor(context, name)));
+  const authorById = new Map(authors.map((author) => [author.id, author]));
   return { authors: [...authorById.values()], authorIds: [...authorById.keys()] };
 }
 

@@ -1,8 +1,6 @@
 import { ApiError } from '@/domain/api/api-error';
-import type { TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
-import { listAuthorEntries } from './authors';
 import { deleteCorrections } from './corrections';
 import { assertDraft } from './listing';
 import { deletePublication } from './publications';
@@ -23,17 +21,6 @@ async function assertItemIsUnused({ firestore, storefronts }: AdminContext, item
   throw new ApiError(409, 'item_in_use', message);
 }
 
-/** Members can fetch an author who has no item, which would reveal the name from a deleted draft. */
-async function deleteEmptyAuthors(context: AdminContext, { authorIds }: TitleOrCourse): Promise<void> {
-  for (const authorId of authorIds) {
-    const [author, entries] = await Promise.all([
-      context.catalog.findAuthor(authorId),
-      listAuthorEntries(context, authorId),
-    ]);
-    if (entries.length === 0 && !author?.bio && !author?.photoUrl) await context.catalog.deleteAuthor(authorId);
-  }
-}
-
 /** The draft's files are left to the cleanup of unused files. */
 export async function deleteDraft(context: AdminContext, itemId: string): Promise<void> {
   const item = await context.catalog.getItem(itemId);
@@ -46,6 +33,5 @@ export async function deleteDraft(context: AdminContext, itemId: string): Promis
     deleteCorrections(context.firestore, { kind: 'item', id: itemId }),
     updateDraft(context.firestore, item, () => null),
     deleteTitleReport(context, itemId),
-    deleteEmptyAuthors(context, item),
   ]);
 }

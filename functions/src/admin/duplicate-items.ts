@@ -72,7 +72,9 @@ async function hasSameContent({ versions }: AdminContext, item: NewItem, stored:
 /** Throws a 409 when `item` is a published item under a corrected name or author, which gives another derived ID. */
 export async function assertNotDuplicate(context: AdminContext, item: NewItem): Promise<void> {
   for (const itemId of await findCandidateIds(context, item)) {
-    const stored = await context.catalog.getItem(itemId);
+    const stored = await context.catalog.findAnyItem(itemId);
+    // Another editor may have deleted the draft since `findCandidateIds`.
+    if (!stored) continue;
     const hasSameCredits = stored.name === item.name && stored.authors[0]?.name === item.authors[0];
     if (!hasSameCredits && !(await hasSameContent(context, item, stored))) continue;
 

@@ -29,5 +29,5 @@ export async function savePublication(
 export async function findItemBySourceHash(context: AdminContext, sourceHash: string): Promise<TitleOrCourse | null> {
   const query = context.firestore.collection(PUBLICATIONS_COLLECTION).where('sourceHash', '==', sourceHash).limit(1);
   const [publication] = (await query.get()).docs;
-  return publication ? context.catalog.getItem(publication.id) : null;
+  return publication ? context.catalog.findAnyItem(publication.id) : null;
 }

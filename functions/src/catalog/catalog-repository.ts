@@ -12,7 +12,6 @@ import { z } from 'zod';
 import { ApiError } from '@/domain/api/api-error';
 import {
   type Author,
-  authorSchema,
   catalogItemSchema,
   type TitleOrCourse,
   titleOrCourseSchema,
@@ -20,6 +19,7 @@ import {
 } from '@/domain/catalog/catalog';
 
 import { assertDocumentIsOneOf } from './assert-document';
+import { createMissingAuthors, deleteEmptyAuthors, getAuthorDocument, parseAuthor } from './author-storage';
 import { type CatalogEntry, catalogEntrySchema, CatalogIndex } from './catalog-index';
 import { addListFields, deriveListFields, type StoredEntry } from './list-fields';
 import type { ItemOutline } from './outline';
@@ -51,10 +51,6 @@ type ItemReference = Pick<TitleOrCourse, 'kind' | 'id'>;
 
 function parseItem(snapshot: DocumentSnapshot): TitleOrCourse {
   return deriveListFields(titleOrCourseSchema.parse(snapshot.data()));
-}
-
-function parseAuthor(snapshot: DocumentSnapshot): Author {
-  return authorSchema.parse(snapshot.data());
 }
 
 function collectAuthorIds(entries: readonly CatalogEntry[]): Set<string> {
@@ -142,22 +138,34 @@ export class CatalogRepository {
     });
   }
 
-  /** As `saveItems`, but throws a 409 when the stored document is neither `storedItem` nor already `item`. */
+  /**
+   * As `saveItems`, and creates the authors of `item` that are not stored. Throws a 409 when the stored document is
+   * neither `storedItem` nor already `item`.
+   */
   async replaceItem(storedItem: TitleOrCourse | null, item: TitleOrCourse, outline: ItemOutline): Promise<void> {
     await this.commitRevision(async (transaction, revision) => {
       assertDocumentIsOneOf(await transaction.get(this.getItemDocument(item.kind, item.id)), parseItem, [
         storedItem,
         item,
       ]);
+      await createMissingAuthors(this.firestore, transaction, item.authors);
       writeOutlines(this.firestore, transaction, [outline], revision);
       this.writeItems(transaction, [item], revision);
     });
   }
 
-  /** Throws a 409 when the stored document is no longer `item`. */
+  /**
+   * Also deletes each author who has no other item, biography or portrait, because members could otherwise fetch that
+   * name. Throws a 409 when the stored document is no longer `item`.
+   */
   async deleteItem(item: TitleOrCourse): Promise<void> {
     await this.commitRevision(async (transaction, revision) => {
       assertDocumentIsOneOf(await transaction.get(this.getItemDocument(item.kind, item.id)), parseItem, [item, null]);
+      // `transaction` has read the revision, which every change writes, so this index is still current at its commit.
+      const otherEntries = (await this.readIndex()).listAllEntries().filter(({ id }) => id !== item.id);
+      const otherAuthorIds = collectAuthorIds(otherEntries);
+      const unusedAuthorIds = item.authorIds.filter((id) => !otherAuthorIds.has(id));
+      await deleteEmptyAuthors(this.firestore, transaction, unusedAuthorIds);
       deleteOutline(this.firestore, transaction, item.id);
       this.writeEntry(transaction, item.id, FieldValue.delete(), revision);
       transaction.delete(this.getItemDocument(item.kind, item.id));
@@ -198,25 +206,17 @@ export class CatalogRepository {
   }
 
   async findAuthor(authorId: string): Promise<Author | null> {
-    const [snapshot] = await Promise.all([this.firestore.collection('authors').doc(authorId).get(), this.readIndex()]);
+    const [snapshot] = await Promise.all([getAuthorDocument(this.firestore, authorId).get(), this.readIndex()]);
     return snapshot.exists && !this.hiddenAuthorIds.has(authorId) ? parseAuthor(snapshot) : null;
-  }
-
-  async saveAuthor(author: Author): Promise<void> {
-    await this.firestore.collection('authors').doc(author.id).set(author);
   }
 
   /** Throws a 409 when the stored document is neither `storedAuthor` nor already `author`. */
   async replaceAuthor(storedAuthor: Author | null, author: Author): Promise<void> {
-    const document = this.firestore.collection('authors').doc(author.id);
+    const document = getAuthorDocument(this.firestore, author.id);
     await this.firestore.runTransaction(async (transaction) => {
       assertDocumentIsOneOf(await transaction.get(document), parseAuthor, [storedAuthor, author]);
       transaction.set(document, author);
     });
-  }
-
-  async deleteAuthor(authorId: string): Promise<void> {
-    await this.firestore.collection('authors').doc(authorId).delete();
   }
 
   private isVisible({ isDraft }: Pick<CatalogEntry, 'isDraft'>): boolean {

@@ -1,7 +1,6 @@
 import pMap from 'p-map';
 
 import { SOURCE_KEY_PREFIX } from '@/domain/admin/admin-inputs';
-import type { TitleOrCourse } from '@/domain/catalog/catalog';
 import { parseFileKey, PUBLIC_KEY_PREFIX } from '@/domain/media/media';
 
 import type { AdminContext } from '../admin/admin-context';
@@ -32,7 +31,13 @@ function isAnchorSource(key: string, itemIds: ReadonlySet<string>): boolean {
   return parts.format === 'ebook' || (parts.format === 'audio' && key.endsWith('.json'));
 }
 
-async function listItemKeys({ versions }: AdminContext, item: TitleOrCourse): Promise<(string | null | undefined)[]> {
+/** A draft that was deleted after the index was loaded has none. */
+async function listItemKeys(
+  { catalog, versions }: AdminContext,
+  itemId: string,
+): Promise<(string | null | undefined)[]> {
+  const item = await catalog.findAnyItem(itemId);
+  if (!item) return [];
   const itemVersions = item.kind === 'title' ? [...(await versions.loadVersions(item)).values()] : [];
   return [
     ...Object.keys(item.bytesByFileKey),
@@ -51,7 +56,7 @@ export async function listUnusedKeys(context: AdminContext): Promise<string[]> {
   const storedKeys = (await Promise.all(MANAGED_PREFIXES.map((prefix) => objectStore.listKeys(prefix)))).flat();
 
   const itemIds = new Set((await catalog.loadIndex()).listAllEntries().map(({ id }) => id));
-  const itemKeys = await pMap(itemIds, async (id) => listItemKeys(context, await catalog.getItem(id)), REQUEST_LIMIT);
+  const itemKeys = await pMap(itemIds, (itemId) => listItemKeys(context, itemId), REQUEST_LIMIT);
   const photoKeys = (await listAuthors(context)).map(({ photoUrl }) => getPublicKey(photoUrl));
   const usedKeys = new Set([...itemKeys.flat(), ...photoKeys]);
   return storedKeys.filter((key) => !usedKeys.has(key) && !isAnchorSource(key, itemIds));

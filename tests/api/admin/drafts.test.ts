@@ -98,6 +98,14 @@ describe('deleting', () => {
     expect(await editor.client.sendRequest(listAdminAuthorsEndpoint, {})).toEqual({ authors: [] });
   });
 
+  test('keeps an author who has another draft', async () => {
+    await publishDraft(editor, 'other');
+
+    await deleteDraft();
+
+    expect((await editor.client.sendRequest(listAdminAuthorsEndpoint, {})).authors).toHaveLength(1);
+  });
+
   test('keeps an author who has a biography', async () => {
     await editor.publishFiles({ 'author.yaml': 'name: Ada Stone\nbio: Ran a mill.' });
 

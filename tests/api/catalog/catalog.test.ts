@@ -16,7 +16,7 @@ const server = createTestServer();
 const machiavelli = { id: 'machiavelli', name: 'Niccolò Machiavelli' };
 
 beforeAll(async () => {
-  await server.catalog.saveAuthor({ ...machiavelli, bio: 'A Florentine diplomat.', photoUrl: null });
+  await server.catalog.replaceAuthor(null, { ...machiavelli, bio: 'A Florentine diplomat.', photoUrl: null });
   await server.catalog.saveItems([
     buildTitle({ id: 'prince', name: 'The Prince', authors: [machiavelli], topics: ['Strategy'], publishedAt: 4 }),
     buildTitle({
