@@ -105,6 +105,10 @@ describe("a question about a book's content", () => {
     expect(reply.citations[0]?.chapterName).toBe('Choose What Goes');
   });
 
+  test('is answered in Book scope when it is about a person in the book', async () => {
+    expect((await askBook('your-first-team', 'Who is Marcus?')).citations[0]?.snippet).toContain('Marcus');
+  });
+
   test('quotes a passage that no idea quotes', async () => {
     const reply = await askBook('hand-it-over', 'Can I delegate the delivery of bad news?');
 
@@ -133,6 +137,10 @@ describe('a situation that the scope does not cover', () => {
     const reply = await askInThread(mixedSources, GENERAL_SCOPE, 'How many direct reports is too many?');
 
     expect(reply).toMatchObject(NOT_FOUND);
+  });
+
+  test('is not answered from a shared word when the message is off topic', async () => {
+    expect(await askLibrary('Who was the first person on the moon?')).toMatchObject(NOT_FOUND);
   });
 
   test('gets four nearby situations', async () => {

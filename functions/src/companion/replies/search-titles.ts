@@ -4,7 +4,7 @@ import type { CatalogEntry } from '../../catalog/catalog-index';
 import { logError } from '../../log-error';
 import { listTopicConcepts } from '../retrieval/concepts';
 import { hasGuide } from '../retrieval/guided-sections';
-import { isCovered, isUnmistakable, type SituationMatch } from '../retrieval/match-situation';
+import { isCovered, isOffTopic, isUnmistakable, type SituationMatch } from '../retrieval/match-situation';
 import { rankTitles } from '../retrieval/rank-titles';
 import {
   isAboutBusinessTerm,
@@ -62,7 +62,15 @@ async function searchTitles(
   return matches.sort((left, right) => right.score - left.score);
 }
 
-/** Searches for the words of the request. A title without a guide never competes with a guided answer. */
+function isSearchable({ scope, outlines }: ReplyContext, item: CatalogEntry, match: SituationMatch): boolean {
+  // An item without a guide never competes with a guided answer.
+  if (!hasGuide(outlines, item)) return !isCovered(match);
+  if (isCovered(match)) return !match.isCertain;
+  // In a narrower scope, an off-topic message may be a question about a person or a story in the book.
+  return scope !== 'general' || !isOffTopic(match);
+}
+
+/** Searches for the words of the request. */
 export async function searchByQuestion(
   context: ReplyContext,
   { intent, chapterReference, topic }: CompanionRequest,
@@ -77,9 +85,7 @@ export async function searchByQuestion(
   // `searchLiterally` accepts no match of a single concept for a covered message, so no index is loaded for one.
   if (conceptCount <= 1 && isCovered(match)) return [];
 
-  const items = context.items.filter(
-    (item) => !isCovered(match) || (!match.isCertain && hasGuide(context.outlines, item)),
-  );
+  const items = context.items.filter((item) => isSearchable(context, item, match));
   return searchTitles({ ...context, items }, topic, (index) =>
     index.guide ? searchLiterally(index, topic, match) : searchUnguidedTitle(index, topic, match),
   );

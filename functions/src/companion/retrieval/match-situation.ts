@@ -1,4 +1,4 @@
-import { findSituation, type Situation } from '@/domain/situations/taxonomy';
+import { findSituation, OFF_TOPIC_CLASS_ID, type Situation } from '@/domain/situations/taxonomy';
 
 import { type GuidedSection, listCoveredIds } from './guided-sections';
 import {
@@ -12,6 +12,7 @@ import type { Classification } from '../situations/situation-model';
 
 /** The classifier has seen no questions about old books, and gives some of them `CONFIDENT_PROBABILITY` by accident. */
 const UNMISTAKABLE_PROBABILITY = 0.88;
+const MIN_OFF_TOPIC_PROBABILITY = 0.5;
 
 export type SectionMatch = RankedSection<GuidedSection>;
 
@@ -39,6 +40,10 @@ export function isUnmistakable(match: SituationMatch): match is NamedMatch {
   return (
     match.situation !== undefined && (match.classification.get(match.situation.id) ?? 0) >= UNMISTAKABLE_PROBABILITY
   );
+}
+
+export function isOffTopic({ classification }: SituationMatch): boolean {
+  return (classification.get(OFF_TOPIC_CLASS_ID) ?? 0) >= MIN_OFF_TOPIC_PROBABILITY;
 }
 
 export function matchSituation(
