@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import { createItemId } from '@/domain/admin/admin-ids';
 import { courseFieldsSchema } from '@/domain/admin/admin-inputs';
 import { lookUpItemRowsEndpoint } from '@/domain/admin/item-endpoints';
+import { refreshQueries } from '@/domain/api/refresh-queries';
 import type { Course } from '@/domain/catalog/catalog';
 import type { Job, JobResult } from '@/domain/jobs/job';
 
@@ -38,7 +39,7 @@ function useCoursePublishing(): CoursePublishing & { publish(request: CourseJobR
   const [job, setJob] = useState<Job>();
   const mutation = useMutation({
     mutationFn: (request: CourseJobRequest) => publishCourse(session, request, setJob),
-    onSettled: () => queryClient.invalidateQueries().finally(() => setJob(undefined)),
+    onSettled: () => refreshQueries(queryClient).finally(() => setJob(undefined)),
   });
   return { job, result: mutation.data, publish: mutation.mutateAsync };
 }

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { REVISION_CONFLICT_CODE } from '@/domain/admin/revision';
 import { hasErrorCode } from '@/domain/api/api-error';
+import { refreshQueries } from '@/domain/api/refresh-queries';
 import {
   discardGuideDraftEndpoint,
   getGuideDraftEndpoint,
@@ -53,7 +54,7 @@ function useSaveDraft(itemId: string): (draft: GuideDraft, expectedRevision: str
       queryClient.setQueryData<DraftState>(queryKey, (state) => state && { ...state, ...result, draft });
       return result.revision;
     } catch (error) {
-      if (hasErrorCode(error, REVISION_CONFLICT_CODE)) await queryClient.invalidateQueries({ queryKey });
+      if (hasErrorCode(error, REVISION_CONFLICT_CODE)) await refreshQueries(queryClient, queryKey);
       throw error;
     }
   };

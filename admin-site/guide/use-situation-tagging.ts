@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { EndpointResponse } from '@/domain/api/endpoint';
+import { refreshQueries } from '@/domain/api/refresh-queries';
 import { listTaggableSectionsEndpoint, tagSectionEndpoint } from '@/domain/guide/draft-endpoints';
 
 import { useSession } from '../session/SessionContext';
@@ -45,6 +46,6 @@ export function useTagSections(): UseMutationResult<void, Error, SituationTag[]>
         await session.sendRequest(tagSectionEndpoint, { params, body: { situationId } });
       }
     },
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => refreshQueries(queryClient),
   });
 }

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
+import { refreshQueries } from '@/domain/api/refresh-queries';
 
 import { useSession } from '../session/SessionContext';
 
@@ -15,6 +16,6 @@ export function useEndpointMutation<E extends Endpoint>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: EndpointInput<E>) => session.sendRequest(endpoint, input),
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => refreshQueries(queryClient),
   });
 }

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQueryClient, type UseQueryResul
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
+import { refreshQueries } from '@/domain/api/refresh-queries';
 import { isJobActive, type Job } from '@/domain/jobs/job';
 import { listJobsEndpoint } from '@/domain/jobs/job-endpoints';
 
@@ -47,7 +48,7 @@ export function useJobs(isIncluded: (job: Job) => boolean): JobList {
   const previousJobIds = useRef(finishedJobIds);
   useEffect(() => {
     if (previousJobIds.current !== undefined && finishedJobIds !== previousJobIds.current) {
-      void queryClient.invalidateQueries();
+      void refreshQueries(queryClient);
     }
     previousJobIds.current = finishedJobIds;
   }, [finishedJobIds, queryClient]);
@@ -67,7 +68,7 @@ export function useSendUpload(): (upload: JobUpload) => Promise<void> {
   const queryClient = useQueryClient();
   return async (upload) => {
     if (!(await sendUpload(session, upload))) return;
-    await queryClient.invalidateQueries();
+    await refreshQueries(queryClient);
     removeUpload(upload.job.id);
   };
 }

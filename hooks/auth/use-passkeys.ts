@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { refreshQueries } from '@/domain/api/refresh-queries';
 import {
   addPasskeyEndpoint,
   createRegistrationOptionsEndpoint,
@@ -18,7 +19,7 @@ export function usePasskeys(): UseQueryResult<{ passkeys: Passkey[] }> {
 
 function useRefetchPasskeys(): () => Promise<void> {
   const { queryClient, queryKeys } = useServices();
-  return () => queryClient.invalidateQueries({ queryKey: queryKeys.getEndpointKey(listPasskeysEndpoint) });
+  return () => refreshQueries(queryClient, queryKeys.getEndpointKey(listPasskeysEndpoint));
 }
 
 export function useAddPasskey(): UseMutationResult<void, Error, void> {

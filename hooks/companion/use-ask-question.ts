@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { hasErrorCode } from '@/domain/api/api-error';
 import type { EndpointInput } from '@/domain/api/endpoint';
+import { refreshQueries } from '@/domain/api/refresh-queries';
 import type { Prompt, ScopeSelection } from '@/domain/companion/companion';
 import { askQuestionEndpoint, getThreadEndpoint, getUsageEndpoint } from '@/domain/companion/companion-endpoints';
 
@@ -43,7 +44,7 @@ export function useAskQuestion(onAnswered: (selection: ScopeSelection, threadId:
       onAnswered(body, params.threadId);
     },
     onError(sendError) {
-      if (isLimitError(sendError)) void queryClient.invalidateQueries({ queryKey: usageQueryKey });
+      if (isLimitError(sendError)) void refreshQueries(queryClient, usageQueryKey);
     },
   });
   useAnnouncement(data?.messages.at(-1)?.text);

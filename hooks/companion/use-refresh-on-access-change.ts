@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { refreshQueries } from '@/domain/api/refresh-queries';
 import { getThreadEndpoint, getUsageEndpoint, listSuggestionsEndpoint } from '@/domain/companion/companion-endpoints';
 
 /** The limit, the suggestions and the quotations all depend on the member's plan and purchases. */
@@ -12,7 +13,7 @@ export function useRefreshOnAccessChange(): void {
         const hasSamePurchases = current?.purchasedTitleIds.length === previous?.purchasedTitleIds.length;
         if (!previous || (current?.plan === previous.plan && hasSamePurchases)) return;
         for (const endpoint of [getUsageEndpoint, listSuggestionsEndpoint, getThreadEndpoint]) {
-          void queryClient.invalidateQueries({ queryKey: queryKeys.getEndpointKey(endpoint) });
+          void refreshQueries(queryClient, queryKeys.getEndpointKey(endpoint));
         }
       }),
     [account, queryClient, queryKeys],

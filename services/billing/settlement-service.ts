@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { refreshQueries } from '@/domain/api/refresh-queries';
 import {
   getSubscriptionEndpoint,
   listPurchasesEndpoint,
@@ -157,7 +158,7 @@ export class SettlementService {
     if (checkout?.status === 'confirming') {
       presenter.updateCheckout(checkout.product.productId, { status: 'processing' });
     }
-    this.invalidateQueries();
+    this.refreshBillingQueries();
   }
 
   /** An order with a queued receipt is reported through that receipt, whose status is more precise. */
@@ -201,13 +202,13 @@ export class SettlementService {
 
   private async refreshEntitlements(): Promise<void> {
     await this.dependencies.account.refreshAccount();
-    this.invalidateQueries();
+    this.refreshBillingQueries();
   }
 
-  private invalidateQueries(): void {
+  private refreshBillingQueries(): void {
     const { queryClient, queryKeys } = this.dependencies;
     for (const endpoint of [listPurchasesEndpoint, getSubscriptionEndpoint]) {
-      void queryClient.invalidateQueries({ queryKey: queryKeys.getEndpointKey(endpoint) });
+      void refreshQueries(queryClient, queryKeys.getEndpointKey(endpoint));
     }
   }
 }
