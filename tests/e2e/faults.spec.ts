@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/forms';
 import { createMember, launchAsMember, readServerRecords } from './support/members';
 import { createListener, readPlaybackState, waitForPlayback } from './support/playback';
-import { getPositionSlider, launchReader, selectWords } from './support/reader';
+import { fetchTitle, getPositionSlider, launchReader, selectWords, waitForStoredBook } from './support/reader';
 
 test('a highlight made while the server hangs survives a force-quit', async ({ page }) => {
   await launchReader(page, 'hand-it-over');
@@ -45,6 +45,7 @@ test('signing in again after the session expires keeps the audio position', asyn
 
 test('Retry opens a book whose cached file is corrupt', async ({ page }) => {
   await launchReader(page, 'hand-it-over');
+  await waitForStoredBook(page, await fetchTitle('hand-it-over'));
   await getButton(page, 'Back').click();
   await corruptCachedFiles(page);
   await getButton(page, 'Read').click();

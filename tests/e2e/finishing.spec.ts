@@ -17,7 +17,7 @@ test('a double tap on Continue answers one question', async ({ page }) => {
   await page.reload();
   await getHeading(page, QUESTIONS[5]!.prompt).waitFor();
 
-  await getButton(page, 'Continue').dblclick({ delay: 50 });
+  await getButton(page, 'Continue').dblclick();
 
   await expect(page.getByText('7 of 12')).toBeVisible();
 });
@@ -26,7 +26,7 @@ test('a double tap on Mark complete stays on the lesson', async ({ page }) => {
   await launchAsMember(page, await createMember({ plan: 'strategist' }), '/courses/feedback-that-lands');
   await getButton(page, 'Start course').click();
 
-  await getButton(page, 'Mark complete').dblclick({ delay: 50 });
+  await getButton(page, 'Mark complete').dblclick();
 
   await expect(getButton(page, 'Mark as unfinished')).toBeVisible();
   await expect(page.getByText('Lesson 1 of 6 ·')).toBeVisible();

@@ -4,7 +4,15 @@ import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { launchAsMember, readServerRecords } from './support/members';
 import { createListener, readPlaybackState, waitForPlayback } from './support/playback';
-import { getVisibleText, launchReader, slideToPercent, turnPage } from './support/reader';
+import {
+  expectPercent,
+  fetchTitle,
+  getVisibleText,
+  launchReader,
+  slideToPercent,
+  turnPage,
+  waitForStoredBook,
+} from './support/reader';
 
 const TITLE_ID = 'your-first-team';
 const PLAYER_PATH = `/titles/${TITLE_ID}/listen`;
@@ -19,7 +27,7 @@ test('a reconnection neither plays nor turns back after "Read from here" on a fa
 }) => {
   await launchReader(page, TITLE_ID);
   await getButton(page, 'Read along').waitFor();
-  await page.waitForLoadState('networkidle');
+  await waitForStoredBook(page, await fetchTitle(TITLE_ID));
   await context.setOffline(true);
   await getButton(page, 'Listen from here').click();
   await getButton(page, 'Retry').waitFor();
@@ -40,7 +48,7 @@ test('"Listen from here" is stored before any audio has played', async ({ page }
   await page.route('**/*.m4a*', () => {});
   await launchReader(page, TITLE_ID);
   await slideToPercent(page, 40);
-  await getButton(page, 'Return to 0%').waitFor();
+  await expectPercent(page, 40);
 
   await getButton(page, 'Listen from here').click();
   await getButton(page, 'Read from here').waitFor();

@@ -2,6 +2,7 @@ import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { readPlaybackState } from './support/playback';
 import {
+  expectPercent,
   expectVisibleText,
   getVisibleText,
   getVisibleWords,
@@ -17,7 +18,7 @@ test('switching format in either direction keeps the same sentence', async ({ pa
   await page.route('**/*.m4a*', () => {});
   await launchReader(page, 'your-first-team');
   await slideToPercent(page, 60);
-  await getButton(page, 'Return to 0%').waitFor();
+  await expectPercent(page, 60);
   const pageText = await getVisibleText(page);
 
   await getButton(page, 'Listen from here').click();

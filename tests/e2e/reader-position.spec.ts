@@ -6,8 +6,8 @@ import { getButton } from './support/controls';
 import { expect } from './support/fixtures';
 import { createMember, launchAsMember, readServerRecords, saveServerRecords } from './support/members';
 import {
+  expectPercent,
   expectVisibleText,
-  getPositionSlider,
   getSectionFrame,
   getVisibleText,
   launchReader,
@@ -23,10 +23,6 @@ import {
   waitForBook,
 } from './support/reader';
 import { test } from './support/reader-fixtures';
-
-function expectPercent(page: Page, percent: number) {
-  return expect(getPositionSlider(page)).toHaveAttribute('aria-valuetext', `${percent}%`);
-}
 
 async function visitSearchResult(page: Page) {
   await slideToPercent(page, 62);
@@ -65,7 +61,7 @@ test('a double tap on the return button returns to the position and stays there'
   await launchReader(page, testBook.id);
   await visitSearchResult(page);
 
-  await getButton(page, 'Return to 62%').dblclick({ delay: 60 });
+  await getButton(page, 'Return to 62%').dblclick();
 
   await expectPercent(page, 62);
   await expect(getButton(page, /^Return to/)).toBeHidden();

@@ -9,6 +9,7 @@ import { publishEpub, setTitleListing } from './support/publish-epub';
 import {
   changeReaderSettings,
   expectBodyStyle,
+  expectPercent,
   expectVisibleText,
   getPositionSlider,
   getSectionFrame,
@@ -69,7 +70,7 @@ test('check 2: dark theme, size 20 and scroll mode persist', { tag: '@acceptance
 test('check 4: a second device opens at 40%', { tag: '@acceptance' }, async ({ page, secondDevice }) => {
   const member = await launchReader(page, 'your-first-team');
   await slideToPercent(page, 40);
-  await expect(getPositionSlider(page)).toHaveAttribute('aria-valuetext', '40%');
+  await expectPercent(page, 40);
   const expectedText = await getVisibleText(page);
   await getButton(page, 'Back').click();
   await expect.poll(() => readServerRecords(member, 'progress')).toHaveLength(1);

@@ -67,6 +67,8 @@ test.describe('a guest', { tag: '@sample' }, () => {
     await page.goto(READER_SAMPLE_PATH);
     await waitForBook(page);
     await turnPage(page);
+    // The event that saves the position also collapses the footer.
+    await getButton(page, /left in chapter$/).waitFor();
     const pageText = await getVisibleText(page);
 
     await page.reload();

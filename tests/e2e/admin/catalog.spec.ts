@@ -29,6 +29,7 @@ test.describe('the Catalog table', { tag: '@admin' }, () => {
     await openSite(page, editor);
     await getButton(page, 'Format').click();
     await page.getByRole('menuitem', { name: 'Course' }).click();
+    await getRow(page, { name: 'Hand It Over' }).waitFor({ state: 'hidden' });
     await page.getByRole('link', { name: 'Feedback That Lands' }).click();
     await page.getByRole('tablist').waitFor();
 

@@ -3,6 +3,7 @@ import { askAsNewMember, getField, GUIDED_BOOK, openReport, reportAnswer } from 
 import { expect, openSite } from '../support/admin-site';
 import { askCompanion } from '../support/companion';
 import { getButton } from '../support/controls';
+import { pickItem } from '../support/curation';
 import { createMember, launchAsMember } from '../support/members';
 
 const createQuestion = () => `My team says that I micromanage project ${createUniqueWord()}`;
@@ -73,8 +74,7 @@ test.describe('Companion insights', { tag: '@admin' }, () => {
     for (const button of await getButton(page, /^Show all/).all()) await button.click();
 
     await getButton(page, 'Leave and benefits').click();
-    await page.getByLabel('Title or course').fill(title.name);
-    await page.getByRole('option', { name: title.name }).click();
+    await pickItem(page, 'Title or course', title.name);
     await getButton(page, 'Tag and publish').click();
     await page.getByText('Tagged “Leave and benefits” in 1 study guide.').waitFor();
 

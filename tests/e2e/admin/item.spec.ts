@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { listAdminAuthorsEndpoint } from '@/domain/admin/admin-endpoints';
+import { listReportsEndpoint } from '@/domain/companion/insight-endpoints';
+import { getTopicListEndpoint } from '@/domain/topic/topic-list';
+
 import {
   chooseImage,
   createUniqueWord,
@@ -170,10 +174,13 @@ test.describe('unsaved work', { tag: '@admin' }, () => {
 
   test('a save with an expired sign-in completes after signing in again', async ({ page, editor, createDraft }) => {
     const draft = await createDraft();
+    // The page's own queries would otherwise meet the expired sign-in before Save does.
+    const queryResponses = [listAdminAuthorsEndpoint, getTopicListEndpoint, listReportsEndpoint].map(({ path }) =>
+      page.waitForResponse((response) => response.url().includes(path)),
+    );
     await openSite(page, editor, `/items/${draft.id}`);
+    await Promise.all(queryResponses);
     await getSynopsis(page).fill('Written before lunch.');
-    // The form's own queries would otherwise meet the expired sign-in before Save does.
-    await page.waitForLoadState('networkidle');
     await expireSignIn(page, editor, () => getButton(page, 'Save').click());
 
     await submitSignIn(page, editor);

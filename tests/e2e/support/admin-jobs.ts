@@ -58,5 +58,5 @@ export function getJobCards(page: Page) {
 }
 
 export function getChapterRows(page: Page) {
-  return page.locator('tbody').getByRole('row');
+  return page.getByRole('tabpanel').locator('tbody').getByRole('row');
 }

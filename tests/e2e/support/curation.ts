@@ -39,6 +39,10 @@ export async function editResponses<E extends Endpoint>(
 
 export async function pickItem(page: Page, label: string, itemName: string) {
   await page.getByLabel(label, { exact: true }).fill(itemName);
+  // The picker first lists unfiltered items, which move when the result of the search arrives.
+  await expect(page.getByRole('listbox', { name: 'Titles and courses' }).getByRole('option')).toHaveText([
+    new RegExp(itemName),
+  ]);
   await page.getByRole('option', { name: itemName }).click();
 }
 

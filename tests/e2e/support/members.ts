@@ -39,7 +39,7 @@ export async function readServerRecords<Kind extends RecordKind>(member: Member,
   return changes.filter((record): record is RecordOfKind<Kind> => record.kind === kind);
 }
 
-/** Opens `path` and signs in through the auth service, without the Sign-in screen. */
+/** Opens `path` and signs in through the auth service, without the Sign-in screen. Waits for the first sync to end. */
 export async function launchAsMember(page: Page, { email }: Pick<Member, 'email'>, path = '/') {
   await page.goto(path);
   await page.waitForFunction(() => globalThis.cairnwayDev?.getServices());
@@ -48,4 +48,5 @@ export async function launchAsMember(page: Page, { email }: Pick<Member, 'email'
     password: TEST_PASSWORD,
   });
   await page.waitForFunction(() => cairnwayDev.getServices()?.account.store.getState().account);
+  await page.waitForFunction(() => cairnwayDev.getServices()?.sync.store.getState().firstSync !== 'loading');
 }

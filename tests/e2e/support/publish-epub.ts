@@ -4,12 +4,10 @@ import path from 'node:path';
 
 import { connectTestEditor } from '@/dev/seed/publish-sample-catalog';
 import { updateTitleEndpoint } from '@/domain/admin/admin-endpoints';
-import { titleSchema } from '@/domain/catalog/catalog';
-import { getItemEndpoint } from '@/domain/catalog/catalog-endpoints';
 import { publishSources } from '@/publishing/pipeline/publish-sources';
 import { findSources } from '@/publishing/sources/find-sources';
 
-import { sendApiRequest } from './members';
+import { fetchTitle } from './reader';
 
 /** Unlisting a title after its test keeps a reused development catalog clean. */
 export async function setTitleListing(itemId: string, isListed: boolean) {
@@ -28,5 +26,5 @@ export async function publishEpub(itemId: string, epub: Uint8Array) {
   if (result?.outcome === 'failed') throw new Error(result.message);
 
   await setTitleListing(itemId, true);
-  return titleSchema.parse(await sendApiRequest(getItemEndpoint, { params: { itemId } }));
+  return fetchTitle(itemId);
 }

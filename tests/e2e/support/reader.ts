@@ -1,10 +1,11 @@
 import { expect, type Frame, type Page } from '@playwright/test';
 
-import type { Title } from '@/domain/catalog/catalog';
+import { type Title, titleSchema } from '@/domain/catalog/catalog';
+import { getItemEndpoint } from '@/domain/catalog/catalog-endpoints';
 import type { ReaderSettings } from '@/services/reader/reader-settings';
 
 import { getButton } from './controls';
-import { createMember, launchAsMember } from './members';
+import { createMember, launchAsMember, sendApiRequest } from './members';
 
 const THUMB_WIDTH = 20;
 
@@ -17,6 +18,10 @@ export function getSectionFrame(page: Page) {
   const frame = listSectionFrames(page).at(-1);
   if (!frame) throw new Error('the Reader displays no section');
   return frame;
+}
+
+export async function fetchTitle(itemId: string) {
+  return titleSchema.parse(await sendApiRequest(getItemEndpoint, { params: { itemId } }));
 }
 
 export function getPositionSlider(page: Page) {
@@ -155,6 +160,11 @@ export async function slideToPercent(page: Page, percent: number) {
   const slider = getPositionSlider(page);
   const { width = 0, height = 0 } = (await slider.boundingBox()) ?? {};
   await slider.click({ position: { x: THUMB_WIDTH / 2 + ((width - THUMB_WIDTH) * percent) / 100, y: height / 2 } });
+}
+
+/** The slider shows the percentage of the page that is laid out, so this also waits for a move to end. */
+export function expectPercent(page: Page, percent: number) {
+  return expect(getPositionSlider(page)).toHaveAttribute('aria-valuetext', `${percent}%`);
 }
 
 export async function openChapter(page: Page, chapterIndex: number) {
