@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { getCatalogItemId, hasPosition } from '@/domain/sync/records';
-import { useRecords } from '@/hooks/sync/use-records';
 import type { PathwayStep } from '@/services/pathway/pathway-status';
 
 import { StepBadges } from './StepBadges';
@@ -26,8 +27,8 @@ interface CurrentStepCardProps {
 
 export function CurrentStepCard({ step, stepNumber, onStart, onSkip }: CurrentStepCardProps): ReactElement {
   const { item } = step;
-  const isStarted = useRecords('progress').some(
-    (progress) => getCatalogItemId(progress) === item.id && hasPosition(progress),
+  const isStarted = useStore(useServices().records.store, ({ progress }) =>
+    [...progress.values()].some((record) => getCatalogItemId(record) === item.id && hasPosition(record)),
   );
 
   return (

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { getCompletionTimes, listCompletionCandidateIds } from '@/services/progress/completion';
@@ -9,8 +10,15 @@ import { type CoursesStatus, useCourses } from '../course/use-courses';
 export function useCompletionTimes(
   courseIds?: readonly string[],
 ): CoursesStatus & { completedAtByItemId: Record<string, number> } {
-  const progressById = useStore(useServices().records.store, (state) => state.progress);
-  const candidateIds = listCompletionCandidateIds(progressById).filter((id) => courseIds?.includes(id) ?? true);
+  const { records } = useServices();
+  const candidateIds = useStore(
+    records.store,
+    useShallow(({ progress }) => listCompletionCandidateIds(progress).filter((id) => courseIds?.includes(id) ?? true)),
+  );
   const { courses, ...status } = useCourses(candidateIds);
-  return { ...status, completedAtByItemId: getCompletionTimes(courses, progressById) };
+  const completedAtByItemId = useStore(
+    records.store,
+    useShallow(({ progress }) => getCompletionTimes(courses, progress)),
+  );
+  return { ...status, completedAtByItemId };
 }

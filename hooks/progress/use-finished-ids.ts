@@ -1,8 +1,11 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useServices } from '@/contexts/ServicesContext';
 import { getFinishedTitleIds } from '@/services/progress/completion';
 
 import { useCompletionTimes } from './use-completion-times';
 import type { CoursesStatus } from '../course/use-courses';
-import { useRecords } from '../sync/use-records';
 
 interface FinishedIds extends CoursesStatus {
   titleIds: string[];
@@ -11,7 +14,10 @@ interface FinishedIds extends CoursesStatus {
 }
 
 export function useFinishedIds(): FinishedIds {
-  const titleIds = getFinishedTitleIds(useRecords('progress'));
+  const titleIds = useStore(
+    useServices().records.store,
+    useShallow(({ progress }) => getFinishedTitleIds(progress.values())),
+  );
   const { completedAtByItemId, ...status } = useCompletionTimes();
   const courseIds = Object.keys(completedAtByItemId).filter((itemId) => !titleIds.has(itemId));
   return { ...status, titleIds: [...titleIds], courseIds };

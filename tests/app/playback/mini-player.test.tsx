@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { type ComponentType, Profiler } from 'react';
 
+import { buildProgress } from '../../support/record-builders';
 import { pressControl, renderApp } from '../../support/render-app';
 import { TestDevice } from '../../support/test-device';
 
@@ -116,4 +117,16 @@ describe('a second of playback', () => {
 
     expect(await profileOneSecond()).toEqual([]);
   });
+});
+
+test('a newly stored position does not re-render the parts of Home that show no position', async () => {
+  await pressControl('Minimize');
+  await act(() => device.audioEngine.advanceTime(5));
+  await pressControl('Pause');
+  await screen.findByText('Take the assessment');
+  renderedIds.clear();
+
+  await act(() => device.services.records.saveProgress(buildProgress({ position: '80' })));
+
+  expect(renderedIds).not.toContain('Take the assessment');
 });
