@@ -26,7 +26,8 @@ test('a double tap on Mark complete stays on the lesson', async ({ page }) => {
   await launchAsMember(page, await createMember({ plan: 'strategist' }), '/courses/feedback-that-lands');
   await getButton(page, 'Start course').click();
 
-  await getButton(page, 'Mark complete').dblclick();
+  // "Next lesson" replaces the right part of the button.
+  await getButton(page, 'Mark complete').dblclick({ delay: 50, position: { x: 280, y: 20 } });
 
   await expect(getButton(page, 'Mark as unfinished')).toBeVisible();
   await expect(page.getByText('Lesson 1 of 6 ·')).toBeVisible();

@@ -61,7 +61,8 @@ test('a double tap on the return button returns to the position and stays there'
   await launchReader(page, testBook.id);
   await visitSearchResult(page);
 
-  await getButton(page, 'Return to 62%').dblclick();
+  // Without `delay`, the second press precedes the layout that puts the slider under it.
+  await getButton(page, 'Return to 62%').dblclick({ delay: 60 });
 
   await expectPercent(page, 62);
   await expect(getButton(page, /^Return to/)).toBeHidden();
