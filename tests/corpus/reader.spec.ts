@@ -9,6 +9,7 @@ import { setTitleListing } from '@/tests/e2e/support/publish-epub';
 import {
   changeReaderSettings,
   expectVisibleText,
+  expectPercent,
   getPositionSlider,
   getSectionFrame,
   getVisibleText,
@@ -36,7 +37,7 @@ const test = appTest.extend<{ openFile(relativePath: string): Promise<void> }>({
 
 async function expectToResumeAfterTurn(page: Page, forwardSide: 'left' | 'right' = 'right') {
   await slideToPercent(page, 40);
-  await expect(getPositionSlider(page)).toHaveAttribute('aria-valuetext', '40%');
+  await expectPercent(page, 40);
   await turnPage(page, forwardSide);
   await showControls(page);
   const expectedText = await getVisibleText(page);

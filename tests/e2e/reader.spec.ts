@@ -77,7 +77,7 @@ test('check 4: a second device opens at 40%', { tag: '@acceptance' }, async ({ p
 
   await launchAsMember(secondDevice, member, '/titles/your-first-team/read');
 
-  await expect(getPositionSlider(secondDevice)).toHaveAttribute('aria-valuetext', '40%');
+  await expectPercent(secondDevice, 40);
   await expectVisibleText(secondDevice).toBe(expectedText);
 });
 

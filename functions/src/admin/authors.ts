@@ -1,8 +1,9 @@
 import { createSlug } from '@/domain/admin/admin-ids';
 import { ApiError } from '@/domain/api/api-error';
-import { type Author, authorSchema, type TitleOrCourse } from '@/domain/catalog/catalog';
+import type { Author, TitleOrCourse } from '@/domain/catalog/catalog';
 
 import type { AdminContext } from './admin-context';
+import { parseAuthor } from '../catalog/author-storage';
 import { type CatalogEntry, matchesFilters } from '../catalog/catalog-index';
 
 export async function getAuthor({ catalog }: AdminContext, authorId: string): Promise<Author> {
@@ -13,7 +14,7 @@ export async function getAuthor({ catalog }: AdminContext, authorId: string): Pr
 
 export async function listAuthors({ firestore }: AdminContext): Promise<Author[]> {
   const snapshot = await firestore.collection('authors').orderBy('name').get();
-  return snapshot.docs.map((document) => authorSchema.parse(document.data()));
+  return snapshot.docs.map(parseAuthor);
 }
 
 /** A renamed author keeps the slug of the first name, so both the old and the new name find them. */
